@@ -1,0 +1,62 @@
+import type { MotionEvent, Mount, SessionType, SignalLoss } from '@cricket/shared/contract';
+
+export interface RecordingDetails {
+    id: string;
+    /** The signed-in account, which is the coach when recording for a player. */
+    ownerId: string;
+    playerId: string;
+    playerName: string;
+    type: SessionType;
+    label: string;
+    startedAt: string;
+    utcOffsetMin: number;
+}
+
+export interface RecordingSensor extends SignalLoss {
+    /** The Bluetooth id, so that a resumed recording gives the sensor the same key. */
+    deviceId: string;
+    mount: Mount;
+}
+
+export interface RecordingProgress {
+    status: 'recording' | 'paused';
+    /** Session time of the last stored sample. */
+    lastSampleMs: number;
+    /** Time spent recording, without pauses. */
+    activeMs: number;
+    sensors: RecordingSensor[];
+}
+
+/** One sensor's samples for ten seconds, in chunk format and not yet gzipped. */
+export interface StoredChunk {
+    sensorId: string;
+    seq: number;
+    bytes: Uint8Array;
+}
+
+export interface RecordingChanges {
+    progress: RecordingProgress;
+    /** New or revised, by id. */
+    events: MotionEvent[];
+    /** New or grown, by sensor and seq. */
+    chunks: StoredChunk[];
+}
+
+export interface InterruptedRecording {
+    details: RecordingDetails;
+    progress: RecordingProgress;
+    events: MotionEvent[];
+    /** Each sensor's last chunk, which a resumed recording may have to extend. */
+    lastChunks: StoredChunk[];
+}
+
+/** Where the recorder keeps a session until it ends. Each call is one transaction. */
+export interface RecordingStore {
+    begin(details: RecordingDetails, progress: RecordingProgress): Promise<void>;
+    save(sessionId: string, changes: RecordingChanges): Promise<void>;
+    changePlayer(sessionId: string, playerId: string, playerName: string): Promise<void>;
+    /** Works out the totals, ends the session `endedAtMs` after its start, and queues its upload. */
+    complete(sessionId: string, endedAtMs: number): Promise<void>;
+    discard(sessionId: string): Promise<void>;
+    findInterrupted(ownerId: string): Promise<InterruptedRecording | null>;
+}

@@ -1,0 +1,29 @@
+import type { ErrorCode } from '@cricket/shared/contract';
+
+/** `unreachable`: no reply came. `sign_in_ended`: the sign-in that made the request is over, so its reply was dropped. */
+export type ApiErrorCode = ErrorCode | 'unreachable' | 'sign_in_ended';
+
+interface Details {
+    status?: number;
+    fields?: Record<string, string>;
+    retryAfterMs?: number;
+}
+
+/** A failed request. Its message can be shown to the user, and it holds no token or body. */
+export class ApiError extends Error {
+    override readonly name = 'ApiError';
+
+    constructor(
+        readonly code: ApiErrorCode,
+        message: string,
+        readonly details: Details = {}
+    ) {
+        super(message);
+    }
+
+    /** Whether the same request may succeed later. */
+    get isTransient(): boolean {
+        const { status } = this.details;
+        return status === undefined || status >= 500 || status === 408 || status === 429;
+    }
+}

@@ -1,0 +1,70 @@
+import type {
+    ChunkAddress,
+    CoachLink,
+    CoachNote,
+    DeletionRequest,
+    Insight,
+    NamedLink,
+    NoteInput,
+    PasswordChange,
+    ProfileInput,
+    ResetConfirm,
+    ResetDelivery,
+    RosterPlayer,
+    Session,
+    SessionEdit,
+    SessionListQuery,
+    SessionPage,
+    SessionUpload,
+    SessionWithEvents,
+    SignIn,
+    SignUp,
+    Tokens,
+    UserProfile,
+} from '@cricket/shared/contract';
+
+/** The routes that need no sign-in. Every call rejects with an `ApiError`. */
+export interface AuthApi {
+    signUp(details: SignUp): Promise<Tokens>;
+    signIn(credentials: SignIn): Promise<Tokens>;
+    refresh(refreshToken: string): Promise<Tokens>;
+    signOut(refreshToken: string): Promise<void>;
+    requestReset(email: string): Promise<ResetDelivery>;
+    confirmReset(reset: ResetConfirm): Promise<void>;
+}
+
+/** The routes of one sign-in. Every call rejects with an `ApiError`. */
+export interface UserApi {
+    account: {
+        changePassword(change: PasswordChange): Promise<void>;
+        remove(): Promise<DeletionRequest>;
+    };
+    profile: {
+        get(): Promise<UserProfile>;
+        save(profile: ProfileInput): Promise<UserProfile>;
+        renewInviteCode(): Promise<UserProfile>;
+    };
+    links: {
+        create(inviteCode: string): Promise<{ link: CoachLink; alreadyLinked: boolean }>;
+        list(): Promise<NamedLink[]>;
+        revoke(linkId: string): Promise<CoachLink>;
+        players(): Promise<RosterPlayer[]>;
+    };
+    sessions: {
+        /** Null when the session is stored but its recorder may no longer read it. */
+        upload(upload: SessionUpload): Promise<Session | null>;
+        list(query: SessionListQuery): Promise<SessionPage>;
+        get(sessionId: string): Promise<SessionWithEvents>;
+        edit(sessionId: string, edit: SessionEdit): Promise<Session>;
+        remove(sessionId: string): Promise<void>;
+        uploadChunk(address: ChunkAddress, gzipped: Uint8Array): Promise<void>;
+    };
+    notes: {
+        list(sessionId: string): Promise<CoachNote[]>;
+        add(sessionId: string, note: NoteInput): Promise<CoachNote>;
+    };
+    insights: {
+        generate(sessionId: string): Promise<Insight[]>;
+        list(playerId?: string): Promise<Insight[]>;
+    };
+}

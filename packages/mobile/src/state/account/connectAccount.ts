@@ -1,0 +1,3 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+export function connectAccount(_dispatch: Dispatch): void {}

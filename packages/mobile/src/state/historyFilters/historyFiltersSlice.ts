@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const historyFiltersSlice = createSlice({ name: 'historyFilters', initialState: {}, reducers: {} });

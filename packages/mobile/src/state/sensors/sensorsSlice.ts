@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sensorsSlice = createSlice({ name: 'sensors', initialState: {}, reducers: {} });

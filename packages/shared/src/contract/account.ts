@@ -1,0 +1,71 @@
+import { type InferType, object } from 'yup';
+import { choice, text, textUpTo, wholeNumber } from './fields';
+import { LIMITS, type Role, ROLES, SIDES, SKILLS, UNITS } from './values';
+
+const email = text()
+    .trim()
+    .lowercase()
+    .required('Enter your email')
+    .max(254, 'That email is too long')
+    .email('Enter a valid email');
+
+const existingPassword = text().required('Enter your password').max(1024, 'That password is too long');
+
+const newPassword = text()
+    .required('Choose a password')
+    .min(LIMITS.passwordMinLength, `Use at least ${LIMITS.passwordMinLength} characters`)
+    .test(
+        'fits-the-hash',
+        `Use at most ${LIMITS.passwordMaxBytes} plain characters (accents and emoji take up more)`,
+        (value) => new TextEncoder().encode(value).length <= LIMITS.passwordMaxBytes
+    );
+
+/** A code as people type or paste it: any case, with spaces or dashes. */
+export const typedCode = () =>
+    text().transform((value) => (typeof value === 'string' ? value.replace(/[\s\u200b-\u2015\u2212-]/g, '').toUpperCase() : value));
+
+export const signUpSchema = object({ email, password: newPassword, role: choice(ROLES) });
+export const signInSchema = object({ email, password: existingPassword });
+export const refreshSchema = object({ refreshToken: text().required().max(512) });
+export const resetRequestSchema = object({ email });
+export const resetConfirmSchema = object({ email, code: typedCode().required('Enter the code').max(32), password: newPassword });
+export const passwordChangeSchema = object({ currentPassword: existingPassword, password: newPassword });
+
+export const profileSchema = object({
+    role: choice(ROLES),
+    displayName: textUpTo(LIMITS.displayNameLength).required('Enter your name'),
+    battingHand: choice(SIDES),
+    bowlingArm: choice(SIDES),
+    primarySkill: choice(SKILLS),
+    units: choice(UNITS),
+    usualWeeklyDeliveries: wholeNumber(0, LIMITS.usualWeeklyDeliveries).nullable().default(null),
+});
+
+export type SignUp = InferType<typeof signUpSchema>;
+export type SignIn = InferType<typeof signInSchema>;
+export type ResetConfirm = InferType<typeof resetConfirmSchema>;
+export type PasswordChange = InferType<typeof passwordChangeSchema>;
+export type ProfileInput = InferType<typeof profileSchema>;
+
+export interface Tokens {
+    userId: string;
+    role: Role;
+    accessToken: string;
+    refreshToken: string;
+}
+
+export interface ResetDelivery {
+    delivery: 'email' | 'operator';
+}
+
+export interface UserProfile extends ProfileInput {
+    id: string;
+    inviteCode: string | null;
+    createdAt: string;
+}
+
+export interface DeletionRequest {
+    userId: string;
+    requestedAt: string;
+    status: 'pending' | 'done';
+}

@@ -1,0 +1,30 @@
+export const ERROR_STATUS = {
+    invalid: 400,
+    wrong_code: 400,
+    wrong_password: 400,
+    unauthenticated: 401,
+    wrong_credentials: 401,
+    signed_out: 401,
+    account_deleted: 401,
+    forbidden: 403,
+    link_inactive: 403,
+    https_required: 403,
+    not_found: 404,
+    profile_missing: 404,
+    unknown_code: 404,
+    email_taken: 409,
+    role_fixed: 409,
+    id_taken: 409,
+    chunk_differs: 409,
+    cursor_expired: 409,
+    deleted: 410,
+    too_large: 413,
+    too_often: 429,
+    internal: 500,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export interface ErrorBody {
+    error: { code: ErrorCode; message: string; fields?: Record<string, string> };
+}

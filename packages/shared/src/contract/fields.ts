@@ -1,0 +1,18 @@
+import { number, setLocale, string } from 'yup';
+
+// yup's own type errors quote the value, which would put passwords and emails in replies and crash reports.
+setLocale({ mixed: { notType: ({ path, type }) => `${path} must be of type ${type}` } });
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+export const id = () => string().lowercase().matches(UUID, '${path} must be a UUID').required();
+
+export const timestamp = () => string().datetime({ allowOffset: true, message: '${path} must be an ISO 8601 time' }).required();
+
+export const wholeNumber = (min: number, max: number) => number().integer().min(min).max(max).required();
+
+export const choice = <T extends string>(values: readonly T[]) => string<T>().oneOf(values).required();
+
+export const text = () => string().test('no-nul', '${path} must not contain a NUL character', (value) => !value?.includes('\0'));
+
+export const textUpTo = (length: number) => text().trim().max(length, `Use ${length} characters or fewer`);

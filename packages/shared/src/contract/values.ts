@@ -1,0 +1,39 @@
+export const ROLES = ['player', 'coach'] as const;
+export const SIDES = ['left', 'right'] as const;
+export const SKILLS = ['batting', 'bowling', 'allround'] as const;
+export const UNITS = ['kmh', 'mph'] as const;
+export const MOUNTS = ['bat', 'wrist', 'forearm'] as const;
+export const SESSION_TYPES = ['batting', 'bowling'] as const;
+export const EVENT_STATUSES = ['counted', 'setAside', 'soft'] as const;
+export const INSIGHT_KINDS = ['strength', 'improvement', 'injury_risk'] as const;
+
+export type Role = (typeof ROLES)[number];
+export type Side = (typeof SIDES)[number];
+export type Skill = (typeof SKILLS)[number];
+export type Units = (typeof UNITS)[number];
+export type Mount = (typeof MOUNTS)[number];
+export type SessionType = (typeof SESSION_TYPES)[number];
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+export type InsightKind = (typeof INSIGHT_KINDS)[number];
+
+export const LIMITS = {
+    displayNameLength: 40,
+    labelLength: 40,
+    noteLength: 500,
+    insightLength: 400,
+    passwordMinLength: 8,
+    // bcrypt reads no further.
+    passwordMaxBytes: 72,
+    inviteCodeLength: 6,
+    usualWeeklyDeliveries: 1200,
+    missedDeliveries: 600,
+    sessionMs: 2 * 60 * 60 * 1000,
+    sessionEvents: 10_000,
+    sessionBytes: 5 * 1024 * 1024,
+    sessionSensors: 8,
+    chunkMs: 10_000,
+    chunkSamples: 2000,
+    chunkBytes: 64 * 1024,
+    defaultPageSize: 200,
+    maxPageSize: 500,
+} as const;

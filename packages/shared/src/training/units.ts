@@ -1,0 +1,20 @@
+import type { Units } from '../contract';
+
+const KMH_PER_MPH = 1.609344;
+
+export const BALLS_PER_OVER = 6;
+
+export const UNIT_LABEL: Record<Units, string> = { kmh: 'km/h', mph: 'mph' };
+
+export const speedIn = (units: Units, kmh: number): number => (units === 'mph' ? kmh / KMH_PER_MPH : kmh);
+
+/** "56.5", "≥94.2" when the gyro clipped, or "–" when there is no speed. */
+export function formatSpeed(kmh: number | null, units: Units, clipped = false): string {
+    return kmh === null ? '–' : `${clipped ? '≥' : ''}${speedIn(units, kmh).toFixed(1)}`;
+}
+
+export const formatAngle = (degrees: number | null): string => (degrees === null ? '–' : `${Math.round(degrees)}°`);
+
+/** As a scorer writes it: 14 deliveries are "2.2". */
+export const formatOvers = (deliveries: number): string =>
+    `${Math.floor(deliveries / BALLS_PER_OVER)}.${deliveries % BALLS_PER_OVER}`;
