@@ -1,2 +1,5 @@
+export * from './calendar';
+export * from './riskInsights';
 export * from './totals';
 export * from './units';
+export * from './workload';

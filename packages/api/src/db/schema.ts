@@ -1,0 +1,51 @@
+import type { CoachLink, InsightKind, MotionEvent, Mount, SessionTotals, SessionType, SignalLoss } from '@cricket/shared/contract';
+import { type Generated, type RawBuilder, sql } from 'kysely';
+import type { AccountTables } from './accountTables';
+
+export interface SessionRow extends SessionTotals {
+    id: string;
+    playerId: string;
+    recordedBy: string | null;
+    revision: number;
+    type: SessionType;
+    label: string;
+    startedAt: Date;
+    endedAt: Date;
+    utcOffsetMin: number;
+    durationSec: number;
+    sensorMounts: Mount[];
+    signalLoss: SignalLoss[];
+    missedDeliveries: number;
+}
+
+export interface LinkRow extends Omit<CoachLink, 'createdAt'> {
+    createdAt: Date;
+}
+
+export interface InsightRow {
+    id: string;
+    playerId: string;
+    askedSessionId: string;
+    rank: number;
+    kind: InsightKind;
+    textKmh: string;
+    textMph: string;
+    sessionIds: string[];
+    createdAt: Date;
+}
+
+export interface Tables extends AccountTables {
+    databaseEpoch: { epoch: string };
+    changeCounters: { playerId: string; revision: Generated<number> };
+    coachLinks: LinkRow;
+    sessions: SessionRow;
+    sessionEvents: { sessionId: string; events: MotionEvent[] };
+    appliedEdits: { sessionId: string; editId: string };
+    deletedSessions: { sessionId: string; playerId: string; recordedBy: string | null; revision: number };
+    sampleChunks: { sessionId: string; sensorId: string; seq: number; digest: string; gzipped: Uint8Array };
+    notes: { id: string; sessionId: string; authorId: string; revision: number; text: string; createdAt: Date };
+    insights: InsightRow;
+}
+
+/** Sent as text, because the two drivers encode a JavaScript array differently. */
+export const jsonb = <T>(value: T): RawBuilder<T> => sql<T>`${JSON.stringify(value)}::text::jsonb`;
