@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect } from '@playwright/test';
+import { startServer } from './server';
+
+export { expect };
+
+/** `page` is one phone, and `newPhone()` opens another with storage of its own. */
+export const test = base.extend({
+    server: [
+        async ({ browserName: _browserName }, use) => {
+            const server = await startServer();
+            await use(server);
+            await server.stop();
+        },
+        { scope: 'worker', timeout: 120_000 },
+    ],
+    baseURL: ({ server }, use) => use(server.url),
+    newPhone: async ({ browser, baseURL, viewport }, use) => {
+        const phones = [];
+        await use(async () => {
+            phones.push(await browser.newContext({ baseURL, viewport }));
+            return phones.at(-1).newPage();
+        });
+        await Promise.all(phones.map((phone) => phone.close()));
+    },
+});
+
+// Screens lower in the stack stay in the page, so only what shows is matched.
+export const shown = (locator) => locator.filter({ visible: true });
+export const button = (scope, name) => shown(scope.getByRole('button', { name, exact: true })).last();
+export const text = (scope, words) => shown(scope.getByText(words)).last();
+export const field = (page, label) => shown(page.getByLabel(label, { exact: true })).last();
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const confirm = (page) => page.getByTestId('confirm').click();
+
+async function enterCredentials(page, action, { email, password }) {
+    await page.goto('/');
+    await button(page, action).click();
+    await field(page, 'Email').fill(email);
+    await field(page, 'Password').fill(password);
+}
+
+/** Creates an account through the screens and ends on Home. */
+export async function signUp(page, { role = 'Player', name = 'Sample Player' } = {}) {
+    const credentials = { email: `${randomUUID()}@example.com`, password: 'cover drive 44' };
+    await enterCredentials(page, 'Create account', credentials);
+    await shown(page.getByRole('radio', { name: role })).click();
+    await button(page, 'Create account').click();
+    await field(page, 'Display name').fill(name);
+    await button(page, 'Save profile').click();
+    await expect(button(page, 'Devices')).toBeVisible();
+    return credentials;
+}
+
+export async function signIn(page, credentials) {
+    await enterCredentials(page, 'Sign in', credentials);
+    await button(page, 'Sign in').click();
+}
+
+/** On Devices. */
+export async function connectSensor(page, index = 0, mount = 'Bat') {
+    const row = page.getByTestId('sensor-row').nth(index);
+    await row.getByRole('button', { name: /^Connect/ }).click();
+    await expect(row).toContainText(/Connected/);
+    await row.getByRole('radio', { name: mount }).click();
+    return row;
+}
+
+/** From Home to a Live screen that is recording. */
+export async function startSession(page) {
+    await button(page, 'Devices').click();
+    await connectSensor(page);
+    await button(page, 'Start session').click();
+    await expect(page.getByTestId('live-count')).toHaveText('0');
+}
+
+/** Plays a swing, and waits out the second in which no other can start. */
+export async function swing(page, expectedCount) {
+    await button(page, 'Swing').click();
+    await expect(page.getByTestId('live-count')).toHaveText(String(expectedCount));
+    await page.waitForTimeout(1200);
+}
+
+export async function endSession(page) {
+    await button(page, 'End').click();
+    await button(page, 'End session').click();
+    await expect(page.getByRole('heading', { name: 'Summary' })).toBeVisible();
+}

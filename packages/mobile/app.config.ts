@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+
+const NAVY = '#0B1F3A';
+const APP_ID = process.env.APP_ID ?? 'app.cricketsensor.analytics';
+const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
+
+// Firebase's plugins stop a build that lacks its files, and crash reports are optional.
+const hasFirebase = Object.values(FIREBASE_FILES).every((file) => existsSync(join(__dirname, file)));
+const firebasePlugins: ExpoConfig['plugins'] = [
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+const config: ExpoConfig = {
+    name: 'Cricket Sensor',
+    slug: 'cricket-sensor-analytics',
+    scheme: 'cricketsensor',
+    version: '1.0.0',
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined },
+    android: {
+        package: APP_ID,
+        adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: NAVY },
+        blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+            (name) => `android.permission.${name}`
+        ),
+        googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
+    },
+    web: { output: 'single', favicon: './assets/icon.png' },
+    plugins: [
+        // With lazy routes, a screen not yet visited is blank offline.
+        ['expo-router', { asyncRoutes: false }],
+        ['expo-splash-screen', { image: './assets/emblem.png', imageWidth: 220, backgroundColor: NAVY }],
+        'expo-secure-store',
+        'expo-sqlite',
+        [
+            'react-native-ble-plx',
+            {
+                neverForLocation: true,
+                modes: ['central'],
+                bluetoothAlwaysPermission: 'Bluetooth connects the app to your motion sensors.',
+            },
+        ],
+        ...(hasFirebase ? firebasePlugins : []),
+    ],
+};
+
+export default config;

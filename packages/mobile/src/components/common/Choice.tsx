@@ -1,0 +1,54 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { useAppTheme } from '../../styles/theme';
+
+interface Props<T extends string> {
+    label: string;
+    hideLabel?: boolean;
+    value: T | null | undefined;
+    options: readonly { value: T; label: string }[];
+    onChange: (value: T) => void;
+}
+
+/** A segmented choice. Paper's own is 40 high, too small for a gloved thumb. */
+export function Choice<T extends string>({ label, hideLabel, value, options, onChange }: Props<T>) {
+    const { colors } = useAppTheme();
+    return (
+        <View style={styles.choice}>
+            {hideLabel ? null : <Text variant="labelLarge">{label}</Text>}
+            <View role="radiogroup" aria-label={label} style={[styles.segments, { borderColor: colors.outline }]}>
+                {options.map((option, index) => {
+                    const chosen = option.value === value;
+                    return (
+                        <Pressable
+                            key={option.value}
+                            role="radio"
+                            aria-label={option.label}
+                            aria-checked={chosen}
+                            onPress={() => onChange(option.value)}
+                            style={({ pressed }) => [
+                                styles.segment,
+                                { borderColor: colors.outline, borderLeftWidth: index ? 1 : 0 },
+                                (chosen || pressed) && {
+                                    backgroundColor: chosen ? colors.primaryContainer : colors.surfaceVariant,
+                                },
+                            ]}
+                        >
+                            {chosen ? <Icon source="check" size={16} color={colors.onPrimaryContainer} /> : null}
+                            <Text variant="labelLarge" style={styles.label}>
+                                {option.label}
+                            </Text>
+                        </Pressable>
+                    );
+                })}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    choice: { gap: 6 },
+    segments: { flexDirection: 'row', borderWidth: 1, borderRadius: 20, overflow: 'hidden' },
+    segment: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, padding: 4 },
+    label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { useAppTheme } from '../../styles/theme';
+import { type Action, ActionButton } from './ActionButton';
+
+export function EmptyState({ icon, title, message, action }: { icon: string; title: string; message: string; action?: Action }) {
+    const { colors } = useAppTheme();
+    return (
+        <View style={styles.centre}>
+            <Icon source={icon} size={64} color={colors.outline} />
+            <Text variant="titleLarge" role="heading" style={styles.text}>
+                {title}
+            </Text>
+            <Text variant="bodyMedium" style={[styles.text, { color: colors.onSurfaceVariant }]}>
+                {message}
+            </Text>
+            {action ? (
+                <ActionButton onPress={action.onPress} style={styles.action}>
+                    {action.label}
+                </ActionButton>
+            ) : null}
+        </View>
+    );
+}
+
+export function Loading({ label }: { label: string }) {
+    return (
+        <View style={styles.centre}>
+            <ActivityIndicator size="large" accessibilityLabel={label} />
+            <Text variant="bodyMedium">{label}</Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, padding: 24 },
+    text: { textAlign: 'center', maxWidth: 300 },
+    action: { marginTop: 8, minWidth: 200 },
+});

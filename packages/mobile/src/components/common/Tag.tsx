@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { fonts, type Tone, useAppTheme } from '../../styles/theme';
+
+export function Tag({ tone = 'neutral', icon, children }: { tone?: Tone; icon?: string; children: ReactNode }) {
+    const { text, tint } = useAppTheme().tones[tone];
+    return (
+        <View style={[styles.tag, { backgroundColor: tint }]}>
+            {icon ? <Icon source={icon} size={14} color={text} /> : null}
+            <Text style={[styles.text, { color: text }]}>{children}</Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tag: { flexDirection: 'row', alignItems: 'center', gap: 4, borderRadius: 8, paddingHorizontal: 8, paddingVertical: 4 },
+    text: { fontFamily: fonts.semibold, fontSize: 12 },
+});

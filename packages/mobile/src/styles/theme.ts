@@ -1,0 +1,136 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+
+export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error' | 'info';
+
+export interface AppTheme extends MD3Theme {
+    tones: Record<Tone, { text: string; tint: string }>;
+    chart: { bar: string; highlight: string; best: string };
+    header: { ground: string; text: string; tag: string };
+}
+
+/** Each weight is a family of its own, so styles set `fontFamily` and never `fontWeight`. */
+export const fonts = {
+    regular: 'Inter_400Regular',
+    medium: 'Inter_500Medium',
+    semibold: 'Inter_600SemiBold',
+    bold: 'Inter_700Bold',
+} as const;
+
+/** The Live screen's colours, the same in light and dark: it is read in the sun from a few metres away. */
+export const scoreboard = {
+    ground: '#0A1628',
+    panel: '#132240',
+    border: '#2A3A55',
+    amber: '#F5A623',
+    chalk: '#F0EDE6',
+    dim: '#C8C3BA',
+    good: '#4ade80',
+    bad: '#f87171',
+    traces: ['#F5A623', '#9fb3c8', '#a78bfa'],
+} as const;
+
+const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal', letterSpacing: 0 }) as const;
+const typeScale = configureFonts({ config: face(fonts.regular) });
+const emphasised = (variant: Exclude<keyof typeof typeScale, 'default'>, family: string) => ({
+    ...typeScale[variant],
+    ...face(family),
+});
+
+const appFonts: MD3Theme['fonts'] = {
+    ...typeScale,
+    headlineMedium: emphasised('headlineMedium', fonts.bold),
+    headlineSmall: emphasised('headlineSmall', fonts.semibold),
+    titleLarge: emphasised('titleLarge', fonts.medium),
+    titleMedium: emphasised('titleMedium', fonts.semibold),
+    titleSmall: emphasised('titleSmall', fonts.semibold),
+    labelLarge: emphasised('labelLarge', fonts.semibold),
+    labelMedium: emphasised('labelMedium', fonts.medium),
+    labelSmall: emphasised('labelSmall', fonts.medium),
+};
+
+const light = {
+    primary: '#334e68',
+    onPrimary: '#ffffff',
+    page: '#f9fafb',
+    surface: '#ffffff',
+    text: '#111827',
+    muted: '#4b5563',
+    outline: '#6b7280',
+    divider: '#e5e7eb',
+    error: '#b91c1c',
+    tones: {
+        neutral: { text: '#4b5563', tint: '#f3f4f6' },
+        primary: { text: '#243b53', tint: '#d9e2ec' },
+        success: { text: '#166534', tint: '#dcfce7' },
+        warning: { text: '#92400e', tint: '#fef3c7' },
+        error: { text: '#b91c1c', tint: '#fee2e2' },
+        info: { text: '#1d4ed8', tint: '#eff6ff' },
+    },
+    chart: { bar: '#829ab1', highlight: '#F5A623', best: '#7c3aed' },
+    header: { ground: '#334e68', text: '#ffffff', tag: '#486581' },
+};
+
+const dark: typeof light = {
+    primary: '#9fb3c8',
+    onPrimary: '#111827',
+    page: '#111827',
+    surface: '#1f2937',
+    text: '#f9fafb',
+    muted: '#d1d5db',
+    outline: '#9ca3af',
+    divider: '#374151',
+    error: '#f87171',
+    tones: {
+        neutral: { text: '#d1d5db', tint: '#374151' },
+        primary: { text: '#d9e2ec', tint: '#334e68' },
+        success: { text: '#4ade80', tint: '#12351f' },
+        warning: { text: '#fcd34d', tint: '#42300b' },
+        error: { text: '#fca5a5', tint: '#4c1717' },
+        info: { text: '#93c5fd', tint: '#172f57' },
+    },
+    chart: { bar: '#627d98', highlight: '#F5A623', best: '#a78bfa' },
+    header: { ground: '#243b53', text: '#f9fafb', tag: '#334e68' },
+};
+
+function buildTheme(base: MD3Theme, { tones, chart, header, ...palette }: typeof light): AppTheme {
+    const { primary, onPrimary, surface, text, muted } = palette;
+    const colors: MD3Theme['colors'] = {
+        ...base.colors,
+        primary,
+        onPrimary,
+        primaryContainer: tones.primary.tint,
+        onPrimaryContainer: tones.primary.text,
+        secondary: muted,
+        onSecondary: onPrimary,
+        secondaryContainer: tones.primary.tint,
+        onSecondaryContainer: tones.primary.text,
+        tertiary: tones.success.text,
+        onTertiary: onPrimary,
+        tertiaryContainer: tones.success.tint,
+        onTertiaryContainer: tones.success.text,
+        error: palette.error,
+        onError: onPrimary,
+        errorContainer: tones.error.tint,
+        onErrorContainer: tones.error.text,
+        background: palette.page,
+        onBackground: text,
+        surface,
+        onSurface: text,
+        surfaceVariant: tones.neutral.tint,
+        onSurfaceVariant: muted,
+        outline: palette.outline,
+        outlineVariant: palette.divider,
+        inverseSurface: text,
+        inverseOnSurface: surface,
+        inversePrimary: tones.primary.tint,
+        backdrop: 'rgba(10, 22, 40, 0.6)',
+        // Paper tints raised surfaces lavender unless told otherwise.
+        elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
+    };
+    return { ...base, fonts: appFonts, colors, tones, chart, header };
+}
+
+export const lightTheme = buildTheme(MD3LightTheme, light);
+export const darkTheme = buildTheme(MD3DarkTheme, dark);
+
+export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
