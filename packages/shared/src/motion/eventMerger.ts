@@ -1,0 +1,95 @@
+import type { Mount, SessionType } from '../contract';
+import { EVENT_GAP_MS } from './thresholds';
+import type { DetectedEvent, Sighting } from './types';
+
+const SAME_SWING_MS = 300;
+const MOUNT_PREFERENCE: Record<SessionType, Mount[]> = {
+    batting: ['bat', 'wrist', 'forearm'],
+    bowling: ['wrist', 'forearm', 'bat'],
+};
+
+/** An event that may still be revised, with everything seen of it. */
+interface OpenEvent {
+    key: number;
+    sightings: Sighting[];
+    reported: DetectedEvent | null;
+}
+
+const endOf = ({ t, durationMs }: Sighting) => t + durationMs;
+const isCounted = ({ status }: Sighting) => status === 'counted';
+const fastest = (sightings: Sighting[]) => sightings.reduce((a, b) => (b.peakAngularSpeedDps > a.peakAngularSpeedDps ? b : a));
+const separation = (a: Sighting, b: Sighting) => Math.max(a.t - endOf(b), b.t - endOf(a));
+const isSameSwing = (a: Sighting, b: Sighting) =>
+    a === b || (a.sensorId !== b.sensorId && (separation(a, b) <= 0 || Math.abs(a.peakAtMs - b.peakAtMs) <= SAME_SWING_MS));
+
+/** The sighting that the gap runs from: the first counted one, or else the fastest. */
+function anchorOf({ sightings }: OpenEvent): Sighting {
+    const counted = sightings.filter(isCounted);
+    return counted.length ? counted.reduce((a, b) => (b.t < a.t ? b : a)) : fastest(sightings);
+}
+
+/** Makes one event of each swing, however many sensors saw it, and keeps the gap between events. */
+export class EventMerger {
+    private open: OpenEvent[] = [];
+    private nextKey = 0;
+    private lastCounted: Sighting | null = null;
+
+    constructor(
+        private readonly type: SessionType,
+        private readonly onEvent: (event: DetectedEvent, final: boolean) => void
+    ) {}
+
+    get hasOpenEvents(): boolean {
+        return this.open.length > 0;
+    }
+
+    add(sighting: Sighting): void {
+        // A packet that comes very late must not count a swing again.
+        if (this.lastCounted && separation(this.lastCounted, sighting) < EVENT_GAP_MS) return;
+
+        const related = this.open.filter((event) => this.belongs(sighting, event));
+        const event = related.find(({ reported }) => reported) ?? related[0] ?? this.begin();
+        // A stroke takes in the backlift or stride that was waiting to be reported before it.
+        const absorbed = related.filter((other) => other !== event && !other.reported);
+        event.sightings.push(...absorbed.flatMap(({ sightings }) => sightings), sighting);
+        this.open = this.open.filter((other) => !absorbed.includes(other));
+
+        // Only a counted event shows at once: anything less may yet turn out to be part of one.
+        if (!event.sightings.some(isCounted)) return;
+        const figures = this.figuresOf(event);
+        if (JSON.stringify(figures) === JSON.stringify(event.reported)) return;
+        event.reported = figures;
+        this.onEvent(figures, false);
+    }
+
+    /** Finalises the events that nothing starting at or after `time` could change. */
+    settle(time: number): void {
+        while (this.open.length && time >= endOf(anchorOf(this.open[0])) + EVENT_GAP_MS) {
+            const [event] = this.open.splice(0, 1);
+            if (event.reported) this.lastCounted = anchorOf(event);
+            this.onEvent(this.figuresOf(event), true);
+        }
+    }
+
+    private begin(): OpenEvent {
+        const event = { key: this.nextKey++, sightings: [], reported: null };
+        this.open.push(event);
+        return event;
+    }
+
+    private belongs(sighting: Sighting, event: OpenEvent): boolean {
+        if (event.sightings.some((seen) => isSameSwing(seen, sighting))) return true;
+        const anchor = anchorOf(event);
+        if (anchor.status === 'setAside' || (sighting.status === 'setAside' && !isCounted(anchor))) return false;
+        return separation(anchor, sighting) < EVENT_GAP_MS;
+    }
+
+    private figuresOf({ key, sightings }: OpenEvent): DetectedEvent {
+        const counted = sightings.filter(isCounted);
+        const stroke = fastest(counted.length ? counted : sightings);
+        const rank = ({ mount }: Sighting) => MOUNT_PREFERENCE[this.type].indexOf(mount);
+        const views = sightings.filter((seen) => isSameSwing(seen, stroke));
+        const bestRank = Math.min(...views.map(rank));
+        return { ...fastest(views.filter((seen) => rank(seen) === bestRank)), status: stroke.status, key };
+    }
+}

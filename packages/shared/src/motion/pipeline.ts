@@ -1,0 +1,97 @@
+import type { Mount, SessionType } from '../contract';
+import { decodePacket } from '../sensor/packet';
+import type { Sample } from '../sensor/sample';
+import { SensorClock } from '../sensor/sensorClock';
+import { MovementDetector } from './detector';
+import { EventMerger } from './eventMerger';
+import type { DetectedEvent } from './types';
+import { VerticalTracker } from './vertical';
+
+/** Longer than any bunching of packets: a sensor silent for this long holds nothing up. */
+const QUIET_MS = 1000;
+
+export interface PipelineOptions {
+    type: SessionType;
+    /** `t` is whole ms of session time, strictly increasing for each sensor. */
+    onSample?(sensorId: string, sample: Sample): void;
+    /** Repeats with the same key when the figures change, and last with `final` set. */
+    onEvent(event: DetectedEvent, final: boolean): void;
+}
+
+interface Channel {
+    clock: SensorClock;
+    detector: MovementDetector;
+    heardAt: number;
+}
+
+/** Packets in; timed samples and events out. */
+export class MotionPipeline {
+    droppedPackets = 0;
+    private readonly channels = new Map<string, Channel>();
+    private readonly merger: EventMerger;
+    private paused = false;
+
+    constructor(private readonly options: PipelineOptions) {
+        this.merger = new EventMerger(options.type, (event, final) => options.onEvent(event, final));
+    }
+
+    /** Adding a sensor again changes nothing. `lastStoredMs` keeps a resumed session's times increasing. */
+    addSensor(sensorId: string, mount: Mount, lastStoredMs?: number): void {
+        if (this.channels.has(sensorId)) return;
+        const vertical = new VerticalTracker();
+        const detector = new MovementDetector({ sensorId, mount, type: this.options.type, vertical }, (seen) =>
+            this.merger.add(seen)
+        );
+        const clock = new SensorClock((sample) => {
+            vertical.update(sample);
+            if (this.paused) return;
+            this.options.onSample?.(sensorId, sample);
+            detector.push(sample);
+        }, lastStoredMs);
+        this.channels.set(sensorId, { clock, detector, heardAt: -Infinity });
+    }
+
+    /** `arrivedAtSessionMs` is null when replaying a recording, whose times then run from its first sample. */
+    push(sensorId: string, packet: Uint8Array, arrivedAtSessionMs: number | null): void {
+        const channel = this.channels.get(sensorId);
+        const sample = decodePacket(packet);
+        if (!channel || !sample) {
+            this.droppedPackets += 1;
+            return;
+        }
+        channel.heardAt = arrivedAtSessionMs ?? 0;
+        channel.clock.push(sample, arrivedAtSessionMs);
+        if (this.merger.hasOpenEvents) this.settle(channel.heardAt);
+    }
+
+    /** Closes open events. Packets still feed the clocks and vertical, but emit nothing. */
+    pause(): void {
+        for (const { detector } of this.channels.values()) detector.close();
+        this.merger.settle(Infinity);
+        this.paused = true;
+    }
+
+    resume(): void {
+        this.paused = false;
+    }
+
+    /** Call a few times a second, so that events become final when sensors go quiet. */
+    tick(nowSessionMs: number): void {
+        for (const { detector, heardAt } of this.channels.values()) {
+            if (nowSessionMs - heardAt > QUIET_MS) detector.close();
+        }
+        this.settle(nowSessionMs);
+    }
+
+    finish(): void {
+        this.pause();
+    }
+
+    private settle(now: number): void {
+        let settledUntil = Infinity;
+        for (const { detector, heardAt } of this.channels.values()) {
+            if (now - heardAt <= QUIET_MS) settledUntil = Math.min(settledUntil, detector.settledUntil);
+        }
+        this.merger.settle(settledUntil);
+    }
+}

@@ -1,0 +1,7 @@
+import type { MotionEvent } from '../contract';
+
+/** `key` stays the same while an event's figures are revised. */
+export type DetectedEvent = Omit<MotionEvent, 'id' | 'index'> & { key: number };
+
+/** One movement as one sensor saw it. */
+export type Sighting = Omit<DetectedEvent, 'key'>;

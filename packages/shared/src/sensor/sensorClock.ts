@@ -1,0 +1,123 @@
+import { LIMITS } from '../contract/values';
+import { angularSpeedDps, AXES, MAX_GAP_MS, type Sample, SAMPLE_INTERVAL_MS } from './sample';
+
+/** A step up to this is believed at once; a longer one waits for the next packet to confirm it. */
+const TRUSTED_STEP_MS = 30;
+/** How far back a sensor may repeat itself after a reconnect. */
+const REPLAY_MS = 10_000;
+const REMEMBERED = 1024;
+/** Radio and buffering explain this much disagreement between the two clocks. */
+const MAX_DISAGREEMENT_MS = 2000;
+const UNTIMED_RESTART_MS = 1000;
+const DRIFT_WINDOW_MS = 5000;
+const DRIFT_TOLERANCE_MS = 20;
+const SAMPLES_PER_SLEWED_MS = 10;
+const CALM_DPS = 100;
+
+interface Received {
+    sample: Sample;
+    arrivedAt: number | null;
+}
+
+/** The signed step between two readings of a 32-bit counter, correct across its wrap. */
+const stepBetween = (from: Received, to: Received) => (to.sample.t - from.sample.t) | 0;
+const waitBetween = (from: Received, to: Received) => (to.arrivedAt ?? 0) - (from.arrivedAt ?? 0);
+const slotOf = (sample: Sample) => Math.floor(sample.t / SAMPLE_INTERVAL_MS) % REMEMBERED;
+
+/** Turns one sensor's counter into session time. Packets arrive in bunches, so arrival only anchors the counter. */
+export class SensorClock {
+    private last: Received | null = null;
+    private unconfirmed: Received | null = null;
+    private readonly recent = new Array<Sample | undefined>(REMEMBERED);
+    private windowStart = 0;
+    private leastDelay = Infinity;
+    private owedMs = 0;
+    private sinceSlew = 0;
+
+    constructor(
+        private readonly onSample: (sample: Sample) => void,
+        private time = -1
+    ) {}
+
+    /** `arrivedAt` is in session time, or null for a recording, which has only the counter to go by. */
+    push(sample: Sample, arrivedAt: number | null): void {
+        const received = { sample, arrivedAt };
+        const { last, unconfirmed } = this;
+        if (!last) return this.anchor(received, arrivedAt ?? 0);
+
+        const step = stepBetween(last, received);
+        if (step > 0 && step <= TRUSTED_STEP_MS)
+            return this.accept(received, this.time + step + this.driftCorrection(received, step));
+        if (step <= 0 && this.isRepeat(last, received)) return;
+        if (!unconfirmed || !this.confirms(unconfirmed, received)) {
+            this.unconfirmed = received;
+            return;
+        }
+        this.anchor(unconfirmed, this.timeAfterJump(last, unconfirmed));
+        this.push(sample, arrivedAt);
+    }
+
+    private isRepeat(last: Received, received: Received): boolean {
+        const back = -stepBetween(last, received);
+        if (back > REPLAY_MS) return false;
+        const { sample } = received;
+        const couldBeRestart = back > MAX_GAP_MS && sample.t <= REPLAY_MS + waitBetween(last, received);
+        if (!couldBeRestart) return true;
+        // A young counter looks the same restarted or repeated; only the readings tell which.
+        const seen = this.recent[slotOf(sample)];
+        return seen?.t === sample.t && AXES.every((axis) => seen[axis] === sample[axis]);
+    }
+
+    private confirms(jump: Received, next: Received): boolean {
+        const step = stepBetween(jump, next);
+        return step > 0 && (step <= MAX_GAP_MS || Math.abs(step - waitBetween(jump, next)) <= MAX_GAP_MS);
+    }
+
+    private timeAfterJump(last: Received, jump: Received): number {
+        const step = stepBetween(last, jump);
+        const byCounter = this.time + step;
+        if (jump.arrivedAt === null) return step > 0 && step < LIMITS.sessionMs ? byCounter : this.time + UNTIMED_RESTART_MS;
+        const keptCounting = step > 0 && (step <= MAX_GAP_MS || Math.abs(byCounter - jump.arrivedAt) <= MAX_DISAGREEMENT_MS);
+        return keptCounting ? byCounter : jump.arrivedAt;
+    }
+
+    /** The quickest packet of each window shows the clocks' true offset, which is then paid off a millisecond at a time. */
+    private driftCorrection({ sample, arrivedAt }: Received, step: number): number {
+        if (arrivedAt === null) return 0;
+        this.leastDelay = Math.min(this.leastDelay, arrivedAt - this.time - step);
+        if (arrivedAt - this.windowStart >= DRIFT_WINDOW_MS) {
+            this.owedMs = Math.abs(this.leastDelay) > DRIFT_TOLERANCE_MS ? Math.round(this.leastDelay) : 0;
+            this.windowStart = arrivedAt;
+            this.leastDelay = Infinity;
+        }
+        let correction = 0;
+        if (this.owedMs > MAX_DISAGREEMENT_MS && angularSpeedDps(sample) < CALM_DPS) {
+            // The counter stood still for a while. Catch up in one go, between movements.
+            correction = this.owedMs;
+            this.leastDelay = Infinity;
+        } else if (++this.sinceSlew >= SAMPLES_PER_SLEWED_MS) {
+            this.sinceSlew = 0;
+            correction = Math.sign(this.owedMs);
+        }
+        this.owedMs -= correction;
+        return correction;
+    }
+
+    private anchor(received: Received, time: number): void {
+        if (time - this.time > MAX_GAP_MS || !this.last) {
+            this.windowStart = received.arrivedAt ?? 0;
+            this.leastDelay = Infinity;
+            this.owedMs = 0;
+        }
+        this.accept(received, time);
+    }
+
+    private accept(received: Received, time: number): void {
+        this.last = received;
+        this.unconfirmed = null;
+        this.recent[slotOf(received.sample)] = received.sample;
+        this.time = Math.max(Math.round(time), this.time + 1);
+        const { ax, ay, az, gx, gy, gz } = received.sample;
+        this.onSample({ t: this.time, ax, ay, az, gx, gy, gz });
+    }
+}

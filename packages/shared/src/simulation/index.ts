@@ -1,0 +1,2 @@
+export * from './simulatedMotion';
+export type { Swing } from './movements';
