@@ -1,3 +1,31 @@
 import type { Dispatch } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { account } from '../../services/account/instance';
+import { sensors } from '../../services/sensors/instance';
+import { draftCleared } from '../sessionDraft/sessionDraftSlice';
+import { sensorsSlice } from './sensorsSlice';
 
-export function connectSensors(_dispatch: Dispatch): void {}
+const { radioChanged, sensorsChanged } = sensorsSlice.actions;
+
+export function connectSensors(dispatch: Dispatch): void {
+    dispatch(radioChanged(sensors.radio.get()));
+    sensors.radio.subscribe((radio) => dispatch(radioChanged(radio)));
+    sensors.sensors.subscribe((list) => dispatch(sensorsChanged(list)));
+
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') void sensors.wake();
+    });
+
+    let userId: string | null = null;
+    account.state.subscribe((state) => {
+        if (state.phase === 'ready') {
+            userId = state.userId;
+            void sensors.switchAccount(userId);
+        } else if (state.phase === 'signedOut') {
+            dispatch(draftCleared());
+            if (state.reason === 'deleted' && userId) void sensors.eraseAccount(userId);
+            // A recording outlives an expired sign-in, so its sensors must too.
+            else if (state.reason !== 'expired') void sensors.switchAccount(null);
+        }
+    });
+}

@@ -1,0 +1,1 @@
+export { SessionSetupScreen as default } from '../../src/components/devices/SessionSetupScreen';

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import type { Sensor } from '../../services/sensors/sensorFeed';
+import { MAX_SENSORS } from '../../services/sensors/sensorHub';
+import { selectRadio, selectSensors } from '../../state/sensors/sensorsSlice';
+import { useAppSelector } from '../../state/store';
+import { useAppTheme } from '../../styles/theme';
+import { ActionButton, Choice, EmptyState, Loading, Notice, Screen } from '../common';
+import { TYPE_OPTIONS } from './labels';
+import { PlayerChoice } from './PlayerChoice';
+import { RadioExplainer } from './RadioExplainer';
+import { SensorRow } from './SensorRow';
+import { SimulatorPanel } from './SimulatorPanel';
+import { StartButton } from './StartButton';
+import { useSensorScan } from './useSensorScan';
+import { useSessionDraft, type DraftController } from './useSessionDraft';
+
+const WHAT_TO_TRY = 'Check that the sensor is charged, switched on and close by, and that no other phone is connected to it.';
+
+export function DevicesScreen() {
+    const sensors = useAppSelector(selectSensors);
+    const radio = useAppSelector(selectRadio);
+    const scan = useSensorScan();
+    const draft = useSessionDraft();
+    const problem = radio === 'ready' || radio === 'unknown' ? null : radio;
+
+    return (
+        <Screen title="Devices" footer={problem ? undefined : <Footer draft={draft} />}>
+            {problem ? (
+                <RadioExplainer problem={problem} />
+            ) : (
+                <SensorList sensors={sensors} recording={draft.recording} {...scan} />
+            )}
+            {scan.focused ? <SimulatorPanel /> : null}
+        </Screen>
+    );
+}
+
+interface ListProps {
+    sensors: readonly Sensor[];
+    recording: boolean;
+    focused: boolean;
+    overdue: boolean;
+}
+
+function SensorList({ sensors, recording, focused, overdue }: ListProps) {
+    const color = useAppTheme().colors.onSurfaceVariant;
+    if (sensors.length === 0) {
+        return overdue ? (
+            <EmptyState icon="radar" title="No sensors found yet" message={WHAT_TO_TRY} />
+        ) : (
+            <Loading label="Looking for sensors" />
+        );
+    }
+
+    const inUse = sensors.filter(({ status }) => status !== 'available').length;
+    const full = inUse >= MAX_SENSORS;
+    const noneInRange = inUse === 0 && sensors.every(({ rssi }) => rssi === null);
+    return (
+        <>
+            <View style={styles.row}>
+                <Icon source="radar" size={18} color={color} />
+                <Text variant="bodyMedium" style={[styles.fill, { color }]}>
+                    {full ? `Up to ${MAX_SENSORS} sensors record together.` : 'Looking for sensors.'}{' '}
+                    {inUse > 0 ? 'Shake one to see which it is.' : 'Pick one to start.'}
+                </Text>
+            </View>
+            {sensors.map((sensor) => (
+                <SensorRow key={sensor.id} sensor={sensor} canConnect={!full} mountLocked={recording} visible={focused} />
+            ))}
+            {overdue && noneInRange ? <Notice tone="info">None of your sensors is in range. {WHAT_TO_TRY}</Notice> : null}
+        </>
+    );
+}
+
+function Footer({ draft }: { draft: DraftController }) {
+    return (
+        <>
+            {draft.isCoach && !draft.recording ? <PlayerChoice draft={draft} oneLine /> : null}
+            {draft.label && !draft.recording ? <Text numberOfLines={1}>Label: {draft.label}</Text> : null}
+            {draft.recording ? null : (
+                <View style={styles.row}>
+                    <View style={styles.fill}>
+                        <Choice
+                            label="Session type"
+                            hideLabel
+                            value={draft.type}
+                            options={TYPE_OPTIONS}
+                            onChange={(type) => draft.change({ type })}
+                        />
+                    </View>
+                    <ActionButton kind="text" onPress={() => router.navigate('/session/setup')}>
+                        Edit
+                    </ActionButton>
+                </View>
+            )}
+            <StartButton draft={draft} label="Start session" onPress={() => void draft.start()} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    fill: { flex: 1 },
+});

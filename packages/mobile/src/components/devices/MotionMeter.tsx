@@ -1,0 +1,50 @@
+import { angularSpeedDps, decodePacket } from '@cricket/shared/sensor';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sensors } from '../../services/sensors/instance';
+import { useAppTheme } from '../../styles/theme';
+
+// A shake of the hand should fill most of the bar.
+const FULL_DPS = 700;
+const REDRAW_MS = 50;
+const DECAY = 0.85;
+
+/** Shows how fast a sensor is turning, so that shaking one tells which row is its own. */
+export function MotionMeter({ sensorId, active }: { sensorId: string; active: boolean }) {
+    const { colors } = useAppTheme();
+    const [percent, setPercent] = useState(0);
+
+    useEffect(() => {
+        if (!active) return;
+        let peakDps = 0;
+        const unsubscribe = sensors.onPacket((id, packet) => {
+            const sample = id === sensorId ? decodePacket(packet) : null;
+            if (sample) peakDps = Math.max(peakDps, angularSpeedDps(sample));
+        });
+        const timer = setInterval(() => {
+            setPercent(Math.min(100, Math.floor((100 * peakDps) / FULL_DPS)));
+            peakDps *= DECAY;
+        }, REDRAW_MS);
+        return () => {
+            unsubscribe();
+            clearInterval(timer);
+        };
+    }, [sensorId, active]);
+
+    const shown = active ? percent : 0;
+    return (
+        <View
+            role="progressbar"
+            aria-label="Motion"
+            aria-valuenow={shown}
+            style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+        >
+            <View style={[styles.level, { width: `${shown}%`, backgroundColor: colors.primary }]} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: { height: 6, borderRadius: 3, overflow: 'hidden' },
+    level: { height: 6, minWidth: 6, borderRadius: 3 },
+});

@@ -1,0 +1,48 @@
+import { Platform } from 'react-native';
+import { openSettingsFor } from '../../services/sensors/systemSettings';
+import type { RadioProblem } from '../../services/sensors/transport';
+import { EmptyState, useToast } from '../common';
+
+const EXPLAINERS: Record<RadioProblem, { icon: string; title: string; message: string }> = {
+    off: {
+        icon: 'bluetooth-off',
+        title: 'Bluetooth is off',
+        message: Platform.select({
+            ios: 'Your sensors talk to this phone over Bluetooth. In Settings, go back to the first page, choose Bluetooth and turn it on.',
+            default: 'Your sensors talk to this phone over Bluetooth. Turn it on and they will appear here.',
+        }),
+    },
+    denied: {
+        icon: 'shield-lock-outline',
+        title: 'Bluetooth permission needed',
+        message: Platform.select({
+            android: 'To find your sensors, allow Nearby devices (Location on Android 11 and older) in this app’s permissions.',
+            default: 'To find your sensors, allow this app to use Bluetooth.',
+        }),
+    },
+    locationOff: {
+        icon: 'map-marker-off-outline',
+        title: 'Location is off',
+        message: 'This version of Android only finds Bluetooth sensors while Location is on. The app never reads where you are.',
+    },
+    unsupported: {
+        icon: 'bluetooth-off',
+        title: 'No Bluetooth here',
+        message: Platform.select({
+            web: 'Sessions are recorded in the phone app. Here you can read your history and insights.',
+            default: 'This device has no Bluetooth Low Energy, so it cannot record. You can still read your history and insights.',
+        }),
+    },
+};
+
+export function RadioExplainer({ problem }: { problem: RadioProblem }) {
+    const toast = useToast();
+    const openSettings = () =>
+        openSettingsFor(problem).catch(() => toast.show({ tone: 'error', message: 'Open Settings from your home screen.' }));
+    return (
+        <EmptyState
+            {...EXPLAINERS[problem]}
+            action={problem === 'unsupported' ? undefined : { label: 'Settings', onPress: openSettings }}
+        />
+    );
+}

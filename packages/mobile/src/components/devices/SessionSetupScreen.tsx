@@ -1,0 +1,73 @@
+import { LIMITS, textUpTo } from '@cricket/shared/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { object } from 'yup';
+import { selectSensors } from '../../state/sensors/sensorsSlice';
+import { useAppSelector } from '../../state/store';
+import { ActionButton, Choice, Field, Notice, Screen, Section } from '../common';
+import { MOUNT_LABELS, TYPE_OPTIONS } from './labels';
+import { PlayerChoice } from './PlayerChoice';
+import { SensorPill } from './SensorPill';
+import { StartButton } from './StartButton';
+import { useSessionDraft } from './useSessionDraft';
+
+const setupSchema = object({ label: textUpTo(LIMITS.labelLength).default('') });
+
+export function SessionSetupScreen() {
+    const draft = useSessionDraft();
+    const sensors = useAppSelector(selectSensors).filter(({ status }) => status !== 'available');
+    const { control, handleSubmit } = useForm({ resolver: yupResolver(setupSchema), values: { label: draft.label } });
+
+    return (
+        <Screen
+            title="Session setup"
+            footer={<StartButton draft={draft} label="Continue" onPress={handleSubmit(({ label }) => draft.start(label))} />}
+        >
+            <Section>
+                {draft.isCoach ? <PlayerChoice draft={draft} /> : null}
+                <Choice
+                    label="Session type"
+                    value={draft.type}
+                    options={TYPE_OPTIONS}
+                    onChange={(type) => draft.change({ type })}
+                />
+                <Field
+                    control={control}
+                    name="label"
+                    label="Label (optional)"
+                    placeholder="Evening nets"
+                    maxLength={LIMITS.labelLength}
+                    returnKeyType="done"
+                    // The draft holds the text, so it is still there after a visit to Devices.
+                    onChangeText={(label) => draft.change({ label })}
+                />
+            </Section>
+            <Section
+                title="Sensors"
+                action={
+                    <ActionButton kind="text" compact onPress={() => router.dismissTo('/devices')}>
+                        Devices
+                    </ActionButton>
+                }
+            >
+                {sensors.map((sensor) => (
+                    <View key={sensor.id} style={styles.sensor}>
+                        <Text variant="bodyMedium" style={styles.name}>
+                            {MOUNT_LABELS[sensor.mount]} · {sensor.name}
+                        </Text>
+                        <SensorPill sensor={sensor} />
+                    </View>
+                ))}
+                {draft.hasSensor ? null : <Notice tone="warning">Connect a sensor on Devices to start.</Notice>}
+            </Section>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    sensor: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    name: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { SensorPill } from './SensorPill';
+export { SimulatorPanel } from './SimulatorPanel';

@@ -1,0 +1,151 @@
+import type { Sample } from '@cricket/shared/sensor';
+import type { Clock } from '../../clock';
+import { ObservableValue, type Unsubscribe } from '../../observable';
+import {
+    NO_READINGS,
+    type Advertisement,
+    type Connection,
+    type ConnectionListener,
+    type RadioState,
+    type SensorTransport,
+} from '../transport';
+import { MockSensor, PACKET_EVERY_MS, type MockDevice } from './mockSensor';
+
+const DEVICES: MockDevice[] = [
+    { id: 'mock-4f2a', name: 'Mock sensor 4F2A', mount: 'bat', battery: 84, rssi: -52 },
+    { id: 'mock-91c0', name: 'Mock sensor 91C0', mount: 'wrist', battery: 51, rssi: -67 },
+    { id: 'mock-07be', name: 'Mock sensor 07BE', mount: 'forearm', battery: 14, rssi: -81 },
+];
+const FIRMWARE = '1.0.0-sim';
+const FIRST_ADVERTISEMENT_MS = 100;
+const ADVERTISE_EVERY_MS = 1000;
+const CONNECT_MS = 300;
+const STEADY_PLAY_EVERY_MS = 3000;
+const DROP_OUT_MS = 4000;
+// The first connected sensor reads a swing's full speed, and each further one this share of the one before.
+const FURTHER_SENSOR_SHARE = 0.85;
+
+export interface SimulatorActivity {
+    steadyPlay: boolean;
+    replaying: boolean;
+}
+
+/** Three simulated sensors, and the controls that the Simulator panel offers. */
+export class MockTransport implements SensorTransport {
+    readonly radio = new ObservableValue<RadioState>('ready');
+    readonly activity = new ObservableValue<SimulatorActivity>({ steadyPlay: false, replaying: false });
+
+    private readonly sensors = DEVICES.map((device, index) => new MockSensor(device, index + 1));
+    private ticking = false;
+    private nextStrokeAt = 0;
+    private strokes = 0;
+
+    constructor(private readonly clock: Clock) {}
+
+    owns(id: string): boolean {
+        return DEVICES.some((device) => device.id === id);
+    }
+
+    async checkRadio(): Promise<void> {}
+
+    scan(onFound: (advertisement: Advertisement) => void): Unsubscribe {
+        const advertise = () => {
+            cancel = this.clock.after(ADVERTISE_EVERY_MS, advertise);
+            for (const sensor of this.sensors) {
+                const { id, name } = sensor.device;
+                if (!sensor.listener && this.inReach(sensor)) onFound({ id, name, rssi: this.rssiOf(sensor) });
+            }
+        };
+        let cancel = this.clock.after(FIRST_ADVERTISEMENT_MS, advertise);
+        return () => cancel();
+    }
+
+    connect(id: string, listener: ConnectionListener): Connection {
+        const sensor = this.sensors.find(({ device }) => device.id === id);
+        const cancel = this.clock.after(CONNECT_MS, () => {
+            if (!sensor || !this.inReach(sensor)) return listener.onClosed();
+            sensor.attach(listener, this.clock.monotonic());
+            if (!this.ticking) this.tick();
+        });
+        return {
+            read: async () =>
+                sensor?.listener === listener
+                    ? { battery: sensor.device.battery, rssi: this.rssiOf(sensor), firmware: FIRMWARE }
+                    : NO_READINGS,
+            close: () => {
+                cancel();
+                if (sensor?.listener === listener) sensor.detach();
+            },
+        };
+    }
+
+    swing(peakDps = 1200, durationMs = 150): void {
+        this.connected().forEach(({ motion }, index) => {
+            motion.swing({ peakDps: peakDps * FURTHER_SENSOR_SHARE ** index, durationMs });
+        });
+    }
+
+    shortBurst(): void {
+        this.swing(1200, 50);
+    }
+
+    setSteadyPlay(steadyPlay: boolean): void {
+        this.nextStrokeAt = this.clock.monotonic();
+        this.activity.set({ ...this.activity.get(), steadyPlay });
+    }
+
+    /** The connected sensors go silent with their links still up. */
+    dropOut(ms = DROP_OUT_MS): void {
+        for (const sensor of this.connected()) sensor.silentUntil = this.clock.monotonic() + ms;
+    }
+
+    setRadio(state: RadioState): void {
+        for (const sensor of state === 'ready' ? [] : this.connected()) {
+            const { listener } = sensor;
+            sensor.detach();
+            listener?.onClosed();
+        }
+        this.radio.set(state);
+    }
+
+    /** Plays a recording through the first connected sensor, in real time. */
+    replay(recording: readonly Sample[]): void {
+        this.stopReplay();
+        this.connected()[0]?.replay(recording);
+        this.activity.set({ steadyPlay: false, replaying: this.sensors.some((sensor) => sensor.replaying) });
+    }
+
+    stopReplay(): void {
+        for (const sensor of this.sensors) sensor.replay([]);
+    }
+
+    private tick(): void {
+        const now = this.clock.monotonic();
+        for (const sensor of this.connected()) sensor.sendDue(now);
+
+        const activity = this.activity.get();
+        if (activity.steadyPlay && now >= this.nextStrokeAt) {
+            this.nextStrokeAt = now + STEADY_PLAY_EVERY_MS;
+            // An uneven step through the sine gives varied speeds that are the same on every run.
+            this.swing(1200 + 220 * Math.sin(2.4 * this.strokes++));
+        }
+        if (activity.replaying && !this.sensors.some((sensor) => sensor.replaying)) {
+            this.activity.set({ ...activity, replaying: false });
+        }
+
+        this.ticking = this.connected().length > 0;
+        if (this.ticking) this.clock.after(PACKET_EVERY_MS, () => this.tick());
+    }
+
+    private connected(): MockSensor[] {
+        return this.sensors.filter((sensor) => sensor.listener);
+    }
+
+    private inReach(sensor: MockSensor): boolean {
+        return this.radio.get() === 'ready' && this.clock.monotonic() >= sensor.silentUntil;
+    }
+
+    private rssiOf({ device }: MockSensor): number {
+        return device.rssi + Math.round(2 * Math.sin(this.clock.monotonic() / 3000 + device.battery));
+    }
+}
