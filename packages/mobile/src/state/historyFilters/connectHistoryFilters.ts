@@ -1,3 +1,29 @@
+import { SESSION_TYPES } from '@cricket/shared/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Dispatch } from '@reduxjs/toolkit';
+import { object, string } from 'yup';
+import { store } from '../store';
+import { filtersChanged, selectHistoryFilters } from './historyFiltersSlice';
 
-export function connectHistoryFilters(_dispatch: Dispatch): void {}
+const STORAGE_KEY = 'historyFilters';
+
+const day = string().matches(/^\d{4}-\d\d-\d\d$/);
+const storedFilters = object({ type: string().oneOf(SESSION_TYPES), fromDay: day, toDay: day });
+
+/** Filters are a convenience: if they cannot be read or kept, History opens unfiltered. */
+const carryOn = () => undefined;
+
+export function connectHistoryFilters(dispatch: Dispatch): void {
+    let saved = selectHistoryFilters(store.getState());
+
+    AsyncStorage.getItem(STORAGE_KEY)
+        .then((text) => text && dispatch(filtersChanged(storedFilters.validateSync(JSON.parse(text), { stripUnknown: true }))))
+        .catch(carryOn);
+
+    store.subscribe(() => {
+        const filters = selectHistoryFilters(store.getState());
+        if (filters === saved) return;
+        saved = filters;
+        AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(filters)).catch(carryOn);
+    });
+}

@@ -1,0 +1,1 @@
+export { PlayerHistoryScreen as default } from '../../src/components/history/PlayerHistoryScreen';

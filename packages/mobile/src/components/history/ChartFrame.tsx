@@ -1,0 +1,29 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
+import { fonts, useAppTheme } from '../../styles/theme';
+
+interface Props {
+    height: number;
+    children(frame: { width: number; height: number; theme: CartesianChartTheme }): ReactNode;
+}
+
+/** Gives a chart its measured size and the app's colours and font. */
+export function ChartFrame({ height, children }: Props) {
+    const { colors } = useAppTheme();
+    const [width, setWidth] = useState(0);
+    const theme: CartesianChartTheme = {
+        background: colors.surface,
+        plotBackground: colors.surface,
+        grid: colors.outlineVariant,
+        axis: colors.outlineVariant,
+        text: colors.onSurface,
+        mutedText: colors.onSurfaceVariant,
+        typography: { fontFamily: fonts.regular, axisLabelSize: 12, legendLabelSize: 12 },
+    };
+    return (
+        <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+            {width > 0 && children({ width, height, theme })}
+        </View>
+    );
+}

@@ -1,0 +1,37 @@
+import type { LocalSession } from '../../db/sessionTypes';
+import { selectProfile } from '../../state/account/accountSlice';
+import { useAppSelector } from '../../state/store';
+import { Tag } from '../common';
+
+/** A session that a coach recorded and the server refused, so the player does not have it. */
+export const isUndelivered = (session: LocalSession, viewerId: string | undefined): boolean =>
+    !session.stored && session.syncState === 'failed' && session.playerId !== viewerId;
+
+export function SyncBadge({ session }: { session: LocalSession }) {
+    const viewerId = useAppSelector(selectProfile)?.id;
+    if (isUndelivered(session, viewerId))
+        return (
+            <Tag tone="error" icon="alert-circle-outline">
+                Not delivered
+            </Tag>
+        );
+    if (!session.stored)
+        return (
+            <Tag tone="warning" icon="cloud-off-outline">
+                not synced
+            </Tag>
+        );
+    if (session.syncState === 'failed')
+        return (
+            <Tag tone="error" icon="alert-circle-outline">
+                Upload failed
+            </Tag>
+        );
+    if (session.syncState !== 'synced')
+        return (
+            <Tag tone="neutral" icon="cloud-upload-outline">
+                Uploading
+            </Tag>
+        );
+    return null;
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
+import { sync } from '../../services/sync/instance';
+import { selectProfile } from '../../state/account/accountSlice';
+import { useAppSelector } from '../../state/store';
+import { fonts } from '../../styles/theme';
+import { ActionButton, Screen } from '../common';
+import { RosterList } from '../players/RosterList';
+import { SyncPill } from '../sync/SyncPill';
+import { LatestSessionCard } from './LatestSessionCard';
+import { PlayerDashboard } from './PlayerDashboard';
+
+export function HomeScreen() {
+    const profile = useAppSelector(selectProfile);
+    const startRoute = useNextSessionRoute();
+    if (!profile) return null;
+
+    return (
+        <Screen onRefresh={() => sync.refresh()}>
+            <View style={styles.greeting}>
+                <Text variant="headlineSmall" numberOfLines={2} style={styles.name}>{`Hello, ${profile.displayName}`}</Text>
+                <SyncPill />
+            </View>
+            <ActionButton kind="filled" icon="play" onPress={() => router.push(startRoute)}>
+                Start session
+            </ActionButton>
+            <View style={styles.shortcuts}>
+                <View style={styles.shortcut}>
+                    <ActionButton kind="tonal" icon="bluetooth" onPress={() => router.push('/devices')}>
+                        Devices
+                    </ActionButton>
+                </View>
+                <View style={styles.shortcut}>
+                    <ActionButton kind="tonal" icon="history" onPress={() => router.navigate('/history')}>
+                        History
+                    </ActionButton>
+                </View>
+            </View>
+            <LatestSessionCard profile={profile} />
+            {profile.role === 'coach' ? (
+                <>
+                    <Text variant="titleMedium" role="heading">
+                        Your players
+                    </Text>
+                    <RosterList />
+                </>
+            ) : (
+                <PlayerDashboard profile={profile} />
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    greeting: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    name: { flex: 1, fontFamily: fonts.semibold },
+    shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+    shortcut: { flex: 1, minWidth: 136 },
+});

@@ -1,0 +1,63 @@
+import type { UserProfile } from '@cricket/shared/contract';
+import { router } from 'expo-router';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSessionsQuery } from '../../state/sessions/sessionQueries';
+import { Loading, Section, Tag } from '../common';
+import { Caption } from '../history/Caption';
+import { ReadFailure } from '../history/ReadFailure';
+import { SessionStats } from '../history/SessionStats';
+import { durationText, TYPE_WORDS, whenText } from '../history/sessionText';
+import { SyncBadge } from '../history/SyncBadge';
+
+export function LatestSessionCard({ profile }: { profile: UserProfile }) {
+    const isCoach = profile.role === 'coach';
+    const query = useSessionsQuery({ ...(isCoach ? { recordedByMe: true } : { playerId: profile.id }), limit: 1 });
+    if (query.isError) return <ReadFailure onRetry={query.refetch} />;
+    if (!query.data) return <Loading label="Loading sessions" />;
+
+    const [session] = query.data;
+    if (!session) {
+        return (
+            <Section title="No sessions yet">
+                <Caption>
+                    {isCoach
+                        ? 'Link a player and connect a sensor to record their first net.'
+                        : 'Put a sensor on your bat, wrist or forearm, and record your first net.'}
+                </Caption>
+            </Section>
+        );
+    }
+
+    const details = [isCoach && session.playerName, session.label, whenText(session), durationText(session.durationSec)];
+    return (
+        <Pressable
+            testID="latest-session"
+            role="button"
+            onPress={() => router.push(`/session/${session.id}`)}
+            style={({ pressed }) => pressed && styles.pressed}
+        >
+            <Section
+                title="Latest session"
+                action={
+                    <View style={styles.tags}>
+                        <SyncBadge session={session} />
+                        {session.hasUnreadNote && (
+                            <Tag tone="info" icon="message-text-outline">
+                                New note
+                            </Tag>
+                        )}
+                        <Tag tone="primary">{TYPE_WORDS[session.type].name}</Tag>
+                    </View>
+                }
+            >
+                <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+                <SessionStats session={session} />
+            </Section>
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    pressed: { opacity: 0.7 },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end', gap: 4 },
+});

@@ -1,0 +1,83 @@
+import type { Insight, InsightKind } from '@cricket/shared/contract';
+import { router } from 'expo-router';
+import moment from 'moment';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import type { LocalSession } from '../../db/sessionTypes';
+import { useAppTheme } from '../../styles/theme';
+import { Section } from '../common';
+import { Caption } from '../history/Caption';
+import { titleOf, whenText } from '../history/sessionText';
+
+const KINDS = {
+    strength: { title: 'Strength', icon: 'trending-up', tone: 'success' },
+    improvement: { title: 'To improve', icon: 'target', tone: 'warning' },
+    injury_risk: { title: 'Injury risk', icon: 'alert', tone: 'error' },
+} as const satisfies Record<InsightKind, object>;
+
+interface Props {
+    insight: Insight;
+    /** Sessions at hand, to name the card's sources by. */
+    sessions: LocalSession[];
+    /** Goes where the card's date would. */
+    caption?: string;
+}
+
+export function InsightCard({ insight, sessions, caption }: Props) {
+    const { tones } = useAppTheme();
+    const [open, setOpen] = useState(false);
+    const { title, icon, tone } = KINDS[insight.kind];
+    const count = insight.sessionIds.length;
+
+    const nameOf = (id: string) => {
+        const session = sessions.find((candidate) => candidate.id === id);
+        return session ? `${titleOf(session)} · ${whenText(session)}` : 'Earlier session';
+    };
+
+    return (
+        <View testID={`insight-${insight.kind}`}>
+            <Section>
+                <View style={styles.heading}>
+                    <Icon source={icon} size={20} color={tones[tone].text} />
+                    <Text variant="titleSmall" role="heading" style={[styles.grow, { color: tones[tone].text }]}>
+                        {title}
+                    </Text>
+                    <Caption>{caption ?? moment(insight.createdAt).format('D MMM')}</Caption>
+                </View>
+                <Text variant="bodyMedium">{insight.text}</Text>
+                <View style={styles.sources}>
+                    {count > 1 && (
+                        <SourceLink label={`Based on ${count} sessions`} expanded={open} onPress={() => setOpen(!open)} />
+                    )}
+                    {(open || count === 1) &&
+                        insight.sessionIds.map((id) => (
+                            <SourceLink key={id} label={nameOf(id)} onPress={() => router.push(`/session/${id}`)} />
+                        ))}
+                </View>
+            </Section>
+        </View>
+    );
+}
+
+function SourceLink({ label, expanded, onPress }: { label: string; expanded?: boolean; onPress(): void }) {
+    const { colors } = useAppTheme();
+    const toggleIcon = expanded ? 'chevron-up' : 'chevron-down';
+    return (
+        <TouchableRipple role="button" aria-label={label} aria-expanded={expanded} onPress={onPress}>
+            <View style={[styles.link, { borderColor: colors.outlineVariant }]}>
+                <Text variant="labelLarge" style={[styles.grow, { color: colors.primary }]}>
+                    {label}
+                </Text>
+                <Icon source={expanded === undefined ? 'chevron-right' : toggleIcon} size={20} color={colors.primary} />
+            </View>
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    grow: { flex: 1 },
+    sources: { marginBottom: -12 },
+    link: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 48, borderTopWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,54 @@
+import { LIMITS } from '@cricket/shared/contract';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Text } from 'react-native-paper';
+import { Section } from '../common';
+import { Caption } from '../history/Caption';
+
+export function MissedDeliveries({ count, onChange }: { count: number; onChange(count: number): Promise<boolean> }) {
+    // Taps can come faster than the saved count returns, so each builds on the one before.
+    const asked = useRef<number | null>(null);
+    if (asked.current === count) asked.current = null;
+
+    const step = async (by: number) => {
+        asked.current = Math.min(LIMITS.missedDeliveries, Math.max(0, (asked.current ?? count) + by));
+        if (!(await onChange(asked.current))) asked.current = null;
+    };
+
+    return (
+        <Section
+            title="Missed deliveries"
+            action={
+                <View style={styles.stepper}>
+                    <IconButton
+                        icon="minus"
+                        mode="outlined"
+                        accessibilityLabel="Remove a missed delivery"
+                        disabled={count === 0}
+                        onPress={() => step(-1)}
+                        style={styles.button}
+                    />
+                    <Text variant="titleMedium" testID="missed-deliveries" aria-live="polite" style={styles.count}>
+                        {count}
+                    </Text>
+                    <IconButton
+                        icon="plus"
+                        mode="outlined"
+                        accessibilityLabel="Add a missed delivery"
+                        disabled={count >= LIMITS.missedDeliveries}
+                        onPress={() => step(1)}
+                        style={styles.button}
+                    />
+                </View>
+            }
+        >
+            <Caption>Balls that the sensor did not see. They count towards workload, not speeds.</Caption>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    stepper: { flexDirection: 'row', alignItems: 'center' },
+    button: { width: 48, height: 48, borderRadius: 24, margin: 0 },
+    count: { minWidth: 40, textAlign: 'center' },
+});

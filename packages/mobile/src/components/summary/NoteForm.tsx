@@ -1,0 +1,47 @@
+import { LIMITS, noteSchema } from '@cricket/shared/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useAttempt } from '../../hooks/useAttempt';
+import { sync } from '../../services/sync/instance';
+import { ActionButton, Field, FormModal, Notice, useConfirm } from '../common';
+import { Caption } from '../history/Caption';
+
+const resolver = yupResolver(noteSchema.pick(['text']));
+
+export function NoteForm({ sessionId, onClose }: { sessionId: string; onClose(): void }) {
+    const confirm = useConfirm();
+    const { attempt, busy, failure } = useAttempt('The note could not be saved. Try again.');
+    const { control, handleSubmit, watch } = useForm({ resolver, defaultValues: { text: '' } });
+    const typed = watch('text');
+
+    const save = handleSubmit(async ({ text }) => {
+        if (await attempt(() => sync.addNote(sessionId, text))) onClose();
+    });
+
+    const cancel = async () => {
+        const question = {
+            title: 'Discard this note?',
+            message: 'What you typed will be lost.',
+            confirmLabel: 'Discard',
+            cancelLabel: 'Keep writing',
+        };
+        if (!typed.trim() || (await confirm({ ...question, destructive: true }))) onClose();
+    };
+
+    return (
+        <FormModal visible title="New note" onDismiss={cancel}>
+            <Field control={control} name="text" label="Note" multiline autoFocus numberOfLines={4} style={styles.text} />
+            <Caption>{`${[...typed].length} of ${LIMITS.noteLength}. The player and their coaches can read it.`}</Caption>
+            {failure && <Notice tone="error">{failure}</Notice>}
+            <ActionButton kind="filled" loading={busy} onPress={save}>
+                Save note
+            </ActionButton>
+            <ActionButton kind="text" onPress={cancel}>
+                Cancel
+            </ActionButton>
+        </FormModal>
+    );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 112 } });

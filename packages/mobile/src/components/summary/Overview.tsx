@@ -1,0 +1,47 @@
+import type { MotionEvent, Units } from '@cricket/shared/contract';
+import { formatAngle, formatOvers, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
+import type { LocalSession } from '../../db/sessionTypes';
+import { Notice, Section } from '../common';
+import { Caption } from '../history/Caption';
+import { SessionStats } from '../history/SessionStats';
+import { clockText, countText, durationText, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
+import { SyncBadge } from '../history/SyncBadge';
+
+interface Props {
+    session: LocalSession;
+    best: MotionEvent | null;
+    units: Units;
+    isOwn: boolean;
+}
+
+export function Overview({ session, best, units, isOwn }: Props) {
+    const { name, one } = TYPE_WORDS[session.type];
+    const details = [!isOwn && session.playerName, session.label && name, whenText(session), durationText(session.durationSec)];
+    const deliveries = session.eventCount + session.missedDeliveries;
+    const losses = session.signalLoss.filter((loss) => loss.lostSec > 0);
+
+    return (
+        <>
+            <Section title={titleOf(session)} action={<SyncBadge session={session} />}>
+                <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+                <SessionStats session={session} withPlane />
+                {session.type === 'bowling' && deliveries > 0 && (
+                    <Caption>{`${countText(session)} · ${formatOvers(deliveries)} overs`}</Caption>
+                )}
+                {session.softCount > 0 && <Caption>{`${countText(session)}. Soft shots stay out of the averages.`}</Caption>}
+                {best && (
+                    <Caption>
+                        {`Best ${one}: ${formatSpeed(best.peakSpeedKmh, units, best.clipped)} ${UNIT_LABEL[units]} at ${clockText(best.t)}, plane ${formatAngle(best.planeAngleDeg)}`}
+                    </Caption>
+                )}
+                {session.clippedCount > 0 && <Caption>≥ marks a swing faster than the sensor can measure.</Caption>}
+                {isOwn && !!session.recordedByName && <Caption>{`Recorded by ${session.recordedByName}`}</Caption>}
+            </Section>
+            {losses.map(({ sensorId, mount, lostSec }) => (
+                <Notice key={sensorId} tone="warning">
+                    {`The ${mount} sensor had no signal for ${durationText(lostSec)}. Swings in that time may be missing.`}
+                </Notice>
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import type { LocalSession } from '../../db/sessionTypes';
+import { useAttempt } from '../../hooks/useAttempt';
+import { sync } from '../../services/sync/instance';
+import { useInsightsQuery } from '../../state/sessions/sessionQueries';
+import { useAppSelector } from '../../state/store';
+import { selectSync } from '../../state/sync/syncSlice';
+import { ActionButton, Notice } from '../common';
+import { Caption } from '../history/Caption';
+import { TYPE_WORDS } from '../history/sessionText';
+import { InsightCards } from '../insights/InsightCards';
+
+function whyUnavailable(session: LocalSession, online: boolean): string | null {
+    if (!online) return 'You are offline. Insights need a connection.';
+    if (!session.stored) return 'Insights are available once this session has reached the server.';
+    if (!session.eventCount) return `Insights need at least one ${TYPE_WORDS[session.type].one}.`;
+    return null;
+}
+
+export function SessionInsights({ session, canAsk }: { session: LocalSession; canAsk: boolean }) {
+    const online = useAppSelector((state) => selectSync(state).online);
+    const { attempt, busy, failure } = useAttempt('The insights could not be fetched. Try again.');
+    const [nothingFound, setNothingFound] = useState(false);
+    const { data = [] } = useInsightsQuery(session.playerId);
+    const cards = data.filter((card) => card.source === 'model' && card.sessionIds[0] === session.id);
+    const reason = whyUnavailable(session, online);
+
+    const ask = () => attempt(async () => setNothingFound((await sync.requestInsights(session.id)).length === 0));
+
+    return (
+        <>
+            {canAsk && (
+                <ActionButton kind="tonal" icon="lightbulb-outline" disabled={!!reason} loading={busy} onPress={ask}>
+                    Get insights
+                </ActionButton>
+            )}
+            {canAsk && reason && <Caption>{reason}</Caption>}
+            {failure && <Notice tone="error">{failure}</Notice>}
+            {nothingFound && <Notice tone="info">Nothing stands out yet. Ask again after a few more sessions.</Notice>}
+            <InsightCards playerId={session.playerId} cards={cards} />
+        </>
+    );
+}

@@ -1,0 +1,37 @@
+import type { EventStatus, MotionEvent } from '@cricket/shared/contract';
+
+export interface NumberedEvent {
+    event: MotionEvent;
+    /** Its place among the counted events, or null when it does not count. */
+    number: number | null;
+}
+
+export interface EventBar {
+    label: string;
+    value: number;
+}
+
+export function numberEvents(events: readonly MotionEvent[]): NumberedEvent[] {
+    let counted = 0;
+    return events.map((event) => ({ event, number: event.status === 'counted' ? ++counted : null }));
+}
+
+/** What one tap makes of an event. A soft shot comes back soft; anything else comes back counted. */
+export function toggledStatus({ status, detectedStatus }: Pick<MotionEvent, 'status' | 'detectedStatus'>): EventStatus {
+    if (status !== 'setAside') return 'setAside';
+    return detectedStatus === 'soft' ? 'soft' : 'counted';
+}
+
+export const wasRunning = ({ status, detectedStatus = status }: Pick<MotionEvent, 'status' | 'detectedStatus'>): boolean =>
+    detectedStatus === 'setAside';
+
+/** Joins neighbours so that a long session fits the chart. Each bar is labelled with the number of its first event. */
+export function toBars(values: readonly (number | null)[], mostBars: number, combine: (group: number[]) => number) {
+    const perBar = Math.max(1, Math.ceil(values.length / mostBars));
+    const bars: EventBar[] = [];
+    for (let start = 0; start < values.length; start += perBar) {
+        const group = values.slice(start, start + perBar).filter((value) => value !== null);
+        if (group.length) bars.push({ label: String(start + 1), value: combine(group) });
+    }
+    return { bars, perBar };
+}

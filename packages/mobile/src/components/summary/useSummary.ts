@@ -1,0 +1,63 @@
+import type { MotionEvent, SessionEdit } from '@cricket/shared/contract';
+import { bestEvent } from '@cricket/shared/training';
+import { router } from 'expo-router';
+import { useCallback, useEffect, useMemo } from 'react';
+import type { LocalSession } from '../../db/sessionTypes';
+import { sync } from '../../services/sync/instance';
+import { useConfirm, useToast } from '../common';
+import { isUndelivered } from '../history/SyncBadge';
+import { numberEvents, toggledStatus } from './eventRules';
+
+const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));
+
+export function useSummary(session: LocalSession, events: MotionEvent[] | null, viewerId: string) {
+    const confirm = useConfirm();
+    const { show } = useToast();
+    const { id, hasUnreadNote } = session;
+    const isOwn = session.playerId === viewerId;
+    const undelivered = isUndelivered(session, viewerId);
+
+    useEffect(() => {
+        // If this fails the note stays marked as new, which is harmless.
+        if (hasUnreadNote) sync.markNotesRead(id).catch(() => undefined);
+    }, [id, hasUnreadNote]);
+
+    const edit = useCallback(
+        async (change: SessionEdit) => {
+            try {
+                await sync.editSession(id, change);
+                return true;
+            } catch {
+                show({ tone: 'error', message: 'The correction could not be saved. Try again.' });
+                return false;
+            }
+        },
+        [id, show]
+    );
+
+    const toggle = useCallback((event: MotionEvent) => edit({ eventStatus: { [event.id]: toggledStatus(event) } }), [edit]);
+
+    const remove = async () => {
+        const message = isOwn
+            ? 'Its figures, notes and insights are removed from all your devices. This cannot be undone.'
+            : `${session.playerName} never received it, and this phone has the only copy.`;
+        if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
+        try {
+            await sync.deleteSession(id);
+            leaveSummary();
+            show({ tone: 'success', message: 'Session deleted' });
+        } catch {
+            show({ tone: 'error', message: 'The session could not be deleted. Try again.' });
+        }
+    };
+
+    return {
+        isOwn,
+        undelivered,
+        rows: useMemo(() => numberEvents(events ?? []), [events]),
+        best: useMemo(() => bestEvent(events ?? []), [events]),
+        toggle: isOwn ? toggle : undefined,
+        setMissed: isOwn && session.type === 'bowling' ? (missedDeliveries: number) => edit({ missedDeliveries }) : undefined,
+        remove: isOwn || undelivered ? remove : undefined,
+    };
+}
