@@ -27,3 +27,6 @@ export class ApiError extends Error {
         return status === undefined || status >= 500 || status === 408 || status === 429;
     }
 }
+
+export const hasCode = (error: unknown, ...codes: ApiErrorCode[]): error is ApiError =>
+    error instanceof ApiError && codes.includes(error.code);

@@ -8,8 +8,10 @@ export const accountSlice = createSlice({
     selectors: {
         selectAccount: (account) => account,
         selectProfile: (account) => (account.phase === 'ready' ? account.profile : null),
+        selectEmail: (account) => ('email' in account ? account.email : ''),
+        selectSignOutReason: (account) => (account.phase === 'signedOut' ? account.reason : null),
         selectUnits: (account) => (account.phase === 'ready' ? account.profile.units : 'kmh'),
     },
 });
 
-export const { selectAccount, selectProfile, selectUnits } = accountSlice.selectors;
+export const { selectAccount, selectProfile, selectEmail, selectSignOutReason, selectUnits } = accountSlice.selectors;

@@ -1,0 +1,44 @@
+import { signInSchema } from '@cricket/shared/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { account } from '../../services/account/instance';
+import { selectSignOutReason } from '../../state/account/accountSlice';
+import { useAppSelector } from '../../state/store';
+import { ActionButton, Notice } from '../common';
+import { AuthPanel } from './AuthPanel';
+import { EmailField, PasswordField } from './CredentialFields';
+import { SubmitButton } from './SubmitButton';
+import { useSubmit } from './useSubmit';
+
+export function SignInScreen() {
+    const expired = useAppSelector(selectSignOutReason) === 'expired';
+    const form = useForm({ resolver: yupResolver(signInSchema), defaultValues: { email: '', password: '' } });
+    const submission = useSubmit(form, (credentials) => account.signIn(credentials));
+    const { control } = form;
+    return (
+        <AuthPanel
+            title="Welcome back"
+            subtitle="Carry on from your last session."
+            links={
+                <>
+                    <ActionButton kind="text" onPress={() => router.push('/reset')}>
+                        Forgot password?
+                    </ActionButton>
+                    <ActionButton kind="text" onPress={() => router.replace('/sign-up')}>
+                        New here? Sign up
+                    </ActionButton>
+                </>
+            }
+        >
+            {expired ? (
+                <Notice tone="info">
+                    You were signed out. Your sessions are still on this phone, and sync once you are back in.
+                </Notice>
+            ) : null}
+            <EmailField control={control} name="email" returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
+            <PasswordField control={control} name="password" returnKeyType="go" onSubmitEditing={submission.submit} />
+            <SubmitButton submission={submission}>Sign in</SubmitButton>
+        </AuthPanel>
+    );
+}

@@ -1,0 +1,46 @@
+import { type Control, useWatch } from 'react-hook-form';
+import { ChoiceField } from '../auth/ChoiceField';
+import { Hint } from '../auth/Hint';
+import { ROLE_OPTIONS } from '../auth/roleOptions';
+import { Field } from '../common';
+import { bowls, type ProfileFormValues } from './profileFormValues';
+
+const SIDE_OPTIONS = [
+    { value: 'left', label: 'Left' },
+    { value: 'right', label: 'Right' },
+];
+
+const SKILL_OPTIONS = [
+    { value: 'batting', label: 'Batting' },
+    { value: 'bowling', label: 'Bowling' },
+    { value: 'allround', label: 'All-round' },
+];
+
+export function ProfileFields({ control, choosesRole }: { control: Control<ProfileFormValues>; choosesRole?: boolean }) {
+    const [role, primarySkill] = useWatch({ control, name: ['role', 'primarySkill'] });
+    return (
+        <>
+            <Field control={control} name="displayName" label="Display name" autoComplete="name" autoCapitalize="words" />
+            {choosesRole ? (
+                <>
+                    <ChoiceField control={control} name="role" label="Role" options={ROLE_OPTIONS} />
+                    <Hint>
+                        Your role is fixed once saved.{' '}
+                        {role === 'player'
+                            ? 'Players get an invite code for their coach, in Settings.'
+                            : 'Coaches link players by their invite codes.'}
+                    </Hint>
+                </>
+            ) : null}
+            <ChoiceField control={control} name="battingHand" label="Batting hand" options={SIDE_OPTIONS} />
+            <ChoiceField control={control} name="bowlingArm" label="Bowling arm" options={SIDE_OPTIONS} />
+            <ChoiceField control={control} name="primarySkill" label="Primary skill" options={SKILL_OPTIONS} />
+            {bowls({ role, primarySkill }) ? (
+                <>
+                    <Field control={control} name="usualWeeklyOvers" label="Overs in a usual week" inputMode="decimal" />
+                    <Hint>Optional. Your workload is compared with this until you have four weeks of sessions.</Hint>
+                </>
+            ) : null}
+        </>
+    );
+}

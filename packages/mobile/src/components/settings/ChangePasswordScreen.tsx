@@ -1,0 +1,47 @@
+import { passwordChangeSchema } from '@cricket/shared/contract';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { account } from '../../services/account/instance';
+import { PasswordField } from '../auth/CredentialFields';
+import { Hint } from '../auth/Hint';
+import { SubmitButton } from '../auth/SubmitButton';
+import { useSubmit } from '../auth/useSubmit';
+import { Screen, Section, useToast } from '../common';
+
+export function ChangePasswordScreen() {
+    const toast = useToast();
+    const form = useForm({ resolver: yupResolver(passwordChangeSchema), defaultValues: { currentPassword: '', password: '' } });
+    const submission = useSubmit(
+        form,
+        async (change) => {
+            await account.changePassword(change);
+            toast.show({ tone: 'success', message: 'Password changed' });
+            router.dismissTo('/settings');
+        },
+        { wrong_password: 'currentPassword' }
+    );
+    return (
+        <Screen title="Change password">
+            <Section>
+                <PasswordField
+                    control={form.control}
+                    name="currentPassword"
+                    label="Current password"
+                    returnKeyType="next"
+                    onSubmitEditing={() => form.setFocus('password')}
+                />
+                <PasswordField
+                    control={form.control}
+                    name="password"
+                    label="New password"
+                    isNew
+                    returnKeyType="go"
+                    onSubmitEditing={submission.submit}
+                />
+                <Hint>You stay signed in here, and are signed out on your other phones.</Hint>
+                <SubmitButton submission={submission}>Save password</SubmitButton>
+            </Section>
+        </Screen>
+    );
+}

@@ -1,0 +1,59 @@
+import type { NamedLink } from '@cricket/shared/contract';
+import moment from 'moment';
+import { account } from '../../services/account/instance';
+import { sync } from '../../services/sync/instance';
+import { useLinksQuery } from '../../state/links/linkQueries';
+import { Hint } from '../auth/Hint';
+import { ActionButton, Notice, Section, useConfirm } from '../common';
+import { SettingsRow } from './SettingsRow';
+import { useAction } from './useAction';
+
+function CoachRow({ link }: { link: NamedLink }) {
+    const confirm = useConfirm();
+    const { busy, run } = useAction();
+
+    const revoke = async () => {
+        const agreed = await confirm({
+            title: `Unlink ${link.displayName}?`,
+            message: 'They will no longer see your sessions. Your invite code changes, so they cannot use it again.',
+            confirmLabel: 'Revoke access',
+            destructive: true,
+        });
+        if (!agreed) return;
+        await run(() => sync.revokeLink(link.id));
+        await account.syncProfile();
+    };
+
+    return (
+        <SettingsRow
+            icon="whistle-outline"
+            title={link.displayName}
+            detail={`Since ${moment(link.createdAt).format('D MMM YYYY')}`}
+            control={
+                <ActionButton kind="danger" loading={busy} onPress={revoke}>
+                    Revoke
+                </ActionButton>
+            }
+        />
+    );
+}
+
+export function CoachesCard() {
+    const { data: links, isError, refetch } = useLinksQuery();
+    return (
+        <Section title="Your coaches">
+            {isError ? (
+                <Notice tone="error" action={{ label: 'Retry', onPress: refetch }}>
+                    Your coaches could not be read.
+                </Notice>
+            ) : null}
+            {links?.map((link) => (
+                <CoachRow key={link.id} link={link} />
+            ))}
+            <Hint>
+                {links?.length === 0 ? 'No coach is linked yet. ' : ''}A linked coach sees your profile, sessions, workload and
+                insights, and can add notes and record for you. They cannot edit or delete your sessions.
+            </Hint>
+        </Section>
+    );
+}

@@ -1,0 +1,36 @@
+import { useForm } from 'react-hook-form';
+import { Text } from 'react-native-paper';
+import { account } from '../../services/account/instance';
+import { SubmitButton } from '../auth/SubmitButton';
+import { useSubmit } from '../auth/useSubmit';
+import { ActionButton, Field, FormModal, Notice } from '../common';
+import { unsyncedText } from './unsyncedText';
+
+interface Props {
+    isCoach: boolean;
+    unsynced: number;
+    onDismiss: () => void;
+}
+
+export function DeleteAccountModal({ isCoach, unsynced, onDismiss }: Props) {
+    const form = useForm({ defaultValues: { word: '' } });
+    const submission = useSubmit(form, () => account.deleteAccount());
+    return (
+        <FormModal visible title="Delete your account?" onDismiss={onDismiss}>
+            <Text variant="bodyMedium">
+                {isCoach
+                    ? 'Your profile, links and notes are removed from the server and from this phone. Sessions that you delivered to players stay with them.'
+                    : 'Your profile, sessions, notes and coach links are removed from the server and from this phone.'}{' '}
+                This cannot be undone.
+            </Text>
+            {unsynced ? <Notice tone="warning">{unsyncedText(unsynced)} That work is deleted too.</Notice> : null}
+            <Field control={form.control} name="word" label="Type DELETE" autoCapitalize="characters" autoCorrect={false} />
+            <SubmitButton kind="danger" submission={submission} disabled={form.watch('word').trim() !== 'DELETE'}>
+                Delete for good
+            </SubmitButton>
+            <ActionButton kind="text" disabled={submission.busy} onPress={onDismiss}>
+                Keep my account
+            </ActionButton>
+        </FormModal>
+    );
+}

@@ -1,0 +1,64 @@
+import { setStringAsync } from 'expo-clipboard';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { account } from '../../services/account/instance';
+import { fonts, useAppTheme } from '../../styles/theme';
+import { Hint } from '../auth/Hint';
+import { ActionButton, Section, useConfirm, useToast } from '../common';
+import { shareText } from './shareText';
+import { useAction } from './useAction';
+
+export function InviteCodeCard({ code }: { code: string }) {
+    const { text, tint } = useAppTheme().tones.primary;
+    const toast = useToast();
+    const confirm = useConfirm();
+    const passing = useAction();
+    const renewal = useAction();
+
+    const copy = async () => {
+        const copied = await setStringAsync(code);
+        toast.show(copied ? { tone: 'success', message: 'Code copied' } : { tone: 'error', message: "Couldn't copy the code" });
+    };
+    const share = async () => shareText?.(`Link to me in Cricket Sensor with the invite code ${code}`);
+    const renew = async () => {
+        const message = 'This code stops working. Coaches who are already linked stay linked.';
+        if (await confirm({ title: 'Change your code?', message, confirmLabel: 'Change code' })) {
+            await renewal.run(() => account.renewInviteCode());
+        }
+    };
+
+    return (
+        <Section
+            title="Invite code"
+            action={
+                <ActionButton kind="text" loading={renewal.busy} onPress={renew}>
+                    New code
+                </ActionButton>
+            }
+        >
+            <View style={[styles.tile, { backgroundColor: tint }]}>
+                <Text testID="invite-code" selectable numberOfLines={1} adjustsFontSizeToFit style={[styles.code, { color: text }]}>
+                    {code}
+                </Text>
+            </View>
+            <Hint>Give it to your coach. Any coach who has it can link to you.</Hint>
+            <View style={styles.buttons}>
+                <ActionButton kind="tonal" icon="content-copy" style={styles.button} onPress={() => passing.run(copy)}>
+                    Copy
+                </ActionButton>
+                {shareText ? (
+                    <ActionButton kind="tonal" icon="share-variant" style={styles.button} onPress={() => passing.run(share)}>
+                        Share
+                    </ActionButton>
+                ) : null}
+            </View>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { borderRadius: 8, padding: 12 },
+    code: { fontFamily: fonts.bold, fontSize: 36, letterSpacing: 6, textAlign: 'center' },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+    button: { flexGrow: 1 },
+});

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { account } from '../../services/account/instance';
+import { selectIsRecording } from '../../state/recording/recordingSlice';
+import { useAppSelector } from '../../state/store';
+import { ActionButton, Notice, useConfirm } from '../common';
+import { DeleteAccountModal } from './DeleteAccountModal';
+import { unsyncedText } from './unsyncedText';
+import { useAction } from './useAction';
+
+export function LeaveButtons({ isCoach }: { isCoach: boolean }) {
+    const recording = useAppSelector(selectIsRecording);
+    const confirm = useConfirm();
+    const { busy, run } = useAction();
+    const [deletion, setDeletion] = useState<{ unsynced: number } | null>(null);
+
+    const signOut = async () => {
+        const unsynced = await account.countUnsynced();
+        const message = unsynced
+            ? `${unsyncedText(unsynced)} That work stays here, hidden, and is sent when you next sign in on this phone.`
+            : 'Your sessions are saved to your account, and come back when you sign in.';
+        if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await account.signOut();
+    };
+    const askToDelete = async () => setDeletion({ unsynced: await account.countUnsynced() });
+
+    return (
+        <>
+            {recording ? <Notice tone="info">End the session that is recording before you leave this account.</Notice> : null}
+            <ActionButton kind="outlined" icon="logout" disabled={recording || busy} onPress={() => run(signOut)}>
+                Sign out
+            </ActionButton>
+            <ActionButton kind="danger" icon="delete-outline" disabled={recording || busy} onPress={() => run(askToDelete)}>
+                Delete account
+            </ActionButton>
+            {deletion ? <DeleteAccountModal isCoach={isCoach} {...deletion} onDismiss={() => setDeletion(null)} /> : null}
+        </>
+    );
+}

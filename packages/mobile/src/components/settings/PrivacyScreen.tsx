@@ -1,0 +1,25 @@
+import { Text } from 'react-native-paper';
+import { Screen, Section } from '../common';
+
+const TOPICS = {
+    'What is collected':
+        "Your email, your profile, and your sessions: the sensors' motion readings, the shots and deliveries found in them, and any notes. They are kept on your phone and on the server that runs this app. Your location is not collected.",
+    'Who sees it':
+        'You, whoever runs the server, and any coach to whom you give your invite code. A coach never sees your email, and loses access when you revoke the link in Settings. Insights are worked out on the same server.',
+    'Crash reports':
+        'When the app fails, it may send a report to Firebase Crashlytics with your account id, the kind of phone and where in the app it failed. Reports hold no name, email or sensor readings.',
+    'How to delete it':
+        'Delete a session from its summary, or everything with Delete account in Settings. You are signed out at once and your data is then removed from the server. Your other phones clear their copies when they next connect while signed in.',
+};
+
+export function PrivacyScreen() {
+    return (
+        <Screen title="Privacy">
+            {Object.entries(TOPICS).map(([title, text]) => (
+                <Section key={title} title={title}>
+                    <Text variant="bodyMedium">{text}</Text>
+                </Section>
+            ))}
+        </Screen>
+    );
+}

@@ -1,0 +1,219 @@
+import type {
+    PasswordChange,
+    ProfileInput,
+    ResetConfirm,
+    SignIn,
+    SignUp,
+    Tokens,
+    Units,
+    UserProfile,
+} from '@cricket/shared/contract';
+import { Mutex } from 'async-mutex';
+import { ApiError, hasCode } from '../api/apiError';
+import { createAuthApi } from '../api/authApi';
+import type { Send } from '../api/http';
+import type { AuthApi, UserApi } from '../api/types';
+import { createUserApi } from '../api/userApi';
+import { ObservableValue } from '../observable';
+import type { AccountData, Keep } from './accountData';
+import type { AccountState } from './accountState';
+import { type KeyValueStore, type SavedAccount, StoredValue, type TokenPair } from './accountStorage';
+import { Authorization, type EndReason } from './authorization';
+
+export interface AccountDependencies {
+    send: Send;
+    secrets: KeyValueStore;
+    cache: KeyValueStore;
+    data: AccountData;
+    /** Hears of failures that no caller is waiting for. */
+    onError(error: unknown): void;
+}
+
+interface SignedIn {
+    saved: SavedAccount;
+    authorization: Authorization;
+    api: UserApi;
+}
+
+const KEEP: Record<EndReason, Keep> = { expired: 'everything', deleted: 'nothing' };
+
+const fetchProfile = (api: UserApi) =>
+    api.profile.get().catch((error: unknown) => (hasCode(error, 'profile_missing') ? null : Promise.reject(error)));
+
+/** Who is signed in on this phone, and their profile. */
+export class AccountService {
+    readonly state = new ObservableValue<AccountState>({ phase: 'restoring' });
+
+    private readonly auth: AuthApi;
+    private readonly storedTokens: StoredValue<TokenPair>;
+    private readonly storedAccount: StoredValue<SavedAccount>;
+    /** Orders changes to the phone's storage. Never held across a request. */
+    private readonly storage = new Mutex();
+    /** Orders profile requests, so that a slow read cannot undo a later save. */
+    private readonly profileRequests = new Mutex();
+    private current: SignedIn | null = null;
+
+    constructor(private readonly deps: AccountDependencies) {
+        this.auth = createAuthApi(deps.send);
+        this.storedTokens = new StoredValue(deps.secrets, 'account.tokens');
+        this.storedAccount = new StoredValue(deps.cache, 'account.saved');
+    }
+
+    /** Opens the last account without waiting for the network. */
+    async restore(): Promise<void> {
+        try {
+            const saved = await this.storedAccount.read();
+            if (saved) return await this.update(this.begin(saved), (same) => same);
+            // The iOS keychain outlives an uninstall.
+            await this.storedTokens.clear();
+        } catch (error) {
+            this.deps.onError(error);
+        }
+        this.state.set({ phase: 'signedOut', reason: null });
+    }
+
+    async signUp(details: SignUp): Promise<void> {
+        await this.enter(details.email, await this.auth.signUp(details), async () => null);
+    }
+
+    async signIn(credentials: SignIn): Promise<void> {
+        await this.enter(credentials.email, await this.auth.signIn(credentials), fetchProfile);
+    }
+
+    requestReset(email: string) {
+        return this.auth.requestReset(email);
+    }
+
+    confirmReset(reset: ResetConfirm): Promise<void> {
+        return this.auth.confirmReset(reset);
+    }
+
+    async changePassword(change: PasswordChange): Promise<void> {
+        await this.signedIn().api.account.changePassword(change);
+    }
+
+    saveProfile(input: ProfileInput): Promise<void> {
+        return this.requestProfile((api) => api.profile.save(input));
+    }
+
+    renewInviteCode(): Promise<void> {
+        return this.requestProfile((api) => api.profile.renewInviteCode());
+    }
+
+    /** Takes effect at once, with or without a network. */
+    async setUnits(units: Units): Promise<void> {
+        await this.update(this.signedIn(), (saved) => ({ ...saved, unsentUnits: units }));
+        void this.syncProfile();
+    }
+
+    /** Takes up changes made on other phones and sends a waiting choice of units. Never rejects. */
+    async syncProfile(): Promise<void> {
+        if (!this.current || this.state.get().phase === 'signedOut') return;
+        await this.requestProfile(async (api, signedIn) => {
+            const profile = await fetchProfile(api);
+            const units = signedIn.saved.unsentUnits;
+            return profile && units && units !== profile.units ? api.profile.save({ ...profile, units }) : profile;
+        }).catch((error: unknown) => {
+            if (!(error instanceof ApiError)) this.deps.onError(error);
+        });
+    }
+
+    async countUnsynced(): Promise<number> {
+        return this.deps.data.countUnsynced(this.signedIn().saved.userId);
+    }
+
+    async signOut(): Promise<void> {
+        const signedIn = this.current;
+        if (!signedIn) return;
+        const refreshToken = await signedIn.authorization.surrender();
+        // Offline the server is not told, and the token, which no longer exists on the phone, lapses there.
+        if (refreshToken) this.auth.signOut(refreshToken).catch(() => undefined);
+        await this.leave(signedIn, 'unsynced', null);
+    }
+
+    async deleteAccount(): Promise<void> {
+        const signedIn = this.signedIn();
+        await signedIn.api.account.remove().catch(async (error: unknown) => {
+            // After a lost reply, the second try is told that the account has already gone.
+            await this.storage.waitForUnlock();
+            const state = this.state.get();
+            if (state.phase !== 'signedOut' || state.reason !== 'deleted') throw error;
+        });
+        await this.leave(signedIn, 'nothing', 'deleted');
+    }
+
+    private signedIn(): SignedIn {
+        if (!this.current) throw new ApiError('sign_in_ended', 'You have been signed out. Sign in again.');
+        return this.current;
+    }
+
+    private begin(saved: SavedAccount, tokens?: TokenPair): SignedIn {
+        const { send, onError } = this.deps;
+        const onRefused = (reason: EndReason) => void this.leave(signedIn, KEEP[reason], reason);
+        const authorization = new Authorization(
+            { send, auth: this.auth, storedTokens: this.storedTokens, onRefused, onError },
+            tokens
+        );
+        const signedIn: SignedIn = { saved, authorization, api: createUserApi(authorization.send) };
+        this.current?.authorization.end();
+        return (this.current = signedIn);
+    }
+
+    private async enter(email: string, tokens: Tokens, loadProfile: (api: UserApi) => Promise<UserProfile | null>) {
+        const { userId, role, ...pair } = tokens;
+        await this.storage.runExclusive(async () => {
+            // Cleared first, so that a kill in between never pairs these tokens with another account.
+            await this.storedAccount.clear();
+            await this.storedTokens.write(pair);
+        });
+        const signedIn = this.begin({ userId, email, role, profile: null }, pair);
+        const profile = await loadProfile(signedIn.api);
+        await this.update(signedIn, (saved) => ({ ...saved, profile }));
+    }
+
+    private async requestProfile(request: (api: UserApi, signedIn: SignedIn) => Promise<UserProfile | null>): Promise<void> {
+        const signedIn = this.signedIn();
+        await this.profileRequests.runExclusive(async () => {
+            const profile = await request(signedIn.api, signedIn);
+            if (!profile) return;
+            await this.update(signedIn, (saved) => ({
+                ...saved,
+                profile,
+                unsentUnits: saved.unsentUnits === profile.units ? undefined : saved.unsentUnits,
+            }));
+        });
+    }
+
+    private update(signedIn: SignedIn, change: (saved: SavedAccount) => SavedAccount): Promise<void> {
+        return this.storage.runExclusive(async () => {
+            if (signedIn.authorization.isOver) return;
+            const saved = change(signedIn.saved);
+            if (saved !== signedIn.saved) await this.storedAccount.write(saved);
+            signedIn.saved = saved;
+
+            const { userId, email, role, unsentUnits } = saved;
+            if (!saved.profile) return this.publish({ phase: 'needsProfile', userId, email, role });
+            const profile = { ...saved.profile, units: unsentUnits ?? saved.profile.units };
+            if (this.state.get().phase !== 'ready') await this.deps.data.open(profile, signedIn.api);
+            this.publish({ phase: 'ready', userId, email, profile });
+        });
+    }
+
+    /** Most profile reads bring nothing new, and should not redraw every screen. */
+    private publish(state: AccountState): void {
+        if (JSON.stringify(state) !== JSON.stringify(this.state.get())) this.state.set(state);
+    }
+
+    private leave(signedIn: SignedIn, keep: Keep, reason: EndReason | null): Promise<void> {
+        signedIn.authorization.end();
+        return this.storage.runExclusive(async () => {
+            if (this.current !== signedIn) return;
+            this.current = null;
+            // The tokens go last: if the app dies here, they bring it back to the same verdict.
+            await this.deps.data.close(signedIn.saved.userId, keep).catch(this.deps.onError);
+            await this.storedAccount.clear().catch(this.deps.onError);
+            await this.storedTokens.clear().catch(this.deps.onError);
+            this.state.set({ phase: 'signedOut', reason });
+        });
+    }
+}

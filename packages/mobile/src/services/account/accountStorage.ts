@@ -1,0 +1,44 @@
+import type { Role, Tokens, Units, UserProfile } from '@cricket/shared/contract';
+
+export interface KeyValueStore {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+}
+
+export type TokenPair = Pick<Tokens, 'accessToken' | 'refreshToken'>;
+
+/** Enough to open the app with no network. */
+export interface SavedAccount {
+    userId: string;
+    email: string;
+    role: Role;
+    profile: UserProfile | null;
+    /** A choice of units that the server has not heard of yet. */
+    unsentUnits?: Units;
+}
+
+/** One JSON value under one key. Unreadable JSON counts as absent, while a failing store rejects. */
+export class StoredValue<T> {
+    constructor(
+        private readonly store: KeyValueStore,
+        private readonly key: string
+    ) {}
+
+    async read(): Promise<T | null> {
+        const json = await this.store.getItem(this.key);
+        try {
+            return json ? (JSON.parse(json) as T) : null;
+        } catch {
+            return null;
+        }
+    }
+
+    write(value: T): Promise<void> {
+        return this.store.setItem(this.key, JSON.stringify(value));
+    }
+
+    clear(): Promise<void> {
+        return this.store.removeItem(this.key);
+    }
+}

@@ -1,0 +1,106 @@
+import type { AxiosRequestConfig } from 'axios';
+import { ApiError, hasCode } from '../api/apiError';
+import type { Send } from '../api/http';
+import type { AuthApi } from '../api/types';
+import type { StoredValue, TokenPair } from './accountStorage';
+
+export type EndReason = 'expired' | 'deleted';
+
+interface Dependencies {
+    send: Send;
+    auth: AuthApi;
+    storedTokens: StoredValue<TokenPair>;
+    /** The server refused the refresh token, or the phone no longer has it. */
+    onRefused(reason: EndReason): void;
+    onError(error: unknown): void;
+}
+
+const ended = () => new ApiError('sign_in_ended', 'You have been signed out. Sign in again.');
+const isUnauthorized = (error: unknown) => error instanceof ApiError && error.details.status === 401;
+
+/** The tokens of one sign-in: adds them to its requests, renews them, and drops every reply once it is over. */
+export class Authorization {
+    private readonly lifetime = new AbortController();
+    private renewal: Promise<TokenPair> | null = null;
+
+    /** Without `tokens`, they are read from storage at the first request. */
+    constructor(
+        private readonly deps: Dependencies,
+        private tokens: TokenPair | null = null
+    ) {}
+
+    get isOver(): boolean {
+        return this.lifetime.signal.aborted;
+    }
+
+    readonly send: Send = async <T>(request: AxiosRequestConfig) => {
+        const used = await this.currentTokens();
+        try {
+            return await this.attempt<T>(request, used);
+        } catch (error) {
+            if (!isUnauthorized(error)) throw error;
+        }
+        return this.attempt<T>(request, await this.successorOf(used)).catch((error: unknown) => {
+            // Only a refused refresh token ends a sign-in. With no status, callers try again later.
+            throw isUnauthorized(error) ? new ApiError('unauthenticated', 'The server did not accept that. Try again.') : error;
+        });
+    };
+
+    end(): void {
+        this.lifetime.abort();
+    }
+
+    /** Ends the sign-in, and returns the token with which the server can end it too. */
+    async surrender(): Promise<string | undefined> {
+        this.end();
+        return (this.tokens ?? (await this.deps.storedTokens.read().catch(() => null)))?.refreshToken;
+    }
+
+    private attempt<T>(request: AxiosRequestConfig, { accessToken }: TokenPair) {
+        const headers = { ...request.headers, Authorization: `Bearer ${accessToken}` };
+        return this.unlessOver(() => this.deps.send<T>({ ...request, headers, signal: this.lifetime.signal }));
+    }
+
+    private async unlessOver<T>(work: () => Promise<T>): Promise<T> {
+        if (this.isOver) throw ended();
+        return work().finally(() => {
+            if (this.isOver) throw ended();
+        });
+    }
+
+    private async currentTokens(): Promise<TokenPair> {
+        if (this.tokens) return this.tokens;
+        const stored = await this.unlessOver(() =>
+            this.deps.storedTokens.read().catch(() => {
+                throw new ApiError('unreachable', "Can't read your sign-in from this phone. Unlock it and try again.");
+            })
+        );
+        this.tokens ??= stored;
+        return this.tokens ?? this.refuse('expired');
+    }
+
+    /** Requests that fail together share one renewal, since each exchange rotates the refresh token. */
+    private async successorOf(used: TokenPair): Promise<TokenPair> {
+        if (!this.renewal && this.tokens && this.tokens !== used) return this.tokens;
+        return (this.renewal ??= this.renew(used).finally(() => (this.renewal = null)));
+    }
+
+    private async renew(used: TokenPair): Promise<TokenPair> {
+        try {
+            const { accessToken, refreshToken } = await this.unlessOver(() => this.deps.auth.refresh(used.refreshToken));
+            this.tokens = { accessToken, refreshToken };
+            await this.deps.storedTokens.write(this.tokens).catch(this.deps.onError);
+            return this.tokens;
+        } catch (error) {
+            if (hasCode(error, 'account_deleted')) this.refuse('deleted');
+            if (hasCode(error, 'signed_out')) this.refuse('expired');
+            throw error;
+        }
+    }
+
+    private refuse(reason: EndReason): never {
+        this.end();
+        this.deps.onRefused(reason);
+        throw ended();
+    }
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSend } from '../api/http';
+import { serverUrl } from '../api/serverUrl';
+import { crashReporter } from '../crash/instance';
+import { accountData } from '../sync/instance';
+import { AccountService } from './accountService';
+import { secretStore } from './secretStore';
+
+export const account = new AccountService({
+    send: createSend(serverUrl),
+    secrets: secretStore,
+    cache: AsyncStorage,
+    data: accountData,
+    onError: (error) => crashReporter.record('account', error),
+});

@@ -1,0 +1,7 @@
+import { bodyOf, type Send } from './http';
+import type { UserApi } from './types';
+
+export const createAccountApi = (send: Send): UserApi['account'] => ({
+    changePassword: async (data) => void (await send({ method: 'POST', url: '/account/password', data })),
+    remove: () => bodyOf(send({ method: 'DELETE', url: '/account' })),
+});

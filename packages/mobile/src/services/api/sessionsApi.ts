@@ -1,0 +1,28 @@
+import type { Session } from '@cricket/shared/contract';
+import { bodyOf, type Send } from './http';
+import type { UserApi } from './types';
+
+// A long session is megabytes of events, and grounds often have a weak signal.
+const BULK_TIMEOUT_MS = 60_000;
+
+const pathOf = (sessionId: string) => `/sessions/${encodeURIComponent(sessionId)}`;
+
+export const createSessionsApi = (send: Send): UserApi['sessions'] => ({
+    async upload(data) {
+        const stored = await bodyOf(send<Session | ''>({ method: 'POST', url: '/sessions', data, timeout: BULK_TIMEOUT_MS }));
+        return stored || null;
+    },
+    list: (params) => bodyOf(send({ url: '/sessions', params })),
+    get: (sessionId) => bodyOf(send({ url: pathOf(sessionId), timeout: BULK_TIMEOUT_MS })),
+    edit: (sessionId, data) => bodyOf(send({ method: 'PATCH', url: pathOf(sessionId), data })),
+    remove: async (sessionId) => void (await send({ method: 'DELETE', url: pathOf(sessionId) })),
+    async uploadChunk({ id, sensorId, seq }, gzipped) {
+        await send({
+            method: 'POST',
+            url: `${pathOf(id)}/chunks/${sensorId}/${seq}`,
+            // Copied, because axios sends the whole buffer behind a view.
+            data: new Uint8Array(gzipped).buffer,
+            headers: { 'Content-Type': 'application/gzip' },
+        });
+    },
+});

@@ -1,0 +1,4 @@
+import { openCrashlytics } from './crashlytics';
+import { CrashReporter } from './crashReporter';
+
+export const crashReporter = new CrashReporter(openCrashlytics());
