@@ -4,6 +4,14 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 export const localData = createApi({
     reducerPath: 'localData',
     baseQuery: fakeBaseQuery<{ message: string }>(),
-    tagTypes: [],
+    tagTypes: ['sessions', 'links', 'insights'],
     endpoints: () => ({}),
 });
+
+export async function asQueryResult<T>(read: Promise<T>): Promise<{ data: T } | { error: { message: string } }> {
+    try {
+        return { data: await read };
+    } catch (error) {
+        return { error: { message: error instanceof Error ? error.message : "Couldn't read this phone's storage." } };
+    }
+}

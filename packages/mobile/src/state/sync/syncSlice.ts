@@ -1,3 +1,11 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { IDLE_STATUS, type SyncStatus } from '../../services/sync/syncStatus';
 
-export const syncSlice = createSlice({ name: 'sync', initialState: {}, reducers: {} });
+export const syncSlice = createSlice({
+    name: 'sync',
+    initialState: IDLE_STATUS,
+    reducers: { syncChanged: (_, action: PayloadAction<SyncStatus>) => action.payload },
+    selectors: { selectSync: (sync) => sync },
+});
+
+export const { selectSync } = syncSlice.selectors;

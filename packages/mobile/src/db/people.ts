@@ -1,0 +1,42 @@
+import type { NamedLink, RosterPlayer } from '@cricket/shared/contract';
+import type { Sql } from './database';
+import { dropOtherPlayers } from './removal';
+
+export interface People {
+    links: NamedLink[];
+    /** Empty for a player. */
+    roster: RosterPlayer[];
+}
+
+export async function findPeople(sql: Sql, ownerId: string): Promise<People> {
+    const row = await sql.getFirstAsync<Record<keyof People, string>>('SELECT links, roster FROM people WHERE owner_id = ?', [
+        ownerId,
+    ]);
+    return { links: JSON.parse(row?.links ?? '[]'), roster: JSON.parse(row?.roster ?? '[]') };
+}
+
+export async function savePeople(sql: Sql, ownerId: string, { links, roster }: People): Promise<void> {
+    const before = await findPeople(sql, ownerId);
+    await sql.runAsync('INSERT OR REPLACE INTO people (owner_id, links, roster) VALUES (?, ?, ?)', [
+        ownerId,
+        JSON.stringify(links),
+        JSON.stringify(roster),
+    ]);
+    await dropOtherPlayers(
+        sql,
+        ownerId,
+        roster.map((player) => player.id)
+    );
+    for (const { id, displayName } of roster) {
+        if (before.roster.some((known) => known.id === id && known.displayName === displayName)) continue;
+        await sql.runAsync('UPDATE sessions SET player_name = ? WHERE owner_id = ? AND player_id = ?', [displayName, ownerId, id]);
+    }
+}
+
+export async function removeLink(sql: Sql, ownerId: string, linkId: string): Promise<void> {
+    const { links, roster } = await findPeople(sql, ownerId);
+    await savePeople(sql, ownerId, {
+        links: links.filter((link) => link.id !== linkId),
+        roster: roster.filter((player) => player.linkId !== linkId),
+    });
+}

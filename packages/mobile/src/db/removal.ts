@@ -1,0 +1,65 @@
+import type { Sql } from './database';
+import { enqueue } from './outbox';
+import { IS_QUEUED } from './sessionReads';
+
+const LISTED = '(SELECT value FROM json_each(?))';
+
+/** Removes sessions from the phone, with whatever they had queued and the insights built on them. */
+export async function dropSessions(sql: Sql, ownerId: string, ids: string[]): Promise<void> {
+    if (!ids.length) return;
+    const params = [ownerId, JSON.stringify(ids)];
+    await sql.runAsync(`DELETE FROM sessions WHERE owner_id = ? AND id IN ${LISTED}`, params);
+    await sql.runAsync(`DELETE FROM chunks WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
+    await sql.runAsync(`DELETE FROM outbox WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
+    await sql.runAsync(
+        `DELETE FROM insights WHERE owner_id = ? AND EXISTS (SELECT 1 FROM json_each(body, '$.sessionIds') WHERE value IN ${LISTED})`,
+        params
+    );
+}
+
+/** The delete is sent even for a session that looks unsent, since its upload may have arrived without a reply. */
+export async function deleteEverywhere(sql: Sql, ownerId: string, id: string): Promise<void> {
+    await dropSessions(sql, ownerId, [id]);
+    await sql.runAsync('INSERT OR IGNORE INTO deleted_sessions (owner_id, id) VALUES (?, ?)', [ownerId, id]);
+    await enqueue(sql, ownerId, id, { kind: 'delete', body: null });
+}
+
+/** The server kept the session, so the next pull lists everything again to bring it back. */
+export async function undoDelete(sql: Sql, ownerId: string, id: string): Promise<void> {
+    await sql.runAsync('DELETE FROM deleted_sessions WHERE owner_id = ? AND id = ?', [ownerId, id]);
+    await sql.runAsync('DELETE FROM cursors WHERE owner_id = ?', [ownerId]);
+}
+
+/** Drops all that a coach's phone holds about anyone but `playerIds`, except recordings that are still to be delivered. */
+export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: string[]): Promise<void> {
+    const params = [ownerId, JSON.stringify([ownerId, ...playerIds])];
+    const rows = await sql.getAllAsync<{ id: string }>(
+        `SELECT id FROM sessions s WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND stored
+         AND NOT EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id)`,
+        params
+    );
+    await dropSessions(
+        sql,
+        ownerId,
+        rows.map((row) => row.id)
+    );
+    for (const table of ['cursors', 'insights']) {
+        await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ? AND player_id NOT IN ${LISTED}`, params);
+    }
+}
+
+/** Removes what the server can give back at the next sign-in. */
+export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
+    await sql.runAsync(`DELETE FROM sessions AS s WHERE owner_id = ? AND NOT ${IS_QUEUED}`, [ownerId]);
+    await sql.runAsync(
+        'DELETE FROM deleted_sessions WHERE owner_id = ? AND id NOT IN (SELECT session_id FROM outbox WHERE owner_id = ?)',
+        [ownerId, ownerId]
+    );
+    for (const table of ['cursors', 'insights', 'people']) await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
+}
+
+export async function dropAccount(sql: Sql, ownerId: string): Promise<void> {
+    for (const table of ['recordings', 'chunks', 'outbox'])
+        await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
+    await dropSynced(sql, ownerId);
+}

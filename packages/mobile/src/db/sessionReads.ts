@@ -1,0 +1,88 @@
+import type { CoachNote, MotionEvent, Session } from '@cricket/shared/contract';
+import type { Sql, SqlValue } from './database';
+import type { LocalSession, SessionDetail, SessionFilter, SyncState } from './sessionTypes';
+
+interface SessionRow {
+    summary: string;
+    edited: string | null;
+    player_name: string;
+    stored: number;
+    failure: string | null;
+    notes_read_at: string | null;
+    queued: number;
+}
+
+/** Whether the session `s` has anything left to send. */
+export const IS_QUEUED = `(EXISTS (SELECT 1 FROM outbox WHERE owner_id = s.owner_id AND session_id = s.id)
+    OR EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id))`;
+
+const SELECT = `SELECT summary, edited, player_name, stored, failure, notes_read_at, ${IS_QUEUED} AS queued FROM sessions s`;
+
+function syncStateOf(row: SessionRow): SyncState {
+    if (row.failure !== null) return 'failed';
+    if (!row.stored) return 'local';
+    return row.queued ? 'syncing' : 'synced';
+}
+
+function toSession(row: SessionRow, ownerId: string): LocalSession {
+    const session: Session = { ...JSON.parse(row.summary), ...JSON.parse(row.edited ?? '{}') };
+    return {
+        ...session,
+        syncState: syncStateOf(row),
+        stored: row.stored === 1,
+        failure: row.failure,
+        playerName: row.player_name,
+        hasUnreadNote: session.playerId === ownerId && (session.lastCoachNoteAt ?? '') > (row.notes_read_at ?? ''),
+    };
+}
+
+export async function listSessions(sql: Sql, ownerId: string, filter: SessionFilter): Promise<LocalSession[]> {
+    const conditions = Object.entries({
+        'owner_id = ?': ownerId,
+        'player_id = ?': filter.playerId,
+        'recorded_by = ?': filter.recordedByMe ? ownerId : undefined,
+        'type = ?': filter.type,
+        'local_day >= ?': filter.fromDay,
+        'local_day <= ?': filter.toDay,
+        // Implied by the days in any time zone, and lets the index skip the rest of the history.
+        "started_ms >= 1000 * strftime('%s', ?, '-1 day')": filter.fromDay,
+        "started_ms < 1000 * strftime('%s', ?, '+2 days')": filter.toDay,
+    }).filter((condition): condition is [string, string] => Boolean(condition[1]));
+    const params: SqlValue[] = [...conditions.map(([, value]) => value), filter.limit];
+    const where = conditions.map(([clause]) => clause).join(' AND ');
+    const rows = await sql.getAllAsync<SessionRow>(`${SELECT} WHERE ${where} ORDER BY started_ms DESC LIMIT ?`, params);
+    return rows.map((row) => toSession(row, ownerId));
+}
+
+export async function findSession(sql: Sql, ownerId: string, id: string): Promise<LocalSession | null> {
+    const row = await sql.getFirstAsync<SessionRow>(`${SELECT} WHERE owner_id = ? AND id = ?`, [ownerId, id]);
+    return row && toSession(row, ownerId);
+}
+
+export async function findEvents(sql: Sql, ownerId: string, id: string): Promise<MotionEvent[] | null> {
+    const row = await sql.getFirstAsync<{ events: string }>(
+        'SELECT events FROM session_details WHERE owner_id = ? AND session_id = ?',
+        [ownerId, id]
+    );
+    return row && JSON.parse(row.events);
+}
+
+export async function findDetail(sql: Sql, ownerId: string, id: string): Promise<SessionDetail | null> {
+    const session = await findSession(sql, ownerId, id);
+    if (!session) return null;
+    const notes = await sql.getAllAsync<{ body: string }>(
+        "SELECT body FROM notes WHERE owner_id = ? AND session_id = ? ORDER BY json_extract(body, '$.createdAt'), rowid",
+        [ownerId, id]
+    );
+    return { session, events: await findEvents(sql, ownerId, id), notes: notes.map((row): CoachNote => JSON.parse(row.body)) };
+}
+
+/** Whether the server has events or notes of this session that the phone lacks. */
+export async function isDetailStale(sql: Sql, ownerId: string, id: string): Promise<boolean> {
+    const row = await sql.getFirstAsync(
+        `SELECT 1 FROM sessions s LEFT JOIN session_details d ON d.owner_id = s.owner_id AND d.session_id = s.id
+         WHERE s.owner_id = ? AND s.id = ? AND s.stored AND coalesce(d.revision, -1) < s.revision`,
+        [ownerId, id]
+    );
+    return row !== null;
+}

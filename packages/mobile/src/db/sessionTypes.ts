@@ -1,0 +1,30 @@
+import type { CoachNote, MotionEvent, Session, SessionType } from '@cricket/shared/contract';
+
+export type SyncState = 'local' | 'syncing' | 'synced' | 'failed';
+
+export interface LocalSession extends Session {
+    syncState: SyncState;
+    /** The server has the session and its events. Raw chunks or edits may still be on their way. */
+    stored: boolean;
+    /** Why the server refused it. */
+    failure: string | null;
+    playerName: string;
+    hasUnreadNote: boolean;
+}
+
+export interface SessionFilter {
+    playerId?: string;
+    recordedByMe?: boolean;
+    type?: SessionType;
+    /** Inclusive, as YYYY-MM-DD where the player was. */
+    fromDay?: string;
+    toDay?: string;
+    limit: number;
+}
+
+export interface SessionDetail {
+    session: LocalSession;
+    /** Null until they have been downloaded. */
+    events: MotionEvent[] | null;
+    notes: CoachNote[];
+}

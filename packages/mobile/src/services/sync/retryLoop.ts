@@ -1,0 +1,76 @@
+import { ApiError } from '../api/apiError';
+import type { Clock } from '../clock';
+
+const FIRST_DELAY_MS = 1000;
+const LONGEST_DELAY_MS = 15_000;
+
+export interface RetryOptions {
+    clock: Clock;
+    random(): number;
+    onFailure(error: unknown, failuresInRow: number): void;
+}
+
+/** Runs a job one at a time, and again with exponential backoff for as long as it throws. */
+export class RetryLoop {
+    private running: Promise<void> | null = null;
+    private askedAgain = false;
+    private failures = 0;
+    private cancelRetry: (() => void) | null = null;
+    private notBefore = 0;
+    private stopped = false;
+
+    constructor(
+        private readonly job: () => Promise<void>,
+        private readonly options: RetryOptions
+    ) {}
+
+    /** Runs the job now, or straight after the run in progress, unless the server asked for a wait. Never rejects. */
+    run(): Promise<void> {
+        this.askedAgain = true;
+        this.running ??= Promise.resolve().then(() => this.drain());
+        return this.running;
+    }
+
+    /** Like `run`, but leaves a backoff in progress alone. */
+    nudge(): void {
+        if (!this.cancelRetry) void this.run();
+    }
+
+    restart(): Promise<void> {
+        this.failures = 0;
+        return this.run();
+    }
+
+    stop(): void {
+        this.stopped = true;
+        this.cancelRetry?.();
+    }
+
+    private async drain(): Promise<void> {
+        while (this.askedAgain && !this.stopped && this.options.clock.monotonic() >= this.notBefore) {
+            this.askedAgain = false;
+            this.cancelRetry?.();
+            this.cancelRetry = null;
+            try {
+                await this.job();
+                this.failures = 0;
+            } catch (error) {
+                if (!this.stopped) this.backOff(error);
+            }
+        }
+        this.running = null;
+    }
+
+    private backOff(error: unknown): void {
+        const { clock, random, onFailure } = this.options;
+        const askedMs = (error instanceof ApiError && error.details.retryAfterMs) || 0;
+        // Jitter keeps a squad's phones from all returning in the same instant.
+        const delayMs = Math.min(FIRST_DELAY_MS * 2 ** this.failures, LONGEST_DELAY_MS) * (1 - random() / 4);
+        this.notBefore = clock.monotonic() + askedMs;
+        this.cancelRetry = clock.after(Math.max(delayMs, askedMs), () => {
+            this.notBefore = 0;
+            void this.run();
+        });
+        onFailure(error, ++this.failures);
+    }
+}

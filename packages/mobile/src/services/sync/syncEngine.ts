@@ -1,0 +1,103 @@
+import type { Topic } from '../../db/database';
+import { countQueue } from '../../db/outbox';
+import { ApiError } from '../api/apiError';
+import type { Clock } from '../clock';
+import { allDone, pullAccount, pullDetail, pullInsights } from './pull';
+import { Pusher } from './push';
+import { RetryLoop } from './retryLoop';
+import type { SyncScope } from './syncScope';
+import type { SyncStatus } from './syncStatus';
+
+/** A blip mends itself; this many failures in a row are worth a toast. */
+const FAILURES_BEFORE_TELLING = 3;
+
+export interface EngineHost {
+    clock: Clock;
+    random(): number;
+    onError(error: unknown): void;
+    isOnline(): boolean;
+    isRecording(): boolean;
+    /** The sessions, and the players' insights, that a screen is showing. */
+    watched: Record<'sessions' | 'insights', ReadonlySet<string>>;
+    report(change: Partial<SyncStatus>): void;
+}
+
+/** Keeps one sign-in in step with the server. Each kind of work has its own loop, so 720 chunks never delay a note or a pull. */
+export class SyncEngine {
+    readonly changes: RetryLoop;
+    readonly chunks: RetryLoop;
+    readonly pull: RetryLoop;
+    readonly details: RetryLoop;
+    readonly insights: RetryLoop;
+    private readonly counts: RetryLoop;
+    private sending = 0;
+    private stopped = false;
+
+    constructor(
+        readonly scope: SyncScope,
+        private readonly host: EngineHost
+    ) {
+        const pusher = new Pusher(scope, (reason) => this.tell(`A session didn't sync. ${reason}`));
+        // A change moves the session's revision and the roster's figures, so a pull follows it.
+        this.changes = this.sendingLoop(() => pusher.sendChanges(() => this.pull.nudge()));
+        this.chunks = this.sendingLoop(() => pusher.sendChunks(host.isRecording));
+        this.pull = this.loop(() => pullAccount(scope));
+        this.details = this.loop(() => allDone([...host.watched.sessions].map((id) => pullDetail(scope, id))));
+        this.insights = this.loop(() => allDone([...host.watched.insights].map((id) => pullInsights(scope, id))));
+        this.counts = this.loop(async () => {
+            const counts = await scope.read((sql) => countQueue(sql, scope.ownerId));
+            this.report(counts.pending ? counts : { ...counts, failure: null });
+        });
+    }
+
+    /** Forgets any backoff and syncs now. Resolves without waiting for the raw chunks, and never rejects. */
+    async refresh(): Promise<void> {
+        void this.chunks.restart();
+        await Promise.all([this.counts, this.changes, this.pull, this.insights].map((loop) => loop.restart()));
+        await this.details.restart();
+    }
+
+    databaseChanged(topics: readonly Topic[]): void {
+        if (topics.includes('queue')) for (const loop of [this.counts, this.changes, this.chunks]) loop.nudge();
+        if (topics.includes('queue') && topics.includes('sessions')) this.details.nudge();
+    }
+
+    stop(): void {
+        this.stopped = true;
+        this.scope.end();
+        for (const loop of [this.changes, this.chunks, this.pull, this.details, this.insights, this.counts]) loop.stop();
+    }
+
+    private sendingLoop(send: () => Promise<void>): RetryLoop {
+        const job = async () => {
+            this.report({ syncing: ++this.sending > 0 });
+            await send().finally(() => this.report({ syncing: --this.sending > 0 }));
+        };
+        return this.loop(job, (failuresInRow) => {
+            if (failuresInRow === FAILURES_BEFORE_TELLING && this.host.isOnline()) {
+                this.tell("Couldn't sync. Your sessions are safe on this phone.");
+            }
+        });
+    }
+
+    /** Jobs run even when the phone says it is offline: that flag can go stale, so requests decide. */
+    private loop(job: () => Promise<void>, onFailure?: (failuresInRow: number) => void): RetryLoop {
+        const { clock, random, onError } = this.host;
+        return new RetryLoop(job, {
+            clock,
+            random,
+            onFailure(error, failuresInRow) {
+                if (!(error instanceof ApiError) && failuresInRow === 1) onError(error);
+                onFailure?.(failuresInRow);
+            },
+        });
+    }
+
+    private tell(message: string): void {
+        this.report({ failure: { message, at: this.host.clock.now() } });
+    }
+
+    private report(change: Partial<SyncStatus>): void {
+        if (!this.stopped) this.host.report(change);
+    }
+}

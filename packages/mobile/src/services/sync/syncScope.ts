@@ -1,0 +1,42 @@
+import type { UserProfile } from '@cricket/shared/contract';
+import type { Database } from '../../db/database';
+import { ApiError } from '../api/apiError';
+import type { UserApi } from '../api/types';
+
+/** One sign-in's view of the server and the database. Once it ends, reads and writes throw, so late replies are dropped. */
+export class SyncScope {
+    readonly ownerId: string;
+    private ended = false;
+
+    constructor(
+        readonly profile: UserProfile,
+        readonly api: UserApi,
+        private readonly database: Database
+    ) {
+        this.ownerId = profile.id;
+    }
+
+    readonly read: Database['read'] = async (work) => {
+        this.assertOpen();
+        const result = await this.database.read(work);
+        this.assertOpen();
+        return result;
+    };
+
+    readonly write: Database['write'] = async (topics, work) => {
+        this.assertOpen();
+        return this.database.write(topics, work);
+    };
+
+    end(): void {
+        this.ended = true;
+    }
+
+    private assertOpen(): void {
+        if (this.ended) throw new ApiError('sign_in_ended', 'You have been signed out.');
+    }
+}
+
+/** Whether the server turned down the request itself. A 401 is about the sign-in, so the request waits for the next one. */
+export const isRefusal = (error: unknown): error is ApiError =>
+    error instanceof ApiError && !error.isTransient && error.details.status !== 401;

@@ -1,0 +1,12 @@
+export interface SyncStatus {
+    online: boolean;
+    /** Sessions with anything left to send. */
+    pending: number;
+    /** Those of them that the server refused. They wait for Retry. */
+    failed: number;
+    syncing: boolean;
+    /** The latest failure worth telling the user about. */
+    failure: { message: string; at: number } | null;
+}
+
+export const IDLE_STATUS: SyncStatus = { online: true, pending: 0, failed: 0, syncing: false, failure: null };

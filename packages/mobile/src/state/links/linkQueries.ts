@@ -1,0 +1,19 @@
+import type { NamedLink, RosterPlayer } from '@cricket/shared/contract';
+import { findPeople } from '../../db/people';
+import { sync } from '../../services/sync/instance';
+import { asQueryResult, localData } from '../localData';
+
+export const linkQueries = localData.injectEndpoints({
+    endpoints: (build) => ({
+        links: build.query<NamedLink[], void>({
+            queryFn: () => asQueryResult(sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).links)),
+            providesTags: ['links'],
+        }),
+        roster: build.query<RosterPlayer[], void>({
+            queryFn: () => asQueryResult(sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).roster)),
+            providesTags: ['links'],
+        }),
+    }),
+});
+
+export const { useLinksQuery, useRosterQuery } = linkQueries;
