@@ -1,4 +1,4 @@
-import { LIMITS, signUpSchema } from '@cricket/shared/contract';
+import { LIMITS, type Role, signUpSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -12,7 +12,10 @@ import { SubmitButton } from './SubmitButton';
 import { useSubmit } from './useSubmit';
 
 export function SignUpScreen() {
-    const form = useForm({ resolver: yupResolver(signUpSchema), defaultValues: { email: '', password: '', role: 'player' } });
+    const form = useForm({
+        resolver: yupResolver(signUpSchema),
+        defaultValues: { email: '', password: '', role: 'player' as Role },
+    });
     const submission = useSubmit(form, (details) => account.signUp(details), { email_taken: 'email' });
     const { control } = form;
     return (

@@ -1,0 +1,134 @@
+import { ERROR_STATUS, type ErrorCode, type UserProfile } from '@cricket/shared/contract';
+import type { InternalAxiosRequestConfig } from 'axios';
+import type { Keep } from '../../src/services/account/accountData';
+import { AccountService } from '../../src/services/account/accountService';
+import type { KeyValueStore } from '../../src/services/account/accountStorage';
+import { createSend } from '../../src/services/api/http';
+import type { UserApi } from '../../src/services/api/types';
+
+interface Reply {
+    status: number;
+    data?: unknown;
+}
+
+export const CREDENTIALS = { email: 'asha@example.com', password: 'cover drive 44' };
+
+export const refusal = (code: ErrorCode): Reply => ({ status: ERROR_STATUS[code], data: { error: { code, message: code } } });
+
+export const noReply = () => Promise.reject(new Error('timeout'));
+
+export const settle = () => new Promise((resolve) => setTimeout(resolve));
+
+export function heldReply() {
+    let release!: (reply: Reply) => void;
+    const reply = new Promise<Reply>((resolve) => (release = resolve));
+    return { handler: () => reply, release };
+}
+
+class MemoryStore implements KeyValueStore {
+    readonly values = new Map<string, string>();
+    locked = false;
+
+    async getItem(key: string) {
+        if (this.locked) throw new Error('locked');
+        return this.values.get(key) ?? null;
+    }
+
+    async setItem(key: string, value: string) {
+        this.values.set(key, value);
+    }
+
+    async removeItem(key: string) {
+        this.values.delete(key);
+    }
+}
+
+/** One phone, with a scripted server behind axios. A test replaces entries of `routes`. */
+export class AccountRig {
+    readonly secrets = new MemoryStore();
+    readonly cache = new MemoryStore();
+    readonly requests: string[] = [];
+    readonly closes: Keep[] = [];
+    offline = false;
+    api!: UserApi;
+    account = this.createService();
+    profile: UserProfile = {
+        id: 'asha',
+        role: 'player',
+        displayName: 'Asha',
+        battingHand: 'right',
+        bowlingArm: 'left',
+        primarySkill: 'bowling',
+        units: 'kmh',
+        usualWeeklyDeliveries: null,
+        inviteCode: 'K7M2QX',
+        createdAt: '2026-05-01T10:00:00.000Z',
+    };
+    private generation = 0;
+
+    readonly routes: Record<string, (body: object) => Reply | Promise<Reply>> = {
+        'POST /auth/signin': () => this.issueTokens(),
+        'POST /auth/signup': () => this.issueTokens(),
+        'POST /auth/refresh': () => this.issueTokens(),
+        'POST /auth/signout': () => ({ status: 204 }),
+        'DELETE /account': () => ({ status: 202, data: {} }),
+        'GET /profile': () => ({ status: 200, data: this.profile }),
+        'PUT /profile': (body) => ({ status: 200, data: (this.profile = { ...this.profile, ...body }) }),
+        'GET /links': () => ({ status: 200, data: { items: [] } }),
+    };
+
+    static async signedIn(): Promise<AccountRig> {
+        const rig = new AccountRig();
+        await rig.account.restore();
+        await rig.account.signIn(CREDENTIALS);
+        return rig;
+    }
+
+    get state() {
+        return this.account.state.get();
+    }
+
+    count(route: string): number {
+        return this.requests.filter((request) => request === route).length;
+    }
+
+    expireAccessToken(): void {
+        this.generation += 1;
+    }
+
+    issueTokens(): Reply {
+        const n = ++this.generation;
+        return { status: 200, data: { userId: 'asha', role: 'player', accessToken: `access-${n}`, refreshToken: `refresh-${n}` } };
+    }
+
+    async relaunch(): Promise<void> {
+        this.account = this.createService();
+        await this.account.restore();
+    }
+
+    private async answer({ method, url, headers, data }: InternalAxiosRequestConfig): Promise<Reply> {
+        if (this.offline) return noReply();
+        const route = `${method?.toUpperCase()} ${url}`;
+        this.requests.push(route);
+        const allowed = url?.startsWith('/auth/') || headers.Authorization === `Bearer access-${this.generation}`;
+        return allowed ? this.routes[route](JSON.parse(data ?? '{}')) : refusal('unauthenticated');
+    }
+
+    private createService(): AccountService {
+        return new AccountService({
+            send: createSend('', {
+                adapter: async (config) => ({ data: '', statusText: '', headers: {}, config, ...(await this.answer(config)) }),
+            }),
+            secrets: this.secrets,
+            cache: this.cache,
+            data: {
+                open: async (_profile, api) => void (this.api = api),
+                close: async (_userId, keep) => void this.closes.push(keep),
+                countUnsynced: async () => 0,
+            },
+            onError: (error) => {
+                throw error;
+            },
+        });
+    }
+}

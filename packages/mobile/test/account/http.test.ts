@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import { chooseServerUrl } from '../../src/services/api/chooseServerUrl';
+import { createSend } from '../../src/services/api/http';
+import { createUserApi } from '../../src/services/api/userApi';
+
+let answer: RequestListener;
+const server = createServer((request, response) => answer(request, response));
+const apiWith = (timeout = 10_000) =>
+    createUserApi(createSend(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, { timeout, proxy: false }));
+
+beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+afterAll(() => {
+    server.closeAllConnections();
+    server.close();
+});
+
+test('a chunk is sent as exactly its own bytes', async () => {
+    let received;
+    answer = async (request, response) => {
+        received = [request.url, request.headers['content-type'], [...(await buffer(request))]];
+        response.writeHead(204).end();
+    };
+    await apiWith().sessions.uploadChunk({ id: 'abc', sensorId: 'bat', seq: 3 }, Uint8Array.of(1, 2, 3, 4, 5).subarray(1, 3));
+    expect(received).toEqual(['/api/sessions/abc/chunks/bat/3', 'application/gzip', [2, 3]]);
+});
+
+test('a refusal carries its code and Retry-After', async () => {
+    answer = (_request, response) =>
+        response.writeHead(429, { 'Retry-After': '7' }).end(JSON.stringify({ error: { code: 'too_often', message: 'Wait' } }));
+    await expect(apiWith().links.list()).rejects.toMatchObject({ code: 'too_often', details: { status: 429, retryAfterMs: 7000 } });
+});
+
+test('a silent server times out', async () => {
+    answer = () => undefined;
+    await expect(apiWith(50).links.list()).rejects.toMatchObject({ code: 'unreachable', isTransient: true });
+});
+
+test('a release build accepts only an HTTPS address', () => {
+    const release = (configuredUrl?: string) => chooseServerUrl({ configuredUrl, isDevelopment: false });
+    expect(release('https://club.example/')).toBe('https://club.example');
+    expect(() => release('http://club.example')).toThrow('https://');
+    expect(() => release()).toThrow('EXPO_PUBLIC_API_URL');
+});
+
+test('a development build defaults to the machine that serves its bundle', () => {
+    expect(chooseServerUrl({ configuredUrl: undefined, isDevelopment: true, bundlerHost: 'laptop.test:8081' })).toBe(
+        'http://laptop.test:3000'
+    );
+});

@@ -1,0 +1,25 @@
+import { profileFormSchema, toFormValues, toProfileInput } from '../../src/components/profile/profileFormValues';
+import { AccountRig } from './accountRig';
+
+const { profile } = new AccountRig();
+const typed = (usualWeeklyOvers: string) => ({ ...toFormValues(profile), usualWeeklyOvers });
+
+test.each([
+    ['', null],
+    ['0', 0],
+    [' 12 ', 72],
+    ['2.2', 14],
+    ['2,5', 17],
+    ['200', 1200],
+])('%j overs are %j deliveries', (overs, deliveries) => {
+    expect(toProfileInput(profileFormSchema.validateSync(typed(overs))).usualWeeklyDeliveries).toBe(deliveries);
+});
+
+test.each(['2.6', '-1', '200.1', 'ten'])('%j overs are refused, unless the field is hidden', (overs) => {
+    expect(profileFormSchema.isValidSync(typed(overs))).toBe(false);
+    expect(profileFormSchema.isValidSync({ ...typed(overs), primarySkill: 'batting' })).toBe(true);
+});
+
+test('an untouched form saves the same week', () => {
+    expect(toProfileInput(toFormValues({ ...profile, usualWeeklyDeliveries: 75 })).usualWeeklyDeliveries).toBe(75);
+});
