@@ -1,6 +1,4 @@
 declare module '*.png' {
-    import type { ImageRequireSource } from 'react-native';
-
-    const source: ImageRequireSource;
-    export default source;
+    const asset: number;
+    export default asset;
 }

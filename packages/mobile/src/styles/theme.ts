@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, type MD3TypescaleKey, useTheme } from 'react-native-paper';
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error' | 'info';
 
@@ -31,7 +31,7 @@ export const scoreboard = {
 
 const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal', letterSpacing: 0 }) as const;
 const typeScale = configureFonts({ config: face(fonts.regular) });
-const emphasised = (variant: Exclude<keyof typeof typeScale, 'default'>, family: string) => ({
+const emphasised = (variant: `${MD3TypescaleKey}`, family: string) => ({
     ...typeScale[variant],
     ...face(family),
 });

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './errors';
+export { textUpTo } from './fields';
 export * from './insights';
 export * from './links';
 export * from './sessions';

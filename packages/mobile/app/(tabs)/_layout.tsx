@@ -1,0 +1,1 @@
+export { RoleTabs as default } from '../../src/components/shell/RoleTabs';
