@@ -1,14 +1,14 @@
 import type { EventStatus, Mount, SessionType } from '../contract';
 import { angularSpeedDps, isClipped, MAX_GAP_MS, type Sample } from '../sensor/sample';
-import { isRunningArm, isSoftShot } from './classify';
-import { describeMovement } from './features';
+import { couldBeFirstStride, isRunningArm, isSoftShot, ranOn } from './classify';
+import { describeLeadOut, describeMovement, type Features, LEAD_OUT_MS } from './features';
 import { degreesBetweenLines, type Vector } from './geometry';
 import { speedKmh } from './speed';
 import { END_THRESHOLD_DPS, MIN_EVENT_MS, START_THRESHOLD_DPS } from './thresholds';
-import type { Sighting } from './types';
+import type { Sighting, SightingListener } from './types';
 import type { VerticalTracker } from './vertical';
 
-const HISTORY_SAMPLES = 2000;
+const HISTORY_SAMPLES = 1000;
 
 /** A spell at or above the end threshold. */
 interface Movement {
@@ -30,15 +30,21 @@ interface Source {
 
 const round = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
+function statusOf(features: Features, triggered: boolean): EventStatus | null {
+    if (triggered) return isRunningArm(features) ? 'setAside' : 'counted';
+    return isSoftShot(features) ? 'soft' : null;
+}
+
 /** Finds and measures the movements of one sensor. The gap between events is applied later, across all sensors. */
 export class MovementDetector {
     private history: Sample[] = [];
     private movement: Movement | null = null;
+    private readonly doubtful: Sighting[] = [];
     private lastT = -Infinity;
 
     constructor(
         private readonly source: Source,
-        private readonly onSighting: (sighting: Sighting) => void
+        private readonly listener: SightingListener
     ) {}
 
     /** No later sighting will start before this time. */
@@ -51,6 +57,7 @@ export class MovementDetector {
         this.lastT = sample.t;
         this.history.push(sample);
         if (this.history.length > HISTORY_SAMPLES) this.history = this.history.slice(-HISTORY_SAMPLES / 2);
+        this.reviewDoubtful();
 
         const dps = angularSpeedDps(sample);
         if (dps < END_THRESHOLD_DPS) return this.close();
@@ -72,12 +79,15 @@ export class MovementDetector {
         this.movement = null;
         const t = movement.triggeredAt ?? movement.startedAt;
         const durationMs = this.lastT - t;
-        const status = durationMs >= MIN_EVENT_MS ? this.statusOf(movement) : null;
+        const triggered = movement.triggeredAt !== null;
+        if (durationMs < MIN_EVENT_MS || (!triggered && this.source.type !== 'batting')) return;
+        const features = describeMovement(this.history, movement.peak.t, movement.peakDps);
+        const status = statusOf(features, triggered);
         if (!status) return;
 
         const { sensorId, mount } = this.source;
         const { peak, peakDps, upAtPeak, clipped } = movement;
-        this.onSighting({
+        const sighting: Sighting = {
             t,
             peakAtMs: peak.t,
             durationMs,
@@ -89,13 +99,15 @@ export class MovementDetector {
             mount,
             clipped,
             status,
-        });
+        };
+        if (status !== 'setAside' && couldBeFirstStride(features)) this.doubtful.push(sighting);
+        this.listener.add(sighting);
     }
 
-    private statusOf({ triggeredAt, peak, peakDps }: Movement): EventStatus | null {
-        if (triggeredAt === null && this.source.type !== 'batting') return null;
-        const features = describeMovement(this.history, peak.t, peakDps);
-        if (triggeredAt === null) return isSoftShot(features) ? 'soft' : null;
-        return isRunningArm(features) ? 'setAside' : 'counted';
+    private reviewDoubtful(): void {
+        while (this.doubtful.length && this.lastT >= this.doubtful[0].peakAtMs + LEAD_OUT_MS) {
+            const [sighting] = this.doubtful.splice(0, 1);
+            if (ranOn(describeLeadOut(this.history, sighting.peakAtMs))) this.listener.wasStride(sighting);
+        }
     }
 }

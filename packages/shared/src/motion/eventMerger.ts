@@ -1,6 +1,6 @@
 import type { Mount, SessionType } from '../contract';
 import { EVENT_GAP_MS } from './thresholds';
-import type { DetectedEvent, Sighting } from './types';
+import type { DetectedEvent, Sighting, SightingListener } from './types';
 
 const SAME_SWING_MS = 300;
 const MOUNT_PREFERENCE: Record<SessionType, Mount[]> = {
@@ -29,7 +29,7 @@ function anchorOf({ sightings }: OpenEvent): Sighting {
 }
 
 /** Makes one event of each swing, however many sensors saw it, and keeps the gap between events. */
-export class EventMerger {
+export class EventMerger implements SightingListener {
     private open: OpenEvent[] = [];
     private nextKey = 0;
     private lastCounted: Sighting | null = null;
@@ -55,20 +55,32 @@ export class EventMerger {
         this.open = this.open.filter((other) => !absorbed.includes(other));
 
         // Only a counted event shows at once: anything less may yet turn out to be part of one.
-        if (!event.sightings.some(isCounted)) return;
-        const figures = this.figuresOf(event);
-        if (JSON.stringify(figures) === JSON.stringify(event.reported)) return;
-        event.reported = figures;
-        this.onEvent(figures, false);
+        if (event.sightings.some(isCounted)) this.report(event);
+    }
+
+    wasStride(stride: Sighting): void {
+        const event = this.open.find(({ sightings }) => sightings.includes(stride));
+        if (!event) return;
+        event.sightings = event.sightings.filter((seen) => seen !== stride);
+        if (isCounted(stride)) event.sightings.push({ ...stride, status: 'setAside' });
+        if (event.reported) this.report(event);
+        this.open = this.open.filter(({ sightings }) => sightings.length > 0);
     }
 
     /** Finalises the events that nothing starting at or after `time` could change. */
     settle(time: number): void {
         while (this.open.length && time >= endOf(anchorOf(this.open[0])) + EVENT_GAP_MS) {
             const [event] = this.open.splice(0, 1);
-            if (event.reported) this.lastCounted = anchorOf(event);
+            if (event.sightings.some(isCounted)) this.lastCounted = anchorOf(event);
             this.onEvent(this.figuresOf(event), true);
         }
+    }
+
+    private report(event: OpenEvent): void {
+        const figures = this.figuresOf(event);
+        if (JSON.stringify(figures) === JSON.stringify(event.reported)) return;
+        event.reported = figures;
+        this.onEvent(figures, false);
     }
 
     private begin(): OpenEvent {

@@ -3,6 +3,7 @@ import { addScaled, length, ZERO } from './geometry';
 
 const STROKE_HALF_MS = 150;
 const LEAD_IN_MS = 1000;
+export const LEAD_OUT_MS = 1000;
 /** The stroke's own build-up is no evidence of running. */
 const BUILD_UP_MS = 200;
 
@@ -13,19 +14,28 @@ export interface Features {
     sweepDeg: number;
     /** Mean acceleration over those 300 ms: the centripetal pull of a swing at arm's length. */
     pullG: number;
-    /** Median departure from 1 g in the second before. Footfalls keep it high; one earlier stroke does not. */
+    /** Mean departure from 1 g in the second before. Footfalls keep it high. */
     leadInG: number;
-    /** Median angular speed in that second. */
-    leadInDps: number;
+    /** Median angular speed in that second: a runner's arm never rests. Null at the start of a recording. */
+    leadInDps: number | null;
 }
 
 const between = (samples: readonly Sample[], from: number, to: number) => samples.filter(({ t }) => t >= from && t <= to);
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
-const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
+const median = (values: number[]) => (values.length ? values.sort((a, b) => a - b)[values.length >> 1] : null);
+
+const activityOf = (samples: Sample[]) => ({
+    joltG: mean(samples.map((sample) => Math.abs(accelerationG(sample) - 1))),
+    dps: median(samples.map(angularSpeedDps)),
+});
+
+/** How busy the arm was from the end of a stroke until `LEAD_OUT_MS` after its peak. */
+export const describeLeadOut = (history: readonly Sample[], peakAtMs: number) =>
+    activityOf(between(history, peakAtMs + BUILD_UP_MS, peakAtMs + LEAD_OUT_MS));
 
 export function describeMovement(history: readonly Sample[], peakAtMs: number, peakDps: number): Features {
     const stroke = between(history, peakAtMs - STROKE_HALF_MS, peakAtMs + STROKE_HALF_MS);
-    const leadIn = between(history, peakAtMs - BUILD_UP_MS - LEAD_IN_MS, peakAtMs - BUILD_UP_MS);
+    const leadIn = activityOf(between(history, peakAtMs - BUILD_UP_MS - LEAD_IN_MS, peakAtMs - BUILD_UP_MS));
     const sweep = stroke.reduce(
         (sum, { t, gx, gy, gz }, i) => addScaled(sum, [gx, gy, gz], (i ? t - stroke[i - 1].t : SAMPLE_INTERVAL_MS) / 1000),
         ZERO
@@ -34,7 +44,7 @@ export function describeMovement(history: readonly Sample[], peakAtMs: number, p
         peakDps,
         sweepDeg: length(sweep) / COUNTS_PER_DPS,
         pullG: mean(stroke.map(accelerationG)),
-        leadInG: median(leadIn.map((sample) => Math.abs(accelerationG(sample) - 1))),
-        leadInDps: median(leadIn.map(angularSpeedDps)),
+        leadInG: leadIn.joltG,
+        leadInDps: leadIn.dps,
     };
 }

@@ -39,9 +39,7 @@ export class MotionPipeline {
     addSensor(sensorId: string, mount: Mount, lastStoredMs?: number): void {
         if (this.channels.has(sensorId)) return;
         const vertical = new VerticalTracker();
-        const detector = new MovementDetector({ sensorId, mount, type: this.options.type, vertical }, (seen) =>
-            this.merger.add(seen)
-        );
+        const detector = new MovementDetector({ sensorId, mount, type: this.options.type, vertical }, this.merger);
         const clock = new SensorClock((sample) => {
             vertical.update(sample);
             if (this.paused) return;

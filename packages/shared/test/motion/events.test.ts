@@ -1,0 +1,135 @@
+import fc from 'fast-check';
+import { type Mount, MOUNTS, type SessionType } from '../../src/contract';
+import type { Reading } from '../../src/sensor';
+import { CLEAN_SWING, detect, PROPERTY, rest, Rig, simulate, statuses, steady } from '../support/rig';
+
+describe('the threshold rule', () => {
+    test('a 150 ms burst at 1200 °/s reads 56.5 km/h, and a 50 ms one is ignored', () => {
+        fc.assert(
+            fc.property(fc.integer(), (seed) => {
+                const events = detect(simulate([500, CLEAN_SWING, 1500, { peakDps: 1200, durationMs: 50 }, 1500], seed, 'bat'));
+                expect(events).toMatchObject([{ status: 'counted', durationMs: 150, clipped: false }]);
+                expect(events[0].peakSpeedKmh.toFixed(1)).toBe('56.5');
+            }),
+            PROPERTY
+        );
+    });
+
+    test.each([
+        [600, 200, 0],
+        [601, 80, 1],
+        [601, 70, 0],
+    ])('%i °/s for %i ms gives %i', (dps, ms, events) => {
+        expect(detect([...steady(dps, ms), ...rest(100)])).toHaveLength(events);
+    });
+
+    test.each([
+        [990, 1],
+        [1000, 2],
+    ])('a burst %i ms after the last one ended makes %i', (gap, events) => {
+        expect(detect([...steady(900, 100), ...rest(gap), ...steady(900, 100), ...rest(10)])).toHaveLength(events);
+    });
+
+    test('an ignored burst starts no gap', () => {
+        expect(detect([...steady(900, 50), ...rest(200), ...steady(900, 100), ...rest(10)])).toMatchObject([{ t: 250 }]);
+    });
+
+    test('bursts from rest count as the rule says, whatever the accelerometer reads', () => {
+        const burst = fc.record({
+            dps: fc.integer({ min: 601, max: 1990 }),
+            ms: fc.integer({ min: 1, max: 40 }),
+            wait: fc.integer({ min: 1, max: 200 }),
+        });
+        fc.assert(
+            fc.property(fc.array(burst, { maxLength: 8 }), fc.integer({ min: -4000, max: 4000 }), (bursts, az) => {
+                const readings: Reading[] = rest(1500);
+                let expected = 0;
+                for (const { dps, ms, wait } of bursts) {
+                    readings.push(...steady(dps, ms * 10), ...rest(1000 + wait * 10));
+                    if (ms >= 8) expected += 1;
+                }
+                expect(
+                    statuses(
+                        detect(
+                            readings.map((reading) => ({ ...reading, az })),
+                            'bowling'
+                        )
+                    )
+                ).toEqual(Array(expected).fill('counted'));
+            }),
+            PROPERTY
+        );
+    });
+
+    test('a saturated gyro marks the event', () => {
+        expect(detect([...steady(2500, 100), ...rest(10)])).toMatchObject([{ clipped: true, peakAngularSpeedDps: 1998 }]);
+    });
+});
+
+describe('reporting', () => {
+    test('the count shows at once, and the stroke takes over from the gather', () => {
+        const rig = new Rig().send([...steady(700, 100), ...rest(300), ...steady(1500, 100), ...rest(1000)]);
+        expect(rig.reports.map(({ event, final }) => [event.key, event.peakAngularSpeedDps, final])).toEqual([
+            [0, 700, false],
+            [0, 1500, false],
+            [0, 1500, true],
+        ]);
+    });
+
+    test('an event becomes final when its sensor goes quiet', () => {
+        const rig = new Rig().send(steady(900, 150));
+        rig.pipeline.tick(500);
+        expect(rig.reports).toEqual([]);
+        rig.pipeline.tick(1500);
+        expect(rig.reports.at(-1)).toMatchObject({ final: true, event: { durationMs: 140 } });
+    });
+
+    test('a pause closes the open event and records nothing until resumed', () => {
+        const rig = new Rig().send(steady(900, 150));
+        rig.pipeline.pause();
+        rig.send([...rest(1500), ...steady(900, 150), ...rest(1200)], { counter: 150, at: 150 });
+        rig.pipeline.resume();
+        rig.send(steady(900, 150), { counter: 3000, at: 3000 });
+        expect(rig.finish().map(({ t }) => t)).toEqual([0, 3000]);
+        expect(rig.samples).toHaveLength(30);
+    });
+
+    test('packets of the wrong length are counted and dropped', () => {
+        const { pipeline } = new Rig();
+        pipeline.push('wrist', new Uint8Array(7), 0);
+        expect(pipeline.droppedPackets).toBe(1);
+    });
+});
+
+describe('several sensors', () => {
+    function together(type: SessionType, streams: Partial<Record<Mount, Reading[]>>) {
+        const mounts = MOUNTS.filter((mount) => streams[mount]);
+        const rig = new Rig(type, mounts);
+        for (let i = 0; i < 300; i++) {
+            for (const sensor of mounts) rig.send([streams[sensor]?.[i] ?? rest(10)[0]], { counter: i * 10, at: i * 10, sensor });
+        }
+        return rig.finish();
+    }
+
+    test('one swing is one event, with the figures of the best mount', () => {
+        const delay = fc.nat(25).map((steps) => steps * 10);
+        fc.assert(
+            fc.property(delay, delay, delay, (a, b, c) => {
+                const streams = {
+                    bat: [...rest(a), ...steady(900, 100)],
+                    wrist: [...rest(b), ...steady(800, 100)],
+                    forearm: [...rest(c), ...steady(1000, 100)],
+                };
+                expect(together('batting', streams)).toMatchObject([{ mount: 'bat', peakAngularSpeedDps: 900 }]);
+                expect(together('bowling', streams)).toMatchObject([{ mount: 'wrist', peakAngularSpeedDps: 800 }]);
+            }),
+            PROPERTY
+        );
+    });
+
+    test('a swing counts if any sensor counts it', () => {
+        const events = together('batting', { bat: rest(10), forearm: steady(1200, 100) });
+        expect(statuses(events)).toEqual(['counted']);
+        expect(events[0].peakSpeedKmh).toBeCloseTo(49.0, 1);
+    });
+});

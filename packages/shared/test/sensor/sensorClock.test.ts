@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { encodePacket, SensorClock } from '../../src/sensor';
+import { CLEAN_SWING, PROPERTY, rest, Rig, simulate, steady } from '../support/rig';
+
+const [STILL] = rest(10);
+const swing = [...steady(1200, 150), ...rest(10)];
+
+function place(stamps: [counter: number, arrivedAt: number | null][], lastStored?: number): number[] {
+    const times: number[] = [];
+    const clock = new SensorClock(({ t }) => times.push(t), lastStored);
+    stamps.forEach(([t, arrivedAt]) => clock.push({ ...STILL, t }, arrivedAt));
+    return times;
+}
+
+test('a swing across the wrap of the counter keeps its length', () => {
+    const events = new Rig().send([...swing, ...rest(1840), ...swing], { counter: 4294967216 }).finish();
+    expect(events).toMatchObject([
+        { t: 0, durationMs: 150 },
+        { t: 2000, durationMs: 150 },
+    ]);
+});
+
+test.each([0, 50_060, 4_000_000_000])('one wild stamp of %i is dropped', (wild) => {
+    expect(place([50000, 50010, wild, 50020, 50010, 50030].map((t, i) => [t, i * 10]))).toEqual([0, 10, 20, 30]);
+});
+
+test.each([600_000, 0])('a restart from a counter of %i is anchored to its arrival', (counter) => {
+    const rig = new Rig().send([...swing, ...rest(200)], { counter });
+    const events = rig.send([...steady(5, 500), ...swing], { counter: 0, at: 5000 }).finish();
+    expect(events.map(({ t }) => t)).toEqual([0, 5500]);
+});
+
+test('packets repeated after a reconnect add nothing', () => {
+    const readings = simulate([3000, CLEAN_SWING, 1500]);
+    const rig = new Rig().send(readings);
+    rig.pipeline.addSensor('wrist', 'wrist');
+    rig.send(readings.slice(-5), { counter: (readings.length - 5) * 10, at: 5000 });
+    rig.send(readings.slice(250), { counter: 2500, at: 6000, spacing: 0 });
+    expect(rig.finish()).toHaveLength(1);
+    expect(rig.samples).toHaveLength(readings.length);
+});
+
+test('bunched or delayed packets are timed by the sensor', () => {
+    expect(new Rig().send(swing, { spacing: 0 }).finish()).toMatchObject([{ durationMs: 150 }]);
+    expect(new Rig().send([...steady(1200, 50), ...rest(10)], { spacing: 60 }).finish()).toEqual([]);
+});
+
+test('a silence closes a burst at its last sample', () => {
+    expect(new Rig().send(steady(1200, 30)).send(rest(100), { counter: 2030, at: 2030 }).finish()).toEqual([]);
+    expect(new Rig().send(steady(1200, 150)).send(rest(100), { counter: 2150, at: 2150 }).finish()).toMatchObject([
+        { durationMs: 140 },
+    ]);
+});
+
+test.each([0.999, 1.001])('a counter running at %f times real time stays within 60 ms over ten minutes', (rate) => {
+    const stamps = Array.from({ length: 60_000 }, (_, i): [number, number] => [i * 10, (i * 10) / rate]);
+    expect(Math.abs(place(stamps)[59_999] - stamps[59_999][1])).toBeLessThan(60);
+});
+
+test('a resumed session continues after its last stored sample', () => {
+    expect(
+        place(
+            [
+                [0, 4000],
+                [10, 4010],
+            ],
+            5000
+        )
+    ).toEqual([5001, 5011]);
+});
+
+test('a recording keeps its gaps and continues after a restart', () => {
+    expect(place([700, 710, 5700, 5710, 0, 10].map((t) => [t, null]))).toEqual([0, 10, 5000, 5010, 6010, 6020]);
+});
+
+test('times are whole, increasing and near arrival whatever the counter does', () => {
+    const run = fc.record({
+        counter: fc.oneof(fc.nat(20_000), fc.nat(2 ** 32 - 1)),
+        packets: fc.integer({ min: 1, max: 80 }),
+        wait: fc.nat(6000),
+    });
+    fc.assert(
+        fc.property(fc.array(run, { maxLength: 20 }), (runs) => {
+            const rig = new Rig();
+            let now = 0.5;
+            for (const { counter, packets, wait } of runs) {
+                now += wait;
+                for (let i = 0; i < packets; i++)
+                    rig.pipeline.push('wrist', encodePacket({ ...STILL, t: counter + 10 * i }), (now += 10));
+            }
+            const times = rig.samples.map(({ t }) => t);
+            expect(times.every((t, i) => Number.isInteger(t) && t > (times[i - 1] ?? -1) && t < now + 2500)).toBe(true);
+        }),
+        PROPERTY
+    );
+});

@@ -1,0 +1,48 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { eventSchema } from '@cricket/shared/contract';
+
+const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
+const BATTING = ['--type', 'batting', '--mount', 'wrist'];
+const folder = mkdtempSync(join(tmpdir(), 'analyse-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const rows = Array.from({ length: 300 }, (_, i) => `${1_700_000_000_000 + i * 10},0,0,2048,${i >= 100 && i < 115 ? 19680 : 0},0,0`);
+const CSV = ['t_ms,ax,ay,az,gx,gy,gz', ...rows].join('\n');
+
+function save(name: string, content: string | Buffer): string {
+    writeFileSync(join(folder, name), content);
+    return join(folder, name);
+}
+
+const analyse = (...args: string[]) => spawnSync(process.execPath, ['--import', 'tsx', MAIN, ...args], { encoding: 'utf8' });
+
+test('prints one JSON line per file, in order, with times from the first sample', () => {
+    const excel = Buffer.from(`\ufeffNets\n${CSV}`.replaceAll(',', '\t').replaceAll('\n', '\r\n'), 'utf16le');
+    const files = [save('plain.csv', CSV), save('excel.txt', excel)];
+    const { status, stdout } = analyse(...BATTING, '--json', ...files);
+    const lines = stdout
+        .trim()
+        .split('\n')
+        .map((line) => JSON.parse(line));
+    expect(status).toBe(0);
+    expect(lines).toMatchObject(
+        files.map((file) => ({ file, events: [{ index: 0, t: 1000, durationMs: 150, status: 'counted' }] }))
+    );
+    expect(eventSchema.isValidSync(lines[0].events[0])).toBe(true);
+});
+
+test('names what it refuses, and still prints the table for the rest', () => {
+    const bad = save('bad.csv', `${CSV}\n0,0.5,0,1,0,0,0`);
+    const { status, stdout, stderr } = analyse(...BATTING, bad, join(folder, 'absent.csv'), save('good.csv', CSV));
+    expect(status).toBe(1);
+    expect(stderr).toMatch(/bad.csv: line 302: ax is 0.5.*\n.*absent.csv: there is no such file/);
+    expect(stdout).toMatch(/good.csv: 1 counted[^]*56\.5/);
+});
+
+test('explains its options', () => {
+    expect(analyse('--type', 'fielding')).toMatchObject({ status: 2, stderr: expect.stringContaining('batting, bowling') });
+});
