@@ -1,0 +1,59 @@
+import { chunkAddressSchema, noteSchema, sessionEditSchema, sessionListSchema, uploadSchema } from '@cricket/shared/contract';
+import type { Request, Response } from 'express';
+import { HttpError } from '../errors';
+import { callerOf } from '../middleware/auth';
+import { parse } from '../middleware/validation';
+import { readChunk, storeChunk } from '../services/chunk.service';
+import type { Context } from '../services/context';
+import { addNote, listNotes } from '../services/note.service';
+import { deleteSession, editSession, getSession } from '../services/session.service';
+import { listSessions } from '../services/sessionList.service';
+import { uploadSession } from '../services/upload.service';
+import { pathId } from './pathId';
+
+export const sessionController = (context: Context) => ({
+    async upload(req: Request, res: Response) {
+        const { created, session } = await uploadSession(context, callerOf(res).userId, parse(uploadSchema, req.body));
+        res.status(created ? 201 : 200);
+        if (session) res.json(session);
+        else res.end();
+    },
+
+    async list(req: Request, res: Response) {
+        res.json(await listSessions(context, callerOf(res).userId, parse(sessionListSchema, req.query)));
+    },
+
+    async get(req: Request, res: Response) {
+        res.json(await getSession(context, callerOf(res).userId, pathId(req)));
+    },
+
+    async edit(req: Request, res: Response) {
+        res.json(await editSession(context, callerOf(res).userId, pathId(req), parse(sessionEditSchema, req.body)));
+    },
+
+    async remove(req: Request, res: Response) {
+        await deleteSession(context, callerOf(res).userId, pathId(req));
+        res.status(204).end();
+    },
+
+    async uploadChunk(req: Request, res: Response) {
+        const address = parse(chunkAddressSchema, req.params);
+        if (!Buffer.isBuffer(req.body)) throw new HttpError('invalid', 'Send the chunk as application/gzip');
+        await storeChunk(context, callerOf(res).userId, address, req.body);
+        res.status(204).end();
+    },
+
+    async getChunk(req: Request, res: Response) {
+        const gzipped = await readChunk(context, callerOf(res).userId, parse(chunkAddressSchema, req.params));
+        res.type('application/gzip').send(gzipped);
+    },
+
+    async listNotes(req: Request, res: Response) {
+        res.json({ items: await listNotes(context, callerOf(res).userId, pathId(req)) });
+    },
+
+    async addNote(req: Request, res: Response) {
+        const { created, note } = await addNote(context, callerOf(res).userId, pathId(req), parse(noteSchema, req.body));
+        res.status(created ? 201 : 200).json(note);
+    },
+});

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import type { Kysely } from 'kysely';
+import type { Tables } from '../db/schema';
+
+/** Holds back every other write to this player's data until the transaction ends. */
+export async function lockPlayer(trx: Kysely<Tables>, playerId: string): Promise<void> {
+    await raiseCounter(trx, playerId, 0);
+}
+
+/** Returns the new value. The row stays locked, so revisions become visible in the order they were taken. */
+export async function raiseCounter(trx: Kysely<Tables>, playerId: string, by = 1): Promise<number> {
+    const { revision } = await trx
+        .insertInto('changeCounters')
+        .values({ playerId, revision: by })
+        .onConflict((conflict) =>
+            conflict.column('playerId').doUpdateSet((eb) => ({ revision: eb('changeCounters.revision', '+', by) }))
+        )
+        .returning('revision')
+        .executeTakeFirstOrThrow();
+    return revision;
+}
+
+export function readCounter(db: Kysely<Tables>, playerId: string): Promise<{ epoch: string; revision: number }> {
+    return db
+        .selectFrom('databaseEpoch')
+        .leftJoin('changeCounters', (join) => join.on('changeCounters.playerId', '=', playerId))
+        .select((eb) => ['epoch', eb.fn.coalesce('revision', eb.lit(0)).as('revision')])
+        .executeTakeFirstOrThrow();
+}
+
+/** Call after a restore from backup: every phone then lists again and resends what the server lost. */
+export async function renewEpoch(db: Kysely<Tables>): Promise<void> {
+    await db.updateTable('databaseEpoch').set({ epoch: randomUUID() }).execute();
+}

@@ -1,0 +1,34 @@
+import { type InferType, number, object, string } from 'yup';
+import { HttpError } from '../errors';
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const LAST_MS = Date.UTC(9999, 0);
+
+const uuid = () => string().matches(UUID).required();
+
+const cursorSchema = object({
+    epoch: uuid(),
+    playerId: uuid(),
+    /** Changes resume after this revision. */
+    revision: number().integer().min(0).required(),
+    /** The last session sent, while the first listing is still under way. */
+    before: object({ startedAt: number().integer().min(0).max(LAST_MS).required(), id: uuid() })
+        .nullable()
+        .defined(),
+}).required();
+
+export type Cursor = InferType<typeof cursorSchema>;
+
+export const encodeCursor = (cursor: Cursor): string => Buffer.from(JSON.stringify(cursor)).toString('base64url');
+
+export function decodeCursor(text: string, playerId: string): Cursor {
+    const refusal = new HttpError('invalid', 'That cursor did not come from this list', { cursor: 'Not a cursor of this list' });
+    let cursor: Cursor;
+    try {
+        cursor = cursorSchema.validateSync(JSON.parse(Buffer.from(text, 'base64url').toString()), { strict: true });
+    } catch {
+        throw refusal;
+    }
+    if (cursor.playerId !== playerId) throw refusal;
+    return cursor;
+}

@@ -1,0 +1,86 @@
+import type { EventStatus, Session, SessionEdit, SessionTotals, SessionWithEvents } from '@cricket/shared/contract';
+import { sessionTotals } from '@cricket/shared/training';
+import type { Kysely } from 'kysely';
+import { jsonb, type SessionRow, type Tables } from '../db/schema';
+import { HttpError } from '../errors';
+import { requireReadable, sessionFor, writeToSession } from './access.service';
+import { lockPlayer, raiseCounter } from './changeCounter.service';
+import type { Context } from './context';
+import { dropInsightsBuiltOn } from './insight.service';
+import { readEvents, readSummary } from './sessionSummary.service';
+
+export async function getSession({ db }: Context, callerId: string, id: string): Promise<SessionWithEvents> {
+    await requireReadable(db, callerId, id);
+    // The summary is read first: if an edit lands in between, the older revision makes the phone fetch again.
+    return { ...(await readSummary(db, id)), events: await readEvents(db, id) };
+}
+
+async function isFirstUse(trx: Kysely<Tables>, sessionId: string, editId: string): Promise<boolean> {
+    const inserted = await trx
+        .insertInto('appliedEdits')
+        .values({ sessionId, editId })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('editId')
+        .executeTakeFirst();
+    return inserted !== undefined;
+}
+
+async function correctEvents(
+    trx: Kysely<Tables>,
+    session: SessionRow,
+    statusById: Record<string, EventStatus>
+): Promise<SessionTotals> {
+    const events = await readEvents(trx, session.id);
+    const eventById = new Map(events.map((event) => [event.id, event]));
+    let changed = false;
+    for (const [eventId, status] of Object.entries(statusById)) {
+        const event = eventById.get(eventId.toLowerCase());
+        if (!event) throw new HttpError('invalid', 'eventStatus names an event that is not in this session');
+        if (event.status === status) continue;
+        event.detectedStatus ??= event.status;
+        event.status = status;
+        changed = true;
+    }
+    if (changed) {
+        await trx
+            .updateTable('sessionEvents')
+            .set({ events: jsonb(events) })
+            .where('sessionId', '=', session.id)
+            .execute();
+        await dropInsightsBuiltOn(trx, session);
+    }
+    return sessionTotals(events);
+}
+
+export function editSession({ db }: Context, callerId: string, id: string, edit: SessionEdit): Promise<Session> {
+    return writeToSession(db, callerId, id, 'change', async (trx, session) => {
+        if (!edit.editId || (await isFirstUse(trx, id, edit.editId))) {
+            const totals = edit.eventStatus && (await correctEvents(trx, session, edit.eventStatus));
+            const revision = await raiseCounter(trx, session.playerId);
+            await trx
+                .updateTable('sessions')
+                .set({ ...totals, label: edit.label, missedDeliveries: edit.missedDeliveries, revision })
+                .where('id', '=', id)
+                .execute();
+        }
+        return readSummary(trx, id);
+    });
+}
+
+/** The id is remembered even when nothing is stored under it, because its upload may still be on the way. */
+export async function deleteSession({ db }: Context, callerId: string, id: string): Promise<void> {
+    await db.transaction().execute(async (trx) => {
+        await lockPlayer(trx, callerId);
+        const session = await sessionFor(trx, callerId, id, 'change');
+        if (session) {
+            await dropInsightsBuiltOn(trx, session);
+            await trx.deleteFrom('sessions').where('id', '=', id).execute();
+        }
+        const revision = await raiseCounter(trx, callerId);
+        await trx
+            .insertInto('deletedSessions')
+            .values({ sessionId: id, playerId: callerId, recordedBy: session?.recordedBy ?? null, revision })
+            .onConflict((conflict) => conflict.doNothing())
+            .execute();
+    });
+}

@@ -1,0 +1,74 @@
+import type { SessionPage } from '@cricket/shared/contract';
+import type { Kysely } from 'kysely';
+import type { Tables } from '../db/schema';
+import { HttpError } from '../errors';
+import { requirePlayerAccess } from './access.service';
+import { readCounter } from './changeCounter.service';
+import type { Context } from './context';
+import { type Cursor, decodeCursor, encodeCursor } from './cursor';
+import { selectSummaries, toSession } from './sessionSummary.service';
+
+/** The first listing, newest first. Whatever changes meanwhile has a revision past the cursor's and follows later. */
+async function historyPage(db: Kysely<Tables>, cursor: Cursor, latest: number, limit: number): Promise<SessionPage> {
+    const { before } = cursor;
+    let query = selectSummaries(db).where('playerId', '=', cursor.playerId);
+    if (before)
+        query = query.where((eb) => eb(eb.refTuple('startedAt', 'id'), '<', eb.tuple(new Date(before.startedAt), before.id)));
+    const rows = await query
+        .orderBy('startedAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(limit + 1)
+        .execute();
+    const last = rows.length > limit ? rows[limit - 1] : null;
+    return {
+        items: rows.slice(0, limit).map(toSession),
+        deletedIds: [],
+        cursor: encodeCursor({ ...cursor, before: last && { startedAt: last.startedAt.getTime(), id: last.id } }),
+        hasMore: last !== null || latest > cursor.revision,
+    };
+}
+
+/** Changes in the order they were made. Stopping at `latest` keeps the two reads consistent without a transaction. */
+async function changePage(db: Kysely<Tables>, cursor: Cursor, latest: number, limit: number): Promise<SessionPage> {
+    if (cursor.revision === latest) return { items: [], deletedIds: [], cursor: encodeCursor(cursor), hasMore: false };
+    const changed = await selectSummaries(db)
+        .where('playerId', '=', cursor.playerId)
+        .where((eb) => eb.between('revision', cursor.revision + 1, latest))
+        .orderBy('revision')
+        .limit(limit + 1)
+        .execute();
+    const deleted = await db
+        .selectFrom('deletedSessions')
+        .select(['sessionId', 'revision'])
+        .where('playerId', '=', cursor.playerId)
+        .where((eb) => eb.between('revision', cursor.revision + 1, latest))
+        .orderBy('revision')
+        .limit(limit + 1)
+        .execute();
+    const revisions = [...changed, ...deleted].map((row) => row.revision).sort((a, b) => a - b);
+    const hasMore = revisions.length > limit;
+    const revision = hasMore ? revisions[limit - 1] : latest;
+    return {
+        items: changed.filter((row) => row.revision <= revision).map(toSession),
+        deletedIds: deleted.filter((row) => row.revision <= revision).map((row) => row.sessionId),
+        cursor: encodeCursor({ ...cursor, revision }),
+        hasMore,
+    };
+}
+
+export async function listSessions(
+    { db }: Context,
+    callerId: string,
+    { playerId = callerId, cursor: cursorText, limit }: { playerId?: string; cursor?: string; limit: number }
+): Promise<SessionPage> {
+    await requirePlayerAccess(db, callerId, playerId);
+    const { epoch, revision } = await readCounter(db, playerId);
+    if (!cursorText) return historyPage(db, { epoch, playerId, revision, before: null }, revision, limit);
+
+    const cursor = decodeCursor(cursorText, playerId);
+    // A cursor ahead of the counter also means a restore, made without renewing the epoch.
+    if (cursor.epoch !== epoch || cursor.revision > revision) {
+        throw new HttpError('cursor_expired', 'The server was restored from a backup. List again from the start');
+    }
+    return (cursor.before ? historyPage : changePage)(db, cursor, revision, limit);
+}

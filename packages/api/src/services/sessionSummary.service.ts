@@ -1,0 +1,47 @@
+import type { MotionEvent, Session } from '@cricket/shared/contract';
+import type { InferResult, Kysely } from 'kysely';
+import type { Tables } from '../db/schema';
+import { noSuchSession } from './access.service';
+
+export const selectSummaries = (db: Kysely<Tables>) =>
+    db
+        .selectFrom('sessions')
+        .selectAll('sessions')
+        .select((eb) => {
+            const newestNote = eb
+                .selectFrom('notes')
+                .select((note) => note.fn.max('notes.createdAt').as('at'))
+                .whereRef('notes.sessionId', '=', 'sessions.id');
+            return [
+                newestNote.as('lastNoteAt'),
+                newestNote.whereRef('notes.authorId', '!=', 'sessions.playerId').as('lastCoachNoteAt'),
+                eb
+                    .selectFrom('profiles')
+                    .select('profiles.displayName')
+                    .whereRef('profiles.userId', '=', 'sessions.recordedBy')
+                    .whereRef('profiles.userId', '!=', 'sessions.playerId')
+                    .as('recordedByName'),
+            ];
+        });
+
+export const toSession = (row: InferResult<ReturnType<typeof selectSummaries>>[number]): Session => ({
+    ...row,
+    status: 'completed',
+    startedAt: row.startedAt.toISOString(),
+    endedAt: row.endedAt.toISOString(),
+    lastNoteAt: row.lastNoteAt?.toISOString() ?? null,
+    lastCoachNoteAt: row.lastCoachNoteAt?.toISOString() ?? null,
+});
+
+export async function readSummary(db: Kysely<Tables>, id: string): Promise<Session> {
+    return toSession(await selectSummaries(db).where('sessions.id', '=', id).executeTakeFirstOrThrow(noSuchSession));
+}
+
+export async function readEvents(db: Kysely<Tables>, id: string): Promise<MotionEvent[]> {
+    const { events } = await db
+        .selectFrom('sessionEvents')
+        .select('events')
+        .where('sessionId', '=', id)
+        .executeTakeFirstOrThrow(noSuchSession);
+    return events;
+}

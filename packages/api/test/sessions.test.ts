@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import type { SessionPage } from '@cricket/shared/contract';
+import { renewEpoch } from '../src/services/changeCounter.service';
+import { type Member, useClub } from './support/club';
+import { aChunk, anUpload, eventsAt } from './support/uploads';
+
+const club = useClub();
+let player: Member;
+
+beforeEach(async () => {
+    player = await club.join('player');
+});
+
+const page = async (query: object = {}): Promise<SessionPage> => (await player.get('/sessions').query(query).expect(200)).body;
+
+describe('an upload', () => {
+    it('is stored with totals worked out by the server', async () => {
+        const upload = anUpload({ events: eventsAt([50, 60, 90]) });
+        upload.events[2].status = 'setAside';
+        const { body } = await player.post('/sessions', { ...upload, eventCount: 99, recordedBy: randomUUID() }).expect(201);
+        expect(body).toMatchObject({
+            playerId: player.id,
+            recordedBy: player.id,
+            recordedByName: null,
+            eventCount: 2,
+            avgPeakSpeedKmh: 55,
+        });
+        await player.get(`/sessions/${upload.id}`).expect(200, { ...body, events: upload.events });
+    });
+
+    it('is stored once when sent several times at once', async () => {
+        const upload = anUpload();
+        const replies = await Promise.all([1, 2, 3, 4].map(() => player.post('/sessions', upload)));
+        expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 201]);
+        expect((await page()).items).toHaveLength(1);
+    });
+
+    it('keeps chunks, notes and corrections when repeated', async () => {
+        const upload = await player.record();
+        const path = `/sessions/${upload.id}`;
+        await player.sendChunk(`${path}/chunks/bat/0`, aChunk()).expect(204);
+        await player.post(`${path}/notes`, { id: randomUUID(), text: 'Head still' }).expect(201);
+        const edited = await player.patch(path, { eventStatus: { [upload.events[1].id]: 'setAside' } }).expect(200);
+        expect(edited.body).toMatchObject({ eventCount: 1, bestPeakSpeedKmh: 50, label: 'Nets' });
+
+        await player.post('/sessions', upload).expect(200, edited.body);
+        expect((await player.get(path)).body.events[1]).toMatchObject({ status: 'setAside', detectedStatus: 'counted' });
+        expect((await player.get(`${path}/notes`)).body.items).toHaveLength(1);
+        await player.get(`${path}/chunks/bat/0`).expect(200);
+    });
+
+    it('from a clock that runs ahead ends on receipt', async () => {
+        const { body } = await player.post('/sessions', anUpload({}, -400)).expect(201);
+        expect(Math.abs(Date.parse(body.endedAt) - Date.now())).toBeLessThan(60_000);
+        expect(Date.parse(body.endedAt) - Date.parse(body.startedAt)).toBe(600_000);
+    });
+
+    it("never takes over another player's id", async () => {
+        const upload = await player.record();
+        const other = await club.join('player');
+        await other.post('/sessions', { ...upload, label: 'Mine' }).expect(409);
+        await other.delete(`/sessions/${upload.id}`).expect(204);
+        expect((await player.post('/sessions', upload).expect(200)).body.label).toBe('Nets');
+    });
+});
+
+it('applies an edit once, so a late repeat does not undo a newer one', async () => {
+    const path = `/sessions/${(await player.record()).id}`;
+    const first = { editId: randomUUID(), label: 'First' };
+    await player.patch(path, first).expect(200);
+    const second = await player.patch(path, { editId: randomUUID(), label: 'Second', missedDeliveries: 3 }).expect(200);
+    await player.patch(path, first).expect(200, second.body);
+});
+
+it('stores a note once', async () => {
+    const path = `/sessions/${(await player.record()).id}/notes`;
+    const note = { id: randomUUID(), text: 'Head still 🏏' };
+    const { body } = await player.post(path, note).expect(201);
+    await player.post(path, note).expect(200, body);
+    await player.get(path).expect(200, { items: [body] });
+    await player.post(`/sessions/${(await player.record()).id}/notes`, note).expect(409);
+});
+
+describe('chunks', () => {
+    it('are kept per sensor, and a repeat is judged by its samples', async () => {
+        const path = `/sessions/${(await player.record()).id}/chunks`;
+        await player.sendChunk(`${path}/bat/0`, aChunk(1)).expect(204);
+        await player.sendChunk(`${path}/wrist/0`, aChunk(2)).expect(204);
+        await player.sendChunk(`${path}/bat/0`, gzipSync(gunzipSync(aChunk(1)), { level: 0 })).expect(204);
+        await player.sendChunk(`${path}/bat/0`, aChunk(2)).expect(409);
+        expect((await player.get(`${path}/bat/0`).responseType('blob')).body).toEqual(aChunk(1));
+        expect((await player.get(`${path}/wrist/0`).responseType('blob')).body).toEqual(aChunk(2));
+    });
+
+    it('come from at most 8 sensors', async () => {
+        const path = `/sessions/${(await player.record()).id}/chunks`;
+        for (let sensor = 1; sensor <= 9; sensor++)
+            await player.sendChunk(`${path}/bat-${sensor}/0`, aChunk()).expect(sensor <= 8 ? 204 : 400);
+    });
+});
+
+describe('deletion', () => {
+    it('wins over every late write', async () => {
+        const upload = await player.record();
+        const path = `/sessions/${upload.id}`;
+        await player.delete(path).expect(204);
+        await player.delete(path).expect(204);
+        await player.post('/sessions', upload).expect(410);
+        await player.patch(path, { label: 'Late' }).expect(410);
+        await player.sendChunk(`${path}/chunks/bat/0`, aChunk()).expect(410);
+        await player.post(`${path}/notes`, { id: randomUUID(), text: 'Late' }).expect(410);
+        await player.get(path).expect(404);
+    });
+
+    it('wins when it comes before the upload, or during it', async () => {
+        const early = anUpload();
+        await player.delete(`/sessions/${early.id}`).expect(204);
+        await player.post('/sessions', early).expect(410);
+        const racing = Array.from({ length: 10 }, () => anUpload());
+        await Promise.all(
+            racing.flatMap((upload) => [player.post('/sessions', upload), player.delete(`/sessions/${upload.id}`).expect(204)])
+        );
+        expect((await page()).items).toEqual([]);
+    });
+});
+
+describe('the list', () => {
+    it('starts at the newest, and later yields only what changed', async () => {
+        const [middle, oldest, newest] = [await player.record({}, 2), await player.record({}, 3), await player.record({}, 1)];
+        const first = await page({ limit: 2 });
+        const second = await page({ limit: 2, cursor: first.cursor });
+        expect([...first.items, ...second.items].map(({ id }) => id)).toEqual([newest.id, middle.id, oldest.id]);
+        expect([first.hasMore, second.hasMore]).toEqual([true, false]);
+        expect(first.items[0]).not.toHaveProperty('events');
+        expect((await page({ cursor: second.cursor })).items).toEqual([]);
+
+        await player.delete(`/sessions/${middle.id}`);
+        await player.post(`/sessions/${oldest.id}/notes`, { id: randomUUID(), text: 'Good' });
+        expect(await page({ cursor: second.cursor })).toMatchObject({
+            items: [{ id: oldest.id, lastNoteAt: expect.any(String), lastCoachNoteAt: null }],
+            deletedIds: [middle.id],
+            hasMore: false,
+        });
+    });
+
+    it('misses nothing that is written while paging', async () => {
+        const { startedAt, endedAt } = anUpload();
+        const stored = await Promise.all(Array.from({ length: 9 }, () => player.record({ startedAt, endedAt })));
+        const labels = new Map<string, string>();
+        let reply: Partial<SessionPage> = {};
+        const follow = async () => {
+            reply = await page({ limit: 2, cursor: reply.cursor });
+            reply.items?.forEach(({ id, label }) => labels.set(id, label));
+            reply.deletedIds?.forEach((id) => labels.delete(id));
+        };
+        for (let round = 0; round < 3; round++) {
+            await Promise.all([
+                follow(),
+                player.record({}, round % 2 ? 30 : 0.5),
+                player.patch(`/sessions/${stored[round].id}`, { label: 'Edited' }).expect(200),
+                player.delete(`/sessions/${stored[8 - round].id}`).expect(204),
+            ]);
+        }
+        do await follow();
+        while (reply.hasMore);
+        expect(labels.size).toBe(9);
+        expect(labels).toEqual(new Map((await page()).items.map(({ id, label }) => [id, label])));
+    });
+
+    it('refuses a cursor from before a restore', async () => {
+        const { cursor } = await page();
+        await renewEpoch(club.context.db);
+        expect((await player.get('/sessions').query({ cursor }).expect(409)).body.error.code).toBe('cursor_expired');
+    });
+});
+
+describe('insights', () => {
+    const ask = async (id: string) => (await player.post(`/sessions/${id}/insights`).expect(200)).body.items;
+
+    it('rest on the last 10 sessions up to the one asked about, and go with them', async () => {
+        const ids: string[] = [];
+        for (let day = 0; day < 12; day++)
+            ids.push((await player.record({ events: eventsAt([49, 50, 51].map((kmh) => kmh + day)) }, 20 - day)).id);
+        await ask(ids[10]);
+        const cards = await ask(ids[10]);
+        expect(cards[0]).toMatchObject({ kind: 'strength', source: 'model', sessionIds: ids.slice(1, 11).reverse() });
+        expect(cards[0].text).toContain('from about 51.0 km/h to 60.0 km/h');
+        await player.get('/insights').expect(200, { items: cards });
+
+        await player.delete(`/sessions/${ids[0]}`);
+        await player.get('/insights').expect(200, { items: cards });
+        await player.delete(`/sessions/${ids[3]}`);
+        await player.get('/insights').expect(200, { items: [] });
+    });
+
+    it("come in the reader's units", async () => {
+        const coach = await club.join('coach', { units: 'mph' });
+        await club.link(coach, player);
+        expect((await ask((await player.record()).id))[0].text).toContain('55.0 km/h');
+        expect((await coach.get('/insights').query({ playerId: player.id })).body.items[0].text).toContain('34.2 mph');
+    });
+
+    it('are not made from a session with nothing counted', async () => {
+        expect(await ask((await player.record({ events: [] })).id)).toEqual([]);
+    });
+});
