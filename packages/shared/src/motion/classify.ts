@@ -14,6 +14,10 @@ const ARM_SWING_PULL_G = 3.2;
 const FIRST_STRIDE_SWEEP_DEG = 125;
 const FIRST_STRIDE_PULL_G = 2.5;
 
+// No arm comes over with less pull than this.
+const DELIVERY_PULL_G = 1.5;
+const MOVING_JOLT_G = 0.2;
+
 // A backlift lacks the pull, and a bat tap the sweep.
 const SOFT_SWEEP_DEG = 65;
 const SOFT_PULL_G = 1.7;
@@ -26,6 +30,13 @@ export const isRunningArm = (features: Features): boolean =>
     features.peakDps < ARM_SWING_DPS &&
     features.sweepDeg < ARM_SWING_SWEEP_DEG &&
     features.pullG < ARM_SWING_PULL_G;
+
+/** A turn of the wrist while on the move, as when easing out of a run: fast enough for the threshold, with no swing behind it. */
+export const isWristFlick = (features: Features): boolean =>
+    !isFromRest(features) &&
+    features.leadInG > MOVING_JOLT_G &&
+    features.peakDps < ARM_SWING_DPS &&
+    features.pullG < DELIVERY_PULL_G;
 
 export const isSoftShot = (features: Features): boolean =>
     !isInRun(features) && features.sweepDeg > SOFT_SWEEP_DEG && features.pullG > SOFT_PULL_G;

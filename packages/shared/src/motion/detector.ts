@@ -1,6 +1,6 @@
 import type { EventStatus, Mount, SessionType } from '../contract';
 import { angularSpeedDps, isClipped, MAX_GAP_MS, type Sample } from '../sensor/sample';
-import { couldBeFirstStride, isRunningArm, isSoftShot, ranOn } from './classify';
+import { couldBeFirstStride, isRunningArm, isSoftShot, isWristFlick, ranOn } from './classify';
 import { describeLeadOut, describeMovement, type Features, LEAD_OUT_MS } from './features';
 import { degreesBetweenLines, type Vector } from './geometry';
 import { speedKmh } from './speed';
@@ -30,8 +30,8 @@ interface Source {
 
 const round = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
-function statusOf(features: Features, triggered: boolean): EventStatus | null {
-    if (triggered) return isRunningArm(features) ? 'setAside' : 'counted';
+function statusOf(features: Features, triggered: boolean, type: SessionType): EventStatus | null {
+    if (triggered) return isRunningArm(features) || (type === 'bowling' && isWristFlick(features)) ? 'setAside' : 'counted';
     return isSoftShot(features) ? 'soft' : null;
 }
 
@@ -82,7 +82,7 @@ export class MovementDetector {
         const triggered = movement.triggeredAt !== null;
         if (durationMs < MIN_EVENT_MS || (!triggered && this.source.type !== 'batting')) return;
         const features = describeMovement(this.history, movement.peak.t, movement.peakDps);
-        const status = statusOf(features, triggered);
+        const status = statusOf(features, triggered, this.source.type);
         if (!status) return;
 
         const { sensorId, mount } = this.source;

@@ -24,8 +24,14 @@ const between = (samples: readonly Sample[], from: number, to: number) => sample
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
 const median = (values: number[]) => (values.length ? values.sort((a, b) => a - b)[values.length >> 1] : null);
 
+/** The mean departure from 1 g, limited by how much the readings vary: a steady offset is not a jolt. */
+function joltOf(accelerations: number[]): number {
+    const departureFrom = (level: number) => mean(accelerations.map((g) => Math.abs(g - level)));
+    return Math.min(departureFrom(1), 2 * departureFrom(mean(accelerations)));
+}
+
 const activityOf = (samples: Sample[]) => ({
-    joltG: mean(samples.map((sample) => Math.abs(accelerationG(sample) - 1))),
+    joltG: joltOf(samples.map(accelerationG)),
     dps: median(samples.map(angularSpeedDps)),
 });
 

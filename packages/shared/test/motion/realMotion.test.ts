@@ -29,6 +29,13 @@ describe('running', () => {
         });
     });
 
+    test('a flick of the wrist on the move is not a delivery', () => {
+        const flick = [...steady(900, 100), ...steady(0, 1500)];
+        const walking = steady(100, 1500).map((reading, i) => ({ ...reading, az: i % 50 < 25 ? 2700 : 1400 }));
+        expect(statuses(detect([...walking, ...flick], 'bowling'))).toEqual(['setAside']);
+        expect(statuses(detect([...steady(0, 1500), ...flick], 'bowling'))).toEqual(['counted']);
+    });
+
     test('a first stride is taken back once the run shows', () => {
         const stride = [...steady(80, 1500), ...steady(700, 100), ...steady(80, 100)];
         const footfalls = steady(150, 1500).map((reading, i) => ({ ...reading, az: i % 30 < 15 ? 5000 : 400 }));
