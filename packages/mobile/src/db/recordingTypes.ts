@@ -27,7 +27,7 @@ export interface RecordingProgress {
     sensors: RecordingSensor[];
 }
 
-/** One sensor's samples for ten seconds, in chunk format and not yet gzipped. */
+/** One sensor's samples for ten seconds, gzipped and ready to upload. */
 export interface StoredChunk {
     sensorId: string;
     seq: number;

@@ -1,5 +1,4 @@
 import type { ChunkAddress } from '@cricket/shared/contract';
-import { gzipSync } from 'fflate';
 import type { Sql } from '../../db/database';
 import { dequeue, markFailed, nextChange, type QueuedChange, readChunk, removeChunks, sendableChunks } from '../../db/outbox';
 import { dropSessions, undoDelete } from '../../db/removal';
@@ -70,7 +69,7 @@ export class Pusher {
     private async sendChunk(address: ChunkAddress): Promise<void> {
         const { api, ownerId, read } = this.scope;
         const bytes = await read((sql) => readChunk(sql, ownerId, address));
-        if (bytes) await api.sessions.uploadChunk(address, gzipSync(bytes, { mtime: 0 }));
+        if (bytes) await api.sessions.uploadChunk(address, bytes);
     }
 
     /** Returns the step that stores the reply. */

@@ -3,6 +3,8 @@ import type { Database } from '../../db/database';
 import { ApiError } from '../api/apiError';
 import type { UserApi } from '../api/types';
 
+export type DataApi = Pick<UserApi, 'sessions' | 'notes' | 'links' | 'insights'>;
+
 /** One sign-in's view of the server and the database. Once it ends, reads and writes throw, so late replies are dropped. */
 export class SyncScope {
     readonly ownerId: string;
@@ -10,7 +12,7 @@ export class SyncScope {
 
     constructor(
         readonly profile: UserProfile,
-        readonly api: UserApi,
+        readonly api: DataApi,
         private readonly database: Database
     ) {
         this.ownerId = profile.id;

@@ -9,12 +9,11 @@ import type { LocalSession } from '../../db/sessionTypes';
 import { addNote, editSession, markNotesRead } from '../../db/sessionWrites';
 import type { AccountData, Keep } from '../account/accountData';
 import { ApiError } from '../api/apiError';
-import type { UserApi } from '../api/types';
 import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
 import { pullPeople } from './pull';
 import { SyncEngine } from './syncEngine';
-import { SyncScope } from './syncScope';
+import { type DataApi, SyncScope } from './syncScope';
 import { IDLE_STATUS, type SyncStatus } from './syncStatus';
 
 export interface SyncDependencies {
@@ -38,7 +37,7 @@ export class SyncService implements AccountData {
         deps.database.onChange((topics) => this.engine?.databaseChanged(topics));
     }
 
-    async open(profile: UserProfile, api: UserApi): Promise<void> {
+    async open(profile: UserProfile, api: DataApi): Promise<void> {
         this.stop();
         this.engine = new SyncEngine(new SyncScope(profile, api, this.deps.database), {
             ...this.deps,
@@ -82,7 +81,7 @@ export class SyncService implements AccountData {
         if (reconnected) void this.refresh();
     }
 
-    /** Raw chunks wait while a session is being recorded, since gzip would compete with the sensors for the thread. */
+    /** Raw chunks wait while a session is being recorded, since sending them would compete with the sensors for the thread. */
     setRecording(active: boolean): void {
         this.recording = active;
         if (!active) this.engine?.chunks.nudge();
