@@ -1,10 +1,9 @@
-import { LIMITS, textUpTo } from '@cricket/shared/contract';
+import { LIMITS, sessionEditSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { object } from 'yup';
 import { selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { ActionButton, Choice, Field, Notice, Screen, Section } from '../common';
@@ -14,7 +13,7 @@ import { SensorPill } from './SensorPill';
 import { StartButton } from './StartButton';
 import { useSessionDraft } from './useSessionDraft';
 
-const setupSchema = object({ label: textUpTo(LIMITS.labelLength).default('') });
+const setupSchema = sessionEditSchema.pick(['label']);
 
 export function SessionSetupScreen() {
     const draft = useSessionDraft();

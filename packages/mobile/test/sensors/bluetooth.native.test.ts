@@ -1,0 +1,111 @@
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { MockTransport } from '../../src/services/sensors/mock/mockTransport';
+import { withSimulator } from '../../src/services/sensors/mock/withSimulator';
+import { bleRig, clock, openHub, pass } from './rigs';
+
+beforeEach(() => void jest.useFakeTimers({ now: 1_000_000 }));
+afterEach(() => void jest.clearAllTimers());
+
+describe.each(['android', 'ios'] as const)('Bluetooth on %s', (os) => {
+    const open = async () => {
+        const rig = bleRig(os);
+        return { ...rig, ...(await openHub(rig.transport)), peripheral: rig.native.peripherals[0] };
+    };
+
+    it('prompts for nothing until Devices is opened', async () => {
+        const { hub, native, asked } = await open();
+        await hub.wake();
+        expect([native.created, asked]).toEqual([false, []]);
+    });
+
+    it('rediscovers after a dropped link, and leaves no listener behind', async () => {
+        const { hub, native, peripheral, first, connectFirst } = await open();
+        await connectFirst();
+        for (let round = 0; round < 3; round++) {
+            native.dropLink(peripheral);
+            await pass(9000);
+            expect([first().status, peripheral.monitors.size]).toEqual(['connected', 1]);
+        }
+        hub.disconnect(peripheral.id);
+        await pass(1000);
+        const counts = [native.ReadEvent, native.DisconnectionEvent, native.ScanEvent].map(
+            (event) => native.listeners.get(event)?.size
+        );
+        expect([counts, peripheral.connected, native.scanning]).toEqual([[0, 0, 0], false, false]);
+    });
+
+    it('connects a sensor that has no battery or firmware service', async () => {
+        const { peripheral, first, connectFirst } = await open();
+        peripheral.hasOptionalServices = false;
+        await connectFirst();
+        expect(first()).toMatchObject({ status: 'connected', battery: null, firmware: null, rssi: -58 });
+    });
+
+    it('passes malformed values on to be counted, without taking them for signs of life', async () => {
+        const { native, peripheral, packets, silence, first, connectFirst } = await open();
+        await connectFirst();
+        silence(4000);
+        await pass(3500);
+        packets.length = 0;
+        for (const value of [null, 'AAAA', 'A']) native.notify(peripheral, value);
+        expect(packets.map(({ packet }) => packet.length)).toEqual([0, 3, 0]);
+        expect(first().status).toBe('lost');
+    });
+
+    it('shows real and mock sensors together in a development build', async () => {
+        const { hub } = await openHub(withSimulator(bleRig(os).transport, new MockTransport(clock)));
+        hub.scan();
+        await pass(500);
+        for (const { id } of hub.sensors.get()) hub.connect(id);
+        await pass(1000);
+        const statuses = hub.sensors.get().map(({ status }) => status);
+        expect(statuses).toEqual([...Array(3).fill('connected'), ...Array(3).fill('available')]);
+    });
+});
+
+describe('Android', () => {
+    it.each([
+        [30, ['location']],
+        [31, ['scan', 'connect']],
+    ])('at API level %i asks for %j', async (version, permissions) => {
+        const { transport, asked } = bleRig('android', version);
+        await transport.checkRadio({ ask: true });
+        expect(asked).toEqual(permissions);
+    });
+
+    it('gets past error 133', async () => {
+        const { transport, native } = bleRig('android');
+        const { first, connectFirst } = await openHub(transport);
+        native.peripherals[0].gattFailures = 2;
+        await connectFirst();
+        await pass(1500);
+        expect([first().status, native.peripherals[0].attempts]).toEqual(['connected', 3]);
+    });
+
+    it('stays within five scans in 30 s, and then scans again', async () => {
+        const { transport, native } = bleRig('android');
+        const { hub } = await openHub(transport);
+        for (let visit = 0; visit < 8; visit++) {
+            const stop = hub.scan();
+            await pass(1000);
+            stop();
+        }
+        hub.scan();
+        await pass(25_000);
+        expect([native.misuses, native.scanning]).toEqual([[], true]);
+    });
+
+    it('reports location off steadily, and clears it unprompted', async () => {
+        const { transport, native } = bleRig('android', 30);
+        const { hub } = await openHub(transport);
+        native.locationOn = false;
+        hub.scan();
+        await pass(500);
+        const states = [hub.radio.get()];
+        hub.radio.subscribe((state) => states.push(state));
+        await pass(60_000);
+        native.locationOn = true;
+        await pass(9000);
+        expect([states, hub.sensors.get().length, native.misuses]).toEqual([['locationOff', 'ready'], 3, []]);
+    });
+});

@@ -1,0 +1,169 @@
+import { decodePacket } from '@cricket/shared/sensor';
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { bleRig, mockRig, openHub, pass, type Rig } from './rigs';
+
+const RIGS: [string, () => Rig][] = [
+    ['the mock', mockRig],
+    ['ble-plx on Android', () => bleRig('android')],
+    ['ble-plx on iOS', () => bleRig('ios')],
+];
+
+describe.each(RIGS)('sensors over %s', (_name, makeRig) => {
+    let rig: Rig;
+    let app: Awaited<ReturnType<typeof openHub>>;
+
+    beforeEach(async () => {
+        jest.useFakeTimers({ now: 1_000_000 });
+        rig = makeRig();
+        app = await openHub(rig.transport);
+    });
+
+    afterEach(() => {
+        jest.clearAllTimers();
+        expect(rig.misuses).toEqual([]);
+    });
+
+    const stepsOver = async (ms: number) => {
+        app.packets.length = 0;
+        await pass(ms);
+        const times = app.packets.map(({ packet }) => decodePacket(packet)?.t ?? NaN);
+        return [...new Set(times.slice(1).map((t, index) => t - times[index]))];
+    };
+
+    it('lists each sensor once, in a steady order, with a mount preselected', async () => {
+        app.hub.scan();
+        await pass(500);
+        const ids = app.hub.sensors.get().map(({ id }) => id);
+        await pass(10_000);
+        expect(app.hub.sensors.get().map(({ id }) => id)).toEqual(ids);
+        expect(app.hub.sensors.get().map(({ mount }) => mount)).toEqual(['bat', 'wrist', 'forearm']);
+        expect(app.first()).toMatchObject({ status: 'available', battery: null, rssi: expect.any(Number) });
+    });
+
+    it('connects, reads battery and firmware, and streams 20 bytes every 10 ms', async () => {
+        await app.connectFirst();
+        expect(app.first()).toMatchObject({
+            status: 'connected',
+            battery: 84,
+            firmware: expect.stringMatching(/^\d\.\d\.\d[-a-z]*$/),
+        });
+        expect(await stepsOver(3000)).toEqual([10]);
+        expect(app.packets.map(({ packet }) => packet.length)).toEqual(Array(300).fill(20));
+    });
+
+    it('streams three sensors together', async () => {
+        await app.connectFirst();
+        for (const { id } of app.hub.sensors.get()) app.hub.connect(id);
+        await pass(1000);
+        await stepsOver(3000);
+        expect(app.packets).toHaveLength(900);
+    });
+
+    it('passes nothing on after Disconnect, and keeps the last battery level', async () => {
+        await app.connectFirst();
+        app.hub.disconnect(app.first().id);
+        app.hub.scan();
+        await stepsOver(10_000);
+        expect(app.packets).toEqual([]);
+        expect(app.first()).toMatchObject({ status: 'available', battery: 84 });
+    });
+
+    it.each([0, 2, 50, 150])('survives a cancel %i ms into connecting, followed by Connect', async (ms) => {
+        app.hub.scan();
+        await pass(500);
+        app.hub.connect(app.first().id);
+        expect(app.first().status).toBe('connecting');
+        await pass(ms);
+        app.hub.disconnect(app.first().id);
+        app.hub.connect(app.first().id);
+        await pass(1000);
+        expect(await stepsOver(1000)).toEqual([10]);
+    });
+
+    it('is lost after 3 s of silence, and back with the first packet', async () => {
+        await app.connectFirst();
+        rig.silence(4000);
+        await pass(2900);
+        expect(app.first().status).toBe('connected');
+        await pass(200);
+        expect(app.first()).toMatchObject({ status: 'lost', retrying: true });
+        await pass(1000);
+        expect(app.first()).toMatchObject({ status: 'connected', retrying: false });
+        expect(app.packets.every(({ status }) => status === 'connected')).toBe(true);
+    });
+
+    it('has one subscription after three reconnects', async () => {
+        await app.connectFirst();
+        for (let round = 0; round < 3; round++) {
+            rig.silence(10_000);
+            await pass(15_000);
+            expect(app.first().status).toBe('connected');
+        }
+        expect(await stepsOver(3000)).toEqual([10]);
+        expect(app.packets).toHaveLength(300);
+    });
+
+    it('retries every 5 s for 60 s, then waits for Reconnect', async () => {
+        await app.connectFirst();
+        const connect = jest.spyOn(rig.transport, 'connect');
+        rig.silence(80_000);
+        await pass(62_500);
+        expect(app.first()).toMatchObject({ status: 'lost', retrying: true });
+        await pass(30_000);
+        expect(app.first()).toMatchObject({ status: 'lost', retrying: false });
+        expect(connect).toHaveBeenCalledTimes(12);
+        app.hub.reconnect(app.first().id);
+        await pass(1000);
+        expect(app.first().status).toBe('connected');
+    });
+
+    it('treats Bluetooth going off as a lost sensor, and recovers when it comes on', async () => {
+        await app.connectFirst();
+        rig.setPowered(false);
+        await pass(120_000);
+        expect([app.hub.radio.get(), app.first().status]).toEqual(['off', 'lost']);
+        rig.setPowered(true);
+        await pass(1000);
+        expect([app.hub.radio.get(), app.first().status]).toEqual(['ready', 'connected']);
+    });
+
+    it.each([
+        ['off', 'setPowered'],
+        ['denied', 'setPermitted'],
+    ] as const)('reports the radio as %s, and scans once that is fixed', async (state, set) => {
+        rig[set](false);
+        app.hub.scan();
+        await pass(2000);
+        expect([app.hub.radio.get(), app.hub.sensors.get()]).toEqual([state, []]);
+        rig[set](true);
+        await app.hub.wake();
+        await pass(2000);
+        expect([app.hub.radio.get(), app.hub.sensors.get().length]).toEqual(['ready', 3]);
+    });
+
+    it('reconnects an account’s sensors on their mounts without a scan, and hides them from other accounts', async () => {
+        await app.connectFirst();
+        app.hub.setMount(app.first().id, 'forearm');
+        await app.hub.switchAccount('dev');
+        await stepsOver(1000);
+        expect([app.hub.sensors.get(), app.packets]).toEqual([[], []]);
+
+        const relaunched = await openHub(rig.transport, app.stored);
+        await pass(1000);
+        expect(relaunched.hub.sensors.get()).toMatchObject([{ status: 'connected', mount: 'forearm' }]);
+        await relaunched.hub.eraseAccount('asha');
+        expect(app.stored.size).toBe(0);
+    });
+
+    it('says so when a sensor does not answer Connect', async () => {
+        await app.connectFirst();
+        const unreachable = jest.fn();
+        app.hub.unreachable.subscribe(unreachable);
+        rig.silence(60_000);
+        app.hub.disconnect(app.first().id);
+        app.hub.connect(app.first().id);
+        await pass(25_000);
+        expect(app.first().status).toBe('available');
+        expect(unreachable).toHaveBeenCalledTimes(1);
+    });
+});

@@ -1,0 +1,269 @@
+import { encodePacket, MOTION_CHARACTERISTIC_UUID, SENSOR_SERVICE_UUID } from '@cricket/shared/sensor';
+import { fromByteArray } from 'base64-js';
+
+export type Os = 'android' | 'ios';
+type Listener = (payload: unknown) => void;
+
+const CODES = {
+    cancelled: 2,
+    timedOut: 3,
+    off: 102,
+    dropped: 201,
+    busy: 203,
+    notConnected: 205,
+    noService: 302,
+    undiscovered: 303,
+};
+const SCAN_CODES = { unauthorized: 101, throttled: 600, locationOff: 601 };
+const LATE_MS = 15;
+
+const errorText = (errorCode: number, androidErrorCode: number | null = null) =>
+    JSON.stringify({ errorCode, androidErrorCode, attErrorCode: null, iosErrorCode: null, reason: null });
+const failure = (code: number, androidCode?: number) => new Error(errorText(code, androidCode));
+const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
+export class Peripheral {
+    silentUntil = 0;
+    /** How many attempts to connect will fail with GATT error 133. */
+    gattFailures = 0;
+    hasOptionalServices = true;
+    connected = false;
+    discovered = false;
+    attempts = 0;
+    abortAttempt: ((error: Error) => void) | null = null;
+    readonly monitors = new Map<string, (error: Error) => void>();
+
+    constructor(
+        readonly id: string,
+        readonly localName: string | null
+    ) {}
+
+    get audible(): boolean {
+        return Date.now() >= this.silentUntil;
+    }
+
+    get native() {
+        return { id: this.id, name: null, localName: this.localName, rssi: -58, mtu: 23 };
+    }
+}
+
+/** Stands in for the native half of react-native-ble-plx, with each system's known quirks. */
+export class FakeBleModule {
+    readonly ScanEvent = 'ScanEvent';
+    readonly ReadEvent = 'ReadEvent';
+    readonly StateChangeEvent = 'StateChangeEvent';
+    readonly RestoreStateEvent = 'RestoreStateEvent';
+    readonly DisconnectionEvent = 'DisconnectionEvent';
+
+    readonly peripherals = ['A', 'B', 'C'].map((letter) => new Peripheral(`device-${letter}`, `Sensor ${letter}`));
+    readonly listeners = new Map<string, Set<Listener>>();
+    /** Calls that a real phone would punish. */
+    readonly misuses: string[] = [];
+    created = false;
+    permitted = true;
+    locationOn = true;
+    scanning = false;
+
+    private powered = true;
+    private scanStarts: number[] = [];
+
+    constructor(private readonly os: Os) {
+        setInterval(() => this.advertise(), 100);
+        // Packets come three at a time, as they do at a 30 ms connection interval.
+        setInterval(() => [20, 10, 0].forEach((age) => this.stream(Date.now() - age)), 30);
+    }
+
+    addListener(event: string, listener: Listener) {
+        const listeners = this.listeners.get(event) ?? new Set();
+        this.listeners.set(event, listeners.add(listener));
+        return { remove: () => listeners.delete(listener) };
+    }
+
+    setPowered(powered: boolean): void {
+        this.powered = powered;
+        this.scanning = false;
+        if (!powered) this.peripherals.forEach((peripheral) => this.dropLink(peripheral));
+        this.emit(this.StateChangeEvent, this.adapterState());
+    }
+
+    setPermitted(permitted: boolean): void {
+        this.permitted = permitted;
+        if (this.os === 'ios') this.emit(this.StateChangeEvent, this.adapterState());
+    }
+
+    dropLink(peripheral: Peripheral): void {
+        if (!peripheral.connected) return;
+        peripheral.connected = peripheral.discovered = false;
+        for (const [transactionId, reject] of peripheral.monitors) {
+            if (this.os === 'ios') this.emit(this.ReadEvent, [errorText(CODES.cancelled), null, transactionId]);
+            reject(failure(CODES.dropped));
+        }
+        peripheral.monitors.clear();
+        this.announceDisconnection(peripheral);
+    }
+
+    notify(peripheral: Peripheral, value: string | null): void {
+        for (const transactionId of peripheral.monitors.keys()) this.emit(this.ReadEvent, [null, { value }, transactionId]);
+    }
+
+    createClient(restoreIdentifier: string | null): void {
+        this.created = true;
+        this.refuseNull('createClient', restoreIdentifier);
+    }
+
+    async state() {
+        if (this.os === 'android') return this.adapterState();
+        setTimeout(() => this.emit(this.StateChangeEvent, this.adapterState()), LATE_MS);
+        return 'Unknown';
+    }
+
+    async startDeviceScan(uuids: string[] | null, options: object | null) {
+        this.refuseNull('startDeviceScan', uuids, options);
+        if (!uuids?.includes(SENSOR_SERVICE_UUID)) this.misuses.push('scanned without the service filter');
+        this.scanStarts = [...this.scanStarts.filter((at) => Date.now() - at < 30_000), Date.now()];
+        const refusal = this.scanRefusal();
+        if (refusal === SCAN_CODES.throttled) this.misuses.push('started too many scans');
+        if (refusal) setTimeout(() => this.emit(this.ScanEvent, [errorText(refusal), null]), LATE_MS);
+        this.scanning = !refusal;
+    }
+
+    async stopDeviceScan() {
+        this.scanning = false;
+    }
+
+    async isDeviceConnected(id: string) {
+        await wait(5);
+        return this.find(id).connected;
+    }
+
+    async connectToDevice(id: string, options: { timeout?: number } | null) {
+        this.refuseNull('connectToDevice', options);
+        const peripheral = this.find(id);
+        if (!this.powered) throw failure(CODES.off);
+        if (peripheral.connected || peripheral.abortAttempt) {
+            this.misuses.push('overlapping attempts to connect');
+            throw failure(CODES.busy);
+        }
+        peripheral.attempts++;
+        let poll: ReturnType<typeof setInterval> | undefined;
+        const deadline = Date.now() + (options?.timeout ?? Infinity);
+        try {
+            await new Promise<void>((resolve, reject) => {
+                peripheral.abortAttempt = reject;
+                poll = setInterval(() => {
+                    if (peripheral.gattFailures-- > 0) reject(failure(CODES.dropped, 133));
+                    else if (peripheral.audible) resolve();
+                    else if (Date.now() >= deadline) reject(failure(this.os === 'ios' ? CODES.timedOut : CODES.cancelled));
+                }, 100);
+            });
+        } catch (error) {
+            this.announceDisconnection(peripheral);
+            throw error;
+        } finally {
+            clearInterval(poll);
+            peripheral.abortAttempt = null;
+        }
+        peripheral.connected = true;
+        return peripheral.native;
+    }
+
+    async cancelDeviceConnection(id: string) {
+        const peripheral = this.find(id);
+        const { connected, abortAttempt } = peripheral;
+        abortAttempt?.(failure(CODES.cancelled));
+        if (!connected && (this.os === 'ios' || !abortAttempt)) throw failure(CODES.notConnected);
+        await wait(LATE_MS);
+        this.dropLink(peripheral);
+        return peripheral.native;
+    }
+
+    async discoverAllServicesAndCharacteristicsForDevice(id: string) {
+        await wait(80);
+        const peripheral = this.linked(id);
+        peripheral.discovered = true;
+        return peripheral.native;
+    }
+
+    async servicesForDevice() {
+        return [{ uuid: SENSOR_SERVICE_UUID }];
+    }
+
+    async requestConnectionPriorityForDevice(id: string) {
+        return this.linked(id).native;
+    }
+
+    async readRSSIForDevice(id: string) {
+        return this.linked(id).native;
+    }
+
+    async readCharacteristicForDevice(id: string, _service: string, characteristic: string) {
+        if (characteristic === MOTION_CHARACTERISTIC_UUID) this.misuses.push('read the motion characteristic');
+        if (!this.linked(id).hasOptionalServices) throw failure(CODES.noService);
+        return { value: characteristic.startsWith('00002a19') ? fromByteArray(Uint8Array.of(84)) : btoa('2.1.0\0') };
+    }
+
+    async monitorCharacteristicForDevice(id: string, _service: string, characteristic: string, transactionId: string) {
+        const peripheral = this.linked(id);
+        if (!peripheral.discovered) throw failure(CODES.undiscovered);
+        if (characteristic !== MOTION_CHARACTERISTIC_UUID) throw failure(CODES.noService);
+        await new Promise((_resolve, reject) => peripheral.monitors.set(transactionId, reject));
+    }
+
+    /** Takes effect late, so packets can still follow. */
+    async cancelTransaction(transactionId: string) {
+        await wait(3 * LATE_MS);
+        for (const { monitors } of this.peripherals) {
+            monitors.get(transactionId)?.(failure(CODES.cancelled));
+            monitors.delete(transactionId);
+        }
+    }
+
+    private scanRefusal(): number | null {
+        if (!this.powered) return CODES.off;
+        if (!this.permitted) return SCAN_CODES.unauthorized;
+        if (this.os === 'ios') return null;
+        if (!this.locationOn) return SCAN_CODES.locationOff;
+        return this.scanStarts.length > 5 ? SCAN_CODES.throttled : null;
+    }
+
+    private adapterState(): string {
+        if (this.os === 'ios' && !this.permitted) return 'Unauthorized';
+        return this.powered ? 'PoweredOn' : 'PoweredOff';
+    }
+
+    private advertise(): void {
+        for (const { connected, audible, native } of this.scanning ? this.peripherals : []) {
+            if (!connected && audible) this.emit(this.ScanEvent, [null, native]);
+        }
+    }
+
+    private stream(now: number): void {
+        const packet = encodePacket({ t: now % 2 ** 32, ax: 0, ay: 0, az: 2048, gx: 0, gy: 0, gz: 0 });
+        for (const peripheral of this.peripherals) if (peripheral.audible) this.notify(peripheral, fromByteArray(packet));
+    }
+
+    private announceDisconnection({ native }: Peripheral): void {
+        setTimeout(() => this.emit(this.DisconnectionEvent, [null, native]), LATE_MS);
+    }
+
+    private emit(event: string, payload: unknown): void {
+        for (const listener of [...(this.listeners.get(event) ?? [])]) listener(payload);
+    }
+
+    private refuseNull(method: string, ...values: unknown[]): void {
+        if (this.os === 'ios' && values.some((value) => value === null || value === undefined))
+            this.misuses.push(`null passed to ${method}`);
+    }
+
+    private find(id: string): Peripheral {
+        const peripheral = this.peripherals.find((candidate) => candidate.id === id);
+        if (!peripheral) throw failure(204);
+        return peripheral;
+    }
+
+    private linked(id: string): Peripheral {
+        const peripheral = this.find(id);
+        if (!peripheral.connected) throw failure(CODES.notConnected);
+        return peripheral;
+    }
+}
