@@ -1,0 +1,121 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { createSecureContext } from 'node:tls';
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import { type InferType, number, object, string, ValidationError } from 'yup';
+import type { DatabaseLocation } from '../db/open';
+import { codeOf, OperatorError } from '../errors';
+import { isLoopback } from './loopback';
+
+export interface Config {
+    host: string;
+    port: number;
+    database: DatabaseLocation;
+    webDir: string;
+    simulator: boolean;
+    mail: { smtpUrl: string; from: string } | null;
+    tls: { cert: Buffer; key: Buffer } | null;
+    trustedProxies: string[];
+    allowPlainHttp: boolean;
+    corsOrigins: string[];
+    logLevel: string;
+}
+
+// Messages name the setting and never quote its value, which may hold a password.
+const PORT_RULE = '${path} must be a whole number from 0 to 65535';
+const flag = () => string().oneOf(['0', '1'], '${path} must be 0 or 1');
+const url = (...schemes: string[]) =>
+    string().test(
+        'scheme',
+        `\${path} must be a URL that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
+        (value) => value === undefined || (URL.canParse(value) && schemes.some((scheme) => value.startsWith(`${scheme}://`)))
+    );
+const list = (value = '') => value.split(/[\s,]+/).filter(Boolean);
+
+function isProxyList(value?: string): boolean {
+    // Express would read a bare number, which looks like a count of hops, as an address.
+    if (list(value).some((entry) => /^\d+$/.test(entry))) return false;
+    try {
+        express().set('trust proxy', list(value));
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+const settingsSchema = object({
+    HOST: string().default('127.0.0.1'),
+    PORT: number().typeError(PORT_RULE).integer(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
+    DATA_DIR: string().default('data'),
+    DATABASE_URL: url('postgres', 'postgresql').optional(),
+    WEB_DIR: string().default(() => fileURLToPath(new URL('../../../mobile/dist', import.meta.url))),
+    SIMULATOR: flag(),
+    SMTP_URL: url('smtp', 'smtps'),
+    MAIL_FROM: string().matches(/\S@\S/, '${path} must be an email address').default('Cricket Sensor <no-reply@localhost>'),
+    TLS_CERT: string(),
+    TLS_KEY: string(),
+    TRUST_PROXY: string().test('proxies', '${path} must list addresses or subnets, such as loopback or 10.0.0.0/8', isProxyList),
+    ALLOW_PLAIN_HTTP: flag(),
+    CORS_ORIGINS: string().test('origins', '${path} must list origins, such as http://localhost:8081', (value) =>
+        list(value).every((origin) => URL.canParse(origin) && new URL(origin).origin === origin)
+    ),
+    LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+type Settings = InferType<typeof settingsSchema>;
+type Environment = Record<string, string | undefined>;
+
+function readSettings(env: Environment): Settings {
+    const given = Object.keys(settingsSchema.fields).map((name) => [name, env[name]?.trim() || undefined]);
+    try {
+        return settingsSchema.validateSync(Object.fromEntries(given), { abortEarly: false });
+    } catch (error) {
+        throw ValidationError.isError(error) ? new OperatorError(error.errors.join('\n')) : error;
+    }
+}
+
+function readTls(settings: Settings): Config['tls'] {
+    if (!settings.TLS_CERT && !settings.TLS_KEY) return null;
+    const [cert, key] = (['TLS_CERT', 'TLS_KEY'] as const).map((name) => {
+        const path = settings[name];
+        if (!path) throw new OperatorError(`${name} is missing: a certificate and its key are set together`);
+        try {
+            return readFileSync(path);
+        } catch (error) {
+            throw new OperatorError(`${name} must name a readable file (${codeOf(error)})`);
+        }
+    });
+    try {
+        createSecureContext({ cert, key });
+    } catch (error) {
+        throw new OperatorError(`TLS_CERT and TLS_KEY must be a PEM certificate and its key (${codeOf(error)})`);
+    }
+    return { cert, key };
+}
+
+export function loadConfig(env: Environment): Config {
+    const settings = readSettings(env);
+    const config: Config = {
+        host: settings.HOST,
+        port: settings.PORT,
+        database: settings.DATABASE_URL
+            ? { kind: 'postgres', url: settings.DATABASE_URL }
+            : { kind: 'folder', dir: resolve(settings.DATA_DIR) },
+        webDir: resolve(settings.WEB_DIR),
+        simulator: settings.SIMULATOR === '1',
+        mail: settings.SMTP_URL ? { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM } : null,
+        tls: readTls(settings),
+        trustedProxies: list(settings.TRUST_PROXY),
+        allowPlainHttp: settings.ALLOW_PLAIN_HTTP === '1',
+        corsOrigins: list(settings.CORS_ORIGINS),
+        logLevel: settings.LOG_LEVEL,
+    };
+    if (!isLoopback(config.host) && !config.tls && config.trustedProxies.length === 0 && !config.allowPlainHttp) {
+        throw new OperatorError(
+            'HOST is not loopback, so passwords would cross the network unencrypted. ' +
+                'Set TLS_CERT and TLS_KEY, or TRUST_PROXY, or for development ALLOW_PLAIN_HTTP=1.'
+        );
+    }
+    return config;
+}

@@ -1,0 +1,24 @@
+import type { DeletionRequest, Role, Side, Skill, Units } from '@cricket/shared/contract';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+    users: { id: string; email: string | null; passwordHash: string | null; role: Role; createdAt: Generated<Date> };
+    profiles: {
+        userId: string;
+        displayName: string;
+        battingHand: Side;
+        bowlingArm: Side;
+        primarySkill: Skill;
+        units: Units;
+        usualWeeklyDeliveries: number | null;
+        inviteCode: string | null;
+        createdAt: Generated<Date>;
+    };
+    signIns: { id: string; userId: string; createdAt: Date };
+    refreshTokens: { hash: string; signInId: string; parentHash: string | null; retiredAt: Date | null };
+    deletedAccountTokens: { hash: string };
+    resetCodes: { userId: string; hash: string; wrongTries: number; expiresAt: Date };
+    deletionRequests: { userId: string; requestedAt: Date; status: DeletionRequest['status'] };
+    throttles: { key: string; count: number; resetsAt: Date };
+    serverSecrets: { name: string; value: string };
+}

@@ -1,0 +1,30 @@
+import { ERROR_STATUS, type ErrorCode } from '@cricket/shared/contract';
+
+/** A refusal whose message is written for the caller. */
+export class HttpError extends Error {
+    readonly status: number;
+
+    constructor(
+        readonly code: ErrorCode,
+        message: string,
+        readonly fields?: Record<string, string>
+    ) {
+        super(message);
+        this.status = ERROR_STATUS[code];
+    }
+}
+
+export class TooOftenError extends HttpError {
+    constructor(readonly retryAfterSec: number) {
+        const minutes = Math.ceil(retryAfterSec / 60);
+        super('too_often', `Too many tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`);
+    }
+}
+
+/** Something that whoever runs the server can put right, shown to them without a stack. */
+export class OperatorError extends Error {}
+
+/** The `code` that Node and the database drivers put on their errors. */
+export function codeOf(error: unknown): string | undefined {
+    return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : undefined;
+}

@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
+import { type AddressInfo, isIPv6 } from 'node:net';
+import { createApp } from './app';
+import { codeOf, OperatorError } from './errors';
+import type { Context } from './services/context';
+import { startHousekeeping } from './services/housekeeping';
+
+export interface RunningServer {
+    url: string;
+    /** Lets requests under way finish. The context stays open. */
+    stop(): Promise<void>;
+}
+
+const DRAIN_MS = 8000;
+// Longer than a proxy's or a phone's, so that they never reuse a connection just as it is closed here.
+const KEEP_ALIVE_MS = 65_000;
+
+async function drain(server: http.Server): Promise<void> {
+    // `close` drops only the connections that are idle at that moment.
+    const idle = setInterval(() => server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    await new Promise((resolve) => server.close(resolve));
+    clearInterval(idle);
+    clearTimeout(deadline);
+}
+
+export async function startServer(context: Context): Promise<RunningServer> {
+    const { host, port, tls } = context.config;
+    const app = createApp(context);
+    const server = tls ? https.createServer(tls, app) : http.createServer(app);
+    server.keepAliveTimeout = KEEP_ALIVE_MS;
+    await once(server.listen(port, host), 'listening').catch((error: unknown) => {
+        throw new OperatorError(`Could not listen on HOST ${host} and PORT ${port} (${codeOf(error)})`);
+    });
+
+    const stopHousekeeping = startHousekeeping(context);
+    return {
+        url: `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
+        async stop() {
+            stopHousekeeping();
+            await drain(server);
+        },
+    };
+}

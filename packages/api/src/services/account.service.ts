@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import type { PasswordChange, SignIn, SignUp, Tokens } from '@cricket/shared/contract';
+import { HttpError } from '../errors';
+import { accountThrottles } from './accountThrottles';
+import type { Context } from './context';
+import { hashPassword, passwordMatches } from './passwords';
+import { type Caller, startSignIn } from './signIn.service';
+import { limitWrongGuesses, spend } from './throttle.service';
+
+const wrongCredentials = () => new HttpError('wrong_credentials', 'Wrong email or password.');
+
+function wrongPassword(): HttpError {
+    const message = 'That is not your current password';
+    return new HttpError('wrong_password', message, { currentPassword: message });
+}
+
+export async function signUp(context: Context, { email, password, role }: SignUp, address: string): Promise<Tokens> {
+    await spend(context, accountThrottles.signUps(address));
+    const passwordHash = await hashPassword(password);
+    return context.db.transaction().execute(async (trx) => {
+        const user = await trx
+            .insertInto('users')
+            .values({ id: randomUUID(), email, passwordHash, role, createdAt: context.now() })
+            .onConflict((conflict) => conflict.column('email').doNothing())
+            .returning(['id', 'role'])
+            .executeTakeFirst();
+        if (user) return startSignIn(context, trx, user);
+        const message = 'An account with this email already exists';
+        throw new HttpError('email_taken', message, { email: message });
+    });
+}
+
+async function userWithPassword({ db }: Context, match: { email: string } | { id: string }, password: string) {
+    const user = await db
+        .selectFrom('users')
+        .select(['id', 'passwordHash'])
+        .where((where) => where.and(match))
+        .executeTakeFirst();
+    return (await passwordMatches(password, user?.passwordHash)) ? user : undefined;
+}
+
+export async function signIn(context: Context, { email, password }: SignIn, address: string): Promise<Tokens> {
+    const { wrongSignIns, wrongSignInsFrom, wrongSignInsTo } = accountThrottles;
+    const throttles = [wrongSignIns(address, email), wrongSignInsFrom(address), wrongSignInsTo(email)];
+    const checked = await limitWrongGuesses(context, throttles, () => userWithPassword(context, { email }, password));
+    if (!checked) throw wrongCredentials();
+
+    return context.db.transaction().execute(async (trx) => {
+        // The password may have been changed, or the account deleted, while the hash was being checked.
+        const user = await trx
+            .selectFrom('users')
+            .select(['id', 'role'])
+            .where((where) => where.and(checked))
+            .forShare()
+            .executeTakeFirst();
+        if (!user) throw wrongCredentials();
+        return startSignIn(context, trx, user);
+    });
+}
+
+export async function changePassword(context: Context, { userId, signInId }: Caller, change: PasswordChange): Promise<void> {
+    const checked = await limitWrongGuesses(context, [accountThrottles.wrongCurrentPasswords(userId)], () =>
+        userWithPassword(context, { id: userId }, change.currentPassword)
+    );
+    if (!checked) throw wrongPassword();
+
+    const passwordHash = await hashPassword(change.password);
+    await context.db.transaction().execute(async (trx) => {
+        const changed = await trx
+            .updateTable('users')
+            .set({ passwordHash })
+            .where((where) => where.and(checked))
+            .returning('id')
+            .executeTakeFirst();
+        if (!changed) throw wrongPassword();
+        await trx.deleteFrom('signIns').where('userId', '=', userId).where('id', '!=', signInId).execute();
+        await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
+    });
+}

@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import type { Kysely } from 'kysely';
+import type { Logger } from 'pino';
+import type { Config } from '../config/settings';
+import { openDatabase } from '../db/open';
+import type { Tables } from '../db/schema';
+import { createLogger } from '../logger';
+import { BackgroundWork } from './backgroundWork';
+
+export interface Context {
+    db: Kysely<Tables>;
+    config: Config;
+    now(): Date;
+    log: Logger;
+    background: BackgroundWork;
+    tokenSecret: string;
+}
+
+export interface OpenContext extends Context {
+    close(): Promise<void>;
+}
+
+export type ContextOverrides = Partial<Pick<Context, 'now' | 'log'>>;
+
+/** Made at the first start and kept in the database, so every process shares it and there is no default to forget. */
+async function loadTokenSecret(db: Kysely<Tables>): Promise<string> {
+    const name = 'access-tokens';
+    await db
+        .insertInto('serverSecrets')
+        .values({ name, value: randomBytes(32).toString('base64url') })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    return (await db.selectFrom('serverSecrets').select('value').where('name', '=', name).executeTakeFirstOrThrow()).value;
+}
+
+export async function openContext(config: Config, overrides: ContextOverrides = {}): Promise<OpenContext> {
+    const { now = () => new Date(), log = createLogger(config.logLevel) } = overrides;
+    const database = await openDatabase(config.database, log);
+    const background = new BackgroundWork(log);
+    return {
+        db: database.db,
+        config,
+        now,
+        log,
+        background,
+        tokenSecret: await loadTokenSecret(database.db),
+        async close() {
+            await background.settled();
+            await database.close();
+        },
+    };
+}

@@ -1,0 +1,120 @@
+import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import type { Role, Tokens } from '@cricket/shared/contract';
+import jwt from 'jsonwebtoken';
+import type { Transaction } from 'kysely';
+import type { Tables } from '../db/schema';
+import { HttpError } from '../errors';
+import { digest } from './codes';
+import type { Context } from './context';
+
+export interface Caller {
+    userId: string;
+    role: Role;
+    signInId: string;
+}
+
+const ACCESS_TOKEN_SEC = 15 * 60;
+// A retired token that turns up within this time is a slow request. Later, it is a copy in someone else's hands.
+const LATE_REQUEST_MS = 60_000;
+const RETIRED_TOKEN_KEPT_MS = 30 * 24 * 60 * 60 * 1000;
+
+const nowSec = (context: Context) => Math.floor(context.now().getTime() / 1000);
+// Given plain text, jsonwebtoken first tries it as a PEM key, which is slow.
+const signingKey = (context: Context) => createSecretKey(context.tokenSecret, 'base64url');
+
+async function issueTokens(context: Context, trx: Transaction<Tables>, caller: Caller, parentHash: string | null): Promise<Tokens> {
+    const { userId, role, signInId } = caller;
+    const refreshToken = randomBytes(32).toString('base64url');
+    await trx
+        .insertInto('refreshTokens')
+        .values({ hash: digest(refreshToken), signInId, parentHash })
+        .execute();
+    const accessToken = jwt.sign({ sid: signInId, iat: nowSec(context) }, signingKey(context), {
+        subject: userId,
+        jwtid: randomUUID(),
+        expiresIn: ACCESS_TOKEN_SEC,
+    });
+    return { userId, role, accessToken, refreshToken };
+}
+
+export async function startSignIn(context: Context, trx: Transaction<Tables>, user: { id: string; role: Role }): Promise<Tokens> {
+    const signInId = randomUUID();
+    await trx.insertInto('signIns').values({ id: signInId, userId: user.id, createdAt: context.now() }).execute();
+    return issueTokens(context, trx, { userId: user.id, role: user.role, signInId }, null);
+}
+
+const callers = (db: Context['db']) =>
+    db
+        .selectFrom('signIns')
+        .innerJoin('users', 'users.id', 'signIns.userId')
+        .select(['signIns.userId', 'users.role', 'signIns.id as signInId']);
+
+const signInOfToken = (db: Context['db'], hash: string) =>
+    db.selectFrom('refreshTokens').select('signInId').where('hash', '=', hash);
+
+function signInIdIn(context: Context, accessToken: string): string | undefined {
+    try {
+        const claims = jwt.verify(accessToken, signingKey(context), { algorithms: ['HS256'], clockTimestamp: nowSec(context) });
+        return typeof claims === 'object' ? claims.sid : undefined;
+    } catch {
+        return undefined;
+    }
+}
+
+/** Looks the sign-in up on every request, so that ending it ends access at once. */
+export async function identifyCaller(context: Context, accessToken: string): Promise<Caller | undefined> {
+    const signInId = signInIdIn(context, accessToken);
+    return signInId ? callers(context.db).where('signIns.id', '=', signInId).executeTakeFirst() : undefined;
+}
+
+/** Gives nothing rather than throwing, so that ending a sign-in is committed. */
+async function rotate(context: Context, trx: Transaction<Tables>, hash: string): Promise<Tokens | undefined> {
+    const caller = await callers(trx).where('signIns.id', '=', signInOfToken(trx, hash)).forUpdate('signIns').executeTakeFirst();
+    // Read under the lock: the exchange that held it may have retired this token.
+    const token = await trx.selectFrom('refreshTokens').select('retiredAt').where('hash', '=', hash).executeTakeFirst();
+    if (!caller || !token) return undefined;
+
+    if (token.retiredAt) {
+        if (context.now().getTime() - token.retiredAt.getTime() > LATE_REQUEST_MS) {
+            await trx.deleteFrom('signIns').where('id', '=', caller.signInId).execute();
+        }
+        return undefined;
+    }
+
+    // The phone evidently holds this token, so its parent and siblings are done with.
+    // It stays good itself, as do its earlier successors, in case this reply is lost.
+    await trx
+        .updateTable('refreshTokens')
+        .set({ retiredAt: context.now() })
+        .where('signInId', '=', caller.signInId)
+        .where('retiredAt', 'is', null)
+        .where('hash', '!=', hash)
+        .where('parentHash', 'is distinct from', hash)
+        .execute();
+    return issueTokens(context, trx, caller, hash);
+}
+
+export async function refreshSignIn(context: Context, refreshToken: string): Promise<Tokens> {
+    const hash = digest(refreshToken);
+    const tokens = await context.db.transaction().execute((trx) => rotate(context, trx, hash));
+    if (tokens) return tokens;
+
+    const deleted = await context.db.selectFrom('deletedAccountTokens').select('hash').where('hash', '=', hash).executeTakeFirst();
+    throw deleted
+        ? new HttpError('account_deleted', 'This account has been deleted.')
+        : new HttpError('signed_out', 'You have been signed out. Sign in again.');
+}
+
+export async function endSignIn({ db }: Context, refreshToken: string): Promise<void> {
+    await db
+        .deleteFrom('signIns')
+        .where('id', '=', signInOfToken(db, digest(refreshToken)))
+        .execute();
+}
+
+export async function pruneRetiredTokens({ db, now }: Context): Promise<void> {
+    await db
+        .deleteFrom('refreshTokens')
+        .where('retiredAt', '<', new Date(now().getTime() - RETIRED_TOKEN_KEPT_MS))
+        .execute();
+}

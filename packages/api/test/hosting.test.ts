@@ -1,0 +1,101 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import supertest from 'supertest';
+import { loadConfig } from '../src/config/settings';
+import { startServer } from '../src/server';
+import { newEmail, startTestServer, type TestServer } from './support/server';
+
+const dir = mkdtempSync(join(tmpdir(), 'cricket-web-'));
+let server: TestServer;
+beforeAll(async () => {
+    writeFileSync(join(dir, 'index.html'), '<html><head></head><body>app</body></html>');
+    writeFileSync(join(dir, 'sqlite.wasm'), '');
+    server = await startTestServer({ WEB_DIR: dir, SIMULATOR: '1', TRUST_PROXY: 'loopback' });
+});
+afterAll(async () => {
+    await server.close();
+    rmSync(dir, { recursive: true });
+});
+
+/** A second listener on the same database, with other settings. */
+async function withSettings(settings: Record<string, string>, use: (http: ReturnType<typeof supertest>) => PromiseLike<unknown>) {
+    const other = await startServer({ ...server.context, config: loadConfig({ PORT: '0', WEB_DIR: dir, ...settings }) });
+    try {
+        await use(supertest(other.url));
+    } finally {
+        await other.stop();
+    }
+}
+
+describe('settings', () => {
+    test.each([
+        ['PORT', 'eighty'],
+        ['PORT', '70000'],
+        ['DATABASE_URL', 'mysql://club:hunter2@db'],
+        ['SMTP_URL', 'hunter2'],
+        ['SIMULATOR', 'yes'],
+        ['TRUST_PROXY', 'everyone'],
+        ['TRUST_PROXY', '1'],
+        ['CORS_ORIGINS', '*'],
+        ['LOG_LEVEL', 'loud'],
+        ['TLS_CERT', join(dir, 'missing.pem')],
+        ['HOST', '0.0.0.0'],
+    ])('%s=%s is refused by name', (name, value) => {
+        expect(() => loadConfig({ [name]: value })).toThrow(name);
+        expect(() => loadConfig({ [name]: value })).not.toThrow('hunter2');
+    });
+
+    test('an empty value is the default', () => {
+        expect(loadConfig({ PORT: '', DATABASE_URL: '' })).toMatchObject({ port: 3000, database: { kind: 'folder' } });
+    });
+
+    test('without SMTP a reset is left to the operator', () =>
+        server.http.post('/api/auth/reset').send({ email: newEmail() }).expect(202, { delivery: 'operator' }));
+});
+
+describe('the web app', () => {
+    test.each(['/', '/index.html', '/session/live'])('%s gets the page', async (path) => {
+        const { text, headers } = await server.http.get(path).expect(200).expect('Content-Type', /html/);
+        expect(text).toContain('<meta name="cricket-simulator" content="on"></head>');
+        expect(headers['content-security-policy']).toContain("'wasm-unsafe-eval'");
+        expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+    });
+
+    test('has no simulator unless asked', () =>
+        withSettings({}, async (http) => expect((await http.get('/').expect(200)).text).not.toContain('simulator')));
+
+    test('serves files, and never the page in place of a file or an API route', async () => {
+        await server.http.get('/sqlite.wasm').expect(200).expect('Content-Type', 'application/wasm');
+        await server.http.get('/missing.js').expect(404);
+        await server.http.get('/%E0%A4%A').expect(400);
+        await (await server.signUp()).http.get('/api/nothing').expect(404).expect('Content-Type', /json/);
+    });
+});
+
+describe('encryption in transit', () => {
+    const forwarded = (protocol: string) => ({ 'X-Forwarded-For': '203.0.113.7', 'X-Forwarded-Proto': protocol });
+
+    test('behind a proxy, plain HTTP from another machine gets only the health check', async () => {
+        await server.http.get('/').set(forwarded('https')).expect(200);
+        expect((await server.http.get('/').set(forwarded('http')).expect(403)).body.error.code).toBe('https_required');
+        await server.http.post('/api/auth/signin').set(forwarded('http')).expect(403);
+        await server.http.get('/api/health').set(forwarded('http')).expect(200);
+    });
+
+    test('development allows plain HTTP', () =>
+        withSettings({ TRUST_PROXY: 'loopback', ALLOW_PLAIN_HTTP: '1' }, (http) =>
+            http.get('/').set(forwarded('http')).expect(200)
+        ));
+
+    test('the server takes a certificate', async () => {
+        const [cert, key] = [join(dir, 'cert.pem'), join(dir, 'key.pem')];
+        const request = 'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+        execFileSync('openssl', [...request.split(' '), '-out', cert, '-keyout', key], { stdio: 'ignore' });
+
+        await withSettings({ TLS_CERT: cert, TLS_KEY: key }, (http) => http.get('/api/health').ca(readFileSync(cert)).expect(200));
+        expect(() => loadConfig({ TLS_CERT: cert })).toThrow('TLS_KEY');
+        expect(() => loadConfig({ TLS_CERT: key, TLS_KEY: cert })).toThrow('PEM');
+    });
+});
