@@ -1,3 +1,53 @@
 import type { Dispatch } from '@reduxjs/toolkit';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
+import { database } from '../../db/instance';
+import type { AccountState } from '../../services/account/accountState';
+import { account } from '../../services/account/instance';
+import { announcer, recorder } from '../../services/recorder/instance';
+import { sync } from '../../services/sync/instance';
+import { recordingSlice } from './recordingSlice';
 
-export function connectRecording(_dispatch: Dispatch): void {}
+const KEEP_AWAKE_TAG = 'recording';
+
+function holdScreenOn(on: boolean): void {
+    // Browsers may refuse, and recording does not depend on it.
+    (on ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(() => {});
+}
+
+async function followAccount(state: AccountState): Promise<void> {
+    if (state.phase === 'ready') announcer.units = state.profile.units;
+    await database.ready;
+    const recording = recorder.state.get().live !== null;
+    // A sign-in that merely expired lets the recording run on to its End.
+    const ending = recording && state.phase === 'signedOut' && state.reason !== 'expired';
+    await Promise.all([
+        ending && (state.reason === 'deleted' ? recorder.discard() : recorder.keep()),
+        recorder.setOwner(state.phase === 'ready' ? state.userId : null),
+    ]);
+}
+
+export function connectRecording(dispatch: Dispatch): void {
+    const { recorderChanged, mutedChanged } = recordingSlice.actions;
+    let active = false;
+
+    recorder.state.subscribe((state) => {
+        dispatch(recorderChanged(state));
+        if (active === (state.live !== null)) return;
+        active = !active;
+        sync.setRecording(active);
+        holdScreenOn(active);
+    });
+    recorder.cues.subscribe((cue) => announcer.announce(cue));
+    announcer.muted.subscribe((muted) => dispatch(mutedChanged(muted)));
+    void announcer.restore();
+
+    account.state.subscribe((state) => void followAccount(state).catch(console.error));
+
+    AppState.addEventListener('change', (appState) => {
+        if (recorder.state.get().live?.status === 'stopped' || !active) return;
+        // An app in the background can be killed without notice, and a browser drops its wake lock there.
+        if (appState === 'active') holdScreenOn(true);
+        else void recorder.save();
+    });
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { RadioButton, Text } from 'react-native-paper';
+import type { LiveSession } from '../../services/recorder/types';
+import { ActionButton, FormModal } from '../common';
+import { countOf } from './liveText';
+import type { EndController } from './useEndSession';
+
+/** A coach also gets a last chance here to change the player or discard, since afterwards the session is the player's. */
+export function EndModal({ live: { details, totals }, ending }: { live: LiveSession; ending: EndController }) {
+    const [choosing, setChoosing] = useState(false);
+    const count = countOf(details.type, totals.eventCount);
+    const choose = (playerId: string) => {
+        setChoosing(false);
+        ending.changePlayer(playerId);
+    };
+
+    return (
+        <FormModal visible title="End this session?" onDismiss={ending.cancel}>
+            <Text variant="bodyLarge">
+                {ending.forAnother
+                    ? `${count} for ${details.playerName}. Once it has ended, only they can change or delete it.`
+                    : `${count} so far.`}
+            </Text>
+            {choosing ? (
+                <RadioButton.Group value={details.playerId} onValueChange={choose}>
+                    {ending.roster.map(({ id, displayName }) => (
+                        <RadioButton.Item key={id} value={id} label={displayName} />
+                    ))}
+                </RadioButton.Group>
+            ) : null}
+            <ActionButton onPress={ending.end}>End session</ActionButton>
+            {!choosing && ending.roster.some(({ id }) => id !== details.playerId) ? (
+                <ActionButton kind="tonal" onPress={() => setChoosing(true)}>
+                    Change player
+                </ActionButton>
+            ) : null}
+            {ending.forAnother ? (
+                <ActionButton kind="danger" onPress={ending.discard}>
+                    Discard
+                </ActionButton>
+            ) : null}
+            <ActionButton kind="text" onPress={ending.cancel}>
+                Cancel
+            </ActionButton>
+        </FormModal>
+    );
+}

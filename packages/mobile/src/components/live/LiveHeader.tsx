@@ -1,0 +1,69 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { IconButton } from 'react-native-paper';
+import type { LiveSession } from '../../services/recorder/types';
+import { fonts, scoreboard } from '../../styles/theme';
+import { MAX_TEXT_SCALE } from './boardStyles';
+import { Elapsed } from './Elapsed';
+import { LIVE_WORDS, STATUS_WORDS } from './liveText';
+
+interface Props {
+    live: LiveSession;
+    muted: boolean;
+    onToggleMute: () => void;
+    /** Absent when there is nowhere to go, as after a sign-in has expired. */
+    onLeave?: () => void;
+}
+
+export function LiveHeader({ live: { details, status }, muted, onToggleMute, onLeave }: Props) {
+    const color = status === 'recording' ? scoreboard.bad : scoreboard.amber;
+    return (
+        <View style={styles.header}>
+            {onLeave ? (
+                <IconButton
+                    icon="chevron-down"
+                    iconColor={scoreboard.chalk}
+                    accessibilityLabel="Back to the app"
+                    style={styles.button}
+                    onPress={onLeave}
+                />
+            ) : null}
+            <View style={styles.titles}>
+                <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.name}>
+                    {details.playerName}
+                </Text>
+                <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.detail}>
+                    {[LIVE_WORDS[details.type].name, details.label].filter(Boolean).join(' · ')}
+                </Text>
+            </View>
+            <View style={styles.clock}>
+                <Elapsed testID="live-elapsed" style={styles.elapsed} />
+                <Text
+                    testID="live-status"
+                    aria-live="polite"
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                    style={[styles.status, { color }]}
+                >
+                    {STATUS_WORDS[status]}
+                </Text>
+            </View>
+            <IconButton
+                icon={muted ? 'volume-off' : 'volume-high'}
+                iconColor={scoreboard.chalk}
+                accessibilityLabel={muted ? 'Unmute' : 'Mute'}
+                style={styles.button}
+                onPress={onToggleMute}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+    button: { width: 48, height: 48, margin: 0, borderRadius: 24 },
+    titles: { flex: 1 },
+    name: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+    detail: { color: scoreboard.dim, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+    clock: { alignItems: 'flex-end' },
+    elapsed: { fontSize: 22, lineHeight: 26 },
+    status: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
+});

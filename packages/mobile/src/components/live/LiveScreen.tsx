@@ -1,0 +1,96 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { LiveSession } from '../../services/recorder/types';
+import { selectKeptId, selectLive } from '../../state/recording/recordingSlice';
+import { useAppSelector } from '../../state/store';
+import { scoreboard } from '../../styles/theme';
+import { SensorPill } from '../devices/SensorPill';
+import { SimulatorPanel } from '../devices/SimulatorPanel';
+import { BoardButton } from './BoardButton';
+import { ChartBoundary } from './ChartBoundary';
+import { EndModal } from './EndModal';
+import { LiveChart } from './LiveChart';
+import { LiveHeader } from './LiveHeader';
+import { LiveMessage } from './LiveMessage';
+import { Scoreboard } from './Scoreboard';
+import { useEndSession } from './useEndSession';
+import { useLiveSession } from './useLiveSession';
+
+const TWO_COLUMNS_FROM = 700;
+const RAIL_WIDTH = 360;
+
+export function LiveScreen() {
+    const router = useRouter();
+    const live = useAppSelector(selectLive);
+    const keptId = useAppSelector(selectKeptId);
+    const over = live === null;
+
+    // However the recording ends, by End or by the time limit, this is the one way out.
+    useFocusEffect(
+        useCallback(() => {
+            if (over && keptId) router.replace(`/session/${keptId}`);
+            else if (over) router.dismissTo('/');
+        }, [over, keptId, router])
+    );
+
+    return <SafeAreaView style={styles.screen}>{live ? <Board live={live} /> : null}</SafeAreaView>;
+}
+
+function Board({ live }: { live: LiveSession }) {
+    const controller = useLiveSession(live);
+    const ending = useEndSession(live);
+    const { width, height } = useWindowDimensions();
+    const wide = width >= TWO_COLUMNS_FROM && width > height;
+    const speedSize = Math.round(Math.max(72, Math.min((wide ? RAIL_WIDTH : width) * 0.28, (height - 460) * 0.4)));
+    const paused = live.status === 'paused';
+
+    return (
+        <View style={styles.board}>
+            <LiveHeader live={live} muted={controller.muted} onToggleMute={controller.toggleMute} onLeave={controller.leave} />
+            {/* It fits a small phone. It scrolls only when large text or a sideways phone leaves no room. */}
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.body, wide && styles.columns]}>
+                <View style={[styles.stack, wide && styles.rail]}>
+                    <View style={styles.pills}>
+                        {controller.sensors.map((sensor) => (
+                            <SensorPill key={sensor.id} sensor={sensor} scoreboard />
+                        ))}
+                    </View>
+                    <Scoreboard live={live} units={controller.units} speedSize={speedSize} />
+                </View>
+                <View style={[styles.stack, styles.main, wide && styles.besideRail]}>
+                    <ChartBoundary>
+                        <LiveChart sensors={live.sensors} lastPeakDps={live.lastCounted?.peakAngularSpeedDps ?? 0} />
+                    </ChartBoundary>
+                    <LiveMessage controller={controller} />
+                    <SimulatorPanel />
+                </View>
+            </ScrollView>
+            <View style={styles.controls}>
+                <BoardButton
+                    kind="filled"
+                    icon={paused ? 'play' : 'pause'}
+                    label={paused ? 'Resume' : 'Pause'}
+                    disabled={live.status === 'stopped'}
+                    onPress={controller.togglePause}
+                />
+                <BoardButton kind="danger" icon="flag-checkered" label="End" onPress={ending.ask} />
+            </View>
+            {ending.asking ? <EndModal live={live} ending={ending} /> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: scoreboard.ground },
+    board: { flex: 1, gap: 6, paddingHorizontal: 10, paddingTop: 4, paddingBottom: 10 },
+    body: { flexGrow: 1, gap: 6 },
+    columns: { flexDirection: 'row', gap: 10 },
+    stack: { gap: 6 },
+    rail: { width: RAIL_WIDTH },
+    main: { flexGrow: 1 },
+    besideRail: { flex: 1 },
+    pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, minHeight: 24 },
+    controls: { flexDirection: 'row', gap: 10 },
+});

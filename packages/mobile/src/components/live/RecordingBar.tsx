@@ -1,0 +1,49 @@
+import { usePathname, useRouter } from 'expo-router';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { selectLive } from '../../state/recording/recordingSlice';
+import { useAppSelector } from '../../state/store';
+import { fonts, scoreboard } from '../../styles/theme';
+import { Elapsed } from './Elapsed';
+import { countOf, STATUS_WORDS } from './liveText';
+
+const LIVE_PATH = '/session/live';
+
+/** Shown under every other screen while a session is running, and leads back to it. */
+export function RecordingBar() {
+    const router = useRouter();
+    const pathname = usePathname();
+    const { bottom } = useSafeAreaInsets();
+    const live = useAppSelector(selectLive);
+    if (!live || pathname === LIVE_PATH) return null;
+
+    const recording = live.status === 'recording';
+    const summary = `${live.saveFailed ? 'Could not save' : STATUS_WORDS[live.status]} · ${countOf(live.details.type, live.totals.eventCount)}`;
+    return (
+        <Pressable
+            testID="recording-bar"
+            role="button"
+            aria-label={`${summary}. Back to the session`}
+            // Devices may have been opened on top of Live. Anywhere else, Live goes on top of what is there.
+            onPress={() => (pathname === '/devices' ? router.dismissTo(LIVE_PATH) : router.navigate(LIVE_PATH))}
+            style={({ pressed }) => [styles.bar, { paddingBottom: 14 + bottom }, pressed && styles.pressed]}
+        >
+            <Icon
+                source={live.saveFailed ? 'alert' : recording ? 'record' : 'pause'}
+                size={20}
+                color={recording || live.saveFailed ? scoreboard.bad : scoreboard.amber}
+            />
+            <Text style={styles.summary}>{summary}</Text>
+            <Elapsed style={styles.elapsed} />
+            <Icon source="chevron-up" size={22} color={scoreboard.chalk} />
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 14, backgroundColor: scoreboard.ground },
+    pressed: { backgroundColor: scoreboard.border },
+    summary: { flex: 1, color: scoreboard.chalk, fontFamily: fonts.semibold, fontSize: 15 },
+    elapsed: { fontSize: 16 },
+});

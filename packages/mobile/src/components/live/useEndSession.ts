@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { recorder } from '../../services/recorder/instance';
+import type { LiveSession } from '../../services/recorder/types';
+import { useRosterQuery } from '../../state/links/linkQueries';
+import { useConfirm, useToast } from '../common';
+import { countOf, LIVE_WORDS } from './liveText';
+
+export type EndController = ReturnType<typeof useEndSession>;
+
+/** From the tap on End until the recording is kept or discarded. It goes on recording until End is confirmed. */
+export function useEndSession({ details, totals }: LiveSession) {
+    const confirm = useConfirm();
+    const toast = useToast();
+    const [asking, setAsking] = useState(false);
+    const forAnother = details.playerId !== details.ownerId;
+    const { data: roster = [] } = useRosterQuery(undefined, { skip: !forAnother });
+    const complain = (message: string) => () => toast.show({ tone: 'error', message });
+    const discardNow = () => recorder.discard().catch(complain('The session could not be discarded. Try again.'));
+
+    const end = async () => {
+        setAsking(false);
+        recorder.stop();
+        // Stopping closes a swing that was still open, so the count is read afresh.
+        const unwanted =
+            recorder.state.get().live?.totals.eventCount === 0 &&
+            (await confirm({
+                title: 'Discard or keep?',
+                message: `No ${LIVE_WORDS[details.type].many} were counted in this session.`,
+                confirmLabel: 'Discard',
+                cancelLabel: 'Keep',
+                destructive: true,
+            }));
+        // A failure to keep shows on the screen, with Retry.
+        await (unwanted ? discardNow() : recorder.keep().catch(() => {}));
+    };
+
+    const discard = async () => {
+        setAsking(false);
+        const sure = await confirm({
+            title: 'Discard this session?',
+            message: `${details.playerName} will not get it, and its ${countOf(details.type, totals.eventCount)} cannot be recovered.`,
+            confirmLabel: 'Discard',
+            destructive: true,
+        });
+        if (sure) await discardNow();
+    };
+
+    const changePlayer = (playerId: string) => {
+        const player = roster.find(({ id }) => id === playerId);
+        if (player)
+            recorder.changePlayer(player.id, player.displayName).catch(complain('The player could not be changed. Try again.'));
+    };
+
+    return { asking, forAnother, roster, ask: () => setAsking(true), cancel: () => setAsking(false), end, discard, changePlayer };
+}

@@ -1,0 +1,37 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { recorder } from '../../services/recorder/instance';
+import { sensors } from '../../services/sensors/instance';
+import { selectInterrupted } from '../../state/recording/recordingSlice';
+import { useAppSelector } from '../../state/store';
+
+export function useInterruptedSession() {
+    const router = useRouter();
+    const interrupted = useAppSelector(selectInterrupted);
+    const [progress, setProgress] = useState<'idle' | 'busy' | 'failed' | 'putOff'>('idle');
+
+    const settle = (action: () => Promise<void>) => async () => {
+        setProgress('busy');
+        try {
+            await action();
+        } catch {
+            return setProgress('failed');
+        }
+        setProgress('idle');
+        const { live, keptId } = recorder.state.get();
+        live?.sensors.forEach(({ deviceId }) => sensors.reconnect(deviceId));
+        if (live) router.navigate('/session/live');
+        else if (keptId) router.push(`/session/${keptId}`);
+    };
+
+    return {
+        interrupted: progress === 'putOff' ? null : interrupted,
+        busy: progress === 'busy',
+        failed: progress === 'failed',
+        resume: settle(() => recorder.resumeInterrupted()),
+        finish: settle(() => recorder.keep()),
+        discard: settle(() => recorder.discard()),
+        /** Only after a failure, so that a full phone does not lock the user out of the app. */
+        putOff: () => setProgress('putOff'),
+    };
+}

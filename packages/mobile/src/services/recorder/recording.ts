@@ -1,0 +1,173 @@
+import { type EventStatus, LIMITS } from '@cricket/shared/contract';
+import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
+import { angularSpeedDps, type Sample } from '@cricket/shared/sensor';
+import type { InterruptedRecording, RecordingChanges, RecordingDetails, RecordingProgress } from '../../db/recordingTypes';
+import type { Sensor } from '../sensors/sensorFeed';
+import { EventLog } from './eventLog';
+import { SampleLog } from './sampleLog';
+import { SensorRoster } from './sensorRoster';
+import type { Traces } from './traces';
+import type { Cue, LiveSession, LiveStatus } from './types';
+
+const LONG_SPELL_DELIVERIES = 60;
+
+interface Surroundings {
+    /** The monotonic clock. */
+    now(): number;
+    newId(): string;
+    traces: Traces;
+    /** Something changed that the screen shows and the database should hold. */
+    onChange(): void;
+    onCue(cue: Cue): void;
+}
+
+/** One session while it runs: its clock, its pauses, and everything that the pipeline makes of its packets. It does no I/O. */
+export class Recording {
+    details: RecordingDetails;
+
+    private readonly originMs: number;
+    private readonly pipeline: MotionPipeline;
+    private readonly events: EventLog;
+    private readonly samples: SampleLog;
+    private readonly roster: SensorRoster;
+    private userPaused = false;
+    private stoppedAtMs: number | null = null;
+    private lastSampleMs: number;
+    private activeMs: number;
+    private settledToMs: number;
+    private longSpellCalled: boolean;
+
+    /** Carries on from `stored` at session time `fromMs`. A new session is an empty one at 0. */
+    constructor(
+        stored: InterruptedRecording,
+        fromMs: number,
+        private readonly around: Surroundings
+    ) {
+        this.details = stored.details;
+        this.originMs = around.now() - fromMs;
+        this.settledToMs = fromMs;
+        this.lastSampleMs = stored.progress.lastSampleMs;
+        this.activeMs = stored.progress.activeMs;
+        this.events = new EventLog(stored.events, around.newId);
+        this.samples = new SampleLog(stored.lastChunks);
+        this.longSpellCalled = this.isLongSpell();
+        this.pipeline = new MotionPipeline({
+            type: stored.details.type,
+            onSample: (sensorId, sample) => this.takeSample(sensorId, sample),
+            onEvent: (event, final) => this.takeEvent(event, final),
+        });
+        this.roster = new SensorRoster(stored.progress.sensors, fromMs, ({ sensorId, mount }) =>
+            this.pipeline.addSensor(sensorId, mount, this.samples.lastTimeOf(sensorId))
+        );
+    }
+
+    get status(): LiveStatus {
+        if (this.stoppedAtMs !== null) return 'stopped';
+        if (this.userPaused) return 'paused';
+        return this.roster.anyPresent ? 'recording' : 'waiting';
+    }
+
+    /** Time since Start, pauses included. It stands still at the cap and once stopped. */
+    get timeMs(): number {
+        return this.stoppedAtMs ?? Math.min(LIMITS.sessionMs, this.around.now() - this.originMs);
+    }
+
+    /** Time spent recording. */
+    get elapsedMs(): number {
+        return this.activeMs + (this.status === 'recording' ? this.timeMs - this.settledToMs : 0);
+    }
+
+    push(deviceId: string, packet: Uint8Array, arrivedAtMs: number): void {
+        const atMs = Math.max(0, arrivedAtMs - this.originMs);
+        const sensorId = this.roster.heard(deviceId, atMs);
+        if (sensorId !== undefined && this.stoppedAtMs === null) this.pipeline.push(sensorId, packet, atMs);
+    }
+
+    tick(): void {
+        if (this.stoppedAtMs === null) this.pipeline.tick(this.timeMs);
+    }
+
+    /** Returns whether the status or the list of sensors changed. */
+    setSensors(sensors: readonly Sensor[]): boolean {
+        if (this.stoppedAtMs !== null) return false;
+        this.settle();
+        const [status, count] = [this.status, this.roster.list().length];
+        const { lost, back } = this.roster.update(sensors, this.timeMs);
+        for (const mount of lost) this.around.onCue({ kind: 'sensorLost', mount, noneLeft: !this.roster.anyPresent });
+        for (const mount of back) this.around.onCue({ kind: 'sensorBack', mount });
+        return status !== this.status || count !== this.roster.list().length;
+    }
+
+    setPaused(paused: boolean): void {
+        if (this.stoppedAtMs !== null || paused === this.userPaused) return;
+        this.settle();
+        this.userPaused = paused;
+        if (paused) this.pipeline.pause();
+        else this.pipeline.resume();
+        this.around.onChange();
+    }
+
+    correct(eventId: string, status: EventStatus): void {
+        this.events.correct(eventId, status);
+        this.around.onChange();
+    }
+
+    stop(): void {
+        if (this.stoppedAtMs !== null) return;
+        this.pipeline.finish();
+        this.settle();
+        this.stoppedAtMs = Math.max(Math.ceil(this.timeMs), this.lastSampleMs);
+        this.around.onChange();
+    }
+
+    view(): Omit<LiveSession, 'saveFailed'> {
+        return { details: this.details, status: this.status, sensors: this.roster.list(), ...this.events.summary() };
+    }
+
+    progress(): RecordingProgress {
+        this.settle();
+        return {
+            status: this.status === 'recording' ? 'recording' : 'paused',
+            lastSampleMs: this.lastSampleMs,
+            activeMs: Math.round(this.activeMs),
+            sensors: this.roster.toStored(),
+        };
+    }
+
+    takeChanges(): RecordingChanges {
+        return { progress: this.progress(), events: this.events.takeChanged(), chunks: this.samples.takeChanged() };
+    }
+
+    /** Books the time since the last call under the present status. It must run before the status changes. */
+    private settle(): void {
+        if (this.stoppedAtMs !== null) return;
+        const nowMs = this.timeMs;
+        if (this.status === 'recording') this.activeMs += nowMs - this.settledToMs;
+        this.settledToMs = nowMs;
+        this.roster.countSilence(nowMs, this.userPaused);
+    }
+
+    private takeSample(sensorId: string, sample: Sample): void {
+        if (sample.t >= LIMITS.sessionMs) return;
+        this.samples.add(sensorId, sample);
+        this.around.traces.push(sensorId, sample.t, angularSpeedDps(sample));
+        if (sample.t > this.lastSampleMs) this.lastSampleMs = sample.t;
+    }
+
+    private takeEvent(detected: DetectedEvent, final: boolean): void {
+        const recorded = this.events.record(detected);
+        if (!recorded) return;
+        this.around.onChange();
+        if (recorded.newlyCounted) this.around.onCue({ kind: 'counted' });
+        if (!final || recorded.event.status !== 'counted') return;
+        this.around.onCue({ kind: 'measured', event: recorded.event });
+        if (!this.longSpellCalled && this.isLongSpell()) {
+            this.longSpellCalled = true;
+            this.around.onCue({ kind: 'longSpell', deliveries: LONG_SPELL_DELIVERIES });
+        }
+    }
+
+    private isLongSpell(): boolean {
+        return this.details.type === 'bowling' && this.events.summary().totals.eventCount > LONG_SPELL_DELIVERIES;
+    }
+}
