@@ -50,6 +50,23 @@ test(
     SLOW_MS
 );
 
+test(
+    'marking a database as restored expires the cursors that phones hold',
+    async () => {
+        const before = await spawnServer({ DATA_DIR });
+        const { accessToken } = await signUp(before, newEmail());
+        const list = ({ http }: Server, query = {}) => http.get('/api/sessions').query(query).auth(accessToken, { type: 'bearer' });
+        const { cursor } = (await list(before).expect(200)).body;
+        await list(before, { cursor }).expect(200);
+        await before.stop('SIGTERM');
+
+        expect((await runCli(['mark-restored'], { DATA_DIR: join(DATA_DIR, 'mistyped') }).ended).exitCode).toBe(1);
+        expect((await runCli(['mark-restored'], { DATA_DIR }).ended).exitCode).toBe(0);
+        await list(await spawnServer({ DATA_DIR }), { cursor }).expect(409);
+    },
+    SLOW_MS
+);
+
 (TEST_DATABASE_URL ? test : test.skip)(
     'two servers on one PostgreSQL migrate together and share sign-ins and throttles',
     async () => {

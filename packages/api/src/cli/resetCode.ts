@@ -1,20 +1,13 @@
-import { existsSync } from 'node:fs';
 import { resetRequestSchema } from '@cricket/shared/contract';
 import type { Config } from '../config/settings';
 import { OperatorError } from '../errors';
-import { openContext } from '../services/context';
 import { issueResetCode, RESET_CODE_MINUTES } from '../services/passwordReset.service';
+import { withExistingDatabase } from './existingDatabase';
 import { askServerForResetCode } from './operatorChannel';
 
 async function issue(config: Config, email: string): Promise<string | null> {
-    if (config.database.kind === 'folder') {
-        const { dir } = config.database;
-        if (!existsSync(dir)) throw new OperatorError(`DATA_DIR (${dir}) does not exist. Use the server's settings.`);
-        const reply = await askServerForResetCode(dir, email);
-        if (reply) return reply.code;
-    }
-    const context = await openContext(config);
-    return issueResetCode(context, email).finally(() => context.close());
+    const reply = config.database.kind === 'folder' && (await askServerForResetCode(config.database.dir, email));
+    return reply ? reply.code : withExistingDatabase(config, (context) => issueResetCode(context, email));
 }
 
 export async function printResetCode(config: Config, email: string): Promise<void> {
