@@ -3,13 +3,13 @@ import { Notice } from '../common';
 
 /** Keeps a fault in the chart from taking the count and the controls with it. */
 export class ChartBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
-    state = { failed: false };
+    override state = { failed: false };
 
     static getDerivedStateFromError() {
         return { failed: true };
     }
 
-    render() {
+    override render() {
         if (!this.state.failed) return this.props.children;
         return (
             <Notice tone="warning" action={{ label: 'Try again', onPress: () => this.setState({ failed: false }) }}>

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { type StyleProp, Text, type TextStyle } from 'react-native';
 import { recorder } from '../../services/recorder/instance';
+import { clockText } from '../history/sessionText';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
-import { formatElapsed } from './liveText';
 
 const POLL_MS = 200;
 
@@ -17,7 +17,7 @@ export function Elapsed({ style, testID }: { style?: StyleProp<TextStyle>; testI
     }, []);
     return (
         <Text testID={testID} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[boardStyles.figure, style]}>
-            {formatElapsed(seconds)}
+            {clockText(seconds * 1000)}
         </Text>
     );
 }

@@ -1,7 +1,8 @@
 import moment from 'moment';
 import { Text } from 'react-native-paper';
 import { ActionButton, FormModal, Notice } from '../common';
-import { countOf, formatElapsed } from './liveText';
+import { clockText } from '../history/sessionText';
+import { countOf } from './liveText';
 import { useInterruptedSession } from './useInterruptedSession';
 
 /** Offered at launch when the app was closed in the middle of a recording. */
@@ -15,8 +16,7 @@ export function InterruptedPrompt() {
             <Text variant="bodyLarge">
                 The app closed during {details.playerName}’s {details.type} session of{' '}
                 {moment(details.startedAt).format('ddd D MMM, HH:mm')}. Saved so far: {countOf(details.type, eventCount)} in{' '}
-                {formatElapsed(Math.floor(activeMs / 1000))}.
-                {canResume ? '' : ' It began more than two hours ago, so it cannot go on.'}
+                {clockText(activeMs)}.{canResume ? '' : ' It began more than two hours ago, so it cannot go on.'}
             </Text>
             {failed ? (
                 <Notice tone="error" action={{ label: 'Later', onPress: putOff }}>

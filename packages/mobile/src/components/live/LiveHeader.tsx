@@ -2,9 +2,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import type { LiveSession } from '../../services/recorder/types';
 import { fonts, scoreboard } from '../../styles/theme';
+import { TYPE_WORDS } from '../history/sessionText';
 import { MAX_TEXT_SCALE } from './boardStyles';
 import { Elapsed } from './Elapsed';
-import { LIVE_WORDS, STATUS_WORDS } from './liveText';
+import { STATUS_WORDS } from './liveText';
 
 interface Props {
     live: LiveSession;
@@ -32,7 +33,7 @@ export function LiveHeader({ live: { details, status }, muted, onToggleMute, onL
                     {details.playerName}
                 </Text>
                 <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.detail}>
-                    {[LIVE_WORDS[details.type].name, details.label].filter(Boolean).join(' · ')}
+                    {[TYPE_WORDS[details.type].name, details.label].filter(Boolean).join(' · ')}
                 </Text>
             </View>
             <View style={styles.clock}>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../common';
+import { TYPE_WORDS } from '../history/sessionText';
 import { BoardButton } from './BoardButton';
-import { LIVE_WORDS } from './liveText';
 import type { LiveController } from './useLiveSession';
 
 /** One row under the chart: whatever most needs the user's attention, else the correction of the last event. */
 export function LiveMessage({ controller }: { controller: LiveController }) {
     const { live, unreachable, reconnect, openDevices, retrySave, toggleLastEvent } = controller;
-    const { one } = LIVE_WORDS[live.details.type];
+    const { one, reject } = TYPE_WORDS[live.details.type];
     const reconnectAction = unreachable.length ? { label: 'Reconnect', onPress: reconnect } : undefined;
 
     if (live.saveFailed) {
@@ -31,7 +31,7 @@ export function LiveMessage({ controller }: { controller: LiveController }) {
                 <BoardButton
                     kind="quiet"
                     icon={counted ? 'undo' : 'redo'}
-                    label={counted ? `Not a ${one}` : `Count that ${one}`}
+                    label={counted ? reject : `Count that ${one}`}
                     onPress={toggleLastEvent}
                 />
             ) : null}

@@ -3,8 +3,9 @@ import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { StyleSheet, Text, type TextProps, View } from 'react-native';
 import type { LiveSession } from '../../services/recorder/types';
 import { fonts, scoreboard } from '../../styles/theme';
+import { TYPE_WORDS } from '../history/sessionText';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
-import { compareWithAverage, countCaption, LIVE_WORDS } from './liveText';
+import { compareWithAverage, countCaption } from './liveText';
 
 const OneLine = (props: TextProps) => (
     <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
@@ -23,7 +24,7 @@ function Tile({ value, caption, testID, wide }: { value: string; caption: string
 
 export function Scoreboard({ live, units, speedSize }: { live: LiveSession; units: Units; speedSize: number }) {
     const { details, lastCounted, totals } = live;
-    const words = LIVE_WORDS[details.type];
+    const words = TYPE_WORDS[details.type];
     const comparison = compareWithAverage(live, units);
     return (
         <>
@@ -42,7 +43,7 @@ export function Scoreboard({ live, units, speedSize }: { live: LiveSession; unit
             </View>
             <View style={styles.tiles}>
                 <Tile wide testID="live-count" value={String(totals.eventCount)} caption={countCaption(live)} />
-                <Tile testID="live-angle" value={formatAngle(lastCounted?.planeAngleDeg ?? null)} caption={words.plane} />
+                <Tile testID="live-angle" value={formatAngle(lastCounted?.planeAngleDeg ?? null)} caption="Swing plane" />
                 <Tile testID="live-best" value={formatSpeed(totals.bestPeakSpeedKmh, units, totals.bestClipped)} caption="Best" />
             </View>
         </>

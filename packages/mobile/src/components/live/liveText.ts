@@ -1,11 +1,7 @@
 import type { SessionType, Units } from '@cricket/shared/contract';
 import { formatOvers, speedIn } from '@cricket/shared/training';
 import type { LiveSession, LiveStatus } from '../../services/recorder/types';
-
-export const LIVE_WORDS = {
-    batting: { name: 'Batting', speed: 'Bat speed', plane: 'Swing plane', one: 'shot', many: 'shots' },
-    bowling: { name: 'Bowling', speed: 'Arm speed', plane: 'Arm plane', one: 'delivery', many: 'deliveries' },
-} as const;
+import { TYPE_WORDS } from '../history/sessionText';
 
 export const STATUS_WORDS: Record<LiveStatus, string> = {
     recording: 'Recording',
@@ -14,16 +10,9 @@ export const STATUS_WORDS: Record<LiveStatus, string> = {
     stopped: 'Ended',
 };
 
-const noun = (type: SessionType, count: number): string => LIVE_WORDS[type][count === 1 ? 'one' : 'many'];
+const noun = (type: SessionType, count: number): string => TYPE_WORDS[type][count === 1 ? 'one' : 'many'];
 
 export const countOf = (type: SessionType, count: number): string => `${count} ${noun(type, count)}`;
-
-/** "04:07", or "1:04:07" after an hour. */
-export function formatElapsed(totalSeconds: number): string {
-    const [minutes, seconds] = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60].map((part) => String(part).padStart(2, '0'));
-    const hours = Math.floor(totalSeconds / 3600);
-    return `${hours ? `${hours}:` : ''}${minutes}:${seconds}`;
-}
 
 export function countCaption({ details: { type }, totals: { eventCount, softCount } }: LiveSession): string {
     if (type === 'bowling') return `${eventCount === 1 ? 'ball' : 'balls'} · ${formatOvers(eventCount)} ov`;
@@ -33,7 +22,7 @@ export function countCaption({ details: { type }, totals: { eventCount, softCoun
 /** The line under the big number. A clipped speed is only a floor, so nothing is compared with it. */
 export function compareWithAverage({ details, lastCounted, totals }: LiveSession, units: Units): { text: string; above: boolean } {
     const plain = (text: string) => ({ text, above: false });
-    const { one } = LIVE_WORDS[details.type];
+    const { one } = TYPE_WORDS[details.type];
     if (!lastCounted || totals.avgPeakSpeedKmh === null) return plain(`Ready for the first ${one}`);
     if (lastCounted.clipped) return plain('Faster than the sensor can measure');
     if (totals.eventCount === 1) return plain(`First ${one} of the session`);

@@ -3,7 +3,8 @@ import { recorder } from '../../services/recorder/instance';
 import type { LiveSession } from '../../services/recorder/types';
 import { useRosterQuery } from '../../state/links/linkQueries';
 import { useConfirm, useToast } from '../common';
-import { countOf, LIVE_WORDS } from './liveText';
+import { TYPE_WORDS } from '../history/sessionText';
+import { countOf } from './liveText';
 
 export type EndController = ReturnType<typeof useEndSession>;
 
@@ -25,7 +26,7 @@ export function useEndSession({ details, totals }: LiveSession) {
             recorder.state.get().live?.totals.eventCount === 0 &&
             (await confirm({
                 title: 'Discard or keep?',
-                message: `No ${LIVE_WORDS[details.type].many} were counted in this session.`,
+                message: `No ${TYPE_WORDS[details.type].many} were counted in this session.`,
                 confirmLabel: 'Discard',
                 cancelLabel: 'Keep',
                 destructive: true,

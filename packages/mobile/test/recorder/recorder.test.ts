@@ -1,0 +1,230 @@
+import { LIMITS, uploadSchema } from '@cricket/shared/contract';
+import { describe, expect, it } from '@jest/globals';
+import { cueWords } from '../../src/services/recorder/cueWords';
+import { OWNER, recordingRig, Rig } from './rig';
+
+const HOUR_MS = 3_600_000;
+
+const spoken = (rig: Rig) => rig.cues.flatMap((cue) => cueWords(cue, 'kmh') ?? []);
+const lengthOf = ({ startedAt, endedAt }: { startedAt: string; endedAt: string }) => Date.parse(endedAt) - Date.parse(startedAt);
+
+async function keep(rig: Rig) {
+    await rig.recorder.keep();
+    const sessions = await rig.sessions();
+    expect(sessions).toHaveLength(1);
+    // The server must accept whatever the recorder makes.
+    await uploadSchema.validate(sessions[0]);
+    return sessions[0];
+}
+
+describe('recording', () => {
+    it('counts a swing seen by two sensors once, and stores every sample of both', async () => {
+        const rig = await recordingRig(['wrist', 'bat']);
+        await rig.swing();
+        expect(rig.live.lastCounted?.peakSpeedKmh).toBeCloseTo(56.5, 1);
+        expect(rig.cues.map(({ kind }) => kind)).toEqual(['counted', 'measured']);
+        await rig.run(20_000);
+
+        expect(await keep(rig)).toMatchObject({ eventCount: 1, durationSec: 23, mainMount: 'bat', sensorMounts: ['wrist', 'bat'] });
+        expect([rig.storedSamples('bat').length, rig.storedSamples('wrist').length]).toEqual([2300, 2300]);
+        expect(rig.subscriptions).toBe(0);
+    });
+
+    it('needs a connected sensor, and starts and ends once however often it is tapped', async () => {
+        const rig = new Rig();
+        await rig.launch();
+        rig.change(rig.wearables[0], { status: 'available' });
+        await expect(rig.start()).rejects.toThrow('Connect a sensor first');
+        await rig.run(100);
+        await Promise.all([rig.start(), rig.start()]);
+        await Promise.all([rig.recorder.keep(), rig.recorder.keep()]);
+        expect(await rig.sessions()).toHaveLength(1);
+    });
+
+    it('carries on when the screen that was watching goes away', async () => {
+        const rig = await recordingRig();
+        const leave = rig.recorder.state.subscribe(() => {});
+        await rig.swing();
+        leave();
+        await rig.swing();
+        expect(rig.live).toMatchObject({ status: 'recording', totals: { eventCount: 2 } });
+    });
+
+    it('leaves a pause out of the count and the duration, and ignores the calendar', async () => {
+        const rig = await recordingRig();
+        rig.recorder.pause();
+        await rig.swing();
+        rig.calendarMs -= HOUR_MS;
+        rig.recorder.resume();
+        await rig.swing();
+        const session = await keep(rig);
+        expect(session).toMatchObject({ eventCount: 1, durationSec: 3 });
+        expect(lengthOf(session)).toBe(5000);
+    });
+
+    it('keeps "Not a shot" when the figures are revised afterwards, and can undo it', async () => {
+        const rig = await recordingRig();
+        await rig.swing(900);
+        rig.wearables[0].motion.swing({ peakDps: 1200, durationMs: 150 });
+        while (rig.live.totals.eventCount < 2) await rig.run(10);
+        const id = rig.live.correctable?.id ?? '';
+        rig.recorder.correct(id, 'setAside');
+        await rig.run(2000);
+        expect(rig.live).toMatchObject({ totals: { eventCount: 1 }, correctable: { id, status: 'setAside' } });
+        expect(spoken(rig)).toEqual(['42']);
+        rig.recorder.correct(id, 'counted');
+        expect((await keep(rig)).eventCount).toBe(2);
+    });
+
+    it('gives a sensor that is moved to another mount a new key', async () => {
+        const rig = await recordingRig(['bat', 'wrist']);
+        rig.change(rig.wearables[0], { mount: 'wrist' });
+        await rig.swing();
+        expect(rig.live.sensors.map(({ sensorId }) => sensorId)).toEqual(['bat', 'wrist', 'wrist-2']);
+        expect(await keep(rig)).toMatchObject({ eventCount: 1, mainMount: 'wrist', signalLoss: [] });
+    });
+
+    it('says once that 60 deliveries have been passed', async () => {
+        const rig = await recordingRig(['wrist'], 'bowling');
+        const warnings = () => rig.cues.filter(({ kind }) => kind === 'longSpell').length;
+        for (let ball = 1; ball <= 62; ball++) {
+            await rig.swing();
+            expect(warnings()).toBe(ball > 60 ? 1 : 0);
+        }
+    });
+
+    it('leaves nothing behind when discarded', async () => {
+        const rig = await recordingRig();
+        await rig.swing();
+        await rig.recorder.discard();
+        await rig.launch();
+        expect(rig.recorder.state.get().interrupted).toBeNull();
+        expect([await rig.sessions(), rig.storedSamples('bat')]).toEqual([[], []]);
+    });
+
+    it('outlasts a sign-out, and is kept for its owner when someone else signs in', async () => {
+        const rig = await recordingRig();
+        await rig.recorder.setOwner(null);
+        await rig.swing();
+        await rig.recorder.setOwner('someone-else');
+        expect(rig.recorder.state.get()).toEqual({ live: null, interrupted: null, keptId: null });
+        expect(await rig.sessions()).toMatchObject([{ playerId: OWNER, eventCount: 1 }]);
+    });
+
+    it('ends by itself at two hours, pauses included', async () => {
+        const rig = await recordingRig();
+        await rig.swing();
+        rig.recorder.pause();
+        rig.skip(LIMITS.sessionMs - 6000);
+        rig.recorder.resume();
+        await rig.swing();
+        await rig.run(2000);
+
+        const [session] = await rig.sessions();
+        expect(rig.recorder.state.get()).toMatchObject({ live: null, keptId: session.id });
+        expect(session).toMatchObject({ eventCount: 2, durationSec: 6 });
+        expect(lengthOf(session)).toBe(LIMITS.sessionMs);
+        expect(rig.storedSamples('bat').at(-1)?.t).toBe(LIMITS.sessionMs - 10);
+        expect(spoken(rig).at(-1)).toMatch(/Two hours/);
+    });
+});
+
+describe('a lost sensor', () => {
+    it('pauses the session until it is back, and its silence is recorded', async () => {
+        const rig = await recordingRig();
+        rig.wearables[0].silent = true;
+        await rig.run(4000);
+        expect(rig.live.status).toBe('waiting');
+        rig.wearables[0].silent = false;
+        await rig.swing();
+        expect(rig.live.status).toBe('recording');
+        expect(spoken(rig)).toEqual(['bat sensor lost. Recording paused.', 'bat sensor is back.', '57']);
+        expect(await keep(rig)).toMatchObject({ eventCount: 1, durationSec: 6, signalLoss: [{ sensorId: 'bat', lostSec: 4 }] });
+    });
+
+    it('does not end a pause made by the user when it returns', async () => {
+        const rig = await recordingRig();
+        rig.recorder.pause();
+        rig.wearables[0].silent = true;
+        await rig.run(4000);
+        rig.wearables[0].silent = false;
+        await rig.swing();
+        expect(rig.live.status).toBe('paused');
+        expect(await keep(rig)).toMatchObject({ eventCount: 0, signalLoss: [] });
+    });
+
+    it('leaves the others recording', async () => {
+        const rig = await recordingRig(['bat', 'wrist']);
+        rig.wearables[0].silent = true;
+        await rig.run(4000);
+        await rig.swing();
+        expect(rig.live).toMatchObject({ status: 'recording', lastCounted: { mount: 'wrist' } });
+    });
+});
+
+describe('after the app is killed', () => {
+    it('finishes at the last stored sample, with every event', async () => {
+        const rig = await recordingRig();
+        for (const waitMs of [2000, 7000, 8000]) {
+            await rig.run(waitMs);
+            await rig.swing();
+        }
+        await rig.run(990);
+        await rig.launch(HOUR_MS);
+        expect(rig.recorder.state.get().interrupted).toMatchObject({ eventCount: 3, canResume: true });
+
+        const session = await keep(rig);
+        expect(session).toMatchObject({ eventCount: 3, syncState: 'local' });
+        expect(lengthOf(session)).toBeLessThanOrEqual(25_000);
+        expect(rig.storedSamples('bat').length).toBeGreaterThanOrEqual(2300);
+    });
+
+    it.each([3000, -HOUR_MS])('resumes into the same chunk without overwriting it, %i ms later by the calendar', async (deadMs) => {
+        const rig = await recordingRig();
+        await rig.swing();
+        const before = rig.storedSamples('bat');
+        await rig.launch(deadMs);
+        await rig.recorder.resumeInterrupted();
+        await rig.swing();
+
+        expect(await keep(rig)).toMatchObject({ eventCount: 2, durationSec: 5, sensorMounts: ['bat'] });
+        const after = rig.storedSamples('bat');
+        expect(after.slice(0, before.length)).toEqual(before);
+        expect(after).toHaveLength(before.length + 200);
+    });
+
+    it('can only finish once two hours have passed', async () => {
+        const rig = await recordingRig();
+        await rig.launch(2 * HOUR_MS);
+        expect(rig.recorder.state.get().interrupted?.canResume).toBe(false);
+        await rig.recorder.resumeInterrupted();
+        expect(rig.recorder.state.get().live).toBeNull();
+        expect(await rig.sessions()).toHaveLength(1);
+    });
+});
+
+describe('when the database refuses writes', () => {
+    it('says so at once, and loses nothing when it recovers', async () => {
+        const rig = await recordingRig();
+        rig.file.pragma('query_only = ON');
+        await rig.swing();
+        expect(rig.live.saveFailed).toBe(true);
+        await rig.run(20_000);
+        rig.file.pragma('query_only = OFF');
+        await rig.run(1000);
+        expect(rig.live.saveFailed).toBe(false);
+        expect((await keep(rig)).eventCount).toBe(1);
+        expect(rig.storedSamples('bat')).toHaveLength(2400);
+    });
+
+    it('holds an ended session until it can be kept', async () => {
+        const rig = await recordingRig();
+        rig.file.pragma('query_only = ON');
+        await rig.swing();
+        await expect(rig.recorder.keep()).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
+        expect(rig.live).toMatchObject({ status: 'stopped', saveFailed: true });
+        await rig.run(5000);
+        rig.file.pragma('query_only = OFF');
+        expect(await keep(rig)).toMatchObject({ eventCount: 1, durationSec: 3 });
+    });
+});

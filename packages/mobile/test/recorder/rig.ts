@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import type { Mount, SessionType } from '@cricket/shared/contract';
+import { decodeChunk, encodePacket, type Sample } from '@cricket/shared/sensor';
+import { SimulatedMotion } from '@cricket/shared/simulation';
+import BetterSqlite from 'better-sqlite3';
+import { Database } from '../../src/db/database';
+import { SqliteRecordingStore } from '../../src/db/recordingStore';
+import { findEvents, listSessions } from '../../src/db/sessionReads';
+import type { Clock } from '../../src/services/clock';
+import { ObservableValue } from '../../src/services/observable';
+import { Recorder } from '../../src/services/recorder/recorder';
+import type { Cue, LiveSession } from '../../src/services/recorder/types';
+import type { PacketListener, Sensor } from '../../src/services/sensors/sensorFeed';
+import { asSql } from '../sync/sqlite';
+
+export const OWNER = '7b0c1f0e-5d55-4a52-9d0c-0d6f5b1c2a01';
+
+const STEP_MS = 10;
+const LOST_AFTER_MS = 3000;
+
+export class Wearable {
+    readonly motion: SimulatedMotion;
+    counter = 50_000;
+    silent = false;
+    heardAt = 0;
+    /** The last packets that reached the phone. */
+    recent: Uint8Array[] = [];
+
+    constructor(
+        readonly id: string,
+        readonly mount: Mount,
+        seed: number
+    ) {
+        this.motion = new SimulatedMotion({ mount, seed });
+    }
+}
+
+/** A phone with a real recorder and a real SQLite, and wearables that send a packet every 10 ms of a hand-driven clock. */
+export class Rig {
+    readonly file = new BetterSqlite(':memory:');
+    readonly database = new Database(async () => asSql(this.file));
+    readonly wearables: Wearable[];
+    readonly cues: Cue[] = [];
+    recorder!: Recorder;
+    calendarMs = Date.parse('2027-01-04T17:00:00Z');
+
+    private nowMs = 0;
+    private timers = new Set<{ dueMs: number; task: () => void }>();
+    private listeners = new Set<PacketListener>();
+    private sensors = new ObservableValue<readonly Sensor[]>([]);
+
+    constructor(mounts: Mount[] = ['bat'], seed = 1) {
+        this.wearables = mounts.map((mount, position) => new Wearable(`device-${position}`, mount, seed + position));
+    }
+
+    get live(): LiveSession {
+        const { live } = this.recorder.state.get();
+        if (!live) throw new Error('Nothing is being recorded');
+        return live;
+    }
+
+    /** Opens the app. Whatever was running before dies without a chance to save. */
+    async launch(deadForMs = 0): Promise<void> {
+        await this.settled();
+        this.calendarMs += deadForMs;
+        this.nowMs = 0;
+        this.timers = new Set();
+        this.listeners = new Set();
+        for (const wearable of this.wearables) {
+            wearable.counter = (wearable.counter + deadForMs) >>> 0;
+            wearable.heardAt = 0;
+        }
+        this.sensors = new ObservableValue<readonly Sensor[]>(
+            this.wearables.map(({ id, mount }) => {
+                return { id, name: id, mount, status: 'connected', retrying: false, battery: 80, rssi: -50, firmware: null };
+            })
+        );
+        const clock: Clock = {
+            now: () => this.calendarMs,
+            monotonic: () => this.nowMs,
+            after: (ms, task) => {
+                const timer = { dueMs: this.nowMs + ms, task };
+                this.timers.add(timer);
+                return () => void this.timers.delete(timer);
+            },
+        };
+        const onPacket = (listener: PacketListener) => {
+            this.listeners.add(listener);
+            return () => void this.listeners.delete(listener);
+        };
+        const store = new SqliteRecordingStore(this.database);
+        this.recorder = new Recorder({ feed: { sensors: this.sensors, onPacket }, store, clock, newId: randomUUID });
+        this.recorder.cues.subscribe((cue) => this.cues.push(cue));
+        await this.recorder.setOwner(OWNER);
+    }
+
+    start(type: SessionType = 'batting'): Promise<void> {
+        return this.recorder.start({ type, label: 'Nets', playerId: OWNER, playerName: 'Asha' });
+    }
+
+    async run(ms: number): Promise<void> {
+        for (let passed = 0; passed < ms; passed += STEP_MS) {
+            this.skip(STEP_MS);
+            for (const wearable of this.wearables) this.transmit(wearable);
+            let fired = false;
+            for (const timer of this.timers) {
+                if (timer.dueMs > this.nowMs) continue;
+                this.timers.delete(timer);
+                timer.task();
+                fired = true;
+            }
+            if (fired) await this.settled();
+        }
+    }
+
+    /** Lets time pass with the app frozen. */
+    skip(ms: number): void {
+        this.nowMs += ms;
+        this.calendarMs += ms;
+        for (const wearable of this.wearables) wearable.counter = (wearable.counter + ms) >>> 0;
+    }
+
+    /** Every wearable feels the same swing. Takes two seconds, by when its figures are final. */
+    async swing(peakDps = 1200): Promise<void> {
+        for (const { motion } of this.wearables) motion.swing({ peakDps, durationMs: 150 });
+        await this.run(2000);
+    }
+
+    deliver(wearable: Wearable, packet: Uint8Array): void {
+        wearable.heardAt = this.nowMs;
+        this.change(wearable, { status: 'connected' });
+        for (const listener of this.listeners) listener(wearable.id, packet, this.nowMs);
+    }
+
+    change({ id }: Wearable, change: Partial<Pick<Sensor, 'status' | 'mount'>>): void {
+        const sensors = this.sensors.get();
+        if (sensors.some((sensor) => sensor.id === id && sensor.status === change.status)) return;
+        this.sensors.set(sensors.map((sensor) => (sensor.id === id ? { ...sensor, ...change } : sensor)));
+    }
+
+    get subscriptions(): number {
+        return this.listeners.size + this.timers.size;
+    }
+
+    sessions() {
+        return this.database.read(async (sql) => {
+            const sessions = await listSessions(sql, OWNER, { limit: 10 });
+            return Promise.all(
+                sessions.map(async (session) => ({ ...session, events: (await findEvents(sql, OWNER, session.id)) ?? [] }))
+            );
+        });
+    }
+
+    storedSamples(sensorId: string): Sample[] {
+        const chunks = this.file.prepare('SELECT bytes FROM chunks WHERE sensor_id = ? ORDER BY seq').pluck().all(sensorId);
+        return (chunks as Uint8Array[]).flatMap((bytes) => decodeChunk(bytes));
+    }
+
+    /** SQLite answers at once here, so one turn of the event loop finishes every pending write. */
+    settled(): Promise<void> {
+        return new Promise((resolve) => setImmediate(resolve));
+    }
+
+    private transmit(wearable: Wearable): void {
+        const packet = encodePacket({ t: wearable.counter, ...wearable.motion.next() });
+        if (!wearable.silent) {
+            if (wearable.recent.push(packet) > 200) wearable.recent.shift();
+            this.deliver(wearable, packet);
+        } else if (this.nowMs - wearable.heardAt === LOST_AFTER_MS) {
+            this.change(wearable, { status: 'lost' });
+        }
+    }
+}
+
+export async function recordingRig(mounts?: Mount[], type?: SessionType, seed?: number): Promise<Rig> {
+    const rig = new Rig(mounts, seed);
+    await rig.launch();
+    await rig.start(type);
+    await rig.run(1000);
+    return rig;
+}
