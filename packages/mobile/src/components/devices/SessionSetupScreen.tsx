@@ -18,7 +18,15 @@ const setupSchema = sessionEditSchema.pick(['label']);
 export function SessionSetupScreen() {
     const draft = useSessionDraft();
     const sensors = useAppSelector(selectSensors).filter(({ status }) => status !== 'available');
-    const { control, handleSubmit } = useForm({ resolver: yupResolver(setupSchema), values: { label: draft.label } });
+    const { control, handleSubmit, setValue } = useForm({
+        resolver: yupResolver(setupSchema),
+        defaultValues: { label: draft.label },
+    });
+    // The draft gets a copy, so the text is still there after a visit to Devices.
+    const changeLabel = (label: string) => {
+        setValue('label', label);
+        draft.change({ label });
+    };
 
     return (
         <Screen
@@ -40,8 +48,7 @@ export function SessionSetupScreen() {
                     placeholder="Evening nets"
                     maxLength={LIMITS.labelLength}
                     returnKeyType="done"
-                    // The draft holds the text, so it is still there after a visit to Devices.
-                    onChangeText={(label) => draft.change({ label })}
+                    onChangeText={changeLabel}
                 />
             </Section>
             <Section

@@ -33,7 +33,7 @@ export function useSimulatorControls(mock: MockTransport): { caption: string; ma
             const text = await chooseRecording?.();
             if (typeof text === 'string') mock.replay(parseRecording(text));
         } catch (error) {
-            toast.show({ tone: 'error', message: `That file cannot be replayed. ${error instanceof Error ? error.message : ''}` });
+            toast.show({ tone: 'error', message: `That file cannot be replayed: ${error instanceof Error ? error.message : ''}` });
         }
     };
     const replayControl: Control = replaying
