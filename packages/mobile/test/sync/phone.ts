@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import type { Role, UserProfile } from '@cricket/shared/contract';
+import type { AxiosRequestConfig } from 'axios';
+import BetterSqlite from 'better-sqlite3';
+import { Database } from '../../src/db/database';
+import { SqliteRecordingStore } from '../../src/db/recordingStore';
+import type { RecordingDetails } from '../../src/db/recordingTypes';
+import { findDetail, listSessions } from '../../src/db/sessionReads';
+import type { SessionFilter } from '../../src/db/sessionTypes';
+import { ApiError } from '../../src/services/api/apiError';
+import { createAuthApi } from '../../src/services/api/authApi';
+import { createSend, type Send } from '../../src/services/api/http';
+import type { UserApi } from '../../src/services/api/types';
+import { createUserApi } from '../../src/services/api/userApi';
+import type { Clock } from '../../src/services/clock';
+import { SyncService } from '../../src/services/sync/syncService';
+import { chunk } from './chunks';
+import { detailsFor, progress, shot } from './recordings';
+import { asSql } from './sqlite';
+
+export interface User {
+    profile: UserProfile;
+    send: Send;
+    /** Straight to the server, past any phone's faults. */
+    api: UserApi;
+}
+
+export async function signUp(serverUrl: string, role: Role, displayName: string): Promise<User> {
+    const plain = createSend(serverUrl, { proxy: false });
+    const { accessToken } = await createAuthApi(plain).signUp({
+        email: `${randomUUID()}@example.com`,
+        password: 'cover drive 4',
+        role,
+    });
+    const send: Send = (request) => plain({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
+    const api = createUserApi(send);
+    const profile = await api.profile.save({
+        role,
+        displayName,
+        battingHand: 'right',
+        bowlingArm: 'right',
+        primarySkill: 'allround',
+        units: 'kmh',
+        usualWeeklyDeliveries: null,
+    });
+    return { profile, send, api };
+}
+
+/** Stands between a phone and the server. `route` is such as "POST /sessions", and `deliver` passes the request on. */
+export type Network = <T>(route: string, deliver: () => Promise<T>, request: AxiosRequestConfig) => Promise<T>;
+
+export const noReply = () => new ApiError('unreachable', "Can't reach the server.");
+export const WORKING: Network = (_, deliver) => deliver();
+export const OFFLINE: Network = () => Promise.reject(noReply());
+
+export async function until(condition: () => unknown): Promise<void> {
+    const deadline = Date.now() + 30_000;
+    while (!(await condition())) {
+        if (Date.now() > deadline) throw new Error(`Timed out waiting for ${condition}`);
+        await new Promise((resolve) => setTimeout(resolve, 5));
+    }
+}
+
+/** The app's real database and sync service. Retry timers never fire here: a test says when to try again. */
+export class Phone {
+    network = WORKING;
+    readonly routes: string[] = [];
+    readonly errors: unknown[] = [];
+    readonly file = new BetterSqlite(':memory:');
+    readonly database = new Database(async () => asSql(this.file));
+    readonly store = new SqliteRecordingStore(this.database);
+    readonly sync: SyncService;
+    private user: User | null = null;
+
+    constructor() {
+        const clock: Clock = { now: Date.now, monotonic: () => performance.now(), after: () => () => undefined };
+        const onError = (error: unknown) => void this.errors.push(error);
+        this.sync = new SyncService({ database: this.database, clock, newId: randomUUID, random: Math.random, onError });
+    }
+
+    get ownerId(): string {
+        if (!this.user) throw new Error('Nobody has signed in on this phone');
+        return this.user.profile.id;
+    }
+
+    async signIn(user: User): Promise<this> {
+        this.user = user;
+        const send: Send = (request) => {
+            const route = `${(request.method ?? 'GET').toUpperCase()} ${request.url}`;
+            this.routes.push(route);
+            return this.network(route, () => user.send(request), request);
+        };
+        await this.sync.open(user.profile, createUserApi(send));
+        return this;
+    }
+
+    /** Three shots, and a first chunk from each of two sensors. */
+    async record(overrides: Partial<RecordingDetails> = {}, chunks = [chunk('bat', 0), chunk('wrist', 0)]) {
+        const details = detailsFor(this.ownerId, overrides);
+        const events = [shot(0), shot(1), shot(2)];
+        await this.store.begin(details, progress);
+        await this.store.save(details.id, { progress, events, chunks });
+        await this.store.complete(details.id, 20_000);
+        return { id: details.id, events, chunks };
+    }
+
+    /** Mends the network and syncs until only refused sessions are left. */
+    async settle(): Promise<void> {
+        this.network = WORKING;
+        await until(async () => {
+            await this.sync.refresh();
+            return (await this.sync.countUnsynced(this.ownerId)) === this.sync.status.get().failed;
+        });
+        await this.sync.refresh();
+    }
+
+    list(filter: Partial<SessionFilter> = {}) {
+        return this.sync.read([], (sql, ownerId) => listSessions(sql, ownerId, { limit: 20_000, ...filter }));
+    }
+
+    detail(id: string) {
+        return this.sync.read(null, (sql, ownerId) => findDetail(sql, ownerId, id));
+    }
+
+    async openSession(id: string) {
+        const stop = this.sync.watch('sessions', id);
+        await this.sync.refresh();
+        stop();
+        return this.detail(id);
+    }
+}
