@@ -3,7 +3,7 @@ import { startServer } from '../server';
 import { openContext } from '../services/context';
 import { openOperatorChannel } from './operatorChannel';
 
-export async function serve(config: Config): Promise<void> {
+export async function serve(config: Config, onListening?: (url: string) => Promise<void>): Promise<void> {
     // Heard from the start, so that a signal during migration waits for it.
     const stopAsked = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
@@ -13,8 +13,12 @@ export async function serve(config: Config): Promise<void> {
         if (config.database.kind === 'folder') closeChannel = await openOperatorChannel(context, config.database.dir);
         const server = await startServer(context);
         console.log(`Listening on ${server.url}`);
-        await stopAsked;
-        await server.stop();
+        try {
+            await onListening?.(server.url);
+            await stopAsked;
+        } finally {
+            await server.stop();
+        }
     } finally {
         await closeChannel?.();
         await context.close();

@@ -1,10 +1,9 @@
 import { type InferType, object } from 'yup';
-import { choice, text, textUpTo, wholeNumber } from './fields';
+import { choice, text, textUpTo, tidy, wholeNumber } from './fields';
 import { LIMITS, type Role, ROLES, SIDES, SKILLS, UNITS } from './values';
 
 const email = text()
-    .trim()
-    .lowercase()
+    .transform(tidy((value) => value.trim().toLowerCase()))
     .required('Enter your email')
     .max(254, 'That email is too long')
     .email('Enter a valid email');
@@ -21,8 +20,7 @@ const newPassword = text()
     );
 
 /** A code as people type or paste it: any case, with spaces or dashes. */
-export const typedCode = () =>
-    text().transform((value) => (typeof value === 'string' ? value.replace(/[\s\u200b-\u2015\u2212-]/g, '').toUpperCase() : value));
+export const typedCode = () => text().transform(tidy((value) => value.replace(/[\s\u200b-\u2015\u2212-]/g, '').toUpperCase()));
 
 export const signUpSchema = object({ email, password: newPassword, role: choice(ROLES) });
 export const signInSchema = object({ email, password: existingPassword });

@@ -5,7 +5,14 @@ setLocale({ mixed: { notType: ({ path, type }) => `${path} must be of type ${typ
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-export const id = () => string().lowercase().matches(UUID, '${path} must be a UUID').required();
+/** A transform for text. yup's own `trim` and `lowercase` throw on an array, and the error then names no field. */
+export const tidy = (change: (value: string) => string) => (value: unknown) => (typeof value === 'string' ? change(value) : value);
+
+export const id = () =>
+    string()
+        .transform(tidy((value) => value.toLowerCase()))
+        .matches(UUID, '${path} must be a UUID')
+        .required();
 
 export const timestamp = () => string().datetime({ allowOffset: true, message: '${path} must be an ISO 8601 time' }).required();
 
@@ -15,4 +22,7 @@ export const choice = <T extends string>(values: readonly T[]) => string<T>().on
 
 export const text = () => string().test('no-nul', '${path} must not contain a NUL character', (value) => !value?.includes('\0'));
 
-export const textUpTo = (length: number) => text().trim().max(length, `Use ${length} characters or fewer`);
+export const textUpTo = (length: number) =>
+    text()
+        .transform(tidy((value) => value.trim()))
+        .max(length, `Use ${length} characters or fewer`);

@@ -1,0 +1,80 @@
+import type { Role, Session, SessionType, Skill, Tokens, UserProfile } from '@cricket/shared/contract';
+import { simulateSession } from './simulateSession';
+
+const DAY_MS = 86_400_000;
+const HISTORY_DAYS = 56;
+
+export const PASSWORD = 'sample-nets';
+
+interface SampleAccount {
+    email: string;
+    displayName: string;
+    primarySkill: Skill;
+}
+
+interface SamplePlayer extends SampleAccount {
+    /** What they did so many days ago, if anything. */
+    on(daysAgo: number): { type: SessionType; balls: number; typicalDps: number } | false;
+}
+
+const COACH: SampleAccount = { email: 'coach@example.com', displayName: 'Sample Coach', primarySkill: 'allround' };
+
+const PLAYERS: SamplePlayer[] = [
+    {
+        email: 'batter@example.com',
+        displayName: 'Sample Batter',
+        primarySkill: 'batting',
+        on: (daysAgo) => daysAgo % 4 === 0 && { type: 'batting', balls: 24, typicalDps: 1400 - 4 * daysAgo },
+    },
+    {
+        email: 'bowler@example.com',
+        displayName: 'Sample Bowler',
+        primarySkill: 'bowling',
+        on: (daysAgo) => (daysAgo < 4 || daysAgo % 5 === 0) && { type: 'bowling', balls: daysAgo < 4 ? 54 : 30, typicalDps: 1600 },
+    },
+    {
+        email: 'allrounder@example.com',
+        displayName: 'Sample All-rounder',
+        primarySkill: 'allround',
+        on: (daysAgo) => daysAgo % 3 === 1 && { type: daysAgo % 2 ? 'bowling' : 'batting', balls: 24, typicalDps: 1250 },
+    },
+];
+
+export const SAMPLE_ACCOUNTS = [COACH, ...PLAYERS];
+
+function client(url: string, token = '') {
+    return async <Reply>(method: string, path: string, body: object = {}): Promise<Reply> => {
+        const headers = { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` };
+        const reply = await fetch(`${url}/api${path}`, { method, headers, body: JSON.stringify(body) });
+        if (!reply.ok) throw new Error(`${method} ${path} failed: ${await reply.text()}`);
+        return reply.json() as Promise<Reply>;
+    };
+}
+
+async function createAccount(url: string, role: Role, { email, displayName, primarySkill }: SampleAccount) {
+    const { accessToken } = await client(url)<Tokens>('POST', '/auth/signup', { email, password: PASSWORD, role });
+    const call = client(url, accessToken);
+    const profile = { role, displayName, primarySkill, battingHand: 'right', bowlingArm: 'right', units: 'kmh' };
+    return { call, profile: await call<UserProfile>('PUT', '/profile', profile) };
+}
+
+/** Fills an empty server, through its API, with a coach and three linked players. */
+export async function seed(url: string): Promise<void> {
+    const coach = await createAccount(url, 'coach', COACH);
+    for (const player of PLAYERS) {
+        const { call, profile } = await createAccount(url, 'player', player);
+        await coach.call('POST', '/links', { inviteCode: profile.inviteCode });
+
+        let latest: Session | undefined;
+        for (let daysAgo = HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
+            const plan = player.on(daysAgo);
+            const startedAt = new Date(Date.now() - daysAgo * DAY_MS - 600_000);
+            if (plan) latest = await call<Session>('POST', '/sessions', simulateSession({ ...plan, startedAt, seed: daysAgo }));
+        }
+        await call('POST', `/sessions/${latest?.id}/insights`);
+        await coach.call('POST', `/sessions/${latest?.id}/notes`, {
+            id: crypto.randomUUID(),
+            text: 'Sample note: good rhythm today.',
+        });
+    }
+}
