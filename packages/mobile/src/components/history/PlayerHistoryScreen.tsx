@@ -47,7 +47,7 @@ function LinkedPlayer({ player }: { player: RosterPlayer }) {
                 onFiltersChange={setFilters}
                 header={
                     <>
-                        <Notice tone="neutral">{`Read-only. Open a session to add a note for ${player.displayName}.`}</Notice>
+                        <Notice tone="neutral">{`Read-only, and worded as ${player.displayName} sees it. Open a session to add a note.`}</Notice>
                         {workload && workload.chronic > 0 && <WorkloadCard workload={workload} />}
                         <InsightCards playerId={player.id} cards={[...risks, ...modelCards.slice(0, LATEST_CARDS)]} />
                     </>

@@ -20,7 +20,11 @@ export function HomeScreen() {
     return (
         <Screen onRefresh={() => sync.refresh()}>
             <View style={styles.greeting}>
-                <Text variant="headlineSmall" numberOfLines={2} style={styles.name}>{`Hello, ${profile.displayName}`}</Text>
+                <Text
+                    variant="headlineSmall"
+                    numberOfLines={2}
+                    style={styles.name}
+                >{`Hello, ${profile.displayName.split(' ')[0]}`}</Text>
                 <SyncPill />
             </View>
             <ActionButton kind="filled" icon="play" onPress={() => router.push(startRoute)}>

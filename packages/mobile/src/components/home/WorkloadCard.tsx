@@ -1,11 +1,9 @@
-import { type assessWorkload, formatOvers } from '@cricket/shared/training';
+import { formatOvers, type Workload } from '@cricket/shared/training';
 import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
 import { Section, Tag } from '../common';
 import { Caption } from '../history/Caption';
-
-type Workload = ReturnType<typeof assessWorkload>;
 
 const TALLEST_BAR = 56;
 const EMPTY_BAR = 3;

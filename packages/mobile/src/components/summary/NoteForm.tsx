@@ -32,7 +32,7 @@ export function NoteForm({ sessionId, onClose }: { sessionId: string; onClose():
     return (
         <FormModal visible title="New note" onDismiss={cancel}>
             <Field control={control} name="text" label="Note" multiline autoFocus numberOfLines={4} style={styles.text} />
-            <Caption>{`${[...typed].length} of ${LIMITS.noteLength}. The player and their coaches can read it.`}</Caption>
+            <Caption>{`${[...typed].length} of ${LIMITS.noteLength} · Seen by the player and coaches`}</Caption>
             {failure && <Notice tone="error">{failure}</Notice>}
             <ActionButton kind="filled" loading={busy} onPress={save}>
                 Save note
