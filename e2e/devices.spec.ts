@@ -1,0 +1,72 @@
+import { apiAs } from './support/api';
+import { button, connectSensor, endSession, expect, field, shown, signUp, swing, test, text } from './support/fixtures';
+
+const rows = (page) => shown(page.getByTestId('sensor-row'));
+
+async function replay(page, csv) {
+    await button(page, 'More').click();
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Replay CSV').click();
+    await (await chooser).setFiles({ name: 'nets.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+}
+
+test('sensors come back on their mounts after a reload', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    await connectSensor(page, 0, 'Forearm');
+    await connectSensor(page, 2, 'Wrist');
+    await expect(rows(page).nth(2)).toContainText('Low battery');
+    await page.reload();
+    await expect(rows(page).first().getByRole('radio', { name: 'Forearm' })).toBeChecked();
+    await expect(rows(page).filter({ hasText: 'Connected' })).toHaveCount(2);
+    await expect(button(page, 'Start session')).toBeEnabled();
+});
+
+test('the permission explainer clears once permission is given', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    await button(page, 'More').click();
+    await button(page, 'Permission denied').click();
+    await expect(text(page, 'Bluetooth permission needed')).toBeVisible();
+    await button(page, 'Settings').click();
+    await expect(rows(page)).toHaveCount(3);
+});
+
+test('a session set up with a label replays a CSV file, and refuses a broken one', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    await connectSensor(page);
+    await button(page, 'Edit').click();
+    await field(page, 'Label (optional)').pressSequentially('Evening nets');
+    await button(page, 'Continue').click();
+    await expect(page.getByTestId('live-count')).toHaveText('0');
+
+    const header = 't_ms,ax,ay,az,gx,gy,gz';
+    await replay(page, `${header}\n0,0,0,2048,0,0,0\n10,0,0,oops,0,0,0`);
+    await expect(text(page, /cannot be replayed.*line 3/i)).toBeVisible();
+    const lines = Array.from({ length: 200 }, (_, i) => `${i * 10},0,0,2048,${i >= 100 && i < 115 ? 19680 : 0},0,0`);
+    await replay(page, [header, ...lines].join('\n'));
+    await expect(page.getByTestId('live-speed')).toHaveText('56.5');
+    await endSession(page);
+    await expect(text(page, 'Evening nets')).toBeVisible();
+});
+
+test('a coach picks the player for every session', async ({ page, newPhone, server }) => {
+    const player = await apiAs(server.url, await signUp(await newPhone()));
+    const { inviteCode } = await (await player('/profile')).json();
+    const coach = await apiAs(server.url, await signUp(page, { role: 'Coach', name: 'Sample Coach' }));
+    await coach('/links', { inviteCode });
+    await page.goto('/devices');
+    await connectSensor(page);
+    const choice = shown(page.getByRole('radio', { name: 'Sample Player' }));
+    await expect(choice).not.toBeChecked();
+    await expect(button(page, 'Start session')).toBeDisabled();
+    await choice.click();
+    await button(page, 'Start session').click();
+    await expect(page.getByTestId('live-count')).toHaveText('0');
+    await swing(page, 1);
+    await endSession(page);
+    await button(page, 'Back').click();
+    await button(page, 'Devices').click();
+    await expect(choice).not.toBeChecked();
+});
