@@ -193,6 +193,15 @@ describe('after the app is killed', () => {
         expect(after).toHaveLength(before.length + 200);
     });
 
+    it('is never two seconds of samples short for any of three sensors', async () => {
+        const rig = await recordingRig(['bat', 'wrist', 'forearm']);
+        for (let nowMs = 1490; nowMs < 13_000; nowMs += 490) {
+            await rig.run(490);
+            for (const { sensorId } of rig.live.sensors)
+                expect(nowMs - (rig.storedSamples(sensorId).at(-1)?.t ?? 0)).toBeLessThan(2000);
+        }
+    });
+
     it('can only finish once two hours have passed', async () => {
         const rig = await recordingRig();
         await rig.launch(2 * HOUR_MS);

@@ -31,7 +31,7 @@ export function InterruptedPrompt() {
             <ActionButton kind={canResume ? 'tonal' : 'filled'} disabled={busy} onPress={finish}>
                 Finish
             </ActionButton>
-            {eventCount === 0 ? (
+            {eventCount === 0 || details.playerId !== details.ownerId ? (
                 <ActionButton kind="danger" disabled={busy} onPress={discard}>
                     Discard
                 </ActionButton>

@@ -24,7 +24,7 @@ export function LiveMessage({ controller }: { controller: LiveController }) {
             </Notice>
         );
     }
-    const counted = live.correctable?.status === 'counted';
+    const counted = live.correctable?.status !== 'setAside';
     return (
         <View style={styles.row}>
             {live.correctable ? (

@@ -19,7 +19,9 @@ import { useEndSession } from './useEndSession';
 import { useLiveSession } from './useLiveSession';
 
 const TWO_COLUMNS_FROM = 700;
-const RAIL_WIDTH = 360;
+const RAIL_SHARE = 0.45;
+/** What the header, the tiles and the controls need, without and with a chart in the same column. */
+const RESERVED_HEIGHT = { wide: 300, narrow: 460 };
 
 export function LiveScreen() {
     const router = useRouter();
@@ -43,7 +45,9 @@ function Board({ live }: { live: LiveSession }) {
     const ending = useEndSession(live);
     const { width, height } = useWindowDimensions();
     const wide = width >= TWO_COLUMNS_FROM && width > height;
-    const speedSize = Math.round(Math.max(72, Math.min((wide ? RAIL_WIDTH : width) * 0.28, (height - 460) * 0.4)));
+    const columnWidth = wide ? width * RAIL_SHARE : width;
+    const spareHeight = height - RESERVED_HEIGHT[wide ? 'wide' : 'narrow'];
+    const speedSize = Math.round(Math.max(72, Math.min(columnWidth * 0.28, spareHeight * 0.4)));
     const paused = live.status === 'paused';
 
     return (
@@ -51,7 +55,7 @@ function Board({ live }: { live: LiveSession }) {
             <LiveHeader live={live} muted={controller.muted} onToggleMute={controller.toggleMute} onLeave={controller.leave} />
             {/* It fits a small phone. It scrolls only when large text or a sideways phone leaves no room. */}
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.body, wide && styles.columns]}>
-                <View style={[styles.stack, wide && styles.rail]}>
+                <View style={[styles.stack, wide && { width: columnWidth }]}>
                     <View style={styles.pills}>
                         {controller.sensors.map((sensor) => (
                             <SensorPill key={sensor.id} sensor={sensor} scoreboard />
@@ -88,7 +92,6 @@ const styles = StyleSheet.create({
     body: { flexGrow: 1, gap: 6 },
     columns: { flexDirection: 'row', gap: 10 },
     stack: { gap: 6 },
-    rail: { width: RAIL_WIDTH },
     main: { flexGrow: 1 },
     besideRail: { flex: 1 },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, minHeight: 24 },

@@ -51,7 +51,14 @@ export function Scoreboard({ live, units, speedSize }: { live: LiveSession; unit
 }
 
 const styles = StyleSheet.create({
-    speedPanel: { alignItems: 'center', padding: 8, borderColor: scoreboard.amber, borderWidth: 1.5 },
+    speedPanel: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        alignItems: 'center',
+        padding: 8,
+        borderColor: scoreboard.amber,
+        borderWidth: 1.5,
+    },
     speed: { color: scoreboard.amber },
     comparison: { color: scoreboard.dim, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
     above: { color: scoreboard.good },

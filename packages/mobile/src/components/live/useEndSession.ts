@@ -22,8 +22,9 @@ export function useEndSession({ details, totals }: LiveSession) {
         setAsking(false);
         recorder.stop();
         // Stopping closes a swing that was still open, so the count is read afresh.
+        const { eventCount, softCount } = recorder.state.get().live?.totals ?? totals;
         const unwanted =
-            recorder.state.get().live?.totals.eventCount === 0 &&
+            eventCount + softCount === 0 &&
             (await confirm({
                 title: 'Discard or keep?',
                 message: `No ${TYPE_WORDS[details.type].many} were counted in this session.`,

@@ -4,8 +4,17 @@ import { recorder } from '../../services/recorder/instance';
 import { sensors } from '../../services/sensors/instance';
 import { selectInterrupted } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
+import { useConfirm } from '../common';
+
+const DISCARD_QUESTION = {
+    title: 'Discard this session?',
+    message: 'Everything in it goes, soft and set-aside ones included, and cannot be recovered.',
+    confirmLabel: 'Discard',
+    destructive: true,
+};
 
 export function useInterruptedSession() {
+    const confirm = useConfirm();
     const router = useRouter();
     const interrupted = useAppSelector(selectInterrupted);
     const [progress, setProgress] = useState<'idle' | 'busy' | 'failed' | 'putOff'>('idle');
@@ -30,7 +39,9 @@ export function useInterruptedSession() {
         failed: progress === 'failed',
         resume: settle(() => recorder.resumeInterrupted()),
         finish: settle(() => recorder.keep()),
-        discard: settle(() => recorder.discard()),
+        discard: async () => {
+            if (await confirm(DISCARD_QUESTION)) await settle(() => recorder.discard())();
+        },
         /** Only after a failure, so that a full phone does not lock the user out of the app. */
         putOff: () => setProgress('putOff'),
     };

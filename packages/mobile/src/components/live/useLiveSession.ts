@@ -6,6 +6,7 @@ import { selectProfile } from '../../state/account/accountSlice';
 import { selectMuted } from '../../state/recording/recordingSlice';
 import { selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
+import { toggledStatus } from '../summary/eventRules';
 
 export type LiveController = ReturnType<typeof useLiveSession>;
 
@@ -34,7 +35,7 @@ export function useLiveSession(live: LiveSession) {
         retrySave: () => void (live.status === 'stopped' ? recorder.keep().catch(() => {}) : recorder.save()),
         toggleLastEvent: () => {
             const event = live.correctable;
-            if (event) recorder.correct(event.id, event.status === 'counted' ? 'setAside' : 'counted');
+            if (event) recorder.correct(event.id, toggledStatus(event));
         },
     };
 }

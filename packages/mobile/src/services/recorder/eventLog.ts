@@ -48,7 +48,7 @@ export class EventLog {
         return {
             totals: sessionTotals(this.events),
             lastCounted: newestFirst.find((event) => event.status === 'counted') ?? null,
-            correctable: newestFirst.find((event) => event.status === 'counted' || event.detectedStatus === 'counted') ?? null,
+            correctable: newestFirst.find((event) => event.detectedStatus !== 'setAside') ?? null,
         };
     }
 

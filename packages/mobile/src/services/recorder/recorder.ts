@@ -13,6 +13,8 @@ import type { Cue, RecorderState, SessionRequest } from './types';
 
 const TICK_MS = 100;
 const SAVE_EVERY_MS = 1000;
+/** Compressing a chunk can take a whole frame on a phone, so sensors are saved in turn, each once in this time. */
+const SAVE_ROUND_MS = 1500;
 
 export interface RecorderOptions {
     feed: SensorFeed;
@@ -27,6 +29,7 @@ interface Run {
     saves: SaveQueue;
     subscriptions: Unsubscribe[];
     saveFailed: boolean;
+    samplesSavedAtMs: number;
 }
 
 /** The phone's one recording. It lives outside React, so no screen's fate can end it, and it can carry on from the database. */
@@ -148,10 +151,10 @@ export class Recorder {
     }
 
     /** Writes what is in memory now. A failure shows in the state, and the next write makes it good. */
-    async save(): Promise<void> {
+    async save(sensorCount = Infinity): Promise<void> {
         const { run } = this;
         if (!run) return;
-        const failed = await run.saves.flush().then(
+        const failed = await run.saves.flush(sensorCount).then(
             () => false,
             () => true
         );
@@ -163,7 +166,8 @@ export class Recorder {
         const { feed, store, clock, newId } = this.options;
         const onChange = () => {
             this.publish();
-            void this.save();
+            // While recording, samples wait for their turn, so that no compression comes between a swing and its count.
+            void this.save(recording.status === 'recording' ? 0 : Infinity);
         };
         const recording = new Recording(stored, fromMs, {
             now: () => clock.monotonic(),
@@ -178,23 +182,30 @@ export class Recorder {
         this.run = {
             recording,
             saveFailed: false,
+            samplesSavedAtMs: fromMs,
             saves: new SaveQueue(
-                () => recording.takeChanges(),
+                (sensorCount) => recording.takeChanges(sensorCount),
                 (changes) => store.save(stored.details.id, changes)
             ),
             subscriptions: [
                 feed.onPacket((deviceId, packet, arrivedAtMs) => recording.push(deviceId, packet, arrivedAtMs)),
                 feed.sensors.subscribe((sensors) => recording.setSensors(sensors) && onChange()),
-                repeat(clock, TICK_MS, () => this.tick(recording)),
-                repeat(clock, SAVE_EVERY_MS, () => recording.status !== 'stopped' && void this.save()),
+                repeat(clock, TICK_MS, () => this.tick()),
             ],
         };
         onChange();
     }
 
-    private tick(recording: Recording): void {
+    private tick(): void {
+        const { run } = this;
+        if (!run || run.recording.status === 'stopped') return;
+        const { recording } = run;
         recording.tick();
-        if (recording.status === 'stopped' || recording.timeMs < LIMITS.sessionMs) return;
+        if (recording.timeMs - run.samplesSavedAtMs >= Math.min(SAVE_EVERY_MS, SAVE_ROUND_MS / recording.sensorCount)) {
+            run.samplesSavedAtMs = recording.timeMs;
+            void this.save(1);
+        }
+        if (recording.timeMs < LIMITS.sessionMs) return;
         recording.stop();
         this.cues.emit({ kind: 'timeLimit' });
         // A failure shows as `saveFailed`, and the user can try again.

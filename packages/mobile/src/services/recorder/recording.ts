@@ -64,7 +64,7 @@ export class Recording {
     get status(): LiveStatus {
         if (this.stoppedAtMs !== null) return 'stopped';
         if (this.userPaused) return 'paused';
-        return this.roster.anyPresent ? 'recording' : 'waiting';
+        return this.sensorCount ? 'recording' : 'waiting';
     }
 
     /** Time since Start, pauses included. It stands still at the cap and once stopped. */
@@ -75,6 +75,10 @@ export class Recording {
     /** Time spent recording. */
     get elapsedMs(): number {
         return this.activeMs + (this.status === 'recording' ? this.timeMs - this.settledToMs : 0);
+    }
+
+    get sensorCount(): number {
+        return this.roster.presentCount;
     }
 
     push(deviceId: string, packet: Uint8Array, arrivedAtMs: number): void {
@@ -93,7 +97,7 @@ export class Recording {
         this.settle();
         const [status, count] = [this.status, this.roster.list().length];
         const { lost, back } = this.roster.update(sensors, this.timeMs);
-        for (const mount of lost) this.around.onCue({ kind: 'sensorLost', mount, noneLeft: !this.roster.anyPresent });
+        for (const mount of lost) this.around.onCue({ kind: 'sensorLost', mount, noneLeft: this.sensorCount === 0 });
         for (const mount of back) this.around.onCue({ kind: 'sensorBack', mount });
         return status !== this.status || count !== this.roster.list().length;
     }
@@ -134,8 +138,8 @@ export class Recording {
         };
     }
 
-    takeChanges(): RecordingChanges {
-        return { progress: this.progress(), events: this.events.takeChanged(), chunks: this.samples.takeChanged() };
+    takeChanges(sensorCount: number): RecordingChanges {
+        return { progress: this.progress(), events: this.events.takeChanged(), chunks: this.samples.takeChanged(sensorCount) };
     }
 
     /** Books the time since the last call under the present status. It must run before the status changes. */

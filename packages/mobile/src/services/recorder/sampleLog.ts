@@ -31,9 +31,11 @@ export class SampleLog {
         this.changed.add(chunk);
     }
 
-    takeChanged(): StoredChunk[] {
-        const chunks = [...this.changed].map(({ sensorId, seq, samples }) => ({ sensorId, seq, bytes: encodeChunk(samples) }));
-        this.changed.clear();
-        return chunks;
+    /** Encodes the changed chunks of up to `sensorCount` sensors, starting with the one that has waited longest. */
+    takeChanged(sensorCount: number): StoredChunk[] {
+        const due = [...new Set([...this.changed].map(({ sensorId }) => sensorId))].slice(0, sensorCount);
+        const chunks = [...this.changed].filter(({ sensorId }) => due.includes(sensorId));
+        for (const chunk of chunks) this.changed.delete(chunk);
+        return chunks.map(({ sensorId, seq, samples }) => ({ sensorId, seq, bytes: encodeChunk(samples) }));
     }
 }

@@ -35,8 +35,8 @@ export class SensorRoster {
         this.members.forEach((member) => onJoin(member));
     }
 
-    get anyPresent(): boolean {
-        return this.presentByDevice.size > 0;
+    get presentCount(): number {
+        return this.presentByDevice.size;
     }
 
     /** Notes a packet, and returns the key of its sensor if that is taking part. */

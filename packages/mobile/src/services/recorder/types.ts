@@ -18,7 +18,7 @@ export interface LiveSession {
     sensors: LiveSensor[];
     totals: SessionTotals;
     lastCounted: MotionEvent | null;
-    /** The newest event that is or was counted, which one tap sets aside or restores. */
+    /** The newest event that the detector took for a shot, soft or counted, which one tap sets aside or restores. */
     correctable: MotionEvent | null;
     saveFailed: boolean;
 }
