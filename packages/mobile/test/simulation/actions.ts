@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '../../../api/test/support/server';
+import type { LocalSession } from '../../src/db/sessionTypes';
+import { ApiError } from '../../src/services/api/apiError';
+import { chunk } from '../sync/chunks';
+import { detailsFor, progress, shot } from '../sync/recordings';
+import type { Handset, RunningApp } from './handset';
+import { playerFor, type Promised, type World } from './world';
+
+export const TOKEN_LIFETIME_MS = 16 * 60_000;
+
+interface Turn extends World {
+    handset: Handset;
+    app: RunningApp;
+    userId: string;
+}
+
+type Action = (turn: Turn) => unknown;
+
+export async function finishInterrupted(app: RunningApp, userId: string): Promise<void> {
+    for (let left; (left = await app.recordings.findInterrupted(userId));) await app.recordings.complete(left.details.id, 20_000);
+}
+
+async function record(turn: Turn): Promise<void> {
+    const { app, userId, ledger, dice } = turn;
+    await finishInterrupted(app, userId);
+    const playerId = playerFor(turn, userId);
+    const details = detailsFor(userId, { playerId });
+    const promised: Promised = {
+        playerId,
+        events: [],
+        chunks: [],
+        setAside: new Set(),
+        notes: [],
+        labels: new Map(),
+        deletedOn: new Set(),
+    };
+    await app.recordings.begin(details, progress);
+    ledger.set(details.id, promised);
+    for (let seq = 0; seq < 2; seq++) {
+        const events = [shot(2 * seq), shot(2 * seq + 1)];
+        const chunks = [chunk(dice.pick(['bat', 'wrist']), seq, 5 + dice.roll(50))];
+        await app.recordings.save(details.id, { progress, events, chunks });
+        promised.events.push(...events);
+        promised.chunks.push(...chunks);
+    }
+    await app.recordings.complete(details.id, 20_000);
+}
+
+/** Acts on a session that History shows, after checking that it may show every one of them. */
+const onSession =
+    (who: 'player' | 'anyone', act: (turn: Turn, session: LocalSession, promised: Promised) => Promise<unknown>): Action =>
+    async (turn) => {
+        const shown = await turn.app.list();
+        const playerId = playerFor(turn, turn.userId);
+        for (const { id } of shown) {
+            const promised = turn.ledger.get(id);
+            assert.equal(promised?.playerId, playerId, "a phone shows another account's session");
+            if (playerId === turn.userId) assert(!promised.deletedOn.has(turn.handset), 'a deleted session came back');
+        }
+        if (!shown.length || (who === 'player' && playerId !== turn.userId)) return record(turn);
+        const session = turn.dice.pick(shown);
+        await act(turn, session, turn.ledger.get(session.id) as Promised);
+    };
+
+const setAside = onSession('player', async ({ app, dice }, { id }, promised) => {
+    const events = (await app.detail(id))?.events;
+    if (!events?.length) return app.openSessions([id]);
+    const event = dice.pick(events);
+    await app.sync.editSession(id, { eventStatus: { [event.id]: 'setAside' } });
+    promised.setAside.add(event.id);
+});
+
+const relabel = onSession('player', async ({ app, handset }, { id }, promised) => {
+    const label = randomUUID();
+    await app.sync.editSession(id, { label });
+    promised.labels.set(handset, label);
+});
+
+const addNote = onSession('anyone', async ({ app }, { id }, promised) => {
+    const text = randomUUID();
+    await app.sync.addNote(id, text);
+    promised.notes.push(text);
+});
+
+const remove = onSession('player', async ({ app, handset }, { id }, promised) => {
+    await app.sync.deleteSession(id);
+    promised.deletedOn.add(handset);
+});
+
+const WEIGHTED: [number, Action][] = [
+    [4, record],
+    [4, setAside],
+    [4, relabel],
+    [4, addNote],
+    [2, remove],
+    [2, onSession('anyone', ({ app }, { id }) => app.openSessions([id]))],
+    [4, ({ app }) => app.sync.refresh()],
+    [2, ({ app }) => app.fireTimers()],
+    [2, ({ app }) => app.account.signOut()],
+    [1, ({ app }) => app.kill()],
+    [1, ({ network }) => network.releaseLate()],
+    [1, ({ server }) => server.advanceClock(TOKEN_LIFETIME_MS)],
+];
+const ACTIONS = WEIGHTED.flatMap(([weight, action]) => Array<Action>(weight).fill(action));
+
+/** The refusals that a screen shows: the network failed, the sign-in ended, or a pull has just taken the session away. */
+function allowShownFailure(error: unknown): void {
+    if (error instanceof ApiError && error.isTransient) return;
+    if (!(error instanceof Error && error.message === 'This session has been deleted.')) throw error;
+}
+
+/** Somebody picks up a phone and does one thing, during or after which the app may be killed. */
+export async function takeTurn(world: World): Promise<void> {
+    const { dice } = world;
+    const handset = dice.pick(world.handsets);
+    const app = await handset.open();
+    const { userId } = app;
+    if (dice.roll(5) === 0) app.fuse = 1 + dice.roll(dice.pick([8, 60]));
+    const act = async () => {
+        if (userId) return dice.pick(ACTIONS)({ ...world, handset, app, userId });
+        await app.account.signIn({ email: dice.pick(world.users).email, password: PASSWORD });
+    };
+    await app.unlessKilled(act().catch(allowShownFailure));
+}

@@ -1,0 +1,13 @@
+import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { startTestServer, type TestServer } from '../../../api/test/support/server';
+import { simulate } from './simulate';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+test.each([1, 2])('through faults, sign-outs and kills, nothing is lost, doubled, revived or leaked (seed %i)', async (seed) => {
+    const { sessions, faults } = await simulate(server, seed);
+    expect(sessions).toBeGreaterThan(0);
+    expect(faults).toBeGreaterThan(0);
+});
