@@ -35,7 +35,7 @@ export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: str
     const params = [ownerId, JSON.stringify([ownerId, ...playerIds])];
     const rows = await sql.getAllAsync<{ id: string }>(
         `SELECT id FROM sessions s WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND stored
-         AND NOT EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id)`,
+         AND (failure IS NOT NULL OR NOT EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id))`,
         params
     );
     await dropSessions(

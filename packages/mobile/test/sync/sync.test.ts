@@ -1,6 +1,7 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { listInsights } from '../../src/db/insights';
 import { findPeople } from '../../src/db/people';
+import { findRoster } from '../../src/db/roster';
 import { ApiError } from '../../src/services/api/apiError';
 import { type Network, noReply, OFFLINE, Phone, signUp, until, type User } from './phone';
 import { startTestServer, type TestServer } from '../../../api/test/support/server';
@@ -288,6 +289,15 @@ describe('a coach', () => {
         coach.routes.length = 0;
         await coach.sync.refresh();
         expect(coach.routes).not.toContain('GET /sessions');
+    });
+
+    test("counts a spell recorded with no signal in the player's load", async () => {
+        coach.network = OFFLINE;
+        await coach.record({ playerId: asha.profile.id, type: 'bowling' });
+        const roster = () => coach.database.read((sql) => findRoster(sql, coach.ownerId, { now: Date.now(), utcOffsetMin: 0 }));
+        expect(await roster()).toMatchObject([{ deliveriesLast7Days: 3, lastSessionType: 'bowling' }]);
+        await coach.settle();
+        expect(await roster()).toMatchObject([{ deliveriesLast7Days: 3, lastSessionType: 'bowling' }]);
     });
 
     test('keeps only an undelivered recording once the link ends', async () => {

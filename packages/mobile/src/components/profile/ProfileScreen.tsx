@@ -3,6 +3,7 @@ import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { SubmitButton } from '../auth/SubmitButton';
 import { Screen, Section, useToast } from '../common';
+import { InviteCodeCard } from '../settings/InviteCodeCard';
 import { CareerCard } from './CareerCard';
 import { ProfileFields } from './ProfileFields';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -17,6 +18,7 @@ function ProfileEditor({ profile }: { profile: UserProfile }) {
     return (
         <Screen title="Profile" footer={<SubmitButton submission={submission}>Save profile</SubmitButton>}>
             {profile.role === 'player' ? <CareerCard profile={profile} /> : null}
+            {profile.inviteCode ? <InviteCodeCard code={profile.inviteCode} /> : null}
             <Section title="Details">
                 <ProfileFields control={control} />
             </Section>

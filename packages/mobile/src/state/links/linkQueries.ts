@@ -1,5 +1,7 @@
 import type { NamedLink, RosterPlayer } from '@cricket/shared/contract';
+import moment from 'moment';
 import { findPeople } from '../../db/people';
+import { findRoster } from '../../db/roster';
 import { sync } from '../../services/sync/instance';
 import { asQueryResult, localData } from '../localData';
 
@@ -10,8 +12,13 @@ export const linkQueries = localData.injectEndpoints({
             providesTags: ['links'],
         }),
         roster: build.query<RosterPlayer[], void>({
-            queryFn: () => asQueryResult(sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).roster)),
-            providesTags: ['links'],
+            queryFn: () =>
+                asQueryResult(
+                    sync.read([], (sql, ownerId) =>
+                        findRoster(sql, ownerId, { now: Date.now(), utcOffsetMin: moment().utcOffset() })
+                    )
+                ),
+            providesTags: ['links', 'sessions'],
         }),
     }),
 });

@@ -1,0 +1,42 @@
+import type { RosterPlayer } from '@cricket/shared/contract';
+import { assessWorkload, isLongSpell, WORKLOAD_RULE } from '@cricket/shared/training';
+import { findCursor } from './cursors';
+import type { Sql } from './database';
+import { findPeople } from './people';
+import { listSessions } from './sessionReads';
+
+interface Today {
+    now: number;
+    utcOffsetMin: number;
+}
+
+const NO_LIMIT = -1;
+
+async function withUndelivered(sql: Sql, ownerId: string, player: RosterPlayer, today: Today): Promise<RosterPlayer> {
+    const held = await listSessions(sql, ownerId, { playerId: player.id, limit: NO_LIMIT });
+    const holdsWholeHistory = (await findCursor(sql, ownerId, player.id))?.rosterRevision === player.revision;
+    const sessions = holdsWholeHistory ? held : held.filter((session) => !session.stored);
+    const { acute, atRisk, spells } = assessWorkload({ sessions, usualWeeklyDeliveries: player.usualWeeklyDeliveries, ...today });
+    const latest =
+        held[0].startedAt > (player.lastSessionAt ?? '') ? { lastSessionAt: held[0].startedAt, lastSessionType: held[0].type } : {};
+    if (holdsWholeHistory) return { ...player, ...latest, deliveriesLast7Days: acute, atRisk };
+
+    // The ratio needs the whole history, but a long spell speaks for itself.
+    const longSpell = spells.some((spell) => spell.daysAgo < WORKLOAD_RULE.acuteDays && isLongSpell(spell));
+    return { ...player, ...latest, deliveriesLast7Days: player.deliveriesLast7Days + acute, atRisk: player.atRisk || longSpell };
+}
+
+/** The server's roster, with the sessions that this phone recorded and has not yet delivered counted in. */
+export async function findRoster(sql: Sql, ownerId: string, today: Today): Promise<RosterPlayer[]> {
+    const waiting = await sql.getAllAsync<{ playerId: string }>(
+        `SELECT player_id AS playerId FROM outbox o JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.session_id
+         WHERE o.owner_id = ? AND NOT s.stored`,
+        [ownerId]
+    );
+    const waitingFor = new Set(waiting.map((row) => row.playerId));
+    const roster: RosterPlayer[] = [];
+    for (const player of (await findPeople(sql, ownerId)).roster) {
+        roster.push(waitingFor.has(player.id) ? await withUndelivered(sql, ownerId, player, today) : player);
+    }
+    return roster;
+}
