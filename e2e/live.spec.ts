@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { apiAs } from './support/api';
 import { button, connectSensor, endSession, expect, openTab, signUp, startSession, swing, test, text } from './support/fixtures';
 
 /** The last two seconds before a crash are allowed to be missing. */
@@ -73,4 +74,30 @@ test('a session with no shots can be discarded', async ({ page }) => {
     await button(page, 'Discard').click();
     await expect(text(page, 'No sessions yet')).toBeVisible();
     await expect(page.getByTestId('recording-bar')).toHaveCount(0);
+});
+
+test('a coach can give the session to another player before ending it', async ({ newPhone, server }) => {
+    const coach = await newPhone();
+    const api = await apiAs(server.url, await signUp(coach, { role: 'Coach', name: 'Sample Coach' }));
+    for (const name of ['Asha', 'Dev']) {
+        const phone = await newPhone();
+        const player = await apiAs(server.url, await signUp(phone, { name }));
+        await api('/links', { inviteCode: (await (await player('/profile')).json()).inviteCode });
+        await phone.close();
+    }
+    await coach.reload();
+    await button(coach, 'Devices').click();
+    await connectSensor(coach);
+    await coach.getByRole('radio', { name: 'Asha' }).click();
+    await button(coach, 'Start session').click();
+    await expect(coach.getByTestId('live-trace')).toHaveCount(1);
+    await swing(coach, 1);
+
+    await button(coach, 'End').click();
+    await button(coach, 'Change player').click();
+    await coach.getByRole('radio', { name: 'Dev' }).first().click();
+    await expect(text(coach, /1 shot for Dev/)).toBeVisible();
+    await button(coach, 'End session').click();
+    await expect(coach.getByRole('heading', { name: 'Summary' })).toBeVisible();
+    await expect.poll(async () => (await api('/players')).text()).toMatch(/"displayName":"Dev"[^}]*"hasSessionsByCaller":true/);
 });
