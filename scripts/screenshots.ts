@@ -20,9 +20,10 @@ async function walkThrough(page, colorScheme) {
     await endSession(page);
     await settleAndCapture('summary');
     await page.goto('/');
-    await button(page, 'Devices').waitFor();
+    await page.getByTestId('latest-session').waitFor();
     await settleAndCapture('home');
     await openTab(page, 'History');
+    await page.getByTestId('session-row').waitFor();
     await settleAndCapture('history');
 }
 
