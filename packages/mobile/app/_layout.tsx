@@ -1,12 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { EmptyState } from '../src/components/common';
 import { AppShell } from '../src/components/shell/AppShell';
 import { RootNavigator } from '../src/components/shell/RootNavigator';
+import { crashReporter } from '../src/services/crash/instance';
 import { connectServices } from '../src/state/connectServices';
 
 connectServices();
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+    useEffect(() => crashReporter.record('screen', error), [error]);
     return (
         <AppShell>
             <EmptyState

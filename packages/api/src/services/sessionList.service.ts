@@ -19,10 +19,14 @@ async function historyPage(db: Kysely<Tables>, cursor: Cursor, latest: number, l
         .orderBy('id', 'desc')
         .limit(limit + 1)
         .execute();
+    // A phone with no cursor may still hold sessions that it uploaded, and that were deleted elsewhere since.
+    const deleted = before
+        ? []
+        : await db.selectFrom('deletedSessions').select('sessionId').where('playerId', '=', cursor.playerId).execute();
     const last = rows.length > limit ? rows[limit - 1] : null;
     return {
         items: rows.slice(0, limit).map(toSession),
-        deletedIds: [],
+        deletedIds: deleted.map((row) => row.sessionId),
         cursor: encodeCursor({ ...cursor, before: last && { startedAt: last.startedAt.getTime(), id: last.id } }),
         hasMore: last !== null || latest > cursor.revision,
     };

@@ -37,6 +37,7 @@ export const SessionRow = memo(function SessionRow({ session, withPlayer }: { se
                         )}
                     </View>
                     <Caption>{whenText(session)}</Caption>
+                    {!withPlayer && !!session.recordedByName && <Caption>{`Recorded by ${session.recordedByName}`}</Caption>}
                     <Caption>{`${countText(session)} · ${durationText(session.durationSec)}`}</Caption>
                 </View>
                 <View style={styles.result}>
