@@ -98,4 +98,8 @@ export const MIGRATIONS: readonly string[] = [
         links TEXT NOT NULL,
         roster TEXT NOT NULL
     )`,
+    `
+    -- Samples are appended raw and gzipped at upload. They follow any that an earlier version stored gzipped.
+    ALTER TABLE chunks RENAME COLUMN bytes TO gzipped;
+    ALTER TABLE chunks ADD COLUMN raw BLOB NOT NULL DEFAULT x''`,
 ];

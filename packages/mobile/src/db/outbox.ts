@@ -1,5 +1,7 @@
 import type { ChunkAddress, NoteInput, SessionEdit, SessionUpload } from '@cricket/shared/contract';
+import { encodeChunk } from '@cricket/shared/sensor';
 import type { Sql } from './database';
+import { readSamples } from './recordingSamples';
 
 export type Change =
     | { kind: 'upload'; body: SessionUpload }
@@ -54,14 +56,10 @@ export function sendableChunks(sql: Sql, ownerId: string, limit: number): Promis
 
 const AT_ADDRESS = 'owner_id = ? AND session_id = ? AND sensor_id = ? AND seq = ?';
 
-export async function readChunk(sql: Sql, ownerId: string, { id, sensorId, seq }: ChunkAddress): Promise<Uint8Array | null> {
-    const row = await sql.getFirstAsync<{ bytes: Uint8Array }>(`SELECT bytes FROM chunks WHERE ${AT_ADDRESS}`, [
-        ownerId,
-        id,
-        sensorId,
-        seq,
-    ]);
-    return row && new Uint8Array(row.bytes);
+/** The chunk as it is uploaded. Gzipping it within the read puts a query, and so a turn for the screen, between any two. */
+export async function readChunk(sql: Sql, ownerId: string, address: ChunkAddress): Promise<Uint8Array | null> {
+    const samples = await readSamples(sql, ownerId, address);
+    return samples.length ? encodeChunk(samples) : null;
 }
 
 export async function removeChunks(sql: Sql, ownerId: string, addresses: ChunkAddress[]): Promise<void> {

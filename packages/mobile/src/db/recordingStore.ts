@@ -1,13 +1,13 @@
 import { LIMITS, type MotionEvent, type SessionUpload } from '@cricket/shared/contract';
 import type { Database, Sql } from './database';
-import { readChunk } from './outbox';
+import { appendSamples, readSamples } from './recordingSamples';
 import type {
+    ChunkEnd,
     InterruptedRecording,
     RecordingChanges,
     RecordingDetails,
     RecordingProgress,
     RecordingStore,
-    StoredChunk,
 } from './recordingTypes';
 import { addRecorded } from './sessionWrites';
 
@@ -71,13 +71,7 @@ export class SqliteRecordingStore implements RecordingStore {
                     JSON.stringify(event),
                 ]);
             }
-            for (const { sensorId, seq, bytes } of chunks) {
-                await sql.runAsync(
-                    `INSERT OR REPLACE INTO chunks (owner_id, session_id, sensor_id, seq, bytes)
-                     SELECT owner_id, id, ?, ?, ? FROM recordings WHERE id = ?`,
-                    [sensorId, seq, bytes, sessionId]
-                );
-            }
+            for (const run of chunks) await appendSamples(sql, sessionId, run);
         });
     }
 
@@ -118,14 +112,14 @@ export class SqliteRecordingStore implements RecordingStore {
             const recording = row && (await readRecording(sql, row.id));
             if (!recording) return null;
             const { id } = recording.details;
-            const addresses = await sql.getAllAsync<Omit<StoredChunk, 'bytes'>>(
+            const addresses = await sql.getAllAsync<Pick<ChunkEnd, 'sensorId' | 'seq'>>(
                 'SELECT sensor_id AS sensorId, max(seq) AS seq FROM chunks WHERE owner_id = ? AND session_id = ? GROUP BY sensor_id',
                 [ownerId, id]
             );
-            const lastChunks: StoredChunk[] = [];
+            const lastChunks: ChunkEnd[] = [];
             for (const address of addresses) {
-                const bytes = await readChunk(sql, ownerId, { id, ...address });
-                if (bytes) lastChunks.push({ ...address, bytes });
+                const samples = await readSamples(sql, ownerId, { id, ...address });
+                lastChunks.push({ ...address, count: samples.length, lastMs: samples[samples.length - 1].t });
             }
             return { ...recording, lastChunks };
         });

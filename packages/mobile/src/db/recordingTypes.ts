@@ -27,19 +27,27 @@ export interface RecordingProgress {
     sensors: RecordingSensor[];
 }
 
-/** One sensor's samples for ten seconds, gzipped and ready to upload. */
-export interface StoredChunk {
+/** Samples to add to the end of a chunk, which is ten seconds of one sensor. */
+export interface SampleRun {
     sensorId: string;
     seq: number;
-    bytes: Uint8Array;
+    raw: Uint8Array;
+}
+
+/** How far a sensor's last chunk has got. */
+export interface ChunkEnd {
+    sensorId: string;
+    seq: number;
+    count: number;
+    lastMs: number;
 }
 
 export interface RecordingChanges {
     progress: RecordingProgress;
     /** New or revised, by id. */
     events: MotionEvent[];
-    /** New or grown, by sensor and seq. */
-    chunks: StoredChunk[];
+    /** In the order in which they were taken. */
+    chunks: SampleRun[];
 }
 
 export interface InterruptedRecording {
@@ -47,7 +55,7 @@ export interface InterruptedRecording {
     progress: RecordingProgress;
     events: MotionEvent[];
     /** Each sensor's last chunk, which a resumed recording may have to extend. */
-    lastChunks: StoredChunk[];
+    lastChunks: ChunkEnd[];
 }
 
 /** Where the recorder keeps a session until it ends. Each call is one transaction. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Mount, SessionType } from '@cricket/shared/contract';
-import { decodeChunk, encodePacket, type Sample } from '@cricket/shared/sensor';
+import { encodePacket, FIELD_BYTES, readFields, type Sample } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
 import BetterSqlite from 'better-sqlite3';
 import { Database } from '../../src/db/database';
@@ -152,8 +152,10 @@ export class Rig {
     }
 
     storedSamples(sensorId: string): Sample[] {
-        const chunks = this.file.prepare('SELECT bytes FROM chunks WHERE sensor_id = ? ORDER BY seq').pluck().all(sensorId);
-        return (chunks as Uint8Array[]).flatMap((bytes) => decodeChunk(bytes));
+        const chunks = this.file.prepare('SELECT raw FROM chunks WHERE sensor_id = ? ORDER BY seq').pluck().all(sensorId);
+        return (chunks as Uint8Array[]).flatMap((raw) =>
+            Array.from({ length: raw.length / FIELD_BYTES }, (_, n) => readFields(raw, n * FIELD_BYTES))
+        );
     }
 
     /** SQLite answers at once here, so one turn of the event loop finishes every pending write. */

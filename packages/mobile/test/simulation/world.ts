@@ -1,6 +1,6 @@
 import type { MotionEvent } from '@cricket/shared/contract';
 import type { TestServer, TestUser } from '../../../api/test/support/server';
-import type { StoredChunk } from '../../src/db/recordingTypes';
+import type { TestChunk } from '../sync/chunks';
 import type { Dice } from './dice';
 import type { Handset } from './handset';
 import type { FaultyNetwork } from './network';
@@ -9,7 +9,7 @@ import type { FaultyNetwork } from './network';
 export interface Promised {
     playerId: string;
     events: MotionEvent[];
-    chunks: StoredChunk[];
+    chunks: TestChunk[];
     setAside: Set<string>;
     notes: string[];
     /** The labels it may end with: the last correction from each phone that made one. */

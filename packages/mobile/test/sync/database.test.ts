@@ -68,7 +68,7 @@ describe('a recording', () => {
             events: [event],
             chunks: [chunk('bat', 0), chunk('bat', 1, 5), chunk('wrist', 0)],
         });
-        await store.save(details.id, { progress, events: [{ ...event, peakSpeedKmh: 70 }], chunks: [chunk('bat', 1, 9)] });
+        await store.save(details.id, { progress, events: [{ ...event, peakSpeedKmh: 70 }], chunks: [chunk('wrist', 1, 9)] });
         await store.changePlayer(details.id, 'p', 'Ben');
 
         const relaunched = launch(file);
@@ -77,7 +77,10 @@ describe('a recording', () => {
             details: { ...details, playerId: 'p', playerName: 'Ben' },
             progress,
             events: [{ ...event, peakSpeedKmh: 70 }],
-            lastChunks: [chunk('bat', 1, 9), chunk('wrist', 0)],
+            lastChunks: [
+                { sensorId: 'bat', seq: 1, count: 5, lastMs: 10_040 },
+                { sensorId: 'wrist', seq: 1, count: 9, lastMs: 10_080 },
+            ],
         });
         expect(await relaunched.database.read((sql) => countQueue(sql, 'a'))).toEqual({ pending: 0, failed: 0 });
     });

@@ -1,28 +1,40 @@
-import { AXES, type Sample, toCount } from './sample';
+import { type Sample, toCount } from './sample';
 
-const FIELD_BYTES = 16;
+/** The time and the six readings, without the reserved tail. */
+export const FIELD_BYTES = 16;
 export const PACKET_BYTES = 20;
 
-/** Null for any length but 20 bytes, or 16 without the reserved tail. */
-export function decodePacket(bytes: Uint8Array): Sample | null {
-    if (bytes.length !== PACKET_BYTES && bytes.length !== FIELD_BYTES) return null;
-    const int16 = (at: number) => ((bytes[at] | (bytes[at + 1] << 8)) << 16) >> 16;
+export function readFields(bytes: Uint8Array, at: number): Sample {
     return {
-        t: (bytes[0] | (bytes[1] << 8) | (bytes[2] << 16) | (bytes[3] << 24)) >>> 0,
-        ax: int16(4),
-        ay: int16(6),
-        az: int16(8),
-        gx: int16(10),
-        gy: int16(12),
-        gz: int16(14),
+        t: (bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16) | (bytes[at + 3] << 24)) >>> 0,
+        ax: bytes[at + 4] | ((bytes[at + 5] << 24) >> 16),
+        ay: bytes[at + 6] | ((bytes[at + 7] << 24) >> 16),
+        az: bytes[at + 8] | ((bytes[at + 9] << 24) >> 16),
+        gx: bytes[at + 10] | ((bytes[at + 11] << 24) >> 16),
+        gy: bytes[at + 12] | ((bytes[at + 13] << 24) >> 16),
+        gz: bytes[at + 14] | ((bytes[at + 15] << 24) >> 16),
     };
 }
 
+export function writeFields(view: DataView, at: number, { t, ax, ay, az, gx, gy, gz }: Sample): void {
+    view.setUint32(at, t, true);
+    view.setInt16(at + 4, ax, true);
+    view.setInt16(at + 6, ay, true);
+    view.setInt16(at + 8, az, true);
+    view.setInt16(at + 10, gx, true);
+    view.setInt16(at + 12, gy, true);
+    view.setInt16(at + 14, gz, true);
+}
+
+/** Null for any length but 20 bytes, or 16 without the reserved tail. */
+export function decodePacket(bytes: Uint8Array): Sample | null {
+    return bytes.length === PACKET_BYTES || bytes.length === FIELD_BYTES ? readFields(bytes, 0) : null;
+}
+
 /** As a sensor would send it: the counter wraps and the readings saturate. */
-export function encodePacket(sample: Sample): Uint8Array {
+export function encodePacket({ t, ax, ay, az, gx, gy, gz }: Sample): Uint8Array {
     const bytes = new Uint8Array(PACKET_BYTES);
-    const view = new DataView(bytes.buffer);
-    view.setUint32(0, sample.t >>> 0, true);
-    AXES.forEach((axis, index) => view.setInt16(4 + 2 * index, toCount(sample[axis]), true));
+    const counts = { t, ax: toCount(ax), ay: toCount(ay), az: toCount(az), gx: toCount(gx), gy: toCount(gy), gz: toCount(gz) };
+    writeFields(new DataView(bytes.buffer), 0, counts);
     return bytes;
 }

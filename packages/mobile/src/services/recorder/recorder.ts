@@ -13,8 +13,6 @@ import type { Cue, RecorderState, SessionRequest } from './types';
 
 const TICK_MS = 100;
 const SAVE_EVERY_MS = 1000;
-/** Compressing a chunk can take a whole frame on a phone, so sensors are saved in turn, each once in this time. */
-const SAVE_ROUND_MS = 1500;
 
 export interface RecorderOptions {
     feed: SensorFeed;
@@ -151,10 +149,10 @@ export class Recorder {
     }
 
     /** Writes what is in memory now. A failure shows in the state, and the next write makes it good. */
-    async save(sensorCount = Infinity): Promise<void> {
+    async save(): Promise<void> {
         const { run } = this;
         if (!run) return;
-        const failed = await run.saves.flush(sensorCount).then(
+        const failed = await run.saves.flush().then(
             () => false,
             () => true
         );
@@ -166,8 +164,7 @@ export class Recorder {
         const { feed, store, clock, newId } = this.options;
         const onChange = () => {
             this.publish();
-            // While recording, samples wait for their turn, so that no compression comes between a swing and its count.
-            void this.save(recording.status === 'recording' ? 0 : Infinity);
+            void this.save();
         };
         const recording = new Recording(stored, fromMs, {
             now: () => clock.monotonic(),
@@ -184,7 +181,7 @@ export class Recorder {
             saveFailed: false,
             samplesSavedAtMs: fromMs,
             saves: new SaveQueue(
-                (sensorCount) => recording.takeChanges(sensorCount),
+                () => recording.takeChanges(),
                 (changes) => store.save(stored.details.id, changes)
             ),
             subscriptions: [
@@ -201,9 +198,9 @@ export class Recorder {
         if (!run || run.recording.status === 'stopped') return;
         const { recording } = run;
         recording.tick();
-        if (recording.timeMs - run.samplesSavedAtMs >= Math.min(SAVE_EVERY_MS, SAVE_ROUND_MS / recording.sensorCount)) {
+        if (recording.timeMs - run.samplesSavedAtMs >= SAVE_EVERY_MS) {
             run.samplesSavedAtMs = recording.timeMs;
-            void this.save(1);
+            void this.save();
         }
         if (recording.timeMs < LIMITS.sessionMs) return;
         recording.stop();

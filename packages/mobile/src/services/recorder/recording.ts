@@ -138,8 +138,8 @@ export class Recording {
         };
     }
 
-    takeChanges(sensorCount: number): RecordingChanges {
-        return { progress: this.progress(), events: this.events.takeChanged(), chunks: this.samples.takeChanged(sensorCount) };
+    takeChanges(): RecordingChanges {
+        return { progress: this.progress(), events: this.events.takeChanged(), chunks: this.samples.takeUnsaved() };
     }
 
     /** Books the time since the last call under the present status. It must run before the status changes. */

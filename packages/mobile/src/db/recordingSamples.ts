@@ -1,0 +1,33 @@
+import type { ChunkAddress } from '@cricket/shared/contract';
+import { decodeChunk, FIELD_BYTES, readFields, type Sample, writeFields } from '@cricket/shared/sensor';
+import type { Sql } from './database';
+import type { SampleRun } from './recordingTypes';
+
+/** The form in which samples wait on the phone: each one's packet fields, end to end, so that more can be appended. */
+export function toRaw(samples: readonly Sample[]): Uint8Array {
+    const raw = new Uint8Array(samples.length * FIELD_BYTES);
+    const view = new DataView(raw.buffer);
+    for (let index = 0; index < samples.length; index++) writeFields(view, index * FIELD_BYTES, samples[index]);
+    return raw;
+}
+
+export async function appendSamples(sql: Sql, sessionId: string, { sensorId, seq, raw }: SampleRun): Promise<void> {
+    await sql.runAsync(
+        `INSERT INTO chunks (owner_id, session_id, sensor_id, seq, gzipped, raw)
+         SELECT owner_id, id, ?, ?, x'', ? FROM recordings WHERE id = ?
+         ON CONFLICT DO UPDATE SET raw = CAST(raw || excluded.raw AS BLOB)`,
+        [sensorId, seq, raw, sessionId]
+    );
+}
+
+/** None if the chunk is no longer on the phone. */
+export async function readSamples(sql: Sql, ownerId: string, { id, sensorId, seq }: ChunkAddress): Promise<Sample[]> {
+    const row = await sql.getFirstAsync<{ gzipped: Uint8Array | null; raw: Uint8Array | null }>(
+        `SELECT nullif(gzipped, x'') AS gzipped, nullif(raw, x'') AS raw FROM chunks
+         WHERE owner_id = ? AND session_id = ? AND sensor_id = ? AND seq = ?`,
+        [ownerId, id, sensorId, seq]
+    );
+    const samples = row?.gzipped ? decodeChunk(row.gzipped) : [];
+    for (let at = 0; row?.raw && at < row.raw.length; at += FIELD_BYTES) samples.push(readFields(row.raw, at));
+    return samples;
+}

@@ -1,0 +1,43 @@
+import { encodeChunk, type Sample } from '@cricket/shared/sensor';
+import BetterSqlite from 'better-sqlite3';
+import fc from 'fast-check';
+import { Database } from '../../src/db/database';
+import { MIGRATIONS } from '../../src/db/migrations';
+import { readChunk } from '../../src/db/outbox';
+import { appendSamples, toRaw } from '../../src/db/recordingSamples';
+import { asSql } from '../sync/sqlite';
+
+const ADDRESS = { id: 'session', sensorId: 'bat', seq: 0 };
+const ADD_RECORDING = "INSERT INTO recordings VALUES ('session', 'owner', '{}', '{}')";
+
+const sampleOf = (value: number, t: number): Sample => ({ t, ax: value, ay: ~value, az: 0, gx: -1, gy: value, gz: 0 });
+const append = (database: Database, samples: Sample[]) =>
+    database.write([], (sql) => appendSamples(sql, ADDRESS.id, { ...ADDRESS, raw: toRaw(samples) }));
+const upload = (database: Database) => database.read((sql) => readChunk(sql, 'owner', ADDRESS));
+
+test('samples appended in any pieces are uploaded as one chunk, whatever their bytes', () => {
+    const readings = fc.array(fc.integer({ min: -32768, max: 32767 }), { minLength: 1 });
+    return fc.assert(
+        fc.asyncProperty(fc.array(readings, { minLength: 1 }), async (pieces) => {
+            const database = new Database(async () => asSql(new BetterSqlite(':memory:')));
+            await database.write([], (sql) => sql.execAsync(ADD_RECORDING));
+            let t = 0;
+            const runs = pieces.map((piece) => piece.map((value) => sampleOf(value, t++)));
+            for (const run of runs) await append(database, run);
+            expect(await upload(database)).toEqual(encodeChunk(runs.flat()));
+        }),
+        { seed: 1, numRuns: 30 }
+    );
+});
+
+test('a chunk that the first version stored gzipped is uploaded whole, and can be extended', async () => {
+    const file = new BetterSqlite(':memory:');
+    const [before, after] = [[sampleOf(7, 0), sampleOf(-7, 10)], [sampleOf(300, 20)]];
+    file.exec(`${MIGRATIONS[0]}; PRAGMA user_version = 1; ${ADD_RECORDING}`);
+    file.prepare("INSERT INTO chunks VALUES ('owner', 'session', 'bat', 0, ?)").run(encodeChunk(before));
+
+    const database = new Database(async () => asSql(file));
+    expect(await upload(database)).toEqual(encodeChunk(before));
+    await append(database, after);
+    expect(await upload(database)).toEqual(encodeChunk([...before, ...after]));
+});
