@@ -67,6 +67,12 @@ describe('a new bowler', () => {
         expect(text.length).toBeLessThanOrEqual(400);
     });
 
+    it('who usually bowls no overs gets the same allowance, and is not asked again', () => {
+        expect(assessWorkload(input([spell(0, 6)], { usualWeeklyDeliveries: 0 }))).toMatchObject({ buildingBaseline: true });
+        expect(cards(weeks(120), { usualWeeklyDeliveries: 0 })).toEqual([]);
+        expect(cards(weeks(125), { usualWeeklyDeliveries: 0 })[0].text).toContain('only 7 days of records. This is not');
+    });
+
     it('has the days before the first session filled by their usual week', () => {
         expect(assessWorkload(input(weeks(150), { usualWeeklyDeliveries: 150 }))).toMatchObject({ chronic: 150, atRisk: false });
         expect(assessWorkload(input(weeks(100), { usualWeeklyDeliveries: 20 }))).toMatchObject({ chronic: 40, atRisk: true });

@@ -17,9 +17,10 @@ function timesText(ratio: number): string {
 
 function ratioText({ acute, chronic, recordedDays }: Workload, usualWeeklyDeliveries: number | null): string {
     const load = `${acute} deliveries in the last ${acuteDays} days is ${timesText(acute / chronic)} times your ${chronicDays}-day average of ${Math.round(chronic)} a week.`;
-    if (usualWeeklyDeliveries !== null || recordedDays === chronicDays) return `${load} ${ADVICE}`;
+    if (usualWeeklyDeliveries || recordedDays === chronicDays) return `${load} ${ADVICE}`;
     const days = recordedDays === 1 ? '1 day' : `${recordedDays} days`;
-    return `${load} That average rests on only ${days} of records, so add your usual week's overs to your profile. ${ADVICE}`;
+    const request = usualWeeklyDeliveries === null ? ", so add your usual week's overs to your profile" : '';
+    return `${load} That average rests on only ${days} of records${request}. ${ADVICE}`;
 }
 
 const spellText = ({ deliveries, date }: Spell) =>

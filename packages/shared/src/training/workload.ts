@@ -13,7 +13,7 @@ export const WORKLOAD_RULE = {
 export type WorkloadSession = Pick<Session, 'id' | 'type' | 'startedAt' | 'utcOffsetMin' | 'eventCount' | 'missedDeliveries'>;
 
 export interface WorkloadInput {
-    /** In any order. Must hold the last 28 days and the player's first bowling session. */
+    /** In any order. Must hold the last 28 days and, if there is one, an earlier session with deliveries. */
     sessions: readonly WorkloadSession[];
     usualWeeklyDeliveries: number | null;
     now: number;
@@ -71,7 +71,8 @@ export function assessWorkload({ sessions, usualWeeklyDeliveries, now, utcOffset
     const acute = totalOf(week);
     // Kept in whole numbers, so that a ratio of exactly 1.5 is not pushed over the limit by rounding.
     const chronicTimes28 = totalOf(spells) * acuteDays + (usualWeeklyDeliveries ?? 0) * (chronicDays - recordedDays);
-    const buildingBaseline = usualWeeklyDeliveries === null && recordedDays < chronicDays && acute <= newBowlerAllowance;
+    // A usual week of no overs is a new bowler's answer, and gives no more of a baseline than no answer.
+    const buildingBaseline = !usualWeeklyDeliveries && recordedDays < chronicDays && acute <= newBowlerAllowance;
     const ratio = buildingBaseline || chronicTimes28 === 0 ? null : (acute * chronicDays) / chronicTimes28;
     const ratioTooHigh = ratio !== null && ratio > ratioLimit;
 
