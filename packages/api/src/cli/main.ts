@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { config as loadEnvFile } from 'dotenv';
 import { loadConfig } from '../config/settings';
 import { OperatorError } from '../errors';
