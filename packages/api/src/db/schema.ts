@@ -1,4 +1,13 @@
-import type { CoachLink, InsightKind, MotionEvent, Mount, SessionTotals, SessionType, SignalLoss } from '@cricket/shared/contract';
+import type {
+    CoachLink,
+    Corrections,
+    InsightKind,
+    MotionEvent,
+    Mount,
+    SessionTotals,
+    SessionType,
+    SignalLoss,
+} from '@cricket/shared/contract';
 import { type Generated, type RawBuilder, sql } from 'kysely';
 import type { AccountTables } from './accountTables';
 
@@ -16,6 +25,8 @@ export interface SessionRow extends SessionTotals {
     sensorMounts: Mount[];
     signalLoss: SignalLoss[];
     missedDeliveries: number;
+    corrections: Corrections;
+    notesReadAt: Date | null;
 }
 
 export interface LinkRow extends Omit<CoachLink, 'createdAt'> {

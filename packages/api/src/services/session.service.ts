@@ -1,4 +1,11 @@
-import type { EventStatus, Session, SessionEdit, SessionTotals, SessionWithEvents } from '@cricket/shared/contract';
+import {
+    applyCorrections,
+    type EventStatus,
+    type Session,
+    type SessionEdit,
+    type SessionTotals,
+    type SessionWithEvents,
+} from '@cricket/shared/contract';
 import { sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
@@ -34,7 +41,7 @@ async function correctEvents(
     const eventById = new Map(events.map((event) => [event.id, event]));
     let changed = false;
     for (const [eventId, status] of Object.entries(statusById)) {
-        const event = eventById.get(eventId.toLowerCase());
+        const event = eventById.get(eventId);
         if (!event) throw new HttpError('invalid', 'eventStatus names an event that is not in this session');
         if (event.status === status) continue;
         event.detectedStatus ??= event.status;
@@ -52,14 +59,27 @@ async function correctEvents(
     return sessionTotals(events);
 }
 
-export function editSession({ db }: Context, callerId: string, id: string, edit: SessionEdit): Promise<Session> {
+/** Never moves back, and never past now, where it would hide notes that are yet to be written. */
+function readMark({ notesReadAt }: SessionRow, edit: SessionEdit, now: Date): Date | null {
+    if (!edit.notesReadAt) return notesReadAt;
+    return new Date(Math.max(notesReadAt?.getTime() ?? 0, Math.min(Date.parse(edit.notesReadAt), now.getTime())));
+}
+
+export function editSession({ db, now }: Context, callerId: string, id: string, edit: SessionEdit): Promise<Session> {
     return writeToSession(db, callerId, id, 'change', async (trx, session) => {
         if (!edit.editId || (await isFirstUse(trx, id, edit.editId))) {
-            const totals = edit.eventStatus && (await correctEvents(trx, session, edit.eventStatus));
+            const { eventStatus, corrections, ...fields } = applyCorrections(session.corrections, edit, now().getTime());
+            const totals = eventStatus && (await correctEvents(trx, session, eventStatus));
             const revision = await raiseCounter(trx, session.playerId);
             await trx
                 .updateTable('sessions')
-                .set({ ...totals, label: edit.label, missedDeliveries: edit.missedDeliveries, revision })
+                .set({
+                    ...totals,
+                    ...fields,
+                    corrections: jsonb(corrections),
+                    notesReadAt: readMark(session, edit, now()),
+                    revision,
+                })
                 .where('id', '=', id)
                 .execute();
         }

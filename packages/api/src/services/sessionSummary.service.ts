@@ -29,6 +29,7 @@ export const toSession = (row: InferResult<ReturnType<typeof selectSummaries>>[n
     status: 'completed',
     startedAt: row.startedAt.toISOString(),
     endedAt: row.endedAt.toISOString(),
+    notesReadAt: row.notesReadAt?.toISOString() ?? null,
     lastNoteAt: row.lastNoteAt?.toISOString() ?? null,
     lastCoachNoteAt: row.lastCoachNoteAt?.toISOString() ?? null,
 });

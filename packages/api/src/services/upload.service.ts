@@ -67,6 +67,7 @@ export async function uploadSession({ db, now }: Context, callerId: string, uplo
                 sensorMounts: jsonb(upload.sensorMounts),
                 signalLoss: jsonb(upload.signalLoss),
                 missedDeliveries: upload.missedDeliveries,
+                corrections: jsonb({}),
                 ...sessionTotals(events),
             })
             .onConflict((conflict) => conflict.column('id').doNothing())

@@ -61,6 +61,8 @@ export async function addRecorded(sql: Sql, ownerId: string, upload: SessionUplo
         revision: 0,
         lastNoteAt: null,
         lastCoachNoteAt: null,
+        notesReadAt: null,
+        corrections: {},
     };
     await upsert(sql, ownerId, [session], playerName, false);
     await putEvents(sql, ownerId, upload.id, 0, events);

@@ -3,7 +3,7 @@ import { number, setLocale, string } from 'yup';
 // yup's own type errors quote the value, which would put passwords and emails in replies and crash reports.
 setLocale({ mixed: { notType: ({ path, type }) => `${path} must be of type ${type}` } });
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** A transform for text. yup's own `trim` and `lowercase` throw on an array, and the error then names no field. */
 export const tidy = (change: (value: string) => string) => (value: unknown) => (typeof value === 'string' ? change(value) : value);

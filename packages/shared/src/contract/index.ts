@@ -1,4 +1,5 @@
 export * from './account';
+export * from './corrections';
 export * from './errors';
 export { textUpTo } from './fields';
 export * from './insights';

@@ -1,5 +1,5 @@
 import { array, boolean, type InferType, mixed, number, object, string } from 'yup';
-import { choice, id, textUpTo, timestamp, wholeNumber } from './fields';
+import { choice, id, textUpTo, timestamp, UUID, wholeNumber } from './fields';
 import { EVENT_STATUSES, type EventStatus, LIMITS, type Mount, MOUNTS, SESSION_TYPES } from './values';
 
 const sessionTime = () => wholeNumber(0, LIMITS.sessionMs);
@@ -51,13 +51,20 @@ export const uploadSchema = object({
 const isStatusByEventId = (value: unknown): value is Record<string, EventStatus> =>
     typeof value === 'object' &&
     !Array.isArray(value) &&
-    Object.values(value ?? {}).every((status) => EVENT_STATUSES.includes(status));
+    Object.entries(value ?? {}).every(([key, status]) => UUID.test(key.toLowerCase()) && EVENT_STATUSES.includes(status));
+
+const pastTime = timestamp()
+    .test('real', '${path} must be a real time, from 1970 on', (value) => value === undefined || Date.parse(value) >= 0)
+    .optional();
 
 export const sessionEditSchema = object({
     editId: id().optional(),
     label: label.optional(),
     missedDeliveries: missedDeliveries.optional(),
     eventStatus: mixed(isStatusByEventId).typeError(`eventStatus must map event ids to ${EVENT_STATUSES.join(', ')}`),
+    // Only on a correction that is sent again after a restore: when the server first took it.
+    madeAt: pastTime,
+    notesReadAt: pastTime,
 });
 
 export const sessionListSchema = object({
@@ -95,6 +102,9 @@ export interface SessionTotals {
     mainMount: Mount | null;
 }
 
+/** The latest correction of `label`, of `missedDeliveries` and of each event's status, by the event's id. */
+export type Corrections = Record<string, { value: string | number; at: string }>;
+
 export interface Session extends Omit<SessionUpload, 'events' | 'playerId'>, SessionTotals {
     playerId: string;
     recordedBy: string | null;
@@ -105,6 +115,9 @@ export interface Session extends Omit<SessionUpload, 'events' | 'playerId'>, Ses
     lastNoteAt: string | null;
     /** The newest note by anyone but the player. */
     lastCoachNoteAt: string | null;
+    /** The player has read the notes up to this time. */
+    notesReadAt: string | null;
+    corrections: Corrections;
 }
 
 export interface SessionWithEvents extends Session {
