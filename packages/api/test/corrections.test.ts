@@ -49,3 +49,20 @@ test.each([{ madeAt: '2027-13-45T00:00:00Z' }, { notesReadAt: 'soon' }, { eventS
         expect(await edit(body, 400)).toMatchObject({ error: { code: 'invalid' } });
     }
 );
+
+test('a player may name their coach as the recorder, and nobody else', async () => {
+    const [player, coach, stranger] = [
+        await server.createUser(),
+        await server.createUser('coach'),
+        await server.createUser('coach'),
+    ];
+    await coach.http.post('/api/links').send({ inviteCode: player.profile.inviteCode }).expect(201);
+    const recorderOf = async (recordedBy: string) =>
+        (
+            await player.http
+                .post('/api/sessions')
+                .send({ ...anUpload(), recordedBy })
+                .expect(201)
+        ).body.recordedBy;
+    expect([await recorderOf(coach.userId), await recorderOf(stranger.userId)]).toEqual([coach.userId, player.userId]);
+});

@@ -37,6 +37,18 @@ async function answerRepeat(trx: Kysely<Tables>, callerId: string, playerId: str
     return { created: false, session: await readSummary(trx, stored.id) };
 }
 
+/** The caller, unless a player names someone who has coached them. */
+async function recorderOf(trx: Kysely<Tables>, callerId: string, { recordedBy }: SessionUpload): Promise<string> {
+    if (!recordedBy || recordedBy === callerId) return callerId;
+    const link = await trx
+        .selectFrom('coachLinks')
+        .select('coachId')
+        .where('coachId', '=', recordedBy)
+        .where('playerId', '=', callerId)
+        .executeTakeFirst();
+    return link?.coachId ?? callerId;
+}
+
 export async function uploadSession({ db, now }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
     const { id, events, playerId = callerId } = upload;
     const times = believableTimes(upload, now());
@@ -57,7 +69,7 @@ export async function uploadSession({ db, now }: Context, callerId: string, uplo
             .values({
                 id,
                 playerId,
-                recordedBy: callerId,
+                recordedBy: await recorderOf(trx, callerId, upload),
                 revision: await raiseCounter(trx, playerId),
                 type: upload.type,
                 label: upload.label,

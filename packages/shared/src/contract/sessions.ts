@@ -32,6 +32,8 @@ export const eventSchema = object({
 export const uploadSchema = object({
     id: id(),
     playerId: id().optional(),
+    // Only from a player who sends a coach's recording again after a restore.
+    recordedBy: id().nullable().optional(),
     type: choice(SESSION_TYPES),
     label: label.default(''),
     startedAt: timestamp(),
@@ -105,7 +107,7 @@ export interface SessionTotals {
 /** The latest correction of `label`, of `missedDeliveries` and of each event's status, by the event's id. */
 export type Corrections = Record<string, { value: string | number; at: string }>;
 
-export interface Session extends Omit<SessionUpload, 'events' | 'playerId'>, SessionTotals {
+export interface Session extends Omit<SessionUpload, 'events' | 'playerId' | 'recordedBy'>, SessionTotals {
     playerId: string;
     recordedBy: string | null;
     /** The coach who recorded it; null when the player did, or the coach's account is gone. */
