@@ -10,8 +10,6 @@ export const length = (v: Vector): number => Math.sqrt(dot(v, v));
 export const scale = (v: Vector, k: number): Vector => [v[0] * k, v[1] * k, v[2] * k];
 /** a + k·b */
 export const addScaled = (a: Vector, b: Vector, k: number): Vector => [a[0] + k * b[0], a[1] + k * b[1], a[2] + k * b[2]];
-export const mix = (from: Vector, to: Vector, share: number): Vector => addScaled(scale(from, 1 - share), to, share);
-export const distance = (a: Vector, b: Vector): number => length(addScaled(a, b, -1));
 
 /** `q` followed by a turn about the body's own axes; the vector's length is the angle in radians. */
 export function turn(q: Quaternion, by: Vector): Quaternion {

@@ -1,18 +1,14 @@
-import { COUNTS_PER_DPS, COUNTS_PER_G, isClipped, MAX_GAP_MS, type Sample, SAMPLE_INTERVAL_MS } from '../sensor/sample';
 import {
-    addScaled,
-    distance,
-    inverse,
-    length,
-    mix,
-    NO_ROTATION,
-    RADIANS_PER_DEGREE,
-    rotate,
-    scale,
-    turn,
-    type Vector,
-    ZERO,
-} from './geometry';
+    accelerationG,
+    angularSpeedDps,
+    COUNTS_PER_DPS,
+    COUNTS_PER_G,
+    isClipped,
+    MAX_GAP_MS,
+    type Sample,
+    SAMPLE_INTERVAL_MS,
+} from '../sensor/sample';
+import { inverse, length, NO_ROTATION, RADIANS_PER_DEGREE, rotate, turn, type Vector } from './geometry';
 
 /** Over this long, a hand's own accelerations cancel and gravity remains. */
 const SMOOTHING_S = 3;
@@ -29,6 +25,27 @@ const CALM_DPS = 100;
 const CALM_G = 0.15;
 const CALM_AFTER_S = 0.1;
 
+/** A low-pass filter on three axes. It works in place, because a vector made for each step is slow without a JIT. */
+class Average {
+    x = 0;
+    y = 0;
+    z = 0;
+
+    /** A share of 1 starts afresh. */
+    take(x: number, y: number, z: number, share: number): void {
+        this.x += share * (x - this.x);
+        this.y += share * (y - this.y);
+        this.z += share * (z - this.z);
+    }
+
+    isWithin(distance: number, x: number, y: number, z: number): boolean {
+        const dx = x - this.x;
+        const dy = y - this.y;
+        const dz = z - this.z;
+        return dx * dx + dy * dy + dz * dz < distance * distance;
+    }
+}
+
 /**
  * Tracks which way is up, after the idea of Laidig and Seel's VQF (2023). The gyro carries each acceleration into a frame
  * that barely moves, where a low-pass filter leaves gravity.
@@ -36,72 +53,76 @@ const CALM_AFTER_S = 0.1;
 export class VerticalTracker {
     private lastT = -Infinity;
     private orientation = NO_ROTATION;
-    private gravity = ZERO;
-    private gravityRate = ZERO;
+    private readonly gravity = new Average();
+    private readonly gravityRate = new Average();
     private averagedS = 0;
     private frameSlipped = false;
     private calmS = 0;
 
-    private bias = ZERO;
+    // In the sensor's counts.
+    private readonly bias = new Average();
+    private readonly usualGyro = new Average();
+    private readonly usualAcceleration = new Average();
     private biasLearntS = 0;
     private restS = 0;
-    private usualGyro = ZERO;
-    private usualAcceleration = ZERO;
 
     update(sample: Sample): void {
-        const broken = sample.t - this.lastT > MAX_GAP_MS;
-        const dt = (broken ? SAMPLE_INTERVAL_MS : sample.t - this.lastT) / 1000;
-        this.lastT = sample.t;
-        const gyro = scale([sample.gx, sample.gy, sample.gz], 1 / COUNTS_PER_DPS);
-        const acceleration = scale([sample.ax, sample.ay, sample.az], 1 / COUNTS_PER_G);
+        const { t, ax, ay, az, gx, gy, gz } = sample;
+        const broken = t - this.lastT > MAX_GAP_MS;
+        const dt = (broken ? SAMPLE_INTERVAL_MS : t - this.lastT) / 1000;
+        this.lastT = t;
 
-        if (broken) {
-            this.averagedS = this.restS = 0;
-            this.usualGyro = gyro;
-            this.usualAcceleration = acceleration;
-        }
-        this.learnBias(gyro, acceleration, dt);
-        this.orientation = turn(this.orientation, scale(addScaled(gyro, this.bias, -1), dt * RADIANS_PER_DEGREE));
+        if (broken) this.averagedS = this.restS = 0;
+        this.learnBias(sample, dt, broken);
+        const { bias } = this;
+        const radians = (dt * RADIANS_PER_DEGREE) / COUNTS_PER_DPS;
+        this.orientation = turn(this.orientation, [(gx - bias.x) * radians, (gy - bias.y) * radians, (gz - bias.z) * radians]);
 
         // Rotation that was clipped or never received is lost for good, so start afresh at the next calm moment.
         if (broken || isClipped(sample)) this.frameSlipped = true;
-        const calm = length(gyro) < CALM_DPS && Math.abs(length(acceleration) - 1) < CALM_G;
+        const calm = angularSpeedDps(sample) < CALM_DPS && Math.abs(accelerationG(sample) - 1) < CALM_G;
         this.calmS = calm && !broken ? this.calmS + dt : 0;
         if (this.frameSlipped && this.calmS >= CALM_AFTER_S) {
             this.frameSlipped = false;
             this.averagedS = 0;
         }
-        this.smooth(rotate(this.orientation, acceleration), dt);
+        this.smooth(rotate(this.orientation, [ax, ay, az]), dt);
     }
 
     /** Up in the sensor's axes, or null when the accelerometer shows no gravity. */
     get up(): Vector | null {
-        return length(this.gravity) < LEAST_GRAVITY_G ? null : rotate(inverse(this.orientation), this.gravity);
+        const gravity: Vector = [this.gravity.x, this.gravity.y, this.gravity.z];
+        return length(gravity) < LEAST_GRAVITY_G * COUNTS_PER_G ? null : rotate(inverse(this.orientation), gravity);
     }
 
     /** A plain mean until there is enough history, then a second-order Butterworth filter. */
     private smooth(acceleration: Vector, dt: number): void {
+        const { gravity, gravityRate: rate } = this;
         if (this.averagedS < SMOOTHING_S) {
             this.averagedS += dt;
-            this.gravity = mix(this.gravity, acceleration, dt / this.averagedS);
-            this.gravityRate = ZERO;
+            gravity.take(acceleration[0], acceleration[1], acceleration[2], dt / this.averagedS);
+            rate.take(0, 0, 0, 1);
             return;
         }
-        const error = addScaled(acceleration, this.gravity, -1);
-        this.gravityRate = mix(this.gravityRate, scale(error, 1 / SMOOTHING_S), (2 * dt) / SMOOTHING_S);
-        this.gravity = addScaled(this.gravity, this.gravityRate, dt);
+        const step = dt / SMOOTHING_S;
+        rate.take(acceleration[0] - gravity.x, acceleration[1] - gravity.y, acceleration[2] - gravity.z, 2 * step);
+        gravity.x += step * rate.x;
+        gravity.y += step * rate.y;
+        gravity.z += step * rate.z;
     }
 
-    private learnBias(gyro: Vector, acceleration: Vector, dt: number): void {
-        this.usualGyro = mix(this.usualGyro, gyro, dt / REST_SMOOTHING_S);
-        this.usualAcceleration = mix(this.usualAcceleration, acceleration, dt / REST_SMOOTHING_S);
+    private learnBias({ ax, ay, az, gx, gy, gz }: Sample, dt: number, afresh: boolean): void {
+        const { usualGyro, usualAcceleration } = this;
+        const share = afresh ? 1 : dt / REST_SMOOTHING_S;
+        usualGyro.take(gx, gy, gz, share);
+        usualAcceleration.take(ax, ay, az, share);
         const still =
-            length(this.usualGyro) < MAX_BIAS_DPS &&
-            distance(gyro, this.usualGyro) < REST_WOBBLE_DPS &&
-            distance(acceleration, this.usualAcceleration) < REST_WOBBLE_G;
+            usualGyro.isWithin(MAX_BIAS_DPS * COUNTS_PER_DPS, 0, 0, 0) &&
+            usualGyro.isWithin(REST_WOBBLE_DPS * COUNTS_PER_DPS, gx, gy, gz) &&
+            usualAcceleration.isWithin(REST_WOBBLE_G * COUNTS_PER_G, ax, ay, az);
         this.restS = still ? this.restS + dt : 0;
         if (this.restS < REST_AFTER_S) return;
         this.biasLearntS = Math.min(BIAS_MEMORY_S, this.biasLearntS + dt);
-        this.bias = mix(this.bias, this.usualGyro, dt / this.biasLearntS);
+        this.bias.take(usualGyro.x, usualGyro.y, usualGyro.z, dt / this.biasLearntS);
     }
 }
