@@ -1,60 +1,96 @@
 import { type EventStatus, LIMITS, type MotionEvent } from '@cricket/shared/contract';
 import type { DetectedEvent } from '@cricket/shared/motion';
-import { sessionTotals } from '@cricket/shared/training';
+import { Tally } from '@cricket/shared/training';
 import type { LiveSession } from './types';
 
-/** A session's events: the detector's figures, with the user's corrections on top. */
+interface Entry {
+    /** The detector's key, for as long as it may revise the figures. */
+    key: number | null;
+    event: MotionEvent;
+    correction?: EventStatus;
+}
+
+const isCorrectable = (event: MotionEvent) => event.detectedStatus !== 'setAside';
+
+/** A session's events: the detector's figures, with the user's corrections on top. It holds only those that can still change. */
 export class EventLog {
-    private readonly events: MotionEvent[];
-    private readonly indexByKey = new Map<number, number>();
-    private readonly corrections = new Map<number, EventStatus>();
-    private readonly changed = new Set<number>();
+    /** Newest first. */
+    private recent: Entry[];
+    private readonly settled = new Tally();
+    private lastSettledCounted: MotionEvent | null = null;
+    private nextIndex: number;
+    private readonly changed = new Set<Entry>();
 
     constructor(
         stored: readonly MotionEvent[],
         private readonly newId: () => string
     ) {
-        this.events = [...stored];
+        this.recent = stored.map((event) => ({ key: null, event })).reverse();
+        this.nextIndex = stored.length;
+        this.settle();
     }
 
     /** Adds or revises an event. Returns null for one that falls outside the session's limits. */
-    record({ key, ...figures }: DetectedEvent): { event: MotionEvent; newlyCounted: boolean } | null {
-        const index = this.indexByKey.get(key) ?? this.events.length;
+    record({ key, ...figures }: DetectedEvent, final: boolean): { event: MotionEvent; newlyCounted: boolean } | null {
+        let entry = this.recent.find((candidate) => candidate.key === key);
+        const before = entry?.event;
+        const index = before?.index ?? this.nextIndex;
         if (index >= LIMITS.sessionEvents || figures.peakAtMs >= LIMITS.sessionMs) return null;
-        const before: MotionEvent | undefined = this.events[index];
         const event: MotionEvent = {
             ...figures,
             id: before?.id ?? this.newId(),
             index,
-            status: this.corrections.get(index) ?? figures.status,
+            status: entry?.correction ?? figures.status,
             detectedStatus: figures.status,
         };
-        this.indexByKey.set(key, index);
-        this.events[index] = event;
-        this.changed.add(index);
+        if (!entry) {
+            this.recent.unshift((entry = { key, event }));
+            this.nextIndex++;
+        }
+        entry.event = event;
+        this.changed.add(entry);
+        if (final) {
+            entry.key = null;
+            this.settle();
+        }
         return { event, newlyCounted: event.status === 'counted' && before?.status !== 'counted' };
     }
 
     correct(eventId: string, status: EventStatus): void {
-        const index = this.events.findIndex((event) => event.id === eventId);
-        if (index < 0) return;
-        this.corrections.set(index, status);
-        this.events[index] = { ...this.events[index], status };
-        this.changed.add(index);
+        const entry = this.recent.find(({ event }) => event.id === eventId);
+        if (!entry) return;
+        entry.correction = status;
+        entry.event = { ...entry.event, status };
+        this.changed.add(entry);
     }
 
     summary(): Pick<LiveSession, 'totals' | 'lastCounted' | 'correctable'> {
-        const newestFirst = [...this.events].reverse();
+        const events = this.recent.map(({ event }) => event);
         return {
-            totals: sessionTotals(this.events),
-            lastCounted: newestFirst.find((event) => event.status === 'counted') ?? null,
-            correctable: newestFirst.find((event) => event.detectedStatus !== 'setAside') ?? null,
+            totals: this.settled.totalsWith(events),
+            lastCounted: events.reduce(laterCounted, this.lastSettledCounted),
+            correctable: events.find(isCorrectable) ?? null,
         };
     }
 
     takeChanged(): MotionEvent[] {
-        const events = [...this.changed].map((index) => this.events[index]);
+        const events = [...this.changed].map(({ event }) => event);
         this.changed.clear();
         return events;
     }
+
+    /** Tallies and forgets every final event but the newest, which the user may yet correct. */
+    private settle(): void {
+        const newest = this.recent.find(({ key, event }) => key === null && isCorrectable(event));
+        const canChange = (entry: Entry) => entry.key !== null || entry === newest;
+        for (const { event } of this.recent.filter((entry) => !canChange(entry))) {
+            this.settled.add(event);
+            this.lastSettledCounted = laterCounted(this.lastSettledCounted, event);
+        }
+        this.recent = this.recent.filter(canChange);
+    }
+}
+
+function laterCounted(latest: MotionEvent | null, event: MotionEvent): MotionEvent | null {
+    return event.status === 'counted' && (!latest || event.index > latest.index) ? event : latest;
 }

@@ -159,7 +159,7 @@ export class Recording {
     }
 
     private takeEvent(detected: DetectedEvent, final: boolean): void {
-        const recorded = this.events.record(detected);
+        const recorded = this.events.record(detected, final);
         if (!recorded) return;
         this.around.onChange();
         if (recorded.newlyCounted) this.around.onCue({ kind: 'counted' });
