@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { EmptyState } from '../src/components/common';
 import { AppShell } from '../src/components/shell/AppShell';
@@ -6,10 +7,15 @@ import { RootNavigator } from '../src/components/shell/RootNavigator';
 import { crashReporter } from '../src/services/crash/instance';
 import { connectServices } from '../src/state/connectServices';
 
+// Left alone, the splash would give way to a blank screen while the fonts and the account load.
+void preventAutoHideAsync();
 connectServices();
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
-    useEffect(() => crashReporter.record('screen', error), [error]);
+    useEffect(() => {
+        hideSplash();
+        crashReporter.record('screen', error);
+    }, [error]);
     return (
         <AppShell>
             <EmptyState

@@ -29,6 +29,21 @@ export const scoreboard = {
     traces: ['#F5A623', '#9fb3c8', '#a78bfa'],
 } as const;
 
+/** The splash screen's ground, which Welcome and the account forms carry on. */
+export const brand = { ground: '#0B1F3A', line: '#24456e', text: '#ffffff', muted: '#bcccdc' } as const;
+
+export const shadows = { card: '0 1px 3px rgba(10, 22, 40, 0.18)', raised: '0 4px 14px rgba(10, 22, 40, 0.3)' } as const;
+
+export const layout = {
+    /** A window whose shorter side is at least this is a tablet. */
+    tabletSide: 600,
+    rail: 320,
+    minCard: 320,
+    page: 760,
+    narrowPage: 600,
+    panel: 440,
+} as const;
+
 const face = (fontFamily: string) => ({ fontFamily, fontWeight: 'normal', letterSpacing: 0 }) as const;
 const typeScale = configureFonts({ config: face(fonts.regular) });
 const emphasised = (variant: `${MD3TypescaleKey}`, family: string) => ({

@@ -1,48 +1,51 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { Surface, Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import icon from '../../../assets/icon.png';
-import { fonts, useAppTheme } from '../../styles/theme';
-import { Screen } from '../common';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, Text } from 'react-native-paper';
+import { brand } from '../../styles/theme';
+import { BrandMark, Hint } from '../common';
+import { AuthPage } from './AuthPage';
 
 interface Props {
     title: string;
     subtitle: string;
-    showsIcon?: boolean;
     /** Ways to the other screens, under the form. */
-    links?: ReactNode;
+    links: ReactNode;
     children: ReactNode;
 }
 
-export function AuthPanel({ title, subtitle, showsIcon, links, children }: Props) {
-    const { colors } = useAppTheme();
+export function AuthPanel({ title, subtitle, links, children }: Props) {
+    const top = (
+        <View style={styles.top}>
+            {router.canGoBack() ? (
+                <IconButton
+                    icon="arrow-left"
+                    iconColor={brand.text}
+                    accessibilityLabel="Back"
+                    onPress={() => router.back()}
+                    style={styles.back}
+                />
+            ) : null}
+            <BrandMark />
+        </View>
+    );
     return (
-        <Screen>
-            <SafeAreaView style={styles.page}>
-                <Surface elevation={2} style={styles.panel}>
-                    {showsIcon ? <Image source={icon} aria-hidden style={styles.icon} /> : null}
-                    <View style={styles.heading}>
-                        <Text role="heading" style={styles.title}>
-                            {title}
-                        </Text>
-                        <Text variant="bodyMedium" style={[styles.subtitle, { color: colors.onSurfaceVariant }]}>
-                            {subtitle}
-                        </Text>
-                    </View>
-                    {children}
-                    {links ? <View>{links}</View> : null}
-                </Surface>
-            </SafeAreaView>
-        </Screen>
+        <AuthPage top={top}>
+            <View style={styles.heading}>
+                <Text variant="headlineMedium" role="heading" maxFontSizeMultiplier={1.5}>
+                    {title}
+                </Text>
+                <Hint>{subtitle}</Hint>
+            </View>
+            {children}
+            <View style={styles.links}>{links}</View>
+        </AuthPage>
     );
 }
 
 const styles = StyleSheet.create({
-    page: { flexGrow: 1, justifyContent: 'center', width: '100%', maxWidth: 440, alignSelf: 'center' },
-    panel: { borderRadius: 12, padding: 24, gap: 16 },
-    icon: { width: 88, height: 88, borderRadius: 20, alignSelf: 'center' },
-    heading: { gap: 6, marginBottom: 4 },
-    title: { fontFamily: fonts.bold, fontSize: 28, textAlign: 'center' },
-    subtitle: { textAlign: 'center' },
+    top: { flexDirection: 'row', alignItems: 'center', minHeight: 48 },
+    back: { width: 48, height: 48, margin: 0, marginLeft: -6 },
+    heading: { gap: 2 },
+    links: { marginTop: -6 },
 });

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { LIMITS } from '@cricket/shared/contract';
+import { type ComponentProps, useState } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { TextInput } from 'react-native-paper';
 import { Field } from '../common';
+import type { Submission } from './useSubmit';
 
 interface Props<Values extends FieldValues, Output> {
     control: Control<Values, unknown, Output>;
@@ -11,20 +13,29 @@ interface Props<Values extends FieldValues, Output> {
 }
 
 export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-    return <Field label="Email" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+    // iOS saves a password with the field that it takes for the user name.
+    return (
+        <Field
+            label="Email"
+            inputMode="email"
+            autoComplete="email"
+            textContentType="username"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...props}
+        />
+    );
 }
 
-export function PasswordField<Values extends FieldValues, Output>({
-    label = 'Password',
-    isNew,
-    ...props
-}: Props<Values, Output> & { label?: string; isNew?: boolean }) {
+export function PasswordField<Values extends FieldValues, Output>(
+    props: Props<Values, Output> & Partial<Pick<ComponentProps<typeof Field>, 'label' | 'hint' | 'autoComplete' | 'passwordRules'>>
+) {
     const [revealed, setRevealed] = useState(false);
     return (
         <Field
-            label={label}
+            label="Password"
             secureTextEntry={!revealed}
-            autoComplete={isNew ? 'new-password' : 'current-password'}
+            autoComplete="current-password"
             autoCapitalize="none"
             autoCorrect={false}
             right={
@@ -36,6 +47,30 @@ export function PasswordField<Values extends FieldValues, Output>({
                 />
             }
             {...props}
+        />
+    );
+}
+
+/** The last field of each form that sets a password. */
+export function NewPasswordField<Values extends FieldValues & { password: string }, Output>({
+    control,
+    label = 'New password',
+    submission,
+}: {
+    control: Control<Values, unknown, Output>;
+    label?: string;
+    submission: Submission;
+}) {
+    return (
+        <PasswordField
+            control={control}
+            name={'password' as Path<Values>}
+            label={label}
+            hint={`At least ${LIMITS.passwordMinLength} characters`}
+            autoComplete="new-password"
+            passwordRules={`minlength: ${LIMITS.passwordMinLength}; maxlength: ${LIMITS.passwordMaxBytes};`}
+            returnKeyType="go"
+            onSubmitEditing={submission.submit}
         />
     );
 }

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
 import { ActionButton, Field, Notice, useToast } from '../common';
 import { AuthPanel } from './AuthPanel';
-import { EmailField, PasswordField } from './CredentialFields';
+import { EmailField, NewPasswordField } from './CredentialFields';
 import { SubmitButton } from './SubmitButton';
 import { useSubmit } from './useSubmit';
 
@@ -57,14 +57,7 @@ function ConfirmForm({ email, delivery }: ResetRequest) {
                 returnKeyType="next"
                 onSubmitEditing={() => form.setFocus('password')}
             />
-            <PasswordField
-                control={form.control}
-                name="password"
-                label="New password"
-                isNew
-                returnKeyType="go"
-                onSubmitEditing={submission.submit}
-            />
+            <NewPasswordField control={form.control} submission={submission} />
             <SubmitButton submission={submission}>Set password</SubmitButton>
         </>
     );

@@ -1,13 +1,12 @@
-import { LIMITS, type Role, signUpSchema } from '@cricket/shared/contract';
+import { type Role, signUpSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
 import { ActionButton } from '../common';
 import { AuthPanel } from './AuthPanel';
-import { ChoiceField } from './ChoiceField';
-import { EmailField, PasswordField } from './CredentialFields';
-import { ROLE_OPTIONS } from './roleOptions';
+import { EmailField, NewPasswordField } from './CredentialFields';
+import { RoleField } from './RoleField';
 import { SubmitButton } from './SubmitButton';
 import { useSubmit } from './useSubmit';
 
@@ -21,16 +20,16 @@ export function SignUpScreen() {
     return (
         <AuthPanel
             title="Sign up"
-            subtitle={`Your sessions follow you to any phone. Choose a password of ${LIMITS.passwordMinLength} characters or more.`}
+            subtitle="Your sessions follow you to any phone."
             links={
                 <ActionButton kind="text" onPress={() => router.replace('/sign-in')}>
                     I already have an account
                 </ActionButton>
             }
         >
+            <RoleField control={control} name="role" label="I am a" />
             <EmailField control={control} name="email" returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
-            <PasswordField control={control} name="password" isNew returnKeyType="go" onSubmitEditing={submission.submit} />
-            <ChoiceField control={control} name="role" label="I am a" options={ROLE_OPTIONS} />
+            <NewPasswordField control={control} label="Password" submission={submission} />
             <SubmitButton submission={submission}>Create account</SubmitButton>
         </AuthPanel>
     );

@@ -1,53 +1,64 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import emblem from '../../../assets/emblem.png';
 import { selectSignOutReason } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { useAppTheme } from '../../styles/theme';
+import { brand, fonts, scoreboard } from '../../styles/theme';
 import { ActionButton, Notice } from '../common';
-import { AuthPanel } from './AuthPanel';
+import { AuthPage } from './AuthPage';
 
 const PROMISES = [
-    { icon: 'speedometer', text: 'Bat and arm speed, live, ball by ball' },
-    { icon: 'chart-bar', text: 'Your bowling workload, week by week' },
-    { icon: 'account-group', text: 'Sessions shared with your coach' },
+    { icon: 'speedometer', text: 'Bat and arm speed, ball by ball' },
+    { icon: 'chart-bar', text: 'Bowling workload, week by week' },
+    { icon: 'account-group', text: 'A whole squad on the coach’s phone' },
 ];
 
+function Hero() {
+    return (
+        <View style={styles.hero}>
+            <Image source={emblem} aria-hidden style={styles.emblem} />
+            <Text role="heading" maxFontSizeMultiplier={1.5} style={styles.name}>
+                Cricket Sensor
+            </Text>
+            <Text variant="bodyLarge" style={styles.tagline}>
+                Strap on a sensor and measure your nets.
+            </Text>
+            {PROMISES.map(({ icon, text }) => (
+                <View key={icon} style={styles.promise}>
+                    <Icon source={icon} size={22} color={scoreboard.amber} />
+                    <Text variant="bodyMedium" style={styles.promiseText}>
+                        {text}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
 export function WelcomeScreen() {
-    const { colors } = useAppTheme();
     const deleted = useAppSelector(selectSignOutReason) === 'deleted';
     return (
-        <AuthPanel
-            showsIcon
-            title="Cricket Sensor"
-            subtitle="Strap on a sensor and measure your nets."
-            links={
-                <ActionButton kind="text" onPress={() => router.push('/privacy')}>
-                    Privacy
-                </ActionButton>
-            }
-        >
+        <AuthPage top={<Hero />}>
             {deleted ? <Notice tone="info">Your account has been deleted.</Notice> : null}
-            <View style={styles.promises}>
-                {PROMISES.map(({ icon, text }) => (
-                    <View key={icon} style={styles.promise}>
-                        <Icon source={icon} size={22} color={colors.primary} />
-                        <Text variant="bodyMedium" style={styles.text}>
-                            {text}
-                        </Text>
-                    </View>
-                ))}
-            </View>
             <ActionButton onPress={() => router.push('/sign-up')}>Create account</ActionButton>
             <ActionButton kind="outlined" onPress={() => router.push('/sign-in')}>
                 Sign in
             </ActionButton>
-        </AuthPanel>
+            <ActionButton kind="text" style={styles.privacy} onPress={() => router.push('/privacy')}>
+                Privacy
+            </ActionButton>
+        </AuthPage>
     );
 }
 
 const styles = StyleSheet.create({
-    promises: { gap: 12, marginBottom: 8 },
-    promise: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    text: { flex: 1 },
+    hero: { paddingHorizontal: 4, paddingBottom: 20 },
+    // The picture keeps the wide margin of a launcher icon, which the negative margins take off.
+    emblem: { width: 220, height: 220, marginLeft: -60, marginTop: -54, marginBottom: -44 },
+    name: { fontFamily: fonts.bold, fontSize: 36, color: brand.text },
+    tagline: { color: brand.muted, marginTop: 4, marginBottom: 12 },
+    promise: { flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: 12 },
+    promiseText: { flex: 1, color: brand.text },
+    privacy: { marginTop: -6 },
 });

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 
@@ -10,13 +10,21 @@ interface Props<T extends string> {
     onChange: (value: T) => void;
 }
 
+// Large text would break three labels in the middle of their words.
+const STACKED_FROM_FONT_SCALE = 1.3;
+
 /** A segmented choice. Paper's own is 40 high, too small for a gloved thumb. */
 export function Choice<T extends string>({ label, hideLabel, value, options, onChange }: Props<T>) {
     const { colors } = useAppTheme();
+    const stacked = useWindowDimensions().fontScale >= STACKED_FROM_FONT_SCALE && options.length > 2;
     return (
         <View style={styles.choice}>
             {hideLabel ? null : <Text variant="labelLarge">{label}</Text>}
-            <View role="radiogroup" aria-label={label} style={[styles.segments, { borderColor: colors.outline }]}>
+            <View
+                role="radiogroup"
+                aria-label={label}
+                style={[styles.segments, !stacked && styles.row, { borderColor: colors.outline }]}
+            >
                 {options.map((option, index) => {
                     const chosen = option.value === value;
                     return (
@@ -28,7 +36,8 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
                             onPress={() => onChange(option.value)}
                             style={({ pressed }) => [
                                 styles.segment,
-                                { borderColor: colors.outline, borderLeftWidth: index ? 1 : 0 },
+                                !stacked && styles.share,
+                                { borderColor: colors.outline, [stacked ? 'borderTopWidth' : 'borderLeftWidth']: index ? 1 : 0 },
                                 (chosen || pressed) && {
                                     backgroundColor: chosen ? colors.primaryContainer : colors.surfaceVariant,
                                 },
@@ -48,7 +57,9 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
 
 const styles = StyleSheet.create({
     choice: { gap: 6 },
-    segments: { flexDirection: 'row', borderWidth: 1, borderRadius: 20, overflow: 'hidden' },
-    segment: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, padding: 4 },
+    row: { flexDirection: 'row' },
+    share: { flex: 1 },
+    segments: { borderWidth: 1, borderRadius: 20, overflow: 'hidden' },
+    segment: { minHeight: 48, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, padding: 4 },
     label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,8 +1,9 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Dialog, Text } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton } from './ActionButton';
+import { FormModal } from './FormModal';
 
 interface Question {
     title: string;
@@ -30,12 +31,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
         <ConfirmContext value={confirm}>
             {children}
             {asked ? (
-                <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
-                    <Dialog.Title>{asked.title}</Dialog.Title>
-                    <Dialog.Content>
-                        <Text variant="bodyLarge">{asked.message}</Text>
-                    </Dialog.Content>
-                    <Dialog.Actions style={styles.actions}>
+                <FormModal visible kind="question" title={asked.title} onDismiss={() => answer(false)}>
+                    <Text variant="bodyLarge">{asked.message}</Text>
+                    <View style={styles.actions}>
                         <ActionButton kind="text" onPress={() => answer(false)}>
                             {asked.cancelLabel ?? 'Cancel'}
                         </ActionButton>
@@ -47,14 +45,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
                         >
                             {asked.confirmLabel}
                         </ActionButton>
-                    </Dialog.Actions>
-                </Dialog>
+                    </View>
+                </FormModal>
             ) : null}
         </ConfirmContext>
     );
 }
 
 const styles = StyleSheet.create({
-    dialog: { width: '88%', maxWidth: 440, alignSelf: 'center' },
-    actions: { flexWrap: 'wrap' },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8, marginBottom: -8 },
 });

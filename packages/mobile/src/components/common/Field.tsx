@@ -7,9 +7,11 @@ interface Props<Values extends FieldValues, Output> extends Omit<TextInputProps,
     control: Control<Values, unknown, Output>;
     name: Path<Values>;
     label: string;
+    /** Shown under the field until an error takes its place. */
+    hint?: string;
 }
 
-export function Field<Values extends FieldValues, Output>({ control, name, label, style, ...input }: Props<Values, Output>) {
+export function Field<Values extends FieldValues, Output>({ control, name, label, hint, style, ...input }: Props<Values, Output>) {
     const { field, fieldState } = useController({ control, name });
     const { colors } = useAppTheme();
     return (
@@ -23,14 +25,19 @@ export function Field<Values extends FieldValues, Output>({ control, name, label
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
                 error={fieldState.invalid}
+                aria-invalid={fieldState.invalid}
+                accessibilityHint={fieldState.error?.message ?? hint}
+                // The keyboard stays up on the way to the next field.
+                submitBehavior={input.returnKeyType === 'next' ? 'submit' : undefined}
                 style={[{ backgroundColor: colors.surface }, style]}
                 {...input}
             />
             {fieldState.error ? (
-                <HelperText type="error" role="alert">
+                <HelperText type="error" role="alert" aria-live="polite">
                     {fieldState.error.message}
                 </HelperText>
             ) : null}
+            {hint && !fieldState.error ? <HelperText type="info">{hint}</HelperText> : null}
         </View>
     );
 }

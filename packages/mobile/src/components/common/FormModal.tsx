@@ -1,38 +1,54 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
-import { useAppTheme } from '../../styles/theme';
+import { layout, useAppTheme } from '../../styles/theme';
+import { useCoverScreens } from './DialogHost';
 
 interface Props {
-    visible: boolean;
     title: string;
+    /** A question has rounder corners than a form. */
+    kind?: 'form' | 'question';
     onDismiss: () => void;
     children: ReactNode;
 }
 
-export function FormModal({ visible, title, onDismiss, children }: Props) {
+function OpenModal({ title, kind = 'form', onDismiss, children }: Props) {
     const { colors } = useAppTheme();
+    useCoverScreens();
     return (
         <Portal>
-            <KeyboardAvoidingView behavior="height" pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-                <Modal
-                    visible={visible}
-                    onDismiss={onDismiss}
-                    contentContainerStyle={[styles.modal, { backgroundColor: colors.surface }]}
-                >
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                        <Text variant="titleLarge" role="heading">
-                            {title}
-                        </Text>
-                        {children}
-                    </ScrollView>
-                </Modal>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                {/* Paper's modal fills its parent, padding included, so it needs a parent that the keyboard shrinks. */}
+                <View style={styles.fill}>
+                    <Modal
+                        visible
+                        onDismiss={onDismiss}
+                        contentContainerStyle={[styles.modal, styles[kind], { backgroundColor: colors.surface }]}
+                    >
+                        <ScrollView
+                            role="dialog"
+                            aria-label={title}
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={styles.content}
+                        >
+                            <Text variant="titleLarge" role="heading">
+                                {title}
+                            </Text>
+                            {children}
+                        </ScrollView>
+                    </Modal>
+                </View>
             </KeyboardAvoidingView>
         </Portal>
     );
 }
 
+export const FormModal = ({ visible, ...modal }: Props & { visible: boolean }) => (visible ? <OpenModal {...modal} /> : null);
+
 const styles = StyleSheet.create({
-    modal: { width: '90%', maxWidth: 440, maxHeight: '90%', alignSelf: 'center', borderRadius: 12 },
+    fill: { flex: 1 },
+    modal: { width: '90%', maxWidth: layout.panel, maxHeight: '90%', alignSelf: 'center' },
+    form: { borderRadius: 12 },
+    question: { borderRadius: 28, padding: 4 },
     content: { padding: 20, gap: 12 },
 });

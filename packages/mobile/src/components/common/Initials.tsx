@@ -1,20 +1,20 @@
-import { Avatar } from 'react-native-paper';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { StyleSheet, Text, View } from 'react-native';
+import { fonts, type Tone, useAppTheme } from '../../styles/theme';
 
-export function Initials({ name, size = 44 }: { name: string; size?: number }) {
-    const { text, tint } = useAppTheme().tones.primary;
+export function Initials({ name, size = 44, tone = 'primary' }: { name: string; size?: number; tone?: Tone }) {
+    const { text, tint } = useAppTheme().tones[tone];
     const initials = name
         .trim()
         .split(/\s+/, 2)
         .map(([first]) => first)
         .join('');
     return (
-        <Avatar.Text
-            label={initials.toUpperCase()}
-            size={size}
-            color={text}
-            style={{ backgroundColor: tint }}
-            labelStyle={{ fontFamily: fonts.semibold, fontSize: size * 0.38 }}
-        />
+        <View aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: size / 2, backgroundColor: tint }]}>
+            <Text maxFontSizeMultiplier={1} style={{ color: text, fontFamily: fonts.semibold, fontSize: size * 0.38 }}>
+                {initials.toUpperCase()}
+            </Text>
+        </View>
     );
 }
+
+const styles = StyleSheet.create({ disc: { alignItems: 'center', justifyContent: 'center' } });

@@ -21,6 +21,14 @@ export function Notice({ tone = 'info', action, children }: { tone?: Tone; actio
 }
 
 const styles = StyleSheet.create({
-    notice: { flexDirection: 'row', alignItems: 'center', borderRadius: 8, paddingLeft: 12, paddingRight: 4 },
-    message: { flex: 1, paddingVertical: 12, paddingRight: 8 },
+    notice: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        borderRadius: 8,
+        paddingLeft: 12,
+        paddingRight: 4,
+    },
+    message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: 12, paddingRight: 8 },
 });

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppTheme } from '../../styles/theme';
+import { layout, useAppTheme } from '../../styles/theme';
+import { useRefresh } from './useRefresh';
 
 interface Props {
     /** Gives the screen a header with a back arrow. Tabs have their own header. */
@@ -11,34 +13,35 @@ interface Props {
     action?: ReactNode;
     footer?: ReactNode;
     scroll?: boolean;
+    /** For settings and forms, which read badly across a tablet. */
+    narrow?: boolean;
     onRefresh?: () => unknown;
     children: ReactNode;
 }
 
 const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function Screen({ title, action, footer, scroll = true, onRefresh, children }: Props) {
+export function Screen({ title, action, footer, scroll = true, narrow, onRefresh, children }: Props) {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
-    const [refreshing, setRefreshing] = useState(false);
+    const refresh = useRefresh(onRefresh);
     const bar = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+    // The keyboard's place is measured in the window, and this view's from under a tab's header.
+    const tabHeaderHeight = use(HeaderHeightContext);
+    const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+    const column = [styles.column, { maxWidth: narrow ? layout.narrowPage : layout.page }];
     const bottom = title && !footer ? insets.bottom : 0;
 
-    const refresh = async () => {
-        setRefreshing(true);
-        try {
-            await onRefresh?.();
-        } finally {
-            setRefreshing(false);
-        }
-    };
-
     return (
-        <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+        <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={tabHeaderHeight}
+            style={[styles.fill, sides, { backgroundColor: colors.background }]}
+        >
             {title ? (
                 <View style={[styles.header, bar, { paddingTop: insets.top }]}>
                     <IconButton icon="arrow-left" accessibilityLabel="Back" onPress={goBack} style={styles.back} />
-                    <Text variant="titleLarge" role="heading" numberOfLines={1} style={styles.title}>
+                    <Text variant="titleLarge" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
                         {title}
                     </Text>
                     <View style={styles.action}>{action}</View>
@@ -46,18 +49,19 @@ export function Screen({ title, action, footer, scroll = true, onRefresh, childr
             ) : null}
             {scroll ? (
                 <ScrollView
+                    tabIndex={0}
                     keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[styles.column, styles.content, { paddingBottom: 16 + bottom }]}
-                    refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+                    contentContainerStyle={[column, styles.content, { paddingBottom: 16 + bottom }]}
+                    refreshControl={onRefresh && <RefreshControl {...refresh} />}
                 >
                     {children}
                 </ScrollView>
             ) : (
-                <View style={[styles.column, styles.fill, { paddingBottom: bottom }]}>{children}</View>
+                <View style={[column, styles.fill, { paddingBottom: bottom }]}>{children}</View>
             )}
             {footer ? (
                 <View style={[styles.footer, bar, { paddingBottom: 12 + (title ? insets.bottom : 0) }]}>
-                    <View style={[styles.column, styles.footerContent]}>{footer}</View>
+                    <View style={[column, styles.footerContent]}>{footer}</View>
                 </View>
             ) : null}
         </KeyboardAvoidingView>
@@ -70,7 +74,7 @@ const styles = StyleSheet.create({
     back: { width: 48, height: 48, marginHorizontal: 0, marginVertical: 4 },
     title: { flex: 1, textAlign: 'center' },
     action: { minWidth: 48, alignItems: 'flex-end' },
-    column: { width: '100%', maxWidth: 680, alignSelf: 'center' },
+    column: { width: '100%', alignSelf: 'center' },
     content: { flexGrow: 1, padding: 16, gap: 12 },
     footer: { paddingTop: 12, borderTopWidth: 1 },
     footerContent: { paddingHorizontal: 16, gap: 10 },

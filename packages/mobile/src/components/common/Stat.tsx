@@ -18,7 +18,7 @@ export function Stat({ value, label }: { value: string | number; label: string }
 export const StatRow = ({ children }: { children: ReactNode }) => <View style={styles.row}>{children}</View>;
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     stat: { flexGrow: 1, alignItems: 'center' },
     value: { fontFamily: fonts.bold, fontSize: 22, fontVariant: ['tabular-nums'] },
     label: { textAlign: 'center' },

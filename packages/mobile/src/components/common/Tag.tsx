@@ -14,6 +14,14 @@ export function Tag({ tone = 'neutral', icon, children }: { tone?: Tone; icon?: 
 }
 
 const styles = StyleSheet.create({
-    tag: { flexDirection: 'row', alignItems: 'center', gap: 4, borderRadius: 8, paddingHorizontal: 8, paddingVertical: 4 },
-    text: { fontFamily: fonts.semibold, fontSize: 12 },
+    tag: {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        borderRadius: 8,
+        paddingHorizontal: 8,
+        paddingVertical: 4,
+    },
+    text: { flexShrink: 1, fontFamily: fonts.semibold, fontSize: 12 },
 });

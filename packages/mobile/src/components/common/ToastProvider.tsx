@@ -1,8 +1,7 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Tone } from '../../styles/theme';
+import { shadows, type Tone } from '../../styles/theme';
 import type { Action } from './ActionButton';
 import { Notice } from './Notice';
 
@@ -12,7 +11,8 @@ interface Toast {
     action?: Action;
 }
 
-const TAB_BAR_CLEARANCE = 76;
+// Above the tab bar, or a screen's pinned button.
+const BOTTOM_CLEARANCE = 92;
 const ToastContext = createContext<{ show: (toast: Toast) => void }>({ show: () => undefined });
 
 export const useToast = () => useContext(ToastContext);
@@ -24,6 +24,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
     useEffect(() => {
         if (!toast) return;
+        AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(() => setToast(null), toast.action ? 5000 : 3000);
         return () => clearTimeout(timer);
     }, [toast]);
@@ -35,11 +36,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
     return (
         <ToastContext value={value}>
-            <Portal.Host>{children}</Portal.Host>
+            {children}
             {toast ? (
                 <View
                     pointerEvents={toast.action ? 'auto' : 'none'}
-                    style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+                    style={[styles.toast, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
                 >
                     <Notice tone={toast.tone} action={toast.action && { label: toast.action.label, onPress: act }}>
                         {toast.message}
@@ -51,5 +52,5 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-    toast: { position: 'absolute', width: '92%', maxWidth: 520, alignSelf: 'center' },
+    toast: { position: 'absolute', width: '92%', maxWidth: 520, alignSelf: 'center', borderRadius: 8, boxShadow: shadows.raised },
 });

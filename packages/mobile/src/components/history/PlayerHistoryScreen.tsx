@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
 import { useRosterQuery } from '../../state/links/linkQueries';
-import { EmptyState, Loading, Notice, Screen } from '../common';
+import { EmptyState, Loading, Screen } from '../common';
 import { WorkloadCard } from '../home/WorkloadCard';
 import { InsightCards } from '../insights/InsightCards';
+import { PlayerIntro } from '../players/PlayerIntro';
+import { UnlinkButton } from '../players/UnlinkButton';
 import { ReadFailure } from './ReadFailure';
 import { SessionList } from './SessionList';
 
@@ -40,14 +42,14 @@ function LinkedPlayer({ player }: { player: RosterPlayer }) {
     const [filters, setFilters] = useState(NO_FILTERS);
     const { workload, risks, modelCards } = usePlayerInsights(player.id, player.usualWeeklyDeliveries ?? null);
     return (
-        <Screen title={player.displayName} scroll={false}>
+        <Screen title={player.displayName} action={<UnlinkButton player={player} />} scroll={false}>
             <SessionList
                 scope={{ playerId: player.id }}
                 filters={filters}
                 onFiltersChange={setFilters}
                 header={
                     <>
-                        <Notice tone="neutral">{`Read-only, and worded as ${player.displayName} sees it. Open a session to add a note.`}</Notice>
+                        <PlayerIntro player={player} />
                         {workload && workload.chronic > 0 && <WorkloadCard workload={workload} />}
                         <InsightCards playerId={player.id} cards={[...risks, ...modelCards.slice(0, LATEST_CARDS)]} />
                     </>

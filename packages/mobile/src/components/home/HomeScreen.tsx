@@ -43,16 +43,7 @@ export function HomeScreen() {
                 </View>
             </View>
             <LatestSessionCard profile={profile} />
-            {profile.role === 'coach' ? (
-                <>
-                    <Text variant="titleMedium" role="heading">
-                        Your players
-                    </Text>
-                    <RosterList />
-                </>
-            ) : (
-                <PlayerDashboard profile={profile} />
-            )}
+            {profile.role === 'coach' ? <RosterList /> : <PlayerDashboard profile={profile} />}
         </Screen>
     );
 }

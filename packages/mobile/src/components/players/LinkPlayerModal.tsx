@@ -1,20 +1,19 @@
-import { linkRequestSchema } from '@cricket/shared/contract';
+import { LIMITS, linkRequestSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
-import { ApiError } from '../../services/api/apiError';
 import { sync } from '../../services/sync/instance';
+import { SubmitButton } from '../auth/SubmitButton';
+import { useSubmit } from '../auth/useSubmit';
 import { ActionButton, Field, FormModal, useToast } from '../common';
+import { codeIn } from './inviteMessage';
 
 export function LinkPlayerModal({ onClose }: { onClose: () => void }) {
     const toast = useToast();
-    const { control, handleSubmit, setError, formState } = useForm({
-        resolver: yupResolver(linkRequestSchema),
-        defaultValues: { inviteCode: '' },
-    });
-
-    const link = handleSubmit(async ({ inviteCode }) => {
-        try {
+    const form = useForm({ resolver: yupResolver(linkRequestSchema), defaultValues: { inviteCode: '' } });
+    const submission = useSubmit(
+        form,
+        async ({ inviteCode }) => {
             const { alreadyLinked } = await sync.linkPlayer(inviteCode);
             toast.show(
                 alreadyLinked
@@ -22,28 +21,26 @@ export function LinkPlayerModal({ onClose }: { onClose: () => void }) {
                     : { tone: 'success', message: 'Player linked' }
             );
             onClose();
-        } catch (error) {
-            setError('inviteCode', {
-                message: error instanceof ApiError ? error.message : 'The link could not be saved. Try again.',
-            });
-        }
-    });
+        },
+        { unknown_code: 'inviteCode' }
+    );
 
     return (
         <FormModal visible title="Link player" onDismiss={onClose}>
-            <Text variant="bodyMedium">Ask the player for the 6-character code in their Settings.</Text>
+            <Text variant="bodyMedium">{`Ask the player for the ${LIMITS.inviteCodeLength}-character code in their Settings, or paste the message that they shared.`}</Text>
             <Field
-                control={control}
+                control={form.control}
                 name="inviteCode"
                 label="Invite code"
                 autoCapitalize="characters"
+                autoComplete="off"
                 autoCorrect={false}
                 autoFocus
-                onSubmitEditing={() => link()}
+                returnKeyType="go"
+                onChangeText={(typed) => form.setValue('inviteCode', codeIn(typed), { shouldValidate: form.formState.isSubmitted })}
+                onSubmitEditing={submission.submit}
             />
-            <ActionButton loading={formState.isSubmitting} onPress={() => link()}>
-                Link
-            </ActionButton>
+            <SubmitButton submission={submission}>Link</SubmitButton>
             <ActionButton kind="text" onPress={onClose}>
                 Cancel
             </ActionButton>

@@ -1,44 +1,53 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import moment from 'moment';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Text } from 'react-native-paper';
-import { useAppTheme } from '../../styles/theme';
-import { Initials, Tag } from '../common';
+import { Icon, Text } from 'react-native-paper';
+import { Hint, Initials, PressableCard, Tag } from '../common';
+import { TYPE_WORDS } from '../history/sessionText';
 
-const DAY_NAMES = { sameDay: '[Today]', lastDay: '[Yesterday]', lastWeek: 'ddd D MMM', sameElse: 'D MMM YYYY' };
+const DAY_NAMES = {
+    sameDay: '[today]',
+    lastDay: '[yesterday]',
+    lastWeek: 'ddd D MMM',
+    nextDay: 'ddd D MMM',
+    sameElse: 'D MMM YYYY',
+};
 
-function describeActivity({ lastSessionAt, lastSessionType, deliveriesLast7Days: balls }: RosterPlayer): string {
-    if (!lastSessionAt) return 'No sessions yet';
-    const load = balls ? `${balls} ${balls === 1 ? 'ball' : 'balls'} in 7 days` : lastSessionType;
-    return `${moment(lastSessionAt).calendar(null, DAY_NAMES)} · ${load}`;
-}
+const lastSessionText = ({ lastSessionAt, lastSessionType }: RosterPlayer): string =>
+    lastSessionAt && lastSessionType
+        ? `${TYPE_WORDS[lastSessionType].name} · ${moment(lastSessionAt).calendar(null, DAY_NAMES)}`
+        : 'No sessions yet';
 
-export function PlayerCard({ player }: { player: RosterPlayer }) {
-    const { colors } = useAppTheme();
+export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterPlayer }) {
+    const { displayName, atRisk, deliveriesLast7Days: balls } = player;
     return (
-        <View testID="player-row">
-            <Card onPress={() => router.push(`/player/${player.id}`)} contentStyle={styles.row}>
-                <Initials name={player.displayName} />
-                <View style={styles.words}>
-                    <Text variant="titleMedium">{player.displayName}</Text>
-                    <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-                        {describeActivity(player)}
-                    </Text>
-                </View>
-                {player.atRisk ? (
-                    <Tag tone="error" icon="alert">
-                        Injury risk
-                    </Tag>
-                ) : (
-                    <Icon source="chevron-right" size={24} />
-                )}
-            </Card>
-        </View>
+        <PressableCard testID="player-row" onPress={() => router.push(`/player/${player.id}`)}>
+            <Initials name={displayName} tone={atRisk ? 'error' : 'primary'} />
+            <View style={styles.words}>
+                <Text variant="titleMedium">{displayName}</Text>
+                <Hint>{lastSessionText(player)}</Hint>
+                {atRisk || balls ? (
+                    <View style={styles.tags}>
+                        {atRisk ? (
+                            <Tag tone="error" icon="alert">
+                                Injury risk
+                            </Tag>
+                        ) : null}
+                        {balls ? <Tag>{`${balls} ${balls === 1 ? 'ball' : 'balls'} in 7 days`}</Tag> : null}
+                    </View>
+                ) : null}
+            </View>
+            <View style={styles.chevron}>
+                <Icon source="chevron-right" size={24} />
+            </View>
+        </PressableCard>
     );
-}
+});
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16 },
     words: { flex: 1 },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 6 },
+    chevron: { marginHorizontal: -10 },
 });

@@ -1,60 +1,31 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { sync } from '../../services/sync/instance';
-import { useAppTheme } from '../../styles/theme';
-import { ActionButton, EmptyState, Loading, Screen } from '../common';
-import { LinkPlayerModal } from './LinkPlayerModal';
-import { NoPlayers } from './NoPlayers';
-import { PlayerCard } from './PlayerCard';
+import { shadows } from '../../styles/theme';
+import { ActionButton, Screen } from '../common';
+import { SearchableRoster } from './SearchableRoster';
 import { useRoster } from './useRoster';
+import { WithRoster } from './WithRoster';
+
+const refreshOnFocus = () => void sync.refresh();
 
 export function PlayersScreen() {
-    const roster = useRoster();
-    const { colors } = useAppTheme();
-    const [search, setSearch] = useState('');
-    const [linking, setLinking] = useState(false);
-    const wanted = search.trim().toLowerCase();
-
-    useFocusEffect(useCallback(() => void sync.refresh(), []));
-
+    useFocusEffect(refreshOnFocus);
+    const hasList = Boolean(useRoster().roster?.length);
     return (
-        <Screen scroll={false}>
-            {!roster ? <Loading label="Loading players" /> : null}
-            {roster?.length === 0 ? <NoPlayers onLink={() => setLinking(true)} /> : null}
-            {roster?.length ? (
-                <>
-                    <Searchbar
-                        placeholder="Search players"
-                        accessibilityLabel="Search players"
-                        value={search}
-                        onChangeText={setSearch}
-                        style={[styles.search, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-                    />
-                    <FlatList
-                        data={roster.filter((player) => player.displayName.toLowerCase().includes(wanted))}
-                        renderItem={({ item }) => <PlayerCard player={item} />}
-                        refreshing={false}
-                        onRefresh={() => void sync.refresh()}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.list}
-                        ListEmptyComponent={
-                            <EmptyState icon="magnify" title="No match" message="No linked player has that name." />
-                        }
-                    />
-                    <ActionButton icon="link-plus" onPress={() => setLinking(true)} style={styles.link}>
-                        Link player
-                    </ActionButton>
-                </>
-            ) : null}
-            {linking ? <LinkPlayerModal onClose={() => setLinking(false)} /> : null}
+        <Screen scroll={!hasList} onRefresh={() => sync.refresh()}>
+            <WithRoster>
+                {(roster, linkPlayer) => (
+                    <>
+                        <SearchableRoster roster={roster} />
+                        <ActionButton icon="link-plus" onPress={linkPlayer} style={styles.link}>
+                            Link player
+                        </ActionButton>
+                    </>
+                )}
+            </WithRoster>
         </Screen>
     );
 }
 
-const styles = StyleSheet.create({
-    search: { margin: 16, marginBottom: 0, borderWidth: 1 },
-    list: { padding: 16, paddingBottom: 88, gap: 12 },
-    link: { position: 'absolute', right: 16, bottom: 16 },
-});
+const styles = StyleSheet.create({ link: { position: 'absolute', right: 16, bottom: 16, boxShadow: shadows.raised } });

@@ -5,8 +5,9 @@ import { useRosterQuery } from '../../state/links/linkQueries';
 const atRiskFirst = (a: RosterPlayer, b: RosterPlayer) =>
     Number(b.atRisk) - Number(a.atRisk) || a.displayName.localeCompare(b.displayName);
 
-/** The coach's players, those at risk first. Undefined while loading. */
-export function useRoster(): RosterPlayer[] | undefined {
-    const { data } = useRosterQuery();
-    return useMemo(() => data && [...data].sort(atRiskFirst), [data]);
+/** The coach's players, those at risk first. `roster` is undefined until they have been read. */
+export function useRoster() {
+    const { data, isError, refetch } = useRosterQuery();
+    const roster = useMemo(() => data && [...data].sort(atRiskFirst), [data]);
+    return { roster, failed: isError, reload: refetch };
 }

@@ -1,8 +1,7 @@
 import { type Control, useWatch } from 'react-hook-form';
-import { ChoiceField } from '../auth/ChoiceField';
-import { Hint } from '../auth/Hint';
-import { ROLE_OPTIONS } from '../auth/roleOptions';
-import { Field } from '../common';
+import { RoleField } from '../auth/RoleField';
+import { Field, Hint } from '../common';
+import { ChoiceField } from './ChoiceField';
 import { bowls, type ProfileFormValues } from './profileFormValues';
 
 const SIDE_OPTIONS = [
@@ -20,10 +19,17 @@ export function ProfileFields({ control, choosesRole }: { control: Control<Profi
     const [role, primarySkill] = useWatch({ control, name: ['role', 'primarySkill'] });
     return (
         <>
-            <Field control={control} name="displayName" label="Display name" autoComplete="name" autoCapitalize="words" />
+            <Field
+                control={control}
+                name="displayName"
+                label="Display name"
+                autoComplete="name"
+                autoCapitalize="words"
+                hint={role === 'player' ? 'Your coaches see this name' : 'Your players see this name'}
+            />
             {choosesRole ? (
                 <>
-                    <ChoiceField control={control} name="role" label="Role" options={ROLE_OPTIONS} />
+                    <RoleField control={control} name="role" label="Role" />
                     <Hint>
                         Your role is fixed once saved.{' '}
                         {role === 'player'
@@ -36,10 +42,13 @@ export function ProfileFields({ control, choosesRole }: { control: Control<Profi
             <ChoiceField control={control} name="bowlingArm" label="Bowling arm" options={SIDE_OPTIONS} />
             <ChoiceField control={control} name="primarySkill" label="Primary skill" options={SKILL_OPTIONS} />
             {bowls({ role, primarySkill }) ? (
-                <>
-                    <Field control={control} name="usualWeeklyOvers" label="Overs in a usual week" inputMode="decimal" />
-                    <Hint>Optional. Your workload is compared with this until you have four weeks of sessions.</Hint>
-                </>
+                <Field
+                    control={control}
+                    name="usualWeeklyOvers"
+                    label="Overs in a usual week"
+                    inputMode="decimal"
+                    hint="Optional. Your workload is compared with this until you have four weeks of sessions."
+                />
             ) : null}
         </>
     );

@@ -1,32 +1,31 @@
-import type { UserProfile } from '@cricket/shared/contract';
+import { router } from 'expo-router';
+import moment from 'moment';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { SubmitButton } from '../auth/SubmitButton';
-import { Screen, Section, useToast } from '../common';
+import { ActionButton, Screen, Section } from '../common';
+import { SquadCard } from '../players/SquadCard';
 import { InviteCodeCard } from '../settings/InviteCodeCard';
-import { CareerCard } from './CareerCard';
-import { ProfileFields } from './ProfileFields';
-import { useLeaveGuard } from './useLeaveGuard';
-import { useProfileForm } from './useProfileForm';
-
-function ProfileEditor({ profile }: { profile: UserProfile }) {
-    const toast = useToast();
-    const { control, isDirty, submission } = useProfileForm(profile, () =>
-        toast.show({ tone: 'success', message: 'Profile saved' })
-    );
-    useLeaveGuard(isDirty);
-    return (
-        <Screen title="Profile" footer={<SubmitButton submission={submission}>Save profile</SubmitButton>}>
-            {profile.role === 'player' ? <CareerCard profile={profile} /> : null}
-            {profile.inviteCode ? <InviteCodeCard code={profile.inviteCode} /> : null}
-            <Section title="Details">
-                <ProfileFields control={control} />
-            </Section>
-        </Screen>
-    );
-}
+import { CareerCards } from './CareerCards';
+import { Identity } from './Identity';
+import { PlayingStyle } from './PlayingStyle';
 
 export function ProfileScreen() {
     const profile = useAppSelector(selectProfile);
-    return profile && <ProfileEditor profile={profile} />;
+    if (!profile) return null;
+
+    const isPlayer = profile.role === 'player';
+    const since = `${isPlayer ? 'Player' : 'Coach'} · joined ${moment(profile.createdAt).format('MMM YYYY')}`;
+    return (
+        <Screen narrow title="Profile">
+            <Section>
+                <Identity name={profile.displayName} lines={[since]} />
+                <PlayingStyle of={profile} />
+                <ActionButton kind="tonal" icon="pencil-outline" onPress={() => router.push('/edit-profile')}>
+                    Edit profile
+                </ActionButton>
+            </Section>
+            {isPlayer ? <CareerCards profile={profile} /> : <SquadCard />}
+            {profile.inviteCode ? <InviteCodeCard code={profile.inviteCode} /> : null}
+        </Screen>
+    );
 }

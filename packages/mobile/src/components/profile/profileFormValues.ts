@@ -10,6 +10,9 @@ function deliveriesIn(overs: string): number {
     return Number(whole) * BALLS_PER_OVER + Number(balls);
 }
 
+/** Whole overs lose their ".0". */
+export const oversText = (deliveries: number): string => formatOvers(deliveries).replace(/\.0$/, '');
+
 const isValidOvers = (overs: string) => overs === '' || deliveriesIn(overs) <= LIMITS.usualWeeklyDeliveries;
 
 export const bowls = ({ role, primarySkill }: Pick<ProfileInput, 'role' | 'primarySkill'>): boolean =>
@@ -31,7 +34,7 @@ export type ProfileFormValues = InferType<typeof profileFormSchema>;
 
 export function toFormValues(profile: ProfileInput): ProfileFormValues {
     const { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyDeliveries } = profile;
-    const usualWeeklyOvers = usualWeeklyDeliveries === null ? '' : formatOvers(usualWeeklyDeliveries).replace(/\.0$/, '');
+    const usualWeeklyOvers = usualWeeklyDeliveries === null ? '' : oversText(usualWeeklyDeliveries);
     return { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyOvers };
 }
 

@@ -3,11 +3,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
-import { PasswordField } from '../auth/CredentialFields';
-import { Hint } from '../auth/Hint';
+import { NewPasswordField, PasswordField } from '../auth/CredentialFields';
 import { SubmitButton } from '../auth/SubmitButton';
 import { useSubmit } from '../auth/useSubmit';
-import { Screen, Section, useToast } from '../common';
+import { Hint, Screen, Section, useToast } from '../common';
 
 export function ChangePasswordScreen() {
     const toast = useToast();
@@ -22,7 +21,7 @@ export function ChangePasswordScreen() {
         { wrong_password: 'currentPassword' }
     );
     return (
-        <Screen title="Change password">
+        <Screen narrow title="Change password">
             <Section>
                 <PasswordField
                     control={form.control}
@@ -31,14 +30,7 @@ export function ChangePasswordScreen() {
                     returnKeyType="next"
                     onSubmitEditing={() => form.setFocus('password')}
                 />
-                <PasswordField
-                    control={form.control}
-                    name="password"
-                    label="New password"
-                    isNew
-                    returnKeyType="go"
-                    onSubmitEditing={submission.submit}
-                />
+                <NewPasswordField control={form.control} submission={submission} />
                 <Hint>You stay signed in here, and are signed out on your other phones.</Hint>
                 <SubmitButton submission={submission}>Save password</SubmitButton>
             </Section>

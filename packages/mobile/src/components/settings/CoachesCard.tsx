@@ -3,8 +3,7 @@ import moment from 'moment';
 import { account } from '../../services/account/instance';
 import { sync } from '../../services/sync/instance';
 import { useLinksQuery } from '../../state/links/linkQueries';
-import { Hint } from '../auth/Hint';
-import { ActionButton, Notice, Section, useConfirm } from '../common';
+import { ActionButton, Hint, Notice, Section, useConfirm } from '../common';
 import { SettingsRow } from './SettingsRow';
 import { useAction } from './useAction';
 
@@ -30,7 +29,7 @@ function CoachRow({ link }: { link: NamedLink }) {
             title={link.displayName}
             detail={`Since ${moment(link.createdAt).format('D MMM YYYY')}`}
             control={
-                <ActionButton kind="danger" loading={busy} onPress={revoke}>
+                <ActionButton kind="danger" accessibilityHint={`Unlinks ${link.displayName}`} loading={busy} onPress={revoke}>
                     Revoke
                 </ActionButton>
             }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { account } from '../../services/account/instance';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { Hint } from '../auth/Hint';
-import { ActionButton, Section, useConfirm, useToast } from '../common';
+import { ActionButton, Hint, Section, useConfirm, useToast } from '../common';
+import { inviteMessage } from '../players/inviteMessage';
 import { shareText } from './shareText';
 import { useAction } from './useAction';
 
@@ -19,7 +19,7 @@ export function InviteCodeCard({ code }: { code: string }) {
         const copied = await setStringAsync(code);
         toast.show(copied ? { tone: 'success', message: 'Code copied' } : { tone: 'error', message: "Couldn't copy the code" });
     };
-    const share = async () => shareText?.(`Link to me in Cricket Sensor with the invite code ${code}`);
+    const share = async () => shareText?.(inviteMessage(code));
     const renew = async () => {
         const message = 'This code stops working. Coaches who are already linked stay linked.';
         if (await confirm({ title: 'Change your code?', message, confirmLabel: 'Change code' })) {
@@ -37,7 +37,7 @@ export function InviteCodeCard({ code }: { code: string }) {
             }
         >
             <View style={[styles.tile, { backgroundColor: tint }]}>
-                <Text testID="invite-code" selectable numberOfLines={1} adjustsFontSizeToFit style={[styles.code, { color: text }]}>
+                <Text testID="invite-code" selectable maxFontSizeMultiplier={1.2} style={[styles.code, { color: text }]}>
                     {code}
                 </Text>
             </View>

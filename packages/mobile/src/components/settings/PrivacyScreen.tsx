@@ -14,7 +14,7 @@ const TOPICS = {
 
 export function PrivacyScreen() {
     return (
-        <Screen title="Privacy">
+        <Screen narrow title="Privacy">
             {Object.entries(TOPICS).map(([title, text]) => (
                 <Section key={title} title={title}>
                     <Text variant="bodyMedium">{text}</Text>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Hint } from '../auth/Hint';
+import { Hint } from '../common';
 
 interface Props {
     icon: string;
@@ -13,12 +13,16 @@ interface Props {
     control?: ReactNode;
 }
 
+// With less room than this for the words, the control drops to a line of its own.
+const MIN_TEXT_WIDTH = 110;
+
 export function SettingsRow({ icon, title, detail, onPress, control }: Props) {
     const { colors } = useAppTheme();
+    const { fontScale } = useWindowDimensions();
     const row = (
         <View style={styles.row}>
             <Icon source={icon} size={24} color={colors.primary} />
-            <View style={styles.text}>
+            <View style={[styles.text, { flexBasis: control ? MIN_TEXT_WIDTH * fontScale : 0 }]}>
                 <Text variant="bodyLarge">{title}</Text>
                 {detail ? <Hint>{detail}</Hint> : null}
             </View>
@@ -26,7 +30,7 @@ export function SettingsRow({ icon, title, detail, onPress, control }: Props) {
         </View>
     );
     return onPress ? (
-        <TouchableRipple role="button" aria-label={title} onPress={onPress}>
+        <TouchableRipple role="button" aria-label={title} onPress={onPress} style={styles.target}>
             {row}
         </TouchableRipple>
     ) : (
@@ -35,6 +39,18 @@ export function SettingsRow({ icon, title, detail, onPress, control }: Props) {
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 14 },
-    text: { flex: 1 },
+    // Reaches the edges of its card, so that a press lights the whole row.
+    target: { marginHorizontal: -16, paddingHorizontal: 16 },
+    row: {
+        minHeight: 56,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        columnGap: 14,
+        rowGap: 6,
+        paddingVertical: 8,
+    },
+    text: { flexGrow: 1, flexShrink: 1 },
 });

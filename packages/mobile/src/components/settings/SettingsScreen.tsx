@@ -2,14 +2,14 @@ import { UNITS } from '@cricket/shared/contract';
 import { UNIT_LABEL } from '@cricket/shared/training';
 import Constants from 'expo-constants';
 import { router, useFocusEffect } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { View } from 'react-native';
+import { Divider, Icon } from 'react-native-paper';
 import { account } from '../../services/account/instance';
 import { sync } from '../../services/sync/instance';
 import { selectEmail, selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { Hint } from '../auth/Hint';
-import { Choice, Initials, Screen, Section } from '../common';
+import { Choice, Hint, PressableCard, Screen, Section } from '../common';
+import { Identity } from '../profile/Identity';
 import { CoachesCard } from './CoachesCard';
 import { InviteCodeCard } from './InviteCodeCard';
 import { LeaveButtons } from './LeaveButtons';
@@ -31,13 +31,15 @@ export function SettingsScreen() {
     if (!profile) return null;
 
     return (
-        <Screen onRefresh={refresh}>
-            <View style={styles.identity}>
-                <Initials name={profile.displayName} size={80} />
-                <View style={styles.names}>
-                    <Text variant="titleLarge">{profile.displayName}</Text>
-                    <Hint>{email}</Hint>
-                </View>
+        <Screen narrow onRefresh={refresh}>
+            <View>
+                <PressableCard testID="open-profile" onPress={() => router.push('/profile')}>
+                    <Identity
+                        name={profile.displayName}
+                        lines={[email, profile.role === 'player' ? 'Profile and personal bests' : 'Profile and squad']}
+                    />
+                    <Icon source="chevron-right" size={24} />
+                </PressableCard>
             </View>
             {profile.inviteCode ? <InviteCodeCard code={profile.inviteCode} /> : null}
             {profile.role === 'player' ? <CoachesCard /> : null}
@@ -51,22 +53,23 @@ export function SettingsScreen() {
                 />
             </Section>
             <Section title="Account">
-                <SettingsRow icon="account-edit-outline" title="Edit profile" onPress={() => router.push('/profile')} />
-                <Divider />
-                <SettingsRow icon="lock-outline" title="Change password" onPress={() => router.push('/change-password')} />
-                <Divider />
-                <SyncRow />
-                <Divider />
-                <SettingsRow icon="shield-account-outline" title="Privacy" onPress={() => router.push('/privacy')} />
-                <Divider />
-                <SettingsRow icon="information-outline" title="Version" control={<Hint>{Constants.expoConfig?.version}</Hint>} />
+                <View>
+                    <SettingsRow icon="account-edit-outline" title="Edit profile" onPress={() => router.push('/edit-profile')} />
+                    <Divider />
+                    <SettingsRow icon="lock-outline" title="Change password" onPress={() => router.push('/change-password')} />
+                    <Divider />
+                    <SyncRow />
+                    <Divider />
+                    <SettingsRow icon="shield-account-outline" title="Privacy" onPress={() => router.push('/privacy')} />
+                    <Divider />
+                    <SettingsRow
+                        icon="information-outline"
+                        title="Version"
+                        control={<Hint>{Constants.expoConfig?.version}</Hint>}
+                    />
+                </View>
             </Section>
             <LeaveButtons isCoach={profile.role === 'coach'} />
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    identity: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingVertical: 4 },
-    names: { flex: 1 },
-});

@@ -4,27 +4,55 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import { DefaultTheme, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { store } from '../../state/store';
-import { darkTheme, lightTheme } from '../../styles/theme';
-import { ConfirmProvider, ToastProvider } from '../common';
+import { type AppTheme, darkTheme, lightTheme } from '../../styles/theme';
+import { ConfirmProvider, DialogCounter, DialogHost, ToastProvider } from '../common';
+import { DecorativeIcon } from './DecorativeIcon';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
+const PAPER_SETTINGS = { icon: DecorativeIcon };
+
+const forNavigators = ({ dark, colors }: AppTheme) => ({
+    ...DefaultTheme,
+    dark,
+    colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.onSurface,
+        border: colors.outlineVariant,
+        notification: colors.error,
+    },
+});
+
+const THEMES = {
+    light: { theme: lightTheme, navigation: forNavigators(lightTheme) },
+    dark: { theme: darkTheme, navigation: forNavigators(darkTheme) },
+};
+
 export function AppShell({ children }: { children: ReactNode }) {
-    const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+    const { theme, navigation } = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     return (
-        <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+        <GestureHandlerRootView testID="app" style={[styles.fill, { backgroundColor: theme.colors.background }]}>
             <Provider store={store}>
-                <PaperProvider theme={theme}>
-                    <ConfirmProvider>
-                        <ToastProvider>{fontsLoaded || fontError ? children : null}</ToastProvider>
-                    </ConfirmProvider>
+                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                    <ThemeProvider value={navigation}>
+                        <DialogCounter>
+                            <ConfirmProvider>
+                                <ToastProvider>
+                                    <DialogHost>{fontsLoaded || fontError ? children : null}</DialogHost>
+                                </ToastProvider>
+                            </ConfirmProvider>
+                        </DialogCounter>
+                    </ThemeProvider>
                 </PaperProvider>
             </Provider>
         </GestureHandlerRootView>

@@ -1,10 +1,10 @@
-import { Tabs } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, useAppTheme } from '../../styles/theme';
+import { useTabBarLayout } from './useTabBarLayout';
 
 const TABS = [
     { name: 'index', title: 'Home', icon: 'home' },
@@ -14,26 +14,30 @@ const TABS = [
     { name: 'settings', title: 'Settings', icon: 'cog' },
 ];
 
+// The bars have a fixed height, and four labels share one row.
+const MAX_TEXT_SCALE = 1.3;
+
 export function RoleTabs() {
     const role = useAppSelector(selectProfile)?.role;
     const { colors, header } = useAppTheme();
-    const insets = useSafeAreaInsets();
+    const tabBarLayout = useTabBarLayout();
     return (
         <Tabs
             screenOptions={{
-                headerStyle: { backgroundColor: header.ground },
                 headerShadowVisible: false,
                 headerTitleAlign: 'left',
                 headerTitleStyle: [styles.title, { color: header.text }],
                 headerRight: () => (
-                    <Text style={[styles.role, { color: header.text, backgroundColor: header.tag }]}>
+                    <Text
+                        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                        style={[styles.role, { color: header.text, backgroundColor: header.tag }]}
+                    >
                         {role === 'coach' ? 'Coach' : 'Player'}
                     </Text>
                 ),
-                sceneStyle: { backgroundColor: colors.background },
-                tabBarStyle: { backgroundColor: colors.surface, borderColor: colors.outlineVariant, height: 60 + insets.bottom },
                 tabBarActiveTintColor: colors.primary,
                 tabBarInactiveTintColor: colors.onSurfaceVariant,
+                ...tabBarLayout,
             }}
         >
             {TABS.map(({ name, title, icon, onlyFor = role }) => (
@@ -44,8 +48,11 @@ export function RoleTabs() {
                             title,
                             tabBarAccessibilityLabel: title,
                             tabBarIcon: ({ color }) => <Icon source={icon} size={24} color={String(color)} />,
-                            tabBarLabel: ({ color, focused }) => (
-                                <Text style={[styles.label, { color, fontFamily: focused ? fonts.bold : fonts.regular }]}>
+                            tabBarLabel: ({ color, focused, position }) => (
+                                <Text
+                                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                                    style={[styles[position], { color, fontFamily: focused ? fonts.bold : fonts.regular }]}
+                                >
                                     {title}
                                 </Text>
                             ),
@@ -60,5 +67,6 @@ export function RoleTabs() {
 const styles = StyleSheet.create({
     title: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 20 },
     role: { fontFamily: fonts.semibold, fontSize: 12, borderRadius: 6, paddingHorizontal: 8, paddingVertical: 4, marginRight: 16 },
-    label: { fontSize: 12, marginHorizontal: 4 },
+    'below-icon': { fontSize: 12 },
+    'beside-icon': { fontSize: 16, marginLeft: 12 },
 });

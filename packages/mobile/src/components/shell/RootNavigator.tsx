@@ -1,6 +1,8 @@
 import { Stack, useSegments } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { database } from '../../db/instance';
 import { selectAccount } from '../../state/account/accountSlice';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
@@ -11,7 +13,18 @@ import { InterruptedPrompt } from '../live/InterruptedPrompt';
 import { RecordingBar } from '../live/RecordingBar';
 import { SyncToasts } from '../sync/SyncToasts';
 
-const SIGNED_IN_ROUTES = ['(tabs)', 'devices', 'session/setup', 'session/[id]', 'player/[id]', 'profile', 'change-password'];
+const SIGNED_IN_ROUTES = [
+    '(tabs)',
+    'devices',
+    'session/setup',
+    'session/[id]',
+    'player/[id]',
+    'profile',
+    'edit-profile',
+    'change-password',
+];
+
+const DARK_TOPPED = ['(tabs)', '(auth)', 'profile-setup', 'live'];
 
 export function RootNavigator() {
     const { phase } = useAppSelector(selectAccount);
@@ -21,6 +34,11 @@ export function RootNavigator() {
     const [storageFailed, setStorageFailed] = useState(false);
 
     useEffect(() => void database.ready.catch(() => setStorageFailed(true)), []);
+
+    const opened = storageFailed || phase !== 'restoring';
+    useEffect(() => {
+        if (opened) hideSplash();
+    }, [opened]);
 
     if (storageFailed) {
         return (
@@ -33,27 +51,30 @@ export function RootNavigator() {
     }
     if (phase === 'restoring') return <Loading label="Opening your account" />;
 
-    const darkHeader = theme.dark || segments[0] === '(tabs)' || segments[1] === 'live';
+    const darkHeader = theme.dark || segments.some((segment) => DARK_TOPPED.includes(segment));
     return (
         <>
             <StatusBar style={darkHeader ? 'light' : 'dark'} />
-            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.colors.background } }}>
-                <Stack.Protected guard={phase === 'ready'}>
-                    {SIGNED_IN_ROUTES.map((name) => (
-                        <Stack.Screen key={name} name={name} />
-                    ))}
-                </Stack.Protected>
-                <Stack.Protected guard={phase === 'signedOut'}>
-                    <Stack.Screen name="(auth)" />
-                </Stack.Protected>
-                <Stack.Protected guard={phase === 'needsProfile'}>
-                    <Stack.Screen name="profile-setup" />
-                </Stack.Protected>
-                {/* A recording goes on to its End even if the server ends the sign-in. */}
-                <Stack.Protected guard={phase === 'ready' || recording}>
-                    <Stack.Screen name="session/live" options={{ gestureEnabled: false }} />
-                </Stack.Protected>
-            </Stack>
+            {/* Measures the screens' own insets: while the recording bar shows, it is the bar that clears the home indicator. */}
+            <SafeAreaProvider>
+                <Stack screenOptions={{ headerShown: false }}>
+                    <Stack.Protected guard={phase === 'ready'}>
+                        {SIGNED_IN_ROUTES.map((name) => (
+                            <Stack.Screen key={name} name={name} />
+                        ))}
+                    </Stack.Protected>
+                    <Stack.Protected guard={phase === 'signedOut'}>
+                        <Stack.Screen name="(auth)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={phase === 'needsProfile'}>
+                        <Stack.Screen name="profile-setup" />
+                    </Stack.Protected>
+                    {/* A recording goes on to its End even if the server ends the sign-in. */}
+                    <Stack.Protected guard={phase === 'ready' || recording}>
+                        <Stack.Screen name="session/live" options={{ gestureEnabled: false }} />
+                    </Stack.Protected>
+                </Stack>
+            </SafeAreaProvider>
             <RecordingBar />
             <InterruptedPrompt />
             <SyncToasts />

@@ -24,9 +24,11 @@ export function SyncPill() {
             onPress={() => void sync.retry()}
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
         >
-            <View style={[styles.pill, { backgroundColor: tones.neutral.tint }]}>
+            <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
                 <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />
-                <Text style={[styles.text, { color: tones.neutral.text }]}>{text}</Text>
+                <Text maxFontSizeMultiplier={1.3} style={[styles.text, { color: tones[tone].text }]}>
+                    {text}
+                </Text>
             </View>
         </Pressable>
     );

@@ -1,0 +1,30 @@
+import type { RosterPlayer } from '@cricket/shared/contract';
+import { type ReactNode, useState } from 'react';
+import { EmptyState, Loading } from '../common';
+import { ReadFailure } from '../history/ReadFailure';
+import { LinkPlayerModal } from './LinkPlayerModal';
+import { useRoster } from './useRoster';
+
+/** Shows `children` once there are players, and the loading, failed and empty states otherwise. */
+export function WithRoster({ children }: { children: (roster: RosterPlayer[], linkPlayer: () => void) => ReactNode }) {
+    const { roster, failed, reload } = useRoster();
+    const [linking, setLinking] = useState(false);
+    const linkPlayer = () => setLinking(true);
+    if (!roster) return failed ? <ReadFailure onRetry={reload} /> : <Loading label="Loading players" />;
+
+    return (
+        <>
+            {roster.length ? (
+                children(roster, linkPlayer)
+            ) : (
+                <EmptyState
+                    icon="account-group-outline"
+                    title="No players yet"
+                    message="Link a player with their invite code to follow their sessions and record for them."
+                    action={{ label: 'Link player', onPress: linkPlayer }}
+                />
+            )}
+            {linking ? <LinkPlayerModal onClose={() => setLinking(false)} /> : null}
+        </>
+    );
+}

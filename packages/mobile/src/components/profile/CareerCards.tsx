@@ -1,0 +1,35 @@
+import type { UserProfile } from '@cricket/shared/contract';
+import { StyleSheet, View } from 'react-native';
+import { useCareerQuery } from '../../state/career/careerQueries';
+import { Loading, Section, Stat, StatRow } from '../common';
+import { ReadFailure } from '../history/ReadFailure';
+import { PersonalBest } from './PersonalBest';
+import { oversText } from './profileFormValues';
+
+export function CareerCards({ profile: { id, units } }: { profile: UserProfile }) {
+    const { data: career, isError, refetch } = useCareerQuery(id);
+    if (isError) return <ReadFailure onRetry={refetch} />;
+    if (!career) return <Loading label="Loading your totals" />;
+
+    const { batting, bowling } = career;
+    return (
+        <>
+            <Section title="Personal bests">
+                <View style={styles.bests}>
+                    <PersonalBest type="batting" session={batting.best} units={units} />
+                    <PersonalBest type="bowling" session={bowling.best} units={units} />
+                </View>
+            </Section>
+            <Section title="Totals">
+                <StatRow>
+                    <Stat value={batting.sessions + bowling.sessions} label="Sessions" />
+                    <Stat value={batting.balls} label="Shots" />
+                    <Stat value={oversText(bowling.balls)} label="Overs" />
+                    <Stat value={((batting.seconds + bowling.seconds) / 3600).toFixed(1)} label="Hours" />
+                </StatRow>
+            </Section>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ bests: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 } });
