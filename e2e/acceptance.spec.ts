@@ -7,6 +7,8 @@ import {
     expect,
     field,
     openTab,
+    playerRows,
+    sessionRows,
     shown,
     signIn,
     signUp,
@@ -15,9 +17,6 @@ import {
     test,
     text,
 } from './support/fixtures';
-
-const sessionRows = (page) => shown(page.getByTestId('session-row'));
-const playerRows = (page) => shown(page.getByTestId('player-row'));
 
 async function simulate(page, action) {
     await button(page, 'More').click();

@@ -1,4 +1,4 @@
-import { apiAs } from './support/api';
+import { apiAs, bowlingSession, createAccount, createSquad } from './support/api';
 import {
     button,
     connectSensor,
@@ -6,7 +6,10 @@ import {
     expect,
     field,
     openTab,
+    playerRows,
+    sessionRows,
     shown,
+    signIn,
     signUp,
     swing,
     test,
@@ -15,6 +18,133 @@ import {
 } from './support/fixtures';
 
 const NAMES = ['Sample One', 'Sample Two', 'Sample Three'];
+
+/** Opens Players by itself, since Home lists the same players and stays in the page. */
+async function signInToPlayers(page, coach) {
+    await signIn(page, coach.credentials);
+    await expect(button(page, 'Devices')).toBeVisible();
+    await page.goto('/players');
+}
+
+async function enterCode(page, code) {
+    await field(page, 'Invite code').fill(code);
+    await button(page, 'Link').click();
+}
+
+test('Players puts those at risk first, sums up the squad, and is searched without case or accents', async ({ page, server }) => {
+    const { coach, players } = await createSquad(server.url, ['Sample Á', 'Sample B', 'Sample C']);
+    await players[1].api('/sessions', bowlingSession(1, 12));
+    await players[2].api('/sessions', bowlingSession(2, 66));
+    await signInToPlayers(page, coach);
+    await expect(playerRows(page)).toHaveText([
+        /Sample C.*Injury risk.*66 balls in 7 days/,
+        /Sample Á.*No sessions yet/,
+        /Sample B.*Bowling.*12 balls in 7 days/,
+    ]);
+    await expect(playerRows(page).filter({ hasText: 'Injury risk' })).toHaveCount(1);
+
+    await field(page, 'Search players').fill(' SAMPLE a');
+    await expect(playerRows(page)).toHaveText([/Sample Á/]);
+    await field(page, 'Search players').fill('nobody');
+    await expect(text(page, 'No match')).toBeVisible();
+    await button(page, 'Clear search').click();
+    await expect(playerRows(page)).toHaveCount(3);
+
+    await openTab(page, 'Home');
+    await expect(text(page, 'Squad, last 7 days').locator('../..')).toContainText('2 of 3Trained78Balls bowled1At risk');
+});
+
+test('Link player tells an unknown code, no signal and an existing link apart, and takes a pasted message', async ({
+    page,
+    context,
+    server,
+}) => {
+    const { coach } = await createSquad(server.url, []);
+    const { inviteCode } = await createAccount(server.url, 'player', 'Sample Player');
+    await signInToPlayers(page, coach);
+    await button(page, 'Link player').click();
+    await enterCode(page, inviteCode === 'AAAAAA' ? 'BBBBBB' : 'AAAAAA');
+    await expect(text(page, 'No player has that code')).toBeVisible();
+
+    await context.setOffline(true);
+    await enterCode(page, `Link to me in Cricket Sensor with the invite code ${inviteCode}`);
+    await expect(text(page, "Can't reach the server")).toBeVisible();
+    await context.setOffline(false);
+    await button(page, 'Retry').click();
+    await expect(playerRows(page)).toHaveText([/Sample Player/]);
+
+    await button(page, 'Link player').click();
+    await enterCode(page, inviteCode.toLowerCase());
+    await expect(text(page, 'already linked')).toBeVisible();
+    await expect(playerRows(page)).toHaveCount(1);
+});
+
+test('a coach ends a link, which retires the code and leaves the player’s Settings', async ({ page, newPhone, server }) => {
+    const {
+        coach,
+        players: [player],
+    } = await createSquad(server.url, ['Sample Player']);
+    const phone = await newPhone();
+    await signIn(phone, player.credentials);
+    await openTab(phone, 'Settings');
+    await expect(text(phone, 'Sample Coach')).toBeVisible();
+
+    await signInToPlayers(page, coach);
+    await playerRows(page).click();
+    await button(page, 'Unlink player').click();
+    await confirm(page);
+    await expect(text(page, 'No players yet')).toBeVisible();
+
+    await openTab(phone, 'Home');
+    await openTab(phone, 'Settings');
+    await expect(text(phone, 'No coach is linked yet')).toBeVisible();
+    await expect(phone.getByTestId('invite-code')).not.toHaveText(player.inviteCode);
+});
+
+test('a coach’s offline note reaches the player, marked until it is read', async ({ page, context, newPhone, server }) => {
+    const {
+        coach,
+        players: [player],
+    } = await createSquad(server.url, ['Sample Player']);
+    const session = bowlingSession(0, 6);
+    await player.api('/sessions', session);
+    await signInToPlayers(page, coach);
+    await playerRows(page).click();
+    await expect(text(page, 'Left-arm bowler')).toBeVisible();
+    await sessionRows(page).click();
+
+    await context.setOffline(true);
+    await button(page, 'Add note').click();
+    await field(page, 'Note').fill('Keep the front arm high');
+    await button(page, 'Save note').click();
+    await expect(page.getByTestId('note')).toContainText('Keep the front arm high');
+    await context.setOffline(false);
+    await expect.poll(async () => (await player.api(`/sessions/${session.id}/notes`)).text()).toContain('front arm');
+
+    const phone = await newPhone();
+    await signIn(phone, player.credentials);
+    await openTab(phone, 'History');
+    await expect(sessionRows(phone)).toContainText('New note');
+    await sessionRows(phone).click();
+    await expect(phone.getByTestId('note')).toContainText(/Keep the front arm high.*Sample Coach/);
+    await button(phone, 'Back').click();
+    await expect(sessionRows(phone)).not.toContainText('New note');
+});
+
+test('a player’s page starts a recording for them, and the next one asks again', async ({ page, server }) => {
+    const { coach } = await createSquad(server.url, NAMES);
+    await signInToPlayers(page, coach);
+    await playerRows(page).filter({ hasText: NAMES[1] }).click();
+    await button(page, 'Record for this player').click();
+    await connectSensor(page);
+    await button(page, 'Start session').click();
+    await swing(page, 1);
+    await expect(text(page, NAMES[1])).toBeVisible();
+    await endSession(page);
+    await button(page, 'Next player').click();
+    await expect(shown(page.getByRole('radio', { name: NAMES[1] }))).not.toBeChecked();
+    await expect(button(page, 'Continue')).toBeDisabled();
+});
 
 test('a coach records a squad offline, and a player who revoked meanwhile gets nothing', async ({
     page: coach,
@@ -60,12 +190,12 @@ test('a coach records a squad offline, and a player who revoked meanwhile gets n
     for (const { phone, api } of players) {
         await expect.poll(() => storedCount(api)).toBe(1);
         await phone.goto('/history');
-        await expect(shown(phone.getByTestId('session-row'))).toContainText('Sample Coach');
+        await expect(sessionRows(phone)).toContainText('Sample Coach');
     }
     await coach.goto('/history');
-    await expect(shown(coach.getByTestId('session-row')).filter({ hasText: NAMES[2] })).toContainText('Not delivered');
+    await expect(sessionRows(coach).filter({ hasText: NAMES[2] })).toContainText('Not delivered');
     expect(await storedCount(leaver.api)).toBe(0);
     await openTab(coach, 'Players');
-    await expect(shown(coach.getByTestId('player-row')).filter({ hasText: NAMES[0] }).last()).toBeVisible();
+    await expect(playerRows(coach).filter({ hasText: NAMES[0] }).last()).toBeVisible();
     await expect(coach.getByTestId('player-row').filter({ hasText: NAMES[2] })).toHaveCount(0);
 });

@@ -1,16 +1,41 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
-/** Signs in over HTTP, and returns a function that calls the API as that user. */
-export async function apiAs(url, credentials) {
-    const call = async (path, body, token) => {
+const caller =
+    (url, token) =>
+    async (path, body, method = body ? 'POST' : 'GET') => {
         const headers = { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` };
-        const reply = await fetch(`${url}/api${path}`, { method: body ? 'POST' : 'GET', headers, body: JSON.stringify(body) });
+        const reply = await fetch(`${url}/api${path}`, { method, headers, body: JSON.stringify(body) });
         expect(reply.ok, `${path} gave ${reply.status}`).toBe(true);
         return reply;
     };
-    const { accessToken } = await (await call('/auth/signin', credentials)).json();
-    return (path, body) => call(path, body, accessToken);
+
+export const newCredentials = () => ({ email: `${randomUUID()}@example.org`, password: 'cover drive 44' });
+
+/** Signs in over HTTP, and returns a function that calls the API as that user. */
+export async function apiAs(url, credentials) {
+    const { accessToken } = await (await caller(url)('/auth/signin', credentials)).json();
+    return caller(url, accessToken);
+}
+
+/** An account with its profile, made over HTTP for tests that are not about signing up. */
+export async function createAccount(url, role, displayName) {
+    const credentials = newCredentials();
+    const { accessToken } = await (await caller(url)('/auth/signup', { ...credentials, role })).json();
+    const api = caller(url, accessToken);
+    const profile = { role, displayName, battingHand: 'right', bowlingArm: 'left', primarySkill: 'bowling', units: 'kmh' };
+    const { inviteCode } = await (await api('/profile', profile, 'PUT')).json();
+    return { credentials, api, inviteCode };
+}
+
+/** A coach, and a linked player for each name. */
+export async function createSquad(url, names) {
+    const [coach, ...players] = await Promise.all([
+        createAccount(url, 'coach', 'Sample Coach'),
+        ...names.map((name) => createAccount(url, 'player', name)),
+    ]);
+    for (const { inviteCode } of players) await coach.api('/links', { inviteCode });
+    return { coach, players };
 }
 
 export function bowlingSession(daysAgo, deliveries) {

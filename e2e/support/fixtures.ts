@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
+import { newCredentials } from './api';
 import { startServer } from './server';
 
 export { expect };
@@ -30,6 +30,8 @@ export const shown = (locator) => locator.filter({ visible: true });
 export const button = (scope, name) => shown(scope.getByRole('button', { name, exact: true })).last();
 export const text = (scope, words) => shown(scope.getByText(words)).last();
 export const field = (page, label) => shown(page.getByLabel(label, { exact: true })).last();
+export const sessionRows = (page) => shown(page.getByTestId('session-row'));
+export const playerRows = (page) => shown(page.getByTestId('player-row'));
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const confirm = (page) => page.getByTestId('confirm').click();
 
@@ -42,7 +44,7 @@ async function enterCredentials(page, action, { email, password }) {
 
 /** Creates an account through the screens and ends on Home. */
 export async function signUp(page, { role = 'Player', name = 'Sample Player' } = {}) {
-    const credentials = { email: `${randomUUID()}@example.com`, password: 'cover drive 44' };
+    const credentials = newCredentials();
     await enterCredentials(page, 'Create account', credentials);
     await shown(page.getByRole('radio', { name: role })).click();
     await button(page, 'Create account').click();

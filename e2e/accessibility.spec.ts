@@ -1,0 +1,176 @@
+import { bowlingSession, createSquad, newCredentials } from './support/api';
+import { APP_ROUTES, auditor } from './support/audit';
+import {
+    button,
+    connectSensor,
+    expect,
+    field,
+    openTab,
+    playerRows,
+    sessionRows,
+    shown,
+    signIn,
+    swing,
+    test,
+    text,
+} from './support/fixtures';
+
+const dialog = (page, name) => page.getByRole('dialog', { name });
+
+/** A coach and a player with a risk, the model's cards and a note, so that each kind of card is drawn. */
+async function busySquad(server) {
+    const { coach, players } = await createSquad(server.url, ['Sample Player', 'Sample Newcomer']);
+    const sessions = [9, 7, 5, 3, 2].map((daysAgo) => bowlingSession(daysAgo, 6));
+    const latest = { ...bowlingSession(1, 6), missedDeliveries: 60 };
+    for (const session of [...sessions, latest]) await players[0].api('/sessions', session);
+    await players[0].api(`/sessions/${latest.id}/insights`, {});
+    await coach.api(`/sessions/${latest.id}/notes`, { id: crypto.randomUUID(), text: 'Sample note' });
+    return { coach, player: players[0] };
+}
+
+async function newcomer({ page, audit, tap }) {
+    const { email, password } = newCredentials();
+    await page.goto('/');
+    await audit('Welcome', button(page, 'Create account'));
+    await tap('Privacy');
+    await audit('Privacy', text(page, 'What is collected'));
+    await tap('Back');
+    await tap('Sign in');
+    await field(page, 'Email').fill(email);
+    await field(page, 'Password').fill(password);
+    await tap('Sign in');
+    await audit('Sign in, refused', shown(page.getByRole('alert')));
+    await tap('Forgot password?');
+    await field(page, 'Email').fill(email);
+    await audit('Reset', button(page, 'Get a code'));
+    await tap('Get a code');
+    await audit('Reset, with a code', field(page, 'Reset code'));
+    await page.goto('/sign-up');
+    await tap('Create account');
+    await audit('Sign up, with errors', text(page, 'Enter your email'));
+    await field(page, 'Email').fill(email);
+    await field(page, 'Password').fill(password);
+    await tap('Create account');
+    await field(page, 'Display name').fill('Sample Player');
+    await shown(page.getByRole('radio', { name: 'Bowling', exact: true })).click();
+    await audit('Profile setup', field(page, 'Overs in a usual week'));
+    await tap('Save profile');
+    await audit('Home, empty', text(page, 'No sessions yet'));
+    await openTab(page, 'History');
+    await audit('History, empty', page.getByRole('heading', { name: 'History' }));
+}
+
+async function playerReading({ page, server, audit, tap }) {
+    await signIn(page, (await busySquad(server)).player.credentials);
+    await audit('Home', text(page, 'Injury risk'));
+    await openTab(page, 'Insights');
+    await shown(page.getByRole('button', { name: /^Based on/ }))
+        .last()
+        .click();
+    await audit('Insights', page.getByRole('heading', { name: 'Insights' }));
+    await openTab(page, 'History');
+    await audit('History', sessionRows(page).first());
+    await sessionRows(page).first().click();
+    await audit('Summary', page.getByTestId('note'));
+    await tap('Add note');
+    await audit('New note', dialog(page, 'New note'));
+    await tap('Cancel');
+    await tap('Delete session');
+    await audit('Delete session', dialog(page, /delete/i));
+}
+
+async function playerSettings({ page, server, audit, tap }) {
+    await signIn(page, (await busySquad(server)).player.credentials);
+    await openTab(page, 'Settings');
+    await audit('Settings', button(page, 'Revoke'));
+    await tap('Revoke');
+    await audit('Revoke', dialog(page, /Unlink/));
+    await tap('Cancel');
+    await tap('Delete account');
+    await audit('Delete account', dialog(page, 'Delete your account?'));
+    await tap('Keep my account');
+    await tap('Change password');
+    await audit('Change password', field(page, 'Current password'));
+    await tap('Back');
+    await page.getByTestId('open-profile').click();
+    await audit('Profile', text(page, 'Personal bests'));
+    await tap('Edit profile');
+    await audit('Edit profile', field(page, 'Display name'));
+}
+
+async function coachReading({ page, server, audit, tap }) {
+    await signIn(page, (await busySquad(server)).coach.credentials);
+    await audit('Home', playerRows(page).first());
+    await openTab(page, 'Players');
+    await audit('Players', field(page, 'Search players'));
+    await tap('Link player');
+    await audit('Link player', dialog(page, 'Link player'));
+    await tap('Cancel');
+    await playerRows(page).filter({ hasText: 'Sample Player' }).last().click();
+    await audit('A player', text(page, 'Weekly workload'));
+    await sessionRows(page).first().click();
+    await audit('A player’s Summary', page.getByTestId('note'));
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await page.goto('/settings');
+    await audit('Settings, on a tablet', button(page, 'Sign out'));
+    await page.getByTestId('open-profile').click();
+    await audit('Profile', text(page, 'Balls bowled'));
+}
+
+async function coachRecording({ page, server, audit, tap }) {
+    await signIn(page, (await createSquad(server.url, ['Sample Player', 'Sample Newcomer'])).coach.credentials);
+    await tap('Devices');
+    await tap('More');
+    await audit('Simulator', dialog(page, 'Simulator'));
+    await text(page, 'Bluetooth off').click();
+    await audit('Bluetooth off', button(page, 'Settings'));
+    await page.reload();
+    await connectSensor(page);
+    await audit('Devices', shown(page.getByRole('radio', { name: 'Sample Player' })));
+    await tap('Edit');
+    await shown(page.getByRole('radio', { name: 'Sample Player' })).click();
+    await audit('Session setup', button(page, 'Continue'));
+    await tap('Continue');
+    await swing(page, 1);
+    await audit('Live', page.getByTestId('live-speed'));
+    await tap('End');
+    await tap('Change player');
+    await audit('End', dialog(page, 'End this session?'));
+    await tap('Cancel');
+    await page.goto('/');
+    await audit('Unfinished session', dialog(page, 'Unfinished session'));
+    await tap('Finish');
+    await audit('Summary, with Next player', button(page, 'Next player'));
+}
+
+const WALKS = [
+    {
+        who: 'a newcomer',
+        walk: newcomer,
+        routes: ['/welcome', '/privacy', '/sign-in', '/reset', '/sign-up', '/profile-setup', '/', '/history'],
+    },
+    { who: 'a player reading', walk: playerReading, routes: ['/', '/insights', '/history', '/session/[id]'] },
+    { who: 'a player in Settings', walk: playerSettings, routes: ['/settings', '/change-password', '/profile', '/edit-profile'] },
+    {
+        who: 'a coach reading',
+        walk: coachReading,
+        routes: ['/', '/players', '/player/[id]', '/session/[id]', '/settings', '/profile'],
+    },
+    {
+        who: 'a coach recording',
+        walk: coachRecording,
+        routes: ['/devices', '/session/setup', '/session/live', '/', '/session/[id]'],
+    },
+];
+
+for (const { who, walk, routes } of WALKS) {
+    test(`axe finds no serious fault for ${who}`, async ({ page, server }) => {
+        const { audit, visited } = auditor(page);
+        await walk({ page, server, audit, tap: (name) => button(page, name).click() });
+        expect(visited).toEqual(new Set(routes));
+    });
+}
+
+test('the walks visit every route of the app', () => {
+    expect(new Set(WALKS.flatMap(({ routes }) => routes))).toEqual(new Set(APP_ROUTES));
+});

@@ -1,0 +1,63 @@
+import { bowlingSession, createAccount } from './support/api';
+import { button, expect, field, openTab, shown, signIn, test, text } from './support/fixtures';
+
+test('a player’s profile has totals and bests that follow a correction', async ({ page, context, server }) => {
+    const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
+    const fastest = bowlingSession(3, 2);
+    fastest.events[0].peakSpeedKmh = 80;
+    await api('/sessions', fastest);
+    await api('/sessions', { ...bowlingSession(1, 12), missedDeliveries: 1 });
+    await signIn(page, credentials);
+    await openTab(page, 'Settings');
+    await page.getByTestId('open-profile').click();
+    const totals = text(page, 'Totals').locator('../..');
+    await expect(totals).toContainText('2Sessions0Shots2.3Overs');
+    await expect(page.getByTestId('best-batting')).toContainText('No shots yet');
+    await expect(page.getByTestId('best-bowling')).toContainText('80.0');
+
+    await page.getByTestId('best-bowling').click();
+    const setAside = shown(page.getByRole('button', { name: /^Set aside/ })).first();
+    await expect(setAside).toBeVisible();
+    await context.setOffline(true);
+    await setAside.click();
+    await button(page, 'Back').click();
+    await expect(page.getByTestId('best-bowling')).toContainText('56.5');
+    await expect(totals).toContainText('2.2Overs');
+});
+
+test('an edit shows on the profile, and the invite code is copied', async ({ page, context, server }) => {
+    const { credentials, inviteCode } = await createAccount(server.url, 'player', 'Sample Player');
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await signIn(page, credentials);
+    await openTab(page, 'Settings');
+    await page.getByTestId('open-profile').click();
+    await button(page, 'Copy').click();
+    await expect(text(page, 'Code copied')).toBeVisible();
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(inviteCode);
+
+    await button(page, 'Edit profile').click();
+    await field(page, 'Overs in a usual week').fill('12.7');
+    await button(page, 'Save profile').click();
+    await expect(shown(page.getByRole('alert'))).toContainText('such as 12 or 12.3');
+    await field(page, 'Overs in a usual week').fill('12.3');
+    await button(page, 'Save profile').click();
+    await expect(text(page, 'Profile saved')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(text(page, 'Usual week: 12.3 overs')).toBeVisible();
+});
+
+test('a tablet has its tabs in a rail, and a phone along the bottom', async ({ page, server }) => {
+    await signIn(page, (await createAccount(server.url, 'player', 'Sample Player')).credentials);
+    const shape = async () => {
+        const { width, height } = await page.getByRole('tablist').boundingBox();
+        return width > height ? 'bar' : 'rail';
+    };
+    for (const [width, height, expected] of [
+        [820, 1180, 'rail'],
+        [844, 390, 'bar'],
+        [1180, 820, 'rail'],
+    ]) {
+        await page.setViewportSize({ width, height });
+        await expect.poll(shape).toBe(expected);
+    }
+});
