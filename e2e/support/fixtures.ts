@@ -78,6 +78,8 @@ export async function startSession(page) {
 
 /** Plays a swing, and waits out the second in which no other can start. */
 export async function swing(page, expectedCount) {
+    // Devices has a Swing button too.
+    await expect(page.getByTestId('live-count')).toBeVisible();
     await button(page, 'Swing').click();
     await expect(page.getByTestId('live-count')).toHaveText(String(expectedCount));
     await page.waitForTimeout(1200);
