@@ -1,8 +1,8 @@
-import { chunkAddressSchema, noteSchema, sessionEditSchema, sessionListSchema, uploadSchema } from '@cricket/shared/contract';
+import { chunkAddressSchema, noteSchema, sessionEditSchema, sessionListSchema } from '@cricket/shared/contract';
 import type { Request, Response } from 'express';
 import { HttpError } from '../errors';
 import { callerOf } from '../middleware/auth';
-import { parse } from '../middleware/validation';
+import { parse, parseUpload } from '../middleware/validation';
 import { readChunk, storeChunk } from '../services/chunk.service';
 import type { Context } from '../services/context';
 import { addNote, listNotes } from '../services/note.service';
@@ -13,7 +13,7 @@ import { pathId } from './pathId';
 
 export const sessionController = (context: Context) => ({
     async upload(req: Request, res: Response) {
-        const { created, session } = await uploadSession(context, callerOf(res).userId, parse(uploadSchema, req.body));
+        const { created, session } = await uploadSession(context, callerOf(res).userId, await parseUpload(req.body));
         res.status(created ? 201 : 200);
         if (session) res.json(session);
         else res.end();

@@ -21,8 +21,7 @@ const idTaken = () => new HttpError('id_taken', 'That id cannot be used');
 function believableTimes(upload: SessionUpload, now: Date): { startedAt: Date; endedAt: Date } {
     const start = Date.parse(upload.startedAt);
     const length = Date.parse(upload.endedAt) - start;
-    if (!(start >= 0)) throw invalid('startedAt', 'startedAt must be a real time, from 1970 on');
-    if (!(length <= DAY_MS)) throw invalid('endedAt', 'endedAt must be a real time within a day of startedAt');
+    if (length > DAY_MS) throw invalid('endedAt', 'endedAt must be within a day of startedAt');
     const believed = start > now.getTime() ? now.getTime() - length : start;
     return { startedAt: new Date(believed), endedAt: new Date(believed + length) };
 }

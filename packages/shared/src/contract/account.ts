@@ -1,6 +1,6 @@
-import { type InferType, object } from 'yup';
-import { choice, text, textUpTo, tidy, wholeNumber } from './fields';
-import { LIMITS, type Role, ROLES, SIDES, SKILLS, UNITS } from './values';
+import { type InferType, object, string } from 'yup';
+import { about, choice, id, text, textUpTo, tidy, timestamp, wholeNumber } from './fields';
+import { LIMITS, ROLES, SIDES, SKILLS, UNITS } from './values';
 
 const email = text()
     .transform(tidy((value) => value.trim().toLowerCase()))
@@ -39,31 +39,33 @@ export const profileSchema = object({
     usualWeeklyDeliveries: wholeNumber(0, LIMITS.usualWeeklyDeliveries).nullable().default(null),
 });
 
+export const tokensSchema = object({
+    userId: id(),
+    role: choice(ROLES),
+    accessToken: string().required().meta(about('Lasts 15 minutes')),
+    refreshToken: string().required(),
+});
+
+export const resetDeliverySchema = object({ delivery: choice(['email', 'operator'] as const) });
+
+export const userProfileSchema = profileSchema.shape({
+    id: id().meta(about('The same as userId')),
+    inviteCode: string().nullable().defined().meta(about('Null for a coach')),
+    createdAt: timestamp(),
+});
+
+export const deletionRequestSchema = object({
+    userId: id(),
+    requestedAt: timestamp(),
+    status: choice(['pending', 'done'] as const),
+});
+
 export type SignUp = InferType<typeof signUpSchema>;
 export type SignIn = InferType<typeof signInSchema>;
 export type ResetConfirm = InferType<typeof resetConfirmSchema>;
 export type PasswordChange = InferType<typeof passwordChangeSchema>;
 export type ProfileInput = InferType<typeof profileSchema>;
-
-export interface Tokens {
-    userId: string;
-    role: Role;
-    accessToken: string;
-    refreshToken: string;
-}
-
-export interface ResetDelivery {
-    delivery: 'email' | 'operator';
-}
-
-export interface UserProfile extends ProfileInput {
-    id: string;
-    inviteCode: string | null;
-    createdAt: string;
-}
-
-export interface DeletionRequest {
-    userId: string;
-    requestedAt: string;
-    status: 'pending' | 'done';
-}
+export type Tokens = InferType<typeof tokensSchema>;
+export type ResetDelivery = InferType<typeof resetDeliverySchema>;
+export type UserProfile = InferType<typeof userProfileSchema>;
+export type DeletionRequest = InferType<typeof deletionRequestSchema>;

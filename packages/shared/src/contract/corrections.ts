@@ -1,4 +1,5 @@
-import type { Corrections, SessionEdit } from './sessions';
+import type { Corrections } from './sessionReplies';
+import type { SessionEdit } from './sessions';
 
 type Values = Pick<SessionEdit, 'label' | 'missedDeliveries' | 'eventStatus'>;
 

@@ -1,3 +1,6 @@
+import { type InferType, mixed, object, string } from 'yup';
+import { about, choice } from './fields';
+
 export const ERROR_STATUS = {
     invalid: 400,
     wrong_code: 400,
@@ -25,6 +28,14 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export interface ErrorBody {
-    error: { code: ErrorCode; message: string; fields?: Record<string, string> };
-}
+export const errorBodySchema = object({
+    error: object({
+        code: choice(Object.keys(ERROR_STATUS) as ErrorCode[]),
+        message: string().required().meta(about('Fit to show to the user')),
+        fields: mixed<Record<string, string>>().meta(
+            about('A message for each field at fault, 20 at most', { type: 'object', additionalProperties: { type: 'string' } })
+        ),
+    }).required(),
+});
+
+export type ErrorBody = InferType<typeof errorBodySchema>;

@@ -1,4 +1,4 @@
-import { number, setLocale, string } from 'yup';
+import { array, type ISchema, number, object, setLocale, string } from 'yup';
 
 // yup's own type errors quote the value, which would put passwords and emails in replies and crash reports.
 setLocale({ mixed: { notType: ({ path, type }) => `${path} must be of type ${type}` } });
@@ -14,7 +14,29 @@ export const id = () =>
         .matches(UUID, '${path} must be a UUID')
         .required();
 
-export const timestamp = () => string().datetime({ allowOffset: true, message: '${path} must be an ISO 8601 time' }).required();
+/** For the OpenAPI file: what a field means, and any rule that only JSON Schema can state. */
+export const about = (description: string, rules: object = {}) => ({ jsonSchema: { description, ...rules } });
+
+// `Date.parse` alone would take 30 February for a day in March.
+const isRealTime = (value: string) =>
+    Date.parse(value) >= 0 && new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
+
+export const timestamp = () =>
+    string()
+        .datetime({ allowOffset: true, message: '${path} must be an ISO 8601 time' })
+        .test('real', '${path} must be a real time, from 1970 on', (value) => !value || isRealTime(value))
+        .meta({ jsonSchema: { format: 'date-time' } })
+        .required();
+
+export const count = () => number().integer().min(0).required();
+
+/** yup checks every item of a list that is too long, and a large body holds millions, so one too many is all that is kept. */
+export const listUpTo = <T>(length: number, item: ISchema<T>) =>
+    array(item)
+        .transform((value) => (Array.isArray(value) ? value.slice(0, length + 1) : value))
+        .max(length);
+
+export const itemsOf = <T>(item: ISchema<T>) => object({ items: array(item).required() });
 
 export const wholeNumber = (min: number, max: number) => number().integer().min(min).max(max).required();
 

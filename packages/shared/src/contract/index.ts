@@ -1,8 +1,9 @@
 export * from './account';
 export * from './corrections';
 export * from './errors';
-export { textUpTo } from './fields';
+export { itemsOf, textUpTo } from './fields';
 export * from './insights';
 export * from './links';
+export * from './sessionReplies';
 export * from './sessions';
 export * from './values';

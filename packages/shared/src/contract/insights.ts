@@ -1,17 +1,19 @@
-import { object } from 'yup';
-import { id } from './fields';
-import type { InsightKind } from './values';
+import { array, type InferType, object, string } from 'yup';
+import { about, choice, id, timestamp } from './fields';
+import { INSIGHT_KINDS } from './values';
 
-export const insightListSchema = object({ playerId: id().optional() });
+export const insightListSchema = object({ playerId: id().optional().meta(about('The caller by default')) });
 
-export interface Insight {
-    id: string;
-    playerId: string;
-    kind: InsightKind;
-    /** In the reader's units. */
-    text: string;
-    /** The sessions it rests on, newest first. A model card's first is the session that was asked about. */
-    sessionIds: string[];
-    createdAt: string;
-    source: 'model' | 'rule';
-}
+export const insightSchema = object({
+    id: string().required(),
+    playerId: id(),
+    kind: choice(INSIGHT_KINDS),
+    text: string().required().meta(about("In the reader's units")),
+    sessionIds: array(id())
+        .required()
+        .meta(about("The sessions it rests on, newest first. A model card's first is the session that was asked about")),
+    createdAt: timestamp(),
+    source: choice(['model', 'rule'] as const),
+});
+
+export type Insight = InferType<typeof insightSchema>;

@@ -1,7 +1,7 @@
-import { object } from 'yup';
-import { typedCode, type UserProfile } from './account';
-import { choice } from './fields';
-import { LIMITS, type SessionType } from './values';
+import { boolean, type InferType, object, string } from 'yup';
+import { typedCode, userProfileSchema } from './account';
+import { about, choice, count, id, timestamp } from './fields';
+import { LIMITS, SESSION_TYPES } from './values';
 
 export const linkRequestSchema = object({
     inviteCode: typedCode()
@@ -11,29 +11,28 @@ export const linkRequestSchema = object({
 
 export const linkChangeSchema = object({ status: choice(['revoked'] as const) });
 
-export interface CoachLink {
-    id: string;
-    coachId: string;
-    playerId: string;
-    status: 'active' | 'revoked';
-    createdAt: string;
-}
+export const coachLinkSchema = object({
+    id: id(),
+    coachId: id(),
+    playerId: id(),
+    status: choice(['active', 'revoked'] as const),
+    createdAt: timestamp(),
+});
 
-export interface NamedLink extends CoachLink {
-    /** The other side's name. */
-    displayName: string;
-}
+export const namedLinkSchema = coachLinkSchema.shape({ displayName: string().required().meta(about("The other side's name")) });
 
-export interface RosterPlayer extends Pick<
-    UserProfile,
-    'id' | 'displayName' | 'battingHand' | 'bowlingArm' | 'primarySkill' | 'usualWeeklyDeliveries'
-> {
-    linkId: string;
-    lastSessionAt: string | null;
-    lastSessionType: SessionType | null;
-    deliveriesLast7Days: number;
-    atRisk: boolean;
-    /** The player's change counter: a coach's phone lists their sessions again only when it moves. */
-    revision: number;
-    hasSessionsByCaller: boolean;
-}
+export const rosterPlayerSchema = userProfileSchema
+    .pick(['id', 'displayName', 'battingHand', 'bowlingArm', 'primarySkill', 'usualWeeklyDeliveries'])
+    .shape({
+        linkId: id(),
+        lastSessionAt: timestamp().nullable(),
+        lastSessionType: choice(SESSION_TYPES).nullable(),
+        deliveriesLast7Days: count(),
+        atRisk: boolean().required(),
+        revision: count().meta(about("The player's change counter: a coach's phone lists their sessions again only when it moves")),
+        hasSessionsByCaller: boolean().required(),
+    });
+
+export type CoachLink = InferType<typeof coachLinkSchema>;
+export type NamedLink = InferType<typeof namedLinkSchema>;
+export type RosterPlayer = InferType<typeof rosterPlayerSchema>;

@@ -1,0 +1,76 @@
+import { array, boolean, type InferType, mixed, number, object, string } from 'yup';
+import { about, choice, count, id, timestamp } from './fields';
+import { noteSchema, uploadSchema } from './sessions';
+import { MOUNTS } from './values';
+
+/** The latest correction of `label`, of `missedDeliveries` and of each event's status, by the event's id. */
+export type Corrections = Record<string, { value: string | number; at: string }>;
+
+const overCounted = () => number().nullable().defined().meta(about('Over the counted events, and null when there are none'));
+const timeOrNull = (meaning: string) =>
+    timestamp()
+        .nullable()
+        .meta(about(meaning, { format: 'date-time' }));
+
+const totalsSchema = object({
+    eventCount: count().meta(about('Counted events only')),
+    softCount: count(),
+    clippedCount: count(),
+    avgPeakSpeedKmh: overCounted(),
+    bestPeakSpeedKmh: overCounted(),
+    bestClipped: boolean().required(),
+    avgPlaneAngleDeg: overCounted(),
+    mainMount: choice(MOUNTS).nullable().meta(about('The mount that gave most of the figures')),
+});
+
+export const sessionSchema = uploadSchema
+    .omit(['events', 'playerId', 'recordedBy'])
+    .concat(totalsSchema)
+    .shape({
+        playerId: id(),
+        recordedBy: id().nullable(),
+        recordedByName: string()
+            .nullable()
+            .defined()
+            .meta(about("The coach who recorded it; null when the player did, or the coach's account is gone")),
+        status: choice(['completed'] as const),
+        revision: count(),
+        lastNoteAt: timestamp().nullable(),
+        lastCoachNoteAt: timeOrNull('The newest note by anyone but the player'),
+        notesReadAt: timeOrNull('The player has read the notes up to this time'),
+        corrections: mixed<Corrections>()
+            .required()
+            .meta(
+                about("The latest correction of label, of missedDeliveries and of each event's status, by the event's id", {
+                    type: 'object',
+                    additionalProperties: {
+                        type: 'object',
+                        properties: { value: { type: ['string', 'integer'] }, at: { type: 'string', format: 'date-time' } },
+                    },
+                })
+            ),
+    });
+
+export const sessionWithEventsSchema = sessionSchema.concat(uploadSchema.pick(['events']));
+
+export const sessionPageSchema = object({
+    items: array(sessionSchema).required(),
+    deletedIds: array(id())
+        .required()
+        .meta(about('With no cursor, every session that the player has deleted. Later, those deleted since the cursor')),
+    cursor: string().required(),
+    hasMore: boolean().required(),
+});
+
+export const coachNoteSchema = noteSchema.shape({
+    sessionId: id(),
+    authorId: id(),
+    displayName: string().defined().meta(about("The author's name")),
+    createdAt: timestamp(),
+});
+
+export type SessionTotals = InferType<typeof totalsSchema>;
+export type Session = InferType<typeof sessionSchema>;
+export type SessionWithEvents = InferType<typeof sessionWithEventsSchema>;
+export type SessionPage = InferType<typeof sessionPageSchema>;
+export type CoachNote = InferType<typeof coachNoteSchema>;
