@@ -1,17 +1,18 @@
 import type { RequestHandler, Response } from 'express';
 import { HttpError } from '../errors';
 import type { Context } from '../services/context';
-import { type Caller, identifyCaller } from '../services/signIn.service';
+import { type Caller, callerLookup } from '../services/signIn.service';
 
-export const requireSignIn =
-    (context: Context): RequestHandler =>
-    async (req, res, next) => {
+export function requireSignIn(context: Context): RequestHandler {
+    const identifyCaller = callerLookup(context);
+    return async (req, res, next) => {
         const token = /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
-        const caller = token && (await identifyCaller(context, token));
+        const caller = token && (await identifyCaller(token));
         if (!caller) throw new HttpError('unauthenticated', 'Sign in to continue.');
         res.locals.caller = caller;
         next();
     };
+}
 
 /** Only for routes behind `requireSignIn`. */
 export const callerOf = (res: Response): Caller => res.locals.caller;

@@ -1,57 +1,79 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { gunzipSync } from 'node:zlib';
 import { type ChunkAddress, LIMITS } from '@cricket/shared/contract';
-import { decodeChunk, type Sample } from '@cricket/shared/sensor';
-import { HttpError } from '../errors';
-import { requireReadable, writeToSession } from './access.service';
+import { readChunkTimes } from '@cricket/shared/sensor';
+import { type Kysely, sql } from 'kysely';
+import type { Tables } from '../db/schema';
+import { codeOf, HttpError } from '../errors';
+import { requireReadable, uploadableBy, writeToSession } from './access.service';
 import type { Context } from './context';
 
-const gunzipAsync = promisify(gunzip);
+type ChunkRow = Tables['sampleChunks'];
 
-async function unzip(gzipped: Uint8Array): Promise<Buffer> {
+// In place, because at 64 KB at most that is cheaper than handing it to another thread.
+function unzip(gzipped: Uint8Array): Buffer {
     try {
-        return await gunzipAsync(gzipped, { maxOutputLength: LIMITS.chunkBytes });
+        return gunzipSync(gzipped, { maxOutputLength: LIMITS.chunkBytes });
     } catch (error) {
-        const tooLarge = (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE';
-        throw tooLarge
+        throw codeOf(error) === 'ERR_BUFFER_TOO_LARGE'
             ? new HttpError('too_large', 'That chunk is too large once unzipped')
             : new HttpError('invalid', 'A chunk must be gzipped');
     }
 }
 
-function checkSamples(gzipped: Uint8Array, seq: number): void {
-    let samples: Sample[];
+/** Refuses a chunk that would not decode, and gives the digest of its samples. */
+function checkChunk(gzipped: Buffer, seq: number): string {
+    const bytes = unzip(gzipped);
+    // A gzip stream ends with its length. zlib would also read on into a second stream, which `decodeChunk` does not.
+    if (gzipped.readUInt32LE(gzipped.length - 4) !== bytes.length)
+        throw new HttpError('invalid', 'A chunk must be one gzip stream');
+    let times: number[];
     try {
-        samples = decodeChunk(gzipped);
+        times = readChunkTimes(bytes);
     } catch (error) {
         throw new HttpError('invalid', (error as Error).message);
     }
-    if (samples.some((sample) => Math.floor(sample.t / LIMITS.chunkMs) !== seq)) {
+    if (times[0] < seq * LIMITS.chunkMs || times[times.length - 1] >= (seq + 1) * LIMITS.chunkMs) {
         throw new HttpError('invalid', `That chunk holds samples from outside seq ${seq}`);
     }
+    return createHash('sha256').update(bytes).digest('base64');
 }
 
-export async function storeChunk(
-    { db }: Context,
-    callerId: string,
-    { id, sensorId, seq }: ChunkAddress,
-    gzipped: Uint8Array
-): Promise<void> {
-    const bytes = await unzip(gzipped);
-    checkSamples(gzipped, seq);
-    const digest = createHash('sha256').update(bytes).digest('base64');
+/**
+ * Nearly every chunk is a new one from a sensor that the session already has, and takes this one statement. It needs no
+ * player's lock: no link bears on who may upload, and the lock on the session's row keeps it from crossing a delete.
+ */
+async function appendChunk(db: Kysely<Tables>, callerId: string, row: ChunkRow): Promise<boolean> {
+    const { numAffectedRows } = await sql`
+        INSERT INTO sample_chunks (session_id, sensor_id, seq, digest, gzipped)
+        SELECT id, ${row.sensorId}, ${row.seq}, ${row.digest}, ${row.gzipped} FROM sessions
+        WHERE id = ${row.sessionId} AND ${uploadableBy(callerId)}
+            AND EXISTS (SELECT FROM sample_chunks WHERE session_id = sessions.id AND sensor_id = ${row.sensorId})
+        FOR KEY SHARE
+        ON CONFLICT DO NOTHING
+    `.execute(db);
+    return Boolean(numAffectedRows);
+}
 
+export async function storeChunk({ db }: Context, callerId: string, address: ChunkAddress, gzipped: Buffer): Promise<void> {
+    const { id, sensorId, seq } = address;
+    const row = { sessionId: id, sensorId, seq, digest: checkChunk(gzipped, seq), gzipped };
+    if (await appendChunk(db, callerId, row)) return;
+
+    // A sensor's first chunk, a repeat or a refusal.
     await writeToSession(db, callerId, id, 'upload', async (trx) => {
         const chunks = trx.selectFrom('sampleChunks').where('sessionId', '=', id);
-        const stored = await chunks.select('digest').where('sensorId', '=', sensorId).where('seq', '=', seq).executeTakeFirst();
-        if (stored?.digest === digest) return;
-        if (stored) throw new HttpError('chunk_differs', 'Different samples are already stored for that chunk');
-
         const otherSensors = await chunks.select('sensorId').distinct().where('sensorId', '!=', sensorId).execute();
         if (otherSensors.length >= LIMITS.sessionSensors)
             throw new HttpError('invalid', `A session has at most ${LIMITS.sessionSensors} sensors`);
-        await trx.insertInto('sampleChunks').values({ sessionId: id, sensorId, seq, digest, gzipped }).execute();
+        await trx
+            .insertInto('sampleChunks')
+            .values(row)
+            .onConflict((conflict) => conflict.doNothing())
+            .execute();
+        const stored = await chunks.select('digest').where('sensorId', '=', sensorId).where('seq', '=', seq).executeTakeFirst();
+        if (stored?.digest !== row.digest)
+            throw new HttpError('chunk_differs', 'Different samples are already stored for that chunk');
     });
 }
 

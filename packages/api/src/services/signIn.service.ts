@@ -1,5 +1,6 @@
 import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
 import type { Role, Tokens } from '@cricket/shared/contract';
+import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
 import type { Transaction } from 'kysely';
 import type { Tables } from '../db/schema';
@@ -61,10 +62,22 @@ function signInIdIn(context: Context, accessToken: string): string | undefined {
     }
 }
 
-/** Looks the sign-in up on every request, so that ending it ends access at once. */
-export async function identifyCaller(context: Context, accessToken: string): Promise<Caller | undefined> {
-    const signInId = signInIdIn(context, accessToken);
-    return signInId ? callers(context.db).where('signIns.id', '=', signInId).executeTakeFirst() : undefined;
+/**
+ * Looks the sign-in up for every request, so that ending it ends access at once. Nothing is cached: requests that arrive
+ * together share one query, which starts after the last of them.
+ */
+export function callerLookup(context: Context): (accessToken: string) => Promise<Caller | undefined> {
+    const signIns = new DataLoader(
+        async (ids: readonly string[]) => {
+            const found = await callers(context.db).where('signIns.id', 'in', ids).execute();
+            return ids.map((id) => found.find((caller) => caller.signInId === id));
+        },
+        { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 }
+    );
+    return async (accessToken) => {
+        const signInId = signInIdIn(context, accessToken);
+        return signInId ? signIns.load(signInId) : undefined;
+    };
 }
 
 /** Gives nothing rather than throwing, so that ending a sign-in is committed. */

@@ -46,23 +46,30 @@ function unzip(zipped: Uint8Array): Uint8Array {
     }
 }
 
-/** Throws on anything but a whole chunk whose times increase. */
-export function decodeChunk(zipped: Uint8Array): Sample[] {
-    const bytes = unzip(zipped);
+/** Takes a chunk after gunzip, and throws on anything but a whole one whose times increase. Any other bytes are readings. */
+export function readChunkTimes(bytes: Uint8Array): number[] {
     if (bytes.length < HEADER_BYTES || bytes[0] !== FORMAT) throw new Error('The chunk has an unknown format');
     const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     const count = view.getUint16(1, true);
     if (count > LIMITS.chunkSamples) throw new Error(`A chunk holds at most ${LIMITS.chunkSamples} samples`);
     if (bytes.length !== sizeOf(count)) throw new Error(`The chunk's length does not match its ${count} samples`);
 
-    const samples: Sample[] = [];
+    const times: number[] = [];
     let t = 0;
     for (let i = 0; i < count; i++) {
         const step = view.getUint32(HEADER_BYTES + 4 * i, true);
         t += step;
         if ((i > 0 && step === 0) || t > 0xffffffff) throw new Error("The chunk's times do not increase");
-        samples.push({ t, ax: 0, ay: 0, az: 0, gx: 0, gy: 0, gz: 0 });
+        times.push(t);
     }
+    return times;
+}
+
+/** Throws on anything but a whole chunk whose times increase. */
+export function decodeChunk(zipped: Uint8Array): Sample[] {
+    const bytes = unzip(zipped);
+    const samples = readChunkTimes(bytes).map((t) => ({ t, ax: 0, ay: 0, az: 0, gx: 0, gy: 0, gz: 0 }));
+    const count = samples.length;
     AXES.forEach((axis, column) => {
         const low = HEADER_BYTES + (4 + column) * count;
         let value = 0;
