@@ -1,8 +1,8 @@
-import { type SessionPage, uploadSchema } from '@cricket/shared/contract';
+import type { SessionPage } from '@cricket/shared/contract';
 import type { Sql } from './database';
-import { enqueue } from './outbox';
 import { dropSessions } from './removal';
-import { findEvents, findSession } from './sessionReads';
+import { awaitReturn, resendDeletes, resendSession, unconfirm, UNCONFIRMED } from './resend';
+import { IS_QUEUED } from './sessionReads';
 import { acceptSessions } from './sessionWrites';
 
 export interface PulledPlayer {
@@ -37,40 +37,39 @@ export async function acceptPage(sql: Sql, ownerId: string, player: PulledPlayer
     if (!page.hasMore) await resendUnconfirmed(sql, ownerId, player.id);
 }
 
-/** After the server was restored from a backup, a session has revision -1 until a fresh listing confirms it. */
-export async function expireCursor(sql: Sql, ownerId: string, playerId: string): Promise<void> {
-    const params = [ownerId, playerId];
-    await sql.runAsync('DELETE FROM cursors WHERE owner_id = ? AND player_id = ?', params);
-    await sql.runAsync('UPDATE sessions SET revision = -1 WHERE owner_id = ? AND player_id = ? AND stored', params);
+/** Makes a coach's next pull list this session's player, whatever the roster says. */
+export async function markListingDue(sql: Sql, ownerId: string, sessionId: string): Promise<void> {
     await sql.runAsync(
-        `UPDATE session_details SET revision = -1
-         WHERE (owner_id, session_id) IN (SELECT owner_id, id FROM sessions WHERE owner_id = ? AND player_id = ?)`,
-        params
-    );
-    await sql.runAsync(
-        `INSERT INTO outbox (owner_id, session_id, kind, body)
-         SELECT owner_id, id, 'delete', 'null' FROM deleted_sessions WHERE owner_id = ? AND owner_id = ?`,
-        params
+        `UPDATE cursors SET roster_revision = NULL
+         WHERE (owner_id, player_id) IN (SELECT owner_id, player_id FROM sessions WHERE owner_id = ? AND id = ?)`,
+        [ownerId, sessionId]
     );
 }
 
+/**
+ * Call before listing from the start: the server may have been restored since the phone got what it holds.
+ * The account's own listing speaks for the whole account, so it also starts those of a coach's players again.
+ */
+export async function restartListing(sql: Sql, ownerId: string, listedId: string): Promise<void> {
+    const playerId = listedId === ownerId ? undefined : listedId;
+    await sql.runAsync('DELETE FROM cursors WHERE owner_id = ? AND player_id = coalesce(?, player_id)', [
+        ownerId,
+        playerId ?? null,
+    ]);
+    await unconfirm(sql, ownerId, { playerId });
+    if (!playerId) await resendDeletes(sql, ownerId);
+}
+
+/** What a complete listing left unconfirmed, the server has lost. */
 async function resendUnconfirmed(sql: Sql, ownerId: string, playerId: string): Promise<void> {
-    const rows = await sql.getAllAsync<{ id: string }>(
-        'SELECT id FROM sessions INDEXED BY sessions_unconfirmed WHERE owner_id = ? AND player_id = ? AND revision = -1',
+    const rows = await sql.getAllAsync<{ id: string; queued: number }>(
+        `SELECT id, ${IS_QUEUED} AS queued FROM sessions s INDEXED BY sessions_unconfirmed
+         WHERE owner_id = ? AND player_id = ? AND revision = ${UNCONFIRMED}`,
         [ownerId, playerId]
     );
-    for (const { id } of rows) {
-        const session = await findSession(sql, ownerId, id);
-        const events = await findEvents(sql, ownerId, id);
-        if (session && events && [session.playerId, session.recordedBy].includes(ownerId)) {
-            const body = uploadSchema.cast({ ...session, events }, { stripUnknown: true });
-            await sql.runAsync('UPDATE sessions SET revision = 0, stored = 0, failure = NULL WHERE owner_id = ? AND id = ?', [
-                ownerId,
-                id,
-            ]);
-            await enqueue(sql, ownerId, id, { kind: 'upload', body });
-        } else {
-            await dropSessions(sql, ownerId, [id]);
-        }
+    for (const { id, queued } of rows) {
+        if (await resendSession(sql, ownerId, id)) continue;
+        if (playerId === ownerId || queued) await awaitReturn(sql, ownerId, id);
+        else await dropSessions(sql, ownerId, [id]);
     }
 }

@@ -2,6 +2,7 @@ import type { ChunkAddress, NoteInput, SessionEdit, SessionUpload } from '@crick
 import { encodeChunk } from '@cricket/shared/sensor';
 import type { Sql } from './database';
 import { readSamples } from './recordingSamples';
+import { IS_QUEUED } from './sessionReads';
 
 export type Change =
     | { kind: 'upload'; body: SessionUpload }
@@ -45,12 +46,12 @@ export async function queuedEdits(sql: Sql, ownerId: string, sessionId: string):
 }
 
 /** Chunks whose session the server has. CROSS JOIN makes SQLite start from the chunks, not from the whole history. */
-export function sendableChunks(sql: Sql, ownerId: string, limit: number): Promise<ChunkAddress[]> {
+export function sendableChunks(sql: Sql, ownerId: string, skippedIds: string[], limit: number): Promise<ChunkAddress[]> {
     return sql.getAllAsync<ChunkAddress>(
         `SELECT c.session_id AS id, c.sensor_id AS sensorId, c.seq
          FROM chunks c CROSS JOIN sessions s ON s.owner_id = c.owner_id AND s.id = c.session_id
-         WHERE c.owner_id = ? AND s.stored AND s.failure IS NULL LIMIT ?`,
-        [ownerId, limit]
+         WHERE c.owner_id = ? AND s.stored AND s.failure IS NULL AND s.id NOT IN (SELECT value FROM json_each(?)) LIMIT ?`,
+        [ownerId, JSON.stringify(skippedIds), limit]
     );
 }
 
@@ -62,10 +63,8 @@ export async function readChunk(sql: Sql, ownerId: string, address: ChunkAddress
     return samples.length ? encodeChunk(samples) : null;
 }
 
-export async function removeChunks(sql: Sql, ownerId: string, addresses: ChunkAddress[]): Promise<void> {
-    for (const { id, sensorId, seq } of addresses) {
-        await sql.runAsync(`DELETE FROM chunks WHERE ${AT_ADDRESS}`, [ownerId, id, sensorId, seq]);
-    }
+export async function removeChunk(sql: Sql, ownerId: string, { id, sensorId, seq }: ChunkAddress): Promise<void> {
+    await sql.runAsync(`DELETE FROM chunks WHERE ${AT_ADDRESS}`, [ownerId, id, sensorId, seq]);
 }
 
 /** Returns false if the session is no longer on the phone. */
@@ -75,7 +74,9 @@ export async function markFailed(sql: Sql, ownerId: string, id: string, reason: 
 }
 
 export async function clearFailures(sql: Sql, ownerId: string): Promise<void> {
-    await sql.runAsync('UPDATE sessions SET failure = NULL WHERE owner_id = ? AND failure IS NOT NULL', [ownerId]);
+    await sql.runAsync(`UPDATE sessions AS s SET failure = NULL WHERE owner_id = ? AND failure IS NOT NULL AND ${IS_QUEUED}`, [
+        ownerId,
+    ]);
 }
 
 export interface QueueCounts {

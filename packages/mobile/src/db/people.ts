@@ -15,6 +15,11 @@ export async function findPeople(sql: Sql, ownerId: string): Promise<People> {
     return { links: JSON.parse(row?.links ?? '[]'), roster: JSON.parse(row?.roster ?? '[]') };
 }
 
+/** The people are saved once the account's own listing is complete, and removed with it at sign-out. */
+export async function hasPulled(sql: Sql, ownerId: string): Promise<boolean> {
+    return (await sql.getFirstAsync('SELECT 1 FROM people WHERE owner_id = ?', [ownerId])) !== null;
+}
+
 export async function savePeople(sql: Sql, ownerId: string, { links, roster }: People): Promise<void> {
     const before = await findPeople(sql, ownerId);
     await sql.runAsync('INSERT OR REPLACE INTO people (owner_id, links, roster) VALUES (?, ?, ?)', [
@@ -22,20 +27,22 @@ export async function savePeople(sql: Sql, ownerId: string, { links, roster }: P
         JSON.stringify(links),
         JSON.stringify(roster),
     ]);
-    await dropOtherPlayers(
-        sql,
-        ownerId,
-        roster.map((player) => player.id)
-    );
     for (const { id, displayName } of roster) {
         if (before.roster.some((known) => known.id === id && known.displayName === displayName)) continue;
         await sql.runAsync('UPDATE sessions SET player_name = ? WHERE owner_id = ? AND player_id = ?', [displayName, ownerId, id]);
     }
 }
 
+/** Also drops the data of players who are no longer on the roster. */
+export async function replacePeople(sql: Sql, ownerId: string, people: People): Promise<void> {
+    await savePeople(sql, ownerId, people);
+    const playerIds = people.roster.map((player) => player.id);
+    await dropOtherPlayers(sql, ownerId, playerIds);
+}
+
 export async function removeLink(sql: Sql, ownerId: string, linkId: string): Promise<void> {
     const { links, roster } = await findPeople(sql, ownerId);
-    await savePeople(sql, ownerId, {
+    await replacePeople(sql, ownerId, {
         links: links.filter((link) => link.id !== linkId),
         roster: roster.filter((player) => player.linkId !== linkId),
     });

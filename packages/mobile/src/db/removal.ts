@@ -1,5 +1,6 @@
 import type { Sql } from './database';
 import { enqueue } from './outbox';
+import { resendSession, UNCONFIRMED } from './resend';
 import { IS_QUEUED } from './sessionReads';
 
 const LISTED = '(SELECT value FROM json_each(?))';
@@ -33,6 +34,13 @@ export async function undoDelete(sql: Sql, ownerId: string, id: string): Promise
 /** Drops all that a coach's phone holds about anyone but `playerIds`, except recordings that are still to be delivered. */
 export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: string[]): Promise<void> {
     const params = [ownerId, JSON.stringify([ownerId, ...playerIds])];
+    // A restore can take a link with it, and this phone may then have the only copy.
+    const doubted = await sql.getAllAsync<{ id: string }>(
+        `SELECT id FROM sessions INDEXED BY sessions_unconfirmed
+         WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND revision = ${UNCONFIRMED}`,
+        params
+    );
+    for (const { id } of doubted) await resendSession(sql, ownerId, id);
     const rows = await sql.getAllAsync<{ id: string }>(
         `SELECT id FROM sessions s WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND stored
          AND (failure IS NOT NULL OR NOT EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id))`,
@@ -50,7 +58,9 @@ export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: str
 
 /** Removes what the server can give back at the next sign-in. */
 export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
-    await sql.runAsync(`DELETE FROM sessions AS s WHERE owner_id = ? AND NOT ${IS_QUEUED}`, [ownerId]);
+    await sql.runAsync(`DELETE FROM sessions AS s WHERE owner_id = ? AND revision <> ${UNCONFIRMED} AND NOT ${IS_QUEUED}`, [
+        ownerId,
+    ]);
     await sql.runAsync(
         'DELETE FROM deleted_sessions WHERE owner_id = ? AND id NOT IN (SELECT session_id FROM outbox WHERE owner_id = ?)',
         [ownerId, ownerId]
@@ -59,7 +69,7 @@ export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
 }
 
 export async function dropAccount(sql: Sql, ownerId: string): Promise<void> {
-    for (const table of ['recordings', 'chunks', 'outbox'])
+    for (const table of ['recordings', 'sessions', 'chunks', 'outbox'])
         await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
     await dropSynced(sql, ownerId);
 }

@@ -1,7 +1,9 @@
 import type { CoachNote, MotionEvent, Session, SessionEdit, SessionUpload, SessionWithEvents } from '@cricket/shared/contract';
 import { localDay, sessionTotals } from '@cricket/shared/training';
 import type { Sql } from './database';
+import { acceptNotes } from './notes';
 import { enqueue, queuedEdits } from './outbox';
+import { resendCorrections, UNCONFIRMED } from './resend';
 import { findEvents, findSession } from './sessionReads';
 
 const withStatuses = (events: MotionEvent[], { eventStatus }: SessionEdit): MotionEvent[] =>
@@ -18,15 +20,18 @@ async function upsert(sql: Sql, ownerId: string, sessions: Session[], playerName
         day: localDay(session.startedAt, session.utcOffsetMin),
     }));
     await sql.runAsync(
-        `INSERT INTO sessions (owner_id, player_name, stored, id, player_id, recorded_by, type, revision, started_ms, local_day, summary)
+        `INSERT INTO sessions (owner_id, player_name, stored, id, player_id, recorded_by, type, revision, started_ms, local_day,
+                               notes_read_at, summary)
          SELECT ?, ?, ?, value ->> '$.session.id', value ->> '$.session.playerId', value ->> '$.session.recordedBy',
                 value ->> '$.session.type', value ->> '$.session.revision', value ->> '$.startedMs', value ->> '$.day',
-                value -> '$.session'
+                value ->> '$.session.notesReadAt', value -> '$.session'
          FROM json_each(?)
          WHERE NOT EXISTS (SELECT 1 FROM deleted_sessions d WHERE d.owner_id = ? AND d.id = value ->> '$.session.id')
          ON CONFLICT (owner_id, id) DO UPDATE SET
             stored = excluded.stored, recorded_by = excluded.recorded_by, revision = excluded.revision,
-            started_ms = excluded.started_ms, local_day = excluded.local_day, summary = excluded.summary
+            started_ms = excluded.started_ms, local_day = excluded.local_day, summary = excluded.summary,
+            notes_read_at = max(coalesce(notes_read_at, ''), coalesce(excluded.notes_read_at, '')),
+            failure = CASE WHEN revision <> ${UNCONFIRMED} THEN failure END
          WHERE excluded.revision >= sessions.revision`,
         [ownerId, playerName, Number(stored), JSON.stringify(rows), ownerId]
     );
@@ -37,15 +42,6 @@ async function putEvents(sql: Sql, ownerId: string, id: string, revision: number
         `INSERT INTO session_details (owner_id, session_id, revision, events) VALUES (?, ?, ?, ?)
          ON CONFLICT (owner_id, session_id) DO UPDATE SET revision = excluded.revision, events = excluded.events`,
         [ownerId, id, revision, JSON.stringify(events)]
-    );
-}
-
-async function putNotes(sql: Sql, ownerId: string, notes: CoachNote[]): Promise<void> {
-    await sql.runAsync(
-        `INSERT INTO notes (owner_id, session_id, id, body)
-         SELECT ?, value ->> '$.sessionId', value ->> '$.id', value FROM json_each(?) WHERE true
-         ON CONFLICT (owner_id, session_id, id) DO UPDATE SET body = excluded.body`,
-        [ownerId, JSON.stringify(notes)]
     );
 }
 
@@ -69,20 +65,26 @@ export async function addRecorded(sql: Sql, ownerId: string, upload: SessionUplo
     await enqueue(sql, ownerId, upload.id, { kind: 'upload', body: upload });
 }
 
-export const acceptSessions = (sql: Sql, ownerId: string, sessions: Session[], playerName: string): Promise<void> =>
-    upsert(sql, ownerId, sessions, playerName, true);
+export async function acceptSessions(sql: Sql, ownerId: string, sessions: Session[], playerName: string): Promise<void> {
+    if (!sessions.length) return;
+    await resendCorrections(sql, ownerId, sessions);
+    await upsert(sql, ownerId, sessions, playerName, true);
+}
 
 /** Takes in the server's reply to an upload or an edit. It is null when the recorder may no longer read the session. */
 export async function acceptReply(sql: Sql, ownerId: string, id: string, reply: Session | null): Promise<void> {
     const local = await findSession(sql, ownerId, id);
     if (!local) return;
     if (reply) await acceptSessions(sql, ownerId, [reply], local.playerName);
+    else await sql.runAsync("DELETE FROM outbox WHERE owner_id = ? AND session_id = ? AND kind = 'note'", [ownerId, id]);
     const stillEdited = (await queuedEdits(sql, ownerId, id)).length > 0;
     await sql.runAsync('UPDATE sessions SET stored = 1, edited = CASE WHEN ? THEN edited END WHERE owner_id = ? AND id = ?', [
         Number(stillEdited),
         ownerId,
         id,
     ]);
+    // The events may be at the reply's revision and still show this edit, which another phone has since undone.
+    await sql.runAsync('UPDATE session_details SET revision = 0 WHERE owner_id = ? AND session_id = ?', [ownerId, id]);
 }
 
 export async function acceptDetail(sql: Sql, ownerId: string, detail: SessionWithEvents, notes: CoachNote[]): Promise<void> {
@@ -96,21 +98,7 @@ export async function acceptDetail(sql: Sql, ownerId: string, detail: SessionWit
     await acceptSessions(sql, ownerId, [session], local.playerName);
     const edits = await queuedEdits(sql, ownerId, session.id);
     await putEvents(sql, ownerId, session.id, session.revision, edits.reduce(withStatuses, events));
-    await sql.runAsync(
-        `DELETE FROM notes WHERE owner_id = ? AND session_id = ? AND id NOT IN (
-            SELECT body ->> '$.id' FROM outbox WHERE owner_id = notes.owner_id AND session_id = notes.session_id AND kind = 'note')`,
-        [ownerId, session.id]
-    );
-    await putNotes(sql, ownerId, notes);
-}
-
-export async function acceptNote(sql: Sql, ownerId: string, note: CoachNote): Promise<void> {
-    if (await findSession(sql, ownerId, note.sessionId)) await putNotes(sql, ownerId, [note]);
-}
-
-export async function addNote(sql: Sql, ownerId: string, note: CoachNote): Promise<void> {
-    await putNotes(sql, ownerId, [note]);
-    await enqueue(sql, ownerId, note.sessionId, { kind: 'note', body: { id: note.id, text: note.text } });
+    await acceptNotes(sql, ownerId, session.id, notes);
 }
 
 export async function editSession(sql: Sql, ownerId: string, id: string, edit: SessionEdit): Promise<void> {
@@ -132,11 +120,4 @@ export async function editSession(sql: Sql, ownerId: string, id: string, edit: S
     edited.missedDeliveries = edit.missedDeliveries ?? edited.missedDeliveries;
     await sql.runAsync('UPDATE sessions SET edited = ? WHERE owner_id = ? AND id = ?', [JSON.stringify(edited), ownerId, id]);
     await enqueue(sql, ownerId, id, { kind: 'edit', body: edit });
-}
-
-export async function markNotesRead(sql: Sql, ownerId: string, id: string): Promise<void> {
-    await sql.runAsync("UPDATE sessions SET notes_read_at = summary ->> '$.lastCoachNoteAt' WHERE owner_id = ? AND id = ?", [
-        ownerId,
-        id,
-    ]);
 }

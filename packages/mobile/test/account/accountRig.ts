@@ -5,6 +5,7 @@ import { AccountService } from '../../src/services/account/accountService';
 import type { KeyValueStore } from '../../src/services/account/accountStorage';
 import { createSend } from '../../src/services/api/http';
 import type { UserApi } from '../../src/services/api/types';
+import { NO_TIMERS } from '../sync/phone';
 
 interface Reply {
     status: number;
@@ -121,6 +122,7 @@ export class AccountRig {
             }),
             secrets: this.secrets,
             cache: this.cache,
+            clock: NO_TIMERS,
             data: {
                 open: async (_profile, api) => void (this.api = api),
                 close: async (_userId, keep) => void this.closes.push(keep),

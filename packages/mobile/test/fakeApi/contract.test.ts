@@ -1,13 +1,15 @@
-import type { Role, Tokens } from '@cricket/shared/contract';
+import { randomUUID } from 'node:crypto';
+import type { Role, SessionUpload, Tokens } from '@cricket/shared/contract';
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { issueResetCode } from '../../../api/src/services/passwordReset.service';
 import { newEmail, PASSWORD, profileFor, startTestServer, type TestServer } from '../../../api/test/support/server';
 import { anUpload } from '../../../api/test/support/uploads';
-import { ApiError } from '../../src/services/api/apiError';
 import { createAuthApi } from '../../src/services/api/authApi';
 import { createSend, type Send } from '../../src/services/api/http';
 import type { AuthApi, UserApi } from '../../src/services/api/types';
 import { createUserApi } from '../../src/services/api/userApi';
+import { chunk } from '../sync/chunks';
+import { shot } from '../sync/recordings';
 import { FakeApi } from './fakeApi';
 
 interface Backend {
@@ -29,6 +31,24 @@ const real: Backend = {
         createUserApi((request) => send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } })),
     issueResetCode: (email) => issueResetCode(server.context, email),
 };
+
+function upload(daysAgo = 1, playerId?: string): SessionUpload {
+    const startedAt = new Date(Date.now() - daysAgo * 86_400_000).toISOString();
+    return {
+        id: randomUUID(),
+        playerId,
+        type: 'bowling',
+        label: 'Nets',
+        startedAt,
+        endedAt: startedAt,
+        utcOffsetMin: 0,
+        durationSec: 0,
+        sensorMounts: ['bat'],
+        signalLoss: [],
+        missedDeliveries: 0,
+        events: [shot(0, 40), shot(1, 60)],
+    };
+}
 
 const refused = (request: Promise<unknown>, code: string, status: number) =>
     expect(request).rejects.toMatchObject({ name: 'ApiError', code, details: { status } });
@@ -124,20 +144,76 @@ describe.each<[string, Backend]>([
         await again.profile.save(profileFor('player'));
         expect((await again.sessions.list({})).items).toEqual([]);
     });
-});
 
-test("the fake's switches delay a request, fail it, or lose only its reply", async () => {
-    const fake = new FakeApi();
-    const { sessions } = fake.as(await fake.auth.signUp({ email: newEmail(), password: PASSWORD, role: 'player' }));
-    const [failed, unanswered] = [anUpload(), anUpload()];
+    test('applies a repeated upload, edit, note and chunk once', async () => {
+        const { sessions, notes } = (await join('player')).api;
+        const body = upload();
+        const edit = { editId: randomUUID(), label: 'First', eventStatus: { [body.events[1].id]: 'setAside' as const } };
+        const note = { id: randomUUID(), text: 'Follow through' };
+        const address = { id: body.id, sensorId: 'bat', seq: 0 };
+        for (const repeat of [false, true]) {
+            await sessions.upload(body);
+            await sessions.edit(body.id, edit);
+            await notes.add(body.id, note);
+            await sessions.uploadChunk(address, chunk('bat', 0).bytes);
+            if (!repeat) await sessions.edit(body.id, { label: 'Second' });
+        }
+        expect(await sessions.get(body.id)).toMatchObject({ label: 'Second', eventCount: 1, bestPeakSpeedKmh: 40 });
+        expect(await notes.list(body.id)).toMatchObject([note]);
+        await refused(sessions.uploadChunk(address, chunk('bat', 0, 5).bytes), 'chunk_differs', 409);
+    });
 
-    fake.failure = new ApiError('internal', 'Something went wrong.', { status: 500 });
-    await refused(sessions.upload(failed), 'internal', 500);
-    Object.assign(fake, { failure: null, losesReplies: true });
-    await expect(sessions.upload(unanswered)).rejects.toMatchObject({ code: 'unreachable' });
+    test('lists newest first, then only what changed', async () => {
+        const { sessions } = (await join('player')).api;
+        const [newest, middle, oldest] = [upload(1), upload(2), upload(3)];
+        for (const body of [middle, newest, oldest]) await sessions.upload(body);
+        const first = await sessions.list({ limit: 2 });
+        expect(first).toMatchObject({ items: [{ id: newest.id }, { id: middle.id }], hasMore: true });
+        const second = await sessions.list({ cursor: first.cursor, limit: 2 });
+        expect(second).toMatchObject({ items: [{ id: oldest.id }], hasMore: false });
 
-    Object.assign(fake, { losesReplies: false, latencyMs: 50 });
-    const start = performance.now();
-    expect((await sessions.list({})).items).toMatchObject([{ id: unanswered.id }]);
-    expect(performance.now() - start).toBeGreaterThan(40);
+        await sessions.edit(middle.id, { label: 'Changed' });
+        await sessions.remove(oldest.id);
+        expect(await sessions.list({ cursor: second.cursor })).toMatchObject({
+            items: [{ id: middle.id }],
+            deletedIds: [oldest.id],
+        });
+        expect(await sessions.list({})).toMatchObject({ items: [{}, {}], deletedIds: [oldest.id] });
+        await refused(sessions.upload(oldest), 'deleted', 410);
+    });
+
+    test('shows a player to a coach only while they are linked', async () => {
+        const [player, { api: coach }] = [await join('player'), await join('coach')];
+        const body = upload(1, player.profile.id);
+        const code = player.profile.inviteCode ?? '';
+        await refused(coach.sessions.upload(body), 'link_inactive', 403);
+        const { link } = await coach.links.create(code);
+        expect(await coach.links.create(code)).toMatchObject({ alreadyLinked: true });
+        expect(await coach.sessions.upload(body)).toMatchObject({
+            playerId: player.profile.id,
+            recordedByName: profileFor('coach').displayName,
+        });
+        expect(await coach.links.players()).toMatchObject([{ linkId: link.id, deliveriesLast7Days: 2, hasSessionsByCaller: true }]);
+        await refused(coach.sessions.remove(body.id), 'forbidden', 403);
+
+        await player.api.links.revoke(link.id);
+        expect(await coach.sessions.upload(body)).toBeNull();
+        await refused(coach.sessions.get(body.id), 'not_found', 404);
+        await refused(coach.links.create(code), 'unknown_code', 404);
+    });
+
+    test('keeps the read mark, and prefers a new correction to one that is sent again', async () => {
+        const { sessions } = (await join()).api;
+        const body = upload();
+        const earlier = new Date(Date.now() - 60_000).toISOString();
+        await sessions.upload(body);
+        await sessions.edit(body.id, { label: 'New', notesReadAt: earlier });
+        expect(await sessions.edit(body.id, { label: 'Old', missedDeliveries: 3, madeAt: earlier })).toMatchObject({
+            label: 'New',
+            missedDeliveries: 3,
+            notesReadAt: earlier,
+            corrections: { label: { value: 'New' }, missedDeliveries: { value: 3, at: earlier } },
+        });
+        await refused(sessions.edit(body.id, { missedDeliveries: -1 }), 'invalid', 400);
+    });
 });

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
-    ERROR_STATUS,
-    type ErrorCode,
-    LIMITS,
     passwordChangeSchema,
     profileSchema,
     resetConfirmSchema,
@@ -13,9 +10,10 @@ import {
 } from '@cricket/shared/contract';
 import { ApiError } from '../../src/services/api/apiError';
 import type { AuthApi, UserApi } from '../../src/services/api/types';
-import { FakeServer } from '../sync/fakeServer';
+import { FakeTraining, newCode } from './fakeTraining';
+import { parse, refuse } from './refusals';
 
-type Account = ReturnType<FakeServer['signUp']> & { password: string; hasProfile: boolean; resetCode?: string };
+type Account = ReturnType<FakeTraining['join']> & { password: string; hasProfile: boolean; resetCode?: string };
 
 interface SignIn {
     email: string;
@@ -23,28 +21,14 @@ interface SignIn {
     state: 'active' | 'signed_out' | 'account_deleted';
 }
 
-function refuse(code: ErrorCode): never {
-    throw new ApiError(code, code, { status: ERROR_STATUS[code] });
-}
-
-function parse<T>(schema: { validateSync(input: unknown): T }, input: unknown): T {
-    try {
-        return schema.validateSync(input);
-    } catch {
-        return refuse('invalid');
-    }
-}
-
-const newCode = () => randomUUID().slice(0, LIMITS.inviteCodeLength).toUpperCase();
-
-/** The whole API in memory: accounts here, and training data in `FakeServer`. Nothing expires and nothing is throttled. */
+/** The whole API in memory: contract.test.ts holds it to the real one. Nothing expires and nothing is throttled. */
 export class FakeApi {
     latencyMs = 0;
     /** While set, every request fails with it and changes nothing. */
     failure: ApiError | null = null;
     /** While set, requests take effect but their replies never arrive. */
     losesReplies = false;
-    private readonly data = new FakeServer();
+    private readonly data = new FakeTraining();
     private readonly accounts = new Map<string, Account>();
     private readonly byAccessToken = new Map<string, SignIn>();
     private readonly byRefreshToken = new Map<string, SignIn>();
@@ -53,7 +37,7 @@ export class FakeApi {
         signUp: async (details) => {
             const { email, password, role } = parse(signUpSchema, details);
             if (this.accounts.has(email)) refuse('email_taken');
-            const account = { ...this.data.signUp(role, ''), password, hasProfile: false };
+            const account = { ...this.data.join(role), password, hasProfile: false };
             this.accounts.set(email, account);
             return this.issueTokens({ email, account, state: 'active' });
         },

@@ -78,6 +78,7 @@ export class RunningApp {
             secrets: this.storeOver(handset.secrets),
             cache: this.storeOver(handset.cache),
             data: this.sync,
+            clock,
             onError,
         });
     }

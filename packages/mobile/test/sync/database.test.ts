@@ -50,7 +50,7 @@ describe('the database', () => {
         expect(steps.filter((step) => /SCAN|TEMP B-TREE/.test(step))).toEqual([]);
 
         steps.length = 0;
-        await Promise.all([countQueue(sql, 'a'), nextChange(sql, 'a', []), sendableChunks(sql, 'a', 60)]);
+        await Promise.all([countQueue(sql, 'a'), nextChange(sql, 'a', []), sendableChunks(sql, 'a', [], 60)]);
         const onSessions = steps.filter((step) => /^(SEARCH|SCAN) s /.test(step));
         expect(onSessions).toHaveLength(3);
         for (const step of onSessions) expect(step).toContain('owner_id=? AND id=?');

@@ -12,9 +12,9 @@ import { createAuthApi } from '../../src/services/api/authApi';
 import { createSend, type Send } from '../../src/services/api/http';
 import type { UserApi } from '../../src/services/api/types';
 import { createUserApi } from '../../src/services/api/userApi';
-import type { Clock } from '../../src/services/clock';
+import { type Clock, systemClock } from '../../src/services/clock';
 import { SyncService } from '../../src/services/sync/syncService';
-import { chunk } from './chunks';
+import { chunk, type TestChunk } from './chunks';
 import { detailsFor, progress, shot } from './recordings';
 import { asSql } from './sqlite';
 
@@ -49,6 +49,10 @@ export async function signUp(serverUrl: string, role: Role, displayName: string)
 /** Stands between a phone and the server. `route` is such as "POST /sessions", and `deliver` passes the request on. */
 export type Network = <T>(route: string, deliver: () => Promise<T>, request: AxiosRequestConfig) => Promise<T>;
 
+export const routeOf = ({ method = 'GET', url }: AxiosRequestConfig) => `${method.toUpperCase()} ${url}`;
+
+export const NO_TIMERS: Clock = { ...systemClock, after: () => () => undefined };
+
 export const noReply = () => new ApiError('unreachable', "Can't reach the server.");
 export const WORKING: Network = (_, deliver) => deliver();
 export const OFFLINE: Network = () => Promise.reject(noReply());
@@ -59,6 +63,21 @@ export async function until(condition: () => unknown): Promise<void> {
         if (Date.now() > deadline) throw new Error(`Timed out waiting for ${condition}`);
         await new Promise((resolve) => setTimeout(resolve, 5));
     }
+}
+
+/** Three shots, and a first chunk from each of two sensors. */
+export async function record(
+    store: SqliteRecordingStore,
+    ownerId: string,
+    overrides: Partial<RecordingDetails> = {},
+    chunks = [chunk('bat', 0), chunk('wrist', 0)]
+) {
+    const details = detailsFor(ownerId, overrides);
+    const events = [shot(0), shot(1), shot(2)];
+    await store.begin(details, progress);
+    await store.save(details.id, { progress, events, chunks });
+    await store.complete(details.id, 20_000);
+    return { id: details.id, events, chunks };
 }
 
 /** The app's real database and sync service. Retry timers never fire here: a test says when to try again. */
@@ -73,9 +92,8 @@ export class Phone {
     private user: User | null = null;
 
     constructor() {
-        const clock: Clock = { now: Date.now, monotonic: () => performance.now(), after: () => () => undefined };
         const onError = (error: unknown) => void this.errors.push(error);
-        this.sync = new SyncService({ database: this.database, clock, newId: randomUUID, random: Math.random, onError });
+        this.sync = new SyncService({ database: this.database, clock: NO_TIMERS, newId: randomUUID, random: Math.random, onError });
     }
 
     get ownerId(): string {
@@ -86,7 +104,7 @@ export class Phone {
     async signIn(user: User): Promise<this> {
         this.user = user;
         const send: Send = (request) => {
-            const route = `${(request.method ?? 'GET').toUpperCase()} ${request.url}`;
+            const route = routeOf(request);
             this.routes.push(route);
             return this.network(route, () => user.send(request), request);
         };
@@ -94,14 +112,8 @@ export class Phone {
         return this;
     }
 
-    /** Three shots, and a first chunk from each of two sensors. */
-    async record(overrides: Partial<RecordingDetails> = {}, chunks = [chunk('bat', 0), chunk('wrist', 0)]) {
-        const details = detailsFor(this.ownerId, overrides);
-        const events = [shot(0), shot(1), shot(2)];
-        await this.store.begin(details, progress);
-        await this.store.save(details.id, { progress, events, chunks });
-        await this.store.complete(details.id, 20_000);
-        return { id: details.id, events, chunks };
+    record(overrides?: Partial<RecordingDetails>, chunks?: TestChunk[]) {
+        return record(this.store, this.ownerId, overrides, chunks);
     }
 
     /** Mends the network and syncs until only refused sessions are left. */

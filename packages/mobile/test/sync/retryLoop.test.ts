@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { ApiError } from '../../src/services/api/apiError';
-import { RetryLoop } from '../../src/services/sync/retryLoop';
+import { RetryLoop } from '../../src/services/retryLoop';
 
 function failingLoop(error: Error) {
     const seen = { runs: 0, delays: [] as number[], fire: () => {} };

@@ -9,22 +9,26 @@ import type {
     UserProfile,
 } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
-import { ApiError, hasCode } from '../api/apiError';
+import { ApiError } from '../api/apiError';
 import { createAuthApi } from '../api/authApi';
 import type { Send } from '../api/http';
 import type { AuthApi, UserApi } from '../api/types';
 import { createUserApi } from '../api/userApi';
+import type { Clock } from '../clock';
 import { ObservableValue } from '../observable';
 import type { AccountData, Keep } from './accountData';
 import type { AccountState } from './accountState';
 import { type KeyValueStore, type SavedAccount, StoredValue, type TokenPair } from './accountStorage';
 import { Authorization, type EndReason } from './authorization';
+import { PendingSignOuts } from './pendingSignOuts';
+import { fetchProfile, ProfileSync } from './profileSync';
 
 export interface AccountDependencies {
     send: Send;
     secrets: KeyValueStore;
     cache: KeyValueStore;
     data: AccountData;
+    clock: Clock;
     /** Hears of failures that no caller is waiting for. */
     onError(error: unknown): void;
 }
@@ -33,14 +37,12 @@ interface SignedIn {
     saved: SavedAccount;
     authorization: Authorization;
     api: UserApi;
+    profile: ProfileSync;
 }
 
 const KEEP: Record<EndReason, Keep> = { expired: 'everything', deleted: 'nothing' };
 
-const fetchProfile = (api: UserApi) =>
-    api.profile.get().catch((error: unknown) => (hasCode(error, 'profile_missing') ? null : Promise.reject(error)));
-
-/** Who is signed in on this phone, and their profile. */
+/** Who is signed in on this phone. */
 export class AccountService {
     readonly state = new ObservableValue<AccountState>({ phase: 'restoring' });
 
@@ -49,12 +51,14 @@ export class AccountService {
     private readonly storedAccount: StoredValue<SavedAccount>;
     /** Orders changes to the phone's storage. Never held across a request. */
     private readonly storage = new Mutex();
-    /** Orders profile requests, so that a slow read cannot undo a later save. */
-    private readonly profileRequests = new Mutex();
+    /** One sign-in completes or fails before the next begins. */
+    private readonly entering = new Mutex();
+    private readonly signOuts: PendingSignOuts;
     private current: SignedIn | null = null;
 
     constructor(private readonly deps: AccountDependencies) {
         this.auth = createAuthApi(deps.send);
+        this.signOuts = new PendingSignOuts(this.auth, deps);
         this.storedTokens = new StoredValue(deps.secrets, 'account.tokens');
         this.storedAccount = new StoredValue(deps.cache, 'account.saved');
     }
@@ -64,7 +68,9 @@ export class AccountService {
         try {
             const saved = await this.storedAccount.read();
             if (saved) return await this.update(this.begin(saved), (same) => same);
-            // The iOS keychain outlives an uninstall.
+            // Tokens without an account are left by a kill during sign-in, or on iOS by an uninstall.
+            const left = await this.storedTokens.read();
+            if (left) await this.signOuts.add(left.refreshToken);
             await this.storedTokens.clear();
         } catch (error) {
             this.deps.onError(error);
@@ -92,30 +98,31 @@ export class AccountService {
         await this.signedIn().api.account.changePassword(change);
     }
 
-    saveProfile(input: ProfileInput): Promise<void> {
-        return this.requestProfile((api) => api.profile.save(input));
+    async saveProfile(input: ProfileInput): Promise<void> {
+        await this.signedIn().profile.save(input);
     }
 
-    renewInviteCode(): Promise<void> {
-        return this.requestProfile((api) => api.profile.renewInviteCode());
+    async renewInviteCode(): Promise<void> {
+        await this.signedIn().profile.renewInviteCode();
     }
 
     /** Takes effect at once, with or without a network. */
     async setUnits(units: Units): Promise<void> {
-        await this.update(this.signedIn(), (saved) => ({ ...saved, unsentUnits: units }));
+        await this.signedIn().profile.chooseUnits(units);
         void this.syncProfile();
     }
 
-    /** Takes up changes made on other phones and sends a waiting choice of units. Never rejects. */
+    /** Never rejects. */
     async syncProfile(): Promise<void> {
-        if (!this.current || this.state.get().phase === 'signedOut') return;
-        await this.requestProfile(async (api, signedIn) => {
-            const profile = await fetchProfile(api);
-            const units = signedIn.saved.unsentUnits;
-            return profile && units && units !== profile.units ? api.profile.save({ ...profile, units }) : profile;
-        }).catch((error: unknown) => {
+        if (this.state.get().phase === 'signedOut') return;
+        await this.current?.profile.sync().catch((error: unknown) => {
             if (!(error instanceof ApiError)) this.deps.onError(error);
         });
+    }
+
+    /** For when the network may be back. Never rejects. */
+    async catchUp(): Promise<void> {
+        await Promise.all([this.signOuts.send(), this.syncProfile()]);
     }
 
     async countUnsynced(): Promise<number> {
@@ -123,12 +130,7 @@ export class AccountService {
     }
 
     async signOut(): Promise<void> {
-        const signedIn = this.current;
-        if (!signedIn) return;
-        const refreshToken = await signedIn.authorization.surrender();
-        // Offline the server is not told, and the token, which no longer exists on the phone, lapses there.
-        if (refreshToken) this.auth.signOut(refreshToken).catch(() => undefined);
-        await this.leave(signedIn, 'unsynced', null);
+        if (this.current) await this.giveUp(this.current, 'unsynced');
     }
 
     async deleteAccount(): Promise<void> {
@@ -154,33 +156,29 @@ export class AccountService {
             { send, auth: this.auth, storedTokens: this.storedTokens, onRefused, onError },
             tokens
         );
-        const signedIn: SignedIn = { saved, authorization, api: createUserApi(authorization.send) };
-        this.current?.authorization.end();
+        const api = createUserApi(authorization.send);
+        const profile = new ProfileSync(api, { get: () => signedIn.saved, update: (change) => this.update(signedIn, change) });
+        const signedIn: SignedIn = { saved, authorization, api, profile };
         return (this.current = signedIn);
     }
 
-    private async enter(email: string, tokens: Tokens, loadProfile: (api: UserApi) => Promise<UserProfile | null>) {
+    private enter(email: string, tokens: Tokens, loadProfile: (api: UserApi) => Promise<UserProfile | null>): Promise<void> {
         const { userId, role, ...pair } = tokens;
-        await this.storage.runExclusive(async () => {
-            // Cleared first, so that a kill in between never pairs these tokens with another account.
-            await this.storedAccount.clear();
-            await this.storedTokens.write(pair);
-        });
-        const signedIn = this.begin({ userId, email, role, profile: null }, pair);
-        const profile = await loadProfile(signedIn.api);
-        await this.update(signedIn, (saved) => ({ ...saved, profile }));
-    }
-
-    private async requestProfile(request: (api: UserApi, signedIn: SignedIn) => Promise<UserProfile | null>): Promise<void> {
-        const signedIn = this.signedIn();
-        await this.profileRequests.runExclusive(async () => {
-            const profile = await request(signedIn.api, signedIn);
-            if (!profile) return;
-            await this.update(signedIn, (saved) => ({
-                ...saved,
-                profile,
-                unsentUnits: saved.unsentUnits === profile.units ? undefined : saved.unsentUnits,
-            }));
+        return this.entering.runExclusive(async () => {
+            if (this.current) await this.giveUp(this.current, 'everything');
+            const signedIn = this.begin({ userId, email, role, profile: null }, pair);
+            try {
+                await this.storage.runExclusive(async () => {
+                    // Cleared first, so that a kill in between never pairs these tokens with another account.
+                    await this.storedAccount.clear();
+                    await this.storedTokens.write(pair);
+                });
+                const profile = await loadProfile(signedIn.api);
+                await this.update(signedIn, (saved) => ({ ...saved, profile }));
+            } catch (error) {
+                await this.giveUp(signedIn, 'everything');
+                throw error;
+            }
         });
     }
 
@@ -194,7 +192,7 @@ export class AccountService {
             const { userId, email, role, unsentUnits } = saved;
             if (!saved.profile) return this.publish({ phase: 'needsProfile', userId, email, role });
             const profile = { ...saved.profile, units: unsentUnits ?? saved.profile.units };
-            if (this.state.get().phase !== 'ready') await this.deps.data.open(profile, signedIn.api);
+            await this.deps.data.open(profile, signedIn.api);
             this.publish({ phase: 'ready', userId, email, profile });
         });
     }
@@ -204,16 +202,25 @@ export class AccountService {
         if (JSON.stringify(state) !== JSON.stringify(this.state.get())) this.state.set(state);
     }
 
+    private async giveUp(signedIn: SignedIn, keep: Keep): Promise<void> {
+        const refreshToken = await signedIn.authorization.surrender();
+        if (refreshToken) await this.signOuts.add(refreshToken);
+        await this.leave(signedIn, keep, null);
+    }
+
     private leave(signedIn: SignedIn, keep: Keep, reason: EndReason | null): Promise<void> {
+        const { userId } = signedIn.saved;
         signedIn.authorization.end();
         return this.storage.runExclusive(async () => {
             if (this.current !== signedIn) return;
             this.current = null;
             // The tokens go last: if the app dies here, they bring it back to the same verdict.
-            await this.deps.data.close(signedIn.saved.userId, keep).catch(this.deps.onError);
+            await this.deps.data.close(userId, keep).catch(this.deps.onError);
             await this.storedAccount.clear().catch(this.deps.onError);
             await this.storedTokens.clear().catch(this.deps.onError);
-            this.state.set({ phase: 'signedOut', reason });
+            this.publish(
+                reason === 'deleted' ? { phase: 'signedOut', reason, deletedUserId: userId } : { phase: 'signedOut', reason }
+            );
         });
     }
 }

@@ -1,4 +1,5 @@
 import type { Role, Tokens, Units, UserProfile } from '@cricket/shared/contract';
+import { Mutex } from 'async-mutex';
 
 export interface KeyValueStore {
     getItem(key: string): Promise<string | null>;
@@ -20,13 +21,16 @@ export interface SavedAccount {
 
 /** One JSON value under one key. Unreadable JSON counts as absent, while a failing store rejects. */
 export class StoredValue<T> {
+    /** The stores promise no order, and a slow write of one account's tokens must not land after the next account's. */
+    private readonly order = new Mutex();
+
     constructor(
         private readonly store: KeyValueStore,
         private readonly key: string
     ) {}
 
     async read(): Promise<T | null> {
-        const json = await this.store.getItem(this.key);
+        const json = await this.order.runExclusive(() => this.store.getItem(this.key));
         try {
             return json ? (JSON.parse(json) as T) : null;
         } catch {
@@ -35,10 +39,10 @@ export class StoredValue<T> {
     }
 
     write(value: T): Promise<void> {
-        return this.store.setItem(this.key, JSON.stringify(value));
+        return this.order.runExclusive(() => this.store.setItem(this.key, JSON.stringify(value)));
     }
 
     clear(): Promise<void> {
-        return this.store.removeItem(this.key);
+        return this.order.runExclusive(() => this.store.removeItem(this.key));
     }
 }

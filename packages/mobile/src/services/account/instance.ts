@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSend } from '../api/http';
 import { serverUrl } from '../api/serverUrl';
+import { systemClock } from '../clock';
 import { crashReporter } from '../crash/instance';
 import { accountData } from '../sync/instance';
 import { AccountService } from './accountService';
@@ -11,5 +12,6 @@ export const account = new AccountService({
     secrets: secretStore,
     cache: AsyncStorage,
     data: accountData,
+    clock: systemClock,
     onError: (error) => crashReporter.record('account', error),
 });

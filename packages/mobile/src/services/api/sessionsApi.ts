@@ -2,7 +2,7 @@ import type { Session } from '@cricket/shared/contract';
 import { bodyOf, type Send } from './http';
 import type { UserApi } from './types';
 
-// A long session is megabytes of events, and grounds often have a weak signal.
+// A long session is megabytes of events and samples, and grounds often have a weak signal.
 const BULK_TIMEOUT_MS = 60_000;
 
 const pathOf = (sessionId: string) => `/sessions/${encodeURIComponent(sessionId)}`;
@@ -23,6 +23,7 @@ export const createSessionsApi = (send: Send): UserApi['sessions'] => ({
             // Copied, because axios sends the whole buffer behind a view.
             data: new Uint8Array(gzipped).buffer,
             headers: { 'Content-Type': 'application/gzip' },
+            timeout: BULK_TIMEOUT_MS,
         });
     },
 });

@@ -1,7 +1,8 @@
 import { LIMITS } from '@cricket/shared/contract';
-import { acceptPage, expireCursor, findCursor, type PulledPlayer } from '../../db/cursors';
+import { Semaphore } from 'async-mutex';
+import { acceptPage, findCursor, type PulledPlayer, restartListing } from '../../db/cursors';
 import { saveInsights } from '../../db/insights';
-import { type People, savePeople } from '../../db/people';
+import { type People, replacePeople, savePeople } from '../../db/people';
 import { dropSessions } from '../../db/removal';
 import { isDetailStale } from '../../db/sessionReads';
 import { acceptDetail } from '../../db/sessionWrites';
@@ -17,14 +18,16 @@ export async function allDone(jobs: Promise<unknown>[]): Promise<void> {
 }
 
 export async function pullAccount(scope: SyncScope): Promise<void> {
-    if (scope.profile.role === 'player') return allDone([pullSessions(scope, scope.profile), pullPeople(scope)]);
+    const { ownerId, profile, write } = scope;
+    // A coach's own list is empty, but it tells of a restore, which must be known before any player's data is dropped.
+    const fetching = fetchPeople(scope);
+    await allDone([pullSessions(scope, profile), fetching]);
+    const people = await fetching;
+    if (profile.role === 'player') return write(['links'], (sql) => savePeople(sql, ownerId, people));
 
-    const waiting = [...(await pullPeople(scope)).roster];
-    const worker = async () => {
-        for (let player = waiting.shift(); player; player = waiting.shift())
-            await pullSessions(scope, player).catch(ignoreEndedLink);
-    };
-    await allDone(Array.from({ length: PARALLEL_PLAYERS }, worker));
+    await write(['links', 'sessions', 'insights', 'queue'], (sql) => replacePeople(sql, ownerId, people));
+    const slots = new Semaphore(PARALLEL_PLAYERS);
+    await allDone(people.roster.map((player) => slots.runExclusive(() => pullSessions(scope, player).catch(ignoreEndedLink))));
 }
 
 /** The next roster will lack the player, and their data is dropped then. */
@@ -32,9 +35,8 @@ function ignoreEndedLink(error: unknown): void {
     if (!isRefusal(error) || error.code !== 'link_inactive') throw error;
 }
 
-export async function pullPeople({ api, ownerId, profile, write }: SyncScope): Promise<People> {
+export async function fetchPeople({ api, profile }: SyncScope): Promise<People> {
     const [links, roster] = await Promise.all([api.links.list(), profile.role === 'coach' ? api.links.players() : []]);
-    await write(['links', 'sessions', 'insights', 'queue'], (sql) => savePeople(sql, ownerId, { links, roster }));
     return { links, roster };
 }
 
@@ -44,6 +46,7 @@ async function pullSessions({ api, ownerId, read, write }: SyncScope, player: Pu
 
     let cursor = saved?.cursor;
     for (;;) {
+        if (!cursor) await write([], (sql) => restartListing(sql, ownerId, player.id));
         try {
             const page = await api.sessions.list({
                 playerId: player.id,
@@ -55,7 +58,6 @@ async function pullSessions({ api, ownerId, read, write }: SyncScope, player: Pu
             cursor = page.cursor;
         } catch (error) {
             if (!cursor || !isRefusal(error) || error.code !== 'cursor_expired') throw error;
-            await write([], (sql) => expireCursor(sql, ownerId, player.id));
             cursor = undefined;
         }
     }

@@ -1,22 +1,39 @@
 import type { ChunkAddress } from '@cricket/shared/contract';
+import { Semaphore } from 'async-mutex';
+import { markListingDue } from '../../db/cursors';
 import type { Sql } from '../../db/database';
-import { dequeue, markFailed, nextChange, type QueuedChange, readChunk, removeChunks, sendableChunks } from '../../db/outbox';
+import { acceptNote } from '../../db/notes';
+import { dequeue, markFailed, nextChange, type QueuedChange, readChunk, removeChunk, sendableChunks } from '../../db/outbox';
 import { dropSessions, undoDelete } from '../../db/removal';
-import { acceptNote, acceptReply } from '../../db/sessionWrites';
+import { awaitReturn, unconfirm } from '../../db/resend';
+import { acceptReply } from '../../db/sessionWrites';
 import { ApiError } from '../api/apiError';
 import { isRefusal, type SyncScope } from './syncScope';
 
-const PARALLEL_CHUNKS = 6;
-const CHUNK_BATCH = 60;
+/**
+ * Android sends five requests to a host at once, and browsers six. The spare chunks are gzipped and waiting when a
+ * connection frees, yet few enough that any other request gets its turn within one round trip.
+ */
+const PARALLEL_CHUNKS = 8;
+const CHUNKS_PER_READ = 1000;
+
+/** A session that makes the server itself fail must not hold up the others. */
+const breaksServer = (error: unknown): error is ApiError => error instanceof ApiError && error.details.status === 500;
+
+export interface PushListener {
+    /** The server's copy of a session is not what the phone last pulled. */
+    onPullNeeded(): void;
+    onRefused(reason: string): void;
+}
 
 /** Sends what the phone has queued. Every request can be repeated, so an entry is removed only after its reply. */
 export class Pusher {
     constructor(
         private readonly scope: SyncScope,
-        private readonly onRefused: (reason: string) => void
+        private readonly listener: PushListener
     ) {}
 
-    async sendChanges(onSent: () => void): Promise<void> {
+    async sendChanges(): Promise<void> {
         const { ownerId, read, write } = this.scope;
         const stuck = new Map<string, ApiError>();
         for (;;) {
@@ -27,14 +44,14 @@ export class Pusher {
                 await write(['sessions', 'queue'], async (sql) => {
                     await dequeue(sql, change.position);
                     await accept?.(sql);
+                    await markListingDue(sql, ownerId, change.sessionId);
                 });
-                onSent();
+                this.listener.onPullNeeded();
             } catch (error) {
-                // A session that makes the server itself fail must not hold up the others.
-                if (error instanceof ApiError && error.details.status === 500) stuck.set(change.sessionId, error);
+                if (breaksServer(error)) stuck.set(change.sessionId, error);
                 else if (!isRefusal(error)) throw error;
                 else if (change.kind === 'delete') await this.abandonDelete(change, error);
-                else await this.fail(change.sessionId, error);
+                else await this.fail(change.sessionId, error, change.kind === 'upload');
             }
         }
         if (stuck.size) throw [...stuck.values()][0];
@@ -42,34 +59,41 @@ export class Pusher {
 
     async sendChunks(isPaused: () => boolean): Promise<void> {
         const { ownerId, read, write } = this.scope;
+        const slots = new Semaphore(PARALLEL_CHUNKS);
+        const stuck = new Map<string, ApiError>();
         while (!isPaused()) {
-            const waiting = await read((sql) => sendableChunks(sql, ownerId, CHUNK_BATCH));
-            if (!waiting.length) return;
-            const sent: ChunkAddress[] = [];
-            const failures: { id: string; error: unknown }[] = [];
-            const worker = async () => {
-                for (let next = waiting.shift(); next && !failures.length && !isPaused(); next = waiting.shift()) {
-                    try {
-                        await this.sendChunk(next);
-                        sent.push(next);
-                    } catch (error) {
-                        failures.push({ id: next.id, error });
-                    }
+            const waiting = await read((sql) => sendableChunks(sql, ownerId, [...stuck.keys()], CHUNKS_PER_READ));
+            if (!waiting.length) break;
+            const failures = new Map<string, unknown>();
+            let anySent = false;
+            let cutOff = false;
+            const attempt = async (address: ChunkAddress) => {
+                if (cutOff || failures.has(address.id) || isPaused()) return;
+                try {
+                    await this.sendChunk(address);
+                    anySent = true;
+                } catch (error) {
+                    failures.set(address.id, error);
+                    cutOff ||= !isRefusal(error) && !breaksServer(error);
                 }
             };
-            await Promise.all(Array.from({ length: PARALLEL_CHUNKS }, worker));
-            if (sent.length) await write(['sessions', 'queue'], (sql) => removeChunks(sql, ownerId, sent));
-            if (!failures.length) continue;
-            const [{ id, error }] = failures;
-            if (!isRefusal(error)) throw error;
-            await this.fail(id, error);
+            await Promise.all(waiting.map((address) => slots.runExclusive(() => attempt(address))));
+            // The screens read again once, rather than after every chunk.
+            if (anySent) await write(['sessions', 'queue'], async () => undefined);
+            for (const [id, error] of failures) {
+                if (breaksServer(error)) stuck.set(id, error);
+                else if (isRefusal(error)) await this.fail(id, error);
+                else throw error;
+            }
         }
+        if (stuck.size) throw [...stuck.values()][0];
     }
 
     private async sendChunk(address: ChunkAddress): Promise<void> {
-        const { api, ownerId, read } = this.scope;
+        const { api, ownerId, read, write } = this.scope;
         const bytes = await read((sql) => readChunk(sql, ownerId, address));
         if (bytes) await api.sessions.uploadChunk(address, bytes);
+        await write([], (sql) => removeChunk(sql, ownerId, address));
     }
 
     /** Returns the step that stores the reply. */
@@ -90,12 +114,20 @@ export class Pusher {
         return (sql) => acceptReply(sql, ownerId, sessionId, reply);
     }
 
-    private async fail(sessionId: string, error: ApiError): Promise<void> {
+    private async fail(sessionId: string, error: ApiError, isUpload = false): Promise<void> {
         const { ownerId, write } = this.scope;
         if (error.code === 'deleted') {
             await write(['sessions', 'insights', 'queue'], (sql) => dropSessions(sql, ownerId, [sessionId]));
+        } else if (error.code === 'not_found' && !isUpload) {
+            // The server was restored without it, or a coach's link has ended. The pull finds out which.
+            await write(['sessions', 'queue'], async (sql) => {
+                await unconfirm(sql, ownerId, { id: sessionId });
+                await awaitReturn(sql, ownerId, sessionId);
+                await markListingDue(sql, ownerId, sessionId);
+            });
+            this.listener.onPullNeeded();
         } else if (await write(['sessions', 'queue'], (sql) => markFailed(sql, ownerId, sessionId, error.message))) {
-            this.onRefused(error.message);
+            this.listener.onRefused(error.message);
         }
     }
 
@@ -105,6 +137,6 @@ export class Pusher {
             await dequeue(sql, change.position);
             if (!isGone) await undoDelete(sql, this.scope.ownerId, change.sessionId);
         });
-        if (!isGone) this.onRefused(error.message);
+        if (!isGone) this.listener.onRefused(error.message);
     }
 }

@@ -1,10 +1,11 @@
 import type { Topic } from '../../db/database';
 import { countQueue } from '../../db/outbox';
+import { hasPulled } from '../../db/people';
 import { ApiError } from '../api/apiError';
 import type { Clock } from '../clock';
+import { RetryLoop } from '../retryLoop';
 import { allDone, pullAccount, pullDetail, pullInsights } from './pull';
 import { Pusher } from './push';
-import { RetryLoop } from './retryLoop';
 import type { SyncScope } from './syncScope';
 import type { SyncStatus } from './syncStatus';
 
@@ -18,7 +19,7 @@ export interface EngineHost {
     isOnline(): boolean;
     isRecording(): boolean;
     /** The sessions, and the players' insights, that a screen is showing. */
-    watched: Record<'sessions' | 'insights', ReadonlySet<string>>;
+    watched: Record<'sessions' | 'insights', readonly string[]>;
     report(change: Partial<SyncStatus>): void;
 }
 
@@ -32,18 +33,21 @@ export class SyncEngine {
     private readonly counts: RetryLoop;
     private sending = 0;
     private stopped = false;
+    private hasListed = false;
 
     constructor(
         readonly scope: SyncScope,
         private readonly host: EngineHost
     ) {
-        const pusher = new Pusher(scope, (reason) => this.tell(`A session didn't sync. ${reason}`));
-        // A change moves the session's revision and the roster's figures, so a pull follows it.
-        this.changes = this.sendingLoop(() => pusher.sendChanges(() => this.pull.nudge()));
+        const pusher = new Pusher(scope, {
+            onPullNeeded: () => this.pull.nudge(),
+            onRefused: (reason) => this.tell(`A session didn't sync. ${reason}`),
+        });
+        this.changes = this.sendingLoop(() => pusher.sendChanges());
         this.chunks = this.sendingLoop(() => pusher.sendChunks(host.isRecording));
-        this.pull = this.loop(() => pullAccount(scope));
-        this.details = this.loop(() => allDone([...host.watched.sessions].map((id) => pullDetail(scope, id))));
-        this.insights = this.loop(() => allDone([...host.watched.insights].map((id) => pullInsights(scope, id))));
+        this.pull = this.loop(() => this.pullAndReport());
+        this.details = this.loop(() => allDone([...new Set(host.watched.sessions)].map((id) => pullDetail(scope, id))));
+        this.insights = this.loop(() => allDone([...new Set(host.watched.insights)].map((id) => pullInsights(scope, id))));
         this.counts = this.loop(async () => {
             const counts = await scope.read((sql) => countQueue(sql, scope.ownerId));
             this.report(counts.pending ? counts : { ...counts, failure: null });
@@ -66,6 +70,18 @@ export class SyncEngine {
         this.stopped = true;
         this.scope.end();
         for (const loop of [this.changes, this.chunks, this.pull, this.details, this.insights, this.counts]) loop.stop();
+    }
+
+    private async pullAndReport(): Promise<void> {
+        const { ownerId, read } = this.scope;
+        this.hasListed ||= await read((sql) => hasPulled(sql, ownerId));
+        if (this.hasListed) this.report({ firstPull: 'done' });
+        try {
+            await pullAccount(this.scope);
+            this.hasListed = true;
+        } finally {
+            this.report({ firstPull: this.hasListed ? 'done' : 'failed' });
+        }
     }
 
     private sendingLoop(send: () => Promise<void>): RetryLoop {

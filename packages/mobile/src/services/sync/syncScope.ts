@@ -11,7 +11,7 @@ export class SyncScope {
     private ended = false;
 
     constructor(
-        readonly profile: UserProfile,
+        public profile: UserProfile,
         readonly api: DataApi,
         private readonly database: Database
     ) {

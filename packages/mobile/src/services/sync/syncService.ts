@@ -1,17 +1,14 @@
-import { type Insight, noteSchema, type SessionEdit, sessionEditSchema, type UserProfile } from '@cricket/shared/contract';
-import type { Database, Sql, Topic } from '../../db/database';
-import { saveInsights } from '../../db/insights';
+import type { Insight, SessionEdit, UserProfile } from '@cricket/shared/contract';
+import type { Database, Sql } from '../../db/database';
+import { markNotesRead, renameAuthor } from '../../db/notes';
 import { clearFailures, countQueue } from '../../db/outbox';
-import { removeLink } from '../../db/people';
-import { deleteEverywhere, dropAccount, dropSessions, dropSynced } from '../../db/removal';
-import { findSession } from '../../db/sessionReads';
-import type { LocalSession } from '../../db/sessionTypes';
-import { addNote, editSession, markNotesRead } from '../../db/sessionWrites';
+import { dropAccount, dropSynced } from '../../db/removal';
 import type { AccountData, Keep } from '../account/accountData';
 import { ApiError } from '../api/apiError';
 import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
-import { pullPeople } from './pull';
+import { linkPlayer, requestInsights, revokeLink } from './onlineRequests';
+import { queueDelete, queueEdit, queueNote } from './sessionChanges';
 import { SyncEngine } from './syncEngine';
 import { type DataApi, SyncScope } from './syncScope';
 import { IDLE_STATUS, type SyncStatus } from './syncStatus';
@@ -31,13 +28,15 @@ export class SyncService implements AccountData {
     readonly ownerId = new ObservableValue<string | null>(null);
     private engine: SyncEngine | null = null;
     private recording = false;
-    private readonly watched = { sessions: new Set<string>(), insights: new Set<string>() };
+    /** Lists rather than sets, because one screen can start watching an id before the last has stopped. */
+    private readonly watched: Record<'sessions' | 'insights', string[]> = { sessions: [], insights: [] };
 
     constructor(private readonly deps: SyncDependencies) {
         deps.database.onChange((topics) => this.engine?.databaseChanged(topics));
     }
 
     async open(profile: UserProfile, api: DataApi): Promise<void> {
+        if (this.engine?.scope.api === api) return this.updateProfile(this.engine.scope, profile);
         this.stop();
         this.engine = new SyncEngine(new SyncScope(profile, api, this.deps.database), {
             ...this.deps,
@@ -70,9 +69,9 @@ export class SyncService implements AccountData {
 
     /** Keeps a session's events and notes, or a player's insights, up to date while a screen shows them. */
     watch(kind: 'sessions' | 'insights', id: string): Unsubscribe {
-        this.watched[kind].add(id);
+        this.watched[kind].push(id);
         void (kind === 'sessions' ? this.engine?.details : this.engine?.insights)?.run();
-        return () => void this.watched[kind].delete(id);
+        return () => void this.watched[kind].splice(this.watched[kind].indexOf(id), 1);
     }
 
     setOnline(online: boolean): void {
@@ -100,71 +99,39 @@ export class SyncService implements AccountData {
     }
 
     async addNote(sessionId: string, text: string): Promise<void> {
-        const input = noteSchema.validateSync({ id: this.deps.newId(), text });
-        const { id: authorId, displayName } = this.current().scope.profile;
         const createdAt = new Date(this.deps.clock.now()).toISOString();
-        await this.change(sessionId, [], (sql) =>
-            addNote(sql, authorId, { ...input, sessionId, authorId, displayName, createdAt })
-        );
+        await queueNote(this.current().scope, { id: this.deps.newId(), sessionId, text, createdAt });
     }
 
     async editSession(sessionId: string, edit: SessionEdit): Promise<void> {
-        const body = sessionEditSchema.validateSync({ ...edit, editId: this.deps.newId() });
-        await this.change(sessionId, [], async (sql, ownerId, session) => {
-            if (session.playerId !== ownerId) throw new Error('Only the player can change this session.');
-            await editSession(sql, ownerId, sessionId, body);
-        });
+        await queueEdit(this.current().scope, sessionId, { ...edit, editId: this.deps.newId() });
     }
 
-    /** A coach can delete only a recording that never reached the player, and only from this phone. */
-    deleteSession(sessionId: string): Promise<void> {
-        return this.change(sessionId, ['insights'], async (sql, ownerId, session) => {
-            if (session.playerId === ownerId) return deleteEverywhere(sql, ownerId, sessionId);
-            if (session.stored) throw new Error('Only the player can delete this session.');
-            await dropSessions(sql, ownerId, [sessionId]);
-        });
+    async deleteSession(sessionId: string): Promise<void> {
+        await queueDelete(this.current().scope, sessionId);
     }
 
     async markNotesRead(sessionId: string): Promise<void> {
-        const scope = this.engine?.scope;
-        await scope?.write(['sessions'], (sql) => markNotesRead(sql, scope.ownerId, sessionId));
+        const { ownerId, write } = this.current().scope;
+        await write(['sessions', 'queue'], (sql) => markNotesRead(sql, ownerId, sessionId));
     }
 
     async requestInsights(sessionId: string): Promise<Insight[]> {
-        const { scope, changes } = this.current();
-        // The model should see the session's corrections too.
-        await changes.run();
-        const session = await scope.read((sql) => findSession(sql, scope.ownerId, sessionId));
-        if (!session?.stored) throw new Error('Insights are ready once this session has synced.');
-        const cards = await scope.api.insights.generate(sessionId);
-        const all = await scope.api.insights.list(session.playerId);
-        await scope.write(['insights'], (sql) => saveInsights(sql, scope.ownerId, session.playerId, all));
-        return cards;
+        return requestInsights(this.current(), sessionId);
     }
 
     async linkPlayer(inviteCode: string): Promise<{ alreadyLinked: boolean }> {
-        const { scope, pull } = this.current();
-        const { alreadyLinked } = await scope.api.links.create(inviteCode);
-        // The link stands even if the roster cannot be fetched just now; the pull keeps trying.
-        await pullPeople(scope).catch(() => undefined);
-        void pull.restart();
-        return { alreadyLinked };
+        return linkPlayer(this.current(), inviteCode);
     }
 
     async revokeLink(linkId: string): Promise<void> {
-        const { scope, pull } = this.current();
-        await scope.api.links.revoke(linkId);
-        await scope.write(['links', 'sessions', 'insights', 'queue'], (sql) => removeLink(sql, scope.ownerId, linkId));
-        void pull.restart();
+        await revokeLink(this.current(), linkId);
     }
 
-    private async change(id: string, topics: Topic[], work: (sql: Sql, ownerId: string, session: LocalSession) => Promise<void>) {
-        const { ownerId, write } = this.current().scope;
-        await write(['sessions', 'queue', ...topics], async (sql) => {
-            const session = await findSession(sql, ownerId, id);
-            if (!session) throw new Error('This session has been deleted.');
-            await work(sql, ownerId, session);
-        });
+    private async updateProfile(scope: SyncScope, profile: UserProfile): Promise<void> {
+        const renamed = profile.displayName !== scope.profile.displayName;
+        scope.profile = profile;
+        if (renamed) await scope.write(['sessions'], (sql) => renameAuthor(sql, profile)).catch(this.deps.onError);
     }
 
     private current(): SyncEngine {

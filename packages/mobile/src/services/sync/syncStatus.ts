@@ -5,8 +5,10 @@ export interface SyncStatus {
     /** Those of them that the server refused. They wait for Retry. */
     failed: number;
     syncing: boolean;
+    /** Until this phone has listed the account's sessions once, having none on the phone does not mean that there are none. */
+    firstPull: 'waiting' | 'failed' | 'done';
     /** The latest failure worth telling the user about. */
     failure: { message: string; at: number } | null;
 }
 
-export const IDLE_STATUS: SyncStatus = { online: true, pending: 0, failed: 0, syncing: false, failure: null };
+export const IDLE_STATUS: SyncStatus = { online: true, pending: 0, failed: 0, syncing: false, firstPull: 'waiting', failure: null };

@@ -1,8 +1,8 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
 import { account } from '../../services/account/instance';
 import { crashReporter } from '../../services/crash/instance';
+import { sync } from '../../services/sync/instance';
+import { onChanceToSync } from '../../services/sync/triggers';
 import { accountSlice } from './accountSlice';
 
 export function connectAccount(dispatch: Dispatch): void {
@@ -12,8 +12,7 @@ export function connectAccount(dispatch: Dispatch): void {
     });
 
     void account.restore().then(() => {
-        void account.syncProfile();
-        AppState.addEventListener('change', (status) => status === 'active' && void account.syncProfile());
-        addNetworkStateListener(({ isConnected }) => isConnected && void account.syncProfile());
+        void account.catchUp();
+        onChanceToSync(sync, () => void account.catchUp());
     });
 }

@@ -16,14 +16,12 @@ export function connectSensors(dispatch: Dispatch): void {
         if (state === 'active') void sensors.wake();
     });
 
-    let userId: string | null = null;
     account.state.subscribe((state) => {
         if (state.phase === 'ready') {
-            userId = state.userId;
-            void sensors.switchAccount(userId);
+            void sensors.switchAccount(state.userId);
         } else if (state.phase === 'signedOut') {
             dispatch(draftCleared());
-            if (state.reason === 'deleted' && userId) void sensors.eraseAccount(userId);
+            if (state.reason === 'deleted') void sensors.eraseAccount(state.deletedUserId);
             // A recording outlives an expired sign-in, so its sensors must too.
             else if (state.reason !== 'expired') void sensors.switchAccount(null);
         }

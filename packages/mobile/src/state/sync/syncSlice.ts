@@ -5,7 +5,7 @@ export const syncSlice = createSlice({
     name: 'sync',
     initialState: IDLE_STATUS,
     reducers: { syncChanged: (_, action: PayloadAction<SyncStatus>) => action.payload },
-    selectors: { selectSync: (sync) => sync },
+    selectors: { selectSync: (sync) => sync, selectFirstPull: (sync) => sync.firstPull },
 });
 
-export const { selectSync } = syncSlice.selectors;
+export const { selectSync, selectFirstPull } = syncSlice.selectors;

@@ -1,5 +1,5 @@
-import { ApiError } from '../api/apiError';
-import type { Clock } from '../clock';
+import { ApiError } from './api/apiError';
+import type { Clock } from './clock';
 
 const FIRST_DELAY_MS = 1000;
 const LONGEST_DELAY_MS = 15_000;

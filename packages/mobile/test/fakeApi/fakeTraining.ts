@@ -1,32 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import {
+    applyCorrections,
     type CoachLink,
     type CoachNote,
-    ERROR_STATUS,
-    type ErrorCode,
     LIMITS,
     type Role,
     type Session,
+    sessionEditSchema,
     type SessionWithEvents,
+    uploadSchema,
     type UserProfile,
 } from '@cricket/shared/contract';
 import { decodeChunk } from '@cricket/shared/sensor';
 import { assessWorkload, sessionTotals } from '@cricket/shared/training';
-import { ApiError } from '../../src/services/api/apiError';
 import type { DataApi } from '../../src/services/sync/syncScope';
+import { parse, refuse } from './refusals';
 
-function refuse(code: ErrorCode): never {
-    throw new ApiError(code, code, { status: ERROR_STATUS[code] });
-}
+export const newCode = () => randomUUID().slice(0, LIMITS.inviteCodeLength).toUpperCase();
 
 const summaryOf = ({ events, ...session }: SessionWithEvents): Session => session;
 
-/** The data routes in memory. It trusts its input's shape and has no insight model; contract.test.ts holds it to the real API. */
-export class FakeServer {
-    latencyMs = 0;
-    /** While set, every request fails with it. */
-    failure: ApiError | null = null;
+/** The half of `FakeApi` that holds sessions, notes and links. It has no insight model. */
+export class FakeTraining {
     private readonly profiles = new Map<string, UserProfile>();
     private readonly sessions = new Map<string, SessionWithEvents>();
     private readonly deleted = new Map<string, Pick<Session, 'id' | 'playerId' | 'revision'>>();
@@ -36,22 +31,22 @@ export class FakeServer {
     private readonly editIds = new Set<string>();
     private readonly links: CoachLink[] = [];
 
-    signUp(role: Role, displayName: string): { profile: UserProfile; api: DataApi } {
+    join(role: Role): { profile: UserProfile; api: DataApi } {
         const id = randomUUID();
         const profile: UserProfile = {
             id,
             role,
-            displayName,
+            displayName: '',
             battingHand: 'right',
             bowlingArm: 'right',
             primarySkill: 'allround',
             units: 'kmh',
             usualWeeklyDeliveries: null,
-            inviteCode: role === 'player' ? this.newCode() : null,
+            inviteCode: null,
             createdAt: new Date().toISOString(),
         };
         this.profiles.set(id, profile);
-        const insights = { generate: this.route(() => []), list: this.route(() => []) };
+        const insights = { generate: async () => [], list: async () => [] };
         return {
             profile,
             api: { sessions: this.sessionRoutes(id), notes: this.noteRoutes(id), links: this.linkRoutes(id), insights },
@@ -60,65 +55,73 @@ export class FakeServer {
 
     private sessionRoutes(caller: string): DataApi['sessions'] {
         return {
-            upload: this.route(({ playerId = caller, ...upload }) => {
+            upload: async (body) => {
+                const { playerId = caller, ...upload } = parse(uploadSchema, body);
                 if (this.deleted.has(upload.id)) refuse('deleted');
                 const known = this.sessions.get(upload.id);
                 if (known?.recordedBy === caller && !this.mayRead(caller, playerId)) return null;
                 if (!this.mayRead(caller, playerId)) refuse('link_inactive');
                 if (known) return known.playerId === playerId ? summaryOf(known) : refuse('id_taken');
                 const recordedByName = caller === playerId ? null : this.profile(caller).displayName;
-                const notes = { lastNoteAt: null, lastCoachNoteAt: null };
+                const notes = { lastNoteAt: null, lastCoachNoteAt: null, notesReadAt: null, corrections: {} };
                 return this.save({ ...upload, ...notes, playerId, recordedBy: caller, recordedByName, status: 'completed' });
-            }),
-            list: this.route(({ playerId = caller, cursor, limit = LIMITS.defaultPageSize }) => {
+            },
+            list: async ({ playerId = caller, cursor, limit = LIMITS.defaultPageSize }) => {
                 if (!this.mayRead(caller, playerId)) refuse('link_inactive');
                 const [after, upTo, seen]: [number, number, string[]] = JSON.parse(cursor ?? '[0,0,[]]');
                 const until = seen.length ? upTo : (this.revisions.get(playerId) ?? 0);
                 const changed = this.sessionsOf(playerId).filter(({ id, revision }) => revision > after && !seen.includes(id));
                 const items = changed.slice(0, limit).map(summaryOf);
-                const gone = [...this.deleted.values()].filter(
-                    (row) => cursor && row.playerId === playerId && row.revision > after
-                );
+                const gone = [...this.deleted.values()].filter((row) => row.playerId === playerId && row.revision > after);
                 const hasMore = changed.length > limit;
                 const next = hasMore ? [after, until, [...seen, ...items.map(({ id }) => id)]] : [until, until, []];
                 return { items, deletedIds: gone.map(({ id }) => id), cursor: JSON.stringify(next), hasMore };
-            }),
-            get: this.route((id) => this.readable(caller, id)),
-            edit: this.route((id, { editId = randomUUID(), eventStatus, label, missedDeliveries }) => {
+            },
+            get: async (id) => this.readable(caller, id),
+            edit: async (id, body) => {
+                const { editId = randomUUID(), ...edit } = parse(sessionEditSchema, body);
                 const session = this.readable(caller, id);
                 if (session.playerId !== caller) refuse('forbidden');
                 if (this.editIds.has(editId)) return summaryOf(session);
                 this.editIds.add(editId);
+                const { eventStatus, label, missedDeliveries, corrections } = applyCorrections(
+                    session.corrections,
+                    edit,
+                    Date.now()
+                );
                 return this.save({
                     ...session,
+                    corrections,
+                    notesReadAt:
+                        (edit.notesReadAt ?? '') > (session.notesReadAt ?? '') ? (edit.notesReadAt ?? null) : session.notesReadAt,
                     label: label ?? session.label,
                     missedDeliveries: missedDeliveries ?? session.missedDeliveries,
                     events: session.events.map((event) => ({ ...event, status: eventStatus?.[event.id] ?? event.status })),
                 });
-            }),
-            remove: this.route((id) => {
+            },
+            remove: async (id) => {
                 const playerId = this.sessions.get(id)?.playerId ?? caller;
                 if (playerId !== caller) return this.mayRead(caller, playerId) ? refuse('forbidden') : undefined;
                 this.sessions.delete(id);
                 this.deleted.set(id, { id, playerId, revision: this.nextRevision(playerId) });
-            }),
-            uploadChunk: this.route(({ id, sensorId, seq }, gzipped) => {
+            },
+            uploadChunk: async ({ id, sensorId, seq }, gzipped) => {
                 if (this.sessions.get(id)?.recordedBy !== caller && this.readable(caller, id).playerId !== caller)
                     refuse('forbidden');
                 const [key, samples] = [`${id}/${sensorId}/${seq}`, JSON.stringify(decodeChunk(gzipped))];
                 if ((this.chunks.get(key) ?? samples) !== samples) refuse('chunk_differs');
                 this.chunks.set(key, samples);
-            }),
+            },
         };
     }
 
     private noteRoutes(caller: string): DataApi['notes'] {
         return {
-            list: this.route((id) => {
+            list: async (id) => {
                 const session = this.readable(caller, id);
                 return [...this.notes.values()].filter((note) => note.sessionId === session.id);
-            }),
-            add: this.route((sessionId, input) => {
+            },
+            add: async (sessionId, input) => {
                 const session = this.readable(caller, sessionId);
                 const known = this.notes.get(input.id);
                 if (known) return known;
@@ -131,14 +134,14 @@ export class FakeServer {
                     ...(caller !== session.playerId && { lastCoachNoteAt: createdAt }),
                 });
                 return note;
-            }),
+            },
         };
     }
 
     private linkRoutes(caller: string): DataApi['links'] {
         const mine = () => this.links.filter((link) => link.status === 'active' && [link.coachId, link.playerId].includes(caller));
         return {
-            create: this.route((code) => {
+            create: async (code) => {
                 if (this.profile(caller).role !== 'coach') refuse('forbidden');
                 const { id: playerId } =
                     [...this.profiles.values()].find((profile) => profile.inviteCode === code) ?? refuse('unknown_code');
@@ -153,20 +156,19 @@ export class FakeServer {
                 };
                 this.links.push(link);
                 return { link, alreadyLinked: false };
-            }),
-            list: this.route(() =>
+            },
+            list: async () =>
                 mine().map((link) => ({
                     ...link,
                     displayName: this.profile(link.coachId === caller ? link.playerId : link.coachId).displayName,
-                }))
-            ),
-            revoke: this.route((id) => {
+                })),
+            revoke: async (id) => {
                 const link = mine().find((candidate) => candidate.id === id) ?? refuse('not_found');
                 link.status = 'revoked';
-                this.profile(link.playerId).inviteCode = this.newCode();
+                this.profile(link.playerId).inviteCode = newCode();
                 return link;
-            }),
-            players: this.route(() =>
+            },
+            players: async () =>
                 mine().map(({ id: linkId, playerId }) => {
                     const { role, units, inviteCode, createdAt, ...player } = this.profile(playerId);
                     const sessions = this.sessionsOf(playerId);
@@ -186,16 +188,7 @@ export class FakeServer {
                         revision: this.revisions.get(playerId) ?? 0,
                         hasSessionsByCaller: sessions.some((session) => session.recordedBy === caller),
                     };
-                })
-            ),
-        };
-    }
-
-    private route<Args extends unknown[], Reply>(handle: (...args: Args) => Reply) {
-        return async (...args: Args): Promise<Reply> => {
-            await sleep(this.latencyMs);
-            if (this.failure) throw this.failure;
-            return structuredClone(handle(...args));
+                }),
         };
     }
 
@@ -233,9 +226,5 @@ export class FakeServer {
 
     private profile(id: string): UserProfile {
         return this.profiles.get(id) ?? refuse('not_found');
-    }
-
-    private newCode(): string {
-        return randomUUID().slice(0, LIMITS.inviteCodeLength).toUpperCase();
     }
 }

@@ -1,0 +1,91 @@
+// The account service, axios, sync and SQLite together, against the real API.
+import { afterAll, beforeAll, beforeEach, expect, test } from '@jest/globals';
+import { PASSWORD, startTestServer, type TestServer, type TestUser } from '../../../api/test/support/server';
+import { createSend } from '../../src/services/api/http';
+import { TOKEN_LIFETIME_MS } from '../simulation/actions';
+import { Handset, type RunningApp } from '../simulation/handset';
+import { type Network, noReply, OFFLINE, record, routeOf, until, WORKING } from '../sync/phone';
+
+let server: TestServer;
+let user: TestUser;
+let network: Network;
+let app: RunningApp;
+
+const signIn = ({ email }: TestUser) => app.account.signIn({ email, password: PASSWORD });
+const signInsOf = ({ userId }: TestUser) =>
+    server.context.db.selectFrom('signIns').select('id').where('userId', '=', userId).execute();
+const storedFor = ({ userId }: TestUser) =>
+    server.context.db.selectFrom('sessions').select('id').where('playerId', '=', userId).execute();
+const synced = () => until(() => app.sync.refresh().then(() => app.account.countUnsynced().then((count) => count === 0)));
+
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+    const send = createSend(server.url, { proxy: false });
+    network = WORKING;
+    user = await server.createUser();
+    app = await new Handset((request) => network(routeOf(request), () => send(request), request), Math.random).open();
+    await signIn(user);
+    await app.sync.refresh();
+});
+
+test('a forced sign-out keeps an unsynced session, which uploads once at the next sign-in', async () => {
+    await user.http.post('/api/account/password').send({ currentPassword: PASSWORD, password: 'late cut 22' }).expect(204);
+    const { id } = await record(app.recordings, user.userId);
+    await until(() => app.account.state.get().phase === 'signedOut');
+    expect([app.account.state.get(), await app.list()]).toEqual([{ phase: 'signedOut', reason: 'expired' }, []]);
+
+    let uploads = 0;
+    network = (route, deliver) => deliver().finally(() => (uploads += Number(route === 'POST /sessions')));
+    await app.account.signIn({ email: user.email, password: 'late cut 22' });
+    await synced();
+    expect([uploads, await storedFor(user)]).toEqual([1, [{ id }]]);
+});
+
+test('a refresh that only times out signs nobody out', async () => {
+    server.advanceClock(TOKEN_LIFETIME_MS);
+    network = (route, deliver) => (route === 'POST /auth/refresh' ? Promise.reject(noReply()) : deliver());
+    const { id } = await record(app.recordings, user.userId);
+    await app.sync.refresh();
+    expect([app.userId, await storedFor(user)]).toEqual([user.userId, []]);
+    network = WORKING;
+    await synced();
+    expect(await storedFor(user)).toEqual([{ id }]);
+});
+
+test('a sign-out made offline ends the sign-in on the server later, and the next account inherits nothing', async () => {
+    const before = (await signInsOf(user)).length;
+    network = OFFLINE;
+    const { id } = await record(app.recordings, user.userId);
+    await app.account.signOut();
+    expect(await signInsOf(user)).toHaveLength(before);
+
+    network = WORKING;
+    const next = await server.createUser();
+    await signIn(next);
+    await app.account.catchUp();
+    await synced();
+    expect(await signInsOf(user)).toHaveLength(before - 1);
+    expect([await app.list(), await storedFor(next), await storedFor(user)]).toEqual([[], [], []]);
+
+    await app.account.signOut();
+    await signIn(user);
+    await synced();
+    expect(await storedFor(user)).toEqual([{ id }]);
+});
+
+test("signing in over another sign-in never shows the first account's sessions", async () => {
+    await record(app.recordings, user.userId);
+    const next = await server.createUser();
+    await signIn(next);
+    expect([app.userId, await app.list()]).toEqual([next.userId, []]);
+});
+
+test('unsynced notes carry a new name at once', async () => {
+    network = (route, deliver) => (route.endsWith('/notes') ? Promise.reject(noReply()) : deliver());
+    const { id } = await record(app.recordings, user.userId);
+    await app.sync.addNote(id, 'Before');
+    await app.account.saveProfile({ ...user.profile, displayName: 'Sample Renamed' });
+    await app.sync.addNote(id, 'After');
+    expect((await app.detail(id))?.notes).toMatchObject([{ displayName: 'Sample Renamed' }, { displayName: 'Sample Renamed' }]);
+});

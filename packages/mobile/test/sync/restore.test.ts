@@ -1,0 +1,242 @@
+// Phones against the real API, whose database folder is replaced by an older copy.
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Role } from '@cricket/shared/contract';
+import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { loadConfig } from '../../../api/src/config/settings';
+import { createLogger } from '../../../api/src/logger';
+import { startServer } from '../../../api/src/server';
+import { renewEpoch } from '../../../api/src/services/changeCounter.service';
+import { openContext } from '../../../api/src/services/context';
+import { newEmail, PASSWORD, profileFor } from '../../../api/test/support/server';
+import { findPeople } from '../../src/db/people';
+import { createSend, type Send } from '../../src/services/api/http';
+import { Handset, type RunningApp } from '../simulation/handset';
+import { noReply, record, routeOf, until } from './phone';
+
+const folder = mkdtempSync(join(tmpdir(), 'cricket-restore-'));
+const [live, backup] = [join(folder, 'live'), join(folder, 'backup')];
+let server: Awaited<ReturnType<typeof serve>> | null = null;
+
+async function serve() {
+    const context = await openContext(loadConfig({ PORT: '0', DATA_DIR: live }), { log: createLogger('error') });
+    const { url, stop } = await startServer(context);
+    return { db: context.db, send: createSend(url, { proxy: false }), stop: () => stop().then(() => context.close()) };
+}
+
+async function whileStopped(work: () => void): Promise<void> {
+    const stopping = server;
+    server = null;
+    await stopping?.stop();
+    work();
+    server = await serve();
+}
+
+/** One account on one phone. It has a network only while a test syncs it. */
+class Device {
+    app!: RunningApp;
+    blocked: RegExp | null = /./;
+    private readonly send: Send = async (request) =>
+        server && !this.blocked?.test(routeOf(request)) ? server.send(request) : Promise.reject(noReply());
+    readonly handset = new Handset(this.send, Math.random);
+
+    constructor(readonly email: string) {}
+
+    get userId(): string {
+        return this.app.userId ?? '';
+    }
+
+    async online<T>(work: () => Promise<T>, blocked: RegExp | null = null): Promise<T> {
+        this.app = await this.handset.open();
+        this.blocked = blocked;
+        return work().finally(() => (this.blocked = /./));
+    }
+
+    /** Signs in whenever the server asks for it, and syncs until only work that is on hold is left. */
+    sync(...opened: string[]): Promise<void> {
+        return this.online(async () => {
+            let calmRounds = 0;
+            await until(async () => {
+                if (!this.app.userId) await this.app.account.signIn({ email: this.email, password: PASSWORD });
+                await this.app.openSessions(opened);
+                const { pending, failed } = this.app.sync.status.get();
+                calmRounds = this.app.userId && pending === failed ? calmRounds + 1 : 0;
+                return calmRounds === 3;
+            });
+        });
+    }
+
+    async record(playerId = this.userId) {
+        const recorded = await record(this.app.recordings, this.userId, { playerId });
+        await this.sync();
+        return recorded;
+    }
+
+    link(player: Device) {
+        const state = player.app.account.state.get();
+        return this.online(() => this.app.sync.linkPlayer((state.phase === 'ready' && state.profile.inviteCode) || ''));
+    }
+}
+
+async function signUp(role: Role = 'player'): Promise<Device> {
+    const device = new Device(newEmail());
+    await device.online(async () => {
+        await device.app.account.signUp({ email: device.email, password: PASSWORD, role });
+        await device.app.account.saveProfile(profileFor(role));
+    });
+    return device;
+}
+
+async function anotherPhone({ email }: Device, ...opened: string[]): Promise<Device> {
+    const device = new Device(email);
+    await device.sync(...opened);
+    return device;
+}
+
+/** What the server has, as a new phone sees it. */
+const onServer = async (account: Device, id: string) => (await anotherPhone(account, id)).app.detail(id);
+
+/** Each story runs up to the backup, on to the restore, and on to its end. They share one backup, which is slow to make. */
+function story(name: string, tell: () => AsyncGenerator<'backup' | 'restore'>): void {
+    const steps = tell();
+    stories.push(steps);
+    test(name, async () => expect(await steps.next()).toMatchObject({ done: true }));
+}
+const stories: AsyncGenerator<string>[] = [];
+
+beforeAll(async () => {
+    server = await serve();
+    for (const steps of stories) await steps.next();
+    await whileStopped(() => cpSync(live, backup, { recursive: true }));
+    for (const steps of stories) await steps.next();
+    await whileStopped(() => {
+        rmSync(live, { recursive: true });
+        cpSync(backup, live, { recursive: true });
+    });
+    await renewEpoch(server.db);
+}, 300_000);
+
+afterAll(async () => {
+    await server?.stop();
+    rmSync(folder, { recursive: true });
+});
+
+story('a phone sends again its sessions, corrections, notes and deletes, through a forced sign-in', async function* () {
+    const player = await signUp();
+    const [older, deleted] = [await player.record(), await player.record()];
+    await player.app.sync.addNote(older.id, 'In the backup');
+    await player.sync();
+    yield 'backup';
+    const phone = player.app.sync;
+    const newer = await player.record();
+    for (const { id, events } of [older, newer]) {
+        await phone.editSession(id, { label: 'Corrected', eventStatus: { [events[0].id]: 'setAside' } });
+        await phone.addNote(id, 'Since the backup');
+    }
+    await phone.deleteSession(deleted.id);
+    await player.sync();
+    // Its tokens are now ones that the backup never issued.
+    player.handset.secrets.delete('account.tokens');
+    player.app.kill();
+    await player.sync();
+    yield 'restore';
+    await player.online(() => until(() => player.app.sync.refresh().then(() => !player.app.userId)));
+    await player.sync();
+
+    const corrected = { session: { label: 'Corrected', eventCount: 2 }, events: [{ status: 'setAside' }, {}, {}] };
+    const since = { text: 'Since the backup' };
+    expect(await onServer(player, older.id)).toMatchObject({ ...corrected, notes: [{ text: 'In the backup' }, since] });
+    expect(await onServer(player, newer.id)).toMatchObject({ ...corrected, notes: [since] });
+    expect(await onServer(player, deleted.id)).toBeNull();
+    expect(await player.app.list()).toMatchObject(
+        [newer, older].map(({ id }) => ({ id, label: 'Corrected', syncState: 'synced' }))
+    );
+    expect([player.app.sync.status.get().failure, player.handset.errors]).toEqual([null, []]);
+});
+
+story('the newest correction of each field wins, whichever phone returns last', async function* () {
+    const stale = await signUp();
+    const { id, events } = await stale.record();
+    const fresh = await anotherPhone(stale);
+    yield 'backup';
+    await stale.app.sync.editSession(id, { label: 'First', missedDeliveries: 1 });
+    await stale.sync();
+    await fresh.app.sync.editSession(id, { label: 'Second', eventStatus: { [events[1].id]: 'setAside' } });
+    await fresh.sync();
+    yield 'restore';
+    const third = await anotherPhone(stale);
+    await third.app.sync.editSession(id, { missedDeliveries: 9 });
+    for (const device of [third, fresh, stale, third, fresh]) await device.sync();
+    for (const { app } of [third, fresh, stale]) {
+        expect(await app.list()).toMatchObject([{ label: 'Second', missedDeliveries: 9, eventCount: 2 }]);
+    }
+});
+
+story('a phone with only the summary keeps it, and its note, until the recording phone returns', async function* () {
+    const recorder = await signUp();
+    const viewer = await anotherPhone(recorder);
+    yield 'backup';
+    const { id } = await recorder.record();
+    await viewer.sync();
+    await viewer.app.sync.addNote(id, 'From the other phone');
+    await viewer.app.sync.editSession(id, { label: 'Seen' });
+    await viewer.sync();
+    yield 'restore';
+    await viewer.sync();
+    await viewer.online(() => viewer.app.account.signOut());
+    await viewer.sync();
+    expect(await viewer.app.list()).toMatchObject([{ id, syncState: 'failed', failure: expect.stringContaining('no longer has') }]);
+
+    await recorder.sync();
+    await viewer.sync();
+    expect(await viewer.app.list()).toMatchObject([{ id, syncState: 'synced' }]);
+    expect(await onServer(recorder, id)).toMatchObject({ session: { label: 'Seen' }, notes: [{ text: 'From the other phone' }] });
+});
+
+story('changes that reach the server before the phone learns of the restore lose nothing', async function* () {
+    const player = await signUp();
+    const older = await player.record();
+    yield 'backup';
+    await player.app.sync.editSession(older.id, { label: 'Corrected' });
+    const newer = await player.record();
+    yield 'restore';
+    for (const { id } of [older, older, older, older, newer]) await player.app.sync.editSession(id, { missedDeliveries: 4 });
+    await player.online(() => player.app.sync.refresh(), /^GET/);
+    await player.sync();
+    expect(await onServer(player, older.id)).toMatchObject({ session: { label: 'Corrected', missedDeliveries: 4 } });
+    expect(await onServer(player, newer.id)).toMatchObject({ session: { missedDeliveries: 4 } });
+    expect(player.app.sync.status.get()).toMatchObject({ pending: 0, failure: null });
+});
+
+story("a coach's notes return, and a recording keeps its credit when the player sends it first", async function* () {
+    const [player, coach] = [await signUp(), await signUp('coach')];
+    await coach.link(player);
+    yield 'backup';
+    const [own, coached] = [await player.record(), await coach.record(player.userId)];
+    await coach.app.sync.addNote(own.id, 'High elbow');
+    await coach.sync();
+    await player.sync(coached.id);
+    yield 'restore';
+    await coach.online(() => coach.app.sync.refresh(), /^POST \/sessions$/);
+    for (const device of [player, coach]) await device.sync();
+    expect(await onServer(player, own.id)).toMatchObject({ notes: [{ text: 'High elbow', authorId: coach.userId }] });
+    expect(await onServer(player, coached.id)).toMatchObject({ session: { recordedBy: coach.userId } });
+    expect(await coach.app.list()).toMatchObject([{ syncState: 'synced' }, { syncState: 'synced' }]);
+});
+
+story("a coach's recording outlives a link that the restore lost, and is delivered on linking again", async function* () {
+    const [player, coach] = [await signUp(), await signUp('coach')];
+    yield 'backup';
+    await coach.link(player);
+    await player.record();
+    const { id } = await coach.record(player.userId);
+    yield 'restore';
+    await coach.sync();
+    expect((await coach.app.sync.read(null, findPeople))?.roster).toEqual([]);
+    expect(await coach.app.list()).toMatchObject([{ id, stored: false, syncState: 'failed' }]);
+
+    await coach.link(player);
+    await coach.online(() => coach.app.sync.retry());
+    expect((await onServer(player, id))?.events).toHaveLength(3);
+});
