@@ -36,7 +36,8 @@ export class SyncService implements AccountData {
     }
 
     async open(profile: UserProfile, api: DataApi): Promise<void> {
-        if (this.engine?.scope.api === api) return this.updateProfile(this.engine.scope, profile);
+        const scope = this.engine?.scope;
+        if (scope?.api === api && scope.ownerId === profile.id) return this.updateProfile(scope, profile);
         this.stop();
         this.engine = new SyncEngine(new SyncScope(profile, api, this.deps.database), {
             ...this.deps,
