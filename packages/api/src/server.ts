@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import { createApp } from './app';
+import { createRevocationLog } from './db/revocationLog';
 import { codeOf, OperatorError } from './errors';
 import type { Context } from './services/context';
 import { startHousekeeping } from './services/housekeeping';
@@ -27,7 +28,8 @@ async function drain(server: http.Server): Promise<void> {
 }
 
 export async function startServer(context: Context): Promise<RunningServer> {
-    const { host, port, tls } = context.config;
+    const { host, port, tls, database, dataDir } = context.config;
+    if (database.kind !== 'memory') await createRevocationLog(dataDir);
     const app = createApp(context);
     const server = tls ? https.createServer(tls, app) : http.createServer(app);
     server.keepAliveTimeout = KEEP_ALIVE_MS;

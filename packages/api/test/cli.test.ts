@@ -1,68 +1,55 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { killLeftovers, runCli, spawnServer } from './support/cli';
-import { createPostgresDatabase, TEST_DATABASE_URL } from './support/database';
+import { once } from 'node:events';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { failure, useCli } from './support/cli';
+import { TEST_DATABASE_URL } from './support/database';
 import { newEmail, PASSWORD } from './support/server';
 
 const SLOW_MS = 180_000;
-const DATA_DIR = mkdtempSync(join(tmpdir(), 'cricket-cli-'));
-afterEach(killLeftovers);
-afterAll(() => rmSync(DATA_DIR, { recursive: true }));
+const cli = useCli();
 
-type Server = Awaited<ReturnType<typeof spawnServer>>;
-const signUp = async ({ http }: Server, email: string) =>
-    (await http.post('/api/auth/signup').send({ email, password: PASSWORD, role: 'player' }).expect(201)).body;
-const signIn = ({ http }: Server, email: string, password = PASSWORD) => http.post('/api/auth/signin').send({ email, password });
+test('it explains itself, and names what is wrong', async () => {
+    expect(await cli.succeed(['--version'])).toMatch(/^\d+\.\d+\.\d+$/);
+    expect(await cli.succeed(['--help'])).toMatch(/backup <file>.*restore <file>.*DATA_DIR/s);
+    expect(await cli.run(['backpu'])).toMatchObject(failure("unknown command 'backpu'"));
+    expect(await cli.run(['restore'])).toMatchObject(failure("missing required argument 'file'"));
+    expect(await cli.run(['serve'], { PORT: 'x' })).toMatchObject(failure('PORT must'));
 
-test('a wrong setting stops the start, by name', async () => {
-    expect(await runCli(['serve'], { DATA_DIR, PORT: 'x' }).ended).toMatchObject({
-        exitCode: 1,
-        stderr: expect.stringMatching(/^PORT must/),
-    });
+    const file = cli.newPath();
+    writeFileSync(file, '');
+    expect(await cli.run(['serve'], { DATA_DIR: file })).toMatchObject(failure('DATA_DIR must be a writable folder'));
+    expect(await cli.run(['reset-code', newEmail()], cli.onEmbedded())).toMatchObject(failure('holds no database'));
 });
 
 test(
     'the embedded database survives a kill, refuses a second server, takes operator commands and closes on SIGTERM',
     async () => {
-        const email = newEmail();
-        const killed = await spawnServer({ DATA_DIR });
-        const { accessToken } = await signUp(killed, email);
+        const settings = cli.onEmbedded();
+        const killed = await cli.serve(settings);
+        const { email, ...tokens } = await killed.join('player');
         await killed.stop('SIGKILL');
 
-        const server = await spawnServer({ DATA_DIR });
-        const profile = await server.http.get('/api/profile').auth(accessToken, { type: 'bearer' });
-        expect(profile.body.error.code).toBe('profile_missing');
+        const server = await cli.serve(settings);
+        await server.as(tokens).get('/api/profile').expect(200);
 
-        const second = runCli(['serve'], { DATA_DIR });
-        const code = (await runCli(['reset-code', email.toUpperCase()], { DATA_DIR }).ended).stdout.trim();
+        const second = cli.run(['serve'], settings);
+        const code = await cli.succeed(['reset-code', email.toUpperCase()], settings);
         await server.http.post('/api/auth/reset/confirm').send({ email, code, password: 'a new one 9' }).expect(204);
-        expect(await second.ended).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('in use by another server') });
-        await signIn(server, email, 'a new one 9').expect(200);
+        expect(await cli.run(['reset-code', newEmail()], settings)).toMatchObject(failure('No account has that email'));
+        expect(await second).toMatchObject(failure('in use by another server'));
+        await server.signIn(email, 'a new one 9');
 
-        expect((await server.stop('SIGTERM')).exitCode).toBe(0);
-        expect(readdirSync(DATA_DIR)).toEqual(['postgres']);
-        expect(await runCli(['reset-code', email], { DATA_DIR }).ended).toMatchObject({
-            exitCode: 0,
-            stdout: expect.stringMatching(/^\w{8}\n$/),
-        });
-    },
-    SLOW_MS
-);
+        // The server has taken this request by the time it asks for the body.
+        const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+        const underWay = request(`${server.url}/api/auth/signup`, { method: 'POST', headers });
+        await once(underWay, 'continue');
+        const stopped = server.stop('SIGTERM');
+        underWay.end(JSON.stringify({ email: newEmail(), password: PASSWORD, role: 'player' }));
+        expect((await once(underWay, 'response'))[0].resume().statusCode).toBe(201);
+        expect((await stopped).exitCode).toBe(0);
 
-test(
-    'marking a database as restored expires the cursors that phones hold',
-    async () => {
-        const before = await spawnServer({ DATA_DIR });
-        const { accessToken } = await signUp(before, newEmail());
-        const list = ({ http }: Server, query = {}) => http.get('/api/sessions').query(query).auth(accessToken, { type: 'bearer' });
-        const { cursor } = (await list(before).expect(200)).body;
-        await list(before, { cursor }).expect(200);
-        await before.stop('SIGTERM');
-
-        expect((await runCli(['mark-restored'], { DATA_DIR: join(DATA_DIR, 'mistyped') }).ended).exitCode).toBe(1);
-        expect((await runCli(['mark-restored'], { DATA_DIR }).ended).exitCode).toBe(0);
-        await list(await spawnServer({ DATA_DIR }), { cursor }).expect(409);
+        expect(readdirSync(settings.DATA_DIR)).toEqual(['postgres', 'revocations.log']);
+        expect(await cli.succeed(['reset-code', email], settings)).toMatch(/^\w{8}$/);
     },
     SLOW_MS
 );
@@ -70,21 +57,19 @@ test(
 (TEST_DATABASE_URL ? test : test.skip)(
     'two servers on one PostgreSQL migrate together and share sign-ins and throttles',
     async () => {
-        const database = await createPostgresDatabase();
-        try {
-            const [a, b] = await Promise.all([1, 2].map(() => spawnServer({ DATABASE_URL: database.url })));
-            const email = newEmail();
-            const { accessToken, refreshToken } = await signUp(a, email);
-            for (let i = 0; i < 10; i++) await signIn(i % 2 ? a : b, email, 'a wrong guess').expect(401);
-            await signIn(a, email).expect(429);
+        const settings = await cli.onPostgres();
+        const [a, b] = await Promise.all([cli.serve(settings), cli.serve(settings)]);
+        const { email, ...tokens } = await a.join('player');
+        await b.as(tokens).get('/api/profile').expect(200);
 
-            await a.stop('SIGKILL');
-            await b.http.get('/api/profile').auth(accessToken, { type: 'bearer' }).expect(404);
-            await b.http.post('/api/auth/refresh').send({ refreshToken }).expect(200);
-            expect((await b.stop('SIGTERM')).exitCode).toBe(0);
-        } finally {
-            await database.drop();
-        }
+        for (let i = 0; i < 10; i++) await (i % 2 ? a : b).trySignIn(email, 'a wrong guess').expect(401);
+        for (const server of [a, b]) await server.trySignIn(email).expect(429);
+
+        const renewed = (await b.http.post('/api/auth/refresh').send({ refreshToken: tokens.refreshToken }).expect(200)).body;
+        await a.as(renewed).get('/api/profile').expect(200);
+        await b.http.post('/api/auth/signout').send({ refreshToken: renewed.refreshToken }).expect(204);
+        await a.as(renewed).get('/api/profile').expect(401);
+        for (const server of [a, b]) expect((await server.stop('SIGTERM')).exitCode).toBe(0);
     },
     SLOW_MS
 );

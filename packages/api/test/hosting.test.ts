@@ -21,7 +21,10 @@ afterAll(async () => {
 
 /** A second listener on the same database, with other settings. */
 async function withSettings(settings: Record<string, string>, use: (http: ReturnType<typeof supertest>) => PromiseLike<unknown>) {
-    const other = await startServer({ ...server.context, config: loadConfig({ PORT: '0', WEB_DIR: dir, ...settings }) });
+    const other = await startServer({
+        ...server.context,
+        config: loadConfig({ PORT: '0', WEB_DIR: dir, DATA_DIR: server.context.config.dataDir, ...settings }),
+    });
     try {
         await use(supertest(other.url));
     } finally {

@@ -1,19 +1,13 @@
-import { type ChildProcess, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { LIMITS, type SessionPage, type SessionUpload } from '@cricket/shared/contract';
 import { encodeChunk } from '@cricket/shared/sensor';
-import { build } from 'esbuild';
-import supertest from 'supertest';
+import type supertest from 'supertest';
 import { loadConfig } from '../src/config/settings';
 import { openDatabase } from '../src/db/open';
 import { createLogger } from '../src/logger';
-import { createPostgresDatabase, TEST_DATABASE_URL } from './support/database';
-import { newEmail, PASSWORD, profileFor } from './support/server';
+import { type Server, type Settings, useCli } from './support/cli';
+import { TEST_DATABASE_URL } from './support/database';
 import { anUpload, eventsAt } from './support/uploads';
 
 const KILLS = 20;
@@ -21,42 +15,7 @@ const UPLOADERS = 4;
 const CHUNKS = 3;
 const SLOW_MS = 600_000;
 
-const SOURCE = fileURLToPath(new URL('../src', import.meta.url));
-const CACHE = fileURLToPath(new URL('../../../.cache', import.meta.url));
-let folder: string;
-let latest: ChildProcess | undefined;
-
-/** Loading the source module by module would be most of each restart, so it is bundled once. */
-async function bundleServer(): Promise<void> {
-    cpSync(join(SOURCE, 'migrations'), join(folder, 'migrations'), { recursive: true });
-    await build({
-        entryPoints: [join(SOURCE, 'cli/main.ts')],
-        outfile: join(folder, 'cli/main.mjs'),
-        bundle: true,
-        platform: 'node',
-        format: 'esm',
-        external: ['@electric-sql/pglite', 'bcrypt'],
-        banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
-    });
-}
-
-async function spawnServer(settings: Record<string, string>) {
-    // Its own folder and environment keep a developer's settings out.
-    const child = (latest = spawn(process.execPath, ['cli/main.mjs', 'serve'], { cwd: folder, env: { PORT: '0', ...settings } }));
-    const ended = once(child, 'close');
-    let output = '';
-    const url = await new Promise<string>((resolve, reject) => {
-        child.stderr.on('data', (data) => (output += data));
-        child.stdout.on('data', (data) => {
-            const address = /Listening on (\S+)\n/.exec((output += data));
-            if (address) resolve(address[1]);
-        });
-        void ended.then(() => reject(new Error(output)));
-    });
-    return { http: supertest(url), stop: (signal: NodeJS.Signals) => (child.kill(signal), ended) };
-}
-
-type Server = Awaited<ReturnType<typeof spawnServer>>;
+const cli = useCli();
 
 /** One session, its chunks and a note, with how many of those requests the server has acknowledged. */
 interface Job {
@@ -94,12 +53,8 @@ async function advance(server: Server, token: string, job: Job, onAcknowledged =
     return true;
 }
 
-async function surviveKills(settings: Record<string, string>): Promise<void> {
-    let server = await spawnServer(settings);
-    const account = { email: newEmail(), password: PASSWORD, role: 'player' };
-    const token: string = (await server.http.post('/api/auth/signup').send(account).expect(201)).body.accessToken;
-    await server.http.put('/api/profile').auth(token, { type: 'bearer' }).send(profileFor('player')).expect(200);
-
+/** Several phones uploading one session after another. */
+function startUploads(token: string) {
     const jobs: Job[] = [];
     function newJob(): Job {
         const job = { upload: anUpload({ events: eventsAt(Array(40).fill(55)) }), noteId: randomUUID(), acknowledged: 0 };
@@ -108,34 +63,45 @@ async function surviveKills(settings: Record<string, string>): Promise<void> {
     }
     const current = Array.from({ length: UPLOADERS }, newJob);
 
-    for (let kill = 0; kill < KILLS; kill++) {
-        const victim = server;
+    /** Uploads until the server is dead. Count and delay vary, so kills land in different requests and at different points. */
+    async function untilKilled(victim: Server, round: number): Promise<void> {
         let acknowledgements = 0;
-        let killed: Promise<unknown> | undefined;
-        // Both the count and the delay vary, so the kill lands in different requests and at different points within them.
+        let killed: ReturnType<Server['stop']> | undefined;
         const onAcknowledged = () => {
-            if (++acknowledgements === 6 + (kill % 7)) killed = sleep(kill).then(() => victim.stop('SIGKILL'));
+            if (++acknowledgements === 6 + (round % 7)) killed = sleep(round).then(() => victim.stop('SIGKILL'));
         };
         await Promise.all(
             current.map(async (_, slot) => {
                 while (await advance(victim, token, current[slot], onAcknowledged)) current[slot] = newJob();
             })
         );
-        expect(await killed).toEqual([null, 'SIGKILL']);
-        server = await spawnServer(settings);
+        expect(await killed).toMatchObject({ signal: 'SIGKILL' });
     }
+    async function finishOn(server: Server): Promise<void> {
+        await Promise.all(current.map(async (job) => expect(await advance(server, token, job)).toBe(true)));
+    }
+    async function nextOn(server: Server): Promise<void> {
+        await finishOn(server);
+        current.forEach((_, slot) => (current[slot] = newJob()));
+    }
+    return { jobs, untilKilled, finishOn, nextOn };
+}
 
-    for (const job of current) expect(await advance(server, token, job)).toBe(true);
+async function expectAllStored(server: Server, settings: Settings, token: string, jobs: Job[]): Promise<void> {
     const read = async (path: string) => (await server.http.get(`/api${path}`).auth(token, { type: 'bearer' }).expect(200)).body;
-    const page: SessionPage = await read('/sessions?limit=500');
-    expect(page.items.map(({ id }) => id).sort()).toEqual(jobs.map(({ upload }) => upload.id).sort());
+    const listed: string[] = [];
+    for (let page: SessionPage | undefined; page?.hasMore !== false;) {
+        page = (await read(`/sessions${page ? `?cursor=${page.cursor}` : ''}`)) as SessionPage;
+        listed.push(...page.items.map(({ id }) => id));
+    }
+    expect(listed.sort()).toEqual(jobs.map(({ upload }) => upload.id).sort());
     for (const { upload, noteId } of jobs) {
         expect(await read(`/sessions/${upload.id}`)).toMatchObject(upload);
         expect((await read(`/sessions/${upload.id}/notes`)).items).toMatchObject([{ id: noteId }]);
     }
     await server.stop('SIGTERM');
 
-    // No route returns raw chunks.
+    // Read directly, which also shows any chunk that should not be there.
     const database = await openDatabase(loadConfig(settings).database, createLogger('silent'));
     const chunks = await database.db.selectFrom('sampleChunks').selectAll().execute().finally(database.close);
     const hex = (bytes: Uint8Array) => Buffer.from(bytes).toString('hex');
@@ -147,17 +113,40 @@ async function surviveKills(settings: Record<string, string>): Promise<void> {
 test(
     `${TEST_DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} keeps all that was acknowledged through ${KILLS} kills during uploads`,
     async () => {
-        mkdirSync(CACHE, { recursive: true });
-        folder = mkdtempSync(join(CACHE, 'kill-'));
-        const postgres = TEST_DATABASE_URL ? await createPostgresDatabase() : null;
-        try {
-            await bundleServer();
-            await surviveKills({ DATA_DIR: join(folder, 'data'), DATABASE_URL: postgres?.url ?? '' });
-        } finally {
-            if (latest?.kill('SIGKILL')) await once(latest, 'close');
-            await postgres?.drop();
-            rmSync(folder, { recursive: true });
+        const settings = TEST_DATABASE_URL ? await cli.onPostgres() : cli.onEmbedded();
+        let server = await cli.serve(settings);
+        const { accessToken } = await server.join('player');
+        const uploads = startUploads(accessToken);
+        for (let round = 0; round < KILLS; round++) {
+            await uploads.untilKilled(server, round);
+            server = await cli.serve(settings);
         }
+        await uploads.finishOn(server);
+        await expectAllStored(server, settings, accessToken, uploads.jobs);
+    },
+    SLOW_MS
+);
+
+(TEST_DATABASE_URL ? test : test.skip)(
+    'of two servers under load on one PostgreSQL one is killed, and the other fails no request and finishes its uploads',
+    async () => {
+        const settings = await cli.onPostgres();
+        const [survivor, first] = await Promise.all([cli.serve(settings), cli.serve(settings)]);
+        // One player throughout, so that the survivor waits on locks which the victim holds as it dies.
+        const { accessToken } = await first.join('player');
+        const [viaVictim, viaSurvivor] = [startUploads(accessToken), startUploads(accessToken)];
+
+        for (let round = 0; round < 5; round++) {
+            const victim = round === 0 ? first : await cli.serve(settings);
+            let killed = false;
+            const load = async () => {
+                while (!killed) await viaSurvivor.nextOn(survivor);
+            };
+            await Promise.all([viaVictim.untilKilled(victim, round * 4).finally(() => (killed = true)), load()]);
+            await viaVictim.nextOn(survivor);
+        }
+        for (const uploads of [viaVictim, viaSurvivor]) await uploads.finishOn(survivor);
+        await expectAllStored(survivor, settings, accessToken, [...viaVictim.jobs, ...viaSurvivor.jobs]);
     },
     SLOW_MS
 );

@@ -1,28 +1,66 @@
 #!/usr/bin/env node
+import { Command } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
+import manifest from '../../../../package.json' with { type: 'json' };
 import { loadConfig } from '../config/settings';
 import { OperatorError } from '../errors';
-import { markRestored } from './markRestored';
+import { backup } from './backup';
 import { printResetCode } from './resetCode';
+import { markRestored, restore } from './restore';
 import { serve } from './serve';
 
-const USAGE = `Commands:
-  serve              Serve the API and the web app
-  reset-code EMAIL   Print a password reset code for an account
-  mark-restored      After restoring a backup, have phones send what it lacks
+const SETTINGS_HELP = `
+Settings come from the environment, or a .env file in the working directory:
+  HOST, PORT             Where to listen (127.0.0.1, 3000)
+  DATA_DIR               The embedded database and the revocation log (./data)
+  DATABASE_URL           Use PostgreSQL instead of the embedded database
+  TLS_CERT, TLS_KEY      Serve HTTPS
+  TRUST_PROXY            Addresses of the proxies that serve HTTPS for you
+  SMTP_URL, MAIL_FROM    Mail password reset codes
 
-Settings come from the environment or a .env file; see docs/hosting.md.`;
+The rest are in the package's docs/hosting.md.`;
 
-async function main([command, ...args]: string[]): Promise<void> {
+const OTHER_LOGS = ['[logs...]', 'revocation logs from other machines'] as const;
+
+function settings() {
     loadEnvFile({ quiet: true });
-    if (command === 'serve' && args.length === 0) return serve(loadConfig(process.env));
-    if (command === 'reset-code' && args.length === 1) return printResetCode(loadConfig(process.env), args[0]);
-    if (command === 'mark-restored' && args.length === 0) return markRestored(loadConfig(process.env));
-    if (command === '--help') return console.log(USAGE);
-    throw new OperatorError(USAGE);
+    return loadConfig(process.env);
 }
 
-main(process.argv.slice(2)).catch((error: unknown) => {
+const program = new Command('cricket-server')
+    .description('The Cricket Sensor Analytics server. With no command, it serves.')
+    .version(manifest.version)
+    .addHelpText('after', SETTINGS_HELP)
+    .showHelpAfterError('See cricket-server --help.');
+
+program
+    .command('serve')
+    .description('serve the API and the web app')
+    .action(() => serve(settings()));
+program
+    .command('reset-code')
+    .description('print a password reset code for an account')
+    .argument('<email>')
+    .action((email: string) => printResetCode(settings(), email));
+program
+    .command('backup')
+    .description('copy the embedded database to a new file, even while the server runs')
+    .argument('<file>')
+    .action((file: string) => backup(settings(), file));
+program
+    .command('restore')
+    .description('replace the embedded database with a backup')
+    .argument('<file>')
+    .argument(...OTHER_LOGS)
+    .action((file: string, logs: string[]) => restore(settings(), file, logs));
+program
+    .command('mark-restored')
+    .description('finish a restore made by other means, such as pg_restore')
+    .argument(...OTHER_LOGS)
+    .action((logs: string[]) => markRestored(settings(), logs));
+
+const args = process.argv.slice(2);
+program.parseAsync(args.length > 0 ? args : ['serve'], { from: 'user' }).catch((error: unknown) => {
     console.error(error instanceof OperatorError ? error.message : error);
     process.exit(1);
 });

@@ -5,6 +5,9 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { resetRequestSchema } from '@cricket/shared/contract';
 import express from 'express';
+import type { Config } from '../config/settings';
+import { writeArchive } from '../db/backupArchive';
+import { OperatorError } from '../errors';
 import { errorHandler, notFound } from '../middleware/errorHandler';
 import { parse } from '../middleware/validation';
 import { digest } from '../services/codes';
@@ -14,8 +17,9 @@ import { issueResetCode } from '../services/passwordReset.service';
 // Only one process can open the embedded database, so while the server runs the operator's commands ask it to do the
 // job. It listens for them on a loopback port of its own, behind a key that only the data folder's owner can read.
 
-interface ResetCodeReply {
-    code: string | null;
+interface ServerJobs {
+    resetCode(email: string): Promise<string | null>;
+    backup(): Promise<AsyncIterable<Uint8Array>>;
 }
 
 const HOST = '127.0.0.1';
@@ -26,9 +30,11 @@ export async function openOperatorChannel(context: Context, dataDir: string): Pr
     const key = randomBytes(32).toString('base64url');
     const server = express()
         .use((req, res, next) => (digest(req.headers.authorization ?? '') === digest(key) ? next() : notFound(req, res, next)))
+        .post('/hello', (_req, res) => void res.send(digest(key)))
         .post('/reset-code', express.json(), async (req, res) => {
-            res.json({ code: await issueResetCode(context, parse(resetRequestSchema, req.body).email) } satisfies ResetCodeReply);
+            res.json(await issueResetCode(context, parse(resetRequestSchema, req.body).email));
         })
+        .post('/backup', (_req, res) => writeArchive(context.db, dataDir, res))
         .use(errorHandler(context.log))
         .listen(0, HOST);
     await once(server, 'listening');
@@ -40,18 +46,28 @@ export async function openOperatorChannel(context: Context, dataDir: string): Pr
     };
 }
 
-/** Null when no server answers for this folder. */
-export async function askServerForResetCode(dataDir: string, email: string): Promise<ResetCodeReply | null> {
-    try {
-        const { port, key } = JSON.parse(await readFile(addressFile(dataDir), 'utf8')) as { port: number; key: string };
-        const reply = await fetch(`http://${HOST}:${port}/reset-code`, {
-            method: 'POST',
-            headers: { authorization: key, 'content-type': 'application/json' },
-            body: JSON.stringify({ email }),
-            signal: AbortSignal.timeout(TIMEOUT_MS),
-        });
-        return reply.ok ? ((await reply.json()) as ResetCodeReply) : null;
-    } catch {
-        return null;
-    }
+async function connect(dataDir: string): Promise<(path: string, body?: object) => Promise<Response>> {
+    const { port, key } = JSON.parse(await readFile(addressFile(dataDir), 'utf8')) as { port: number; key: string };
+    const headers = { authorization: key, 'content-type': 'application/json' };
+    const post = (path: string, init: RequestInit) => fetch(`http://${HOST}:${port}${path}`, { method: 'POST', headers, ...init });
+
+    // A killed server leaves its file behind, and another program may have its port by now.
+    const greeting = await post('/hello', { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    if ((await greeting.text()) !== digest(key)) throw new Error('Not the server of this folder');
+
+    return async (path, body) => {
+        const reply = await post(path, { body: JSON.stringify(body) }).catch(() => null);
+        if (!reply?.ok) throw new OperatorError('The running server could not do that. See its log.');
+        return reply;
+    };
+}
+
+/** The server that has this embedded database open, or null. */
+export async function findRunningServer({ database }: Config): Promise<ServerJobs | null> {
+    const ask = database.kind === 'folder' && (await connect(database.dir).catch(() => null));
+    if (!ask) return null;
+    return {
+        resetCode: async (email) => (await (await ask('/reset-code', { email })).json()) as string | null,
+        backup: async () => (await ask('/backup')).body as AsyncIterable<Uint8Array>,
+    };
 }

@@ -3,11 +3,11 @@ import type { Config } from '../config/settings';
 import { OperatorError } from '../errors';
 import { issueResetCode, RESET_CODE_MINUTES } from '../services/passwordReset.service';
 import { withExistingDatabase } from './existingDatabase';
-import { askServerForResetCode } from './operatorChannel';
+import { findRunningServer } from './operatorChannel';
 
 async function issue(config: Config, email: string): Promise<string | null> {
-    const reply = config.database.kind === 'folder' && (await askServerForResetCode(config.database.dir, email));
-    return reply ? reply.code : withExistingDatabase(config, (context) => issueResetCode(context, email));
+    const server = await findRunningServer(config);
+    return server ? server.resetCode(email) : withExistingDatabase(config, (context) => issueResetCode(context, email));
 }
 
 export async function printResetCode(config: Config, email: string): Promise<void> {

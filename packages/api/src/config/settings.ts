@@ -12,6 +12,8 @@ export interface Config {
     host: string;
     port: number;
     database: DatabaseLocation;
+    /** Holds the revocation log, whichever database is in use. */
+    dataDir: string;
     webDir: string;
     simulator: boolean;
     mail: { smtpUrl: string; from: string } | null;
@@ -96,12 +98,12 @@ function readTls(settings: Settings): Config['tls'] {
 
 export function loadConfig(env: Environment): Config {
     const settings = readSettings(env);
+    const dataDir = resolve(settings.DATA_DIR);
     const config: Config = {
         host: settings.HOST,
         port: settings.PORT,
-        database: settings.DATABASE_URL
-            ? { kind: 'postgres', url: settings.DATABASE_URL }
-            : { kind: 'folder', dir: resolve(settings.DATA_DIR) },
+        database: settings.DATABASE_URL ? { kind: 'postgres', url: settings.DATABASE_URL } : { kind: 'folder', dir: dataDir },
+        dataDir,
         webDir: resolve(settings.WEB_DIR),
         simulator: settings.SIMULATOR === '1',
         mail: settings.SMTP_URL ? { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM } : null,

@@ -19,6 +19,7 @@ export interface AccountTables {
     deletedAccountTokens: { hash: string };
     resetCodes: { userId: string; hash: string; wrongTries: number; expiresAt: Date };
     deletionRequests: { userId: string; requestedAt: Date; status: DeletionRequest['status'] };
+    appliedRevocations: { id: string };
     throttles: { key: string; count: number; resetsAt: Date };
     serverSecrets: { name: string; value: string };
 }

@@ -4,6 +4,7 @@ import { HttpError } from '../errors';
 import { accountThrottles } from './accountThrottles';
 import type { Context } from './context';
 import { hashPassword, passwordMatches } from './passwords';
+import { logRevocation } from './revocation.service';
 import { type Caller, startSignIn } from './signIn.service';
 import { limitWrongGuesses, spend } from './throttle.service';
 
@@ -75,5 +76,6 @@ export async function changePassword(context: Context, { userId, signInId }: Cal
         if (!changed) throw wrongPassword();
         await trx.deleteFrom('signIns').where('userId', '=', userId).where('id', '!=', signInId).execute();
         await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
+        await logRevocation(context, trx, { kind: 'password', userId });
     });
 }

@@ -1,31 +1,45 @@
 import type { DeletionRequest } from '@cricket/shared/contract';
+import type { Kysely } from 'kysely';
+import type { Tables } from '../db/schema';
 import type { Context } from './context';
 import { eraseTrainingData } from './erase.service';
+import { logRevocation } from './revocation.service';
 
-/** Ends every sign-in and frees the email at once. The data, which can be large, is left to the sweep. */
-export async function requestDeletion({ db, now }: Context, userId: string): Promise<DeletionRequest> {
-    const requestedAt = now();
-    await db.transaction().execute(async (trx) => {
-        await trx.updateTable('users').set({ email: null, passwordHash: null }).where('id', '=', userId).execute();
-        await trx.updateTable('profiles').set({ inviteCode: null }).where('userId', '=', userId).execute();
+/** Ends the account's sign-ins and links and frees its email. Gives the hashes of the refresh tokens that were good. */
+export async function closeAccount(trx: Kysely<Tables>, userId: string, requestedAt: Date): Promise<string[]> {
+    await trx.updateTable('users').set({ email: null, passwordHash: null }).where('id', '=', userId).execute();
+    await trx.updateTable('profiles').set({ inviteCode: null }).where('userId', '=', userId).execute();
+    await trx
+        .updateTable('coachLinks')
+        .set({ status: 'revoked' })
+        .where((eb) => eb.or([eb('coachId', '=', userId), eb('playerId', '=', userId)]))
+        .execute();
 
-        const signIns = trx.selectFrom('signIns').select('id').where('userId', '=', userId);
-        // Waits for refreshes under way, so that the tokens which they issue are remembered too.
-        await signIns.forUpdate().execute();
-        await trx
-            .insertInto('deletedAccountTokens')
-            .columns(['hash'])
-            .expression(
-                trx.selectFrom('refreshTokens').select('hash').where('signInId', 'in', signIns).where('retiredAt', 'is', null)
-            )
-            .execute();
-        await trx.deleteFrom('signIns').where('userId', '=', userId).execute();
+    const signIns = trx.selectFrom('signIns').select('id').where('userId', '=', userId);
+    // Waits for refreshes under way, so that the tokens which they issue are remembered too.
+    await signIns.forUpdate().execute();
+    const tokens = await trx
+        .insertInto('deletedAccountTokens')
+        .columns(['hash'])
+        .expression(trx.selectFrom('refreshTokens').select('hash').where('signInId', 'in', signIns).where('retiredAt', 'is', null))
+        .returning('hash')
+        .execute();
+    await trx.deleteFrom('signIns').where('userId', '=', userId).execute();
 
-        await trx
-            .insertInto('deletionRequests')
-            .values({ userId, requestedAt, status: 'pending' })
-            .onConflict((conflict) => conflict.doNothing())
-            .execute();
+    await trx
+        .insertInto('deletionRequests')
+        .values({ userId, requestedAt, status: 'pending' })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    return tokens.map(({ hash }) => hash);
+}
+
+/** Access ends at once. The data, which can be large, is left to the sweep. */
+export async function requestDeletion(context: Context, userId: string): Promise<DeletionRequest> {
+    const requestedAt = context.now();
+    await context.db.transaction().execute(async (trx) => {
+        const tokenHashes = await closeAccount(trx, userId, requestedAt);
+        await logRevocation(context, trx, { kind: 'account', userId, tokenHashes });
     });
     return { userId, requestedAt: requestedAt.toISOString(), status: 'pending' };
 }

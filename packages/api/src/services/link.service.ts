@@ -6,6 +6,7 @@ import { HttpError } from '../errors';
 import { lockPlayer } from './changeCounter.service';
 import type { Context } from './context';
 import { renewInviteCode } from './inviteCode.service';
+import { logRevocation } from './revocation.service';
 import { limitWrongGuesses } from './throttle.service';
 
 const toLink = <T extends LinkRow>(row: T) => ({ ...row, createdAt: row.createdAt.toISOString() });
@@ -70,8 +71,8 @@ export async function listLinks({ db }: Context, userId: string): Promise<NamedL
 }
 
 /** Also changes the player's code, or the coach could type it again. */
-export function revokeLink({ db }: Context, userId: string, id: string): Promise<CoachLink> {
-    return db.transaction().execute(async (trx) => {
+export function revokeLink(context: Context, userId: string, id: string): Promise<CoachLink> {
+    return context.db.transaction().execute(async (trx) => {
         const link = await linksOf(trx, userId)
             .where('id', '=', id)
             .executeTakeFirstOrThrow(() => new HttpError('not_found', 'There is no such link'));
@@ -83,7 +84,10 @@ export function revokeLink({ db }: Context, userId: string, id: string): Promise
             .where('status', '=', 'active')
             .returning('id')
             .executeTakeFirst();
-        if (ended) await renewInviteCode(trx, link.playerId);
+        if (ended) {
+            await renewInviteCode(trx, link.playerId);
+            await logRevocation(context, trx, { kind: 'link', linkId: link.id });
+        }
         return toLink({ ...link, status: 'revoked' });
     });
 }

@@ -7,6 +7,7 @@ import { digest, randomCode } from './codes';
 import type { Context } from './context';
 import { sendMail } from './mail.service';
 import { hashPassword } from './passwords';
+import { logRevocation } from './revocation.service';
 import { clearThrottle, limitWrongGuesses, spend } from './throttle.service';
 
 export const RESET_CODE_MINUTES = 30;
@@ -51,10 +52,10 @@ export async function requestReset(context: Context, email: string, address: str
 }
 
 /** Gives nothing rather than throwing, so that a wrong try is committed. */
-async function redeem(trx: Transaction<Tables>, { email, code }: ResetConfirm, passwordHash: string, now: Date) {
+async function redeem(context: Context, trx: Transaction<Tables>, { email, code }: ResetConfirm, passwordHash: string) {
     const user = await trx.selectFrom('users').select('id').where('email', '=', email).forNoKeyUpdate().executeTakeFirst();
     const issued = user && (await trx.selectFrom('resetCodes').selectAll().where('userId', '=', user.id).executeTakeFirst());
-    if (!issued || issued.expiresAt <= now || issued.wrongTries >= MAX_WRONG_TRIES) return undefined;
+    if (!issued || issued.expiresAt <= context.now() || issued.wrongTries >= MAX_WRONG_TRIES) return undefined;
 
     const { userId } = issued;
     if (issued.hash !== digest(userId + code)) {
@@ -68,13 +69,14 @@ async function redeem(trx: Transaction<Tables>, { email, code }: ResetConfirm, p
     await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
     await trx.deleteFrom('signIns').where('userId', '=', userId).execute();
+    await logRevocation(context, trx, { kind: 'password', userId });
     return userId;
 }
 
 export async function confirmReset(context: Context, input: ResetConfirm, address: string): Promise<void> {
     const redeemed = await limitWrongGuesses(context, [accountThrottles.wrongResetCodesFrom(address)], async () => {
         const passwordHash = await hashPassword(input.password);
-        return context.db.transaction().execute((trx) => redeem(trx, input, passwordHash, context.now()));
+        return context.db.transaction().execute((trx) => redeem(context, trx, input, passwordHash));
     });
     if (!redeemed) {
         const message = 'That code is wrong or has expired';

@@ -14,6 +14,7 @@ import { requireReadable, sessionFor, writeToSession } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { dropInsightsBuiltOn } from './insight.service';
+import { logRevocation } from './revocation.service';
 import { readEvents, readSummary } from './sessionSummary.service';
 
 export async function getSession({ db }: Context, callerId: string, id: string): Promise<SessionWithEvents> {
@@ -87,20 +88,28 @@ export function editSession({ db, now }: Context, callerId: string, id: string, 
     });
 }
 
-/** The id is remembered even when nothing is stored under it, because its upload may still be on the way. */
-export async function deleteSession({ db }: Context, callerId: string, id: string): Promise<void> {
-    await db.transaction().execute(async (trx) => {
-        await lockPlayer(trx, callerId);
-        const session = await sessionFor(trx, callerId, id, 'change');
-        if (session) {
-            await dropInsightsBuiltOn(trx, session);
-            await trx.deleteFrom('sessions').where('id', '=', id).execute();
+/** The id is remembered even when nothing is stored under it, because its upload may still be on the way. False for a repeat. */
+export async function removeSession(trx: Kysely<Tables>, playerId: string, id: string): Promise<boolean> {
+    await lockPlayer(trx, playerId);
+    const session = await sessionFor(trx, playerId, id, 'change');
+    if (session) {
+        await dropInsightsBuiltOn(trx, session);
+        await trx.deleteFrom('sessions').where('id', '=', id).execute();
+    }
+    const revision = await raiseCounter(trx, playerId);
+    const marker = await trx
+        .insertInto('deletedSessions')
+        .values({ sessionId: id, playerId, recordedBy: session?.recordedBy ?? null, revision })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('sessionId')
+        .executeTakeFirst();
+    return marker !== undefined;
+}
+
+export async function deleteSession(context: Context, callerId: string, id: string): Promise<void> {
+    await context.db.transaction().execute(async (trx) => {
+        if (await removeSession(trx, callerId, id)) {
+            await logRevocation(context, trx, { kind: 'session', userId: callerId, sessionId: id });
         }
-        const revision = await raiseCounter(trx, callerId);
-        await trx
-            .insertInto('deletedSessions')
-            .values({ sessionId: id, playerId: callerId, recordedBy: session?.recordedBy ?? null, revision })
-            .onConflict((conflict) => conflict.doNothing())
-            .execute();
     });
 }

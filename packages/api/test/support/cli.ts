@@ -1,40 +1,97 @@
 import { type ChildProcess, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Role, Tokens } from '@cricket/shared/contract';
 import supertest from 'supertest';
+import { bundleServer } from '../../../../scripts/support/bundleServer.mjs';
+import { root } from '../../../../scripts/support/run.mjs';
+import { createPostgresDatabase } from './database';
+import { newEmail, PASSWORD, profileFor } from './server';
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
-// Blank values keep a developer's own settings, and their .env file, out of the tests.
-const BLANK = { DATABASE_URL: '', SMTP_URL: '', TLS_CERT: '', TLS_KEY: '', HOST: '' };
-const running = new Set<ChildProcess>();
+export type Settings = Record<string, string>;
+export type Server = Awaited<ReturnType<ReturnType<typeof useCli>['serve']>>;
 
-export function runCli(args: string[], settings: Record<string, string>) {
-    const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
-        env: { ...process.env, ...BLANK, PORT: '0', ...settings },
-    });
-    running.add(child);
-    const output = { stdout: '', stderr: '' };
-    child.stdout.on('data', (data) => (output.stdout += data));
-    child.stderr.on('data', (data) => (output.stderr += data));
-    const ended = once(child, 'close').then(([exitCode]) => {
-        running.delete(child);
-        return { exitCode: exitCode as number | null, ...output };
-    });
-    return { child, output, ended };
+function clientOf(url: string) {
+    const http = supertest(url);
+    const as = ({ accessToken }: Tokens) => supertest.agent(url).auth(accessToken, { type: 'bearer' });
+    const trySignIn = (email: string, password = PASSWORD) => http.post('/api/auth/signin').send({ email, password });
+    return {
+        http,
+        as,
+        trySignIn,
+        signIn: async (email: string, password?: string) => as((await trySignIn(email, password).expect(200)).body),
+        async join(role: Role) {
+            const email = newEmail();
+            const tokens: Tokens = (await http.post('/api/auth/signup').send({ email, password: PASSWORD, role }).expect(201)).body;
+            const { inviteCode } = (await as(tokens).put('/api/profile').send(profileFor(role)).expect(200)).body;
+            return { ...tokens, email, inviteCode: inviteCode as string, http: as(tokens) };
+        },
+    };
 }
 
-export async function spawnServer(settings: Record<string, string>) {
-    const { child, output, ended } = runCli(['serve'], settings);
-    const url = await new Promise<string>((resolve, reject) => {
-        child.stdout.on('data', () => {
-            const address = /Listening on (\S+)\n/.exec(output.stdout);
-            if (address) resolve(address[1]);
+/** The real command in processes of its own. What a test starts or creates is gone after it. */
+export function useCli() {
+    const running = new Set<ChildProcess>();
+    const databases: { drop(): Promise<void> }[] = [];
+    let folder: string;
+    let command: string;
+
+    beforeAll(async () => {
+        mkdirSync(join(root, '.cache'), { recursive: true });
+        folder = mkdtempSync(join(root, '.cache/cli-'));
+        // With the libraries bundled too, it starts several times faster.
+        command = await bundleServer(join(folder, 'server'), ['@electric-sql/pglite', 'bcrypt']);
+    });
+    afterEach(async () => {
+        await Promise.all([...running].map((child) => (child.kill('SIGKILL'), once(child, 'close'))));
+        for (const database of databases.splice(0)) await database.drop();
+    });
+    afterAll(() => rmSync(folder, { recursive: true }));
+
+    function start(args: string[], settings: Settings) {
+        // Its own folder and environment keep a developer's settings out.
+        const child = spawn(process.execPath, [command, ...args], { cwd: folder, env: { PORT: '0', ...settings } });
+        running.add(child);
+        const output = { stdout: '', stderr: '' };
+        child.stdout.on('data', (data) => (output.stdout += data));
+        child.stderr.on('data', (data) => (output.stderr += data));
+        const ended = once(child, 'close').then(([exitCode, signal]) => {
+            running.delete(child);
+            return { exitCode: exitCode as number | null, signal: signal as string | null, ...output };
         });
-        void ended.then(({ stderr }) => reject(new Error(stderr)));
-    });
-    return { url, http: supertest(url), stop: (signal: NodeJS.Signals) => (child.kill(signal), ended) };
+        return { child, output, ended };
+    }
+    const newPath = () => join(folder, randomUUID());
+
+    return {
+        newPath,
+        onEmbedded: () => ({ DATA_DIR: newPath() }),
+        async onPostgres() {
+            const database = await createPostgresDatabase();
+            databases.push(database);
+            return { DATABASE_URL: database.url, DATA_DIR: newPath() };
+        },
+        run: (args: string[], settings: Settings = {}) => start(args, settings).ended,
+        /** Gives what it printed. */
+        async succeed(args: string[], settings: Settings = {}): Promise<string> {
+            const result = await start(args, settings).ended;
+            expect(result).toMatchObject({ exitCode: 0 });
+            return result.stdout.trim();
+        },
+        async serve(settings: Settings) {
+            const { child, output, ended } = start([], settings);
+            const url = await new Promise<string>((resolve, reject) => {
+                child.stdout.on('data', () => {
+                    const address = /Listening on (\S+)\n/.exec(output.stdout);
+                    if (address) resolve(address[1]);
+                });
+                void ended.then(({ stderr }) => reject(new Error(stderr)));
+            });
+            return { ...clientOf(url), url, stop: (signal: NodeJS.Signals) => (child.kill(signal), ended) };
+        },
+    };
 }
 
-export async function killLeftovers(): Promise<void> {
-    await Promise.all([...running].map((child) => (child.kill('SIGKILL'), once(child, 'close'))));
-}
+export const failure = (message: string) => ({ exitCode: 1, stderr: expect.stringContaining(message) });

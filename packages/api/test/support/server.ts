@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { ProfileInput, Role, Tokens, UserProfile } from '@cricket/shared/contract';
 import supertest from 'supertest';
 import { loadConfig } from '../../src/config/settings';
@@ -13,7 +16,7 @@ export const newEmail = () => `${randomUUID()}@example.test`;
 
 export const profileFor = (role: Role, details: Partial<ProfileInput> = {}): ProfileInput => ({
     role,
-    displayName: role === 'player' ? 'Asha Rao' : 'Coach Dev',
+    displayName: role === 'player' ? 'Sample Player' : 'Sample Coach',
     battingHand: 'right',
     bowlingArm: 'right',
     primarySkill: 'allround',
@@ -29,7 +32,8 @@ export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 /** The real server on a loopback port: PGlite in memory, or a fresh PostgreSQL database when TEST_DATABASE_URL is set. */
 export async function startTestServer(settings: Record<string, string> = {}) {
     const postgres = TEST_DATABASE_URL ? await createPostgresDatabase() : null;
-    const config = loadConfig({ PORT: '0', ...settings });
+    const DATA_DIR = mkdtempSync(join(tmpdir(), 'cricket-api-'));
+    const config = loadConfig({ PORT: '0', DATA_DIR, ...settings });
     config.database = postgres ? { kind: 'postgres', url: postgres.url } : { kind: 'memory' };
 
     let clockOffsetMs = 0;
@@ -70,6 +74,7 @@ export async function startTestServer(settings: Record<string, string> = {}) {
             await server.stop();
             await context.close();
             await postgres?.drop();
+            rmSync(DATA_DIR, { recursive: true });
         },
     };
 }

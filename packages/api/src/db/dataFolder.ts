@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { chmod, mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { codeOf, OperatorError } from '../errors';
+import { flushTree, renameDurably } from './durableFiles';
+import { lockFolder } from './folderLock';
+
+export const DATABASE_FOLDER = 'postgres';
+
+export const databaseIn = (dataDir: string): string => join(dataDir, DATABASE_FOLDER);
+const incomingIn = (dataDir: string) => `${databaseIn(dataDir)}.incoming`;
+const SCRATCH_PREFIX = `${DATABASE_FOLDER}.scratch-`;
+
+export const unwritableDataDir = (error: unknown) => new OperatorError(`DATA_DIR must be a writable folder (${codeOf(error)})`);
+
+/** A replacement that was cut short is finished if the old database had already been moved aside, and else dropped. */
+async function tidyAfterCrash(dataDir: string): Promise<void> {
+    const [database, incoming] = [databaseIn(dataDir), incomingIn(dataDir)];
+    if (existsSync(incoming) && !existsSync(database)) await renameDurably(incoming, database);
+    const scratch = (await readdir(dataDir)).filter((name) => name.startsWith(SCRATCH_PREFIX)).map((name) => join(dataDir, name));
+    for (const leftover of [incoming, ...scratch]) await rm(leftover, { recursive: true, force: true });
+}
+
+/** Takes the folder for this process alone. Gives the release. */
+export async function claimDataFolder(dataDir: string): Promise<() => Promise<void>> {
+    try {
+        await mkdir(dataDir, { recursive: true, mode: 0o700 });
+        const release = await lockFolder(dataDir);
+        await tidyAfterCrash(dataDir);
+        return release;
+    } catch (error) {
+        throw error instanceof OperatorError ? error : unwritableDataDir(error);
+    }
+}
+
+/** Lends a private folder on the database's own disk. Only for the process that has claimed `dataDir`. */
+export async function withScratchFolder<T>(dataDir: string, use: (dir: string) => Promise<T>): Promise<T> {
+    const dir = await mkdtemp(join(dataDir, SCRATCH_PREFIX));
+    return use(dir).finally(() => rm(dir, { recursive: true, force: true }));
+}
+
+/** Puts a closed database in place, so that a crash leaves the old one or the new. Gives where the old one is kept. */
+export async function installDatabase(dataDir: string, source: string): Promise<string | null> {
+    const [database, incoming] = [databaseIn(dataDir), incomingIn(dataDir)];
+    await chmod(source, 0o700);
+    await flushTree(source);
+    await renameDurably(source, incoming);
+    const kept = existsSync(database) ? `${database}.replaced-${new Date().toISOString().replace(/\W/g, '')}` : null;
+    if (kept) await renameDurably(database, kept);
+    await renameDurably(incoming, database);
+    return kept;
+}

@@ -1,0 +1,77 @@
+import { existsSync } from 'node:fs';
+import { appendFile, mkdir, open } from 'node:fs/promises';
+import { join } from 'node:path';
+import { array, type InferType, lazy, object, type Schema, string } from 'yup';
+import { codeOf, OperatorError } from '../errors';
+import { unwritableDataDir } from './dataFolder';
+import { flushFolder } from './durableFiles';
+
+// What users have deleted or withdrawn, kept outside the database so that restoring a backup cannot undo it.
+
+const id = () =>
+    string()
+        .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i)
+        .required();
+
+const DETAILS = {
+    /** By the token hashes the account's other phones learn to wipe their copies. */
+    account: object({ userId: id(), tokenHashes: array(string().required()).required() }),
+    link: object({ linkId: id() }),
+    session: object({ userId: id(), sessionId: id() }),
+    password: object({ userId: id() }),
+};
+
+type Kind = keyof typeof DETAILS;
+export type Revocation = { [K in Kind]: { kind: K } & InferType<(typeof DETAILS)[K]> }[Kind];
+export type LogEntry = Revocation & { id: string; at: string };
+
+const heading = object({ id: id(), at: string().datetime().required(), kind: string().oneOf(Object.keys(DETAILS)).required() });
+const entrySchema = lazy((value): Schema => (heading.isValidSync(value) ? DETAILS[value.kind as Kind] : heading));
+
+export const revocationLogIn = (dataDir: string): string => join(dataDir, 'revocations.log');
+
+/** So that a folder which cannot be written stops the start, and not somebody's deletion. */
+export async function createRevocationLog(dataDir: string): Promise<void> {
+    try {
+        await mkdir(dataDir, { recursive: true, mode: 0o700 });
+        await appendFile(revocationLogIn(dataDir), '', { mode: 0o600 });
+        await flushFolder(dataDir);
+    } catch (error) {
+        throw unwritableDataDir(error);
+    }
+}
+
+/** The line break comes first, so that an entry never joins a line which a crash cut short. */
+export const appendToLog = (dataDir: string, entry: LogEntry): Promise<void> =>
+    appendFile(revocationLogIn(dataDir), `\n${JSON.stringify(entry)}`, { mode: 0o600, flush: true });
+
+/** Null for a line that was cut short: its request failed, so nobody was told that it had been done. */
+function parseLine(line: string): LogEntry | null {
+    const text = line.replace(/\0+$/, '');
+    if (text === '' || (text.startsWith('{') && !text.includes('}'))) return null;
+    return entrySchema.validateSync(JSON.parse(text), { strict: true });
+}
+
+async function* readLog(path: string): AsyncGenerator<LogEntry> {
+    let lineNumber = 0;
+    try {
+        for await (const line of (await open(path)).readLines()) {
+            lineNumber++;
+            const entry = parseLine(line);
+            if (entry) yield entry;
+        }
+    } catch (error) {
+        const fault = codeOf(error)
+            ? `cannot be read (${codeOf(error)})`
+            : `has a line that this version cannot read (${lineNumber})`;
+        throw new OperatorError(`The revocation log ${path} ${fault}.`);
+    }
+}
+
+/** This folder's log and those of other machines, as one. Null if there is none. */
+export async function readRevocations(dataDir: string, otherLogs: string[]): Promise<LogEntry[] | null> {
+    const paths = [revocationLogIn(dataDir)].filter(existsSync).concat(otherLogs);
+    const entries: LogEntry[] = [];
+    for (const path of paths) for await (const entry of readLog(path)) entries.push(entry);
+    return paths.length > 0 ? entries : null;
+}

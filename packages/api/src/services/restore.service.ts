@@ -1,0 +1,75 @@
+import type { Kysely } from 'kysely';
+import type { LogEntry } from '../db/revocationLog';
+import type { Tables } from '../db/schema';
+import { findSession } from './access.service';
+import { closeAccount, startDeletionSweep } from './accountDeletion.service';
+import { renewEpoch } from './changeCounter.service';
+import type { Context } from './context';
+import { renewInviteCode } from './inviteCode.service';
+import { removeSession } from './session.service';
+
+/** How many entries of each kind were newer than the backup. */
+export type Reapplied = Record<LogEntry['kind'], number>;
+
+async function isNewTo(trx: Kysely<Tables>, { id }: LogEntry): Promise<boolean> {
+    const insert = trx.insertInto('appliedRevocations').values({ id });
+    return (
+        (await insert
+            .onConflict((conflict) => conflict.doNothing())
+            .returning('id')
+            .executeTakeFirst()) !== undefined
+    );
+}
+
+/** The log may name accounts, links and sessions that were made after the backup. */
+async function reapply(trx: Kysely<Tables>, entry: LogEntry): Promise<void> {
+    switch (entry.kind) {
+        case 'account':
+            await closeAccount(trx, entry.userId, new Date(entry.at));
+            for (const hash of entry.tokenHashes) {
+                await trx
+                    .insertInto('deletedAccountTokens')
+                    .values({ hash })
+                    .onConflict((conflict) => conflict.doNothing())
+                    .execute();
+            }
+            return;
+        case 'link':
+            await trx.updateTable('coachLinks').set({ status: 'revoked' }).where('id', '=', entry.linkId).execute();
+            return;
+        case 'session': {
+            const user = await trx.selectFrom('users').select('id').where('id', '=', entry.userId).executeTakeFirst();
+            const { playerId = entry.userId } = (await findSession(trx, entry.sessionId)) ?? {};
+            if (user?.id === playerId) await removeSession(trx, playerId, entry.sessionId);
+            return;
+        }
+        case 'password':
+            // The log does not hold the new one, and the old one may have been changed because someone else knows it.
+            await trx.updateTable('users').set({ passwordHash: null }).where('id', '=', entry.userId).execute();
+    }
+}
+
+/** Any of these may have been ended, used or replaced since the backup, and all are cheap to get again. */
+async function dropOldSecrets(trx: Kysely<Tables>): Promise<void> {
+    await trx.deleteFrom('signIns').execute();
+    await trx.deleteFrom('resetCodes').execute();
+    const players = await trx.selectFrom('profiles').select('userId').where('inviteCode', 'is not', null).execute();
+    for (const { userId } of players) await renewInviteCode(trx, userId);
+}
+
+/** Makes a database that has come from a backup safe to serve, and has phones send what it lacks. */
+export async function reconcileRestored(context: Context, log: LogEntry[]): Promise<Reapplied> {
+    const reapplied: Reapplied = { account: 0, link: 0, session: 0, password: 0 };
+    await context.db.transaction().execute(async (trx) => {
+        for (const entry of log) {
+            if (!(await isNewTo(trx, entry))) continue;
+            await reapply(trx, entry);
+            reapplied[entry.kind]++;
+        }
+        await dropOldSecrets(trx);
+        await renewEpoch(trx);
+    });
+    startDeletionSweep(context);
+    await context.background.settled();
+    return reapplied;
+}

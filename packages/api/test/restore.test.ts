@@ -1,0 +1,114 @@
+import { execFileSync } from 'node:child_process';
+import { appendFileSync, readFileSync } from 'node:fs';
+import { revocationLogIn } from '../src/db/revocationLog';
+import { type Server, type Settings, useCli } from './support/cli';
+import { TEST_DATABASE_URL } from './support/database';
+import { PASSWORD } from './support/server';
+import { anUpload } from './support/uploads';
+
+const SLOW_MS = 180_000;
+const NEW_PASSWORD = 'late cut for four';
+const cli = useCli();
+
+type Http = Awaited<ReturnType<Server['signIn']>>;
+
+const link = async (coach: Http, player: Http) => {
+    const { inviteCode } = (await player.get('/api/profile')).body;
+    return { inviteCode, id: (await coach.post('/api/links').send({ inviteCode }).expect(201)).body.id as string };
+};
+const revoke = (player: Http, { id }: { id: string }) => player.patch(`/api/links/${id}`).send({ status: 'revoked' }).expect(200);
+const upload = async (player: Http, session = anUpload()) => (
+    await player.post('/api/sessions').send(session).expect(201),
+    session
+);
+const changePassword = (user: Http) =>
+    user.post('/api/account/password').send({ currentPassword: PASSWORD, password: NEW_PASSWORD }).expect(204);
+const confirmReset = ({ http }: Server, email: string, code: string) =>
+    http.post('/api/auth/reset/confirm').send({ email, code, password: NEW_PASSWORD });
+const refreshError = async ({ http }: Server, { refreshToken }: { refreshToken: string }) =>
+    (await http.post('/api/auth/refresh').send({ refreshToken }).expect(401)).body.error.code;
+
+/** The operator's steps, each way round. With PostgreSQL the restore is on a new machine, and is given the old one's log. */
+const embedded = {
+    create: async (): Promise<Settings> => cli.onEmbedded(),
+    backUp: (settings: Settings, file: string) => cli.succeed(['backup', file], settings),
+    restore: async (settings: Settings, file: string) => ({ settings, report: await cli.succeed(['restore', file], settings) }),
+};
+const postgres = {
+    create: (): Promise<Settings> => cli.onPostgres(),
+    backUp: async ({ DATABASE_URL }: Settings, file: string) =>
+        execFileSync('pg_dump', ['--format=custom', '-f', file, DATABASE_URL]),
+    async restore(old: Settings, file: string) {
+        const settings = await cli.onPostgres();
+        execFileSync('pg_restore', ['--single-transaction', '--dbname', settings.DATABASE_URL, file]);
+        return { settings, report: await cli.succeed(['mark-restored', revocationLogIn(old.DATA_DIR)], settings) };
+    },
+};
+
+test(
+    'a restore brings back nothing that was deleted, revoked or replaced since the backup',
+    async () => {
+        const operator = TEST_DATABASE_URL ? postgres : embedded;
+        const [settings, file] = [await operator.create(), cli.newPath()];
+        const before = await cli.serve(settings);
+        const [player, leaver, changer, resetter] = await Promise.all([1, 2, 3, 4].map(() => before.join('player')));
+        const [coach, formerCoach] = [await before.join('coach'), await before.join('coach')];
+
+        // All of this is in the backup, and stays as it is.
+        await changePassword(player.http);
+        await revoke(player.http, await link(coach.http, player.http));
+        const remade = await link(coach.http, player.http);
+        await link(coach.http, leaver.http);
+        const [kept, deleted, leavers] = [await upload(player.http), await upload(player.http), await upload(leaver.http)];
+        const ended = await link(formerCoach.http, player.http);
+        const [usedCode, unusedCode] = [
+            await cli.succeed(['reset-code', resetter.email], settings),
+            await cli.succeed(['reset-code', coach.email], settings),
+        ];
+        const { cursor } = (await player.http.get('/api/sessions').expect(200)).body;
+        await operator.backUp(settings, file);
+
+        await revoke(player.http, ended);
+        await player.http.delete(`/api/sessions/${deleted.id}`).expect(204);
+        // A crash in the middle of a line costs only that line.
+        appendFileSync(revocationLogIn(settings.DATA_DIR), '\n{"id":"5d1');
+        const [lost, shortLived] = [await upload(player.http), await upload(player.http)];
+        await player.http.delete(`/api/sessions/${shortLived.id}`).expect(204);
+        const leaversPhone = (await before.trySignIn(leaver.email).expect(200)).body;
+        await leaver.http.delete('/api/account').expect(202);
+        await changePassword(changer.http);
+        await confirmReset(before, resetter.email, usedCode).expect(204);
+        await before.http.post('/api/auth/signout').send({ refreshToken: coach.refreshToken }).expect(204);
+        const newcomer = await before.join('player');
+        await newcomer.http.delete(`/api/sessions/${(await upload(newcomer.http)).id}`).expect(204);
+        await before.stop('SIGKILL');
+        expect(readFileSync(revocationLogIn(settings.DATA_DIR), 'utf8')).not.toMatch(/@|Sample|\$2b\$/);
+
+        const restored = await operator.restore(settings, file);
+        expect(restored.report).toContain('deleted accounts 1, revoked links 1, deleted sessions 3, changed passwords 2');
+        const after = await cli.serve(restored.settings);
+
+        await after.as(coach).get('/api/profile').expect(401);
+        expect(await refreshError(after, coach)).toBe('signed_out');
+        expect(await refreshError(after, leaversPhone)).toBe('account_deleted');
+        for (const { email } of [leaver, changer, resetter, newcomer]) await after.trySignIn(email).expect(401);
+        await confirmReset(after, resetter.email, usedCode).expect(400);
+        await confirmReset(after, coach.email, unusedCode).expect(400);
+        await confirmReset(after, changer.email, await cli.succeed(['reset-code', changer.email], restored.settings)).expect(204);
+        await after.signIn(changer.email, NEW_PASSWORD);
+
+        const formerCoachNow = await after.signIn(formerCoach.email);
+        await formerCoachNow.get(`/api/sessions/${kept.id}`).expect(404);
+        await formerCoachNow.post('/api/links').send({ inviteCode: ended.inviteCode }).expect(404);
+        const coachNow = await after.signIn(coach.email);
+        expect((await coachNow.get('/api/players')).body.items).toMatchObject([{ id: player.userId, linkId: remade.id }]);
+        await coachNow.get(`/api/sessions/${leavers.id}`).expect(404);
+
+        const playerNow = await after.signIn(player.email, NEW_PASSWORD);
+        await playerNow.get('/api/sessions').query({ cursor }).expect(409);
+        expect((await playerNow.get('/api/sessions')).body.items).toMatchObject([{ id: kept.id }]);
+        for (const session of [deleted, shortLived]) await playerNow.post('/api/sessions').send(session).expect(410);
+        await upload(playerNow, lost);
+    },
+    SLOW_MS
+);
