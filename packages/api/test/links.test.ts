@@ -9,8 +9,8 @@ let coach: Member;
 let player: Member;
 
 beforeEach(async () => {
-    coach = await club.join('coach', { displayName: 'Coach Rao' });
-    player = await club.join('player', { displayName: 'Asha' });
+    coach = await club.join('coach', { displayName: 'Sample Coach' });
+    player = await club.join('player', { displayName: 'Sample Player' });
 });
 
 const roster = async () => (await coach.get('/players').expect(200)).body.items;
@@ -23,8 +23,8 @@ it('links by a code typed any way, once, and shows each side only a name', async
         .post('/links', { inviteCode: ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase() })
         .expect(201);
     await coach.post('/links', { inviteCode: code }).expect(200, link);
-    await coach.get('/links').expect(200, { items: [{ ...link, displayName: 'Asha' }] });
-    await player.get('/links').expect(200, { items: [{ ...link, displayName: 'Coach Rao' }] });
+    await coach.get('/links').expect(200, { items: [{ ...link, displayName: 'Sample Player' }] });
+    await player.get('/links').expect(200, { items: [{ ...link, displayName: 'Sample Coach' }] });
     const players = await roster();
     expect(players).toMatchObject([{ id: player.id, linkId: link.id, lastSessionAt: null, atRisk: false, revision: 0 }]);
     expect(JSON.stringify(players)).not.toMatch(new RegExp(`${code}|@`));
@@ -96,7 +96,7 @@ describe('erasing', () => {
 
     it("a coach leaves the player's sessions, and their phone hears of it", async () => {
         const { items, cursor } = (await player.get('/sessions')).body;
-        expect(items).toMatchObject([{ recordedByName: 'Coach Rao' }, { lastCoachNoteAt: expect.any(String) }]);
+        expect(items).toMatchObject([{ recordedByName: 'Sample Coach' }, { lastCoachNoteAt: expect.any(String) }]);
         await eraseTrainingData(club.context, coach.id);
 
         const first = (await player.get('/sessions').query({ cursor, limit: 1 })).body;
