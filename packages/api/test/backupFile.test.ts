@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { PGlite } from '@electric-sql/pglite';
 import { create, extract } from 'tar';
@@ -47,7 +48,7 @@ beforeAll(async () => {
     await upload();
     let done = false;
     const backingUp = cli.succeed(['backup', whileServing], settings).finally(() => (done = true));
-    while (!done && stored.length < 400) await upload();
+    while (!done && stored.length < 400) await upload().then(() => sleep(50));
     await backingUp;
     await upload();
     await server.stop('SIGTERM');

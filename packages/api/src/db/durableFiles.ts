@@ -1,23 +1,21 @@
 import { open, readdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-/** Makes the names in a folder survive a power cut. Windows cannot open a folder, and does not need to. */
-export async function flushFolder(dir: string): Promise<void> {
-    if (process.platform === 'win32') return;
-    const handle = await open(dir, 'r');
+async function flush(path: string, flags: string): Promise<void> {
+    const handle = await open(path, flags);
     await handle.sync().finally(() => handle.close());
 }
 
+/** Makes the names in a folder survive a power cut. Windows cannot flush a folder. */
+export async function flushFolder(dir: string): Promise<void> {
+    if (process.platform !== 'win32') await flush(dir, 'r');
+}
+
 export async function flushTree(dir: string): Promise<void> {
-    for (const entry of await readdir(dir, { withFileTypes: true })) {
-        const path = join(dir, entry.name);
-        if (entry.isDirectory()) {
-            await flushTree(path);
-        } else {
-            const handle = await open(path, 'r+');
-            await handle.sync().finally(() => handle.close());
-        }
-    }
+    const entries = await readdir(dir, { withFileTypes: true });
+    // Together, so that the disk can combine them.
+    await Promise.all(entries.filter((entry) => entry.isFile()).map(({ name }) => flush(join(dir, name), 'r+')));
+    for (const { name } of entries.filter((entry) => entry.isDirectory())) await flushTree(join(dir, name));
     await flushFolder(dir);
 }
 
