@@ -6,7 +6,7 @@ import { ApiError } from '../../src/services/api/apiError';
 import { chunk } from '../sync/chunks';
 import { detailsFor, progress, shot } from '../sync/recordings';
 import type { Handset, RunningApp } from './handset';
-import { playerFor, type Promised, type World } from './world';
+import { keeperOf, playerFor, type Promised, type World } from './world';
 
 export const TOKEN_LIFETIME_MS = 16 * 60_000;
 
@@ -31,7 +31,7 @@ async function record(turn: Turn): Promise<void> {
         playerId,
         events: [],
         chunks: [],
-        setAside: new Set(),
+        statuses: new Map(),
         notes: [],
         labels: new Map(),
         deletedOn: new Set(),
@@ -64,12 +64,13 @@ const onSession =
         await act(turn, session, turn.ledger.get(session.id) as Promised);
     };
 
-const setAside = onSession('player', async ({ app, dice }, { id }, promised) => {
+const toggleEvent = onSession('player', async ({ app, dice, handset }, { id }, promised) => {
     const events = (await app.detail(id))?.events;
     if (!events?.length) return app.openSessions([id]);
-    const event = dice.pick(events);
-    await app.sync.editSession(id, { eventStatus: { [event.id]: 'setAside' } });
-    promised.setAside.add(event.id);
+    const event = dice.pick(events.slice(0, 2));
+    const status = event.status === 'counted' ? 'setAside' : 'counted';
+    await app.sync.editSession(id, { eventStatus: { [event.id]: status } });
+    promised.statuses.set(event.id, (promised.statuses.get(event.id) ?? new Map()).set(handset, status));
 });
 
 const relabel = onSession('player', async ({ app, handset }, { id }, promised) => {
@@ -91,14 +92,14 @@ const remove = onSession('player', async ({ app, handset }, { id }, promised) =>
 
 const WEIGHTED: [number, Action][] = [
     [4, record],
-    [4, setAside],
+    [4, toggleEvent],
     [4, relabel],
     [4, addNote],
     [2, remove],
-    [2, onSession('anyone', ({ app }, { id }) => app.openSessions([id]))],
+    [2, onSession('anyone', ({ app }, { id }) => app.openSessions([id]).then(() => app.sync.markNotesRead(id)))],
     [4, ({ app }) => app.sync.refresh()],
     [2, ({ app }) => app.fireTimers()],
-    [2, ({ app }) => app.account.signOut()],
+    [2, ({ app, restored }) => restored || app.account.signOut()],
     [1, ({ app }) => app.kill()],
     [1, ({ network }) => network.releaseLate()],
     [1, ({ server }) => server.advanceClock(TOKEN_LIFETIME_MS)],
@@ -120,7 +121,8 @@ export async function takeTurn(world: World): Promise<void> {
     if (dice.roll(5) === 0) app.fuse = 1 + dice.roll(dice.pick([8, 60]));
     const act = async () => {
         if (userId) return dice.pick(ACTIONS)({ ...world, handset, app, userId });
-        await app.account.signIn({ email: dice.pick(world.users).email, password: PASSWORD });
+        const { email } = world.restored ? keeperOf(world, handset) : dice.pick(world.users);
+        await app.account.signIn({ email, password: PASSWORD });
     };
     await app.unlessKilled(act().catch(allowShownFailure));
 }

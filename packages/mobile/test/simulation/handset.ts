@@ -17,6 +17,7 @@ const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 /** What outlives the app's process. */
 export class Handset {
     readonly file = new BetterSqlite(':memory:');
+    readonly sql = asSql(this.file);
     readonly secrets = new Map<string, string>();
     readonly cache = new Map<string, string>();
     readonly errors: unknown[] = [];
@@ -55,7 +56,7 @@ export class RunningApp {
     private readonly death = new Promise<void>((resolve) => (this.announceDeath = resolve));
 
     constructor(private readonly handset: Handset) {
-        const file = asSql(handset.file);
+        const file = handset.sql;
         const sql: Sql = {
             execAsync: (source) => this.step(() => file.execAsync(source)),
             runAsync: (source, params) => this.step(() => file.runAsync(source, params)),

@@ -1,28 +1,42 @@
-// Runs the simulation over many seeds: node --import tsx packages/mobile/test/simulation/main.ts [count] [first seed]
+// Runs the simulation over many seeds, on every core: npm run simulate -- [count] [first seed]
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { startTestServer } from '../../../api/test/support/server';
 import { simulate } from './simulate';
 
-async function main(count: number, first: number): Promise<number> {
-    if (![count, first].every((value) => Number.isSafeInteger(value) && value > 0)) {
-        console.error('The count and the first seed must be whole numbers from 1.');
-        return 2;
-    }
+const [count, first] = [Number(process.argv[2] ?? 1000), Number(process.argv[3] ?? 1)];
+const shares = Math.min(availableParallelism(), count);
+
+async function runShare(share: number): Promise<void> {
     const server = await startTestServer();
-    let failed = 0;
-    for (let seed = first; seed < first + count; seed++) {
+    for (let seed = first + share; seed < first + count; seed += shares) {
         try {
-            const { sessions, faults, kills } = await simulate(server, seed);
-            console.log(`Seed ${seed} passed: ${sessions} sessions, ${faults} network faults, ${kills} kills`);
+            const { sessions, faults, kills, restored } = await simulate(server, seed);
+            console.log(
+                `Seed ${seed} passed: ${sessions} sessions, ${faults} network faults, ${kills} kills${restored ? ', a restore' : ''}`
+            );
+            process.send?.('passed');
         } catch (error) {
-            failed++;
             console.error(`Seed ${seed} FAILED: ${error instanceof Error ? error.stack : error}`);
         }
     }
     await server.close();
-    console.log(`${count - failed} of ${count} seeds passed`);
-    return failed ? 1 : 0;
 }
 
-// A run that hangs with nothing left to wait for must not look like a pass.
-process.exitCode = 1;
-void main(Number(process.argv[2] ?? 1000), Number(process.argv[3] ?? 1)).then((code) => (process.exitCode = code));
+async function runAll(): Promise<number> {
+    if (![count, first].every((value) => Number.isSafeInteger(value) && value > 0)) {
+        console.error('The count and the first seed must be whole numbers from 1.');
+        return 2;
+    }
+    let passed = 0;
+    const workers = Array.from({ length: shares }, (_, share) =>
+        fork(process.argv[1], [count, first, share].map(String)).on('message', () => passed++)
+    );
+    await Promise.all(workers.map((worker) => once(worker, 'close')));
+    console.log(`${passed} of ${count} seeds passed`);
+    return passed === count ? 0 : 1;
+}
+
+if (process.send) void runShare(Number(process.argv[4]));
+else void runAll().then((code) => (process.exitCode = code));

@@ -13,6 +13,7 @@ const serverError = () => new ApiError('internal', 'Something went wrong.', { st
 export class FaultyNetwork {
     healed = false;
     faults = 0;
+    private down = false;
     private readonly heldBack: AxiosRequestConfig[] = [];
     private readonly inFlight = new Set<Promise<unknown>>();
 
@@ -22,6 +23,7 @@ export class FaultyNetwork {
     ) {}
 
     readonly send: Send = async <T>(request: AxiosRequestConfig) => {
+        if (this.down) throw noReply();
         if (this.healed || this.dice.fraction() >= FAULT_RATE) return this.deliver<T>(request);
         this.faults++;
         const fault = this.dice.pick(FAULTS);
@@ -31,7 +33,7 @@ export class FaultyNetwork {
         const [first] = await Promise.allSettled([this.deliver<T>(request)]);
         if (fault === 'lostReply') throw noReply();
         if (fault === '500After') throw serverError();
-        if (fault === 'repeat') return this.deliver<T>(request);
+        if (fault === 'repeat' && !this.down) return this.deliver<T>(request);
         if (first.status === 'rejected') throw first.reason;
         return first.value;
     };
@@ -39,6 +41,15 @@ export class FaultyNetwork {
     /** Requests that were stuck on the way now arrive, newest first, with nobody waiting for their replies. */
     async releaseLate(): Promise<void> {
         for (const request of this.heldBack.splice(0).reverse()) await this.deliver(request).catch(() => undefined);
+    }
+
+    /** Stops the server for `work`. Requests that were stuck on the way never arrive. */
+    async whileDown(work: () => Promise<void>): Promise<void> {
+        this.down = true;
+        await this.quiet();
+        this.heldBack.length = 0;
+        await work();
+        this.down = false;
     }
 
     async quiet(): Promise<void> {

@@ -6,8 +6,11 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-test.each([1, 2])('through faults, sign-outs and kills, nothing is lost, doubled, revived or leaked (seed %i)', async (seed) => {
-    const { sessions, faults } = await simulate(server, seed);
-    expect(sessions).toBeGreaterThan(0);
-    expect(faults).toBeGreaterThan(0);
-});
+test.each([1, 2, 3, 6])(
+    'through faults, sign-outs, kills and restores, nothing is lost, doubled, revived or leaked (seed %i)',
+    async (seed) => {
+        const { sessions, faults } = await simulate(server, seed);
+        expect(sessions).toBeGreaterThan(0);
+        expect(faults).toBeGreaterThan(0);
+    }
+);

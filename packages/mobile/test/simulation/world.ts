@@ -1,6 +1,7 @@
-import type { MotionEvent } from '@cricket/shared/contract';
-import type { TestServer, TestUser } from '../../../api/test/support/server';
+import type { EventStatus, MotionEvent } from '@cricket/shared/contract';
+import type { TestServer } from '../../../api/test/support/server';
 import type { TestChunk } from '../sync/chunks';
+import type { Account } from './accounts';
 import type { Dice } from './dice';
 import type { Handset } from './handset';
 import type { FaultyNetwork } from './network';
@@ -10,9 +11,10 @@ export interface Promised {
     playerId: string;
     events: MotionEvent[];
     chunks: TestChunk[];
-    setAside: Set<string>;
+    /** By event id, the statuses it may end with: the last correction from each phone that made one. */
+    statuses: Map<string, Map<Handset, EventStatus>>;
     notes: string[];
-    /** The labels it may end with: the last correction from each phone that made one. */
+    /** Likewise, the labels it may end with. */
     labels: Map<Handset, string>;
     deletedOn: Set<Handset>;
 }
@@ -22,12 +24,17 @@ export interface World {
     dice: Dice;
     network: FaultyNetwork;
     /** Two players who are strangers, or a player and then their coach. */
-    users: TestUser[];
+    users: Account[];
     handsets: Handset[];
     ledger: Map<string, Promised>;
+    /** The server goes back to a backup during this run. Nobody chooses to sign out, since that gives up the phone's copies. */
+    restored: boolean;
 }
 
 /** The player whose sessions this account records and sees. */
 export function playerFor({ users }: World, userId: string): string {
     return users.some((user) => user.userId === userId && user.role === 'coach') ? users[0].userId : userId;
 }
+
+/** Whose phone it is, when phones do not change hands. */
+export const keeperOf = ({ users, handsets }: World, handset: Handset): Account => users[handsets.indexOf(handset) % users.length];
