@@ -1,11 +1,22 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import { jest } from '@jest/globals';
+import { sql } from 'kysely';
+import { loadConfig } from '../src/config/settings';
+import { databaseIn } from '../src/db/dataFolder';
 import { migrate, type RunScript } from '../src/db/migrate';
 import { openDatabase } from '../src/db/open';
 import { createLogger } from '../src/logger';
+import { openContext } from '../src/services/context';
+import { startHousekeeping } from '../src/services/housekeeping';
+
+const scriptsOn =
+    (pglite: PGlite): RunScript =>
+    async (script) =>
+        (await pglite.exec(script)).at(-1)?.rows ?? [];
 
 let dir: string;
 beforeEach(() => void (dir = fs.mkdtempSync(join(tmpdir(), 'cricket-db-'))));
@@ -27,9 +38,47 @@ test('the embedded database flushes every commit to disk', async () => {
     }
 });
 
+test('a database at an earlier schema opens whole, and is kept from growing while the server runs', async () => {
+    const [source, earlier] = [fileURLToPath(new URL('../src/migrations', import.meta.url)), join(dir, 'migrations')];
+    fs.cpSync(source, earlier, { recursive: true, filter: (path) => path === source || /00[12]_\w+\.sql$/.test(path) });
+    const pglite = await PGlite.create(databaseIn(dir));
+    await migrate(scriptsOn(pglite), earlier);
+    await pglite.exec("insert into users (id, email, role) values (gen_random_uuid(), 'player@example.org', 'player')");
+    await pglite.close();
+
+    const context = await openContext(loadConfig({ DATA_DIR: dir }));
+    const { db, background } = context;
+    const upkeep = async () => {
+        const state = sql<{ bytes: number; checkpoint: string }>`
+            select pg_relation_size('throttles') as bytes, (pg_control_checkpoint()).checkpoint_lsn::text as checkpoint`;
+        return (await state.execute(db)).rows[0];
+    };
+    try {
+        expect(await db.selectFrom('users').select('email').execute()).toEqual([{ email: 'player@example.org' }]);
+        await sql`insert into throttles select n, 1, '2000-01-01' from generate_series(1, 5000) as n`.execute(db);
+        const before = await upkeep();
+
+        jest.useFakeTimers({
+            doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate', 'setTimeout'],
+        });
+        const stop = startHousekeeping(context);
+        await background.settled();
+        jest.advanceTimersByTime(60 * 60_000);
+        stop();
+        jest.useRealTimers();
+        await background.settled();
+
+        const after = await upkeep();
+        expect([before.bytes > 0, after.bytes]).toEqual([true, 0]);
+        expect(after.checkpoint).not.toBe(before.checkpoint);
+    } finally {
+        await context.close();
+    }
+});
+
 test('a migration runs once, a failed one leaves nothing, and a newer database is refused', async () => {
     const pglite = await PGlite.create();
-    const run: RunScript = async (script) => (await pglite.exec(script)).at(-1)?.rows ?? [];
+    const run = scriptsOn(pglite);
     try {
         fs.writeFileSync(join(dir, '001_a.sql'), 'create table a (id int); -- ends in a comment');
         fs.writeFileSync(join(dir, '002_b.sql'), 'create table b (id int); select 1 / 0;');

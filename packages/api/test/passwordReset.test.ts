@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { sendMail } from '../src/services/mail.service';
 import { newEmail, PASSWORD, startTestServer, type TestServer } from './support/server';
 
 const NEW_PASSWORD = 'late cut 22';
@@ -82,4 +83,12 @@ test('a refused mail is logged without its address', async () => {
     await mailedCode(FULL_MAILBOX);
     expect(server.logLines.join('')).toContain('reset mail failed');
     expect(server.logLines.join('')).not.toContain(FULL_MAILBOX);
+});
+
+test('mail is not sent unencrypted to a host that is not named as loopback', async () => {
+    // The test's own mail server, by a spelling of its address that the settings do not take for loopback.
+    const smtpUrl = `smtp://127.1:${(smtp.server.address() as AddressInfo).port}`;
+    const to = newEmail();
+    await expect(sendMail({ smtpUrl, from: 'club@example.test' }, to, 'Code', 'ABCD2345')).rejects.toMatchObject({ code: 'ETLS' });
+    expect(inbox.has(to)).toBe(false);
 });

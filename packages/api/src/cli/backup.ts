@@ -12,7 +12,7 @@ import { findRunningServer } from './operatorChannel';
 
 async function copyDatabase(config: Config, destination: Writable): Promise<void> {
     const server = await findRunningServer(config);
-    if (server) await pipeline(await server.backup(), destination);
+    if (server) await pipeline(server.backup(), destination);
     else await withExistingDatabase(config, ({ db }) => writeArchive(db, config.dataDir, destination));
 }
 

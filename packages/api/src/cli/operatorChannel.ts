@@ -19,7 +19,7 @@ import { issueResetCode } from '../services/passwordReset.service';
 
 interface ServerJobs {
     resetCode(email: string): Promise<string | null>;
-    backup(): Promise<AsyncIterable<Uint8Array>>;
+    backup(): AsyncIterable<Uint8Array>;
 }
 
 const HOST = '127.0.0.1';
@@ -68,6 +68,13 @@ export async function findRunningServer({ database }: Config): Promise<ServerJob
     if (!ask) return null;
     return {
         resetCode: async (email) => (await (await ask('/reset-code', { email })).json()) as string | null,
-        backup: async () => (await ask('/backup')).body as AsyncIterable<Uint8Array>,
+        async *backup() {
+            const { body } = await ask('/backup');
+            try {
+                yield* body ?? [];
+            } catch {
+                throw new OperatorError('The server stopped before the backup was complete.');
+            }
+        },
     };
 }

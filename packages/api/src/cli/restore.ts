@@ -2,7 +2,7 @@ import type { Config } from '../config/settings';
 import { unpackArchive } from '../db/backupArchive';
 import { claimDataFolder, databaseIn, installDatabase, withScratchFolder } from '../db/dataFolder';
 import { type LogEntry, readRevocations, revocationLogIn } from '../db/revocationLog';
-import { OperatorError } from '../errors';
+import { codeOf, OperatorError } from '../errors';
 import { type Reapplied, reconcileRestored } from '../services/restore.service';
 import { withExistingDatabase } from './existingDatabase';
 import { findRunningServer } from './operatorChannel';
@@ -36,7 +36,9 @@ export async function restore(config: Config, file: string, otherLogs: string[])
         const log = await readRevocations(config.dataDir, otherLogs);
         const takenAt = await unpackArchive(file, dir);
         const reapplied = await reconcile({ ...config, database: { kind: 'folder', dir } }, log).catch((error: unknown) => {
-            throw error instanceof OperatorError ? error : new OperatorError(`The database in ${file} does not open.`);
+            throw error instanceof OperatorError
+                ? error
+                : new OperatorError(`The database in ${file} does not open (${codeOf(error) ?? 'damaged'}).`);
         });
         const replaced = await installDatabase(config.dataDir, databaseIn(dir));
 
