@@ -1,10 +1,16 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { expect } from '@playwright/test';
+
+/** SERVER_COMMAND names an installed `cricket-server`, to test in place of the source. */
+const [COMMAND, ...COMMAND_ARGS] = process.env.SERVER_COMMAND
+    ? [process.env.SERVER_COMMAND]
+    : [process.execPath, '--import', 'tsx', 'packages/api/src/cli/main.ts'];
 
 async function freePort() {
     const probe = createServer().listen(0, '127.0.0.1');
@@ -30,7 +36,7 @@ export async function startServer() {
     let child;
 
     async function launch() {
-        child = spawn(process.execPath, ['--import', 'tsx', 'packages/api/src/cli/main.ts', 'serve'], {
+        child = spawn(COMMAND, [...COMMAND_ARGS, 'serve'], {
             env,
             stdio: ['ignore', 'ignore', 'inherit'],
         });
@@ -49,7 +55,9 @@ export async function startServer() {
     await launch();
     return {
         url,
-        restart: () => halt().then(launch),
+        /** Runs one of the operator's commands. */
+        run: (...args) => promisify(execFile)(COMMAND, [...COMMAND_ARGS, ...args], { env }),
+        restart: (whileStopped = () => {}) => halt().then(whileStopped).finally(launch),
         stop: () => halt().then(() => rmSync(dataDir, { recursive: true })),
     };
 }
