@@ -21,7 +21,7 @@ async function freePort() {
 }
 
 /** The real server, as `npm start` runs it, on a database of its own. */
-export async function startServer() {
+export async function startServer(settings = {}) {
     const [port, dataDir] = [await freePort(), mkdtempSync(join(tmpdir(), 'cricket-'))];
     const url = `http://127.0.0.1:${port}`;
     const env = {
@@ -32,6 +32,7 @@ export async function startServer() {
         SIMULATOR: '1',
         DATABASE_URL: '',
         SMTP_URL: '',
+        ...settings,
     };
     let child;
 

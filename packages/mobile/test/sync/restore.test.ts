@@ -1,13 +1,14 @@
-// Phones against the real API, whose database folder is replaced by an older copy.
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+// Phones against the real API, which the operator's commands back up and restore.
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Role } from '@cricket/shared/contract';
-import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
+import { backup } from '../../../api/src/cli/backup';
+import { restore } from '../../../api/src/cli/restore';
 import { loadConfig } from '../../../api/src/config/settings';
 import { createLogger } from '../../../api/src/logger';
 import { startServer } from '../../../api/src/server';
-import { renewEpoch } from '../../../api/src/services/changeCounter.service';
 import { openContext } from '../../../api/src/services/context';
 import { newEmail, PASSWORD, profileFor } from '../../../api/test/support/server';
 import { findPeople } from '../../src/db/people';
@@ -16,20 +17,21 @@ import { Handset, type RunningApp } from '../simulation/handset';
 import { noReply, record, routeOf, until } from './phone';
 
 const folder = mkdtempSync(join(tmpdir(), 'cricket-restore-'));
-const [live, backup] = [join(folder, 'live'), join(folder, 'backup')];
+const config = loadConfig({ PORT: '0', DATA_DIR: join(folder, 'data') });
+const archive = join(folder, 'backup.tar.gz');
 let server: Awaited<ReturnType<typeof serve>> | null = null;
 
 async function serve() {
-    const context = await openContext(loadConfig({ PORT: '0', DATA_DIR: live }), { log: createLogger('error') });
+    const context = await openContext(config, { log: createLogger('error') });
     const { url, stop } = await startServer(context);
-    return { db: context.db, send: createSend(url, { proxy: false }), stop: () => stop().then(() => context.close()) };
+    return { send: createSend(url, { proxy: false }), stop: () => stop().then(() => context.close()) };
 }
 
-async function whileStopped(work: () => void): Promise<void> {
+async function whileStopped(work: () => Promise<void>): Promise<void> {
     const stopping = server;
     server = null;
     await stopping?.stop();
-    work();
+    await work();
     server = await serve();
 }
 
@@ -65,6 +67,11 @@ class Device {
                 return calmRounds === 3;
             });
         });
+    }
+
+    async signInAgain(): Promise<void> {
+        await until(() => this.app.account.catchUp().then(() => !this.app.userId));
+        await this.app.account.signIn({ email: this.email, password: PASSWORD });
     }
 
     async record(playerId = this.userId) {
@@ -106,15 +113,12 @@ function story(name: string, tell: () => AsyncGenerator<'backup' | 'restore'>): 
 const stories: AsyncGenerator<string>[] = [];
 
 beforeAll(async () => {
+    jest.spyOn(console, 'log').mockImplementation(() => undefined);
     server = await serve();
     for (const steps of stories) await steps.next();
-    await whileStopped(() => cpSync(live, backup, { recursive: true }));
+    await whileStopped(() => backup(config, archive));
     for (const steps of stories) await steps.next();
-    await whileStopped(() => {
-        rmSync(live, { recursive: true });
-        cpSync(backup, live, { recursive: true });
-    });
-    await renewEpoch(server.db);
+    await whileStopped(() => restore(config, archive, []));
 }, 300_000);
 
 afterAll(async () => {
@@ -136,12 +140,7 @@ story('a phone sends again its sessions, corrections, notes and deletes, through
     }
     await phone.deleteSession(deleted.id);
     await player.sync();
-    // Its tokens are now ones that the backup never issued.
-    player.handset.secrets.delete('account.tokens');
-    player.app.kill();
-    await player.sync();
     yield 'restore';
-    await player.online(() => until(() => player.app.sync.refresh().then(() => !player.app.userId)));
     await player.sync();
 
     const corrected = { session: { label: 'Corrected', eventCount: 2 }, events: [{ status: 'setAside' }, {}, {}] };
@@ -202,7 +201,10 @@ story('changes that reach the server before the phone learns of the restore lose
     const newer = await player.record();
     yield 'restore';
     for (const { id } of [older, older, older, older, newer]) await player.app.sync.editSession(id, { missedDeliveries: 4 });
-    await player.online(() => player.app.sync.refresh(), /^GET/);
+    await player.online(async () => {
+        await player.signInAgain();
+        await player.app.sync.refresh();
+    }, /^GET \/sessions/);
     await player.sync();
     expect(await onServer(player, older.id)).toMatchObject({ session: { label: 'Corrected', missedDeliveries: 4 } });
     expect(await onServer(player, newer.id)).toMatchObject({ session: { missedDeliveries: 4 } });
@@ -218,7 +220,7 @@ story("a coach's notes return, and a recording keeps its credit when the player 
     await coach.sync();
     await player.sync(coached.id);
     yield 'restore';
-    await coach.online(() => coach.app.sync.refresh(), /^POST \/sessions$/);
+    await coach.online(() => coach.signInAgain().then(() => coach.app.sync.refresh()), /^POST \/sessions$/);
     for (const device of [player, coach]) await device.sync();
     expect(await onServer(player, own.id)).toMatchObject({ notes: [{ text: 'High elbow', authorId: coach.userId }] });
     expect(await onServer(player, coached.id)).toMatchObject({ session: { recordedBy: coach.userId } });
@@ -236,6 +238,7 @@ story("a coach's recording outlives a link that the restore lost, and is deliver
     expect((await coach.app.sync.read(null, findPeople))?.roster).toEqual([]);
     expect(await coach.app.list()).toMatchObject([{ id, stored: false, syncState: 'failed' }]);
 
+    await player.sync();
     await coach.link(player);
     await coach.online(() => coach.app.sync.retry());
     expect((await onServer(player, id))?.events).toHaveLength(3);

@@ -4,6 +4,7 @@ import { selectProfile } from '../../state/account/accountSlice';
 import { filtersChanged, selectHistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
 import { useAppDispatch, useAppSelector } from '../../state/store';
 import { EmptyState, Screen } from '../common';
+import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { SessionList } from './SessionList';
 
 export function HistoryScreen() {
@@ -21,16 +22,18 @@ export function HistoryScreen() {
                 filters={filters}
                 onFiltersChange={(changed) => dispatch(filtersChanged(changed))}
                 empty={
-                    <EmptyState
-                        icon="cricket"
-                        title="No sessions yet"
-                        message={
-                            isCoach
-                                ? 'Sessions that you record for your players are listed here.'
-                                : 'Record a net, and it is listed here with your trend.'
-                        }
-                        action={{ label: 'Start session', onPress: () => router.push(startRoute) }}
-                    />
+                    <AfterFirstPull what="sessions">
+                        <EmptyState
+                            icon="cricket"
+                            title="No sessions yet"
+                            message={
+                                isCoach
+                                    ? 'Sessions that you record for your players are listed here.'
+                                    : 'Record a net, and it is listed here with your trend.'
+                            }
+                            action={{ label: 'Start session', onPress: () => router.push(startRoute) }}
+                        />
+                    </AfterFirstPull>
                 }
             />
         </Screen>

@@ -8,6 +8,7 @@ import { ReadFailure } from '../history/ReadFailure';
 import { SessionStats } from '../history/SessionStats';
 import { durationText, TYPE_WORDS, whenText } from '../history/sessionText';
 import { SyncBadge } from '../history/SyncBadge';
+import { AfterFirstPull } from '../sync/AfterFirstPull';
 
 export function LatestSessionCard({ profile }: { profile: UserProfile }) {
     const isCoach = profile.role === 'coach';
@@ -18,13 +19,15 @@ export function LatestSessionCard({ profile }: { profile: UserProfile }) {
     const [session] = query.data;
     if (!session) {
         return (
-            <Section title="No sessions yet">
-                <Caption>
-                    {isCoach
-                        ? 'Link a player and connect a sensor to record their first net.'
-                        : 'Put a sensor on your bat, wrist or forearm, and record your first net.'}
-                </Caption>
-            </Section>
+            <AfterFirstPull what="sessions">
+                <Section title="No sessions yet">
+                    <Caption>
+                        {isCoach
+                            ? 'Link a player and connect a sensor to record their first net.'
+                            : 'Put a sensor on your bat, wrist or forearm, and record your first net.'}
+                    </Caption>
+                </Section>
+            </AfterFirstPull>
         );
     }
 

@@ -2,6 +2,7 @@ import type { RosterPlayer } from '@cricket/shared/contract';
 import { type ReactNode, useState } from 'react';
 import { EmptyState, Loading } from '../common';
 import { ReadFailure } from '../history/ReadFailure';
+import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { LinkPlayerModal } from './LinkPlayerModal';
 import { useRoster } from './useRoster';
 
@@ -17,12 +18,14 @@ export function WithRoster({ children }: { children: (roster: RosterPlayer[], li
             {roster.length ? (
                 children(roster, linkPlayer)
             ) : (
-                <EmptyState
-                    icon="account-group-outline"
-                    title="No players yet"
-                    message="Link a player with their invite code to follow their sessions and record for them."
-                    action={{ label: 'Link player', onPress: linkPlayer }}
-                />
+                <AfterFirstPull what="players">
+                    <EmptyState
+                        icon="account-group-outline"
+                        title="No players yet"
+                        message="Link a player with their invite code to follow their sessions and record for them."
+                        action={{ label: 'Link player', onPress: linkPlayer }}
+                    />
+                </AfterFirstPull>
             )}
             {linking ? <LinkPlayerModal onClose={() => setLinking(false)} /> : null}
         </>

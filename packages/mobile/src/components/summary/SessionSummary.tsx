@@ -29,7 +29,7 @@ interface Props {
 
 /** The event list comes last, so that a long session does not push the notes and insights out of reach. */
 export function SessionSummary({ session, events, notes, viewer, onReload }: Props) {
-    const { isOwn, undelivered, rows, best, toggle, setMissed, remove } = useSummary(session, events, viewer.id);
+    const { isOwn, undelivered, rows, best, toggle, setMissed, remove } = useSummary(session, events, notes.length, viewer.id);
     const online = useAppSelector((state) => selectSync(state).online);
     const nextRoute = useNextSessionRoute();
     const { type } = session;

@@ -10,7 +10,7 @@ import { numberEvents, toggledStatus } from './eventRules';
 
 const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));
 
-export function useSummary(session: LocalSession, events: MotionEvent[] | null, viewerId: string) {
+export function useSummary(session: LocalSession, events: MotionEvent[] | null, noteCount: number, viewerId: string) {
     const confirm = useConfirm();
     const { show } = useToast();
     const { id, hasUnreadNote } = session;
@@ -18,9 +18,9 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null, 
     const undelivered = isUndelivered(session, viewerId);
 
     useEffect(() => {
-        // If this fails the note stays marked as new, which is harmless.
+        // Runs again when the notes arrive. If it fails the note stays marked as new, which is harmless.
         if (hasUnreadNote) sync.markNotesRead(id).catch(() => undefined);
-    }, [id, hasUnreadNote]);
+    }, [id, hasUnreadNote, noteCount]);
 
     const edit = useCallback(
         async (change: SessionEdit) => {
