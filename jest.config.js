@@ -19,6 +19,11 @@ module.exports = {
             rootDir: 'packages/mobile',
             preset: 'jest-expo',
             testMatch: ['**/*.native.test.ts?(x)'],
+            // Firebase ships ES modules, which Jest cannot require, and the sources they were built from.
+            moduleNameMapper: {
+                '^@react-native-firebase/(app|crashlytics)(?:/dist/module(/.*))?$':
+                    '<rootDir>/../../node_modules/@react-native-firebase/$1/lib$2',
+            },
             transformIgnorePatterns: [
                 '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|react-redux|@reduxjs|immer|paths-js|standard-navigation)/)',
             ],

@@ -1,13 +1,10 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import { firebaseFiles } from './firebaseFiles';
 
 const NAVY = '#0B1F3A';
 const APP_ID = process.env.APP_ID ?? 'app.cricketsensor.analytics';
-const FIREBASE_FILES = { android: './google-services.json', ios: './GoogleService-Info.plist' };
 
 // Firebase's plugins stop a build that lacks its files, and crash reports are optional.
-const hasFirebase = Object.values(FIREBASE_FILES).every((file) => existsSync(join(__dirname, file)));
 const firebasePlugins: ExpoConfig['plugins'] = [
     '@react-native-firebase/app',
     '@react-native-firebase/crashlytics',
@@ -21,16 +18,17 @@ const config: ExpoConfig = {
     version: '1.0.0',
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined },
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebaseFiles?.ios },
     android: {
         package: APP_ID,
         adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: NAVY },
         blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
             (name) => `android.permission.${name}`
         ),
-        googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
+        googleServicesFile: firebaseFiles?.android,
     },
     web: { output: 'single', favicon: './assets/icon.png' },
+    extra: { crashReports: firebaseFiles !== null },
     plugins: [
         // With lazy routes, a screen not yet visited is blank offline.
         ['expo-router', { asyncRoutes: false }],
@@ -45,7 +43,7 @@ const config: ExpoConfig = {
                 bluetoothAlwaysPermission: 'Bluetooth connects the app to your motion sensors.',
             },
         ],
-        ...(hasFirebase ? firebasePlugins : []),
+        ...(firebaseFiles ? firebasePlugins : []),
     ],
 };
 

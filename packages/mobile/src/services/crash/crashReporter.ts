@@ -7,7 +7,7 @@ const WORD = /^\w{1,40}$/;
 const STACK_FRAME = /^\s+at .*(:\d+:\d+|\(native\))\)?$/;
 
 /** Messages quote emails, tokens and Bluetooth ids, so a report holds only the error's kind, code and stack frames. */
-function scrubbed(area: string, error: unknown): Error {
+export function scrubbed(area: string, error: unknown): Error {
     if (!(error instanceof Error)) return new Error(`${area}: ${typeof error} thrown`);
     const { code, errorCode } = error as { code?: unknown; errorCode?: unknown };
     const kind = [error.name, String(errorCode ?? code ?? '')].filter((word) => WORD.test(word));
