@@ -15,6 +15,7 @@ const toInsight = (row: InsightRow, units: Units): Insight => ({
     playerId: row.playerId,
     kind: row.kind,
     text: units === 'mph' ? row.textMph : row.textKmh,
+    textIn: { kmh: row.textKmh, mph: row.textMph },
     sessionIds: row.sessionIds,
     createdAt: row.createdAt.toISOString(),
     source: 'model',

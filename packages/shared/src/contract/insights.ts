@@ -9,6 +9,10 @@ export const insightSchema = object({
     playerId: id(),
     kind: choice(INSIGHT_KINDS),
     text: string().required().meta(about("In the reader's units")),
+    textIn: object({ kmh: string().required(), mph: string().required() })
+        .default(undefined)
+        .optional()
+        .meta(about('On model cards, the text in each unit, so that a stored card follows a change of units')),
     sessionIds: array(id())
         .required()
         .meta(about("The sessions it rests on, newest first. A model card's first is the session that was asked about")),

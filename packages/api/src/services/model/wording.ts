@@ -6,7 +6,7 @@ const WORDS = {
     batting: {
         one: 'shot',
         many: 'shots',
-        plane: 'swing plane',
+        measure: 'bat speed',
         slowing: 'Try opening your next net with ten drop-feed drives, with a full backlift and a relaxed grip.',
         fading: 'Try batting in sets of 12 balls, with a minute off between sets.',
         uneven: 'Try 12 throwdowns on one length, playing the same shot at the same effort.',
@@ -15,7 +15,7 @@ const WORDS = {
     bowling: {
         one: 'delivery',
         many: 'deliveries',
-        plane: 'arm path',
+        measure: 'arm speed',
         slowing: 'Try a rest day before your next spell, and see whether the speed comes back.',
         fading: 'Try shorter spells, with a few minutes off between overs.',
         uneven: 'Try two overs of your stock ball only, from a measured run-up.',
@@ -35,7 +35,7 @@ export function wordFinding(finding: Finding, units: Units): Card {
     const [latest] = finding.basis;
     const words = WORDS[latest.type];
     const speed = (kmh: number, clipped = false) => `${formatSpeed(kmh, units, clipped)} ${UNIT_LABEL[units]}`;
-    const measure = latest.mount === 'bat' ? 'bat speed' : 'arm speed';
+    const { measure } = words;
     const sessions = `${finding.basis.length} comparable ${latest.type} sessions`;
 
     switch (finding.topic) {
@@ -63,8 +63,8 @@ export function wordFinding(finding: Finding, units: Units): Card {
         case 'planeSpread': {
             const figures = `in ${sessions}: it varied by about ${formatAngle(finding.spread)}, against your usual ${formatAngle(finding.usual)}.`;
             return finding.spread < finding.usual
-                ? strength(`Your ${words.plane} was at its most repeatable ${figures}`)
-                : improvement(`Your ${words.plane} was at its least repeatable ${figures}`, words.wandering);
+                ? strength(`Your swing plane was at its most repeatable ${figures}`)
+                : improvement(`Your swing plane was at its least repeatable ${figures}`, words.wandering);
         }
         case 'reserve':
             return improvement(
