@@ -19,7 +19,7 @@ interface Props {
     children: ReactNode;
 }
 
-const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function Screen({ title, action, footer, scroll = true, narrow, onRefresh, children }: Props) {
     const { colors } = useAppTheme();
