@@ -1,5 +1,5 @@
-import type { Role, Session, SessionType, Skill, Tokens, UserProfile } from '@cricket/shared/contract';
-import { simulateSession } from './simulateSession';
+import type { Role, Session, Skill, Tokens, UserProfile } from '@cricket/shared/contract';
+import { type Plan, scatter, simulateSession } from './simulateSession';
 
 const DAY_MS = 86_400_000;
 const HISTORY_DAYS = 56;
@@ -14,7 +14,7 @@ interface SampleAccount {
 
 interface SamplePlayer extends SampleAccount {
     /** What they did so many days ago, if anything. */
-    on(daysAgo: number): { type: SessionType; balls: number; typicalDps: number } | false;
+    on(daysAgo: number): Plan | false;
 }
 
 const COACH: SampleAccount = { email: 'coach@example.com', displayName: 'Sample Coach', primarySkill: 'allround' };
@@ -24,19 +24,33 @@ const PLAYERS: SamplePlayer[] = [
         email: 'batter@example.com',
         displayName: 'Sample Batter',
         primarySkill: 'batting',
-        on: (daysAgo) => daysAgo % 4 === 0 && { type: 'batting', balls: 24, typicalDps: 1400 - 4 * daysAgo },
+        on: (daysAgo) =>
+            daysAgo % 4 === 0 && {
+                label: daysAgo % 8 ? 'Sample throwdowns' : 'Sample nets',
+                type: 'batting',
+                balls: 24 + (daysAgo % 7) * 3,
+                typicalDps: 1400 - 4 * daysAgo,
+            },
     },
     {
         email: 'bowler@example.com',
         displayName: 'Sample Bowler',
         primarySkill: 'bowling',
-        on: (daysAgo) => (daysAgo < 4 || daysAgo % 5 === 0) && { type: 'bowling', balls: daysAgo < 4 ? 54 : 30, typicalDps: 1600 },
+        on: (daysAgo) =>
+            (daysAgo < 4 || daysAgo % 5 === 0) && {
+                label: 'Sample spell',
+                type: 'bowling',
+                balls: daysAgo < 4 ? 54 - 6 * daysAgo : 30,
+                typicalDps: 1600,
+                fade: daysAgo ? 0 : 0.12,
+            },
     },
     {
         email: 'allrounder@example.com',
         displayName: 'Sample All-rounder',
         primarySkill: 'allround',
-        on: (daysAgo) => daysAgo % 3 === 1 && { type: daysAgo % 2 ? 'bowling' : 'batting', balls: 24, typicalDps: 1250 },
+        on: (daysAgo) =>
+            daysAgo % 3 === 1 && { label: 'Sample nets', type: daysAgo % 2 ? 'bowling' : 'batting', balls: 24, typicalDps: 1250 },
     },
 ];
 
@@ -68,8 +82,10 @@ export async function seed(url: string): Promise<void> {
         let latest: Session | undefined;
         for (let daysAgo = HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
             const plan = player.on(daysAgo);
-            const startedAt = new Date(Date.now() - daysAgo * DAY_MS - 600_000);
-            if (plan) latest = await call<Session>('POST', '/sessions', simulateSession({ ...plan, startedAt, seed: daysAgo }));
+            if (!plan) continue;
+            const typicalDps = plan.typicalDps * (1 + 0.02 * scatter(0, daysAgo));
+            const endedAt = new Date(Date.now() - daysAgo * DAY_MS);
+            latest = await call<Session>('POST', '/sessions', simulateSession({ ...plan, typicalDps }, endedAt, daysAgo));
         }
         await call('POST', `/sessions/${latest?.id}/insights`);
         await coach.call('POST', `/sessions/${latest?.id}/notes`, {

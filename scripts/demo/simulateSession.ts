@@ -4,18 +4,25 @@ import { encodePacket } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
 
 const SAMPLE_MS = 10;
-const MS_PER_BALL = 5000;
+const MS_PER_BALL = 27_000;
+// The wait between balls is not simulated, so that the demo starts quickly.
+const SAMPLED_MS = 3500;
+const SWING_AT_MS = 1500;
 
-interface Plan {
+export interface Plan {
+    label: string;
     type: SessionType;
     balls: number;
     typicalDps: number;
-    startedAt: Date;
-    seed: number;
+    /** The share of speed lost by the last ball. */
+    fade?: number;
 }
 
+/** Between -1 and 1, with no pattern to the eye, and the same on every run. */
+export const scatter = (seed: number, index: number): number => Math.sin((seed + 1) * 91.7 + index * index * 12.9);
+
 /** Plays simulated swings through the pipeline of a live session. */
-export function simulateSession({ type, balls, typicalDps, startedAt, seed }: Plan): SessionUpload {
+export function simulateSession({ label, type, balls, typicalDps, fade = 0 }: Plan, endedAt: Date, seed: number): SessionUpload {
     const mount = type === 'batting' ? 'bat' : 'wrist';
     const motion = new SimulatedMotion({ mount, seed });
     const events: MotionEvent[] = [];
@@ -26,19 +33,23 @@ export function simulateSession({ type, balls, typicalDps, startedAt, seed }: Pl
     pipeline.addSensor(mount, mount);
 
     const durationMs = balls * MS_PER_BALL;
-    for (let t = 0; t < durationMs; t += SAMPLE_MS) {
-        if (t % MS_PER_BALL === 2000) motion.swing({ peakDps: typicalDps * (1 + 0.09 * Math.sin(seed + t)), durationMs: 150 });
-        pipeline.push(mount, encodePacket({ t, ...motion.next() }), t);
+    for (let ball = 0; ball < balls; ball++) {
+        const effort = 1 + 0.08 * scatter(seed, ball) - (fade * ball) / balls;
+        for (let ms = 0; ms < SAMPLED_MS; ms += SAMPLE_MS) {
+            if (ms === SWING_AT_MS) motion.swing({ peakDps: typicalDps * effort, durationMs: 150 });
+            const t = ball * MS_PER_BALL + ms;
+            pipeline.push(mount, encodePacket({ t, ...motion.next() }), t);
+        }
     }
     pipeline.finish();
 
     return {
         id: crypto.randomUUID(),
         type,
-        label: 'Sample nets',
-        startedAt: startedAt.toISOString(),
-        endedAt: new Date(startedAt.getTime() + durationMs).toISOString(),
-        utcOffsetMin: -startedAt.getTimezoneOffset(),
+        label,
+        startedAt: new Date(endedAt.getTime() - durationMs).toISOString(),
+        endedAt: endedAt.toISOString(),
+        utcOffsetMin: -endedAt.getTimezoneOffset(),
         durationSec: durationMs / 1000,
         sensorMounts: [mount],
         signalLoss: [],
