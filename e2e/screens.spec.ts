@@ -1,21 +1,130 @@
-import type { Page } from '@playwright/test';
-import { apiAs, bowlingSession } from './support/api';
-import { button, confirm, expect, field, openTab, shown, signIn, signUp, test, text } from './support/fixtures';
+import type { Locator, Page } from '@playwright/test';
+import { bowlingSession, createAccount } from './support/api';
+import { button, confirm, expect, field, openTab, shown, signIn, test, text } from './support/fixtures';
 
 const sessionRows = (page: Page) => shown(page.getByTestId('session-row'));
 const eventRows = (page: Page) => shown(page.getByTestId('event-row'));
 const radio = (page: Page, name: string) => shown(page.getByRole('radio', { name }));
 
-/** A new player whose sessions came from another phone. Ends on History. */
+const insightCards = (page: Page) => shown(page.getByTestId(/^insight-/));
+const battingSession = (daysAgo: number, shots: number) => ({ ...bowlingSession(daysAgo, shots), type: 'batting' });
+
+/** A player whose sessions came from another phone. Ends on History. */
 async function playerWith(page: Page, url: string, sessions: object[]) {
-    const credentials = await signUp(page);
-    const api = await apiAs(url, credentials);
+    const { credentials, api } = await createAccount(url, 'player', 'Sample Player');
     for (const session of sessions) await api('/sessions', session);
-    await page.reload();
+    await signIn(page, credentials);
     await openTab(page, 'History');
-    await expect(sessionRows(page).first()).toBeVisible();
+    await expect(sessions.length ? sessionRows(page).first() : text(page, 'No sessions yet')).toBeVisible();
     return { credentials, api, read: async (path: string) => (await api(path)).json() };
 }
+
+test('every screen of a new player says what to do next', async ({ page, server }) => {
+    await playerWith(page, server.url, []);
+    await openTab(page, 'Insights');
+    await button(page, 'Choose a session').click();
+    await button(page, 'Start session').click();
+    await expect(page.getByRole('heading', { name: 'Devices' })).toBeVisible();
+    await page.goto(`/session/${bowlingSession(0, 0).id}`);
+    await expect(text(page, 'Session not found')).toBeVisible();
+});
+
+test('Home shows the latest session and the week, and puts a risk first with the server down', async ({ page, server }) => {
+    const spells = [bowlingSession(2, 12), { ...bowlingSession(1, 60), label: 'Long spell' }];
+    const { api } = await playerWith(page, server.url, spells);
+    await sessionRows(page).first().click();
+    await button(page, 'Get insights').click();
+    await expect(insightCards(page).first()).toBeVisible();
+    await button(page, 'Back').click();
+    await openTab(page, 'Home');
+    await expect(page.getByTestId('latest-session')).toContainText(/Long spell.*60Deliveries56\.5/);
+    await expect(text(page, '72 balls (12.0 overs) in 7 days · Building your baseline')).toBeVisible();
+    await expect(page.getByTestId('workload')).toHaveAccessibleName(/day 12, \w+day 60, \w+day 0$/);
+    await expect(insightCards(page).filter({ hasText: 'Insight of the day' })).toContainText('Strength');
+
+    await page.route('**/api/**', (route) => route.fulfill({ status: 503 }));
+    await page.getByTestId('latest-session').click();
+    await button(page, 'Add a missed delivery').click();
+    await button(page, 'Back').click();
+    await expect(text(page, 'High load')).toBeVisible();
+    await expect(insightCards(page).filter({ hasText: 'Insight of the day' })).toContainText(/Injury risk.*61 deliveries/);
+    expect(await (await api(`/sessions/${spells[1].id}`)).json()).toMatchObject({ missedDeliveries: 0 });
+});
+
+test("a batter's week is counted in shots", async ({ page, server }) => {
+    await playerWith(page, server.url, [battingSession(1, 5), battingSession(6, 3), battingSession(7, 9)]);
+    await openTab(page, 'Home');
+    await expect(text(page, '8 shots in 7 days')).toBeVisible();
+});
+
+test('a session is listed and filtered by the day where it was played', async ({ page, server }) => {
+    const times = { startedAt: '2021-01-03T19:00:00Z', endedAt: '2021-01-03T19:02:00Z', utcOffsetMin: 330 };
+    await playerWith(page, server.url, [{ ...bowlingSession(0, 6), ...times }, bowlingSession(1, 6)]);
+    await button(page, 'Filter by date').click();
+    await field(page, 'From').fill('2021-01-04');
+    await field(page, 'To').fill('2021-01-04');
+    await expect(sessionRows(page)).toHaveText([/4 Jan 2021, 00:30/]);
+    await button(page, 'Clear dates').click();
+    await expect(sessionRows(page)).toHaveCount(2);
+});
+
+test('long lists scroll to their ends, and a reused row corrects its own delivery', async ({ page, server }) => {
+    const long = { ...bowlingSession(1, 200), durationSec: 400, label: 'Newest' };
+    const older = Array.from({ length: 35 }, (_, index) => ({ ...bowlingSession(index + 2, 1), label: `Net ${index + 1}` }));
+    const { read } = await playerWith(page, server.url, [...older, long]);
+    const scrollTo = (row: Locator, by: number) =>
+        expect(async () => {
+            await page.mouse.move(150, 400);
+            await page.mouse.wheel(0, by);
+            await expect(row).toBeInViewport({ timeout: 500 });
+        }).toPass({ timeout: 20_000 });
+
+    await scrollTo(sessionRows(page).filter({ hasText: 'Net 35' }), 5000);
+    const newest = sessionRows(page).filter({ hasText: 'Newest' });
+    await scrollTo(newest, -5000);
+    await newest.click();
+    await scrollTo(button(page, 'Set aside, 06:38'), 20_000);
+    await button(page, 'Set aside, 06:38').click();
+    await expect.poll(async () => (await read(`/sessions/${long.id}`)).events[199].status).toBe('setAside');
+});
+
+test('a Summary gives totals, the best delivery and charts, and all of it follows the units', async ({ page, context, server }) => {
+    const session = bowlingSession(1, 3);
+    session.events[1].peakSpeedKmh = 80.5;
+    await playerWith(page, server.url, [session]);
+    await sessionRows(page).click();
+    await expect(text(page, 'Best delivery: 80.5 km/h at 00:02, plane 80°')).toBeVisible();
+    await expect(eventRows(page).filter({ hasText: 'Best' })).toContainText('80.5');
+    await radio(page, 'Swing plane').click();
+    await expect(text(page, 'From 0° flat to 90° upright, delivery by delivery')).toBeVisible();
+    await expect(page.getByTestId('event-chart')).toBeVisible();
+    await button(page, 'Get insights').click();
+    await expect(insightCards(page)).toContainText('averaged 64.5 km/h over 3 deliveries');
+
+    await button(page, 'Back').click();
+    await context.setOffline(true);
+    await openTab(page, 'Settings');
+    await radio(page, 'mph').click();
+    await openTab(page, 'History');
+    await expect(sessionRows(page)).toContainText('40.1avg mph');
+    await sessionRows(page).click();
+    await expect(text(page, 'Best delivery: 50.0 mph')).toBeVisible();
+    await expect(insightCards(page).last()).toContainText('averaged 40.1 mph');
+});
+
+test('a screen that throws shows a way back', async ({ page, server }) => {
+    // A reply that the Summary cannot draw.
+    await page.route(/\/api\/sessions(\?|\/[\w-]+$|$)/, async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, body: (await response.text()).replaceAll('"signalLoss":[]', '"signalLoss":7') });
+    });
+    await playerWith(page, server.url, [bowlingSession(1, 3)]);
+    await sessionRows(page).click();
+    await button(page, 'Try again').click();
+    await expect(text(page, 'Something went wrong')).toBeVisible();
+    await button(page, 'Go back').click();
+    await expect(sessionRows(page)).toBeVisible();
+});
 
 test('a note written offline is kept, and reaches the server later', async ({ page, context, server }) => {
     const session = bowlingSession(1, 3);
@@ -81,12 +190,13 @@ test('a deleted session leaves History and the server', async ({ page, server })
 
 test('filters are remembered, and the trend keeps to one type', async ({ page, server }) => {
     const bowling = Array.from({ length: 13 }, (_, index) => bowlingSession(index + 1, 2));
-    const batting = [20, 30].map((daysAgo) => ({ ...bowlingSession(daysAgo, 2), type: 'batting' }));
+    const batting = [20, 30].map((daysAgo) => battingSession(daysAgo, 2));
     await playerWith(page, server.url, [...bowling, ...batting]);
     await expect(text(page, 'Last 12 bowling sessions')).toBeVisible();
 
     await radio(page, 'Batting').click();
     await expect(text(page, 'Last 2 batting sessions')).toBeVisible();
+    await button(page, 'Filter by date').click();
     await field(page, 'From').fill(bowlingSession(25, 0).startedAt.slice(0, 10));
     await expect(sessionRows(page)).toHaveCount(1);
 
@@ -118,12 +228,13 @@ test('insights are asked for on the Summary and lead back to it', async ({ page,
 
 test('a coach can add a note and change nothing else', async ({ page, newPhone, server }) => {
     const { credentials, read } = await playerWith(page, server.url, [bowlingSession(1, 3)]);
-    const { inviteCode, id } = await read('/profile');
+    const { inviteCode } = await read('/profile');
     const coach = await newPhone();
-    const coachApi = await apiAs(server.url, await signUp(coach, { role: 'Coach', name: 'Sample Coach' }));
-    await coachApi('/links', { inviteCode });
+    const coachAccount = await createAccount(server.url, 'coach', 'Sample Coach');
+    await coachAccount.api('/links', { inviteCode });
+    await signIn(coach, coachAccount.credentials);
 
-    await coach.goto(`/player/${id}`);
+    await shown(coach.getByTestId('player-row')).click();
     await sessionRows(coach).click();
     await expect(eventRows(coach)).toHaveCount(3);
     await expect(coach.getByRole('button', { name: /Delete session|Set aside|missed delivery/ })).toHaveCount(0);

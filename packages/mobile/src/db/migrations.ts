@@ -102,4 +102,8 @@ export const MIGRATIONS: readonly string[] = [
     -- Samples are appended raw and gzipped at upload. They follow any that an earlier version stored gzipped.
     ALTER TABLE chunks RENAME COLUMN bytes TO gzipped;
     ALTER TABLE chunks ADD COLUMN raw BLOB NOT NULL DEFAULT x''`,
+    `
+    -- Without these, finding a batter's bowling sessions reads the whole history.
+    CREATE INDEX sessions_by_player_and_type ON sessions (owner_id, player_id, type, started_ms);
+    CREATE INDEX sessions_by_recorder_and_type ON sessions (owner_id, recorded_by, type, started_ms)`,
 ];

@@ -1,4 +1,4 @@
-import type { CoachNote, MotionEvent, Session } from '@cricket/shared/contract';
+import type { MotionEvent, Session } from '@cricket/shared/contract';
 import type { Sql, SqlValue } from './database';
 import type { LocalSession, SessionDetail, SessionFilter, SyncState } from './sessionTypes';
 
@@ -16,7 +16,14 @@ interface SessionRow {
 export const IS_QUEUED = `(EXISTS (SELECT 1 FROM outbox WHERE owner_id = s.owner_id AND session_id = s.id)
     OR EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id))`;
 
-const SELECT = `SELECT summary, edited, player_name, stored, failure, notes_read_at, ${IS_QUEUED} AS queued FROM sessions s`;
+const COLUMNS = `summary, edited, player_name, stored, failure, notes_read_at, ${IS_QUEUED} AS queued`;
+const SELECT = `SELECT ${COLUMNS} FROM sessions s`;
+
+const corrected = (field: keyof Session) => `coalesce(json_extract(edited, '$.${field}'), json_extract(summary, '$.${field}'))`;
+const HAVING = {
+    speeds: `${corrected('eventCount')} > 0`,
+    deliveries: `${corrected('eventCount')} + ${corrected('missedDeliveries')} > 0`,
+};
 
 function syncStateOf(row: SessionRow): SyncState {
     if (row.failure !== null) return 'failed';
@@ -48,9 +55,18 @@ export async function listSessions(sql: Sql, ownerId: string, filter: SessionFil
         "started_ms >= 1000 * strftime('%s', ?, '-1 day')": filter.fromDay,
         "started_ms < 1000 * strftime('%s', ?, '+2 days')": filter.toDay,
     }).filter((condition): condition is [string, string] => Boolean(condition[1]));
-    const params: SqlValue[] = [...conditions.map(([, value]) => value), filter.limit];
-    const where = conditions.map(([clause]) => clause).join(' AND ');
-    const rows = await sql.getAllAsync<SessionRow>(`${SELECT} WHERE ${where} ORDER BY started_ms DESC LIMIT ?`, params);
+    const params: SqlValue[] = [...conditions.map(([, value]) => value), filter.limit, filter.offset ?? 0];
+    const where = [...conditions.map(([clause]) => clause), ...(filter.having ? [HAVING[filter.having]] : [])].join(' AND ');
+    const rows = await sql.getAllAsync<SessionRow>(`${SELECT} WHERE ${where} ORDER BY started_ms DESC LIMIT ? OFFSET ?`, params);
+    return rows.map((row) => toSession(row, ownerId));
+}
+
+/** In no particular order, and without those that the phone does not have. */
+export async function findSessions(sql: Sql, ownerId: string, ids: string[]): Promise<LocalSession[]> {
+    const rows = await sql.getAllAsync<SessionRow>(`${SELECT} WHERE owner_id = ? AND id IN (SELECT value FROM json_each(?))`, [
+        ownerId,
+        JSON.stringify(ids),
+    ]);
     return rows.map((row) => toSession(row, ownerId));
 }
 
@@ -68,13 +84,16 @@ export async function findEvents(sql: Sql, ownerId: string, id: string): Promise
 }
 
 export async function findDetail(sql: Sql, ownerId: string, id: string): Promise<SessionDetail | null> {
-    const session = await findSession(sql, ownerId, id);
-    if (!session) return null;
-    const notes = await sql.getAllAsync<{ body: string }>(
-        "SELECT body FROM notes WHERE owner_id = ? AND session_id = ? ORDER BY json_extract(body, '$.createdAt'), rowid",
+    // One statement, since each waits its turn behind the drawing of the screen that asked.
+    const row = await sql.getFirstAsync<SessionRow & { events: string | null; notes: string }>(
+        `SELECT ${COLUMNS},
+            (SELECT events FROM session_details WHERE owner_id = s.owner_id AND session_id = s.id) AS events,
+            (SELECT json_group_array(json(body) ORDER BY json_extract(body, '$.createdAt'), rowid)
+             FROM notes WHERE owner_id = s.owner_id AND session_id = s.id) AS notes
+         FROM sessions s WHERE owner_id = ? AND id = ?`,
         [ownerId, id]
     );
-    return { session, events: await findEvents(sql, ownerId, id), notes: notes.map((row): CoachNote => JSON.parse(row.body)) };
+    return row && { session: toSession(row, ownerId), events: JSON.parse(row.events ?? 'null'), notes: JSON.parse(row.notes) };
 }
 
 /** Whether the server has events or notes of this session that the phone lacks. */

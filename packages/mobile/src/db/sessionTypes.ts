@@ -19,7 +19,10 @@ export interface SessionFilter {
     /** Inclusive, as YYYY-MM-DD where the player was. */
     fromDay?: string;
     toDay?: string;
+    /** Only sessions with a counted event, or with a delivery whether counted or missed. */
+    having?: 'speeds' | 'deliveries';
     limit: number;
+    offset?: number;
 }
 
 export interface SessionDetail {

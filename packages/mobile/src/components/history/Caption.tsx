@@ -1,9 +1,10 @@
-import type { ComponentProps } from 'react';
-import { Text } from 'react-native-paper';
-import { useAppTheme } from '../../styles/theme';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { fonts, useAppTheme } from '../../styles/theme';
 
 /** Muted supporting text. */
-export function Caption({ style, ...props }: ComponentProps<typeof Text>) {
+export function Caption({ style, ...props }: TextProps) {
     const { colors } = useAppTheme();
-    return <Text variant="bodySmall" {...props} style={[{ color: colors.onSurfaceVariant }, style]} />;
+    return <Text {...props} style={[styles.caption, { color: colors.onSurfaceVariant }, style]} />;
 }
+
+const styles = StyleSheet.create({ caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 } });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 import { fonts, useAppTheme } from '../../styles/theme';
@@ -12,6 +12,9 @@ interface Props {
 export function ChartFrame({ height, children }: Props) {
     const { colors } = useAppTheme();
     const [width, setWidth] = useState(0);
+    const frame = useRef<View>(null);
+    // Measured before the first paint too, since onLayout comes a frame late.
+    useLayoutEffect(() => setWidth(frame.current?.getBoundingClientRect().width ?? 0), []);
     const theme: CartesianChartTheme = {
         background: colors.surface,
         plotBackground: colors.surface,
@@ -22,7 +25,7 @@ export function ChartFrame({ height, children }: Props) {
         typography: { fontFamily: fonts.regular, axisLabelSize: 12, legendLabelSize: 12 },
     };
     return (
-        <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View ref={frame} style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
             {width > 0 && children({ width, height, theme })}
         </View>
     );

@@ -21,7 +21,7 @@ export function DayField({ label, value, min, max, onChange }: DayFieldProps) {
     };
 
     const open = () => {
-        const initial = toDate(value ?? max) ?? new Date();
+        const initial = toDate(value ?? max) ?? moment.max(moment(), moment(min)).toDate();
         if (Platform.OS !== 'android') return setDraft(initial);
         DateTimePickerAndroid.open({ ...picker, value: initial, onValueChange: (_, date) => choose(date) });
     };

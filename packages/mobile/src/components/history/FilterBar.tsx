@@ -1,8 +1,11 @@
 import { SESSION_TYPES, type SessionType } from '@cricket/shared/contract';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type HistoryFilters, NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
-import { ActionButton, Choice } from '../common';
+import type { HistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
+import { useAppTheme } from '../../styles/theme';
+import { Choice } from '../common';
 import { DayField } from './DayField';
+import { IconTarget } from './IconTarget';
 import { TYPE_WORDS } from './sessionText';
 
 const TYPE_OPTIONS: { value: SessionType | 'all'; label: string }[] = [
@@ -12,23 +15,47 @@ const TYPE_OPTIONS: { value: SessionType | 'all'; label: string }[] = [
 
 export function FilterBar({ filters, onChange }: { filters: HistoryFilters; onChange(filters: HistoryFilters): void }) {
     const { type, fromDay, toDay } = filters;
+    const [datesAsked, setDatesAsked] = useState(false);
+    const showDates = datesAsked || !!(fromDay || toDay);
+    const { colors } = useAppTheme();
+
+    const setDays = (days: HistoryFilters) => {
+        setDatesAsked(true);
+        onChange({ ...filters, ...days });
+    };
+    const toggleDates = () => {
+        setDatesAsked(!showDates);
+        if (showDates) onChange({ type });
+    };
+
     return (
         <View style={styles.bar}>
-            <Choice
-                label="Session type"
-                hideLabel
-                value={type ?? 'all'}
-                options={TYPE_OPTIONS}
-                onChange={(choice) => onChange({ ...filters, type: choice === 'all' ? undefined : choice })}
-            />
-            <View style={styles.days}>
-                <DayField label="From" value={fromDay} max={toDay} onChange={(day) => onChange({ ...filters, fromDay: day })} />
-                <DayField label="To" value={toDay} min={fromDay} onChange={(day) => onChange({ ...filters, toDay: day })} />
+            <View style={styles.row}>
+                <View style={styles.types}>
+                    <Choice
+                        label="Session type"
+                        hideLabel
+                        value={type ?? 'all'}
+                        options={TYPE_OPTIONS}
+                        onChange={(choice) => onChange({ ...filters, type: choice === 'all' ? undefined : choice })}
+                    />
+                </View>
+                <IconTarget
+                    icon={showDates ? 'calendar-remove' : 'calendar-range'}
+                    label={showDates ? 'Clear dates' : 'Filter by date'}
+                    onPress={toggleDates}
+                    style={[
+                        styles.toggle,
+                        { borderColor: colors.outline },
+                        showDates && { backgroundColor: colors.primaryContainer },
+                    ]}
+                />
             </View>
-            {!!(type || fromDay || toDay) && (
-                <ActionButton kind="text" icon="filter-remove-outline" onPress={() => onChange(NO_FILTERS)}>
-                    Clear filters
-                </ActionButton>
+            {showDates && (
+                <View style={styles.days}>
+                    <DayField label="From" value={fromDay} max={toDay} onChange={(day) => setDays({ fromDay: day })} />
+                    <DayField label="To" value={toDay} min={fromDay} onChange={(day) => setDays({ toDay: day })} />
+                </View>
             )}
         </View>
     );
@@ -36,5 +63,8 @@ export function FilterBar({ filters, onChange }: { filters: HistoryFilters; onCh
 
 const styles = StyleSheet.create({
     bar: { gap: 8 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    types: { flex: 1 },
+    toggle: { width: 50, height: 50, borderWidth: 1, borderRadius: 20 },
     days: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
 });

@@ -4,16 +4,14 @@ import { useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
 import { useRosterQuery } from '../../state/links/linkQueries';
-import { EmptyState, Loading, Screen } from '../common';
+import { EmptyState, Screen } from '../common';
 import { WorkloadCard } from '../home/WorkloadCard';
-import { InsightCards } from '../insights/InsightCards';
+import { InsightList } from '../insights/InsightList';
 import { PlayerIntro } from '../players/PlayerIntro';
 import { UnlinkButton } from '../players/UnlinkButton';
 import { ReadFailure } from './ReadFailure';
+import { Reading } from './Reading';
 import { SessionList } from './SessionList';
-
-// Enough for the cards of the last request; the rest would bury the sessions.
-const LATEST_CARDS = 3;
 
 /** A coach's view of one linked player. */
 export function PlayerHistoryScreen() {
@@ -24,7 +22,7 @@ export function PlayerHistoryScreen() {
 
     return (
         <Screen title="Player">
-            {roster.isLoading && <Loading label="Loading player" />}
+            {roster.isLoading && <Reading label="Loading player" />}
             {roster.isError && <ReadFailure onRetry={roster.refetch} />}
             {roster.isSuccess && (
                 <EmptyState
@@ -40,20 +38,13 @@ export function PlayerHistoryScreen() {
 
 function LinkedPlayer({ player }: { player: RosterPlayer }) {
     const [filters, setFilters] = useState(NO_FILTERS);
-    const { workload, risks, modelCards } = usePlayerInsights(player.id, player.usualWeeklyDeliveries ?? null);
     return (
         <Screen title={player.displayName} action={<UnlinkButton player={player} />} scroll={false}>
             <SessionList
                 scope={{ playerId: player.id }}
                 filters={filters}
                 onFiltersChange={setFilters}
-                header={
-                    <>
-                        <PlayerIntro player={player} />
-                        {workload && workload.chronic > 0 && <WorkloadCard workload={workload} />}
-                        <InsightCards playerId={player.id} cards={[...risks, ...modelCards.slice(0, LATEST_CARDS)]} />
-                    </>
-                }
+                header={<PlayerOverview player={player} />}
                 empty={
                     <EmptyState
                         icon="cricket"
@@ -63,5 +54,18 @@ function LinkedPlayer({ player }: { player: RosterPlayer }) {
                 }
             />
         </Screen>
+    );
+}
+
+/** Only a current risk is open at first, since more cards would bury the sessions. */
+function PlayerOverview({ player }: { player: RosterPlayer }) {
+    const { training, risks, modelCards, failed, reload } = usePlayerInsights(player);
+    if (failed) return <ReadFailure onRetry={reload} />;
+    return (
+        <>
+            <PlayerIntro player={player} />
+            {training && <WorkloadCard {...training} />}
+            <InsightList cards={[...risks, ...modelCards]} atFirst={training?.workload.atRisk ? 1 : 0} />
+        </>
     );
 }

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import type { HistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
-import { EmptyState, Loading } from '../common';
+import { StyleSheet, View } from 'react-native';
+import type { LocalSession } from '../../db/sessionTypes';
+import { sync } from '../../services/sync/instance';
+import { type HistoryFilters, NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
+import { EmptyState, useRefresh } from '../common';
 import { FilterBar } from './FilterBar';
+import { LongList } from './LongList';
 import { ReadFailure } from './ReadFailure';
+import { Reading } from './Reading';
 import { SessionRow } from './SessionRow';
 import { TrendCard } from './TrendCard';
 import { type SessionScope, useSessionList } from './useSessionList';
@@ -17,33 +21,42 @@ interface Props {
     empty: ReactNode;
 }
 
+const ROW_HEIGHT = 88;
+const HEADER_HEIGHT = 320;
+
+const keyOf = (session: LocalSession) => session.id;
+const ownRow = ({ item }: { item: LocalSession }) => <SessionRow session={item} />;
+const squadRow = ({ item }: { item: LocalSession }) => <SessionRow session={item} withPlayer />;
+
 export function SessionList({ scope, filters, onFiltersChange, header, empty }: Props) {
     const list = useSessionList(scope, filters);
+    const refresh = useRefresh(() => sync.refresh());
+    if (list.loading) return <Reading label="Loading sessions" />;
 
-    const placeholder = () => {
-        if (list.loading) return <Loading label="Loading sessions" />;
-        if (list.failed) return <ReadFailure onRetry={list.reload} />;
-        if (!list.hasAny) return <>{empty}</>;
-        return <EmptyState icon="filter-outline" title="No sessions match" message="Try another type or a wider range of dates." />;
-    };
-
+    const noMatch = (
+        <EmptyState
+            icon="filter-outline"
+            title="No sessions match"
+            message="Try another type or a wider range of dates."
+            action={{ label: 'Clear filters', onPress: () => onFiltersChange(NO_FILTERS) }}
+        />
+    );
     return (
-        <FlatList
+        <LongList
             data={list.sessions}
-            keyExtractor={(session) => session.id}
-            renderItem={({ item }) => <SessionRow session={item} withPlayer={'recordedByMe' in scope} />}
-            initialNumToRender={6}
-            windowSize={7}
+            keyExtractor={keyOf}
+            renderItem={'recordedByMe' in scope ? squadRow : ownRow}
+            estimatedItemSize={ROW_HEIGHT}
+            estimatedHeaderSize={HEADER_HEIGHT}
             onEndReached={list.showMore}
-            refreshing={list.refreshing}
-            onRefresh={list.refresh}
-            contentContainerStyle={styles.content}
-            ListEmptyComponent={placeholder()}
+            {...refresh}
+            ListEmptyComponent={list.failed ? null : <View style={styles.empty}>{list.hasAny ? noMatch : empty}</View>}
             ListHeaderComponent={
                 <View style={styles.header}>
+                    {list.failed && <ReadFailure onRetry={list.reload} />}
                     {header}
                     {list.hasAny && <FilterBar filters={filters} onChange={onFiltersChange} />}
-                    {list.trend && <TrendCard {...list.trend} />}
+                    {list.trend.length > 0 && <TrendCard sessions={list.trend} />}
                 </View>
             }
         />
@@ -51,6 +64,6 @@ export function SessionList({ scope, filters, onFiltersChange, header, empty }: 
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, padding: 16 },
-    header: { gap: 12, marginBottom: 12 },
+    header: { gap: 12, paddingBottom: 12 },
+    empty: { minHeight: 360 },
 });

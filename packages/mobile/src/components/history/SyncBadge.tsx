@@ -7,6 +7,16 @@ import { Tag } from '../common';
 export const isUndelivered = (session: LocalSession, viewerId: string | undefined): boolean =>
     !session.stored && session.syncState === 'failed' && session.playerId !== viewerId;
 
+export function NewNoteBadge({ session }: { session: LocalSession }) {
+    return (
+        session.hasUnreadNote && (
+            <Tag tone="info" icon="message-text-outline">
+                New note
+            </Tag>
+        )
+    );
+}
+
 export function SyncBadge({ session }: { session: LocalSession }) {
     const viewerId = useAppSelector(selectProfile)?.id;
     if (isUndelivered(session, viewerId))

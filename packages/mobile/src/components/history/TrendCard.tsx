@@ -1,7 +1,8 @@
-import type { SessionType } from '@cricket/shared/contract';
 import { speedIn, UNIT_LABEL } from '@cricket/shared/training';
+import { memo } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 import type { LocalSession } from '../../db/sessionTypes';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
@@ -11,10 +12,11 @@ import { ChartFrame } from './ChartFrame';
 import { playedAt, TYPE_WORDS } from './sessionText';
 
 /** `sessions` are of one type, oldest first, and all have speeds. */
-export function TrendCard({ type, sessions }: { type: SessionType; sessions: LocalSession[] }) {
+export const TrendCard = memo(function TrendCard({ sessions }: { sessions: LocalSession[] }) {
     const { colors, chart } = useAppTheme();
     const units = useAppSelector(selectUnits);
-    const { name, speed } = TYPE_WORDS[type];
+    const { name, speed } = TYPE_WORDS[sessions[0].type];
+    const painted = useAfterFirstPaint();
     const title = `${speed} trend`;
 
     if (sessions.length < 2) {
@@ -35,28 +37,40 @@ export function TrendCard({ type, sessions }: { type: SessionType; sessions: Loc
     return (
         <Section title={title}>
             <Caption>{`Last ${sessions.length} ${name.toLowerCase()} sessions, in ${UNIT_LABEL[units]}`}</Caption>
-            <ChartFrame height={180}>
-                {(frame) => (
-                    <LineChart
-                        {...frame}
-                        testID="trend-chart"
-                        accessibilityLabel={`Average ${speed.toLowerCase()}, oldest first: ${averages} ${UNIT_LABEL[units]}`}
-                        data={points}
-                        xKey="position"
-                        series={[
-                            { yKey: 'average', label: 'Average', color: colors.primary, strokeWidth: 2.5, dot: true },
-                            { yKey: 'best', label: 'Best', color: chart.best, strokeWidth: 2, strokeDasharray: [5, 4], dot: false },
-                        ]}
-                        yDomain={{ min: 'dataMin', max: 'dataMax', nice: true }}
-                        legend={{ position: 'bottom', marker: 'line' }}
-                        labelStrategy="skip"
-                        formatXLabel={(position) => playedAt(sessions[Number(position)]).format('D MMM')}
-                    />
-                )}
+            <ChartFrame height={168}>
+                {(frame) =>
+                    painted && (
+                        <LineChart
+                            {...frame}
+                            testID="trend-chart"
+                            accessibilityLabel={`Average ${speed.toLowerCase()}, oldest first: ${averages} ${UNIT_LABEL[units]}`}
+                            data={points}
+                            xKey="position"
+                            series={[
+                                { yKey: 'average', label: 'Average', color: colors.primary, strokeWidth: 2.5, dot: true },
+                                {
+                                    yKey: 'best',
+                                    label: 'Best',
+                                    color: chart.best,
+                                    strokeWidth: 2,
+                                    strokeDasharray: [5, 4],
+                                    dot: false,
+                                },
+                            ]}
+                            yDomain={{ min: 'dataMin', max: 'dataMax', nice: true }}
+                            legend={{ position: 'bottom', marker: 'line' }}
+                            labelStrategy="skip"
+                            formatXLabel={(position) => playedAt(sessions[Number(position)]).format('D MMM')}
+                        />
+                    )
+                }
             </ChartFrame>
+            {sessions.some((session) => session.clippedCount > 0) && (
+                <Caption>Some swings were faster than the sensor can measure, so those points are minimums.</Caption>
+            )}
             {new Set(sessions.map((session) => session.mainMount)).size > 1 && (
                 <Caption>The sensor was not always in the same place, which also moves the line.</Caption>
             )}
         </Section>
     );
-}
+});

@@ -16,7 +16,7 @@ export const TYPE_WORDS = {
 type Dated = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 
 /** The clock where the session was played, whatever zone the reader is in. */
-export const playedAt = ({ startedAt, utcOffsetMin }: Dated) => moment.utc(startedAt).add(utcOffsetMin, 'minutes');
+export const playedAt = ({ startedAt, utcOffsetMin }: Dated) => moment.utc(Date.parse(startedAt) + utcOffsetMin * 60_000);
 
 export function whenText(session: Dated): string {
     const start = playedAt(session);

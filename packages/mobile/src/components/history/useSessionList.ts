@@ -1,47 +1,33 @@
-import { useState } from 'react';
-import { sync } from '../../services/sync/instance';
+import { useEffect, useMemo, useState } from 'react';
 import type { HistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
-import { useSessionsQuery } from '../../state/sessions/sessionQueries';
+import { useSessionPagesInfiniteQuery, useSessionsQuery, useTrendQuery } from '../../state/sessions/sessionQueries';
 
 /** One player's sessions, or those that a coach recorded for anyone. */
 export type SessionScope = { playerId: string } | { recordedByMe: true };
 
-const PAGE_SIZE = 50;
-const TREND_SESSIONS = 12;
-
 export function useSessionList(scope: SessionScope, filters: HistoryFilters) {
-    const [limit, setLimit] = useState(PAGE_SIZE);
-    const [refreshing, setRefreshing] = useState(false);
-    const list = useSessionsQuery({ ...scope, ...filters, limit });
+    const list = useSessionPagesInfiniteQuery({ ...scope, ...filters });
     const newest = useSessionsQuery({ ...scope, limit: 1 });
-    const sessions = list.data ?? [];
+    // Two players never share a line.
+    const trend = useTrendQuery({ ...scope, ...filters }, { skip: !('playerId' in scope) });
+    const queries = [list, newest, trend].filter((query) => !query.isUninitialized);
 
-    // Bat speed and arm speed never share a line, nor do two players: with no type chosen, the newest session picks it.
-    const trendType = 'playerId' in scope ? sessions.find((session) => session.eventCount > 0)?.type : undefined;
-    const ofType = useSessionsQuery({ ...scope, ...filters, type: trendType, limit: PAGE_SIZE }, { skip: !trendType });
-    const trendSessions = (ofType.data ?? [])
-        .filter((session) => session.type === trendType && session.eventCount > 0)
-        .slice(0, TREND_SESSIONS)
-        .reverse();
+    // A page asked for while the list is being read again would be dropped, so the wish is kept until it can be met.
+    const [moreWanted, setMoreWanted] = useState(false);
+    const { isFetching, hasNextPage, fetchNextPage } = list;
+    useEffect(() => {
+        if (!moreWanted || isFetching || !hasNextPage) return;
+        setMoreWanted(false);
+        void fetchNextPage();
+    }, [moreWanted, isFetching, hasNextPage, fetchNextPage]);
 
     return {
-        sessions,
-        trend: trendType && trendSessions.length ? { type: trendType, sessions: trendSessions } : null,
+        sessions: useMemo(() => list.data?.pages.flat() ?? [], [list.data]),
+        trend: trend.data ?? [],
         hasAny: !!newest.data?.length,
-        loading: list.isLoading || newest.isLoading,
-        failed: list.isError || newest.isError,
-        refreshing,
-        reload: () => [list, newest].forEach((query) => query.refetch()),
-        showMore: () => {
-            if (sessions.length === limit) setLimit(limit * 2);
-        },
-        refresh: async () => {
-            setRefreshing(true);
-            try {
-                await sync.refresh();
-            } finally {
-                setRefreshing(false);
-            }
-        },
+        loading: queries.some((query) => query.isLoading),
+        failed: queries.some((query) => query.isError),
+        reload: () => queries.forEach((query) => query.refetch()),
+        showMore: () => setMoreWanted(true),
     };
 }

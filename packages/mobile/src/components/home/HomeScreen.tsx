@@ -22,7 +22,7 @@ export function HomeScreen() {
             <View style={styles.greeting}>
                 <Text
                     variant="headlineSmall"
-                    numberOfLines={2}
+                    numberOfLines={1}
                     style={styles.name}
                 >{`Hello, ${profile.displayName.split(' ')[0]}`}</Text>
                 <SyncPill />
@@ -50,7 +50,7 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
     greeting: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    name: { flex: 1, fontFamily: fonts.semibold },
+    name: { flex: 1, minWidth: 0, fontFamily: fonts.semibold },
     shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
     shortcut: { flex: 1, minWidth: 136 },
 });

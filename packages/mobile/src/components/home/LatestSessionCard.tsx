@@ -2,19 +2,20 @@ import type { UserProfile } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSessionsQuery } from '../../state/sessions/sessionQueries';
-import { Loading, Section, Tag } from '../common';
+import { Section, Tag } from '../common';
 import { Caption } from '../history/Caption';
 import { ReadFailure } from '../history/ReadFailure';
+import { Reading } from '../history/Reading';
 import { SessionStats } from '../history/SessionStats';
 import { durationText, TYPE_WORDS, whenText } from '../history/sessionText';
-import { SyncBadge } from '../history/SyncBadge';
+import { NewNoteBadge, SyncBadge } from '../history/SyncBadge';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 
 export function LatestSessionCard({ profile }: { profile: UserProfile }) {
     const isCoach = profile.role === 'coach';
     const query = useSessionsQuery({ ...(isCoach ? { recordedByMe: true } : { playerId: profile.id }), limit: 1 });
     if (query.isError) return <ReadFailure onRetry={query.refetch} />;
-    if (!query.data) return <Loading label="Loading sessions" />;
+    if (!query.data) return <Reading label="Loading sessions" />;
 
     const [session] = query.data;
     if (!session) {
@@ -23,7 +24,7 @@ export function LatestSessionCard({ profile }: { profile: UserProfile }) {
                 <Section title="No sessions yet">
                     <Caption>
                         {isCoach
-                            ? 'Link a player and connect a sensor to record their first net.'
+                            ? 'The last net that you recorded for a player appears here.'
                             : 'Put a sensor on your bat, wrist or forearm, and record your first net.'}
                     </Caption>
                 </Section>
@@ -44,11 +45,7 @@ export function LatestSessionCard({ profile }: { profile: UserProfile }) {
                 action={
                     <View style={styles.tags}>
                         <SyncBadge session={session} />
-                        {session.hasUnreadNote && (
-                            <Tag tone="info" icon="message-text-outline">
-                                New note
-                            </Tag>
-                        )}
+                        <NewNoteBadge session={session} />
                         <Tag tone="primary">{TYPE_WORDS[session.type].name}</Tag>
                     </View>
                 }

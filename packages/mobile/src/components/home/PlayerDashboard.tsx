@@ -4,7 +4,7 @@ import { useToday } from '../../hooks/useToday';
 import { Section } from '../common';
 import { Caption } from '../history/Caption';
 import { ReadFailure } from '../history/ReadFailure';
-import { InsightCards } from '../insights/InsightCards';
+import { InsightCard } from '../insights/InsightCard';
 import { insightOfTheDay } from './insightOfTheDay';
 import { WorkloadCard } from './WorkloadCard';
 
@@ -12,16 +12,16 @@ const TITLE = 'Insight of the day';
 
 export function PlayerDashboard({ profile }: { profile: UserProfile }) {
     const today = useToday();
-    const { workload, risks, modelCards, failed, reload } = usePlayerInsights(profile.id, profile.usualWeeklyDeliveries ?? null);
+    const { training, risks, modelCards, failed, reload } = usePlayerInsights(profile);
     if (failed) return <ReadFailure onRetry={reload} />;
-    if (!workload) return null;
+    if (!training) return null;
 
-    const insight = insightOfTheDay(workload.atRisk ? risks : [], modelCards, today);
+    const insight = insightOfTheDay(training.workload.atRisk ? risks : [], modelCards, today);
     return (
         <>
-            <WorkloadCard workload={workload} />
+            <WorkloadCard {...training} />
             {insight ? (
-                <InsightCards playerId={profile.id} cards={[insight]} caption={TITLE} />
+                <InsightCard insight={insight} caption={TITLE} />
             ) : (
                 <Section title={TITLE}>
                     <Caption>After a session, ask for its insights to see your strengths and what to work on.</Caption>

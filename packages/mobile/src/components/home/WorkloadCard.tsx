@@ -1,6 +1,7 @@
 import { formatOvers, type Workload } from '@cricket/shared/training';
 import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
+import type { Training } from '../../hooks/usePlayerInsights';
 import { useAppTheme } from '../../styles/theme';
 import { Section, Tag } from '../common';
 import { Caption } from '../history/Caption';
@@ -15,11 +16,15 @@ function loadText({ acute, ratio, buildingBaseline }: Workload): string {
     return ratio === null ? total : `${total} · ${ratio.toFixed(1)}× usual`;
 }
 
-export function WorkloadCard({ workload }: { workload: Workload }) {
+/** Deliveries by day, or shots for a player who has been batting and not bowling. */
+export function WorkloadCard({ workload, shots }: Training) {
     const { colors, chart } = useAppTheme();
-    const { days, acute, atRisk } = workload;
-    const most = Math.max(1, ...days.map((day) => day.deliveries));
-    const spoken = days.map((day) => `${moment(day.date).format('dddd')} ${day.deliveries}`).join(', ');
+    const { atRisk, spells } = workload;
+    const shotCount = shots.reduce((sum, count) => sum + count, 0);
+    const batting = shotCount > 0 && !spells.length;
+    const days = workload.days.map(({ date, deliveries }, index) => ({ date, count: batting ? shots[index] : deliveries }));
+    const most = Math.max(...days.map((day) => day.count));
+    const spoken = days.map((day) => `${moment(day.date).format('dddd')} ${day.count}`).join(', ');
 
     return (
         <Section
@@ -32,15 +37,21 @@ export function WorkloadCard({ workload }: { workload: Workload }) {
                 )
             }
         >
-            <Caption>{loadText(workload)}</Caption>
-            <View accessible role="img" aria-label={`Deliveries by day: ${spoken}`} style={styles.days}>
-                {days.map(({ date, deliveries }, index) => {
+            <Caption>{batting ? `${shotCount} ${shotCount === 1 ? 'shot' : 'shots'} in 7 days` : loadText(workload)}</Caption>
+            <View
+                testID="workload"
+                accessible
+                role="img"
+                aria-label={`${batting ? 'Shots' : 'Deliveries'} by day: ${spoken}`}
+                style={styles.days}
+            >
+                {days.map(({ date, count }, index) => {
                     const filled = index === days.length - 1 ? colors.primary : chart.bar;
-                    const height = Math.max(EMPTY_BAR, (TALLEST_BAR * deliveries) / most);
+                    const height = count ? Math.max(EMPTY_BAR, (TALLEST_BAR * count) / most) : EMPTY_BAR;
                     return (
                         <View key={date} style={styles.day}>
-                            {acute > 0 && <Caption>{deliveries || ''}</Caption>}
-                            <View style={[styles.bar, { height, backgroundColor: deliveries ? filled : colors.outlineVariant }]} />
+                            {count > 0 && <Caption>{count}</Caption>}
+                            <View style={[styles.bar, { height, backgroundColor: count ? filled : colors.outlineVariant }]} />
                             <Caption>{moment(date).format('dd')}</Caption>
                         </View>
                     );
@@ -53,5 +64,5 @@ export function WorkloadCard({ workload }: { workload: Workload }) {
 const styles = StyleSheet.create({
     days: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
     day: { flex: 1, alignItems: 'center', gap: 2 },
-    bar: { alignSelf: 'stretch', borderRadius: 4 },
+    bar: { width: '100%', maxWidth: 48, borderRadius: 4 },
 });

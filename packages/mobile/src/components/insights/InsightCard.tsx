@@ -1,10 +1,12 @@
 import type { Insight, InsightKind } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import moment from 'moment';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
-import type { LocalSession } from '../../db/sessionTypes';
+import { selectUnits } from '../../state/account/accountSlice';
+import { useSessionsByIdQuery } from '../../state/sessions/sessionQueries';
+import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
 import { Section } from '../common';
 import { Caption } from '../history/Caption';
@@ -18,46 +20,46 @@ const KINDS = {
 
 interface Props {
     insight: Insight;
-    /** Sessions at hand, to name the card's sources by. */
-    sessions: LocalSession[];
     /** Goes where the card's date would. */
     caption?: string;
 }
 
-export function InsightCard({ insight, sessions, caption }: Props) {
+export const InsightCard = memo(function InsightCard({ insight, caption }: Props) {
     const { tones } = useAppTheme();
+    const units = useAppSelector(selectUnits);
     const [open, setOpen] = useState(false);
     const { title, icon, tone } = KINDS[insight.kind];
     const count = insight.sessionIds.length;
-
-    const nameOf = (id: string) => {
-        const session = sessions.find((candidate) => candidate.id === id);
-        return session ? `${titleOf(session)} · ${whenText(session)}` : 'Earlier session';
-    };
 
     return (
         <View testID={`insight-${insight.kind}`}>
             <Section>
                 <View style={styles.heading}>
                     <Icon source={icon} size={20} color={tones[tone].text} />
-                    <Text variant="titleSmall" role="heading" style={[styles.grow, { color: tones[tone].text }]}>
+                    <Text variant="titleSmall" role="heading" style={[styles.title, { color: tones[tone].text }]}>
                         {title}
                     </Text>
                     <Caption>{caption ?? moment(insight.createdAt).format('D MMM')}</Caption>
                 </View>
-                <Text variant="bodyMedium">{insight.text}</Text>
+                <Text variant="bodyMedium">{insight.textIn?.[units] ?? insight.text}</Text>
                 <View style={styles.sources}>
                     {count > 1 && (
                         <SourceLink label={`Based on ${count} sessions`} expanded={open} onPress={() => setOpen(!open)} />
                     )}
-                    {(open || count === 1) &&
-                        insight.sessionIds.map((id) => (
-                            <SourceLink key={id} label={nameOf(id)} onPress={() => router.push(`/session/${id}`)} />
-                        ))}
+                    {(open || count === 1) && <Sources ids={insight.sessionIds} />}
                 </View>
             </Section>
         </View>
     );
+});
+
+function Sources({ ids }: { ids: string[] }) {
+    const { data: sessions, isLoading } = useSessionsByIdQuery(ids);
+    return ids.map((id) => {
+        const session = sessions?.find((candidate) => candidate.id === id);
+        const name = session ? `${titleOf(session)} · ${whenText(session)}` : 'Earlier session';
+        return <SourceLink key={id} label={isLoading ? 'Session' : name} onPress={() => router.push(`/session/${id}`)} />;
+    });
 }
 
 function SourceLink({ label, expanded, onPress }: { label: string; expanded?: boolean; onPress(): void }) {
@@ -76,7 +78,8 @@ function SourceLink({ label, expanded, onPress }: { label: string; expanded?: bo
 }
 
 const styles = StyleSheet.create({
-    heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+    title: { flexGrow: 1 },
     grow: { flex: 1 },
     sources: { marginBottom: -12 },
     link: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 48, borderTopWidth: StyleSheet.hairlineWidth },

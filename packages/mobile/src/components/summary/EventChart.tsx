@@ -10,7 +10,7 @@ import { ChartFrame } from '../history/ChartFrame';
 import { TYPE_WORDS } from '../history/sessionText';
 import { toBars } from './eventRules';
 
-const MOST_BARS = 48;
+const MOST_BARS = 60;
 const WIDEST_BAR = 28;
 
 const highest = (values: number[]) => Math.max(...values);
@@ -32,7 +32,8 @@ export const EventChart = memo(function EventChart({ type, events, units }: Prop
     const bySpeed = measure === 'speed';
     const values = counted.map((event) => (bySpeed ? speedIn(units, event.peakSpeedKmh) : event.planeAngleDeg));
     const { bars, perBar } = toBars(values, MOST_BARS, bySpeed ? highest : mean);
-    const best = bySpeed ? bars.findIndex((bar) => bar.value === highest(bars.map(({ value }) => value))) : -1;
+    const heights = bars.map((bar) => bar.value);
+    const best = bySpeed ? heights.indexOf(highest(heights)) : -1;
     const each = perBar === 1 ? `${one} by ${one}` : `each bar the ${bySpeed ? 'best' : 'average'} of ${perBar} ${many}`;
     const caption = bySpeed ? `In ${UNIT_LABEL[units]}, ${each}` : `From 0° flat to 90° upright, ${each}`;
 

@@ -1,14 +1,23 @@
-import type { MotionEvent, SessionType } from '@cricket/shared/contract';
+import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
+import { UNIT_LABEL } from '@cricket/shared/training';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 import { Caption } from '../history/Caption';
 import { TYPE_WORDS } from '../history/sessionText';
+import { eventColumns } from './eventColumns';
+
+interface Props {
+    type: SessionType;
+    events: MotionEvent[];
+    units: Units;
+    correctable: boolean;
+}
 
 /** The top of the card that the event rows continue. */
-export function EventListHeading({ type, events }: { type: SessionType; events: MotionEvent[] }) {
+export function EventListHeading({ type, events, units, correctable }: Props) {
     const { colors } = useAppTheme();
-    const { heading, many } = TYPE_WORDS[type];
+    const { heading, one, many } = TYPE_WORDS[type];
     const aside = events.filter((event) => event.status === 'setAside').length;
     return (
         <View
@@ -23,11 +32,23 @@ export function EventListHeading({ type, events }: { type: SessionType; events: 
             </Text>
             {!events.length && <Caption>{`No ${many} were detected.`}</Caption>}
             {aside > 0 && <Caption>{`${aside} set aside, and left out of the totals.`}</Caption>}
+            {correctable && events.length > 0 && <Caption>{`Tap the minus to set aside one that was not a ${one}.`}</Caption>}
+            {events.length > 0 && (
+                <View aria-hidden style={styles.columns}>
+                    <View style={eventColumns.row}>
+                        <Caption style={eventColumns.number}>No.</Caption>
+                        <Caption style={eventColumns.time}>Time</Caption>
+                        <Caption style={eventColumns.speed}>{UNIT_LABEL[units]}</Caption>
+                        <Caption style={eventColumns.plane}>Plane</Caption>
+                    </View>
+                </View>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     heading: { padding: 16, gap: 2, borderWidth: 1, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
+    columns: { flexDirection: 'row', marginTop: 10, marginBottom: -8 },
     alone: { borderRadius: 12 },
 });

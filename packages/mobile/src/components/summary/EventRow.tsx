@@ -1,13 +1,16 @@
 import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Tag } from '../common';
+import { StyleSheet, Text, View } from 'react-native';
+import { fonts, useAppTheme } from '../../styles/theme';
+import { Tag } from '../common';
 import { Caption } from '../history/Caption';
+import { IconTarget } from '../history/IconTarget';
 import { clockText, TYPE_WORDS } from '../history/sessionText';
+import { eventColumns } from './eventColumns';
 import { type NumberedEvent, wasRunning } from './eventRules';
+
+export const EVENT_ROW_HEIGHT = 52;
 
 interface Props extends NumberedEvent {
     type: SessionType;
@@ -21,30 +24,33 @@ interface Props extends NumberedEvent {
 export const EventRow = memo(function EventRow({ event, number, type, units, isBest, isLast, onToggle }: Props) {
     const { colors } = useAppTheme();
     const isAside = event.status === 'setAside';
-    const action = isAside ? 'Restore' : 'Set aside';
     const time = clockText(event.t);
+    const speed = formatSpeed(event.peakSpeedKmh, units, event.clipped);
+    const plane = formatAngle(event.planeAngleDeg);
+    const reason = wasRunning(event) ? 'Running' : TYPE_WORDS[type].reject;
+    const remark = { counted: isBest && 'Best', soft: 'Soft', setAside: reason }[event.status];
+    const spoken = [number, `at ${time}`, `${speed} ${UNIT_LABEL[units]}`, `plane ${plane}`, remark].filter(Boolean).join(', ');
 
     return (
         <View
             testID="event-row"
             style={[styles.row, isLast && styles.last, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
         >
-            <Caption style={styles.number}>{number ?? '–'}</Caption>
-            <View style={styles.figures}>
-                <View style={styles.speed}>
-                    <Text variant="titleSmall" style={number === null && { color: colors.onSurfaceVariant }}>
-                        {`${formatSpeed(event.peakSpeedKmh, units, event.clipped)} ${UNIT_LABEL[units]}`}
-                    </Text>
-                    {isBest && <Tag tone="warning">Best</Tag>}
-                    {event.status === 'soft' && <Tag tone="neutral">Soft</Tag>}
-                    {isAside && <Tag tone="neutral">{wasRunning(event) ? 'Running' : TYPE_WORDS[type].reject}</Tag>}
-                </View>
-                <Caption>{`${time} · plane ${formatAngle(event.planeAngleDeg)}`}</Caption>
+            <View accessible role="group" aria-label={spoken} style={eventColumns.row}>
+                <Caption style={eventColumns.number}>{number ?? '–'}</Caption>
+                <Caption style={eventColumns.time}>{time}</Caption>
+                <Text style={[eventColumns.speed, styles.speed, { color: number ? colors.onSurface : colors.onSurfaceVariant }]}>
+                    {speed}
+                </Text>
+                <Caption style={eventColumns.plane}>{plane}</Caption>
+                {remark && <Tag tone={isBest ? 'warning' : 'neutral'}>{remark}</Tag>}
             </View>
             {onToggle && (
-                <ActionButton kind="text" accessibilityLabel={`${action}, ${time}`} onPress={() => onToggle(event)}>
-                    {action}
-                </ActionButton>
+                <IconTarget
+                    icon={isAside ? 'restore' : 'minus-circle-outline'}
+                    label={`${isAside ? 'Restore' : 'Set aside'}, ${time}`}
+                    onPress={() => onToggle(event)}
+                />
             )}
         </View>
     );
@@ -54,15 +60,11 @@ const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 8,
-        minHeight: 60,
+        minHeight: EVENT_ROW_HEIGHT,
         paddingLeft: 16,
-        paddingRight: 4,
         borderWidth: 1,
         borderTopWidth: 0,
     },
     last: { borderBottomLeftRadius: 12, borderBottomRightRadius: 12 },
-    number: { minWidth: 28 },
-    figures: { flex: 1, paddingVertical: 6 },
-    speed: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+    speed: { fontFamily: fonts.semibold, fontSize: 15, fontVariant: ['tabular-nums'] },
 });

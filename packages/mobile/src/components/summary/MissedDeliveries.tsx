@@ -1,11 +1,14 @@
 import { LIMITS } from '@cricket/shared/contract';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
+import { useAppTheme } from '../../styles/theme';
 import { Section } from '../common';
 import { Caption } from '../history/Caption';
+import { IconTarget } from '../history/IconTarget';
 
 export function MissedDeliveries({ count, onChange }: { count: number; onChange(count: number): Promise<boolean> }) {
+    const outline = { borderWidth: 1, borderColor: useAppTheme().colors.outline };
     // Taps can come faster than the saved count returns, so each builds on the one before.
     const asked = useRef<number | null>(null);
     if (asked.current === count) asked.current = null;
@@ -20,24 +23,22 @@ export function MissedDeliveries({ count, onChange }: { count: number; onChange(
             title="Missed deliveries"
             action={
                 <View style={styles.stepper}>
-                    <IconButton
+                    <IconTarget
                         icon="minus"
-                        mode="outlined"
-                        accessibilityLabel="Remove a missed delivery"
+                        label="Remove a missed delivery"
                         disabled={count === 0}
                         onPress={() => step(-1)}
-                        style={styles.button}
+                        style={outline}
                     />
                     <Text variant="titleMedium" testID="missed-deliveries" aria-live="polite" style={styles.count}>
                         {count}
                     </Text>
-                    <IconButton
+                    <IconTarget
                         icon="plus"
-                        mode="outlined"
-                        accessibilityLabel="Add a missed delivery"
+                        label="Add a missed delivery"
                         disabled={count >= LIMITS.missedDeliveries}
                         onPress={() => step(1)}
-                        style={styles.button}
+                        style={outline}
                     />
                 </View>
             }
@@ -49,6 +50,5 @@ export function MissedDeliveries({ count, onChange }: { count: number; onChange(
 
 const styles = StyleSheet.create({
     stepper: { flexDirection: 'row', alignItems: 'center' },
-    button: { width: 48, height: 48, borderRadius: 24, margin: 0 },
     count: { minWidth: 40, textAlign: 'center' },
 });

@@ -8,7 +8,7 @@ import { selectSync } from '../../state/sync/syncSlice';
 import { ActionButton, Notice } from '../common';
 import { Caption } from '../history/Caption';
 import { TYPE_WORDS } from '../history/sessionText';
-import { InsightCards } from '../insights/InsightCards';
+import { InsightCard } from '../insights/InsightCard';
 
 function whyUnavailable(session: LocalSession, online: boolean): string | null {
     if (!online) return 'You are offline. Insights need a connection.';
@@ -37,7 +37,9 @@ export function SessionInsights({ session, canAsk }: { session: LocalSession; ca
             {canAsk && reason && <Caption>{reason}</Caption>}
             {failure && <Notice tone="error">{failure}</Notice>}
             {nothingFound && <Notice tone="info">Nothing stands out yet. Ask again after a few more sessions.</Notice>}
-            <InsightCards playerId={session.playerId} cards={cards} />
+            {cards.map((card) => (
+                <InsightCard key={card.id} insight={card} />
+            ))}
         </>
     );
 }

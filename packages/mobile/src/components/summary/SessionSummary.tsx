@@ -1,17 +1,18 @@
 import type { CoachNote, MotionEvent, UserProfile } from '@cricket/shared/contract';
-import { router } from 'expo-router';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { IconButton } from 'react-native-paper';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
-import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
-import { ActionButton, Notice, Screen } from '../common';
+import { Notice } from '../common';
+import { LongList } from '../history/LongList';
 import { TYPE_WORDS } from '../history/sessionText';
 import { EventChart } from './EventChart';
 import { EventListHeading } from './EventListHeading';
-import { EventRow } from './EventRow';
+import { EVENT_ROW_HEIGHT, EventRow } from './EventRow';
+import type { NumberedEvent } from './eventRules';
 import { MissedDeliveries } from './MissedDeliveries';
 import { Notes } from './Notes';
 import { Overview } from './Overview';
@@ -27,13 +28,48 @@ interface Props {
     onReload(): void;
 }
 
+const HEADER_HEIGHT = 700;
+const NO_ROWS: NumberedEvent[] = [];
+
+const keyOf = ({ event }: NumberedEvent) => event.id;
+
 /** The event list comes last, so that a long session does not push the notes and insights out of reach. */
 export function SessionSummary({ session, events, notes, viewer, onReload }: Props) {
-    const { isOwn, undelivered, rows, best, toggle, setMissed, remove } = useSummary(session, events, notes.length, viewer.id);
+    const { isOwn, undelivered, rows, best, toggle, setMissed } = useSummary(session, events, notes.length, viewer.id);
     const online = useAppSelector((state) => selectSync(state).online);
-    const nextRoute = useNextSessionRoute();
+    const painted = useAfterFirstPaint();
     const { type } = session;
     const { units } = viewer;
+
+    const lastEvent = events?.at(-1);
+    const renderRow = useCallback(
+        ({ item }: { item: NumberedEvent }) => (
+            <EventRow
+                {...item}
+                type={type}
+                units={units}
+                isBest={item.event === best}
+                isLast={item.event === lastEvent}
+                onToggle={toggle}
+            />
+        ),
+        [type, units, best, lastEvent, toggle]
+    );
+
+    const belowTheFold = (
+        <>
+            {!undelivered && <SessionInsights session={session} canAsk={isOwn} />}
+            {!undelivered && <Notes sessionId={session.id} notes={notes} viewerId={viewer.id} />}
+            {setMissed && <MissedDeliveries count={session.missedDeliveries} onChange={setMissed} />}
+            {events ? (
+                <EventListHeading type={type} events={events} units={units} correctable={isOwn} />
+            ) : (
+                <Notice tone="info" action={online ? { label: 'Reload', onPress: onReload } : undefined}>
+                    {`The list of ${TYPE_WORDS[type].many} is not on this phone yet. ${online ? 'It is on its way from the server.' : 'Go online to see it.'}`}
+                </Notice>
+            )}
+        </>
+    );
 
     const header = (
         <View style={styles.header}>
@@ -44,62 +80,20 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
                 </Notice>
             )}
             {events && <EventChart type={type} events={events} units={units} />}
-            {!undelivered && <SessionInsights session={session} canAsk={isOwn} />}
-            {!undelivered && <Notes sessionId={session.id} notes={notes} viewerId={viewer.id} />}
-            {setMissed && <MissedDeliveries count={session.missedDeliveries} onChange={setMissed} />}
-            {events ? (
-                <EventListHeading type={type} events={events} />
-            ) : (
-                <Notice tone="info" action={online ? { label: 'Reload', onPress: onReload } : undefined}>
-                    {`The list of ${TYPE_WORDS[type].many} is not on this phone yet. ${online ? 'It is on its way from the server.' : 'Go online to see it.'}`}
-                </Notice>
-            )}
+            {painted && belowTheFold}
         </View>
     );
 
     return (
-        <Screen
-            title="Summary"
-            scroll={false}
-            action={
-                remove && (
-                    <IconButton icon="delete-outline" accessibilityLabel="Delete session" onPress={remove} style={styles.delete} />
-                )
-            }
-            footer={
-                !isOwn &&
-                session.recordedBy === viewer.id && (
-                    <ActionButton kind="filled" icon="account-arrow-right" onPress={() => router.replace(nextRoute)}>
-                        Next player
-                    </ActionButton>
-                )
-            }
-        >
-            <FlatList
-                data={rows}
-                keyExtractor={({ event }) => event.id}
-                renderItem={({ item, index }) => (
-                    <EventRow
-                        {...item}
-                        type={type}
-                        units={units}
-                        isBest={item.event === best}
-                        isLast={index === rows.length - 1}
-                        onToggle={toggle}
-                    />
-                )}
-                initialNumToRender={4}
-                windowSize={7}
-                keyboardShouldPersistTaps="handled"
-                ListHeaderComponent={header}
-                contentContainerStyle={styles.content}
-            />
-        </Screen>
+        <LongList
+            data={painted ? rows : NO_ROWS}
+            keyExtractor={keyOf}
+            renderItem={renderRow}
+            estimatedItemSize={EVENT_ROW_HEIGHT}
+            estimatedHeaderSize={HEADER_HEIGHT}
+            ListHeaderComponent={header}
+        />
     );
 }
 
-const styles = StyleSheet.create({
-    content: { padding: 16 },
-    header: { gap: 12 },
-    delete: { width: 48, height: 48, margin: 0 },
-});
+const styles = StyleSheet.create({ header: { gap: 12 } });

@@ -1,30 +1,51 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
-import { EmptyState, Loading, Screen } from '../common';
+import { ActionButton, EmptyState, Screen } from '../common';
 import { ReadFailure } from '../history/ReadFailure';
+import { Reading } from '../history/Reading';
+import { DeleteButton } from './DeleteButton';
 import { SessionSummary } from './SessionSummary';
 
 export function SummaryScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
     const profile = useAppSelector(selectProfile);
     const { currentData: detail, isError, isFetching, refetch } = useSessionDetailQuery(id);
+    const nextRoute = useNextSessionRoute();
     if (!profile) return null;
-    if (detail) return <SessionSummary key={id} {...detail} viewer={profile} onReload={refetch} />;
 
+    const content = () => {
+        if (detail) return <SessionSummary key={id} {...detail} viewer={profile} onReload={refetch} />;
+        if (isFetching) return <Reading label="Loading session" />;
+        if (isError) return <ReadFailure onRetry={refetch} />;
+        return (
+            <EmptyState
+                icon="file-question-outline"
+                title="Session not found"
+                message="It was deleted, is no longer shared with you, or has not reached this phone yet."
+                action={{ label: 'Go to History', onPress: () => router.dismissTo('/history') }}
+            />
+        );
+    };
+
+    const session = detail?.session;
     return (
-        <Screen title="Summary">
-            {isFetching && <Loading label="Loading session" />}
-            {!isFetching && isError && <ReadFailure onRetry={refetch} />}
-            {!isFetching && !isError && (
-                <EmptyState
-                    icon="file-question-outline"
-                    title="Session not found"
-                    message="It was deleted, is no longer shared with you, or has not reached this phone yet."
-                    action={{ label: 'Go to History', onPress: () => router.dismissTo('/history') }}
-                />
-            )}
+        <Screen
+            title="Summary"
+            scroll={false}
+            action={session && <DeleteButton session={session} viewerId={profile.id} />}
+            footer={
+                session?.recordedBy === profile.id &&
+                session.playerId !== profile.id && (
+                    <ActionButton kind="filled" icon="account-arrow-right" onPress={() => router.replace(nextRoute)}>
+                        Next player
+                    </ActionButton>
+                )
+            }
+        >
+            {content()}
         </Screen>
     );
 }

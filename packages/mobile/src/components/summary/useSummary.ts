@@ -1,17 +1,13 @@
 import type { MotionEvent, SessionEdit } from '@cricket/shared/contract';
 import { bestEvent } from '@cricket/shared/training';
-import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
-import { useConfirm, useToast } from '../common';
+import { useToast } from '../common';
 import { isUndelivered } from '../history/SyncBadge';
 import { numberEvents, toggledStatus } from './eventRules';
 
-const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));
-
 export function useSummary(session: LocalSession, events: MotionEvent[] | null, noteCount: number, viewerId: string) {
-    const confirm = useConfirm();
     const { show } = useToast();
     const { id, hasUnreadNote } = session;
     const isOwn = session.playerId === viewerId;
@@ -37,20 +33,6 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null, 
 
     const toggle = useCallback((event: MotionEvent) => edit({ eventStatus: { [event.id]: toggledStatus(event) } }), [edit]);
 
-    const remove = async () => {
-        const message = isOwn
-            ? 'Its figures, notes and insights are removed from all your devices. This cannot be undone.'
-            : `${session.playerName} never received it, and this phone has the only copy.`;
-        if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
-        try {
-            await sync.deleteSession(id);
-            leaveSummary();
-            show({ tone: 'success', message: 'Session deleted' });
-        } catch {
-            show({ tone: 'error', message: 'The session could not be deleted. Try again.' });
-        }
-    };
-
     return {
         isOwn,
         undelivered,
@@ -58,6 +40,5 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null, 
         best: useMemo(() => bestEvent(events ?? []), [events]),
         toggle: isOwn ? toggle : undefined,
         setMissed: isOwn && session.type === 'bowling' ? (missedDeliveries: number) => edit({ missedDeliveries }) : undefined,
-        remove: isOwn || undelivered ? remove : undefined,
     };
 }

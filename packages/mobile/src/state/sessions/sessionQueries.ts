@@ -1,9 +1,15 @@
 import type { Insight } from '@cricket/shared/contract';
+import type { WorkloadSession } from '@cricket/shared/training';
 import { listInsights } from '../../db/insights';
-import { findDetail, listSessions } from '../../db/sessionReads';
+import { findDetail, findSessions, listSessions } from '../../db/sessionReads';
+import { listTraining, listTrend } from '../../db/trainingReads';
 import type { LocalSession, SessionDetail, SessionFilter } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
 import { asQueryResult, localData } from '../localData';
+
+type Selection = Omit<SessionFilter, 'limit' | 'offset'>;
+
+const PAGE_SIZE = 30;
 
 const watchWhileShown =
     (kind: 'sessions' | 'insights') =>
@@ -17,6 +23,30 @@ export const sessionQueries = localData.injectEndpoints({
     endpoints: (build) => ({
         sessions: build.query<LocalSession[], SessionFilter>({
             queryFn: (filter) => asQueryResult(sync.read([], (sql, ownerId) => listSessions(sql, ownerId, filter))),
+            providesTags: ['sessions'],
+        }),
+        sessionPages: build.infiniteQuery<LocalSession[], Selection, number>({
+            infiniteQueryOptions: {
+                initialPageParam: 0,
+                getNextPageParam: (page, _, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined),
+            },
+            queryFn: ({ queryArg, pageParam: offset }) =>
+                asQueryResult(
+                    sync.read([], (sql, ownerId) => listSessions(sql, ownerId, { ...queryArg, limit: PAGE_SIZE, offset }))
+                ),
+            providesTags: ['sessions'],
+        }),
+        sessionsById: build.query<LocalSession[], string[]>({
+            queryFn: (ids) => asQueryResult(sync.read([], (sql, ownerId) => findSessions(sql, ownerId, ids))),
+            providesTags: ['sessions'],
+        }),
+        trend: build.query<LocalSession[], Selection>({
+            queryFn: (selection) => asQueryResult(sync.read([], (sql, ownerId) => listTrend(sql, ownerId, selection))),
+            providesTags: ['sessions'],
+        }),
+        training: build.query<WorkloadSession[], { playerId: string; fromDay: string }>({
+            queryFn: ({ playerId, fromDay }) =>
+                asQueryResult(sync.read([], (sql, ownerId) => listTraining(sql, ownerId, playerId, fromDay))),
             providesTags: ['sessions'],
         }),
         sessionDetail: build.query<SessionDetail | null, string>({
@@ -35,4 +65,12 @@ export const sessionQueries = localData.injectEndpoints({
     }),
 });
 
-export const { useSessionsQuery, useSessionDetailQuery, useInsightsQuery } = sessionQueries;
+export const {
+    useSessionsQuery,
+    useSessionPagesInfiniteQuery,
+    useSessionsByIdQuery,
+    useTrendQuery,
+    useTrainingQuery,
+    useSessionDetailQuery,
+    useInsightsQuery,
+} = sessionQueries;

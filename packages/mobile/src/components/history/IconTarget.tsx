@@ -1,0 +1,32 @@
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useAppTheme } from '../../styles/theme';
+import { DecorativeIcon } from '../shell/DecorativeIcon';
+
+interface Props {
+    icon: string;
+    label: string;
+    disabled?: boolean;
+    onPress(): void;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** An icon button light enough for every row of a list, which Paper's animated one is not. */
+export function IconTarget({ icon, label, disabled, onPress, style }: Props) {
+    const { colors } = useAppTheme();
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            disabled={disabled}
+            onPress={onPress}
+            style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.faded]}
+        >
+            <DecorativeIcon name={icon} size={24} color={colors.onSurfaceVariant} />
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    target: { width: 48, height: 48, borderRadius: 24, alignItems: 'center', justifyContent: 'center' },
+    faded: { opacity: 0.4 },
+});

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { LocalSession } from '../../db/sessionTypes';
+import { sync } from '../../services/sync/instance';
+import { useConfirm, useToast } from '../common';
+import { IconTarget } from '../history/IconTarget';
+import { isUndelivered } from '../history/SyncBadge';
+
+const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));
+
+/** For the player, or for a coach whose recording never reached them. */
+export function DeleteButton({ session, viewerId }: { session: LocalSession; viewerId: string }) {
+    const confirm = useConfirm();
+    const { show } = useToast();
+    const isOwn = session.playerId === viewerId;
+    if (!isOwn && !isUndelivered(session, viewerId)) return null;
+
+    const remove = async () => {
+        const message = isOwn
+            ? 'Its figures, notes and insights are removed from all your devices. This cannot be undone.'
+            : `${session.playerName} never received it, and this phone has the only copy.`;
+        if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
+        try {
+            await sync.deleteSession(session.id);
+            leaveSummary();
+            show({ tone: 'success', message: 'Session deleted' });
+        } catch {
+            show({ tone: 'error', message: 'The session could not be deleted. Try again.' });
+        }
+    };
+
+    return <IconTarget icon="delete-outline" label="Delete session" onPress={remove} />;
+}

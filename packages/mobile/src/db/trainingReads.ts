@@ -1,0 +1,28 @@
+import type { WorkloadSession } from '@cricket/shared/training';
+import type { Sql } from './database';
+import { listSessions } from './sessionReads';
+import type { LocalSession, SessionFilter } from './sessionTypes';
+
+const TREND_SESSIONS = 12;
+const NO_LIMIT = -1;
+
+/** Oldest first. Bat speed and arm speed never share a line, so with no type chosen the newest session picks it. */
+export async function listTrend(sql: Sql, ownerId: string, selection: Omit<SessionFilter, 'limit'>): Promise<LocalSession[]> {
+    const newest = (limit: number, type = selection.type) =>
+        listSessions(sql, ownerId, { ...selection, type, having: 'speeds', limit });
+    const type = selection.type ?? (await newest(1))[0]?.type;
+    return type ? (await newest(TREND_SESSIONS, type)).reverse() : [];
+}
+
+/** The sessions since `fromDay`, and the last spell before them, which tells the injury rule that the bowler is not new. */
+export async function listTraining(sql: Sql, ownerId: string, playerId: string, fromDay: string): Promise<WorkloadSession[]> {
+    const recent = await listSessions(sql, ownerId, { playerId, fromDay, limit: NO_LIMIT });
+    const [earlier] = await listSessions(sql, ownerId, {
+        playerId,
+        type: 'bowling',
+        having: 'deliveries',
+        toDay: fromDay,
+        limit: 1,
+    });
+    return earlier && !recent.some(({ id }) => id === earlier.id) ? [...recent, earlier] : recent;
+}
