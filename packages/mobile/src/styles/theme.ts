@@ -72,6 +72,7 @@ const light = {
     muted: '#4b5563',
     outline: '#6b7280',
     divider: '#e5e7eb',
+    backdrop: 'rgba(10, 22, 40, 0.6)',
     error: '#b91c1c',
     tones: {
         neutral: { text: '#4b5563', tint: '#f3f4f6' },
@@ -94,6 +95,7 @@ const dark: typeof light = {
     muted: '#d1d5db',
     outline: '#9ca3af',
     divider: '#374151',
+    backdrop: 'rgba(0, 0, 0, 0.7)',
     error: '#f87171',
     tones: {
         neutral: { text: '#d1d5db', tint: '#374151' },
@@ -138,7 +140,7 @@ function buildTheme(base: MD3Theme, { tones, chart, header, ...palette }: typeof
         inverseSurface: text,
         inverseOnSurface: surface,
         inversePrimary: tones.primary.tint,
-        backdrop: 'rgba(10, 22, 40, 0.6)',
+        backdrop: palette.backdrop,
         // Paper tints raised surfaces lavender unless told otherwise.
         elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
     };

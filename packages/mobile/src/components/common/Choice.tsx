@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
+import { useLargeText } from './useLargeText';
 
 interface Props<T extends string> {
     label: string;
@@ -10,13 +11,11 @@ interface Props<T extends string> {
     onChange: (value: T) => void;
 }
 
-// Large text would break three labels in the middle of their words.
-const STACKED_FROM_FONT_SCALE = 1.3;
-
 /** A segmented choice. Paper's own is 40 high, too small for a gloved thumb. */
 export function Choice<T extends string>({ label, hideLabel, value, options, onChange }: Props<T>) {
     const { colors } = useAppTheme();
-    const stacked = useWindowDimensions().fontScale >= STACKED_FROM_FONT_SCALE && options.length > 2;
+    // Three labels in a row would break in the middle of their words.
+    const stacked = useLargeText() && options.length > 2;
     return (
         <View style={styles.choice}>
             {hideLabel ? null : <Text variant="labelLarge">{label}</Text>}

@@ -32,7 +32,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
             {children}
             {asked ? (
                 <FormModal visible kind="question" title={asked.title} onDismiss={() => answer(false)}>
-                    <Text variant="bodyLarge">{asked.message}</Text>
+                    <Text variant="bodyMedium">{asked.message}</Text>
                     <View style={styles.actions}>
                         <ActionButton kind="text" onPress={() => answer(false)}>
                             {asked.cancelLabel ?? 'Cancel'}

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { Unreachable } from './Unreachable';
 
 const CoverContext = createContext<() => (() => void) | undefined>(() => undefined);
 const CoveredContext = createContext(false);
@@ -29,17 +29,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
     const covered = use(CoveredContext);
     return (
         <Portal.Host>
-            {/* Browsers read `inert`, and Android the other; on iOS the dialog itself is modal. */}
-            <View
-                {...{ inert: covered }}
-                collapsable={false}
-                importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
-                style={styles.fill}
-            >
-                {children}
-            </View>
+            <Unreachable when={covered}>{children}</Unreachable>
         </Portal.Host>
     );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -31,7 +31,7 @@ function OpenModal({ title, kind = 'form', onDismiss, children }: Props) {
                             keyboardShouldPersistTaps="handled"
                             contentContainerStyle={styles.content}
                         >
-                            <Text variant="titleLarge" role="heading">
+                            <Text variant="titleLarge" role="heading" maxFontSizeMultiplier={1.5}>
                                 {title}
                             </Text>
                             {children}

@@ -1,8 +1,12 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { fonts, type Tone, useAppTheme } from '../../styles/theme';
+import { useLargeText } from './useLargeText';
 
+/** An ornament beside a name, which gives up its room to large text. */
 export function Initials({ name, size = 44, tone = 'primary' }: { name: string; size?: number; tone?: Tone }) {
     const { text, tint } = useAppTheme().tones[tone];
+    if (useLargeText()) return null;
+
     const initials = name
         .trim()
         .split(/\s+/, 2)
@@ -10,9 +14,7 @@ export function Initials({ name, size = 44, tone = 'primary' }: { name: string; 
         .join('');
     return (
         <View aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: size / 2, backgroundColor: tint }]}>
-            <Text maxFontSizeMultiplier={1} style={{ color: text, fontFamily: fonts.semibold, fontSize: size * 0.38 }}>
-                {initials.toUpperCase()}
-            </Text>
+            <Text style={{ color: text, fontFamily: fonts.semibold, fontSize: size * 0.38 }}>{initials.toUpperCase()}</Text>
         </View>
     );
 }

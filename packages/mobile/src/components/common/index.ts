@@ -16,4 +16,5 @@ export * from './Section';
 export * from './Stat';
 export * from './Tag';
 export * from './ToastProvider';
+export * from './Unreachable';
 export * from './useRefresh';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { RadioButton, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import type { LiveSession } from '../../services/recorder/types';
 import { ActionButton, FormModal } from '../common';
+import { PlayerChips } from '../players/PlayerChips';
 import { countOf } from './liveText';
 import type { EndController } from './useEndSession';
 
@@ -21,13 +22,7 @@ export function EndModal({ live: { details, totals }, ending }: { live: LiveSess
                     ? `${count} for ${details.playerName}. Once it has ended, only they can change or delete it.`
                     : `${count} so far.`}
             </Text>
-            {choosing ? (
-                <RadioButton.Group value={details.playerId} onValueChange={choose}>
-                    {ending.roster.map(({ id, displayName }) => (
-                        <RadioButton.Item key={id} value={id} label={displayName} />
-                    ))}
-                </RadioButton.Group>
-            ) : null}
+            {choosing ? <PlayerChips roster={ending.roster} chosenId={details.playerId} onChoose={choose} /> : null}
             <ActionButton onPress={ending.end}>End session</ActionButton>
             {!choosing && ending.roster.some(({ id }) => id !== details.playerId) ? (
                 <ActionButton kind="tonal" onPress={() => setChoosing(true)}>

@@ -35,6 +35,8 @@ export function SearchableRoster({ roster }: { roster: RosterPlayer[] }) {
                 placeholder="Search players"
                 accessibilityLabel="Search players"
                 role="searchbox"
+                icon="magnify"
+                clearIcon="close"
                 clearAccessibilityLabel="Clear search"
                 autoCorrect={false}
                 value={search}

@@ -8,7 +8,7 @@ import { account } from '../../services/account/instance';
 import { sync } from '../../services/sync/instance';
 import { selectEmail, selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { Choice, Hint, PressableCard, Screen, Section } from '../common';
+import { Choice, PressableCard, Screen, Section } from '../common';
 import { Identity } from '../profile/Identity';
 import { CoachesCard } from './CoachesCard';
 import { InviteCodeCard } from './InviteCodeCard';
@@ -62,11 +62,7 @@ export function SettingsScreen() {
                     <Divider />
                     <SettingsRow icon="shield-account-outline" title="Privacy" onPress={() => router.push('/privacy')} />
                     <Divider />
-                    <SettingsRow
-                        icon="information-outline"
-                        title="Version"
-                        control={<Hint>{Constants.expoConfig?.version}</Hint>}
-                    />
+                    <SettingsRow icon="information-outline" title="Version" detail={Constants.expoConfig?.version} />
                 </View>
             </Section>
             <LeaveButtons isCoach={profile.role === 'coach'} />

@@ -1,9 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, useAppTheme } from '../../styles/theme';
+import { Unreachable } from '../common';
 import { useTabBarLayout } from './useTabBarLayout';
 
 const TABS = [
@@ -17,13 +20,18 @@ const TABS = [
 // The bars have a fixed height, and four labels share one row.
 const MAX_TEXT_SCALE = 1.3;
 
+/** A browser keeps the other tabs in the page, under the one that shows. */
+const TabScene = ({ children }: { children: ReactNode }) => <Unreachable when={!useIsFocused()}>{children}</Unreachable>;
+
 export function RoleTabs() {
     const role = useAppSelector(selectProfile)?.role;
     const { colors, header } = useAppTheme();
     const tabBarLayout = useTabBarLayout();
     return (
         <Tabs
+            screenLayout={({ children }) => <TabScene>{children}</TabScene>}
             screenOptions={{
+                headerTitleAllowFontScaling: false,
                 headerShadowVisible: false,
                 headerTitleAlign: 'left',
                 headerTitleStyle: [styles.title, { color: header.text }],
