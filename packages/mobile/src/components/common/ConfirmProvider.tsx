@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton } from './ActionButton';
@@ -20,7 +20,11 @@ export const useConfirm = () => useContext(ConfirmContext);
 export function ConfirmProvider({ children }: { children: ReactNode }) {
     const { colors } = useAppTheme();
     const [asked, setAsked] = useState<(Question & { resolve: (confirmed: boolean) => void }) | null>(null);
-    const confirm = useCallback((question: Question) => new Promise<boolean>((resolve) => setAsked({ ...question, resolve })), []);
+    const confirm = useCallback((question: Question) => {
+        // A dialog avoids only a keyboard that opens after it.
+        Keyboard.dismiss();
+        return new Promise<boolean>((resolve) => setAsked({ ...question, resolve }));
+    }, []);
 
     const answer = (confirmed: boolean) => {
         asked?.resolve(confirmed);

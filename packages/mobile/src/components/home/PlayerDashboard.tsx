@@ -1,7 +1,7 @@
 import type { UserProfile } from '@cricket/shared/contract';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useToday } from '../../hooks/useToday';
-import { Section } from '../common';
+import { CardGrid, Section } from '../common';
 import { Caption } from '../history/Caption';
 import { ReadFailure } from '../history/ReadFailure';
 import { InsightCard } from '../insights/InsightCard';
@@ -18,7 +18,7 @@ export function PlayerDashboard({ profile }: { profile: UserProfile }) {
 
     const insight = insightOfTheDay(training.workload.atRisk ? risks : [], modelCards, today);
     return (
-        <>
+        <CardGrid>
             <WorkloadCard {...training} />
             {insight ? (
                 <InsightCard insight={insight} caption={TITLE} />
@@ -27,6 +27,6 @@ export function PlayerDashboard({ profile }: { profile: UserProfile }) {
                     <Caption>After a session, ask for its insights to see your strengths and what to work on.</Caption>
                 </Section>
             )}
-        </>
+        </CardGrid>
     );
 }

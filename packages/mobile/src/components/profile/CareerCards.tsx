@@ -9,7 +9,12 @@ import { oversText } from './profileFormValues';
 export function CareerCards({ profile: { id, units } }: { profile: UserProfile }) {
     const { data: career, isError, refetch } = useCareerQuery(id);
     if (isError) return <ReadFailure onRetry={refetch} />;
-    if (!career) return <Loading label="Loading your totals" />;
+    if (!career)
+        return (
+            <Section title="Personal bests">
+                <Loading label="Loading your sessions" />
+            </Section>
+        );
 
     const { batting, bowling } = career;
     return (

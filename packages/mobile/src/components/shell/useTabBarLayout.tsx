@@ -32,10 +32,10 @@ export function useTabBarLayout(): BottomTabNavigationOptions {
         tabBarLabelPosition: full ? 'beside-icon' : 'below-icon',
         tabBarActiveTintColor: colors.onPrimaryContainer,
         tabBarActiveBackgroundColor: colors.primaryContainer,
-        tabBarStyle: { width: railWidth, minWidth: railWidth, paddingTop: headerHeight + 12 },
+        tabBarStyle: { width: railWidth, minWidth: railWidth, paddingTop: headerHeight + 12, borderRightWidth: 0 },
         // The header's colour runs on over the rail, so that the status bar has one ground.
         tabBarBackground: () => (
-            <View style={[styles.rail, { backgroundColor: colors.surface }]}>
+            <>
                 <View
                     style={[
                         full ? styles.fullTop : styles.slimTop,
@@ -44,13 +44,14 @@ export function useTabBarLayout(): BottomTabNavigationOptions {
                 >
                     <BrandMark named={full} />
                 </View>
-            </View>
+                <View style={[styles.rail, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]} />
+            </>
         ),
     };
 }
 
 const styles = StyleSheet.create({
-    rail: { flex: 1 },
+    rail: { flex: 1, borderRightWidth: 1 },
     fullTop: { justifyContent: 'center', paddingLeft: 20 },
     slimTop: { justifyContent: 'center', alignItems: 'center' },
 });
