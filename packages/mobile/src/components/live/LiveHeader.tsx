@@ -17,6 +17,7 @@ interface Props {
 
 export function LiveHeader({ live: { details, status }, muted, onToggleMute, onLeave }: Props) {
     const color = status === 'recording' ? scoreboard.bad : scoreboard.amber;
+    const forAnother = details.playerId !== details.ownerId;
     return (
         <View style={styles.header}>
             {onLeave ? (
@@ -29,12 +30,20 @@ export function LiveHeader({ live: { details, status }, muted, onToggleMute, onL
                 />
             ) : null}
             <View style={styles.titles}>
-                <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.name}>
+                {/* From the crease, a coach's player must be able to see whose session this is. */}
+                <Text
+                    role="heading"
+                    numberOfLines={forAnother ? 2 : 1}
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                    style={[styles.name, forAnother && styles.largeName]}
+                >
                     {details.playerName}
                 </Text>
-                <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.detail}>
-                    {[TYPE_WORDS[details.type].name, details.label].filter(Boolean).join(' · ')}
-                </Text>
+                {forAnother ? null : (
+                    <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.detail}>
+                        {[TYPE_WORDS[details.type].name, details.label].filter(Boolean).join(' · ')}
+                    </Text>
+                )}
             </View>
             <View style={styles.clock}>
                 <Elapsed testID="live-elapsed" style={styles.elapsed} />
@@ -63,6 +72,7 @@ const styles = StyleSheet.create({
     button: { width: 48, height: 48, margin: 0, borderRadius: 24 },
     titles: { flex: 1 },
     name: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+    largeName: { fontSize: 24, lineHeight: 27 },
     detail: { color: scoreboard.dim, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
     clock: { alignItems: 'flex-end' },
     elapsed: { fontSize: 22, lineHeight: 26 },
