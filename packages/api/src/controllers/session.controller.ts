@@ -1,9 +1,7 @@
-import { chunkAddressSchema, noteSchema, sessionEditSchema, sessionListSchema } from '@cricket/shared/contract';
+import { noteSchema, sessionEditSchema, sessionListSchema } from '@cricket/shared/contract';
 import type { Request, Response } from 'express';
-import { HttpError } from '../errors';
 import { callerOf } from '../middleware/auth';
 import { parse, parseUpload } from '../middleware/validation';
-import { readChunk, storeChunk } from '../services/chunk.service';
 import type { Context } from '../services/context';
 import { addNote, listNotes } from '../services/note.service';
 import { deleteSession, editSession, getSession } from '../services/session.service';
@@ -34,18 +32,6 @@ export const sessionController = (context: Context) => ({
     async remove(req: Request, res: Response) {
         await deleteSession(context, callerOf(res).userId, pathId(req));
         res.status(204).end();
-    },
-
-    async uploadChunk(req: Request, res: Response) {
-        const address = parse(chunkAddressSchema, req.params);
-        if (!Buffer.isBuffer(req.body)) throw new HttpError('invalid', 'Send the chunk as application/gzip');
-        await storeChunk(context, callerOf(res).userId, address, req.body);
-        res.status(204).end();
-    },
-
-    async getChunk(req: Request, res: Response) {
-        const gzipped = await readChunk(context, callerOf(res).userId, parse(chunkAddressSchema, req.params));
-        res.type('application/gzip').send(gzipped);
     },
 
     async listNotes(req: Request, res: Response) {

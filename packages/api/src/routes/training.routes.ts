@@ -1,5 +1,6 @@
 import { LIMITS } from '@cricket/shared/contract';
 import { json, raw, Router } from 'express';
+import { chunkController } from '../controllers/chunk.controller';
 import { insightController } from '../controllers/insight.controller';
 import { linkController } from '../controllers/link.controller';
 import { sessionController } from '../controllers/session.controller';
@@ -12,6 +13,7 @@ const chunkBody = raw({ type: 'application/gzip', limit: LIMITS.chunkBytes, infl
 export function trainingRoutes(context: Context): Router {
     const links = linkController(context);
     const sessions = sessionController(context);
+    const chunks = chunkController(context);
     const insights = insightController(context);
 
     return Router()
@@ -23,11 +25,11 @@ export function trainingRoutes(context: Context): Router {
         .get('/sessions', sessions.list)
         .get('/sessions/:id', sessions.get)
         .patch('/sessions/:id', sessionBody, sessions.edit)
-        .delete('/sessions/:id', sessions.remove)
-        .post('/sessions/:id/chunks/:sensorId/:seq', chunkBody, sessions.uploadChunk)
-        .get('/sessions/:id/chunks/:sensorId/:seq', sessions.getChunk)
+        .delete('/sessions/:id', smallBody, sessions.remove)
+        .post('/sessions/:id/chunks/:sensorId/:seq', chunkBody, chunks.upload)
+        .get('/sessions/:id/chunks/:sensorId/:seq', chunks.get)
         .get('/sessions/:id/notes', sessions.listNotes)
         .post('/sessions/:id/notes', smallBody, sessions.addNote)
-        .post('/sessions/:id/insights', insights.request)
+        .post('/sessions/:id/insights', smallBody, insights.request)
         .get('/insights', insights.list);
 }

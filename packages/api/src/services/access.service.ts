@@ -1,4 +1,4 @@
-import { type Kysely, type RawBuilder, sql } from 'kysely';
+import type { Kysely } from 'kysely';
 import type { SessionRow, Tables } from '../db/schema';
 import { HttpError } from '../errors';
 import { lockPlayer } from './changeCounter.service';
@@ -16,8 +16,8 @@ const ALLOWED = {
 
 type Action = keyof typeof ALLOWED;
 
-/** The `upload` row of that table, as a condition on `sessions`. */
-export const uploadableBy = (callerId: string): RawBuilder<boolean> => sql`${callerId} IN (player_id, recorded_by)`;
+/** The `upload` row of that table, as columns of `sessions`. */
+export const UPLOADERS_SQL = 'player_id, recorded_by';
 
 export const noSuchSession = () => new HttpError('not_found', 'There is no such session');
 export const sessionDeleted = () => new HttpError('deleted', 'That session was deleted');

@@ -1,68 +1,53 @@
-import { createHash } from 'node:crypto';
-import { gunzipSync } from 'node:zlib';
 import { type ChunkAddress, LIMITS } from '@cricket/shared/contract';
-import { readChunkTimes } from '@cricket/shared/sensor';
-import { type Kysely, sql } from 'kysely';
+import DataLoader from 'dataloader';
+import { CompiledQuery, type Kysely } from 'kysely';
 import type { Tables } from '../db/schema';
-import { codeOf, HttpError } from '../errors';
-import { requireReadable, uploadableBy, writeToSession } from './access.service';
+import { HttpError } from '../errors';
+import { requireReadable, UPLOADERS_SQL, writeToSession } from './access.service';
+import { checkChunk } from './chunkCheck';
 import type { Context } from './context';
 
 type ChunkRow = Tables['sampleChunks'];
+type SentChunk = ChunkRow & { callerId: string };
 
-// In place, because at 64 KB at most that is cheaper than handing it to another thread.
-function unzip(gzipped: Uint8Array): Buffer {
-    try {
-        return gunzipSync(gzipped, { maxOutputLength: LIMITS.chunkBytes });
-    } catch (error) {
-        throw codeOf(error) === 'ERR_BUFFER_TOO_LARGE'
-            ? new HttpError('too_large', 'That chunk is too large once unzipped')
-            : new HttpError('invalid', 'A chunk must be gzipped');
-    }
-}
-
-/** Refuses a chunk that would not decode, and gives the digest of its samples. */
-function checkChunk(gzipped: Buffer, seq: number): string {
-    const bytes = unzip(gzipped);
-    // A gzip stream ends with its length. zlib would also read on into a second stream, which `decodeChunk` does not.
-    if (gzipped.readUInt32LE(gzipped.length - 4) !== bytes.length)
-        throw new HttpError('invalid', 'A chunk must be one gzip stream');
-    let times: number[];
-    try {
-        times = readChunkTimes(bytes);
-    } catch (error) {
-        throw new HttpError('invalid', (error as Error).message);
-    }
-    if (times[0] < seq * LIMITS.chunkMs || times[times.length - 1] >= (seq + 1) * LIMITS.chunkMs) {
-        throw new HttpError('invalid', `That chunk holds samples from outside seq ${seq}`);
-    }
-    return createHash('sha256').update(bytes).digest('base64');
-}
+const CHUNKS_A_STATEMENT = 50;
 
 /**
- * Nearly every chunk is a new one from a sensor that the session already has, and takes this one statement. It needs no
- * player's lock: no link bears on who may upload, and the lock on the session's row keeps it from crossing a delete.
+ * Nearly every chunk is a new one, from a sensor that its session already has. Those that arrive together are committed
+ * by one statement, which tells for each whether it was such a chunk.
+ *
+ * It needs no player's lock, since no link bears on who may upload. The lock on the session keeps it from crossing a
+ * delete, and the order keeps two of these statements from waiting for each other.
  */
-async function appendChunk(db: Kysely<Tables>, callerId: string, row: ChunkRow): Promise<boolean> {
-    const { numAffectedRows } = await sql`
-        INSERT INTO sample_chunks (session_id, sensor_id, seq, digest, gzipped)
-        SELECT id, ${row.sensorId}, ${row.seq}, ${row.digest}, ${row.gzipped} FROM sessions
-        WHERE id = ${row.sessionId} AND ${uploadableBy(callerId)}
-            AND EXISTS (SELECT FROM sample_chunks WHERE session_id = sessions.id AND sensor_id = ${row.sensorId})
-        FOR KEY SHARE
-        ON CONFLICT DO NOTHING
-    `.execute(db);
-    return Boolean(numAffectedRows);
+const APPEND_CHUNKS = `
+    INSERT INTO sample_chunks (session_id, sensor_id, seq, digest, gzipped)
+    SELECT sessions.id, sent."sensorId", sent.seq, sent.digest, substring($2::bytea FROM sent.start + 1 FOR sent.length)
+    FROM json_to_recordset($1::text::json)
+        AS sent ("callerId" uuid, "sessionId" uuid, "sensorId" text, seq integer, digest text, start integer, length integer),
+    LATERAL (SELECT id FROM sessions WHERE id = "sessionId" AND "callerId" IN (${UPLOADERS_SQL}) FOR KEY SHARE SKIP LOCKED) sessions,
+    LATERAL (SELECT FROM sample_chunks WHERE session_id = sessions.id AND sensor_id = "sensorId" LIMIT 1) known_sensor
+    ORDER BY 1, 2, 3
+    ON CONFLICT DO NOTHING
+    RETURNING session_id, sensor_id, seq, digest`;
+
+const keyOf = ({ sessionId, sensorId, seq }: Omit<ChunkRow, 'gzipped'>) => `${sessionId}/${sensorId}/${seq}`;
+
+async function appendChunks(db: Kysely<Tables>, chunks: readonly SentChunk[]): Promise<boolean[]> {
+    // A second chunk for one address must not be taken for the first, so it is left to `placeChunk`.
+    const firsts = [...new Map(chunks.toReversed().map((chunk) => [keyOf(chunk), chunk])).values()];
+    let end = 0;
+    const layout = firsts.map(({ gzipped: { length }, ...chunk }) => ({ ...chunk, start: (end += length) - length, length }));
+    const bytes = Buffer.concat(firsts.map((chunk) => chunk.gzipped));
+    const { rows } = await db.executeQuery<ChunkRow>(CompiledQuery.raw(APPEND_CHUNKS, [JSON.stringify(layout), bytes]));
+    const appended = new Set(rows.map(keyOf));
+    return chunks.map((chunk) => firsts.includes(chunk) && appended.has(keyOf(chunk)));
 }
 
-export async function storeChunk({ db }: Context, callerId: string, address: ChunkAddress, gzipped: Buffer): Promise<void> {
-    const { id, sensorId, seq } = address;
-    const row = { sessionId: id, sensorId, seq, digest: checkChunk(gzipped, seq), gzipped };
-    if (await appendChunk(db, callerId, row)) return;
-
-    // A sensor's first chunk, a repeat or a refusal.
-    await writeToSession(db, callerId, id, 'upload', async (trx) => {
-        const chunks = trx.selectFrom('sampleChunks').where('sessionId', '=', id);
+/** For a sensor's first chunk, a repeat and every refusal. */
+function placeChunk(db: Kysely<Tables>, { callerId, ...row }: SentChunk): Promise<void> {
+    const { sessionId, sensorId, seq, digest } = row;
+    return writeToSession(db, callerId, sessionId, 'upload', async (trx) => {
+        const chunks = trx.selectFrom('sampleChunks').where('sessionId', '=', sessionId);
         const otherSensors = await chunks.select('sensorId').distinct().where('sensorId', '!=', sensorId).execute();
         if (otherSensors.length >= LIMITS.sessionSensors)
             throw new HttpError('invalid', `A session has at most ${LIMITS.sessionSensors} sensors`);
@@ -72,9 +57,21 @@ export async function storeChunk({ db }: Context, callerId: string, address: Chu
             .onConflict((conflict) => conflict.doNothing())
             .execute();
         const stored = await chunks.select('digest').where('sensorId', '=', sensorId).where('seq', '=', seq).executeTakeFirst();
-        if (stored?.digest !== row.digest)
-            throw new HttpError('chunk_differs', 'Different samples are already stored for that chunk');
+        if (stored?.digest !== digest) throw new HttpError('chunk_differs', 'Different samples are already stored for that chunk');
     });
+}
+
+/** The function that it gives resolves only once the chunk is committed. */
+export function chunkStore({ db }: Context): (callerId: string, address: ChunkAddress, gzipped: Buffer) => Promise<void> {
+    const append = new DataLoader((chunks: readonly SentChunk[]) => appendChunks(db, chunks), {
+        cache: false,
+        batchScheduleFn: setImmediate,
+        maxBatchSize: CHUNKS_A_STATEMENT,
+    });
+    return async (callerId, { id, sensorId, seq }, gzipped) => {
+        const chunk = { callerId, sessionId: id, sensorId, seq, digest: checkChunk(gzipped, seq), gzipped };
+        if (!(await append.load(chunk))) await placeChunk(db, chunk);
+    };
 }
 
 export async function readChunk({ db }: Context, callerId: string, { id, sensorId, seq }: ChunkAddress): Promise<Buffer> {

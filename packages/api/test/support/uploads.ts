@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { MotionEvent, SessionUpload } from '@cricket/shared/contract';
+import { LIMITS, type MotionEvent, type SessionUpload } from '@cricket/shared/contract';
 import { encodeChunk } from '@cricket/shared/sensor';
 import { DAY_MS } from '@cricket/shared/training';
 
@@ -37,5 +37,5 @@ export function anUpload(more: Partial<SessionUpload> = {}, daysAgo = 1): Sessio
     };
 }
 
-export const aChunk = (gz = 1): Buffer =>
-    Buffer.from(encodeChunk([0, 10, 20].map((t) => ({ t, ax: 0, ay: 0, az: 2048, gx: 0, gy: 0, gz }))));
+export const aChunk = (gz = 1, seq = 0): Buffer =>
+    Buffer.from(encodeChunk([0, 10, 20].map((t) => ({ t: seq * LIMITS.chunkMs + t, ax: 0, ay: 0, az: 2048, gx: 0, gy: 0, gz }))));
