@@ -9,8 +9,8 @@ let coach: Member;
 let player: Member;
 
 beforeEach(async () => {
-    coach = await club.join('coach', { displayName: 'Sample Coach' });
-    player = await club.join('player', { displayName: 'Sample Player' });
+    coach = await club.join('coach');
+    player = await club.join('player');
 });
 
 const roster = async () => (await coach.get('/players').expect(200)).body.items;

@@ -20,8 +20,8 @@ export function accountRoutes(context: Context): Router {
     const account = accountController(context);
     return Router()
         .post('/account/password', body, account.changePassword)
-        .delete('/account', account.deleteAccount)
+        .delete('/account', body, account.deleteAccount)
         .get('/profile', account.readProfile)
         .put('/profile', body, account.saveProfile)
-        .post('/profile/invite-code', account.changeInviteCode);
+        .post('/profile/invite-code', body, account.changeInviteCode);
 }

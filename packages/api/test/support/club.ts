@@ -10,7 +10,7 @@ const clientOver = (http: TestServer['http']) => ({
     sendChunk: (path: string, bytes: Buffer) => http.post(`/api${path}`).type('application/gzip').send(bytes),
 });
 
-export type Client = ReturnType<typeof clientOver>;
+type Client = ReturnType<typeof clientOver>;
 
 export interface Member extends Client {
     id: string;
@@ -30,7 +30,6 @@ export function useClub() {
         get context() {
             return server.context;
         },
-        visitor: () => clientOver(server.http),
         async join(role: Role, details?: Partial<ProfileInput>): Promise<Member> {
             const { userId, http } = await server.createUser(role, details);
             const client = clientOver(http);

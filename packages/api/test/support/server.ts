@@ -9,6 +9,7 @@ import { createLogger } from '../../src/logger';
 import { startServer } from '../../src/server';
 import { openContext } from '../../src/services/context';
 import { createPostgresDatabase, TEST_DATABASE_URL } from './database';
+import { heldToOpenApi } from './openApi';
 
 export const PASSWORD = 'cover drive 4';
 
@@ -45,8 +46,9 @@ export async function startTestServer(settings: Record<string, string> = {}) {
     const server = await startServer(context);
 
     /** Requests without a token. Paths start with /api. */
-    const http = supertest(server.url);
-    const as = ({ accessToken }: Pick<Tokens, 'accessToken'>) => supertest.agent(server.url).auth(accessToken, { type: 'bearer' });
+    const http = supertest.agent(server.url).use(heldToOpenApi);
+    const as = ({ accessToken }: Pick<Tokens, 'accessToken'>) =>
+        supertest.agent(server.url).use(heldToOpenApi).auth(accessToken, { type: 'bearer' });
 
     /** An account with no profile yet. */
     async function signUp(role: Role = 'player', email = newEmail()) {

@@ -2,6 +2,7 @@ export * from './account';
 export * from './corrections';
 export * from './errors';
 export { itemsOf, textUpTo } from './fields';
+export * from './health';
 export * from './insights';
 export * from './links';
 export * from './sessionReplies';

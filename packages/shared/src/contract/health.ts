@@ -1,0 +1,4 @@
+import { object } from 'yup';
+import { choice } from './fields';
+
+export const healthSchema = object({ status: choice(['ok'] as const) });
