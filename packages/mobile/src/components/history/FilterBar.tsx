@@ -1,6 +1,6 @@
 import { SESSION_TYPES, type SessionType } from '@cricket/shared/contract';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { HistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
 import { useAppTheme } from '../../styles/theme';
 import { Choice } from '../common';
@@ -8,6 +8,7 @@ import { DayField } from './DayField';
 import { IconTarget } from './IconTarget';
 import { TYPE_WORDS } from './sessionText';
 
+const TYPES_WIDTH = 220;
 const TYPE_OPTIONS: { value: SessionType | 'all'; label: string }[] = [
     { value: 'all', label: 'All' },
     ...SESSION_TYPES.map((value) => ({ value, label: TYPE_WORDS[value].name })),
@@ -17,6 +18,7 @@ export function FilterBar({ filters, onChange }: { filters: HistoryFilters; onCh
     const { type, fromDay, toDay } = filters;
     const [datesAsked, setDatesAsked] = useState(false);
     const showDates = datesAsked || !!(fromDay || toDay);
+    const { fontScale } = useWindowDimensions();
     const { colors } = useAppTheme();
 
     const setDays = (days: HistoryFilters) => {
@@ -31,7 +33,7 @@ export function FilterBar({ filters, onChange }: { filters: HistoryFilters; onCh
     return (
         <View style={styles.bar}>
             <View style={styles.row}>
-                <View style={styles.types}>
+                <View style={[styles.types, { flexBasis: TYPES_WIDTH * fontScale }]}>
                     <Choice
                         label="Session type"
                         hideLabel
@@ -63,8 +65,8 @@ export function FilterBar({ filters, onChange }: { filters: HistoryFilters; onCh
 
 const styles = StyleSheet.create({
     bar: { gap: 8 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    types: { flex: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+    types: { flexGrow: 1, flexShrink: 1 },
     toggle: { width: 50, height: 50, borderWidth: 1, borderRadius: 20 },
     days: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
 });

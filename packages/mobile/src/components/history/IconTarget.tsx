@@ -2,6 +2,8 @@ import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-nat
 import { useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from '../shell/DecorativeIcon';
 
+export const TARGET_SIZE = 48;
+
 interface Props {
     icon: string;
     label: string;
@@ -27,6 +29,12 @@ export function IconTarget({ icon, label, disabled, onPress, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-    target: { width: 48, height: 48, borderRadius: 24, alignItems: 'center', justifyContent: 'center' },
+    target: {
+        width: TARGET_SIZE,
+        height: TARGET_SIZE,
+        borderRadius: TARGET_SIZE / 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
     faded: { opacity: 0.4 },
 });

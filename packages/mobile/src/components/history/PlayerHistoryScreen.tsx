@@ -45,13 +45,7 @@ function LinkedPlayer({ player }: { player: RosterPlayer }) {
                 filters={filters}
                 onFiltersChange={setFilters}
                 header={<PlayerOverview player={player} />}
-                empty={
-                    <EmptyState
-                        icon="cricket"
-                        title="No sessions yet"
-                        message={`Sessions appear here once ${player.displayName} has recorded and synced one.`}
-                    />
-                }
+                empty={<NothingHere player={player} />}
             />
         </Screen>
     );
@@ -60,12 +54,30 @@ function LinkedPlayer({ player }: { player: RosterPlayer }) {
 /** Only a current risk is open at first, since more cards would bury the sessions. */
 function PlayerOverview({ player }: { player: RosterPlayer }) {
     const { training, risks, modelCards, failed, reload } = usePlayerInsights(player);
-    if (failed) return <ReadFailure onRetry={reload} />;
+    const trained = training && (training.workload.spells.length > 0 || training.shots.some(Boolean));
     return (
         <>
             <PlayerIntro player={player} />
-            {training && <WorkloadCard {...training} />}
+            {failed && <ReadFailure onRetry={reload} />}
+            {trained && <WorkloadCard {...training} />}
             <InsightList cards={[...risks, ...modelCards]} atFirst={training?.workload.atRisk ? 1 : 0} />
         </>
+    );
+}
+
+/** The roster reaches the phone first, so it can know of sessions that are still to come. */
+function NothingHere({ player: { displayName, lastSessionAt } }: { player: RosterPlayer }) {
+    return lastSessionAt ? (
+        <EmptyState
+            icon="cloud-download-outline"
+            title="Not on this phone yet"
+            message={`The sessions of ${displayName} appear here as soon as they have been fetched.`}
+        />
+    ) : (
+        <EmptyState
+            icon="cricket"
+            title="No sessions yet"
+            message={`Sessions appear here once ${displayName} has recorded and synced one.`}
+        />
     );
 }

@@ -65,5 +65,5 @@ export function SessionList({ scope, filters, onFiltersChange, header, empty }: 
 
 const styles = StyleSheet.create({
     header: { gap: 12, paddingBottom: 12 },
-    empty: { minHeight: 360 },
+    empty: { minHeight: 420 },
 });

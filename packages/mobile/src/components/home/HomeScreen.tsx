@@ -22,7 +22,7 @@ export function HomeScreen() {
             <View style={styles.greeting}>
                 <Text
                     variant="headlineSmall"
-                    numberOfLines={1}
+                    numberOfLines={2}
                     style={styles.name}
                 >{`Hello, ${profile.displayName.split(' ')[0]}`}</Text>
                 <SyncPill />
@@ -49,8 +49,8 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-    greeting: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    name: { flex: 1, minWidth: 0, fontFamily: fonts.semibold },
+    greeting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+    name: { flexGrow: 1, maxWidth: '100%', fontFamily: fonts.semibold },
     shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
     shortcut: { flex: 1, minWidth: 136 },
 });

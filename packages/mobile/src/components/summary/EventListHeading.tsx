@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 import { Caption } from '../history/Caption';
+import { TARGET_SIZE } from '../history/IconTarget';
 import { TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
+
+const PADDING = 16;
 
 interface Props {
     type: SessionType;
@@ -34,7 +37,7 @@ export function EventListHeading({ type, events, units, correctable }: Props) {
             {aside > 0 && <Caption>{`${aside} set aside, and left out of the totals.`}</Caption>}
             {correctable && events.length > 0 && <Caption>{`Tap the minus to set aside one that was not a ${one}.`}</Caption>}
             {events.length > 0 && (
-                <View aria-hidden style={styles.columns}>
+                <View aria-hidden style={[styles.columns, { marginRight: (correctable ? TARGET_SIZE : 0) - PADDING }]}>
                     <View style={eventColumns.row}>
                         <Caption style={eventColumns.number}>No.</Caption>
                         <Caption style={eventColumns.time}>Time</Caption>
@@ -48,7 +51,7 @@ export function EventListHeading({ type, events, units, correctable }: Props) {
 }
 
 const styles = StyleSheet.create({
-    heading: { padding: 16, gap: 2, borderWidth: 1, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
+    heading: { padding: PADDING, gap: 2, borderWidth: 1, borderTopLeftRadius: 12, borderTopRightRadius: 12 },
     columns: { flexDirection: 'row', marginTop: 10, marginBottom: -8 },
     alone: { borderRadius: 12 },
 });

@@ -61,13 +61,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
             {!undelivered && <SessionInsights session={session} canAsk={isOwn} />}
             {!undelivered && <Notes sessionId={session.id} notes={notes} viewerId={viewer.id} />}
             {setMissed && <MissedDeliveries count={session.missedDeliveries} onChange={setMissed} />}
-            {events ? (
-                <EventListHeading type={type} events={events} units={units} correctable={isOwn} />
-            ) : (
-                <Notice tone="info" action={online ? { label: 'Reload', onPress: onReload } : undefined}>
-                    {`The list of ${TYPE_WORDS[type].many} is not on this phone yet. ${online ? 'It is on its way from the server.' : 'Go online to see it.'}`}
-                </Notice>
-            )}
+            {events && <EventListHeading type={type} events={events} units={units} correctable={isOwn} />}
         </>
     );
 
@@ -79,7 +73,13 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
                     {session.failure ?? 'The server refused this session.'}
                 </Notice>
             )}
-            {events && <EventChart type={type} events={events} units={units} />}
+            {events ? (
+                <EventChart type={type} events={events} units={units} />
+            ) : (
+                <Notice tone="info" action={online ? { label: 'Reload', onPress: onReload } : undefined}>
+                    {`The chart and the list of ${TYPE_WORDS[type].many} are not on this phone yet. ${online ? 'They are on their way.' : 'Go online to see them.'}`}
+                </Notice>
+            )}
             {painted && belowTheFold}
         </View>
     );
