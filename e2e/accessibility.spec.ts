@@ -69,6 +69,7 @@ async function playerReading({ page, server, audit, tap }) {
         .click();
     await audit('Insights', page.getByRole('heading', { name: 'Insights' }));
     await openTab(page, 'History');
+    await tap('Filter by date');
     await audit('History', sessionRows(page).first());
     await sessionRows(page).first().click();
     await audit('Summary', page.getByTestId('note'));
@@ -137,7 +138,9 @@ async function coachRecording({ page, server, audit, tap }) {
     await tap('Change player');
     await audit('End', dialog(page, 'End this session?'));
     await tap('Cancel');
-    await page.goto('/');
+    await tap('Back to the app');
+    await audit('Home, while recording', page.getByTestId('recording-bar'));
+    await page.reload();
     await audit('Unfinished session', dialog(page, 'Unfinished session'));
     await tap('Finish');
     await audit('Summary, with Next player', button(page, 'Next player'));

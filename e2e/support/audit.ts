@@ -31,13 +31,14 @@ export function auditor(page) {
 
     async function audit(name, landmark) {
         await expect(landmark).toBeVisible();
-        visited.add(routeOf(page));
         await check(name);
         const ground = await groundOf(page);
         dark = !dark;
         await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
         await expect.poll(() => groundOf(page)).not.toBe(ground);
         await check(name);
+        // Last, since the address follows the screen after a moment.
+        visited.add(routeOf(page));
     }
 
     return { audit, visited };
