@@ -64,7 +64,7 @@ export function RoleField<Values extends FieldValues, Output>({ label, ...contro
 }
 
 const styles = StyleSheet.create({
-    field: { gap: 6 },
+    field: { gap: 6, marginBottom: 4 },
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     tile: { flexGrow: 1, flexShrink: 1, borderWidth: 1, borderRadius: 12, padding: 10, gap: 4 },
     heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
