@@ -5,6 +5,16 @@ const config = getDefaultConfig(__dirname);
 // SQLite's web build.
 config.resolver.assetExts.push('wasm');
 
+// Release builds inline these settings, but Metro's cache knows nothing of them and would keep the last build's.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion += settings.sort().join();
+
+for (const [name, value] of settings) {
+    if (name.endsWith('_UUID') && value && !/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(value)) {
+        throw new Error(`${name} must be a full UUID, such as 0000180f-0000-1000-8000-00805f9b34fb.`);
+    }
+}
+
 // Metro calls this once a bundle, and it is the one place that knows a release phone build is being made.
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entryFiles, options, ...rest) => {
