@@ -1,5 +1,5 @@
 import { LIMITS } from '../contract/values';
-import { angularSpeedDps, AXES, MAX_GAP_MS, type Sample, SAMPLE_INTERVAL_MS } from './sample';
+import { angularSpeedDps, AXES, MAX_GAP_MS, type Sample } from './sample';
 
 /** A step up to this is believed at once; a longer one waits for the next packet to confirm it. */
 const TRUSTED_STEP_MS = 30;
@@ -13,6 +13,9 @@ const DRIFT_WINDOW_MS = 5000;
 const DRIFT_TOLERANCE_MS = 20;
 const SAMPLES_PER_SLEWED_MS = 10;
 const CALM_DPS = 100;
+/** Further ahead of its arrival than this, a sensor's swings would no longer be matched with the other sensors'. */
+const MAX_LEAD_MS = 300;
+const LEAD_REPAID_SHARE = 0.8;
 
 interface Received {
     sample: Sample;
@@ -22,13 +25,13 @@ interface Received {
 /** The signed step between two readings of a 32-bit counter, correct across its wrap. */
 const stepBetween = (from: Received, to: Received) => (to.sample.t - from.sample.t) | 0;
 const waitBetween = (from: Received, to: Received) => (to.arrivedAt ?? 0) - (from.arrivedAt ?? 0);
-const slotOf = (sample: Sample) => Math.floor(sample.t / SAMPLE_INTERVAL_MS) % REMEMBERED;
 
 /** Turns one sensor's counter into session time. Packets arrive in bunches, so arrival only anchors the counter. */
 export class SensorClock {
     private last: Received | null = null;
     private unconfirmed: Received | null = null;
     private readonly recent = new Array<Sample | undefined>(REMEMBERED);
+    private accepted = 0;
     private windowStart = 0;
     private leastDelay = Infinity;
     private owedMs = 0;
@@ -59,13 +62,11 @@ export class SensorClock {
 
     private isRepeat(last: Received, received: Received): boolean {
         const back = -stepBetween(last, received);
-        if (back > REPLAY_MS) return false;
         const { sample } = received;
         const couldBeRestart = back > MAX_GAP_MS && sample.t <= REPLAY_MS + waitBetween(last, received);
-        if (!couldBeRestart) return true;
-        // A young counter looks the same restarted or repeated; only the readings tell which.
-        const seen = this.recent[slotOf(sample)];
-        return seen?.t === sample.t && AXES.every((axis) => seen[axis] === sample[axis]);
+        if (back <= REPLAY_MS && !couldBeRestart) return true;
+        // A young counter, or one from before a long silence, looks the same restarted or repeated; only the readings tell which.
+        return this.recent.some((seen) => seen?.t === sample.t && AXES.every((axis) => seen[axis] === sample[axis]));
     }
 
     private confirms(jump: Received, next: Received): boolean {
@@ -89,6 +90,12 @@ export class SensorClock {
             this.owedMs = Math.abs(this.leastDelay) > DRIFT_TOLERANCE_MS ? Math.round(this.leastDelay) : 0;
             this.windowStart = arrivedAt;
             this.leastDelay = Infinity;
+        }
+        if (this.time - arrivedAt > MAX_LEAD_MS && angularSpeedDps(sample) < CALM_DPS) {
+            // It was anchored on the head of a backlog. Let real time catch up, between movements.
+            this.owedMs = 0;
+            this.leastDelay = Infinity;
+            return -LEAD_REPAID_SHARE * step;
         }
         let correction = 0;
         if (this.owedMs > MAX_DISAGREEMENT_MS && angularSpeedDps(sample) < CALM_DPS) {
@@ -115,7 +122,7 @@ export class SensorClock {
     private accept(received: Received, time: number): void {
         this.last = received;
         this.unconfirmed = null;
-        this.recent[slotOf(received.sample)] = received.sample;
+        this.recent[this.accepted++ % REMEMBERED] = received.sample;
         this.time = Math.max(Math.round(time), this.time + 1);
         const { ax, ay, az, gx, gy, gz } = received.sample;
         this.onSample({ t: this.time, ax, ay, az, gx, gy, gz });

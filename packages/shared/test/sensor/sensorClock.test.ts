@@ -40,6 +40,17 @@ test('packets repeated after a reconnect add nothing', () => {
     expect(rig.samples).toHaveLength(readings.length);
 });
 
+test('packets from before a long silence, repeated after it, add nothing', () => {
+    const before = simulate([1000, CLEAN_SWING, 500]);
+    const rig = new Rig().send(before).send(rest(500), { counter: 60_000, at: 60_000 });
+    expect(rig.send(before, { counter: 0, at: 60_500, spacing: 0 }).finish()).toHaveLength(1);
+});
+
+test('a stream that opens with a backlog does not stay ahead of real time', () => {
+    const rig = new Rig().send(rest(3000), { spacing: 0 }).send(rest(2000), { counter: 3000, at: 0 });
+    expect(rig.samples.at(-1)?.t).toBeLessThan(2000 + 320);
+});
+
 test('bunched or delayed packets are timed by the sensor', () => {
     expect(new Rig().send(swing, { spacing: 0 }).finish()).toMatchObject([{ durationMs: 150 }]);
     expect(new Rig().send([...steady(1200, 50), ...rest(10)], { spacing: 60 }).finish()).toEqual([]);
@@ -61,8 +72,8 @@ test('a resumed session continues after its last stored sample', () => {
     expect(
         place(
             [
-                [0, 4000],
-                [10, 4010],
+                [0, 4900],
+                [10, 4910],
             ],
             5000
         )
