@@ -1,5 +1,5 @@
 import { apiAs } from './support/api';
-import { button, connectSensor, endSession, expect, field, shown, signUp, swing, test, text } from './support/fixtures';
+import { button, confirm, connectSensor, endSession, expect, field, shown, signUp, swing, test, text } from './support/fixtures';
 
 const rows = (page) => shown(page.getByTestId('sensor-row'));
 
@@ -20,6 +20,19 @@ test('sensors come back on their mounts after a reload', async ({ page }) => {
     await expect(rows(page).first().getByRole('radio', { name: 'Forearm' })).toBeChecked();
     await expect(rows(page).filter({ hasText: 'Connected' })).toHaveCount(2);
     await expect(button(page, 'Start session')).toBeEnabled();
+});
+
+test('a forgotten sensor is a stranger again', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    await connectSensor(page, 0, 'Forearm');
+    await button(page, 'Disconnect').click();
+    await button(page, 'Forget Mock sensor 4F2A').click();
+    await confirm(page);
+    await expect(button(page, 'Forget Mock sensor 4F2A')).toHaveCount(0);
+    await page.reload();
+    await expect(rows(page).first()).toContainText('Bat');
+    await expect(rows(page).first()).not.toContainText('84%');
 });
 
 test('the permission explainer clears once permission is given', async ({ page }) => {

@@ -1,53 +1,110 @@
+import { decodeChunk } from '@cricket/shared/sensor';
 import type { Page } from '@playwright/test';
-import { apiAs } from './support/api';
-import { button, connectSensor, endSession, expect, openTab, signUp, startSession, swing, test, text } from './support/fixtures';
+import { apiAs, createSquad } from './support/api';
+import { auditor } from './support/audit';
+import {
+    button,
+    connectSensor,
+    endSession,
+    expect,
+    openTab,
+    signIn,
+    signUp,
+    startSession,
+    swing,
+    test,
+    text,
+} from './support/fixtures';
 
-/** The last two seconds before a crash are allowed to be missing. */
-async function crash(page: Page) {
-    await page.waitForTimeout(2000);
-    await page.reload();
-}
+/** The lines in the middle of the chart. */
+const lines = (page: Page) => page.getByTestId('live-traces').locator('svg').nth(5).locator('path');
 
-test.beforeEach(({ page }) => signUp(page));
-
-test('a reload in the middle of a recording keeps its shots', async ({ page }) => {
+test('a reload in the middle of a recording keeps its shots, which then reach the server', async ({ page, server }) => {
+    const api = await apiAs(server.url, await signUp(page));
     await startSession(page);
     await swing(page, 1);
-    await crash(page);
+    await page.reload();
     await expect(text(page, /Saved so far: 1 shot/)).toBeVisible();
     await button(page, 'Resume').click();
     await expect(page.getByTestId('live-status')).toHaveText('Recording');
     await swing(page, 2);
 
-    await crash(page);
+    await page.reload();
     await expect(text(page, /Saved so far: 2 shots/)).toBeVisible();
     await button(page, 'Finish').click();
     await expect(page.getByRole('heading', { name: 'Summary' })).toBeVisible();
     await expect(text(page, '56.5')).toBeVisible();
+
+    await expect(async () => {
+        const { items } = await (await api('/sessions')).json();
+        expect(items).toMatchObject([{ eventCount: 2 }]);
+        for (const { peakAtMs } of (await (await api(`/sessions/${items[0].id}`)).json()).events) {
+            const chunk = await api(`/sessions/${items[0].id}/chunks/bat/${Math.floor(peakAtMs / 10_000)}`);
+            expect(decodeChunk(new Uint8Array(await chunk.arrayBuffer())).map(({ t }) => t)).toContain(peakAtMs);
+        }
+    }).toPass({ timeout: 30_000 });
 });
 
-test('two sensors draw two lines and count one swing, on a small phone', async ({ page }, testInfo) => {
+test('a chart that throws takes neither the count nor the recording with it', async ({ page }) => {
+    await signUp(page);
+    await startSession(page);
+    await swing(page, 1);
+    await page.evaluate(() => {
+        SVGPathElement.prototype.setAttribute = () => {
+            throw new Error('The path cannot be drawn');
+        };
+    });
+    await expect(text(page, /The chart could not be drawn/)).toBeVisible();
+    await swing(page, 2);
+    await page.evaluate(() => delete SVGPathElement.prototype.setAttribute);
+    await button(page, 'Try again').click();
+    await expect(lines(page)).toHaveCount(1);
+    await expect(page.getByTestId('live-status')).toHaveText('Recording');
+});
+
+test('each speed is spoken until one tap mutes it, and the haptic tick goes on', async ({ page }) => {
+    const felt: string[] = [];
+    await page.exposeFunction('feel', (what: string) => felt.push(what));
+    await page.addInitScript(() => {
+        speechSynthesis.speak = ({ text }) => window.feel(text);
+        navigator.vibrate = () => window.feel('tick');
+    });
+    await signUp(page);
+    await startSession(page);
+    await swing(page, 1);
+    await expect.poll(() => felt).toEqual(['tick', '57']);
+    await button(page, 'Mute').click();
+    await swing(page, 2);
+    await endSession(page);
+    expect(felt).toEqual(['tick', '57', 'tick']);
+
+    await page.goto('/devices');
+    await button(page, 'Start session').click();
+    await expect(button(page, 'Unmute')).toBeVisible();
+});
+
+test('two sensors draw two lines and count one swing, on a small phone', async ({ page }) => {
+    await signUp(page);
     await page.setViewportSize({ width: 360, height: 640 });
     await button(page, 'Devices').click();
     await connectSensor(page, 0, 'Bat');
     await connectSensor(page, 1, 'Wrist');
     await button(page, 'Start session').click();
-    await expect(page.getByTestId('live-trace')).toHaveCount(2);
+    await expect(lines(page)).toHaveCount(2);
     await swing(page, 1);
     await swing(page, 2);
     await expect(page.getByTestId('live-count')).toHaveText('2');
     await expect(page.getByTestId('live-speed')).toHaveText('56.5');
 
-    await page.screenshot({ path: testInfo.outputPath('phone.png') });
     const parts = [page.getByTestId('live-speed'), page.getByTestId('live-chart'), button(page, 'Swing'), button(page, 'End')];
     for (const part of parts) await expect(part).toBeInViewport({ ratio: 1 });
     await page.setViewportSize({ width: 1024, height: 768 });
     for (const part of parts) await expect(part).toBeInViewport({ ratio: 1 });
-    await page.screenshot({ path: testInfo.outputPath('tablet.png') });
     await endSession(page);
 });
 
 test('recording goes on behind other screens, and can be paused and corrected', async ({ page }) => {
+    await signUp(page);
     await startSession(page);
     await swing(page, 1);
     await button(page, 'Back to the app').click();
@@ -67,6 +124,7 @@ test('recording goes on behind other screens, and can be paused and corrected', 
 });
 
 test('a session with no shots can be discarded', async ({ page }) => {
+    await signUp(page);
     await startSession(page);
     await button(page, 'End').click();
     await button(page, 'End session').click();
@@ -76,28 +134,46 @@ test('a session with no shots can be discarded', async ({ page }) => {
     await expect(page.getByTestId('recording-bar')).toHaveCount(0);
 });
 
-test('a coach can give the session to another player before ending it', async ({ newPhone, server }) => {
-    const coach = await newPhone();
-    const api = await apiAs(server.url, await signUp(coach, { role: 'Coach', name: 'Sample Coach' }));
-    for (const name of ['Asha', 'Dev']) {
-        const phone = await newPhone();
-        const player = await apiAs(server.url, await signUp(phone, { name }));
-        await api('/links', { inviteCode: (await (await player('/profile')).json()).inviteCode });
-        await phone.close();
-    }
-    await coach.reload();
+test('three sensors and a long name fit a small phone without scrolling, and pass the audit', async ({ page, server }) => {
+    const name = 'Sample Player With A Very Long Surname';
+    const { audit } = auditor(page);
+    await page.setViewportSize({ width: 360, height: 640 });
+    await signIn(page, (await createSquad(server.url, [name])).coach.credentials);
+    await button(page, 'Devices').click();
+    for (const [index, mount] of ['Bat', 'Wrist', 'Forearm'].entries()) await connectSensor(page, index, mount);
+    await page.getByRole('radio', { name }).click();
+    await audit('Devices', button(page, 'Start session'));
+    await button(page, 'Start session').click();
+    await swing(page, 1);
+    const overflow = () => page.getByTestId('live-body').evaluate((body) => body.scrollHeight - body.clientHeight);
+    expect(await overflow()).toBe(0);
+    await audit('Live', page.getByTestId('live-speed'));
+
+    await button(page, 'More').click();
+    await button(page, 'Bluetooth off').click();
+    await audit('Live, lost', text(page, /No signal/));
+    expect(await overflow()).toBe(0);
+    await button(page, 'End').click();
+    await audit('End', button(page, 'End session'));
+});
+
+test('a coach can give the session to another player before ending it', async ({ page: coach, server }) => {
+    const { api, credentials } = (await createSquad(server.url, ['Sample Batter', 'Sample Bowler'])).coach;
+    await signIn(coach, credentials);
     await button(coach, 'Devices').click();
     await connectSensor(coach);
-    await coach.getByRole('radio', { name: 'Asha' }).click();
+    await coach.getByRole('radio', { name: 'Sample Batter' }).click();
     await button(coach, 'Start session').click();
-    await expect(coach.getByTestId('live-trace')).toHaveCount(1);
+    await expect(lines(coach)).toHaveCount(1);
     await swing(coach, 1);
 
     await button(coach, 'End').click();
     await button(coach, 'Change player').click();
-    await coach.getByRole('radio', { name: 'Dev' }).first().click();
-    await expect(text(coach, /1 shot for Dev/)).toBeVisible();
+    await coach.getByRole('radio', { name: 'Sample Bowler' }).first().click();
+    await expect(text(coach, /1 delivery for Sample Bowler/)).toBeVisible();
     await button(coach, 'End session').click();
     await expect(coach.getByRole('heading', { name: 'Summary' })).toBeVisible();
-    await expect.poll(async () => (await api('/players')).text()).toMatch(/"displayName":"Dev"[^}]*"hasSessionsByCaller":true/);
+    await expect
+        .poll(async () => (await api('/players')).text())
+        .toMatch(/"displayName":"Sample Bowler"[^}]*"hasSessionsByCaller":true/);
 });

@@ -3,6 +3,8 @@ import { decodeChunk, FIELD_BYTES, readFields, type Sample, writeFields } from '
 import type { Sql } from './database';
 import type { SampleRun } from './recordingTypes';
 
+const RUNS_A_STATEMENT = 100;
+
 /** The form in which samples wait on the phone: each one's packet fields, end to end, so that more can be appended. */
 export function toRaw(samples: readonly Sample[]): Uint8Array {
     const raw = new Uint8Array(samples.length * FIELD_BYTES);
@@ -11,13 +13,18 @@ export function toRaw(samples: readonly Sample[]): Uint8Array {
     return raw;
 }
 
-export async function appendSamples(sql: Sql, sessionId: string, { sensorId, seq, raw }: SampleRun): Promise<void> {
-    await sql.runAsync(
-        `INSERT INTO chunks (owner_id, session_id, sensor_id, seq, gzipped, raw)
-         SELECT owner_id, id, ?, ?, x'', ? FROM recordings WHERE id = ?
-         ON CONFLICT DO UPDATE SET raw = CAST(raw || excluded.raw AS BLOB)`,
-        [sensorId, seq, raw, sessionId]
-    );
+/** Each statement costs three trips to the database's thread, so the sensors share one. A backlog goes in batches. */
+export async function appendSamples(sql: Sql, sessionId: string, runs: readonly SampleRun[]): Promise<void> {
+    for (let from = 0; from < runs.length; from += RUNS_A_STATEMENT) {
+        const batch = runs.slice(from, from + RUNS_A_STATEMENT);
+        await sql.runAsync(
+            `WITH runs (position, sensor_id, seq, raw) AS (VALUES ${batch.map((_, position) => `(${position}, ?, ?, ?)`).join()})
+             INSERT INTO chunks (owner_id, session_id, sensor_id, seq, gzipped, raw)
+             SELECT owner_id, id, sensor_id, seq, x'', raw FROM runs, recordings WHERE id = ? ORDER BY position
+             ON CONFLICT DO UPDATE SET raw = CAST(raw || excluded.raw AS BLOB)`,
+            [...batch.flatMap(({ sensorId, seq, raw }) => [sensorId, seq, raw]), sessionId]
+        );
+    }
 }
 
 /** None if the chunk is no longer on the phone. */

@@ -71,7 +71,7 @@ export class SqliteRecordingStore implements RecordingStore {
                     JSON.stringify(event),
                 ]);
             }
-            for (const run of chunks) await appendSamples(sql, sessionId, run);
+            await appendSamples(sql, sessionId, chunks);
         });
     }
 

@@ -16,6 +16,8 @@ export interface RecordingSensor extends SignalLoss {
     /** The Bluetooth id, so that a resumed recording gives the sensor the same key. */
     deviceId: string;
     mount: Mount;
+    /** The user disconnected or moved it, so a resumed recording does not wait for it. */
+    away?: boolean;
 }
 
 export interface RecordingProgress {

@@ -76,6 +76,18 @@ describe('recording', () => {
         expect((await keep(rig)).eventCount).toBe(2);
     });
 
+    it('shows the same totals as the stored session, whatever is corrected on the way', async () => {
+        const rig = await recordingRig();
+        for (const [position, peakDps] of [900, 1900, 1500, 700, 1100, 1300].entries()) {
+            await rig.swing(peakDps);
+            if (position % 2) rig.recorder.correct(rig.live.correctable?.id ?? '', 'setAside');
+        }
+        const { totals, lastCounted } = rig.live;
+        const session = await keep(rig);
+        expect(session).toMatchObject({ ...totals, eventCount: 3 });
+        expect(lastCounted?.id).toBe(session.events[4].id);
+    });
+
     it('gives a sensor that is moved to another mount a new key', async () => {
         const rig = await recordingRig(['bat', 'wrist']);
         rig.change(rig.wearables[0], { mount: 'wrist' });
@@ -162,7 +174,89 @@ describe('a lost sensor', () => {
     });
 });
 
+describe('in the background', () => {
+    async function leftAlone(): Promise<Rig> {
+        const rig = await recordingRig();
+        await rig.swing();
+        rig.recorder.setInBackground(true);
+        rig.skip(20_000);
+        return rig;
+    }
+
+    it('a forgotten session ends when the phone wakes, without the time that it slept', async () => {
+        const rig = await leftAlone();
+        rig.sleep(9 * HOUR_MS);
+        rig.recorder.setInBackground(false);
+        await rig.settled();
+        const [session] = await rig.sessions();
+        expect(session).toMatchObject({ eventCount: 1, durationSec: 6 });
+        expect(lengthOf(session)).toBe(LIMITS.sessionMs);
+    });
+
+    it.each(['app', 'sensor'])('a shorter sleep is a gap, when the %s comes back first', async (first) => {
+        const rig = await leftAlone();
+        rig.sleep(HOUR_MS);
+        if (first === 'app') rig.recorder.setInBackground(false);
+        await rig.swing();
+        const session = await keep(rig);
+        expect(session).toMatchObject({ eventCount: 2, durationSec: 8 });
+        expect(session.events[1].t - session.events[0].t).toBeCloseTo(HOUR_MS + 22_000, -2);
+    });
+
+    it('a calendar that is put back rewinds nothing', async () => {
+        const rig = await leftAlone();
+        rig.calendarMs -= HOUR_MS;
+        rig.recorder.setInBackground(false);
+        expect(lengthOf(await keep(rig))).toBe(23_000);
+    });
+
+    it.each([false, true])(
+        'a calendar that is put forward while packets arrive is ignored (background: %s)',
+        async (inBackground) => {
+            const rig = await recordingRig();
+            rig.recorder.setInBackground(inBackground);
+            await rig.run(1000);
+            rig.calendarMs += 3 * HOUR_MS;
+            await rig.run(1000);
+            rig.recorder.setInBackground(false);
+            expect(lengthOf(await keep(rig))).toBe(3000);
+        }
+    );
+
+    it('packets are saved, and the time limit holds, with no timer running', async () => {
+        const rig = await recordingRig();
+        rig.timersStopped = true;
+        await rig.run(5000);
+        expect(rig.storedSamples('bat').length).toBeGreaterThan(450);
+        rig.skip(LIMITS.sessionMs - 7000);
+        await rig.run(1500);
+        expect(await rig.sessions()).toHaveLength(1);
+    });
+});
+
 describe('after the app is killed', () => {
+    it('has a swing that was counted a moment before', async () => {
+        const rig = await recordingRig();
+        rig.wearables[0].motion.swing({ peakDps: 1200, durationMs: 150 });
+        while (rig.live.totals.eventCount === 0) await rig.run(10);
+        await rig.launch();
+        expect(rig.recorder.state.get().interrupted?.eventCount).toBe(1);
+    });
+
+    it('reports a sensor that does not come back as lost, but not one that the user had disconnected', async () => {
+        const rig = await recordingRig(['bat', 'wrist', 'forearm']);
+        const [, wrist, forearm] = rig.wearables;
+        rig.change(forearm, { status: 'available' });
+        forearm.silent = true;
+        await rig.run(2000);
+        wrist.silent = true;
+        await rig.launch(5000);
+        await rig.recorder.resumeInterrupted();
+        await rig.run(10_000);
+        expect(spoken(rig)).toEqual(['wrist sensor lost.']);
+        expect((await keep(rig)).signalLoss).toEqual([{ sensorId: 'wrist', mount: 'wrist', lostSec: 10 }]);
+    });
+
     it('finishes at the last stored sample, with every event', async () => {
         const rig = await recordingRig();
         for (const waitMs of [2000, 7000, 8000]) {

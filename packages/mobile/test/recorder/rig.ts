@@ -23,6 +23,8 @@ export class Wearable {
     counter = 50_000;
     silent = false;
     heardAt = 0;
+    /** While set, packets collect here, to arrive in a bunch. */
+    held: Uint8Array[] | null = null;
     /** The last packets that reached the phone. */
     recent: Uint8Array[] = [];
 
@@ -43,6 +45,9 @@ export class Rig {
     readonly cues: Cue[] = [];
     recorder!: Recorder;
     calendarMs = Date.parse('2027-01-04T17:00:00Z');
+
+    /** As in the background on Android. */
+    timersStopped = false;
 
     private nowMs = 0;
     private timers = new Set<{ dueMs: number; task: () => void }>();
@@ -71,8 +76,18 @@ export class Rig {
             wearable.heardAt = 0;
         }
         this.sensors = new ObservableValue<readonly Sensor[]>(
-            this.wearables.map(({ id, mount }) => {
-                return { id, name: id, mount, status: 'connected', retrying: false, battery: 80, rssi: -50, firmware: null };
+            this.wearables.map(({ id, mount, silent }) => {
+                return {
+                    id,
+                    name: id,
+                    mount,
+                    status: silent ? 'connecting' : 'connected',
+                    retrying: false,
+                    remembered: true,
+                    battery: 80,
+                    rssi: -50,
+                    firmware: null,
+                };
             })
         );
         const clock: Clock = {
@@ -88,14 +103,18 @@ export class Rig {
             this.listeners.add(listener);
             return () => void this.listeners.delete(listener);
         };
+        const expect = (id: string) => {
+            for (const wearable of this.wearables)
+                if (wearable.id === id && wearable.silent) this.change(wearable, { status: 'lost' });
+        };
         const store = new SqliteRecordingStore(this.database);
-        this.recorder = new Recorder({ feed: { sensors: this.sensors, onPacket }, store, clock, newId: randomUUID });
+        this.recorder = new Recorder({ feed: { sensors: this.sensors, onPacket, expect }, store, clock, newId: randomUUID });
         this.recorder.cues.subscribe((cue) => this.cues.push(cue));
         await this.recorder.setOwner(OWNER);
     }
 
     start(type: SessionType = 'batting'): Promise<void> {
-        return this.recorder.start({ type, label: 'Nets', playerId: OWNER, playerName: 'Asha' });
+        return this.recorder.start({ type, label: 'Nets', playerId: OWNER, playerName: 'Sample Player' });
     }
 
     async run(ms: number): Promise<void> {
@@ -104,18 +123,23 @@ export class Rig {
             for (const wearable of this.wearables) this.transmit(wearable);
             let fired = false;
             for (const timer of this.timers) {
-                if (timer.dueMs > this.nowMs) continue;
+                if (this.timersStopped || timer.dueMs > this.nowMs) continue;
                 this.timers.delete(timer);
                 timer.task();
                 fired = true;
             }
-            if (fired) await this.settled();
+            if (fired || this.timersStopped) await this.settled();
         }
     }
 
     /** Lets time pass with the app frozen. */
     skip(ms: number): void {
         this.nowMs += ms;
+        this.sleep(ms);
+    }
+
+    /** Lets time pass with the monotonic clock stopped. */
+    sleep(ms: number): void {
         this.calendarMs += ms;
         for (const wearable of this.wearables) wearable.counter = (wearable.counter + ms) >>> 0;
     }
@@ -124,6 +148,21 @@ export class Rig {
     async swing(peakDps = 1200): Promise<void> {
         for (const { motion } of this.wearables) motion.swing({ peakDps, durationMs: 150 });
         await this.run(2000);
+    }
+
+    /** Holds the wearables' packets back for a while, then delivers them at once and in turn. */
+    async bunch(wearables: Wearable[], ms: number, { appHeldUp = false } = {}): Promise<void> {
+        for (const wearable of wearables) wearable.held = [];
+        this.timersStopped = appHeldUp;
+        await this.run(ms);
+        this.timersStopped = false;
+        // Timers that were held up run before the packets that queued behind them.
+        await this.run(STEP_MS);
+        while (wearables.some(({ held }) => held?.length)) {
+            for (const wearable of wearables)
+                for (const packet of wearable.held?.splice(0, 1) ?? []) this.deliver(wearable, packet);
+        }
+        for (const wearable of wearables) wearable.held = null;
     }
 
     deliver(wearable: Wearable, packet: Uint8Array): void {
@@ -167,7 +206,8 @@ export class Rig {
         const packet = encodePacket({ t: wearable.counter, ...wearable.motion.next() });
         if (!wearable.silent) {
             if (wearable.recent.push(packet) > 200) wearable.recent.shift();
-            this.deliver(wearable, packet);
+            if (wearable.held) wearable.held.push(packet);
+            else this.deliver(wearable, packet);
         } else if (this.nowMs - wearable.heardAt === LOST_AFTER_MS) {
             this.change(wearable, { status: 'lost' });
         }

@@ -34,6 +34,19 @@ describe.each(['android', 'ios'] as const)('Bluetooth on %s', (os) => {
         expect([counts, peripheral.connected, native.scanning]).toEqual([[0, 0, 0], false, false]);
     });
 
+    it('is streaming again within a second of a dropped link, without having been lost', async () => {
+        const { hub, native, peripheral, packets, connectFirst } = await open();
+        await connectFirst();
+        const statuses = new Set<string>();
+        hub.sensors.subscribe(([{ status }]) => statuses.add(status));
+        native.dropLink(peripheral);
+        packets.length = 0;
+        await pass(1000);
+        expect(packets.length).toBeGreaterThan(0);
+        await pass(5000);
+        expect(statuses).not.toContain('lost');
+    });
+
     it('connects a sensor that has no battery or firmware service', async () => {
         const { peripheral, first, connectFirst } = await open();
         peripheral.hasOptionalServices = false;

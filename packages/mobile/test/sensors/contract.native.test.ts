@@ -112,7 +112,7 @@ describe.each(RIGS)('sensors over %s', (_name, makeRig) => {
         await pass(30_000);
         expect(app.first()).toMatchObject({ status: 'lost', retrying: false });
         expect(connect).toHaveBeenCalledTimes(12);
-        app.hub.reconnect(app.first().id);
+        app.hub.connect(app.first().id);
         await pass(1000);
         expect(app.first().status).toBe('connected');
     });
@@ -153,6 +153,36 @@ describe.each(RIGS)('sensors over %s', (_name, makeRig) => {
         expect(relaunched.hub.sensors.get()).toMatchObject([{ status: 'connected', mount: 'forearm' }]);
         await relaunched.hub.eraseAccount('asha');
         expect(app.stored.size).toBe(0);
+    });
+
+    it('forgets a sensor, which stays listed as a stranger only while it is in range', async () => {
+        await app.connectFirst();
+        const { id } = app.first();
+        app.hub.disconnect(id);
+        const stopScan = app.hub.scan();
+        await pass(2500);
+        app.hub.forget(id);
+        expect(app.first()).toMatchObject({ id, status: 'available', remembered: false, battery: null });
+        expect((await openHub(rig.transport, app.stored)).hub.sensors.get()).toEqual([]);
+
+        stopScan();
+        app.hub.connect(id);
+        await pass(11_000);
+        app.hub.forget(id);
+        expect(app.hub.sensors.get().map((sensor) => sensor.id)).not.toContain(id);
+        expect(await stepsOver(1000)).toEqual([]);
+    });
+
+    it('treats a sensor that a resumed recording expects as lost, until it answers', async () => {
+        await app.connectFirst();
+        rig.silence(40_000);
+        app.hub.disconnect(app.first().id);
+        app.hub.connect(app.first().id);
+        app.hub.expect(app.first().id);
+        await pass(35_000);
+        expect(app.first()).toMatchObject({ status: 'lost', retrying: true });
+        await pass(11_000);
+        expect(app.first().status).toBe('connected');
     });
 
     it('says so when a sensor does not answer Connect', async () => {

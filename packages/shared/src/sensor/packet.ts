@@ -26,10 +26,10 @@ export function writeFields(view: DataView, at: number, { t, ax, ay, az, gx, gy,
     view.setInt16(at + 14, gz, true);
 }
 
-/** Null for any length but 20 bytes, or 16 without the reserved tail. */
-export function decodePacket(bytes: Uint8Array): Sample | null {
-    return bytes.length === PACKET_BYTES || bytes.length === FIELD_BYTES ? readFields(bytes, 0) : null;
-}
+/** 20 bytes, or 16 without the reserved tail. */
+export const isPacket = ({ length }: Uint8Array): boolean => length === PACKET_BYTES || length === FIELD_BYTES;
+
+export const decodePacket = (bytes: Uint8Array): Sample | null => (isPacket(bytes) ? readFields(bytes, 0) : null);
 
 /** As a sensor would send it: the counter wraps and the readings saturate. */
 export function encodePacket({ t, ax, ay, az, gx, gy, gz }: Sample): Uint8Array {

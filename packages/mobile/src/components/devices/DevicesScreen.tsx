@@ -62,13 +62,13 @@ function SensorList({ sensors, recording, focused, overdue }: ListProps) {
             <View style={styles.row}>
                 <Icon source="radar" size={18} color={color} />
                 <Text variant="bodyMedium" style={[styles.fill, { color }]}>
-                    {full ? `Up to ${MAX_SENSORS} sensors record together.` : 'Looking for sensors.'}{' '}
-                    {inUse > 0 ? 'Shake one to see which it is.' : 'Pick one to start.'}
+                    {inUse > 0 ? 'Shake a sensor to see which it is.' : 'Looking for sensors. Pick one to start.'}
                 </Text>
             </View>
             {sensors.map((sensor) => (
                 <SensorRow key={sensor.id} sensor={sensor} canConnect={!full} mountLocked={recording} visible={focused} />
             ))}
+            {full && sensors.length > inUse ? <Notice tone="info">Up to {MAX_SENSORS} sensors record together.</Notice> : null}
             {overdue && noneInRange ? <Notice tone="info">None of your sensors is in range. {WHAT_TO_TRY}</Notice> : null}
         </>
     );

@@ -1,6 +1,7 @@
 import { angularSpeedDps, decodePacket } from '@cricket/shared/sensor';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { sensors } from '../../services/sensors/instance';
 import { useAppTheme } from '../../styles/theme';
 
@@ -33,18 +34,24 @@ export function MotionMeter({ sensorId, active }: { sensorId: string; active: bo
 
     const shown = active ? percent : 0;
     return (
-        <View
-            role="progressbar"
-            aria-label="Motion"
-            aria-valuenow={shown}
-            style={[styles.track, { backgroundColor: colors.outlineVariant }]}
-        >
-            <View style={[styles.level, { width: `${shown}%`, backgroundColor: colors.primary }]} />
+        <View style={styles.meter}>
+            <Text variant="bodyMedium" aria-hidden style={{ color: colors.onSurfaceVariant }}>
+                Motion
+            </Text>
+            <View
+                role="progressbar"
+                aria-label="Motion"
+                aria-valuenow={shown}
+                style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+            >
+                <View style={[styles.level, { width: `${shown}%`, backgroundColor: colors.primary }]} />
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    track: { height: 6, borderRadius: 3, overflow: 'hidden' },
+    meter: { flexGrow: 1, minWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: 8 },
+    track: { flex: 1, height: 6, borderRadius: 3, overflow: 'hidden' },
     level: { height: 6, minWidth: 6, borderRadius: 3 },
 });

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon, IconButton, Text } from 'react-native-paper';
 import { sensors } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, Notice, Section } from '../common';
-import { MOUNT_LABELS, MOUNT_OPTIONS } from './labels';
+import { ActionButton, Choice, Notice, Section, useConfirm } from '../common';
+import { isLowBattery, MOUNT_LABELS, MOUNT_OPTIONS } from './labels';
 import { MotionMeter } from './MotionMeter';
 import { SensorPill } from './SensorPill';
 
-const LOW_BATTERY_PERCENT = 20;
+const MOUNT_ICONS = { bat: 'cricket', wrist: 'watch', forearm: 'arm-flex-outline' };
 
 interface Props {
     sensor: Sensor;
@@ -20,19 +20,36 @@ interface Props {
 }
 
 export function SensorRow({ sensor, canConnect, mountLocked, visible }: Props) {
-    const { id, name, status, retrying, battery, rssi, mount, firmware } = sensor;
+    const { id, name, status, retrying, battery, rssi, mount, firmware, remembered } = sensor;
     const inUse = status === 'connected' || status === 'lost';
     const choosingMount = inUse && !mountLocked;
+    const confirm = useConfirm();
+    const forget = async () => {
+        const message = 'This phone will no longer list it when it is out of range, or connect to it unasked. Your sessions stay.';
+        if (await confirm({ title: `Forget ${name}?`, message, confirmLabel: 'Forget', destructive: true })) sensors.forget(id);
+    };
     return (
         <View testID="sensor-row">
             <Section title={name} action={<SensorPill sensor={sensor} />}>
                 <View style={styles.summary}>
                     <View style={styles.readings}>
                         <Reading icon={signalIcon(rssi)} label="Signal" value={rssi === null ? '–' : `${rssi} dBm`} />
-                        <Reading icon={batteryIcon(battery)} label="Battery" value={battery === null ? '–' : `${battery}%`} />
-                        {choosingMount ? null : <Reading label="Mount" value={MOUNT_LABELS[mount]} />}
-                        {inUse && firmware ? <Reading icon="chip" label="Firmware" value={firmware} /> : null}
+                        <Reading
+                            icon={batteryIcon(battery)}
+                            label="Battery"
+                            warn={isLowBattery(battery)}
+                            value={battery === null ? '–' : `${battery}%`}
+                        />
+                        {choosingMount ? null : <Reading icon={MOUNT_ICONS[mount]} label="Mount" value={MOUNT_LABELS[mount]} />}
                     </View>
+                    {status === 'available' && remembered ? (
+                        <IconButton
+                            icon="delete-outline"
+                            accessibilityLabel={`Forget ${name}`}
+                            style={styles.forget}
+                            onPress={forget}
+                        />
+                    ) : null}
                     {status === 'available' ? (
                         <ActionButton kind="text" compact disabled={!canConnect} onPress={() => sensors.connect(id)}>
                             Connect
@@ -43,7 +60,12 @@ export function SensorRow({ sensor, canConnect, mountLocked, visible }: Props) {
                         </ActionButton>
                     )}
                 </View>
-                {inUse ? <MotionMeter sensorId={id} active={visible && status === 'connected'} /> : null}
+                {inUse ? (
+                    <View style={styles.motion}>
+                        <MotionMeter sensorId={id} active={visible && status === 'connected'} />
+                        {firmware ? <Reading icon="chip" label="Firmware" value={firmware} /> : null}
+                    </View>
+                ) : null}
                 {choosingMount ? (
                     <Choice
                         label={`Mount for ${name}`}
@@ -54,14 +76,11 @@ export function SensorRow({ sensor, canConnect, mountLocked, visible }: Props) {
                     />
                 ) : null}
                 {status === 'lost' ? (
-                    <Notice
-                        tone="error"
-                        action={retrying ? undefined : { label: 'Reconnect', onPress: () => sensors.reconnect(id) }}
-                    >
+                    <Notice tone="error" action={retrying ? undefined : { label: 'Reconnect', onPress: () => sensors.connect(id) }}>
                         {retrying ? 'No signal. Trying again every 5 seconds.' : 'No signal. Check that it is on and nearby.'}
                     </Notice>
                 ) : null}
-                {status === 'connected' && battery !== null && battery <= LOW_BATTERY_PERCENT ? (
+                {status === 'connected' && isLowBattery(battery) ? (
                     <Notice tone="warning">Low battery. It may not last the session.</Notice>
                 ) : null}
             </Section>
@@ -69,12 +88,13 @@ export function SensorRow({ sensor, canConnect, mountLocked, visible }: Props) {
     );
 }
 
-function Reading({ icon, label, value }: { icon?: string; label: string; value: string }) {
-    const color = useAppTheme().colors.onSurfaceVariant;
+function Reading({ icon, label, value, warn }: { icon: string; label: string; value: string; warn?: boolean }) {
+    const { colors, tones } = useAppTheme();
+    const color = warn ? tones.warning.text : colors.onSurfaceVariant;
     return (
-        <View accessible aria-label={`${label} ${value === '–' ? 'unknown' : value}`} style={styles.reading}>
-            {icon ? <Icon source={icon} size={16} color={color} /> : null}
-            <Text variant="bodyMedium" style={{ color }}>
+        <View accessible role="group" aria-label={`${label} ${value === '–' ? 'unknown' : value}`} style={styles.reading}>
+            <Icon source={icon} size={16} color={color} />
+            <Text variant="bodyMedium" style={{ color }} numberOfLines={1}>
                 {value}
             </Text>
         </View>
@@ -93,6 +113,8 @@ function batteryIcon(percent: number | null): string {
 
 const styles = StyleSheet.create({
     summary: { flexDirection: 'row', alignItems: 'center', marginVertical: -8, marginRight: -8 },
-    readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-    reading: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+    forget: { width: 48, height: 48, margin: 0, borderRadius: 24 },
+    motion: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+    reading: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },
 });

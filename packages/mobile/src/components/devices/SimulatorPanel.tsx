@@ -1,30 +1,41 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, ThemeProvider } from 'react-native-paper';
 import { simulator } from '../../services/sensors/instance';
 import type { MockTransport } from '../../services/sensors/mock/mockTransport';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { darkTheme, fonts, scoreboard, useAppTheme } from '../../styles/theme';
 import { ActionButton, FormModal } from '../common';
 import { useSimulatorControls } from './useSimulatorControls';
 
 /** Drives the mock sensors by hand. Nothing is drawn in a build without them. */
-export function SimulatorPanel() {
-    return simulator ? <Panel mock={simulator} /> : null;
+export function SimulatorPanel({ onScoreboard = false }: { onScoreboard?: boolean }) {
+    return simulator ? <Panel mock={simulator} onScoreboard={onScoreboard} /> : null;
 }
 
-function Panel({ mock }: { mock: MockTransport }) {
-    const { text, tint } = useAppTheme().tones.warning;
+function Panel({ mock, onScoreboard }: { mock: MockTransport; onScoreboard: boolean }) {
+    const theme = useAppTheme();
+    const { text, tint } = onScoreboard ? { text: scoreboard.dim, tint: scoreboard.ground } : theme.tones.warning;
     const [open, setOpen] = useState(false);
     const { caption, main, more } = useSimulatorControls(mock);
 
     return (
         <View testID="simulator" style={[styles.strip, { backgroundColor: tint, borderColor: text }]}>
             <Text style={[styles.caption, { color: text }]}>{caption}</Text>
-            {[...main, { label: 'More', disabled: false, run: () => setOpen(true) }].map(({ label, disabled, run }) => (
-                <ActionButton key={label} kind="text" compact textColor={text} disabled={disabled} onPress={run}>
-                    {label}
-                </ActionButton>
-            ))}
+            <ThemeProvider theme={onScoreboard ? darkTheme : theme}>
+                {[...main, { label: 'More', disabled: false, run: () => setOpen(true) }].map(({ label, disabled, run }) => (
+                    <ActionButton
+                        key={label}
+                        kind="text"
+                        compact
+
+                        textColor={text}
+                        disabled={disabled}
+                        onPress={run}
+                    >
+                        {label}
+                    </ActionButton>
+                ))}
+            </ThemeProvider>
             <FormModal visible={open} title="Simulator" onDismiss={() => setOpen(false)}>
                 <Text variant="bodyMedium">
                     These act on the mock sensors only. What they record is saved like any other session.

@@ -1,6 +1,10 @@
 import { MOUNTS, SESSION_TYPES, type Mount, type SessionType } from '@cricket/shared/contract';
 import type { SensorStatus } from '../../services/sensors/sensorFeed';
 
+const LOW_BATTERY_PERCENT = 20;
+
+export const isLowBattery = (percent: number | null): boolean => percent !== null && percent <= LOW_BATTERY_PERCENT;
+
 export const MOUNT_LABELS: Record<Mount, string> = { bat: 'Bat', wrist: 'Wrist', forearm: 'Forearm' };
 export const STATUS_LABELS: Record<SensorStatus, string> = {
     available: 'Available',

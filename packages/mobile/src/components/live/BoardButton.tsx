@@ -3,7 +3,7 @@ import { Icon } from 'react-native-paper';
 import { fonts, scoreboard } from '../../styles/theme';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
 
-const INK = { filled: scoreboard.ground, danger: scoreboard.bad, quiet: scoreboard.dim } as const;
+const INK = { filled: scoreboard.ground, danger: scoreboard.bad, quiet: scoreboard.chalk } as const;
 
 interface Props {
     kind: keyof typeof INK;
@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     main: { flex: 1, minHeight: 64, borderRadius: 20 },
     filled: { backgroundColor: scoreboard.chalk },
     danger: { borderWidth: 2, borderColor: scoreboard.bad },
-    quiet: { minHeight: 48 },
+    quiet: { minHeight: 48, paddingHorizontal: 14, borderRadius: 20, backgroundColor: scoreboard.panel },
     label: { fontFamily: fonts.semibold },
 });

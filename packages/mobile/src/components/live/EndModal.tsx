@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import type { LiveSession } from '../../services/recorder/types';
+import type { RecordingDetails } from '../../db/recordingTypes';
+import { selectEventCount } from '../../state/recording/recordingSlice';
+import { useAppSelector } from '../../state/store';
 import { ActionButton, FormModal } from '../common';
 import { PlayerChips } from '../players/PlayerChips';
 import { countOf } from './liveText';
 import type { EndController } from './useEndSession';
 
 /** A coach also gets a last chance here to change the player or discard, since afterwards the session is the player's. */
-export function EndModal({ live: { details, totals }, ending }: { live: LiveSession; ending: EndController }) {
+export function EndModal({ details, ending }: { details: RecordingDetails; ending: EndController }) {
     const [choosing, setChoosing] = useState(false);
-    const count = countOf(details.type, totals.eventCount);
+    const count = countOf(details.type, useAppSelector(selectEventCount));
     const choose = (playerId: string) => {
         setChoosing(false);
         ending.changePlayer(playerId);

@@ -11,10 +11,11 @@ export function InterruptedPrompt() {
     if (!interrupted) return null;
 
     const { details, eventCount, activeMs, canResume } = interrupted;
+    const forAnother = details.playerId !== details.ownerId;
     return (
         <FormModal visible title="Unfinished session" onDismiss={() => failed && putOff()}>
             <Text variant="bodyLarge">
-                The app closed during {details.playerName}’s {details.type} session of{' '}
+                The app closed during {forAnother ? `${details.playerName}’s` : 'your'} {details.type} session of{' '}
                 {moment(details.startedAt).format('ddd D MMM, HH:mm')}. Saved so far: {countOf(details.type, eventCount)} in{' '}
                 {clockText(activeMs)}.{canResume ? '' : ' It began more than two hours ago, so it cannot go on.'}
             </Text>
@@ -31,7 +32,7 @@ export function InterruptedPrompt() {
             <ActionButton kind={canResume ? 'tonal' : 'filled'} disabled={busy} onPress={finish}>
                 Finish
             </ActionButton>
-            {eventCount === 0 || details.playerId !== details.ownerId ? (
+            {eventCount === 0 || forAnother ? (
                 <ActionButton kind="danger" disabled={busy} onPress={discard}>
                     Discard
                 </ActionButton>

@@ -1,22 +1,25 @@
 import { START_THRESHOLD_DPS } from '@cricket/shared/motion';
-import { useIsFocused } from 'expo-router';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, Text, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit';
-import Svg, { Line, Path } from 'react-native-svg';
-import { recorder } from '../../services/recorder/instance';
+import Svg, { Line } from 'react-native-svg';
 import type { LiveSensor } from '../../services/recorder/types';
+import { selectLive } from '../../state/recording/recordingSlice';
+import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
 import { MOUNT_LABELS } from '../devices/labels';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
-import { type Plot, plotY, tracePath } from './tracePath';
+import { LiveTraces, traceColour } from './LiveTraces';
+import { type Plot, plotY, TILES_IN_WINDOW } from './tracePath';
 
 // chart-kit starts its plot 16 down, and gives it three quarters of the chart's height.
 const FRAME_TOP = 16;
 const FRAME_SHARE = 0.75;
-const AXIS_WIDTH = 44;
+const AXIS_WIDTH = 42;
 const MARGIN = 10;
 const ROOM_FOR_ALL_LABELS = 54;
+const LEAST_CEILING_DPS = 1800;
+const CEILING_STEP_DPS = 900;
 
 const FRAME_CONFIG = {
     color: () => 'transparent',
@@ -26,81 +29,59 @@ const FRAME_CONFIG = {
     propsForBackgroundLines: { stroke: scoreboard.border, strokeDasharray: '' },
 };
 
-const colourOf = (position: number) => scoreboard.traces[position % scoreboard.traces.length];
+interface PlotProps {
+    size: LayoutRectangle;
+    ceilingDps: number;
+    sensors: readonly LiveSensor[];
+}
 
 /** chart-kit takes several frames to draw 500 points, so it draws only the axis and the grid, once. */
-const Frame = memo(function Frame({ plot }: { plot: Plot }) {
+const PlotArea = memo(function PlotArea({ size, ceilingDps, sensors }: PlotProps) {
+    const tileWidth = Math.floor((size.width - AXIS_WIDTH - MARGIN) / TILES_IN_WINDOW);
+    const plot: Plot = { tileWidth, top: FRAME_TOP, height: size.height - FRAME_TOP - MARGIN, ceilingDps };
+    if (tileWidth <= 0 || plot.height <= 0) return null;
+    const width = tileWidth * TILES_IN_WINDOW;
+    const threshold = plotY(plot, START_THRESHOLD_DPS);
     return (
-        <LineChart
-            data={{ labels: [], datasets: [{ data: [0, plot.ceilingDps] }] }}
-            width={plot.left + plot.width}
-            height={plot.height / FRAME_SHARE}
-            segments={plot.height < ROOM_FOR_ALL_LABELS ? 2 : 3}
-            chartConfig={FRAME_CONFIG}
-            style={frameStyle}
-            yLabelsOffset={6}
-            transparent
-            withDots={false}
-            withShadow={false}
-            withVerticalLines={false}
-            withVerticalLabels={false}
-        />
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+            <LineChart
+                data={{ labels: [], datasets: [{ data: [0, ceilingDps] }] }}
+                width={AXIS_WIDTH + width}
+                height={plot.height / FRAME_SHARE}
+                segments={plot.height < ROOM_FOR_ALL_LABELS ? 1 : 3}
+                chartConfig={FRAME_CONFIG}
+                style={frameStyle}
+                yLabelsOffset={6}
+                transparent
+                withDots={false}
+                withShadow={false}
+                withVerticalLines={false}
+                withVerticalLabels={false}
+            />
+            <View style={[styles.window, { width }]}>
+                <Svg width={width} height={threshold + 1} style={StyleSheet.absoluteFill}>
+                    <Line x1={0} x2={width} y1={threshold} y2={threshold} stroke={scoreboard.dim} strokeDasharray="4 4" />
+                </Svg>
+                <LiveTraces plot={plot} sensors={sensors} />
+            </View>
+        </View>
     );
 });
 
-/** Redraws on every frame that has new samples, straight from the recorder's ring buffer. */
-function Lines({ plot, sensors }: { plot: Plot; sensors: LiveSensor[] }) {
-    const { traces } = recorder;
-    const focused = useIsFocused();
-    const [, setRevision] = useState(traces.revision);
-
-    useEffect(() => {
-        if (!focused) return;
-        let frame = requestAnimationFrame(function draw() {
-            setRevision(traces.revision);
-            frame = requestAnimationFrame(draw);
-        });
-        return () => cancelAnimationFrame(frame);
-    }, [focused, traces]);
-
-    const right = plot.left + plot.width;
-    const threshold = plotY(plot, START_THRESHOLD_DPS);
-    return (
-        <Svg width={right} height={plot.top + plot.height + MARGIN} style={StyleSheet.absoluteFill}>
-            <Line x1={plot.left} x2={right} y1={threshold} y2={threshold} stroke={scoreboard.dim} strokeDasharray="4 4" />
-            {sensors.map(({ sensorId }, position) => {
-                const trace = traces.bySensor.get(sensorId);
-                return trace ? (
-                    <Path
-                        key={sensorId}
-                        testID="live-trace"
-                        d={tracePath(trace, traces.latestMs, plot)}
-                        fill="none"
-                        stroke={colourOf(position)}
-                        strokeWidth={position ? 1.5 : 2}
-                        strokeLinejoin="bevel"
-                    />
-                ) : null;
-            })}
-        </Svg>
-    );
-}
-
-export function LiveChart({ sensors, lastPeakDps }: { sensors: LiveSensor[]; lastPeakDps: number }) {
+export function LiveChart({ sensors }: { sensors: readonly LiveSensor[] }) {
     const [size, setSize] = useState<LayoutRectangle | null>(null);
+    const neededDps = useAppSelector((state) => {
+        const peakDps = Math.max(LEAST_CEILING_DPS, selectLive(state)?.lastCounted?.peakAngularSpeedDps ?? 0);
+        return Math.ceil(peakDps / CEILING_STEP_DPS) * CEILING_STEP_DPS;
+    });
     // The scale only ever grows, so that one swing can be compared with the next by eye.
-    const [ceilingDps, setCeilingDps] = useState(1800);
-    if (lastPeakDps > ceilingDps) setCeilingDps(Math.ceil(lastPeakDps / 900) * 900);
-
-    const plot = useMemo((): Plot | null => {
-        if (!size) return null;
-        const [width, height] = [size.width - AXIS_WIDTH - MARGIN, size.height - FRAME_TOP - MARGIN];
-        return width > 0 && height > 0 ? { left: AXIS_WIDTH, top: FRAME_TOP, width, height, ceilingDps } : null;
-    }, [size, ceilingDps]);
+    const [ceilingDps, setCeilingDps] = useState(neededDps);
+    if (neededDps > ceilingDps) setCeilingDps(neededDps);
 
     return (
         <View
             testID="live-chart"
+            accessible
             role="img"
             aria-label="Angular speed over the last 5 seconds"
             style={[boardStyles.panel, styles.chart]}
@@ -114,19 +95,14 @@ export function LiveChart({ sensors, lastPeakDps }: { sensors: LiveSensor[]; las
                         <Text
                             key={sensorId}
                             maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                            style={[styles.key, { color: colourOf(position) }]}
+                            style={[styles.key, { color: traceColour(position) }]}
                         >
                             {MOUNT_LABELS[mount]}
                         </Text>
                     ))}
             </View>
             <View style={styles.canvas} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-                {plot ? (
-                    <View style={StyleSheet.absoluteFill}>
-                        <Frame plot={plot} />
-                        <Lines plot={plot} sensors={sensors} />
-                    </View>
-                ) : null}
+                {size ? <PlotArea size={size} ceilingDps={ceilingDps} sensors={sensors} /> : null}
             </View>
         </View>
     );
@@ -141,4 +117,5 @@ const styles = StyleSheet.create({
     title: { flex: 1, textTransform: 'none' },
     key: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
     canvas: { flex: 1 },
+    window: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, overflow: 'hidden' },
 });

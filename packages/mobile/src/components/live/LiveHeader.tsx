@@ -1,32 +1,29 @@
+import { router } from 'expo-router';
 import { StyleSheet, Text, View } from 'react-native';
 import { IconButton } from 'react-native-paper';
-import type { LiveSession } from '../../services/recorder/types';
+import { announcer } from '../../services/recorder/instance';
+import { type LiveFrame, selectMuted } from '../../state/recording/recordingSlice';
+import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
 import { MAX_TEXT_SCALE } from './boardStyles';
 import { Elapsed } from './Elapsed';
 import { STATUS_WORDS } from './liveText';
 
-interface Props {
-    live: LiveSession;
-    muted: boolean;
-    onToggleMute: () => void;
-    /** Absent when there is nowhere to go, as after a sign-in has expired. */
-    onLeave?: () => void;
-}
-
-export function LiveHeader({ live: { details, status }, muted, onToggleMute, onLeave }: Props) {
+/** There is nowhere to go back to once a sign-in has expired. */
+export function LiveHeader({ live: { details, status }, signedIn }: { live: LiveFrame; signedIn: boolean }) {
+    const muted = useAppSelector(selectMuted);
     const color = status === 'recording' ? scoreboard.bad : scoreboard.amber;
     const forAnother = details.playerId !== details.ownerId;
     return (
         <View style={styles.header}>
-            {onLeave ? (
+            {signedIn ? (
                 <IconButton
                     icon="chevron-down"
                     iconColor={scoreboard.chalk}
                     accessibilityLabel="Back to the app"
                     style={styles.button}
-                    onPress={onLeave}
+                    onPress={() => router.dismissTo('/')}
                 />
             ) : null}
             <View style={styles.titles}>
@@ -61,7 +58,7 @@ export function LiveHeader({ live: { details, status }, muted, onToggleMute, onL
                 iconColor={scoreboard.chalk}
                 accessibilityLabel={muted ? 'Unmute' : 'Mute'}
                 style={styles.button}
-                onPress={onToggleMute}
+                onPress={() => announcer.setMuted(!muted)}
             />
         </View>
     );

@@ -2,8 +2,10 @@ import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import type { LiveSession } from '../../services/recorder/types';
-import { selectKeptId, selectLive } from '../../state/recording/recordingSlice';
+import { shallowEqual } from 'react-redux';
+import { recorder } from '../../services/recorder/instance';
+import { selectProfile } from '../../state/account/accountSlice';
+import { type LiveFrame, selectKeptId, selectLiveFrame } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { scoreboard } from '../../styles/theme';
 import { SensorPill } from '../devices/SensorPill';
@@ -16,16 +18,16 @@ import { LiveHeader } from './LiveHeader';
 import { LiveMessage } from './LiveMessage';
 import { Scoreboard } from './Scoreboard';
 import { useEndSession } from './useEndSession';
-import { useLiveSession } from './useLiveSession';
+import { useSessionSensors } from './useSessionSensors';
 
 const TWO_COLUMNS_FROM = 700;
-const RAIL_SHARE = 0.45;
+const RAIL_SHARE = 0.5;
 /** What the header, the tiles and the controls need, without and with a chart in the same column. */
 const RESERVED_HEIGHT = { wide: 300, narrow: 460 };
 
 export function LiveScreen() {
     const router = useRouter();
-    const live = useAppSelector(selectLive);
+    const live = useAppSelector(selectLiveFrame, shallowEqual);
     const keptId = useAppSelector(selectKeptId);
     const over = live === null;
 
@@ -40,35 +42,51 @@ export function LiveScreen() {
     return <SafeAreaView style={styles.screen}>{live ? <Board live={live} /> : null}</SafeAreaView>;
 }
 
-function Board({ live }: { live: LiveSession }) {
-    const controller = useLiveSession(live);
-    const ending = useEndSession(live);
+function SensorPills({ live }: { live: LiveFrame }) {
+    return (
+        <View style={styles.pills}>
+            {useSessionSensors(live.sensors).map((sensor) => (
+                <SensorPill key={sensor.id} sensor={sensor} scoreboard />
+            ))}
+        </View>
+    );
+}
+
+function Board({ live }: { live: LiveFrame }) {
+    const signedIn = useAppSelector((state) => Boolean(selectProfile(state)));
+    const ending = useEndSession(live.details);
     const { width, height } = useWindowDimensions();
     const wide = width >= TWO_COLUMNS_FROM && width > height;
     const columnWidth = wide ? width * RAIL_SHARE : width;
     const spareHeight = height - RESERVED_HEIGHT[wide ? 'wide' : 'narrow'];
-    const speedSize = Math.round(Math.max(72, Math.min(columnWidth * 0.28, spareHeight * 0.4)));
+    const speedSize = Math.round(Math.max(72, Math.min(columnWidth * 0.3, spareHeight * 0.4)));
+    const tileSize = Math.round(Math.max(30, Math.min(columnWidth * 0.09, spareHeight * 0.11)));
     const paused = live.status === 'paused';
 
     return (
         <View style={styles.board}>
-            <LiveHeader live={live} muted={controller.muted} onToggleMute={controller.toggleMute} onLeave={controller.leave} />
+            <LiveHeader live={live} signedIn={signedIn} />
             {/* It fits a small phone. It scrolls only when large text or a sideways phone leaves no room. */}
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.body, wide && styles.columns]}>
+            <ScrollView
+                testID="live-body"
+                alwaysBounceVertical={false}
+                contentContainerStyle={[styles.body, wide && styles.columns]}
+            >
                 <View style={[styles.stack, wide && { width: columnWidth }]}>
-                    <View style={styles.pills}>
-                        {controller.sensors.map((sensor) => (
-                            <SensorPill key={sensor.id} sensor={sensor} scoreboard />
-                        ))}
-                    </View>
-                    <Scoreboard live={live} units={controller.units} speedSize={speedSize} />
+                    <SensorPills live={live} />
+                    <Scoreboard
+                        type={live.details.type}
+                        paused={live.status !== 'recording'}
+                        speedSize={speedSize}
+                        tileSize={tileSize}
+                    />
                 </View>
                 <View style={[styles.stack, styles.main, wide && styles.besideRail]}>
                     <ChartBoundary>
-                        <LiveChart sensors={live.sensors} lastPeakDps={live.lastCounted?.peakAngularSpeedDps ?? 0} />
+                        <LiveChart sensors={live.sensors} />
                     </ChartBoundary>
-                    <LiveMessage controller={controller} />
-                    <SimulatorPanel />
+                    <LiveMessage live={live} signedIn={signedIn} />
+                    <SimulatorPanel onScoreboard />
                 </View>
             </ScrollView>
             <View style={styles.controls}>
@@ -77,11 +95,11 @@ function Board({ live }: { live: LiveSession }) {
                     icon={paused ? 'play' : 'pause'}
                     label={paused ? 'Resume' : 'Pause'}
                     disabled={live.status === 'stopped'}
-                    onPress={controller.togglePause}
+                    onPress={() => (paused ? recorder.resume() : recorder.pause())}
                 />
                 <BoardButton kind="danger" icon="flag-checkered" label="End" onPress={ending.ask} />
             </View>
-            {ending.asking ? <EndModal live={live} ending={ending} /> : null}
+            {ending.asking ? <EndModal details={live.details} ending={ending} /> : null}
         </View>
     );
 }

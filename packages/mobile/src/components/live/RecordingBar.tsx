@@ -1,4 +1,4 @@
-import { usePathname, useRouter } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,11 +12,10 @@ const LIVE_PATH = '/session/live';
 
 /** Shown under every other screen while a session is running, and leads back to it. */
 export function RecordingBar() {
-    const router = useRouter();
     const pathname = usePathname();
+    const live = useAppSelector((state) => (pathname === LIVE_PATH ? null : selectLive(state)));
     const { bottom } = useSafeAreaInsets();
-    const live = useAppSelector(selectLive);
-    if (!live || pathname === LIVE_PATH) return null;
+    if (!live) return null;
 
     const recording = live.status === 'recording';
     const summary = `${live.saveFailed ? 'Could not save' : STATUS_WORDS[live.status]} · ${countOf(live.details.type, live.totals.eventCount)}`;

@@ -1,15 +1,17 @@
 import { useState } from 'react';
+import type { RecordingDetails } from '../../db/recordingTypes';
 import { recorder } from '../../services/recorder/instance';
-import type { LiveSession } from '../../services/recorder/types';
 import { useRosterQuery } from '../../state/links/linkQueries';
 import { useConfirm, useToast } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { countOf } from './liveText';
 
+const totalsNow = () => recorder.state.get().live?.totals ?? { eventCount: 0, softCount: 0 };
+
 export type EndController = ReturnType<typeof useEndSession>;
 
 /** From the tap on End until the recording is kept or discarded. It goes on recording until End is confirmed. */
-export function useEndSession({ details, totals }: LiveSession) {
+export function useEndSession(details: RecordingDetails) {
     const confirm = useConfirm();
     const toast = useToast();
     const [asking, setAsking] = useState(false);
@@ -22,7 +24,7 @@ export function useEndSession({ details, totals }: LiveSession) {
         setAsking(false);
         recorder.stop();
         // Stopping closes a swing that was still open, so the count is read afresh.
-        const { eventCount, softCount } = recorder.state.get().live?.totals ?? totals;
+        const { eventCount, softCount } = totalsNow();
         const unwanted =
             eventCount + softCount === 0 &&
             (await confirm({
@@ -40,7 +42,7 @@ export function useEndSession({ details, totals }: LiveSession) {
         setAsking(false);
         const sure = await confirm({
             title: 'Discard this session?',
-            message: `${details.playerName} will not get it, and its ${countOf(details.type, totals.eventCount)} cannot be recovered.`,
+            message: `${details.playerName} will not get it, and its ${countOf(details.type, totalsNow().eventCount)} cannot be recovered.`,
             confirmLabel: 'Discard',
             destructive: true,
         });

@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { recorder } from '../../services/recorder/instance';
-import { sensors } from '../../services/sensors/instance';
 import { selectInterrupted } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { useConfirm } from '../common';
@@ -28,7 +27,6 @@ export function useInterruptedSession() {
         }
         setProgress('idle');
         const { live, keptId } = recorder.state.get();
-        live?.sensors.forEach(({ deviceId }) => sensors.reconnect(deviceId));
         if (live) router.navigate('/session/live');
         else if (keptId) router.push(`/session/${keptId}`);
     };

@@ -7,6 +7,8 @@ import { cueWords } from './cueWords';
 import type { Cue } from './types';
 
 const MUTED_KEY = 'live.muted';
+/** The app's own audio session would obey an iPhone's silent switch. The system's one does not, and lowers any music. */
+const VOICE: Speech.SpeechOptions = { language: 'en', useApplicationAudioSession: false };
 
 /** A phone with no voice, no vibrator or no room for a preference must still record. */
 async function attempt(action: () => unknown): Promise<void> {
@@ -35,6 +37,6 @@ export class Announcer {
     announce(cue: Cue): void {
         if (cue.kind === 'counted') void attempt(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium));
         const words = cueWords(cue, this.units);
-        if (words && !this.muted.get()) void attempt(() => Speech.speak(words, { language: 'en' }));
+        if (words && !this.muted.get()) void attempt(() => Speech.speak(words, VOICE));
     }
 }

@@ -1,34 +1,11 @@
 import { type EventStatus, LIMITS } from '@cricket/shared/contract';
 import { sessionTotals } from '@cricket/shared/training';
 import { Mutex } from 'async-mutex';
-import type { InterruptedRecording, RecordingStore } from '../../db/recordingTypes';
-import type { Clock } from '../clock';
-import { Emitter, ObservableValue, type Unsubscribe } from '../observable';
-import type { SensorFeed } from '../sensors/sensorFeed';
-import { Recording } from './recording';
-import { repeat } from './repeat';
-import { SaveQueue } from './saveQueue';
+import type { InterruptedRecording } from '../../db/recordingTypes';
+import { Emitter, ObservableValue } from '../observable';
+import { type RecorderOptions, RecordingRun } from './recordingRun';
 import { Traces } from './traces';
 import type { Cue, RecorderState, SessionRequest } from './types';
-
-const TICK_MS = 100;
-const SAVE_EVERY_MS = 1000;
-
-export interface RecorderOptions {
-    feed: SensorFeed;
-    store: RecordingStore;
-    /** Its monotonic time must be the one that stamps the packets' arrival. */
-    clock: Clock;
-    newId(): string;
-}
-
-interface Run {
-    recording: Recording;
-    saves: SaveQueue;
-    subscriptions: Unsubscribe[];
-    saveFailed: boolean;
-    samplesSavedAtMs: number;
-}
 
 /** The phone's one recording. It lives outside React, so no screen's fate can end it, and it can carry on from the database. */
 export class Recorder {
@@ -39,7 +16,7 @@ export class Recorder {
     /** Starting and ending wait on the database, so they take turns: a double tap cannot do either twice. */
     private readonly turns = new Mutex();
     private ownerId: string | null = null;
-    private run: Run | null = null;
+    private run: RecordingRun | null = null;
     private interrupted: InterruptedRecording | null = null;
     private keptId: string | null = null;
 
@@ -138,93 +115,42 @@ export class Recorder {
 
     discard(): Promise<void> {
         return this.turns.runExclusive(async () => {
-            const { run } = this;
-            const details = run?.recording.details ?? this.interrupted?.details;
-            if (!details) return;
-            if (run) this.detach(run);
-            await run?.saves.idle();
-            await this.options.store.discard(details.id);
+            if (this.run) await this.run.discard();
+            else if (this.interrupted) await this.options.store.discard(this.interrupted.details.id);
+            else return;
             this.close(null);
         });
     }
 
-    /** Writes what is in memory now. A failure shows in the state, and the next write makes it good. */
+    /** Tries again after a failed write. */
     async save(): Promise<void> {
-        const { run } = this;
-        if (!run) return;
-        const failed = await run.saves.flush().then(
-            () => false,
-            () => true
-        );
-        // Once stopped, only a successful `keep` clears the warning.
-        if (failed || run.recording.status !== 'stopped') this.setSaveFailed(run, failed);
+        await this.run?.save();
+    }
+
+    setInBackground(inBackground: boolean): void {
+        this.run?.setInBackground(inBackground);
     }
 
     private launch(stored: InterruptedRecording, fromMs: number): void {
-        const { feed, store, clock, newId } = this.options;
-        const onChange = () => {
-            this.publish();
-            void this.save();
-        };
-        const recording = new Recording(stored, fromMs, {
-            now: () => clock.monotonic(),
-            newId,
-            traces: this.traces,
-            onChange,
-            onCue: (cue) => this.cues.emit(cue),
-        });
-        recording.setSensors(feed.sensors.get());
         this.traces.clear();
+        this.run = new RecordingRun(stored, fromMs, this.options, {
+            traces: this.traces,
+            onChange: () => this.publish(),
+            onCue: (cue) => this.cues.emit(cue),
+            onTimeLimit: () => {
+                this.cues.emit({ kind: 'timeLimit' });
+                // A failure shows as `saveFailed`, and the user can try again.
+                this.keep().catch(() => {});
+            },
+        });
         this.interrupted = this.keptId = null;
-        this.run = {
-            recording,
-            saveFailed: false,
-            samplesSavedAtMs: fromMs,
-            saves: new SaveQueue(
-                () => recording.takeChanges(),
-                (changes) => store.save(stored.details.id, changes)
-            ),
-            subscriptions: [
-                feed.onPacket((deviceId, packet, arrivedAtMs) => recording.push(deviceId, packet, arrivedAtMs)),
-                feed.sensors.subscribe((sensors) => recording.setSensors(sensors) && onChange()),
-                repeat(clock, TICK_MS, () => this.tick()),
-            ],
-        };
-        onChange();
+        void this.run.save();
+        this.publish();
     }
 
-    private tick(): void {
-        const { run } = this;
-        if (!run || run.recording.status === 'stopped') return;
-        const { recording } = run;
-        recording.tick();
-        if (recording.timeMs - run.samplesSavedAtMs >= SAVE_EVERY_MS) {
-            run.samplesSavedAtMs = recording.timeMs;
-            void this.save();
-        }
-        if (recording.timeMs < LIMITS.sessionMs) return;
-        recording.stop();
-        this.cues.emit({ kind: 'timeLimit' });
-        // A failure shows as `saveFailed`, and the user can try again.
-        this.keep().catch(() => {});
-    }
-
-    private detach(run: Run): void {
-        run.recording.stop();
-        for (const unsubscribe of run.subscriptions.splice(0)) unsubscribe();
-    }
-
-    private async complete(run: Run): Promise<void> {
-        const { id } = run.recording.details;
-        this.detach(run);
-        try {
-            await run.saves.flush();
-            await this.options.store.complete(id, run.recording.timeMs);
-        } catch (error) {
-            this.setSaveFailed(run, true);
-            throw error;
-        }
-        this.close(id);
+    private async complete(run: RecordingRun): Promise<void> {
+        await run.complete();
+        this.close(run.recording.details.id);
     }
 
     private async completeInterrupted(): Promise<void> {
@@ -246,17 +172,10 @@ export class Recorder {
         return Math.max(sinceStartMs, progress.lastSampleMs + 1, progress.activeMs);
     }
 
-    private setSaveFailed(run: Run, failed: boolean): void {
-        if (run.saveFailed === failed) return;
-        run.saveFailed = failed;
-        if (failed) this.cues.emit({ kind: 'saveFailed' });
-        this.publish();
-    }
-
     private publish(): void {
         const { run, interrupted, keptId } = this;
         this.state.set({
-            live: run && { ...run.recording.view(), saveFailed: run.saveFailed },
+            live: run && run.view(),
             interrupted: interrupted && {
                 details: interrupted.details,
                 eventCount: sessionTotals(interrupted.events).eventCount,

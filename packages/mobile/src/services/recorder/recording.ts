@@ -2,7 +2,7 @@ import { type EventStatus, LIMITS } from '@cricket/shared/contract';
 import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
 import { angularSpeedDps, type Sample } from '@cricket/shared/sensor';
 import type { InterruptedRecording, RecordingChanges, RecordingDetails, RecordingProgress } from '../../db/recordingTypes';
-import type { Sensor } from '../sensors/sensorFeed';
+import { LOST_AFTER_MS, type Sensor } from '../sensors/sensorFeed';
 import { EventLog } from './eventLog';
 import { SampleLog } from './sampleLog';
 import { SensorRoster } from './sensorRoster';
@@ -12,7 +12,7 @@ import type { Cue, LiveSession, LiveStatus } from './types';
 const LONG_SPELL_DELIVERIES = 60;
 
 interface Surroundings {
-    /** The monotonic clock. */
+    /** Session time. */
     now(): number;
     newId(): string;
     traces: Traces;
@@ -25,7 +25,6 @@ interface Surroundings {
 export class Recording {
     details: RecordingDetails;
 
-    private readonly originMs: number;
     private readonly pipeline: MotionPipeline;
     private readonly events: EventLog;
     private readonly samples: SampleLog;
@@ -37,14 +36,13 @@ export class Recording {
     private settledToMs: number;
     private longSpellCalled: boolean;
 
-    /** Carries on from `stored` at session time `fromMs`. A new session is an empty one at 0. */
+    /** Carries on from `stored` at the present session time. A new session is an empty one at 0. */
     constructor(
         stored: InterruptedRecording,
-        fromMs: number,
         private readonly around: Surroundings
     ) {
         this.details = stored.details;
-        this.originMs = around.now() - fromMs;
+        const fromMs = around.now();
         this.settledToMs = fromMs;
         this.lastSampleMs = stored.progress.lastSampleMs;
         this.activeMs = stored.progress.activeMs;
@@ -69,25 +67,25 @@ export class Recording {
 
     /** Time since Start, pauses included. It stands still at the cap and once stopped. */
     get timeMs(): number {
-        return this.stoppedAtMs ?? Math.min(LIMITS.sessionMs, this.around.now() - this.originMs);
+        return this.stoppedAtMs ?? this.around.now();
     }
 
     /** Time spent recording. */
     get elapsedMs(): number {
-        return this.activeMs + (this.status === 'recording' ? this.timeMs - this.settledToMs : 0);
+        return this.activeMs + this.activeSinceSettled(this.timeMs);
     }
 
     get sensorCount(): number {
         return this.roster.presentCount;
     }
 
-    push(deviceId: string, packet: Uint8Array, arrivedAtMs: number): void {
-        const atMs = Math.max(0, arrivedAtMs - this.originMs);
+    push(deviceId: string, packet: Uint8Array, atMs: number): void {
+        if (atMs - this.roster.lastHeardMs > LOST_AFTER_MS) this.settle();
         const sensorId = this.roster.heard(deviceId, atMs);
         if (sensorId !== undefined && this.stoppedAtMs === null) this.pipeline.push(sensorId, packet, atMs);
     }
 
-    tick(): void {
+    closeQuietEvents(): void {
         if (this.stoppedAtMs === null) this.pipeline.tick(this.timeMs);
     }
 
@@ -95,11 +93,11 @@ export class Recording {
     setSensors(sensors: readonly Sensor[]): boolean {
         if (this.stoppedAtMs !== null) return false;
         this.settle();
-        const [status, count] = [this.status, this.roster.list().length];
+        const [status, list] = [this.status, this.roster.list];
         const { lost, back } = this.roster.update(sensors, this.timeMs);
         for (const mount of lost) this.around.onCue({ kind: 'sensorLost', mount, noneLeft: this.sensorCount === 0 });
         for (const mount of back) this.around.onCue({ kind: 'sensorBack', mount });
-        return status !== this.status || count !== this.roster.list().length;
+        return status !== this.status || list !== this.roster.list;
     }
 
     setPaused(paused: boolean): void {
@@ -125,7 +123,7 @@ export class Recording {
     }
 
     view(): Omit<LiveSession, 'saveFailed'> {
-        return { details: this.details, status: this.status, sensors: this.roster.list(), ...this.events.summary() };
+        return { details: this.details, status: this.status, sensors: this.roster.list, ...this.events.summary() };
     }
 
     progress(): RecordingProgress {
@@ -146,9 +144,15 @@ export class Recording {
     private settle(): void {
         if (this.stoppedAtMs !== null) return;
         const nowMs = this.timeMs;
-        if (this.status === 'recording') this.activeMs += nowMs - this.settledToMs;
+        this.activeMs += this.activeSinceSettled(nowMs);
         this.settledToMs = nowMs;
         this.roster.countSilence(nowMs, this.userPaused);
+    }
+
+    /** The sensors' watchdog does not run in a suspended app, so a long silence is left out whatever the status says. */
+    private activeSinceSettled(nowMs: number): number {
+        if (this.status !== 'recording') return 0;
+        return Math.max(0, Math.min(nowMs, this.roster.lastHeardMs + LOST_AFTER_MS) - this.settledToMs);
     }
 
     private takeSample(sensorId: string, sample: Sample): void {

@@ -18,7 +18,12 @@ export interface RosterChanges {
 
 /** The sensors that have taken part in a session. One that is moved to another mount joins again under a new key. */
 export class SensorRoster {
-    private readonly members: Member[];
+    /** Replaced only when a sensor joins. */
+    list: readonly LiveSensor[] = [];
+    /** The last packet from any sensor. */
+    lastHeardMs: number;
+
+    private readonly members: Member[] = [];
     private readonly presentByDevice = new Map<string, Member>();
 
     constructor(
@@ -26,13 +31,10 @@ export class SensorRoster {
         nowMs: number,
         private readonly onJoin: (sensor: LiveSensor) => void
     ) {
-        this.members = stored.map(({ lostSec, ...sensor }) => ({
-            ...sensor,
-            presence: 'away',
-            lostMs: lostSec * 1000,
-            accountedToMs: nowMs,
-        }));
-        this.members.forEach((member) => onJoin(member));
+        this.lastHeardMs = nowMs;
+        for (const { lostSec, away, ...sensor } of stored) {
+            this.join({ ...sensor, presence: away ? 'away' : 'present', lostMs: lostSec * 1000, accountedToMs: nowMs });
+        }
     }
 
     get presentCount(): number {
@@ -42,8 +44,10 @@ export class SensorRoster {
     /** Notes a packet, and returns the key of its sensor if that is taking part. */
     heard(deviceId: string, atMs: number): string | undefined {
         const member = this.presentByDevice.get(deviceId);
-        if (member && atMs > member.accountedToMs) member.accountedToMs = atMs;
-        return member?.sensorId;
+        if (!member) return undefined;
+        if (atMs > member.accountedToMs) member.accountedToMs = atMs;
+        this.lastHeardMs = atMs;
+        return member.sensorId;
     }
 
     update(sensors: readonly Sensor[], nowMs: number): RosterChanges {
@@ -76,16 +80,13 @@ export class SensorRoster {
         }
     }
 
-    list(): LiveSensor[] {
-        return this.members.map(({ sensorId, deviceId, mount }) => ({ sensorId, deviceId, mount }));
-    }
-
     toStored(): RecordingSensor[] {
-        return this.members.map(({ sensorId, deviceId, mount, lostMs }) => ({
+        return this.members.map(({ sensorId, deviceId, mount, lostMs, presence }) => ({
             sensorId,
             deviceId,
             mount,
             lostSec: Math.round(Math.min(lostMs, LIMITS.sessionMs) / 1000),
+            away: presence === 'away',
         }));
     }
 
@@ -93,7 +94,12 @@ export class SensorRoster {
         const onMount = this.members.filter((member) => member.mount === mount);
         if (onMount.some((member) => member.deviceId === deviceId) || this.members.length >= LIMITS.sessionSensors) return;
         const sensorId = onMount.length ? `${mount}-${onMount.length + 1}` : mount;
-        const member: Member = { sensorId, deviceId, mount, presence: 'away', lostMs: 0, accountedToMs: nowMs };
+        this.join({ sensorId, deviceId, mount, presence: 'away', lostMs: 0, accountedToMs: nowMs });
+    }
+
+    private join(member: Member): void {
+        const { sensorId, deviceId, mount } = member;
+        this.list = [...this.list, { sensorId, deviceId, mount }];
         this.members.push(member);
         this.onJoin(member);
     }

@@ -5,20 +5,27 @@ const CAPACITY = 1024;
 
 /** One sensor's latest angular speeds, in a ring that allocates nothing as it turns. */
 export class Trace {
+    lastMs = 0;
+
     private readonly times = new Int32Array(CAPACITY);
     private readonly speeds = new Float32Array(CAPACITY);
     private written = 0;
 
     push(t: number, dps: number): void {
         const slot = this.written++ % CAPACITY;
-        this.times[slot] = t;
+        this.times[slot] = this.lastMs = t;
         this.speeds[slot] = dps;
     }
 
-    forEachSince(fromMs: number, visit: (t: number, dps: number) => void): void {
-        for (let position = Math.max(0, this.written - CAPACITY); position < this.written; position++) {
-            const slot = position % CAPACITY;
-            if (this.times[slot] >= fromMs) visit(this.times[slot], this.speeds[slot]);
+    /** Visits the samples between two times, and the nearest one on either side. */
+    forEachAround(fromMs: number, toMs: number, visit: (t: number, dps: number) => void): void {
+        const oldest = Math.max(0, this.written - CAPACITY);
+        let position = Math.max(0, this.written - 1);
+        while (position > oldest && this.times[position % CAPACITY] >= fromMs) position--;
+        for (; position < this.written; position++) {
+            const t = this.times[position % CAPACITY];
+            visit(t, this.speeds[position % CAPACITY]);
+            if (t > toMs) return;
         }
     }
 }
@@ -36,6 +43,13 @@ export class Traces {
         trace.push(t, dps);
         if (t > this.latestMs) this.latestMs = t;
         this.revision++;
+    }
+
+    /** Changes with every sample until each sensor has passed `endMs`. */
+    revisionUpTo(endMs: number): number {
+        let sum = 0;
+        this.bySensor.forEach(({ lastMs }) => (sum += Math.min(lastMs, endMs + 1)));
+        return sum;
     }
 
     clear(): void {

@@ -15,7 +15,7 @@ export interface LiveSensor {
 export interface LiveSession {
     details: RecordingDetails;
     status: LiveStatus;
-    sensors: LiveSensor[];
+    sensors: readonly LiveSensor[];
     totals: SessionTotals;
     lastCounted: MotionEvent | null;
     /** The newest event that the detector took for a shot, soft or counted, which one tap sets aside or restores. */

@@ -1,24 +1,14 @@
 import { MOUNTS, type Mount } from '@cricket/shared/contract';
-import type { Clock } from '../clock';
+import { type Clock, repeat } from '../clock';
 import { Emitter, ObservableValue, type Observable, type Unsubscribe } from '../observable';
+import { KnownSensor } from './knownSensor';
 import type { PacketListener, Sensor, SensorFeed } from './sensorFeed';
-import { SensorLink } from './sensorLink';
 import type { RememberedSensor, SensorMemory } from './sensorMemory';
 import type { Advertisement, RadioState, SensorTransport } from './transport';
 
 export const MAX_SENSORS = 3;
 const REFRESH_EVERY_MS = 2000;
-const OUT_OF_RANGE_MS = 10_000;
-const UNNAMED = 'Sensor';
-
-interface Entry {
-    sensor: Sensor;
-    link: SensorLink;
-    remembered: boolean;
-    autoConnect: boolean;
-    lastSeenAt: number | null;
-    advertisedRssi: number | null;
-}
+const STRANGER = { name: 'Sensor', firmware: null, lastBattery: null, lastSeenAt: null, autoConnect: false };
 
 /** Scanned, connected and remembered sensors as one list, in the order they were first met. */
 export class SensorHub implements SensorFeed {
@@ -27,9 +17,8 @@ export class SensorHub implements SensorFeed {
     /** A sensor that did not answer a tap on Connect. */
     readonly unreachable = new Emitter<Sensor>();
 
-    private readonly entries = new Map<string, Entry>();
+    private readonly known = new Map<string, KnownSensor>();
     private readonly packetListeners = new Set<PacketListener>();
-    private readonly requested = new Set<string>();
     private userId: string | null = null;
     private loading = Promise.resolve();
 
@@ -50,10 +39,8 @@ export class SensorHub implements SensorFeed {
     /** Lets go of the last account's sensors, and reconnects those of the new one. */
     switchAccount(userId: string | null): Promise<void> {
         if (userId === this.userId) return this.loading;
-        this.userId = null;
-        for (const { link } of this.entries.values()) link.disconnect();
-        this.entries.clear();
-        this.requested.clear();
+        for (const { link } of this.known.values()) link.disconnect();
+        this.known.clear();
         this.publish();
         this.userId = userId;
         this.loading = userId === null ? Promise.resolve() : this.restore(userId);
@@ -67,25 +54,17 @@ export class SensorHub implements SensorFeed {
 
     /** Asks for permission if need be, then keeps the list and its readings fresh until stopped. */
     scan(): Unsubscribe {
-        let stopped = false;
-        let stopScan = () => {};
-        let cancelRefresh = () => {};
-        const refreshLater = () => {
-            cancelRefresh = this.clock.after(REFRESH_EVERY_MS, () => {
-                this.refreshSignals();
-                refreshLater();
-            });
-        };
+        let stops: Unsubscribe[] | null = [];
         void this.loading.then(async () => {
             await this.transport.checkRadio({ ask: true });
-            if (stopped) return;
-            stopScan = this.transport.scan((advertisement) => this.found(advertisement));
-            refreshLater();
+            stops?.push(
+                this.transport.scan((advertisement) => this.found(advertisement)),
+                repeat(this.clock, REFRESH_EVERY_MS, () => this.known.forEach((sensor) => sensor.refreshSignal()))
+            );
         });
         return () => {
-            stopped = true;
-            stopScan();
-            cancelRefresh();
+            stops?.forEach((stop) => stop());
+            stops = null;
         };
     }
 
@@ -96,39 +75,39 @@ export class SensorHub implements SensorFeed {
         this.connectRemembered();
     }
 
+    /** For a lost sensor, this starts the minute of retries again. */
     connect(id: string): void {
-        const entry = this.entries.get(id);
-        if (!entry) return;
-        if (entry.sensor.status === 'available') this.requested.add(id);
-        this.open(entry);
+        this.ifRoomFor(id)?.connect();
     }
 
-    /** Starts the minute of retries again for a lost sensor. */
-    reconnect(id: string): void {
-        this.connect(id);
+    expect(id: string): void {
+        this.ifRoomFor(id)?.link.expect();
     }
 
     disconnect(id: string): void {
-        const entry = this.entries.get(id);
-        if (!entry) return;
-        entry.autoConnect = false;
-        this.requested.delete(id);
-        entry.link.disconnect();
-        this.save();
+        this.known.get(id)?.disconnect();
     }
 
     setMount(id: string, mount: Mount): void {
-        const entry = this.entries.get(id);
-        if (!entry) return;
-        entry.remembered = true;
-        this.update(entry, { mount });
+        this.known.get(id)?.remember({ mount });
+    }
+
+    /** One that is in range keeps its place in the list, as a sensor never met before. */
+    forget(id: string): void {
+        const sensor = this.known.get(id);
+        if (!sensor) return;
+        sensor.link.disconnect();
+        const { advertisement } = sensor;
+        if (advertisement) this.add({ ...STRANGER, id, mount: sensor.view.mount }, false).hear(advertisement);
+        else this.known.delete(id);
+        this.publish();
         this.save();
     }
 
     private async restore(userId: string): Promise<void> {
         const remembered = await this.memory.load(userId);
         if (userId !== this.userId) return;
-        for (const sensor of remembered) this.add(sensor).remembered = true;
+        for (const sensor of remembered) this.add(sensor, true);
         this.publish();
         // With nothing to reconnect the radio is left alone, so that iOS asks for permission on Devices and not at launch.
         if (!remembered.some((sensor) => sensor.autoConnect)) return;
@@ -137,33 +116,22 @@ export class SensorHub implements SensorFeed {
     }
 
     private connectRemembered(): void {
-        if (this.radio.get() !== 'ready') return;
-        for (const entry of this.entries.values()) if (entry.autoConnect) this.open(entry);
+        // Only scanning needs Location.
+        if (this.radio.get() !== 'ready' && this.radio.get() !== 'locationOff') return;
+        for (const [id, { autoConnect }] of this.known) if (autoConnect) this.ifRoomFor(id)?.link.connect();
     }
 
-    private open(entry: Entry): void {
-        const inUse = this.sensors.get().filter(({ status }) => status !== 'available').length;
-        if (entry.sensor.status !== 'available' || inUse < MAX_SENSORS) entry.link.connect();
+    private ifRoomFor(id: string): KnownSensor | undefined {
+        const others = this.sensors.get().filter((sensor) => sensor.id !== id && sensor.status !== 'available');
+        return others.length < MAX_SENSORS ? this.known.get(id) : undefined;
     }
 
-    private found({ id, name, rssi }: Advertisement): void {
-        const entry =
-            this.entries.get(id) ??
-            this.add({
-                id,
-                name: UNNAMED,
-                mount: this.freeMount(),
-                firmware: null,
-                lastBattery: null,
-                lastSeenAt: null,
-                autoConnect: false,
-            });
-        entry.lastSeenAt = this.clock.now();
-        entry.advertisedRssi = rssi;
-        // Advertisements come many times a second, so a signal that is already shown waits for the next refresh.
-        this.update(entry, { name: name ?? entry.sensor.name, rssi: entry.sensor.rssi ?? rssi });
-        if (this.sensors.get().length !== this.entries.size) this.publish();
-        if (entry.autoConnect && !entry.sensor.retrying) this.open(entry);
+    private found(advertisement: Advertisement): void {
+        const { id } = advertisement;
+        const sensor = this.known.get(id) ?? this.add({ ...STRANGER, id, mount: this.freeMount() }, false);
+        sensor.hear(advertisement);
+        if (this.sensors.get().length !== this.known.size) this.publish();
+        if (sensor.autoConnect && !sensor.view.retrying) this.ifRoomFor(id)?.link.connect();
     }
 
     private freeMount(): Mount {
@@ -171,74 +139,26 @@ export class SensorHub implements SensorFeed {
         return MOUNTS.find((mount) => !taken.includes(mount)) ?? 'bat';
     }
 
-    private refreshSignals(): void {
-        for (const entry of this.entries.values()) {
-            const inRange = entry.lastSeenAt !== null && this.clock.now() - entry.lastSeenAt < OUT_OF_RANGE_MS;
-            if (entry.sensor.status === 'connected') void entry.link.refreshReadings();
-            else this.update(entry, { rssi: inRange ? entry.advertisedRssi : null });
-        }
-    }
-
-    private add({ id, name, mount, firmware, lastBattery, lastSeenAt, autoConnect }: RememberedSensor): Entry {
-        const link = new SensorLink(id, this.transport, this.clock, {
-            onPacket: (packet, arrivedAtMs) => {
+    private add(details: RememberedSensor, remembered: boolean): KnownSensor {
+        const sensor = new KnownSensor(details, remembered, this.transport, this.clock, {
+            onPacket: (id, packet, arrivedAtMs) => {
                 for (const listener of this.packetListeners) listener(id, packet, arrivedAtMs);
             },
-            onStatus: (status, retrying) => {
-                this.update(entry, { status, retrying });
-                if (status !== 'connected') return;
-                this.requested.delete(id);
-                entry.remembered = entry.autoConnect = true;
-                entry.lastSeenAt = this.clock.now();
-                this.save();
-            },
-            onReadings: (readings) => {
-                const { battery, firmware, rssi } = entry.sensor;
-                entry.lastSeenAt = this.clock.now();
-                this.update(entry, {
-                    battery: readings.battery ?? battery,
-                    firmware: readings.firmware ?? firmware,
-                    rssi: readings.rssi ?? rssi,
-                });
-                if (entry.sensor.battery !== battery || entry.sensor.firmware !== firmware) this.save();
-            },
-            onUnreachable: () => {
-                if (this.requested.delete(id)) this.unreachable.emit(entry.sensor);
-            },
+            onChange: () => this.publish(),
+            onMemoryChange: () => this.save(),
+            onUnreachable: (view) => this.unreachable.emit(view),
         });
-        const sensor: Sensor = {
-            id,
-            name,
-            mount,
-            firmware,
-            battery: lastBattery,
-            rssi: null,
-            status: 'available',
-            retrying: false,
-        };
-        const entry: Entry = { sensor, link, remembered: false, autoConnect, lastSeenAt, advertisedRssi: null };
-        this.entries.set(id, entry);
-        return entry;
-    }
-
-    private update(entry: Entry, change: Partial<Sensor>): void {
-        const keys = Object.keys(change) as (keyof Sensor)[];
-        if (keys.every((key) => entry.sensor[key] === change[key])) return;
-        entry.sensor = { ...entry.sensor, ...change };
-        this.publish();
+        this.known.set(details.id, sensor);
+        return sensor;
     }
 
     private publish(): void {
-        this.sensors.set([...this.entries.values()].map(({ sensor }) => sensor));
+        this.sensors.set([...this.known.values()].map(({ view }) => view));
     }
 
     private save(): void {
         if (this.userId === null) return;
-        const remembered = [...this.entries.values()]
-            .filter((entry) => entry.remembered)
-            .map(({ sensor: { id, name, mount, firmware, battery }, lastSeenAt, autoConnect }) => {
-                return { id, name, mount, firmware, lastBattery: battery, lastSeenAt, autoConnect };
-            });
+        const remembered = [...this.known.values()].filter(({ view }) => view.remembered).map((sensor) => sensor.toRemembered());
         this.memory.save(this.userId, remembered);
     }
 }

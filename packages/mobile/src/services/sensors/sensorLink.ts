@@ -1,9 +1,8 @@
-import { decodePacket } from '@cricket/shared/sensor';
+import { isPacket } from '@cricket/shared/sensor';
 import type { Clock } from '../clock';
-import type { SensorStatus } from './sensorFeed';
+import { LOST_AFTER_MS, type SensorStatus } from './sensorFeed';
 import type { Connection, Readings, SensorTransport } from './transport';
 
-const LOST_AFTER_MS = 3000;
 const RETRY_EVERY_MS = 5000;
 const RETRY_FOR_MS = 60_000;
 const FIRST_ATTEMPTS = 3;
@@ -42,9 +41,18 @@ export class SensorLink {
             this.attemptFirstConnection();
             this.report('connecting');
         } else if (this.status === 'lost') {
-            this.retryUntil(this.clock.monotonic() + RETRY_FOR_MS);
-            this.report('lost', true);
+            this.open();
+            this.retryForAMinute();
+        } else if (this.status === 'connected' && !this.connection) {
+            this.open();
         }
+    }
+
+    /** Treats a sensor that is not streaming as lost. An attempt that is under way is left to finish. */
+    expect(): void {
+        if (this.status === 'connected') return;
+        if (!this.connection) this.open();
+        this.retryForAMinute();
     }
 
     disconnect(): void {
@@ -71,27 +79,28 @@ export class SensorLink {
         this.schedule(FIRST_ATTEMPT_MS, () => this.attemptFirstConnection());
     }
 
-    private retryUntil(deadline: number): void {
-        this.open();
-        this.scheduleRetry(deadline);
-    }
-
-    private scheduleRetry(deadline: number): void {
-        this.schedule(RETRY_EVERY_MS, () => {
-            // The last attempt is left to finish: a packet from it still brings the sensor back.
-            if (this.clock.monotonic() < deadline) return this.retryUntil(deadline);
+    private retryForAMinute(): void {
+        const deadline = this.clock.monotonic() + RETRY_FOR_MS;
+        const retry = () => {
             this.open();
-            this.report('lost', false);
-        });
+            // The last attempt is left to finish: a packet from it still brings the sensor back.
+            if (this.clock.monotonic() < deadline) this.schedule(RETRY_EVERY_MS, retry);
+            else this.report('lost', false);
+        };
+        this.schedule(RETRY_EVERY_MS, retry);
+        this.report('lost', true);
     }
 
     private open(): void {
         this.close();
+        const openedAt = this.clock.monotonic();
         this.connection = this.transport.connect(this.id, {
             onPacket: (packet) => this.receive(packet),
             onClosed: () => {
                 this.connection = null;
                 if (this.status === 'connecting') this.schedule(REST_AFTER_FAILURE_MS, () => this.attemptFirstConnection());
+                // A link that was streaming is tried once straight away, which often beats the watchdog.
+                else if (this.status === 'connected' && this.lastPacketAt > openedAt) this.open();
             },
         });
     }
@@ -103,7 +112,7 @@ export class SensorLink {
 
     private receive(packet: Uint8Array): void {
         const now = this.clock.monotonic();
-        if (decodePacket(packet)) {
+        if (isPacket(packet)) {
             this.lastPacketAt = now;
             if (this.status !== 'connected') {
                 this.watch(LOST_AFTER_MS);
@@ -125,8 +134,7 @@ export class SensorLink {
             if (silentFor < LOST_AFTER_MS) return this.watch(LOST_AFTER_MS - silentFor);
             // A late timer means that the app was held up, and packets may be queued behind it.
             if (!drained && now - dueAt > BACKLOG_DRAIN_MS) return this.watch(BACKLOG_DRAIN_MS, true);
-            this.scheduleRetry(now + RETRY_FOR_MS);
-            this.report('lost', true);
+            this.retryForAMinute();
         });
     }
 

@@ -10,9 +10,10 @@ import { recordingSlice } from './recordingSlice';
 
 const KEEP_AWAKE_TAG = 'recording';
 
-function holdScreenOn(on: boolean): void {
-    // Browsers may refuse, and recording does not depend on it.
-    (on ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(() => {});
+async function holdScreenOn(on: boolean): Promise<void> {
+    // Android ignores a tag that it already holds, even if its window is new. A refusal does not stop the recording.
+    await deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => {});
+    if (on) await activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => {});
 }
 
 async function followAccount(state: AccountState): Promise<void> {
@@ -36,7 +37,7 @@ export function connectRecording(dispatch: Dispatch): void {
         if (active === (state.live !== null)) return;
         active = !active;
         sync.setRecording(active);
-        holdScreenOn(active);
+        void holdScreenOn(active);
     });
     recorder.cues.subscribe((cue) => announcer.announce(cue));
     announcer.muted.subscribe((muted) => dispatch(mutedChanged(muted)));
@@ -45,9 +46,8 @@ export function connectRecording(dispatch: Dispatch): void {
     account.state.subscribe((state) => void followAccount(state).catch(console.error));
 
     AppState.addEventListener('change', (appState) => {
-        if (recorder.state.get().live?.status === 'stopped' || !active) return;
-        // An app in the background can be killed without notice, and a browser drops its wake lock there.
-        if (appState === 'active') holdScreenOn(true);
-        else void recorder.save();
+        recorder.setInBackground(appState !== 'active');
+        // A browser drops its wake lock in the background.
+        if (appState === 'active' && active) void holdScreenOn(true);
     });
 }

@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RecorderState } from '../../services/recorder/types';
+import type { LiveSession, RecorderState } from '../../services/recorder/types';
+
+/** The part of a live session that a swing leaves alone. */
+export type LiveFrame = Pick<LiveSession, 'details' | 'status' | 'sensors' | 'saveFailed'>;
 
 const initialState: RecorderState & { muted: boolean } = { live: null, interrupted: null, keptId: null, muted: false };
 
@@ -13,10 +16,15 @@ export const recordingSlice = createSlice({
     selectors: {
         selectIsRecording: (recording) => recording.live !== null,
         selectLive: (recording) => recording.live,
+        /** To be compared with `shallowEqual`. */
+        selectLiveFrame: ({ live }): LiveFrame | null =>
+            live && { details: live.details, status: live.status, sensors: live.sensors, saveFailed: live.saveFailed },
+        selectEventCount: (recording) => recording.live?.totals.eventCount ?? 0,
         selectInterrupted: (recording) => recording.interrupted,
         selectKeptId: (recording) => recording.keptId,
         selectMuted: (recording) => recording.muted,
     },
 });
 
-export const { selectIsRecording, selectLive, selectInterrupted, selectKeptId, selectMuted } = recordingSlice.selectors;
+export const { selectIsRecording, selectLive, selectLiveFrame, selectEventCount, selectInterrupted, selectKeptId, selectMuted } =
+    recordingSlice.selectors;
