@@ -72,7 +72,7 @@ async function readBowling(db: Kysely<Tables>, coachId: string, since: Date): Pr
                     .whereRef('sessions.playerId', '=', 'link.playerId')
                     .where('type', '=', 'bowling')
                     .where(sql<boolean>`event_count + missed_deliveries > 0`);
-                const older = bowling.where('startedAt', '<', since).limit(1).as('older');
+                const older = bowling.where('startedAt', '<', since).orderBy('startedAt', 'desc').limit(1).as('older');
                 return bowling.where('startedAt', '>=', since).unionAll(eb.selectFrom(older).selectAll('older')).as('bowling');
             },
             (join) => join.onTrue()
