@@ -134,6 +134,7 @@ test('a new phone never says "No sessions yet" of an account that has some', asy
     await page.route('**/api/sessions?*', (route) => route.abort());
     await signIn(page, credentials);
     await expect(text(page, 'not on this phone yet')).toBeVisible();
+    await expect(button(page, 'Not up to date')).toBeVisible();
     await page.unrouteAll();
     await expect(shown(page.getByTestId('latest-session'))).toBeVisible({ timeout: 20_000 });
     expect(await page.evaluate(() => window.saidEmpty)).toBe(false);

@@ -7,10 +7,11 @@ import { simulate } from './simulate';
 
 const [count, first] = [Number(process.argv[2] ?? 1000), Number(process.argv[3] ?? 1)];
 const shares = Math.min(availableParallelism(), count);
+const startOf = (share: number) => first + Math.floor((count * share) / shares);
 
 async function runShare(share: number): Promise<void> {
     const server = await startTestServer();
-    for (let seed = first + share; seed < first + count; seed += shares) {
+    for (let seed = startOf(share); seed < startOf(share + 1); seed++) {
         try {
             const { sessions, faults, kills, restored } = await simulate(server, seed);
             console.log(

@@ -1,4 +1,5 @@
 import type { Dispatch } from '@reduxjs/toolkit';
+import { database } from '../../db/instance';
 import { account } from '../../services/account/instance';
 import { crashReporter } from '../../services/crash/instance';
 import { sync } from '../../services/sync/instance';
@@ -11,8 +12,12 @@ export function connectAccount(dispatch: Dispatch): void {
         dispatch(accountSlice.actions.accountChanged(state));
     });
 
-    void account.restore().then(() => {
-        void account.catchUp();
-        onChanceToSync(sync, () => void account.catchUp());
-    });
+    // A second browser tab cannot open the database, and must not renew or clear the tokens that the first is using.
+    Promise.all([account.restore(), database.ready]).then(
+        () => {
+            void account.catchUp();
+            onChanceToSync(sync, () => void account.catchUp());
+        },
+        () => undefined
+    );
 }
