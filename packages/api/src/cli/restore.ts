@@ -11,12 +11,11 @@ async function refuseRunningServer(config: Config): Promise<void> {
     if (await findRunningServer(config)) throw new OperatorError(`A server is running on ${config.dataDir}. Stop it first.`);
 }
 
-const reconcile = (config: Config, log: LogEntry[] | null) =>
-    withExistingDatabase(config, (context) => reconcileRestored(context, log ?? []));
+const reconcile = (config: Config, log: LogEntry[]) => withExistingDatabase(config, (context) => reconcileRestored(context, log));
 
-function report({ dataDir }: Config, log: LogEntry[] | null, { account, link, session, password }: Reapplied): void {
+function report({ dataDir }: Config, log: LogEntry[], { account, link, session, password }: Reapplied): void {
     console.log(
-        log?.length
+        log.length > 0
             ? `Carried over since the backup: deleted accounts ${account}, revoked links ${link}, deleted sessions ${session}, ` +
                   `changed passwords ${password} (each needs a reset code).`
             : `Nothing is recorded in ${revocationLogIn(dataDir)}. If the server kept its log elsewhere, run mark-restored ` +

@@ -68,10 +68,10 @@ async function* readLog(path: string): AsyncGenerator<LogEntry> {
     }
 }
 
-/** This folder's log and those of other machines, as one. Null if there is none. */
-export async function readRevocations(dataDir: string, otherLogs: string[]): Promise<LogEntry[] | null> {
+/** This folder's log and those of other machines, as one. */
+export async function readRevocations(dataDir: string, otherLogs: string[]): Promise<LogEntry[]> {
     const paths = [revocationLogIn(dataDir)].filter(existsSync).concat(otherLogs);
     const entries: LogEntry[] = [];
     for (const path of paths) for await (const entry of readLog(path)) entries.push(entry);
-    return paths.length > 0 ? entries : null;
+    return entries;
 }
