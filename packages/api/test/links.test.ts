@@ -66,7 +66,7 @@ it('flags load by the shared rule, and drops the flag with a deleted session', a
     expect(await roster()).toMatchObject([{ atRisk: false, deliveriesLast7Days: 0, revision: 3, hasSessionsByCaller: false }]);
 });
 
-it('lists a squad in two queries', async () => {
+it('lists a squad in one query', async () => {
     for (const deliveries of [10, 61, 20]) {
         const bowler = await club.join('player', { displayName: `Bowler ${deliveries}` });
         await club.link(coach, bowler);
@@ -82,7 +82,7 @@ it('lists a squad in two queries', async () => {
     });
     const players = await listPlayers({ ...club.context, db }, coach.id);
     expect(players.map(({ atRisk }) => atRisk)).toEqual([false, false, true]);
-    expect(queries).toBe(2);
+    expect(queries).toBe(1);
 });
 
 describe('erasing', () => {

@@ -7,11 +7,26 @@ import type { Context } from './context';
 // Two spare days cover every time zone; the rule itself cuts at the player's midnight.
 const WINDOW_MS = (WORKLOAD_RULE.chronicDays + 2) * DAY_MS;
 
-const activeLinks = (db: Kysely<Tables>, coachId: string) =>
-    db.selectFrom('coachLinks as link').where('link.coachId', '=', coachId).where('link.status', '=', 'active');
+const BOWLING = sql`
+    SELECT id, type, started_at AS "startedAt", utc_offset_min AS "utcOffsetMin",
+        event_count AS "eventCount", missed_deliveries AS "missedDeliveries"
+    FROM sessions WHERE player_id = link.player_id AND type = 'bowling' AND event_count + missed_deliveries > 0`;
 
-function readPlayers(db: Kysely<Tables>, coachId: string) {
-    return activeLinks(db, coachId)
+/**
+ * A player's recent bowling, and one older session if there is any, which shows that their history fills the window.
+ * As JSON, which is several times quicker to read than a squad's thousands of rows.
+ */
+const bowlingSince = (since: Date) => sql<WorkloadSession[]>`(
+    SELECT coalesce(json_agg(spell), '[]') FROM (
+        (${BOWLING} AND started_at >= ${since}) UNION ALL (${BOWLING} AND started_at < ${since} ORDER BY started_at DESC LIMIT 1)
+    ) spell
+)`;
+
+function readPlayers(db: Kysely<Tables>, coachId: string, since: Date) {
+    return db
+        .selectFrom('coachLinks as link')
+        .where('link.coachId', '=', coachId)
+        .where('link.status', '=', 'active')
         .innerJoin('profiles', 'profiles.userId', 'link.playerId')
         .leftJoin('changeCounters', 'changeCounters.playerId', 'link.playerId')
         .leftJoinLateral(
@@ -37,6 +52,7 @@ function readPlayers(db: Kysely<Tables>, coachId: string) {
             'latest.startedAt as lastSessionAt',
             'latest.type as lastSessionType',
             'latest.utcOffsetMin',
+            bowlingSince(since).as('bowling'),
             eb
                 .exists(
                     eb
@@ -53,49 +69,13 @@ function readPlayers(db: Kysely<Tables>, coachId: string) {
         .execute();
 }
 
-/** Each player's recent bowling, and one older session if there is any, which shows that their history fills the window. */
-async function readBowling(db: Kysely<Tables>, coachId: string, since: Date): Promise<Map<string, WorkloadSession[]>> {
-    const rows = await activeLinks(db, coachId)
-        .innerJoinLateral(
-            (eb) => {
-                const bowling = eb
-                    .selectFrom('sessions')
-                    .select([
-                        'sessions.id',
-                        'sessions.playerId',
-                        'type',
-                        'startedAt',
-                        'utcOffsetMin',
-                        'eventCount',
-                        'missedDeliveries',
-                    ])
-                    .whereRef('sessions.playerId', '=', 'link.playerId')
-                    .where('type', '=', 'bowling')
-                    .where(sql<boolean>`event_count + missed_deliveries > 0`);
-                const older = bowling.where('startedAt', '<', since).orderBy('startedAt', 'desc').limit(1).as('older');
-                return bowling.where('startedAt', '>=', since).unionAll(eb.selectFrom(older).selectAll('older')).as('bowling');
-            },
-            (join) => join.onTrue()
-        )
-        .selectAll('bowling')
-        .execute();
-    const byPlayer = new Map<string, WorkloadSession[]>();
-    for (const { playerId, ...row } of rows) {
-        const sessions = byPlayer.get(playerId) ?? [];
-        sessions.push({ ...row, startedAt: row.startedAt.toISOString() });
-        byPlayer.set(playerId, sessions);
-    }
-    return byPlayer;
-}
-
-/** Two queries, however large the squad. */
+/** One query, however large the squad. */
 export async function listPlayers(context: Context, coachId: string): Promise<RosterPlayer[]> {
     const now = context.now().getTime();
-    const players = await readPlayers(context.db, coachId);
-    const bowling = await readBowling(context.db, coachId, new Date(now - WINDOW_MS));
-    return players.map(({ utcOffsetMin, ...player }) => {
+    const players = await readPlayers(context.db, coachId, new Date(now - WINDOW_MS));
+    return players.map(({ utcOffsetMin, bowling, ...player }) => {
         const { acute, atRisk } = assessWorkload({
-            sessions: bowling.get(player.id) ?? [],
+            sessions: bowling,
             usualWeeklyDeliveries: player.usualWeeklyDeliveries,
             now,
             utcOffsetMin: utcOffsetMin ?? 0,
