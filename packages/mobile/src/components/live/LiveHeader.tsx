@@ -67,7 +67,7 @@ export function LiveHeader({ live: { details, status }, signedIn }: { live: Live
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     button: { width: 48, height: 48, margin: 0, borderRadius: 24 },
-    titles: { flex: 1 },
+    titles: { flex: 1, paddingRight: 6 },
     name: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
     largeName: { fontSize: 24, lineHeight: 27 },
     detail: { color: scoreboard.dim, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
