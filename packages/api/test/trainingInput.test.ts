@@ -50,3 +50,8 @@ it('refuses the whole of an edit that names an event of another session', async 
 it('refuses a blank note', async () => {
     await player.post(`${path}/notes`, { id: randomUUID(), text: '  ' }).expect(400);
 });
+
+it('keeps a label whose last emoji was cut in half, with a mark in its place', async () => {
+    const { body } = await player.patch(path, { label: `🏏 ${'🏏'[0]}` }).expect(200);
+    expect(body).toMatchObject({ label: '🏏 \ufffd', corrections: { label: { value: '🏏 \ufffd' } } });
+});

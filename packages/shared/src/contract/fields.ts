@@ -44,7 +44,10 @@ export const choice = <T extends string>(values: readonly T[]) => string<T>().on
 
 export const text = () => string().test('no-nul', '${path} must not contain a NUL character', (value) => !value?.includes('\0'));
 
+// A length limit can cut an emoji in half, which UTF-8, and so the database, has no way to hold.
+const HALF_A_CHARACTER = /[\ud800-\udfff]/gu;
+
 export const textUpTo = (length: number) =>
     text()
-        .transform(tidy((value) => value.trim()))
+        .transform(tidy((value) => value.trim().replace(HALF_A_CHARACTER, '\ufffd')))
         .max(length, `Use ${length} characters or fewer`);
