@@ -8,12 +8,13 @@ import { logRevocation } from './revocation.service';
 /** Ends the account's sign-ins and links and frees its email. Gives the hashes of the refresh tokens that were good. */
 export async function closeAccount(trx: Kysely<Tables>, userId: string, requestedAt: Date): Promise<string[]> {
     await trx.updateTable('users').set({ email: null, passwordHash: null }).where('id', '=', userId).execute();
-    await trx.updateTable('profiles').set({ inviteCode: null }).where('userId', '=', userId).execute();
     await trx
         .updateTable('coachLinks')
         .set({ status: 'revoked' })
         .where((eb) => eb.or([eb('coachId', '=', userId), eb('playerId', '=', userId)]))
         .execute();
+    // After the links, as in `revokeLink`, or the two could wait for each other.
+    await trx.updateTable('profiles').set({ inviteCode: null }).where('userId', '=', userId).execute();
 
     const signIns = trx.selectFrom('signIns').select('id').where('userId', '=', userId);
     // Waits for refreshes under way, so that the tokens which they issue are remembered too.

@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import { TEST_DATABASE_URL } from './support/database';
+import { useClub } from './support/club';
+
+const club = useClub();
+
+async function untilWaiting(requests: number): Promise<void> {
+    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    while ((await waiting.execute(club.context.db)).rows.length < requests);
+}
+
+// The embedded database runs one transaction at a time.
+(TEST_DATABASE_URL ? test : test.skip)('a player deletes their account while their coach ends the link', async () => {
+    const [player, coach] = [await club.join('player'), await club.join('coach')];
+    const linkId = await club.link(coach, player);
+
+    // Both change the link and the invite code. Holding the code's row stops each at the worst moment.
+    const replies = await club.context.db.transaction().execute(async (trx) => {
+        await trx.selectFrom('profiles').select('userId').where('userId', '=', player.id).forUpdate().execute();
+        const deletion = player.delete('/account').then(({ status }) => status);
+        await untilWaiting(1);
+        const revoke = coach.patch(`/links/${linkId}`, { status: 'revoked' }).then(({ status }) => status);
+        await untilWaiting(2);
+        return [deletion, revoke];
+    });
+    expect(await Promise.all(replies)).toEqual([202, 200]);
+});
