@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { appendFile, mkdir, open } from 'node:fs/promises';
 import { join } from 'node:path';
+import { UUID } from '@cricket/shared/contract';
 import { array, type InferType, lazy, object, type Schema, string } from 'yup';
 import { codeOf, OperatorError } from '../errors';
 import { unwritableDataDir } from './dataFolder';
@@ -8,10 +9,7 @@ import { flushFolder } from './durableFiles';
 
 // What users have deleted or withdrawn, kept outside the database so that restoring a backup cannot undo it.
 
-const id = () =>
-    string()
-        .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i)
-        .required();
+const id = () => string().matches(UUID).required();
 
 const DETAILS = {
     /** By the token hashes the account's other phones learn to wipe their copies. */

@@ -1,7 +1,7 @@
+import { UUID } from '@cricket/shared/contract';
 import { type InferType, number, object, string } from 'yup';
 import { HttpError } from '../errors';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const LAST_MS = Date.UTC(9999, 0);
 
 const uuid = () => string().matches(UUID).required();
