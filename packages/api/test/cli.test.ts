@@ -54,6 +54,14 @@ test(
     SLOW_MS
 );
 
+(TEST_DATABASE_URL ? test : test.skip)('it says why PostgreSQL will not do', async () => {
+    const settings = await cli.onPostgres();
+    const serveWith = (ending: string) => cli.run(['serve'], { ...settings, DATABASE_URL: settings.DATABASE_URL + ending });
+    const refusal = (reason: string) => ({ exitCode: 1, stderr: expect.stringMatching(`^.*DATABASE_URL.*${reason}.*\n$`) });
+    expect(await serveWith('_mistyped')).toMatchObject(refusal('does not exist'));
+    expect(await serveWith('?options=-c default_transaction_read_only=on')).toMatchObject(refusal('read-only'));
+});
+
 (TEST_DATABASE_URL ? test : test.skip)(
     'two servers on one PostgreSQL migrate together and share sign-ins and throttles',
     async () => {

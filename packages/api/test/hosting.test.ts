@@ -45,6 +45,11 @@ describe('settings', () => {
         ['LOG_LEVEL', 'loud'],
         ['TLS_CERT', join(dir, 'missing.pem')],
         ['HOST', '0.0.0.0'],
+        ['DATA_DIR', '~/cricket'],
+        ['DATA_DIR', '$HOME/cricket'],
+        ['DATA_DIR', 'C:\new'],
+        ['WEB_DIR', join(dir, 'missing')],
+        ['SMTP_URL', 'smtp://'],
     ])('%s=%s is refused by name', (name, value) => {
         expect(() => loadConfig({ [name]: value })).toThrow(name);
         expect(() => loadConfig({ [name]: value })).not.toThrow('hunter2');

@@ -1,7 +1,8 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { config as loadEnvFile } from 'dotenv';
+import { populate } from 'dotenv';
 import manifest from '../../../../package.json' with { type: 'json' };
+import { readEnvFile } from '../config/envFile';
 import { loadConfig } from '../config/settings';
 import { OperatorError } from '../errors';
 import { backup } from './backup';
@@ -23,7 +24,7 @@ The rest are in the package's docs/hosting.md.`;
 const OTHER_LOGS = ['[logs...]', 'revocation logs from other machines'] as const;
 
 function settings() {
-    loadEnvFile({ quiet: true });
+    populate(process.env, readEnvFile('.env'));
     return loadConfig(process.env);
 }
 

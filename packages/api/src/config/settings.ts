@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { existsSync, readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
@@ -30,7 +30,7 @@ const flag = () => string().oneOf(['0', '1'], '${path} must be 0 or 1');
 const url = (...schemes: string[]) =>
     string().test(
         'scheme',
-        `\${path} must be a URL that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
+        `\${path} must be a URL that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}, with any # / or ? in its password percent-encoded`,
         (value) => value === undefined || (URL.canParse(value) && schemes.some((scheme) => value.startsWith(`${scheme}://`)))
     );
 const list = (value = '') => value.split(/[\s,]+/).filter(Boolean);
@@ -49,11 +49,18 @@ function isProxyList(value?: string): boolean {
 const settingsSchema = object({
     HOST: string().default('127.0.0.1'),
     PORT: number().typeError(PORT_RULE).integer(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
-    DATA_DIR: string().default('data'),
+    // Taken as written, these would put a new, empty database in a folder that nobody meant.
+    DATA_DIR: string()
+        .matches(/^(?![~$%])\P{Cc}+$/u, '${path} must be a path written out, with no ~, variable or line break')
+        .default('data'),
     DATABASE_URL: url('postgres', 'postgresql').optional(),
-    WEB_DIR: string().default(() => fileURLToPath(new URL('../../../mobile/dist', import.meta.url))),
+    WEB_DIR: string().test(
+        'built',
+        "${path} must be a folder with the web app's index.html",
+        (dir) => !dir || existsSync(join(dir, 'index.html'))
+    ),
     SIMULATOR: flag(),
-    SMTP_URL: url('smtp', 'smtps'),
+    SMTP_URL: url('smtp', 'smtps').matches(/:\/\/[^/]/, '${path} must name a mail server'),
     MAIL_FROM: string().matches(/\S@\S/, '${path} must be an email address').default('Cricket Sensor <no-reply@localhost>'),
     TLS_CERT: string(),
     TLS_KEY: string(),
@@ -104,7 +111,7 @@ export function loadConfig(env: Environment): Config {
         port: settings.PORT,
         database: settings.DATABASE_URL ? { kind: 'postgres', url: settings.DATABASE_URL } : { kind: 'folder', dir: dataDir },
         dataDir,
-        webDir: resolve(settings.WEB_DIR),
+        webDir: resolve(settings.WEB_DIR ?? fileURLToPath(new URL('../../../mobile/dist', import.meta.url))),
         simulator: settings.SIMULATOR === '1',
         mail: settings.SMTP_URL ? { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM } : null,
         tls: readTls(settings),

@@ -6,14 +6,20 @@ import { migrate } from './migrate';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
+/** PostgreSQL's own words, such as "permission denied for schema public", never quote the password. */
+const reasonFor = (error: unknown) => (error instanceof pg.DatabaseError ? error.message : (codeOf(error) ?? 'no answer'));
+
 async function migrateAlone(pool: pg.Pool): Promise<void> {
     const client = await pool.connect().catch((error: unknown) => {
-        throw new OperatorError(`Could not connect to the database at DATABASE_URL (${codeOf(error) ?? 'no answer'})`);
+        throw new OperatorError(`Could not connect to the database at DATABASE_URL (${reasonFor(error)})`);
     });
     try {
         // Processes that start together take turns. The lock goes with the connection.
         await client.query("select pg_advisory_lock(hashtext('cricket migrations'))");
         await migrate(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? []);
+    } catch (error) {
+        if (!(error instanceof pg.DatabaseError)) throw error;
+        throw new OperatorError(`Could not set up the database at DATABASE_URL (${reasonFor(error)})`);
     } finally {
         client.release(true);
     }
