@@ -40,7 +40,7 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date) {
                     .as('latest'),
             (join) => join.onTrue()
         )
-        .select((eb) => [
+        .select([
             'link.playerId as id',
             'link.id as linkId',
             'profiles.displayName',
@@ -53,16 +53,6 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date) {
             'latest.type as lastSessionType',
             'latest.utcOffsetMin',
             bowlingSince(since).as('bowling'),
-            eb
-                .exists(
-                    eb
-                        .selectFrom('sessions')
-                        .select('sessions.id')
-                        .whereRef('sessions.playerId', '=', 'link.playerId')
-                        .where('sessions.recordedBy', '=', coachId)
-                )
-                .$castTo<boolean>()
-                .as('hasSessionsByCaller'),
         ])
         .orderBy((eb) => eb.fn('lower', ['profiles.displayName']))
         .orderBy('link.playerId')

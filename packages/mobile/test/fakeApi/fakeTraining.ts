@@ -186,7 +186,6 @@ export class FakeTraining {
                         deliveriesLast7Days: load.acute,
                         atRisk: load.atRisk,
                         revision: this.revisions.get(playerId) ?? 0,
-                        hasSessionsByCaller: sessions.some((session) => session.recordedBy === caller),
                     };
                 }),
         };

@@ -30,7 +30,6 @@ export const rosterPlayerSchema = userProfileSchema
         deliveriesLast7Days: count(),
         atRisk: boolean().required(),
         revision: count().meta(about("The player's change counter: a coach's phone lists their sessions again only when it moves")),
-        hasSessionsByCaller: boolean().required(),
     });
 
 export type CoachLink = InferType<typeof coachLinkSchema>;
