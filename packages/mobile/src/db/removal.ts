@@ -5,6 +5,12 @@ import { IS_QUEUED } from './sessionReads';
 
 const LISTED = '(SELECT value FROM json_each(?))';
 
+/** Each player of whom the account has a session. It hops along the index, where DISTINCT would read a squad's whole history. */
+const HELD_PLAYERS = `WITH RECURSIVE held (owner_id, player_id) AS (
+    SELECT ?, '' UNION ALL
+    SELECT owner_id, (SELECT min(player_id) FROM sessions WHERE owner_id = held.owner_id AND player_id > held.player_id)
+    FROM held WHERE player_id IS NOT NULL)`;
+
 /** Removes sessions from the phone, with whatever they had queued and the insights built on them. */
 export async function dropSessions(sql: Sql, ownerId: string, ids: string[]): Promise<void> {
     if (!ids.length) return;
@@ -42,7 +48,9 @@ export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: str
     );
     for (const { id } of doubted) await resendSession(sql, ownerId, id);
     const rows = await sql.getAllAsync<{ id: string }>(
-        `SELECT id FROM sessions s WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND stored
+        `${HELD_PLAYERS}
+         SELECT s.id FROM held CROSS JOIN sessions s INDEXED BY sessions_by_player USING (owner_id, player_id)
+         WHERE held.player_id NOT IN ${LISTED} AND stored
          AND (failure IS NOT NULL OR NOT EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id))`,
         params
     );

@@ -1,24 +1,25 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
-import { assessWorkload, isLongSpell, WORKLOAD_RULE } from '@cricket/shared/training';
+import { assessWorkload, DAY_MS, isLongSpell, localDay, WORKLOAD_RULE } from '@cricket/shared/training';
 import { findCursor } from './cursors';
 import type { Sql } from './database';
 import { findPeople } from './people';
 import { listSessions } from './sessionReads';
+import { listTraining } from './trainingReads';
 
 interface Today {
     now: number;
     utcOffsetMin: number;
 }
 
-const NO_LIMIT = -1;
-
 async function withUndelivered(sql: Sql, ownerId: string, player: RosterPlayer, today: Today): Promise<RosterPlayer> {
-    const held = await listSessions(sql, ownerId, { playerId: player.id, limit: NO_LIMIT });
+    const fromDay = localDay(new Date(today.now - WORKLOAD_RULE.chronicDays * DAY_MS).toISOString(), today.utcOffsetMin);
+    const held = await listTraining(sql, ownerId, player.id, fromDay);
+    const [newest] = await listSessions(sql, ownerId, { playerId: player.id, limit: 1 });
     const holdsWholeHistory = (await findCursor(sql, ownerId, player.id))?.rosterRevision === player.revision;
     const sessions = holdsWholeHistory ? held : held.filter((session) => !session.stored);
     const { acute, atRisk, spells } = assessWorkload({ sessions, usualWeeklyDeliveries: player.usualWeeklyDeliveries, ...today });
     const latest =
-        held[0].startedAt > (player.lastSessionAt ?? '') ? { lastSessionAt: held[0].startedAt, lastSessionType: held[0].type } : {};
+        newest.startedAt > (player.lastSessionAt ?? '') ? { lastSessionAt: newest.startedAt, lastSessionType: newest.type } : {};
     if (holdsWholeHistory) return { ...player, ...latest, deliveriesLast7Days: acute, atRisk };
 
     // The ratio needs the whole history, but a long spell speaks for itself.

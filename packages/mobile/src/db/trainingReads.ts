@@ -1,4 +1,3 @@
-import type { WorkloadSession } from '@cricket/shared/training';
 import type { Sql } from './database';
 import { listSessions } from './sessionReads';
 import type { LocalSession, SessionFilter } from './sessionTypes';
@@ -15,7 +14,7 @@ export async function listTrend(sql: Sql, ownerId: string, selection: Omit<Sessi
 }
 
 /** The sessions since `fromDay`, and the last spell before them, which tells the injury rule that the bowler is not new. */
-export async function listTraining(sql: Sql, ownerId: string, playerId: string, fromDay: string): Promise<WorkloadSession[]> {
+export async function listTraining(sql: Sql, ownerId: string, playerId: string, fromDay: string): Promise<LocalSession[]> {
     const recent = await listSessions(sql, ownerId, { playerId, fromDay, limit: NO_LIMIT });
     const [earlier] = await listSessions(sql, ownerId, {
         playerId,

@@ -3,7 +3,7 @@ import BetterSqlite from 'better-sqlite3';
 import { Database, type Sql } from '../../src/db/database';
 import { countQueue, nextChange, sendableChunks } from '../../src/db/outbox';
 import { SqliteRecordingStore } from '../../src/db/recordingStore';
-import { dropAccount } from '../../src/db/removal';
+import { dropAccount, dropOtherPlayers } from '../../src/db/removal';
 import { listSessions } from '../../src/db/sessionReads';
 import { chunk } from './chunks';
 import { detailsFor, progress, shot } from './recordings';
@@ -54,6 +54,11 @@ describe('the database', () => {
         const onSessions = steps.filter((step) => /^(SEARCH|SCAN) s /.test(step));
         expect(onSessions).toHaveLength(3);
         for (const step of onSessions) expect(step).toContain('owner_id=? AND id=?');
+
+        steps.length = 0;
+        await dropOtherPlayers(sql, 'a', ['p']);
+        const overWholeAccount = /^(SEARCH|SCAN) (s|sessions) (?!.*(sessions_unconfirmed|player_id[=>]))/;
+        expect(steps.filter((step) => overWholeAccount.test(step))).toEqual([]);
     });
 });
 

@@ -387,6 +387,20 @@ describe('a coach', () => {
         expect(await roster()).toMatchObject([{ deliveriesLast7Days: 3, lastSessionType: 'bowling' }]);
     });
 
+    test('knows from one old spell that a player recorded with no signal is not a new bowler', async () => {
+        const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString();
+        await phone.record({ type: 'bowling', startedAt: daysAgo(90) });
+        await phone.settle();
+        await coach.settle();
+        coach.network = OFFLINE;
+        const roster = () => coach.database.read((sql) => findRoster(sql, coach.ownerId, { now: Date.now(), utcOffsetMin: 0 }));
+        const startedAt = daysAgo(40);
+        await coach.record({ playerId: asha.profile.id, startedAt });
+        expect(await roster()).toMatchObject([{ atRisk: false, lastSessionAt: startedAt, lastSessionType: 'batting' }]);
+        await coach.record({ playerId: asha.profile.id, type: 'bowling' });
+        expect(await roster()).toMatchObject([{ atRisk: true, deliveriesLast7Days: 3 }]);
+    });
+
     test('keeps only an undelivered recording once the link ends', async () => {
         const forAsha = { playerId: asha.profile.id };
         const delivered = await coach.record(forAsha);
