@@ -67,7 +67,7 @@ test('Link player tells an unknown code, no signal and an existing link apart, a
     await expect(text(page, 'No player has that code')).toBeVisible();
 
     await context.setOffline(true);
-    await enterCode(page, `Link to me in Cricket Sensor with the invite code ${inviteCode}`);
+    await enterCode(page, `Link to me in Cricket Sensor with the invite code ${inviteCode}. `);
     await expect(text(page, "Can't reach the server")).toBeVisible();
     await context.setOffline(false);
     await button(page, 'Retry').click();

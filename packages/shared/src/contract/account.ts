@@ -19,8 +19,8 @@ const newPassword = text()
         (value) => new TextEncoder().encode(value).length <= LIMITS.passwordMaxBytes
     );
 
-/** A code as people type or paste it: any case, with spaces or dashes. */
-export const typedCode = () => text().transform(tidy((value) => value.replace(/[\s\u200b-\u2015\u2212-]/g, '').toUpperCase()));
+/** A code as people type or paste it: any case, with spaces, dashes, quotes or a full stop. */
+export const typedCode = () => text().transform(tidy((value) => value.replace(/[\s.,'"\u200b-\u201f\u2212-]/g, '').toUpperCase()));
 
 export const signUpSchema = object({ email, password: newPassword, role: choice(ROLES) });
 export const signInSchema = object({ email, password: existingPassword });
