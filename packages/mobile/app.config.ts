@@ -33,7 +33,7 @@ const config: ExpoConfig = {
         // With lazy routes, a screen not yet visited is blank offline.
         ['expo-router', { asyncRoutes: false }],
         ['expo-splash-screen', { image: './assets/emblem.png', imageWidth: 220, backgroundColor: NAVY }],
-        'expo-secure-store',
+        ['expo-secure-store', { faceIDPermission: false }],
         'expo-sqlite',
         [
             'react-native-ble-plx',
