@@ -20,6 +20,13 @@ test.each(['2.6', '-1', '200.1', 'ten'])('%j overs are refused, unless the field
     expect(profileFormSchema.isValidSync({ ...typed(overs), primarySkill: 'batting' })).toBe(true);
 });
 
+test.each([{ role: 'coach' }, { primarySkill: 'batting' }] as const)(
+    'overs typed before choosing %j are not saved unseen',
+    (choice) => {
+        expect(toProfileInput({ ...typed('12'), ...choice }).usualWeeklyDeliveries).toBeNull();
+    }
+);
+
 test('an untouched form saves the same week', () => {
     expect(toProfileInput(toFormValues({ ...profile, usualWeeklyDeliveries: 75 })).usualWeeklyDeliveries).toBe(75);
 });

@@ -39,5 +39,5 @@ export function toFormValues(profile: ProfileInput): ProfileFormValues {
 }
 
 export function toProfileInput({ usualWeeklyOvers: overs, ...profile }: ProfileFormValues): ProfileInput {
-    return { ...profile, usualWeeklyDeliveries: overs !== '' && isValidOvers(overs) ? deliveriesIn(overs) : null };
+    return { ...profile, usualWeeklyDeliveries: bowls(profile) && overs !== '' ? deliveriesIn(overs) : null };
 }

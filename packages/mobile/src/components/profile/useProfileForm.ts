@@ -5,11 +5,16 @@ import { account } from '../../services/account/instance';
 import { useSubmit } from '../auth/useSubmit';
 import { profileFormSchema, toFormValues, toProfileInput } from './profileFormValues';
 
-export function useProfileForm(initial: ProfileInput, onSaved?: () => void) {
-    const form = useForm({ resolver: yupResolver(profileFormSchema), defaultValues: toFormValues(initial) });
+/** Untouched fields follow `profile`, so that saving does not undo what another phone changed while the form was open. */
+export function useProfileForm(profile: ProfileInput, onSaved?: () => void) {
+    const form = useForm({
+        resolver: yupResolver(profileFormSchema),
+        values: toFormValues(profile),
+        resetOptions: { keepDirtyValues: true },
+    });
     const submission = useSubmit(form, async (values) => {
         await account.saveProfile(toProfileInput(values));
-        form.reset(values);
+        form.reset(values, { keepDirtyValues: false });
         onSaved?.();
     });
     return { control: form.control, isDirty: form.formState.isDirty, submission };
