@@ -14,6 +14,8 @@ export interface Sql {
 
 export type Topic = 'sessions' | 'links' | 'insights' | 'queue';
 
+export class NewerDataError extends Error {}
+
 async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promise<T> {
     await sql.execAsync('BEGIN IMMEDIATE');
     try {
@@ -30,7 +32,7 @@ async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promi
 async function prepare(sql: Sql): Promise<Sql> {
     await sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000');
     const version = (await sql.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []))?.user_version ?? 0;
-    if (version > MIGRATIONS.length) throw new Error('Your sessions were saved by a newer version. Update the app to open them.');
+    if (version > MIGRATIONS.length) throw new NewerDataError('The database was saved by a newer version');
     for (let next = version; next < MIGRATIONS.length; next++) {
         await inTransaction(sql, () => sql.execAsync(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
     }

@@ -22,7 +22,7 @@ export function SignInScreen() {
             subtitle="Carry on from your last session."
             links={
                 <>
-                    <ActionButton kind="text" onPress={() => router.push('/reset')}>
+                    <ActionButton kind="text" onPress={() => router.navigate('/reset')}>
                         Forgot password?
                     </ActionButton>
                     <ActionButton kind="text" onPress={() => router.replace('/sign-up')}>

@@ -41,11 +41,11 @@ export function WelcomeScreen() {
     return (
         <AuthPage top={<Hero />}>
             {deleted ? <Notice tone="info">Your account has been deleted.</Notice> : null}
-            <ActionButton onPress={() => router.push('/sign-up')}>Create account</ActionButton>
-            <ActionButton kind="outlined" onPress={() => router.push('/sign-in')}>
+            <ActionButton onPress={() => router.navigate('/sign-up')}>Create account</ActionButton>
+            <ActionButton kind="outlined" onPress={() => router.navigate('/sign-in')}>
                 Sign in
             </ActionButton>
-            <ActionButton kind="text" style={styles.privacy} onPress={() => router.push('/privacy')}>
+            <ActionButton kind="text" style={styles.privacy} onPress={() => router.navigate('/privacy')}>
                 Privacy
             </ActionButton>
         </AuthPage>

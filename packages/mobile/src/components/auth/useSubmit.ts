@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@cricket/shared/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '../../services/api/apiError';
 import { describeFailure, type Failure } from './describeFailure';
@@ -17,7 +17,8 @@ export function useSubmit<Values extends FieldValues, Output>(
     fieldFor: Partial<Record<ErrorCode, Path<Values>>> = {}
 ): Submission {
     const [failure, setFailure] = useState<Failure | null>(null);
-    const busy = form.formState.isSubmitting;
+    // A second tap can arrive before the first has disabled the button.
+    const inFlight = useRef(false);
 
     const submit = form.handleSubmit(async (values) => {
         try {
@@ -31,12 +32,13 @@ export function useSubmit<Values extends FieldValues, Output>(
     });
 
     return {
-        busy,
+        busy: form.formState.isSubmitting,
         failure,
         submit() {
-            if (busy) return;
+            if (inFlight.current) return;
+            inFlight.current = true;
             setFailure(null);
-            void submit();
+            void submit().finally(() => (inFlight.current = false));
         },
     };
 }

@@ -1,4 +1,14 @@
-import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
+import {
+    createContext,
+    type Dispatch,
+    type ReactNode,
+    type SetStateAction,
+    useCallback,
+    useContext,
+    useEffect,
+    useRef,
+    useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
@@ -13,39 +23,53 @@ interface Question {
     destructive?: boolean;
 }
 
-const ConfirmContext = createContext<(question: Question) => Promise<boolean>>(async () => false);
+type Asked = Question & { answer: (confirmed: boolean) => void };
 
-export const useConfirm = () => useContext(ConfirmContext);
+const ConfirmContext = createContext<Dispatch<SetStateAction<Asked | null>>>(() => undefined);
+
+/** A question is cancelled when the component that asked it goes, since it may name someone in an account that has been signed out. */
+export function useConfirm(): (question: Question) => Promise<boolean> {
+    const setAsked = useContext(ConfirmContext);
+    const latest = useRef<Asked>(null);
+    useEffect(() => () => latest.current?.answer(false), []);
+    return useCallback(
+        (question) => {
+            // A dialog avoids only a keyboard that opens after it.
+            Keyboard.dismiss();
+            return new Promise((resolve) => {
+                const asked: Asked = {
+                    ...question,
+                    answer(confirmed) {
+                        resolve(confirmed);
+                        setAsked((shown) => (shown === asked ? null : shown));
+                    },
+                };
+                setAsked((latest.current = asked));
+            });
+        },
+        [setAsked]
+    );
+}
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
     const { colors } = useAppTheme();
-    const [asked, setAsked] = useState<(Question & { resolve: (confirmed: boolean) => void }) | null>(null);
-    const confirm = useCallback((question: Question) => {
-        // A dialog avoids only a keyboard that opens after it.
-        Keyboard.dismiss();
-        return new Promise<boolean>((resolve) => setAsked({ ...question, resolve }));
-    }, []);
-
-    const answer = (confirmed: boolean) => {
-        asked?.resolve(confirmed);
-        setAsked(null);
-    };
+    const [asked, setAsked] = useState<Asked | null>(null);
 
     return (
-        <ConfirmContext value={confirm}>
+        <ConfirmContext value={setAsked}>
             {children}
             {asked ? (
-                <FormModal visible kind="question" title={asked.title} onDismiss={() => answer(false)}>
+                <FormModal visible kind="question" title={asked.title} onDismiss={() => asked.answer(false)}>
                     <Text variant="bodyMedium">{asked.message}</Text>
                     <View style={styles.actions}>
-                        <ActionButton kind="text" onPress={() => answer(false)}>
+                        <ActionButton kind="text" onPress={() => asked.answer(false)}>
                             {asked.cancelLabel ?? 'Cancel'}
                         </ActionButton>
                         <ActionButton
                             kind="text"
                             testID="confirm"
                             textColor={asked.destructive ? colors.error : undefined}
-                            onPress={() => answer(true)}
+                            onPress={() => asked.answer(true)}
                         >
                             {asked.confirmLabel}
                         </ActionButton>

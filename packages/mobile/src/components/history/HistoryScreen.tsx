@@ -31,7 +31,7 @@ export function HistoryScreen() {
                                     ? 'Sessions that you record for your players are listed here.'
                                     : 'Record a net, and it is listed here with your trend.'
                             }
-                            action={{ label: 'Start session', onPress: () => router.push(startRoute) }}
+                            action={{ label: 'Start session', onPress: () => router.navigate(startRoute) }}
                         />
                     </AfterFirstPull>
                 }

@@ -23,7 +23,7 @@ export const SessionRow = memo(function SessionRow({ session, withPlayer }: { se
         <Pressable
             testID="session-row"
             role="button"
-            onPress={() => router.push(`/session/${session.id}`)}
+            onPress={() => router.navigate(`/session/${session.id}`)}
             style={({ pressed }) => [
                 styles.card,
                 { backgroundColor: pressed ? colors.surfaceVariant : colors.surface, borderColor: colors.outlineVariant },

@@ -27,12 +27,12 @@ export function HomeScreen() {
                 >{`Hello, ${profile.displayName.split(' ')[0]}`}</Text>
                 <SyncPill />
             </View>
-            <ActionButton kind="filled" icon="play" onPress={() => router.push(startRoute)}>
+            <ActionButton kind="filled" icon="play" onPress={() => router.navigate(startRoute)}>
                 Start session
             </ActionButton>
             <View style={styles.shortcuts}>
                 <View style={styles.shortcut}>
-                    <ActionButton kind="tonal" icon="bluetooth" onPress={() => router.push('/devices')}>
+                    <ActionButton kind="tonal" icon="bluetooth" onPress={() => router.navigate('/devices')}>
                         Devices
                     </ActionButton>
                 </View>

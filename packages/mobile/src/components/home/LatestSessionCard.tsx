@@ -37,7 +37,7 @@ export function LatestSessionCard({ profile }: { profile: UserProfile }) {
         <Pressable
             testID="latest-session"
             role="button"
-            onPress={() => router.push(`/session/${session.id}`)}
+            onPress={() => router.navigate(`/session/${session.id}`)}
             style={({ pressed }) => pressed && styles.pressed}
         >
             <Section

@@ -58,7 +58,7 @@ function Sources({ ids }: { ids: string[] }) {
     return ids.map((id) => {
         const session = sessions?.find((candidate) => candidate.id === id);
         const name = session ? `${titleOf(session)} · ${whenText(session)}` : 'Earlier session';
-        return <SourceLink key={id} label={isLoading ? 'Session' : name} onPress={() => router.push(`/session/${id}`)} />;
+        return <SourceLink key={id} label={isLoading ? 'Session' : name} onPress={() => router.navigate(`/session/${id}`)} />;
     });
 }
 

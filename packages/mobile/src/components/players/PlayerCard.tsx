@@ -23,7 +23,7 @@ const lastSessionText = ({ lastSessionAt, lastSessionType }: RosterPlayer): stri
 export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterPlayer }) {
     const { displayName, atRisk, deliveriesLast7Days: balls } = player;
     return (
-        <PressableCard testID="player-row" onPress={() => router.push(`/player/${player.id}`)}>
+        <PressableCard testID="player-row" onPress={() => router.navigate(`/player/${player.id}`)}>
             <Initials name={displayName} tone={atRisk ? 'error' : 'primary'} />
             <View style={styles.words}>
                 <Text variant="titleMedium">{displayName}</Text>

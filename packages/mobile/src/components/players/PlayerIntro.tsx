@@ -15,7 +15,7 @@ export function PlayerIntro({ player }: { player: RosterPlayer }) {
 
     const record = () => {
         dispatch(draftChanged({ playerId: player.id }));
-        router.push(nextRoute);
+        router.navigate(nextRoute);
     };
 
     return (

@@ -16,7 +16,7 @@ export function PersonalBest({ type, session, units }: { type: SessionType; sess
             testID={`best-${type}`}
             role="button"
             disabled={!session}
-            onPress={() => router.push(`/session/${session?.id}`)}
+            onPress={() => router.navigate(`/session/${session?.id}`)}
             style={({ pressed }) => [styles.tile, { flexBasis }, pressed && styles.pressed]}
         >
             <Text variant="labelMedium" style={styles.caption}>{`${TYPE_WORDS[type].speed} · ${UNIT_LABEL[units]}`}</Text>

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../state/store';
 import { ActionButton, Screen, Section } from '../common';
 import { SquadCard } from '../players/SquadCard';
 import { InviteCodeCard } from '../settings/InviteCodeCard';
+import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { CareerCards } from './CareerCards';
 import { Identity } from './Identity';
 import { PlayingStyle } from './PlayingStyle';
@@ -20,11 +21,17 @@ export function ProfileScreen() {
             <Section>
                 <Identity name={profile.displayName} lines={[since]} />
                 <PlayingStyle of={profile} />
-                <ActionButton kind="tonal" icon="pencil-outline" onPress={() => router.push('/edit-profile')}>
+                <ActionButton kind="tonal" icon="pencil-outline" onPress={() => router.navigate('/edit-profile')}>
                     Edit profile
                 </ActionButton>
             </Section>
-            {isPlayer ? <CareerCards profile={profile} /> : <SquadCard />}
+            {isPlayer ? (
+                <AfterFirstPull what="sessions">
+                    <CareerCards profile={profile} />
+                </AfterFirstPull>
+            ) : (
+                <SquadCard />
+            )}
             {profile.inviteCode ? <InviteCodeCard code={profile.inviteCode} /> : null}
         </Screen>
     );

@@ -1,9 +1,11 @@
 import type { NamedLink } from '@cricket/shared/contract';
 import moment from 'moment';
+import { Text } from 'react-native-paper';
 import { account } from '../../services/account/instance';
 import { sync } from '../../services/sync/instance';
 import { useLinksQuery } from '../../state/links/linkQueries';
 import { ActionButton, Hint, Notice, Section, useConfirm } from '../common';
+import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { SettingsRow } from './SettingsRow';
 import { useAction } from './useAction';
 
@@ -49,9 +51,14 @@ export function CoachesCard() {
             {links?.map((link) => (
                 <CoachRow key={link.id} link={link} />
             ))}
+            {links?.length === 0 ? (
+                <AfterFirstPull what="coaches">
+                    <Text variant="bodyMedium">No coach is linked yet.</Text>
+                </AfterFirstPull>
+            ) : null}
             <Hint>
-                {links?.length === 0 ? 'No coach is linked yet. ' : ''}A linked coach sees your profile, sessions, workload and
-                insights, and can add notes and record for you. They cannot edit or delete your sessions.
+                A linked coach sees your profile, sessions, workload and insights, and can add notes and record for you. They cannot
+                edit or delete your sessions.
             </Hint>
         </Section>
     );

@@ -33,7 +33,7 @@ export function SettingsScreen() {
     return (
         <Screen narrow onRefresh={refresh}>
             <View>
-                <PressableCard testID="open-profile" onPress={() => router.push('/profile')}>
+                <PressableCard testID="open-profile" onPress={() => router.navigate('/profile')}>
                     <Identity
                         name={profile.displayName}
                         lines={[email, profile.role === 'player' ? 'Profile and personal bests' : 'Profile and squad']}
@@ -54,13 +54,17 @@ export function SettingsScreen() {
             </Section>
             <Section title="Account">
                 <View>
-                    <SettingsRow icon="account-edit-outline" title="Edit profile" onPress={() => router.push('/edit-profile')} />
+                    <SettingsRow
+                        icon="account-edit-outline"
+                        title="Edit profile"
+                        onPress={() => router.navigate('/edit-profile')}
+                    />
                     <Divider />
-                    <SettingsRow icon="lock-outline" title="Change password" onPress={() => router.push('/change-password')} />
+                    <SettingsRow icon="lock-outline" title="Change password" onPress={() => router.navigate('/change-password')} />
                     <Divider />
                     <SyncRow />
                     <Divider />
-                    <SettingsRow icon="shield-account-outline" title="Privacy" onPress={() => router.push('/privacy')} />
+                    <SettingsRow icon="shield-account-outline" title="Privacy" onPress={() => router.navigate('/privacy')} />
                     <Divider />
                     <SettingsRow icon="information-outline" title="Version" detail={Constants.expoConfig?.version} />
                 </View>

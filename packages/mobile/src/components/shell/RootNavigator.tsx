@@ -8,10 +8,11 @@ import { selectAccount } from '../../state/account/accountSlice';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
-import { EmptyState, Loading } from '../common';
+import { Loading } from '../common';
 import { InterruptedPrompt } from '../live/InterruptedPrompt';
 import { RecordingBar } from '../live/RecordingBar';
 import { SyncToasts } from '../sync/SyncToasts';
+import { StorageFailure } from './StorageFailure';
 
 const SIGNED_IN_ROUTES = [
     '(tabs)',
@@ -31,24 +32,16 @@ export function RootNavigator() {
     const recording = useAppSelector(selectIsRecording);
     const theme = useAppTheme();
     const segments: string[] = useSegments();
-    const [storageFailed, setStorageFailed] = useState(false);
+    const [storageError, setStorageError] = useState<unknown>(null);
 
-    useEffect(() => void database.ready.catch(() => setStorageFailed(true)), []);
+    useEffect(() => void database.ready.catch(setStorageError), []);
 
-    const opened = storageFailed || phase !== 'restoring';
+    const opened = storageError !== null || phase !== 'restoring';
     useEffect(() => {
         if (opened) hideSplash();
     }, [opened]);
 
-    if (storageFailed) {
-        return (
-            <EmptyState
-                icon="database-alert-outline"
-                title="Your sessions could not be opened"
-                message="If the app is open in another tab, close that one and reload. Otherwise free some storage and open the app again."
-            />
-        );
-    }
+    if (storageError) return <StorageFailure error={storageError} />;
     if (phase === 'restoring') return <Loading label="Opening your account" />;
 
     const darkHeader = theme.dark || segments.some((segment) => DARK_TOPPED.includes(segment));

@@ -5,7 +5,7 @@ import { selectFirstPull } from '../../state/sync/syncSlice';
 import { Loading, Notice } from '../common';
 
 /** Holds back an empty state until the server has said that there really is nothing. */
-export function AfterFirstPull({ what, children }: { what: 'sessions' | 'players'; children: ReactNode }) {
+export function AfterFirstPull({ what, children }: { what: 'sessions' | 'players' | 'coaches'; children: ReactNode }) {
     const firstPull = useAppSelector(selectFirstPull);
     if (firstPull === 'done') return <>{children}</>;
     if (firstPull === 'waiting') return <Loading label={`Loading ${what}`} />;

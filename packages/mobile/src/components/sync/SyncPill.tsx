@@ -6,11 +6,12 @@ import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
 import { fonts, useAppTheme } from '../../styles/theme';
 
-function describe({ online, pending, failed, syncing, firstPull }: SyncStatus) {
+function describe({ online, pending, failed, syncing, firstPull, behind }: SyncStatus) {
     if (!online) return { tone: 'neutral', text: pending ? `Offline · ${pending} waiting` : 'Offline' } as const;
     if (failed) return { tone: 'error', text: `${failed} failed · Retry` } as const;
     if (pending) return { tone: 'warning', text: syncing ? `Syncing ${pending}` : `${pending} waiting` } as const;
-    if (firstPull !== 'done') return { tone: 'warning', text: firstPull === 'waiting' ? 'Syncing' : 'Not up to date' } as const;
+    if (behind) return { tone: 'warning', text: 'Not up to date' } as const;
+    if (firstPull === 'waiting') return { tone: 'warning', text: 'Syncing' } as const;
     return { tone: 'success', text: 'Synced' } as const;
 }
 

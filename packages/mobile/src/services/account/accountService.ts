@@ -9,7 +9,7 @@ import type {
     UserProfile,
 } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
-import { ApiError } from '../api/apiError';
+import { ApiError, signInEnded } from '../api/apiError';
 import { createAuthApi } from '../api/authApi';
 import type { Send } from '../api/http';
 import type { AuthApi, UserApi } from '../api/types';
@@ -145,7 +145,7 @@ export class AccountService {
     }
 
     private signedIn(): SignedIn {
-        if (!this.current) throw new ApiError('sign_in_ended', 'You have been signed out. Sign in again.');
+        if (!this.current) throw signInEnded();
         return this.current;
     }
 

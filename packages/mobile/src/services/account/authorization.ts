@@ -1,5 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
-import { ApiError, hasCode } from '../api/apiError';
+import { ApiError, hasCode, signInEnded } from '../api/apiError';
 import type { Send } from '../api/http';
 import type { AuthApi } from '../api/types';
 import type { StoredValue, TokenPair } from './accountStorage';
@@ -15,7 +15,6 @@ interface Dependencies {
     onError(error: unknown): void;
 }
 
-const ended = () => new ApiError('sign_in_ended', 'You have been signed out. Sign in again.');
 const isUnauthorized = (error: unknown) => error instanceof ApiError && error.details.status === 401;
 
 /** The tokens of one sign-in: adds them to its requests, renews them, and drops every reply once it is over. */
@@ -62,9 +61,9 @@ export class Authorization {
     }
 
     private async unlessOver<T>(work: () => Promise<T>): Promise<T> {
-        if (this.isOver) throw ended();
+        if (this.isOver) throw signInEnded();
         return work().finally(() => {
-            if (this.isOver) throw ended();
+            if (this.isOver) throw signInEnded();
         });
     }
 
@@ -101,6 +100,6 @@ export class Authorization {
     private refuse(reason: EndReason): never {
         this.end();
         this.deps.onRefused(reason);
-        throw ended();
+        throw signInEnded();
     }
 }

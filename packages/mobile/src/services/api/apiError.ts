@@ -28,5 +28,7 @@ export class ApiError extends Error {
     }
 }
 
+export const signInEnded = (): ApiError => new ApiError('sign_in_ended', 'You have been signed out. Sign in again.');
+
 export const hasCode = (error: unknown, ...codes: ApiErrorCode[]): error is ApiError =>
     error instanceof ApiError && codes.includes(error.code);

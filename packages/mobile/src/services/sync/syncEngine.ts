@@ -79,8 +79,10 @@ export class SyncEngine {
         try {
             await pullAccount(this.scope);
             this.hasListed = true;
-        } finally {
-            this.report({ firstPull: this.hasListed ? 'done' : 'failed' });
+            this.report({ firstPull: 'done', behind: false });
+        } catch (error) {
+            this.report({ firstPull: this.hasListed ? 'done' : 'failed', behind: true });
+            throw error;
         }
     }
 

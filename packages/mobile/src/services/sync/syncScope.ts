@@ -1,6 +1,6 @@
 import type { UserProfile } from '@cricket/shared/contract';
 import type { Database } from '../../db/database';
-import { ApiError } from '../api/apiError';
+import { ApiError, signInEnded } from '../api/apiError';
 import type { UserApi } from '../api/types';
 
 export type DataApi = Pick<UserApi, 'sessions' | 'notes' | 'links' | 'insights'>;
@@ -35,7 +35,7 @@ export class SyncScope {
     }
 
     private assertOpen(): void {
-        if (this.ended) throw new ApiError('sign_in_ended', 'You have been signed out.');
+        if (this.ended) throw signInEnded();
     }
 }
 

@@ -4,7 +4,7 @@ import { markNotesRead, renameAuthor } from '../../db/notes';
 import { clearFailures, countQueue } from '../../db/outbox';
 import { dropAccount, dropSynced } from '../../db/removal';
 import type { AccountData, Keep } from '../account/accountData';
-import { ApiError } from '../api/apiError';
+import { signInEnded } from '../api/apiError';
 import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
 import { linkPlayer, requestInsights, revokeLink } from './onlineRequests';
@@ -136,7 +136,7 @@ export class SyncService implements AccountData {
     }
 
     private current(): SyncEngine {
-        if (!this.engine) throw new ApiError('sign_in_ended', 'You have been signed out.');
+        if (!this.engine) throw signInEnded();
         return this.engine;
     }
 

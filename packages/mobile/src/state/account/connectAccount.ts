@@ -13,11 +13,12 @@ export function connectAccount(dispatch: Dispatch): void {
     });
 
     // A second browser tab cannot open the database, and must not renew or clear the tokens that the first is using.
-    Promise.all([account.restore(), database.ready]).then(
-        () => {
+    database.ready.then(
+        async () => {
+            await account.restore();
             void account.catchUp();
             onChanceToSync(sync, () => void account.catchUp());
         },
-        () => undefined
+        (error: unknown) => crashReporter.record('account', error)
     );
 }
