@@ -401,6 +401,20 @@ describe('a coach', () => {
         expect(await roster()).toMatchObject([{ atRisk: true, deliveriesLast7Days: 3 }]);
     });
 
+    test.each(['made', 'ended'])('keeps a link %s while an older roster was on its way', async (change) => {
+        const ben = await signUp(server.url, 'player', 'Ben');
+        const gate = holdReply(coach, 'GET /players');
+        const pulling = coach.sync.refresh();
+        await until(() => gate.arrived);
+        if (change === 'made') await coach.sync.linkPlayer(ben.profile.inviteCode!);
+        else await coach.sync.revokeLink((await people(coach)).links[0].id);
+
+        coach.network = OFFLINE;
+        gate.release();
+        await pulling;
+        expect((await people(coach)).roster.map((player) => player.displayName)).toEqual(change === 'made' ? ['Asha', 'Ben'] : []);
+    });
+
     test('keeps only an undelivered recording once the link ends', async () => {
         const forAsha = { playerId: asha.profile.id };
         const delivered = await coach.record(forAsha);

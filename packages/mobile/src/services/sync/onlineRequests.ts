@@ -19,6 +19,7 @@ export async function requestInsights({ scope, changes }: SyncEngine, sessionId:
 
 export async function linkPlayer({ scope, pull }: SyncEngine, inviteCode: string): Promise<{ alreadyLinked: boolean }> {
     const { alreadyLinked } = await scope.api.links.create(inviteCode);
+    scope.linkChanges++;
     // The link stands even if the roster cannot be fetched just now; the pull keeps trying.
     const people = await fetchPeople(scope).catch(() => null);
     if (people) await scope.write(['links', 'sessions'], (sql) => savePeople(sql, scope.ownerId, people));
@@ -28,6 +29,7 @@ export async function linkPlayer({ scope, pull }: SyncEngine, inviteCode: string
 
 export async function revokeLink({ scope, pull }: SyncEngine, linkId: string): Promise<void> {
     await scope.api.links.revoke(linkId);
+    scope.linkChanges++;
     await scope.write(['links', 'sessions', 'insights', 'queue'], (sql) => removeLink(sql, scope.ownerId, linkId));
     void pull.restart();
 }

@@ -18,11 +18,12 @@ export async function allDone(jobs: Promise<unknown>[]): Promise<void> {
 }
 
 export async function pullAccount(scope: SyncScope): Promise<void> {
-    const { ownerId, profile, write } = scope;
+    const { ownerId, profile, write, linkChanges } = scope;
     // A coach's own list is empty, but it tells of a restore, which must be known before any player's data is dropped.
     const fetching = fetchPeople(scope);
     await allDone([pullSessions(scope, profile), fetching]);
     const people = await fetching;
+    if (scope.linkChanges !== linkChanges) return pullAccount(scope);
     if (profile.role === 'player') return write(['links'], (sql) => savePeople(sql, ownerId, people));
 
     await write(['links', 'sessions', 'insights', 'queue'], (sql) => replacePeople(sql, ownerId, people));

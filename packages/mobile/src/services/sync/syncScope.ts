@@ -8,6 +8,8 @@ export type DataApi = Pick<UserApi, 'sessions' | 'notes' | 'links' | 'insights'>
 /** One sign-in's view of the server and the database. Once it ends, reads and writes throw, so late replies are dropped. */
 export class SyncScope {
     readonly ownerId: string;
+    /** Counts the links made or ended on this phone, so that a pull can tell when the people it fetched are out of date. */
+    linkChanges = 0;
     private ended = false;
 
     constructor(
