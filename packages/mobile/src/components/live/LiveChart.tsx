@@ -9,6 +9,7 @@ import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
 import { MOUNT_LABELS } from '../devices/labels';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
+import { chartLayers } from './chartLayers';
 import { LiveTraces, traceColour } from './LiveTraces';
 import { type Plot, plotY, TILES_IN_WINDOW } from './tracePath';
 
@@ -117,5 +118,5 @@ const styles = StyleSheet.create({
     title: { flex: 1, textTransform: 'none' },
     key: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
     canvas: { flex: 1 },
-    window: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, overflow: 'hidden' },
+    window: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, overflow: 'hidden', ...chartLayers.window },
 });

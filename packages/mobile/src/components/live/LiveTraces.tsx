@@ -6,6 +6,7 @@ import { recorder } from '../../services/recorder/instance';
 import { TRACE_WINDOW_MS } from '../../services/recorder/traces';
 import type { LiveSensor } from '../../services/recorder/types';
 import { scoreboard } from '../../styles/theme';
+import { chartLayers } from './chartLayers';
 import { type Plot, TILE_MS, TILES_IN_WINDOW, tracePath } from './tracePath';
 
 const STROKE_WIDTH = 2;
@@ -75,4 +76,4 @@ export function LiveTraces({ plot, sensors }: Props) {
     );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', ...chartLayers.sliding } });

@@ -38,7 +38,7 @@ export class MockSensor {
 
     attach(listener: ConnectionListener, now: number): void {
         this.listener = listener;
-        this.nextAt = Math.max(this.nextAt, Math.ceil(now));
+        this.nextAt = Math.max(this.nextAt, Math.ceil(now / PACKET_EVERY_MS) * PACKET_EVERY_MS);
     }
 
     detach(): void {

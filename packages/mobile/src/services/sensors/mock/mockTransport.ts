@@ -134,7 +134,8 @@ export class MockTransport implements SensorTransport {
         }
 
         this.ticking = this.connected().length > 0;
-        if (this.ticking) this.clock.after(PACKET_EVERY_MS, () => this.tick());
+        // On the beat, so that one late tick does not delay every packet after it.
+        if (this.ticking) this.clock.after(Math.ceil(PACKET_EVERY_MS - (now % PACKET_EVERY_MS)), () => this.tick());
     }
 
     private connected(): MockSensor[] {

@@ -1,0 +1,2 @@
+/** Without these a browser lays out the page and repaints the whole chart in every frame. */
+export const chartLayers = { window: { contain: 'strict' }, sliding: { willChange: 'transform' } };
