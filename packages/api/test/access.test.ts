@@ -115,6 +115,19 @@ it('tells of a deletion only those who knew of the session', async () => {
     await send(scene.activeCoach, 'POST /sessions', { body: scene.upload }).expect(410);
 });
 
+it('ends access at once, also for a token that other requests keep in use', async () => {
+    const { http, refreshToken } = await server.createUser();
+    let signedOut = false;
+    const keepAsking = async () => {
+        while (!signedOut) await http.get('/api/profile');
+        await http.get('/api/profile').expect(401);
+    };
+    const phones = Array.from({ length: 6 }, keepAsking);
+    await server.http.post('/api/auth/signout').send({ refreshToken }).expect(204);
+    signedOut = true;
+    await Promise.all(phones);
+});
+
 it('gives each of many requests at once its own caller', async () => {
     const scene = await setScene(server);
     const names = [...CALLERS, ...CALLERS];

@@ -6,6 +6,7 @@ import supertest from 'supertest';
 import { loadConfig } from '../src/config/settings';
 import { startServer } from '../src/server';
 import { newEmail, startTestServer, type TestServer } from './support/server';
+import { anUpload, eventsAt } from './support/uploads';
 
 const dir = mkdtempSync(join(tmpdir(), 'cricket-web-'));
 let server: TestServer;
@@ -80,6 +81,23 @@ describe('the web app', () => {
         await server.http.get('/%E0%A4%A').expect(400);
         await (await server.signUp()).http.get('/api/nothing').expect(404).expect('Content-Type', /json/);
     });
+});
+
+test("the API's replies are never cached or run, and long ones are compressed", async () => {
+    const { http } = await server.signUp();
+    const upload = anUpload({ events: eventsAt(Array(20).fill(50)) });
+    await http.post('/api/sessions').send(upload).expect(201);
+    const session = await http.get(`/api/sessions/${upload.id}`).expect(200).expect('Content-Encoding', 'gzip');
+    expect(session.body).toMatchObject(upload);
+    for (const { headers } of [session, await server.http.get('/api/profile').expect(401)]) {
+        expect(headers).toMatchObject({
+            'cache-control': 'no-store',
+            'content-security-policy': expect.stringContaining("default-src 'none'"),
+            'strict-transport-security': expect.stringContaining('max-age'),
+            'x-content-type-options': 'nosniff',
+        });
+        expect(headers).not.toHaveProperty('x-powered-by');
+    }
 });
 
 describe('encryption in transit', () => {

@@ -4,7 +4,7 @@ import { callerOf } from '../middleware/auth';
 import { parse, parseUpload } from '../middleware/validation';
 import type { Context } from '../services/context';
 import { addNote, listNotes } from '../services/note.service';
-import { deleteSession, editSession, getSession } from '../services/session.service';
+import { deleteSession, editSession, getSessionJson } from '../services/session.service';
 import { listSessions } from '../services/sessionList.service';
 import { uploadSession } from '../services/upload.service';
 import { pathId } from './pathId';
@@ -22,7 +22,7 @@ export const sessionController = (context: Context) => ({
     },
 
     async get(req: Request, res: Response) {
-        res.json(await getSession(context, callerOf(res).userId, pathId(req)));
+        res.type('json').send(await getSessionJson(context, callerOf(res).userId, pathId(req)));
     },
 
     async edit(req: Request, res: Response) {

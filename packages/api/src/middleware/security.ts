@@ -3,7 +3,21 @@ import helmet from 'helmet';
 import { isLoopback } from '../config/loopback';
 import { HttpError } from '../errors';
 
-export const securityHeaders = (): RequestHandler =>
+const API_HEADERS = new Map([
+    ['Cache-Control', 'no-store'],
+    ['Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'"],
+    ['Cross-Origin-Resource-Policy', 'same-origin'],
+    ['Strict-Transport-Security', 'max-age=31536000; includeSubDomains'],
+    ['X-Content-Type-Options', 'nosniff'],
+]);
+
+/** The API's replies are data, so nothing in them may run. A page's other headers would be most of a short reply. */
+export const apiHeaders: RequestHandler = (_req, res, next) => {
+    res.setHeaders(API_HEADERS);
+    next();
+};
+
+export const pageHeaders = (): RequestHandler =>
     helmet({
         contentSecurityPolicy: {
             directives: {

@@ -1,27 +1,24 @@
-import { json, Router } from 'express';
+import type { Router } from 'express';
 import { accountController } from '../controllers/account.controller';
 import { authController } from '../controllers/auth.controller';
+import { smallBody } from '../middleware/bodies';
 import type { Context } from '../services/context';
 
-const body = json({ limit: '16kb' });
-
-export function authRoutes(context: Context): Router {
+export function addAuthRoutes(api: Router, context: Context): void {
     const auth = authController(context);
-    return Router()
-        .post('/auth/signup', body, auth.signUp)
-        .post('/auth/signin', body, auth.signIn)
-        .post('/auth/refresh', body, auth.refresh)
-        .post('/auth/signout', body, auth.signOut)
-        .post('/auth/reset', body, auth.requestReset)
-        .post('/auth/reset/confirm', body, auth.confirmReset);
+    api.post('/auth/signup', smallBody, auth.signUp)
+        .post('/auth/signin', smallBody, auth.signIn)
+        .post('/auth/refresh', smallBody, auth.refresh)
+        .post('/auth/signout', smallBody, auth.signOut)
+        .post('/auth/reset', smallBody, auth.requestReset)
+        .post('/auth/reset/confirm', smallBody, auth.confirmReset);
 }
 
-export function accountRoutes(context: Context): Router {
+export function addAccountRoutes(api: Router, context: Context): void {
     const account = accountController(context);
-    return Router()
-        .post('/account/password', body, account.changePassword)
-        .delete('/account', body, account.deleteAccount)
+    api.post('/account/password', smallBody, account.changePassword)
+        .delete('/account', smallBody, account.deleteAccount)
         .get('/profile', account.readProfile)
-        .put('/profile', body, account.saveProfile)
-        .post('/profile/invite-code', body, account.changeInviteCode);
+        .put('/profile', smallBody, account.saveProfile)
+        .post('/profile/invite-code', smallBody, account.changeInviteCode);
 }

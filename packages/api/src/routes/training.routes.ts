@@ -1,35 +1,31 @@
-import { LIMITS } from '@cricket/shared/contract';
-import { json, raw, Router } from 'express';
+import type { Router } from 'express';
 import { chunkController } from '../controllers/chunk.controller';
 import { insightController } from '../controllers/insight.controller';
 import { linkController } from '../controllers/link.controller';
 import { sessionController } from '../controllers/session.controller';
+import { chunkBody, compressed, sessionBody, smallBody } from '../middleware/bodies';
 import type { Context } from '../services/context';
 
-const smallBody = json({ limit: '16kb' });
-const sessionBody = json({ limit: LIMITS.sessionBytes });
-const chunkBody = raw({ type: 'application/gzip', limit: LIMITS.chunkBytes, inflate: false });
-
-export function trainingRoutes(context: Context): Router {
+export function addTrainingRoutes(api: Router, context: Context): void {
     const links = linkController(context);
     const sessions = sessionController(context);
     const chunks = chunkController(context);
     const insights = insightController(context);
 
-    return Router()
+    // Routes are tried in order, and nearly all requests are chunks.
+    api.post('/sessions/:id/chunks/:sensorId/:seq', chunkBody, chunks.upload)
+        .get('/sessions/:id/chunks/:sensorId/:seq', chunks.get)
         .post('/links', smallBody, links.create)
-        .get('/links', links.list)
+        .get('/links', compressed, links.list)
         .patch('/links/:id', smallBody, links.revoke)
-        .get('/players', links.players)
+        .get('/players', compressed, links.players)
         .post('/sessions', sessionBody, sessions.upload)
-        .get('/sessions', sessions.list)
-        .get('/sessions/:id', sessions.get)
+        .get('/sessions', compressed, sessions.list)
+        .get('/sessions/:id', compressed, sessions.get)
         .patch('/sessions/:id', sessionBody, sessions.edit)
         .delete('/sessions/:id', smallBody, sessions.remove)
-        .post('/sessions/:id/chunks/:sensorId/:seq', chunkBody, chunks.upload)
-        .get('/sessions/:id/chunks/:sensorId/:seq', chunks.get)
-        .get('/sessions/:id/notes', sessions.listNotes)
+        .get('/sessions/:id/notes', compressed, sessions.listNotes)
         .post('/sessions/:id/notes', smallBody, sessions.addNote)
         .post('/sessions/:id/insights', smallBody, insights.request)
-        .get('/insights', insights.list);
+        .get('/insights', compressed, insights.list);
 }

@@ -3,6 +3,7 @@ import { extname, join } from 'node:path';
 import express, { type RequestHandler, Router } from 'express';
 import type { Config } from '../config/settings';
 import { codeOf, HttpError } from '../errors';
+import { compressed } from '../middleware/bodies';
 
 const SIMULATOR_TAG = '<meta name="cricket-simulator" content="on">';
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
@@ -24,6 +25,7 @@ export function webRoutes({ webDir, simulator }: Config): Router {
 
     return (
         Router()
+            .use(compressed)
             .get('/index.html', page)
             .use(files)
             // The app's own routes all get the page. A missing file must not, or the browser would run HTML as a script.

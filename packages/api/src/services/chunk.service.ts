@@ -1,6 +1,6 @@
 import { type ChunkAddress, LIMITS } from '@cricket/shared/contract';
-import DataLoader from 'dataloader';
 import { CompiledQuery, type Kysely } from 'kysely';
+import { batched } from '../db/batched';
 import type { Tables } from '../db/schema';
 import { HttpError } from '../errors';
 import { requireReadable, UPLOADERS_SQL, writeToSession } from './access.service';
@@ -9,8 +9,6 @@ import type { Context } from './context';
 
 type ChunkRow = Tables['sampleChunks'];
 type SentChunk = ChunkRow & { callerId: string };
-
-const CHUNKS_A_STATEMENT = 50;
 
 /**
  * Nearly every chunk is a new one, from a sensor that its session already has. Those that arrive together are committed
@@ -63,14 +61,10 @@ function placeChunk(db: Kysely<Tables>, { callerId, ...row }: SentChunk): Promis
 
 /** The function that it gives resolves only once the chunk is committed. */
 export function chunkStore({ db }: Context): (callerId: string, address: ChunkAddress, gzipped: Buffer) => Promise<void> {
-    const append = new DataLoader((chunks: readonly SentChunk[]) => appendChunks(db, chunks), {
-        cache: false,
-        batchScheduleFn: setImmediate,
-        maxBatchSize: CHUNKS_A_STATEMENT,
-    });
+    const append = batched((chunks: readonly SentChunk[]) => appendChunks(db, chunks));
     return async (callerId, { id, sensorId, seq }, gzipped) => {
         const chunk = { callerId, sessionId: id, sensorId, seq, digest: checkChunk(gzipped, seq), gzipped };
-        if (!(await append.load(chunk))) await placeChunk(db, chunk);
+        if (!(await append(chunk))) await placeChunk(db, chunk);
     };
 }
 

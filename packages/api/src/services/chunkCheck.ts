@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { LIMITS } from '@cricket/shared/contract';
 import { readChunkTimes } from '@cricket/shared/sensor';
@@ -30,5 +30,5 @@ export function checkChunk(gzipped: Buffer, seq: number): string {
     if (times[0] < seq * LIMITS.chunkMs || times[times.length - 1] >= (seq + 1) * LIMITS.chunkMs) {
         throw new HttpError('invalid', `That chunk holds samples from outside seq ${seq}`);
     }
-    return createHash('sha256').update(bytes).digest('base64');
+    return hash('sha256', bytes, 'base64');
 }

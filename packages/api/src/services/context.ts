@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createSecretKey, type KeyObject, randomBytes } from 'node:crypto';
 import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from '../config/settings';
@@ -13,7 +13,7 @@ export interface Context {
     now(): Date;
     log: Logger;
     background: BackgroundWork;
-    tokenSecret: string;
+    tokenKey: KeyObject;
 }
 
 export interface OpenContext extends Context {
@@ -43,7 +43,7 @@ export async function openContext(config: Config, overrides: ContextOverrides = 
         now,
         log,
         background,
-        tokenSecret: await loadTokenSecret(database.db),
+        tokenKey: createSecretKey(await loadTokenSecret(database.db), 'base64url'),
         async close() {
             await background.settled();
             await database.close();

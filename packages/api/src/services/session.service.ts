@@ -1,10 +1,10 @@
 import {
     applyCorrections,
     type EventStatus,
+    type MotionEvent,
     type Session,
     type SessionEdit,
     type SessionTotals,
-    type SessionWithEvents,
 } from '@cricket/shared/contract';
 import { sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
@@ -15,12 +15,14 @@ import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { dropInsightsBuiltOn } from './insight.service';
 import { logRevocation } from './revocation.service';
-import { readEvents, readSummary } from './sessionSummary.service';
+import { readEventsJson, readSummary } from './sessionSummary.service';
 
-export async function getSession({ db }: Context, callerId: string, id: string): Promise<SessionWithEvents> {
+/** A `SessionWithEvents` as JSON. The events go out as the database wrote them, which spares parsing thousands. */
+export async function getSessionJson({ db }: Context, callerId: string, id: string): Promise<string> {
     await requireReadable(db, callerId, id);
     // The summary is read first: if an edit lands in between, the older revision makes the phone fetch again.
-    return { ...(await readSummary(db, id)), events: await readEvents(db, id) };
+    const summary = JSON.stringify(await readSummary(db, id));
+    return `${summary.slice(0, -1)},"events":${await readEventsJson(db, id)}}`;
 }
 
 async function isFirstUse(trx: Kysely<Tables>, sessionId: string, editId: string): Promise<boolean> {
@@ -38,7 +40,7 @@ async function correctEvents(
     session: SessionRow,
     statusById: Record<string, EventStatus>
 ): Promise<SessionTotals> {
-    const events = await readEvents(trx, session.id);
+    const events: MotionEvent[] = JSON.parse(await readEventsJson(trx, session.id));
     const eventById = new Map(events.map((event) => [event.id, event]));
     let changed = false;
     for (const [eventId, status] of Object.entries(statusById)) {

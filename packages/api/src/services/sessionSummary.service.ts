@@ -1,4 +1,4 @@
-import type { MotionEvent, Session } from '@cricket/shared/contract';
+import type { Session } from '@cricket/shared/contract';
 import type { InferResult, Kysely } from 'kysely';
 import type { Tables } from '../db/schema';
 import { noSuchSession } from './access.service';
@@ -38,11 +38,11 @@ export async function readSummary(db: Kysely<Tables>, id: string): Promise<Sessi
     return toSession(await selectSummaries(db).where('sessions.id', '=', id).executeTakeFirstOrThrow(noSuchSession));
 }
 
-export async function readEvents(db: Kysely<Tables>, id: string): Promise<MotionEvent[]> {
-    const { events } = await db
+export async function readEventsJson(db: Kysely<Tables>, id: string): Promise<string> {
+    const { json } = await db
         .selectFrom('sessionEvents')
-        .select('events')
+        .select((eb) => eb.cast<string>('events', 'text').as('json'))
         .where('sessionId', '=', id)
         .executeTakeFirstOrThrow(noSuchSession);
-    return events;
+    return json;
 }

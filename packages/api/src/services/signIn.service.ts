@@ -1,8 +1,8 @@
-import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { Role, Tokens } from '@cricket/shared/contract';
-import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
-import type { Transaction } from 'kysely';
+import { sql, type Transaction } from 'kysely';
+import { batched } from '../db/batched';
 import type { Tables } from '../db/schema';
 import { HttpError } from '../errors';
 import { digest } from './codes';
@@ -20,8 +20,6 @@ const LATE_REQUEST_MS = 60_000;
 const RETIRED_TOKEN_KEPT_MS = 30 * 24 * 60 * 60 * 1000;
 
 const nowSec = (context: Context) => Math.floor(context.now().getTime() / 1000);
-// Given plain text, jsonwebtoken first tries it as a PEM key, which is slow.
-const signingKey = (context: Context) => createSecretKey(context.tokenSecret, 'base64url');
 
 async function issueTokens(context: Context, trx: Transaction<Tables>, caller: Caller, parentHash: string | null): Promise<Tokens> {
     const { userId, role, signInId } = caller;
@@ -30,7 +28,7 @@ async function issueTokens(context: Context, trx: Transaction<Tables>, caller: C
         .insertInto('refreshTokens')
         .values({ hash: digest(refreshToken), signInId, parentHash })
         .execute();
-    const accessToken = jwt.sign({ sid: signInId, iat: nowSec(context) }, signingKey(context), {
+    const accessToken = jwt.sign({ sid: signInId, iat: nowSec(context) }, context.tokenKey, {
         subject: userId,
         jwtid: randomUUID(),
         expiresIn: ACCESS_TOKEN_SEC,
@@ -55,7 +53,7 @@ const signInOfToken = (db: Context['db'], hash: string) =>
 
 function signInIdIn(context: Context, accessToken: string): string | undefined {
     try {
-        const claims = jwt.verify(accessToken, signingKey(context), { algorithms: ['HS256'], clockTimestamp: nowSec(context) });
+        const claims = jwt.verify(accessToken, context.tokenKey, { algorithms: ['HS256'], clockTimestamp: nowSec(context) });
         return typeof claims === 'object' ? claims.sid : undefined;
     } catch {
         return undefined;
@@ -64,20 +62,20 @@ function signInIdIn(context: Context, accessToken: string): string | undefined {
 
 /**
  * Looks the sign-in up for every request, so that ending it ends access at once. Nothing is cached: requests that arrive
- * together share one query, which starts after the last of them.
+ * together share one check of each token and one query, which start after the last of them.
  */
 export function callerLookup(context: Context): (accessToken: string) => Promise<Caller | undefined> {
-    const signIns = new DataLoader(
-        async (ids: readonly string[]) => {
-            const found = await callers(context.db).where('signIns.id', 'in', ids).execute();
-            return ids.map((id) => found.find((caller) => caller.signInId === id));
-        },
-        { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 }
-    );
-    return async (accessToken) => {
-        const signInId = signInIdIn(context, accessToken);
-        return signInId ? signIns.load(signInId) : undefined;
-    };
+    const { db } = context;
+    // Built once, because building it costs more than sending it.
+    const byIds = callers(db)
+        .where(sql<boolean>`sign_ins.id = any($1::uuid[])`)
+        .compile();
+    return batched(async (tokens: readonly string[]) => {
+        const idOf = new Map([...new Set(tokens)].map((token) => [token, signInIdIn(context, token)]));
+        const ids = [...idOf.values()].filter(Boolean);
+        const found = ids.length > 0 ? (await db.executeQuery<Caller>({ ...byIds, parameters: [ids] })).rows : [];
+        return tokens.map((token) => found.find((caller) => caller.signInId === idOf.get(token)));
+    });
 }
 
 /** Gives nothing rather than throwing, so that ending a sign-in is committed. */
