@@ -5,7 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { PGlite } from '@electric-sql/pglite';
 import { create, extract } from 'tar';
 import { databaseIn } from '../src/db/dataFolder';
-import { failure, type Server, useCli } from './support/cli';
+import { failure, POSIX, type Server, useCli } from './support/cli';
 import { anUpload } from './support/uploads';
 
 const SLOW_MS = 180_000;
@@ -56,7 +56,7 @@ beforeAll(async () => {
 }, SLOW_MS);
 
 test('a backup is private, replaces no file and leaves nothing half written', async () => {
-    for (const file of [whileServing, whenStopped]) expect(fs.statSync(file).mode & 0o777).toBe(0o600);
+    if (POSIX) for (const file of [whileServing, whenStopped]) expect(fs.statSync(file).mode & 0o777).toBe(0o600);
     expect(await cli.run(['backup', fileOf('notes')], settings)).toMatchObject(failure('already exists'));
     expect(await cli.run(['backup', join(cli.newPath(), 'club')], settings)).toMatchObject(failure('Could not write the backup'));
 
@@ -113,7 +113,7 @@ test(
         expect(await cli.run(['restore', whileServing], settings)).toMatchObject(failure('Stop it first'));
         expect(await sessionsOn(server)).toEqual([...stored].sort());
         await server.stop('SIGTERM');
-        expect(fs.readdirSync(settings.DATA_DIR)).toEqual(['postgres', 'revocations.log']);
+        if (POSIX) expect(fs.readdirSync(settings.DATA_DIR)).toEqual(['postgres', 'revocations.log']);
     },
     SLOW_MS
 );

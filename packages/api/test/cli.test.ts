@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { failure, useCli } from './support/cli';
+import { failure, POSIX, useCli } from './support/cli';
 import { TEST_DATABASE_URL } from './support/database';
 import { newEmail, PASSWORD } from './support/server';
 
@@ -39,6 +39,7 @@ test(
         expect(await second).toMatchObject(failure('in use by another server'));
         await server.signIn(email, 'a new one 9');
 
+        if (!POSIX) return;
         // The server has taken this request by the time it asks for the body.
         const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
         const underWay = request(`${server.url}/api/auth/signup`, { method: 'POST', headers });
@@ -77,7 +78,7 @@ test(
         await a.as(renewed).get('/api/profile').expect(200);
         await b.http.post('/api/auth/signout').send({ refreshToken: renewed.refreshToken }).expect(204);
         await a.as(renewed).get('/api/profile').expect(401);
-        for (const server of [a, b]) expect((await server.stop('SIGTERM')).exitCode).toBe(0);
+        if (POSIX) for (const server of [a, b]) expect((await server.stop('SIGTERM')).exitCode).toBe(0);
     },
     SLOW_MS
 );

@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
 import { loadConfig } from '../src/config/settings';
 import { startServer } from '../src/server';
+import { loopbackCertificate } from './support/certificate';
 import { newEmail, startTestServer, type TestServer } from './support/server';
 import { anUpload, eventsAt } from './support/uploads';
 
@@ -117,10 +117,11 @@ describe('encryption in transit', () => {
 
     test('the server takes a certificate', async () => {
         const [cert, key] = [join(dir, 'cert.pem'), join(dir, 'key.pem')];
-        const request = 'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-        execFileSync('openssl', [...request.split(' '), '-out', cert, '-keyout', key], { stdio: 'ignore' });
+        const pem = loopbackCertificate();
+        writeFileSync(cert, pem.cert);
+        writeFileSync(key, pem.key);
 
-        await withSettings({ TLS_CERT: cert, TLS_KEY: key }, (http) => http.get('/api/health').ca(readFileSync(cert)).expect(200));
+        await withSettings({ TLS_CERT: cert, TLS_KEY: key }, (http) => http.get('/api/health').ca(pem.cert).expect(200));
         expect(() => loadConfig({ TLS_CERT: cert })).toThrow('TLS_KEY');
         expect(() => loadConfig({ TLS_CERT: key, TLS_KEY: cert })).toThrow('PEM');
     });

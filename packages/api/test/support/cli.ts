@@ -10,6 +10,9 @@ import { root } from '../../../../scripts/support/run.mjs';
 import { createPostgresDatabase } from './database';
 import { newEmail, PASSWORD, profileFor } from './server';
 
+/** Windows has no file modes, and ends a process at once whatever the signal. */
+export const POSIX = process.platform !== 'win32';
+
 export type Settings = Record<string, string>;
 export type Server = Awaited<ReturnType<ReturnType<typeof useCli>['serve']>>;
 
