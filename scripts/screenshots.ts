@@ -1,44 +1,71 @@
-import { chromium } from '@playwright/test';
-import { button, connectSensor, endSession, openTab, signUp, swing } from '../e2e/support/fixtures';
+import { type Browser, chromium, type Page } from '@playwright/test';
+import { button, connectSensor, openTab, playerRows, sessionRows, signIn, text } from '../e2e/support/fixtures';
 import { startServer } from '../e2e/support/server';
+import { PASSWORD, seed } from './demo/seed';
 import { findChromium } from './support/chromium.mjs';
 
-const folder = process.argv[2] ?? 'docs/screenshots';
+const SETTLE_MS = 1200;
 
-async function walkThrough(page, colorScheme) {
-    const capture = (name) => page.screenshot({ path: `${folder}/${name}-${colorScheme}.png` });
-    const settleAndCapture = (name) => page.waitForTimeout(800).then(() => capture(name));
-
-    await signUp(page);
-    await button(page, 'Devices').click();
-    await connectSensor(page, 0, 'Bat');
-    await connectSensor(page, 1, 'Wrist');
-    await settleAndCapture('devices');
-    await button(page, 'Start session').click();
-    for (let count = 1; count <= 4; count++) await swing(page, count);
-    await capture('live');
-    await endSession(page);
-    await settleAndCapture('summary');
-    await page.goto('/');
-    await page.getByTestId('latest-session').waitFor();
-    await settleAndCapture('home');
-    await openTab(page, 'History');
-    await page.getByTestId('session-row').waitFor();
-    await settleAndCapture('history');
+async function capture(page: Page, name: string): Promise<void> {
+    await page.mouse.move(-1, -1);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: `docs/screenshots/${name}.png` });
 }
 
-async function main() {
+async function phoneOf(browser: Browser, baseURL: string, email: string, colorScheme: 'light' | 'dark'): Promise<Page> {
+    const page = await browser.newPage({ baseURL, colorScheme, viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5 });
+    await signIn(page, { email, password: PASSWORD });
+    return page;
+}
+
+async function asBowler(page: Page): Promise<void> {
+    await page.getByTestId('workload').waitFor();
+    await capture(page, 'home');
+    await openTab(page, 'Insights');
+    await capture(page, 'insights');
+    await openTab(page, 'Home');
+    await button(page, 'Devices').click();
+    await connectSensor(page, 1, 'Wrist');
+    await capture(page, 'devices');
+}
+
+async function asBatter(page: Page): Promise<void> {
+    await openTab(page, 'History');
+    await page.getByTestId('trend-chart').waitFor();
+    await capture(page, 'history');
+    await sessionRows(page).first().click();
+    await page.getByTestId('event-chart').waitFor();
+    await capture(page, 'summary');
+    await page.goto('/devices');
+    await connectSensor(page, 0, 'Bat');
+    await connectSensor(page, 1, 'Wrist');
+    await button(page, 'Start session').click();
+    await page.getByTestId('live-count').waitFor();
+    await button(page, 'More').click();
+    await text(page, 'Steady play').click();
+    await page.getByTestId('live-count').getByText('7').waitFor();
+    await capture(page, 'live');
+}
+
+async function asCoach(page: Page): Promise<void> {
+    await openTab(page, 'Players');
+    await playerRows(page).first().waitFor();
+    await capture(page, 'players');
+    await playerRows(page).filter({ hasText: 'Sample Bowler' }).last().click();
+    await sessionRows(page).first().waitFor();
+    await capture(page, 'player');
+}
+
+async function main(): Promise<void> {
     const [server, browser] = await Promise.all([startServer(), chromium.launch({ executablePath: findChromium() })]);
     try {
-        for (const colorScheme of ['light', 'dark']) {
-            await walkThrough(
-                await browser.newPage({ baseURL: server.url, viewport: { width: 390, height: 844 }, colorScheme }),
-                colorScheme
-            );
-        }
+        await seed(server.url);
+        await asBowler(await phoneOf(browser, server.url, 'bowler@example.com', 'light'));
+        await asBatter(await phoneOf(browser, server.url, 'batter@example.com', 'dark'));
+        await asCoach(await phoneOf(browser, server.url, 'coach@example.com', 'light'));
     } finally {
         await Promise.all([browser.close(), server.stop()]);
     }
 }
 
-main();
+void main();
