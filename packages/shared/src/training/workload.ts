@@ -52,20 +52,22 @@ export const isLongSpell = (spell: Spell): boolean => spell.deliveries > session
 
 export function assessWorkload({ sessions, usualWeeklyDeliveries, now, utcOffsetMin }: WorkloadInput): Workload {
     const today = dayNumber(now, utcOffsetMin);
-    const spells: Spell[] = [];
+    const timed: { startMs: number; spell: Spell }[] = [];
     let recordedDays = 0;
     for (const session of sessions) {
         const deliveries = session.eventCount + session.missedDeliveries;
         if (session.type !== 'bowling' || deliveries === 0) continue;
-        const day = dayNumber(Date.parse(session.startedAt), session.utcOffsetMin);
+        const startMs = Date.parse(session.startedAt);
+        const day = dayNumber(startMs, session.utcOffsetMin);
         // After a flight west a session can be dated tomorrow, and still counts. Anything later is a wrong clock.
         if (day > today + 1) continue;
         const daysAgo = Math.max(0, today - day);
         recordedDays = Math.max(recordedDays, Math.min(chronicDays, daysAgo + 1));
-        if (daysAgo < chronicDays)
-            spells.push({ sessionId: session.id, startedAt: session.startedAt, date: dateOfDay(day), daysAgo, deliveries });
+        if (daysAgo >= chronicDays) continue;
+        const spell = { sessionId: session.id, startedAt: session.startedAt, date: dateOfDay(day), daysAgo, deliveries };
+        timed.push({ startMs, spell });
     }
-    spells.sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+    const spells = timed.sort((a, b) => b.startMs - a.startMs).map(({ spell }) => spell);
 
     const week = spells.filter((spell) => spell.daysAgo < acuteDays);
     const acute = totalOf(week);
