@@ -1,16 +1,18 @@
 import { sql } from 'kysely';
+import { lockPlayer } from '../src/services/changeCounter.service';
 import { TEST_DATABASE_URL } from './support/database';
 import { useClub } from './support/club';
 
 const club = useClub();
+// The embedded database runs one transaction at a time.
+const onPostgres = TEST_DATABASE_URL ? test : test.skip;
 
 async function untilWaiting(requests: number): Promise<void> {
     const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
     while ((await waiting.execute(club.context.db)).rows.length < requests);
 }
 
-// The embedded database runs one transaction at a time.
-(TEST_DATABASE_URL ? test : test.skip)('a player deletes their account while their coach ends the link', async () => {
+onPostgres('a player deletes their account while their coach ends the link', async () => {
     const [player, coach] = [await club.join('player'), await club.join('coach')];
     const linkId = await club.link(coach, player);
 
@@ -24,4 +26,16 @@ async function untilWaiting(requests: number): Promise<void> {
         return [deletion, revoke];
     });
     expect(await Promise.all(replies)).toEqual([202, 200]);
+});
+
+onPostgres("a server that falls silent while holding a player's lock does not keep it", async () => {
+    const player = await club.join('player');
+    let stored = false;
+    const silent = club.context.db.transaction().execute(async (trx) => {
+        await lockPlayer(trx, player.id);
+        await player.record();
+        stored = true;
+    });
+    await expect(silent).rejects.toThrow();
+    expect(stored).toBe(true);
 });

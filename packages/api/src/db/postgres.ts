@@ -30,7 +30,13 @@ export async function openPostgres(url: string, log: Logger) {
     const types = new pg.TypeOverrides();
     types.setTypeParser(pg.types.builtins.INT8, Number);
 
-    const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+    const pool = new pg.Pool({
+        connectionString: url,
+        types,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        // A machine that loses power closes no connection, and the other servers would wait for its locks for hours.
+        onConnect: (client) => client.query("set idle_in_transaction_session_timeout = '15s'"),
+    });
     // A connection that drops emits an error, idle or not, and an unheard one would end the process.
     pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'database connection lost')));
     pool.on('error', () => undefined);
