@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -16,6 +17,7 @@ let settings: { DATA_DIR: string };
 let whileServing: string;
 let whenStopped: string;
 let email: string;
+let userId: string;
 const stored: string[] = [];
 
 async function sessionsOn(server: Server): Promise<string[]> {
@@ -42,7 +44,7 @@ beforeAll(async () => {
     [settings, whileServing, whenStopped] = [cli.onEmbedded(), cli.newPath(), cli.newPath()];
     const server = await cli.serve(settings);
     const player = await server.join('player');
-    email = player.email;
+    ({ email, userId } = player);
     const upload = async () => stored.push((await player.http.post('/api/sessions').send(anUpload()).expect(201)).body.id);
 
     await upload();
@@ -140,6 +142,18 @@ test(
         fs.rmSync(databaseIn(copy.DATA_DIR), { recursive: true });
         fs.renameSync(replaced, `${databaseIn(copy.DATA_DIR)}.incoming`);
         expect(await sessionsOn(await cli.serve(copy))).toEqual([...stored].sort());
+    },
+    SLOW_MS
+);
+
+test(
+    'a log named at one restore still holds at the next',
+    async () => {
+        const newMachine = cli.onEmbedded();
+        const entry = { id: randomUUID(), at: new Date().toISOString(), kind: 'session', userId, sessionId: stored[0] };
+        await cli.succeed(['restore', whenStopped, fileOf(JSON.stringify(entry))], newMachine);
+        await cli.succeed(['restore', whenStopped], newMachine);
+        expect(await sessionsOn(await cli.serve(newMachine))).toEqual(stored.slice(1).sort());
     },
     SLOW_MS
 );

@@ -1,7 +1,7 @@
 import type { Config } from '../config/settings';
 import { unpackArchive } from '../db/backupArchive';
 import { claimDataFolder, databaseIn, installDatabase, withScratchFolder } from '../db/dataFolder';
-import { type LogEntry, readRevocations, revocationLogIn } from '../db/revocationLog';
+import { adoptRevocations, type LogEntry, readRevocations, revocationLogIn } from '../db/revocationLog';
 import { codeOf, OperatorError } from '../errors';
 import { type Reapplied, reconcileRestored } from '../services/restore.service';
 import { withExistingDatabase } from './existingDatabase';
@@ -39,6 +39,7 @@ export async function restore(config: Config, file: string, otherLogs: string[])
                 ? error
                 : new OperatorError(`The database in ${file} does not open (${codeOf(error) ?? 'damaged'}).`);
         });
+        await adoptRevocations(config.dataDir, log);
         const replaced = await installDatabase(config.dataDir, databaseIn(dir));
 
         console.log(`Restored the backup of ${takenAt.toISOString()}.`);
@@ -50,5 +51,7 @@ export async function restore(config: Config, file: string, otherLogs: string[])
 export async function markRestored(config: Config, otherLogs: string[]): Promise<void> {
     await refuseRunningServer(config);
     const log = await readRevocations(config.dataDir, otherLogs);
-    report(config, log, await reconcile(config, log));
+    const reapplied = await reconcile(config, log);
+    await adoptRevocations(config.dataDir, log);
+    report(config, log, reapplied);
 }

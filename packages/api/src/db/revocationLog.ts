@@ -40,8 +40,11 @@ export async function createRevocationLog(dataDir: string): Promise<void> {
 }
 
 /** The line break comes first, so that an entry never joins a line which a crash cut short. */
-export const appendToLog = (dataDir: string, entry: LogEntry): Promise<void> =>
-    appendFile(revocationLogIn(dataDir), `\n${JSON.stringify(entry)}`, { mode: 0o600, flush: true });
+export const appendToLog = (dataDir: string, entries: LogEntry[]): Promise<void> =>
+    appendFile(revocationLogIn(dataDir), entries.map((entry) => `\n${JSON.stringify(entry)}`).join(''), {
+        mode: 0o600,
+        flush: true,
+    });
 
 /** Null for a line that was cut short: its request failed, so nobody was told that it had been done. */
 function parseLine(line: string): LogEntry | null {
@@ -72,4 +75,12 @@ export async function readRevocations(dataDir: string, otherLogs: string[]): Pro
     const entries: LogEntry[] = [];
     for (const path of paths) for await (const entry of readLog(path)) entries.push(entry);
     return entries;
+}
+
+/** Adds what this folder's log lacks, so that the next restore does not depend on the other logs being named again. */
+export async function adoptRevocations(dataDir: string, entries: LogEntry[]): Promise<void> {
+    await createRevocationLog(dataDir);
+    const missing = new Map(entries.map((entry) => [entry.id, entry]));
+    for (const entry of await readRevocations(dataDir, [])) missing.delete(entry.id);
+    await appendToLog(dataDir, [...missing.values()]);
 }

@@ -10,5 +10,5 @@ export async function logRevocation({ config, now }: Context, trx: Kysely<Tables
     if (config.database.kind === 'memory') return;
     const id = randomUUID();
     await trx.insertInto('appliedRevocations').values({ id }).execute();
-    await appendToLog(config.dataDir, { id, at: now().toISOString(), ...revocation });
+    await appendToLog(config.dataDir, [{ id, at: now().toISOString(), ...revocation }]);
 }
