@@ -3,7 +3,7 @@ import type { Kysely } from 'kysely';
 import type { Tables } from '../db/schema';
 import { randomCode } from './codes';
 
-export const newInviteCode = (): string => randomCode(LIMITS.inviteCodeLength);
+const newInviteCode = (): string => randomCode(LIMITS.inviteCodeLength);
 
 /** Gives a player a code that nobody holds. It looks first, because a refused write would abort the caller's transaction. */
 export async function renewInviteCode(db: Kysely<Tables>, userId: string): Promise<string> {

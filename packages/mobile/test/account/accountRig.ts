@@ -12,7 +12,7 @@ interface Reply {
     data?: unknown;
 }
 
-export const CREDENTIALS = { email: 'asha@example.com', password: 'cover drive 44' };
+export const CREDENTIALS = { email: 'batter@example.com', password: 'cover drive 44' };
 
 export const refusal = (code: ErrorCode): Reply => ({ status: ERROR_STATUS[code], data: { error: { code, message: code } } });
 
@@ -54,9 +54,9 @@ export class AccountRig {
     api!: UserApi;
     account = this.createService();
     profile: UserProfile = {
-        id: 'asha',
+        id: 'batter',
         role: 'player',
-        displayName: 'Asha',
+        displayName: 'Sample Batter',
         battingHand: 'right',
         bowlingArm: 'left',
         primarySkill: 'bowling',
@@ -99,7 +99,10 @@ export class AccountRig {
 
     issueTokens(): Reply {
         const n = ++this.generation;
-        return { status: 200, data: { userId: 'asha', role: 'player', accessToken: `access-${n}`, refreshToken: `refresh-${n}` } };
+        return {
+            status: 200,
+            data: { userId: 'batter', role: 'player', accessToken: `access-${n}`, refreshToken: `refresh-${n}` },
+        };
     }
 
     async relaunch(): Promise<void> {

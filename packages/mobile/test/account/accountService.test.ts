@@ -145,7 +145,7 @@ describe('deleting the account', () => {
         expect(rig.closes).toEqual([]);
         rig.offline = false;
         await rig.account.deleteAccount();
-        expect([rig.state, rig.closes]).toEqual([{ phase: 'signedOut', reason: 'deleted', deletedUserId: 'asha' }, ['nothing']]);
+        expect([rig.state, rig.closes]).toEqual([{ phase: 'signedOut', reason: 'deleted', deletedUserId: 'batter' }, ['nothing']]);
     });
 
     test('succeeds on the second try when the first reply was lost', async () => {
@@ -166,7 +166,7 @@ describe('opening the app', () => {
         await rig.relaunch();
         await rig.account.catchUp();
         await settle();
-        expect(rig.state).toEqual({ phase: 'signedOut', reason: 'deleted', deletedUserId: 'asha' });
+        expect(rig.state).toEqual({ phase: 'signedOut', reason: 'deleted', deletedUserId: 'batter' });
     });
 
     test('sends its profile again to a server that has lost it', async () => {

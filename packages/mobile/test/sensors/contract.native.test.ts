@@ -151,7 +151,7 @@ describe.each(RIGS)('sensors over %s', (_name, makeRig) => {
         const relaunched = await openHub(rig.transport, app.stored);
         await pass(1000);
         expect(relaunched.hub.sensors.get()).toMatchObject([{ status: 'connected', mount: 'forearm' }]);
-        await relaunched.hub.eraseAccount('asha');
+        await relaunched.hub.eraseAccount('batter');
         expect(app.stored.size).toBe(0);
     });
 

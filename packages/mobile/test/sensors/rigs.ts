@@ -80,7 +80,7 @@ export async function openHub(transport: SensorTransport, stored = new Map<strin
     hub.onPacket((id, packet) =>
         packets.push({ id, packet, status: hub.sensors.get().find((sensor) => sensor.id === id)?.status })
     );
-    await hub.switchAccount('asha');
+    await hub.switchAccount('batter');
 
     const first = () => hub.sensors.get()[0];
     const connectFirst = async () => {

@@ -69,6 +69,6 @@ it('replays a recording with its own values and spacing, then goes back to rest'
 });
 
 it.each(['not json', '{}', '[{"id":"a","mount":"knee"}]'])('starts with no sensors when storage holds %s', async (text) => {
-    const { hub } = await openHub(new MockTransport(clock), new Map([['sensors.asha', text]]));
+    const { hub } = await openHub(new MockTransport(clock), new Map([['sensors.batter', text]]));
     expect(hub.sensors.get()).toEqual([]);
 });

@@ -74,12 +74,12 @@ describe('a recording', () => {
             chunks: [chunk('bat', 0), chunk('bat', 1, 5), chunk('wrist', 0)],
         });
         await store.save(details.id, { progress, events: [{ ...event, peakSpeedKmh: 70 }], chunks: [chunk('wrist', 1, 9)] });
-        await store.changePlayer(details.id, 'p', 'Ben');
+        await store.changePlayer(details.id, 'p', 'Sample Bowler');
 
         const relaunched = launch(file);
         expect(await relaunched.store.findInterrupted('b')).toBeNull();
         expect(await relaunched.store.findInterrupted('a')).toEqual({
-            details: { ...details, playerId: 'p', playerName: 'Ben' },
+            details: { ...details, playerId: 'p', playerName: 'Sample Bowler' },
             progress,
             events: [{ ...event, peakSpeedKmh: 70 }],
             lastChunks: [

@@ -40,20 +40,20 @@ test('a mounted list follows writes and changes of account', async () => {
             <Labels />
         </Provider>
     );
-    await open('asha');
+    await open('batter');
     await screen.findByText('none');
 
-    const details = detailsFor('asha');
+    const details = detailsFor('batter');
     await recordingStore.begin(details, progress);
     await act(() => recordingStore.complete(details.id, 1000));
     await screen.findByText('Nets');
     expect(store.getState().sync).toMatchObject({ online: false, pending: 1 });
 
-    await open('ben');
+    await open('bowler');
     await screen.findByText('none');
-    await open('asha');
+    await open('batter');
     await screen.findByText('Nets');
     await act(() => sync.deleteSession(details.id));
     await screen.findByText('none');
-    await act(() => sync.close('asha', 'nothing'));
+    await act(() => sync.close('batter', 'nothing'));
 });

@@ -31,7 +31,7 @@ export const detailsFor = (ownerId: string, overrides: Partial<RecordingDetails>
     id: randomUUID(),
     ownerId,
     playerId: ownerId,
-    playerName: 'Asha',
+    playerName: 'Sample Batter',
     type: 'batting',
     label: 'Nets',
     startedAt: new Date(Date.now() - 3 * 60 * 60 * 1000).toISOString(),

@@ -9,14 +9,14 @@ import { type Network, noReply, OFFLINE, Phone, signUp, until, type User } from 
 import { startTestServer, type TestServer } from '../../../api/test/support/server';
 
 let server: TestServer;
-let asha: User;
+let batter: User;
 let phone: Phone;
 
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
-    asha = await signUp(server.url, 'player', 'Asha');
-    phone = await new Phone().signIn(asha);
+    batter = await signUp(server.url, 'player', 'Sample Batter');
+    phone = await new Phone().signIn(batter);
     await phone.settle();
 });
 afterEach(async () => {
@@ -56,7 +56,7 @@ describe('uploading', () => {
         phone.network = (_, deliver) => deliver();
         phone.sync.setOnline(true);
         await until(async () => (await phone.list())[0].syncState === 'synced');
-        expect(await idsOnServer(asha)).toEqual([id]);
+        expect(await idsOnServer(batter)).toEqual([id]);
     });
 
     test('lost replies and a restart leave one of everything', async () => {
@@ -69,14 +69,14 @@ describe('uploading', () => {
         await phone.sync.addNote(id, 'Head still');
         await phone.sync.retry();
         await phone.sync.retry();
-        await phone.signIn(asha);
+        await phone.signIn(batter);
         await phone.settle();
 
         expect(await phone.list()).toMatchObject([{ id, syncState: 'synced' }]);
-        expect((await asha.api.sessions.get(id)).events).toMatchObject(events);
-        expect(await asha.api.notes.list(id)).toHaveLength(1);
+        expect((await batter.api.sessions.get(id)).events).toMatchObject(events);
+        expect(await batter.api.notes.list(id)).toHaveLength(1);
         for (const { sensorId, seq, bytes } of chunks) {
-            const { data } = await asha.send<Buffer>({
+            const { data } = await batter.send<Buffer>({
                 url: `/sessions/${id}/chunks/${sensorId}/${seq}`,
                 responseType: 'arraybuffer',
             });
@@ -89,7 +89,7 @@ describe('uploading', () => {
             deliver().then((reply) => (route === 'POST /sessions' ? Promise.reject(noReply()) : reply));
         const { id, events } = await phone.record();
         await phone.sync.refresh();
-        const other = await new Phone().signIn(asha);
+        const other = await new Phone().signIn(batter);
         await other.settle();
         await other.openSession(id);
         await other.sync.editSession(id, { eventStatus: { [events[2].id]: 'setAside' } });
@@ -115,9 +115,9 @@ describe('uploading', () => {
         expect(phone.sync.status.get().failure?.message).toContain('Not today.');
 
         await phone.settle();
-        expect(await idsOnServer(asha)).toEqual([good.id]);
+        expect(await idsOnServer(batter)).toEqual([good.id]);
         await phone.sync.retry();
-        expect(await idsOnServer(asha)).toHaveLength(2);
+        expect(await idsOnServer(batter)).toHaveLength(2);
     });
 
     test('a session that makes the server fail does not hold up the next', async () => {
@@ -127,7 +127,7 @@ describe('uploading', () => {
         phone.network = (_, deliver, { data }) =>
             data?.id === bad.id ? Promise.reject(new ApiError('internal', 'Oops', { status: 500 })) : deliver();
         await phone.sync.refresh();
-        expect(await idsOnServer(asha)).toEqual([good.id]);
+        expect(await idsOnServer(batter)).toEqual([good.id]);
         expect((await phone.detail(bad.id))?.session.syncState).toBe('local');
     });
 
@@ -165,7 +165,7 @@ describe('a second phone', () => {
     test('pages through the summaries, and fetches events only on opening', async () => {
         for (let count = 0; count < 55; count++) await phone.record({}, []);
         await phone.settle();
-        const other = await new Phone().signIn(asha);
+        const other = await new Phone().signIn(batter);
         await other.settle();
         const sessions = await other.list();
         expect(sessions).toHaveLength(55);
@@ -178,23 +178,23 @@ describe('a second phone', () => {
         await phone.settle();
         phone.network = refusing(/^PATCH/, noReply());
         await phone.sync.editSession(id, { label: 'Match day' });
-        await asha.api.sessions.edit(id, { label: 'Elsewhere', missedDeliveries: 6 });
+        await batter.api.sessions.edit(id, { label: 'Elsewhere', missedDeliveries: 6 });
         await phone.sync.refresh();
         expect(await phone.list()).toMatchObject([{ label: 'Match day', missedDeliveries: 6 }]);
         await phone.settle();
-        expect(await asha.api.sessions.get(id)).toMatchObject({ label: 'Match day', missedDeliveries: 6 });
+        expect(await batter.api.sessions.get(id)).toMatchObject({ label: 'Match day', missedDeliveries: 6 });
     });
 
     test('says whether it has listed the sessions yet, also after a restart offline', async () => {
         const other = new Phone();
         other.network = OFFLINE;
-        await other.signIn(asha);
+        await other.signIn(batter);
         expect(other.sync.status.get().firstPull).toBe('waiting');
         await other.sync.refresh();
         expect(other.sync.status.get().firstPull).toBe('failed');
         await other.settle();
         other.network = OFFLINE;
-        await other.signIn(asha);
+        await other.signIn(batter);
         await other.sync.refresh();
         expect(other.sync.status.get().firstPull).toBe('done');
     });
@@ -206,7 +206,7 @@ describe('a second phone', () => {
             deliver().then((reply) => (route.startsWith('PATCH') ? Promise.reject(noReply()) : reply));
         await phone.sync.editSession(id, { eventStatus: { [events[0].id]: 'setAside' } });
         await phone.sync.refresh();
-        await asha.api.sessions.edit(id, { eventStatus: { [events[0].id]: 'counted' } });
+        await batter.api.sessions.edit(id, { eventStatus: { [events[0].id]: 'counted' } });
         await phone.openSession(id);
         await phone.settle();
         expect(await phone.openSession(id)).toMatchObject({ session: { eventCount: 3 }, events: [{ status: 'counted' }, {}, {}] });
@@ -217,22 +217,22 @@ describe('deleting', () => {
     test('reaches a phone that uploaded the session and has never listed', async () => {
         const fresh = new Phone();
         fresh.network = refusing(/^GET/, noReply());
-        await fresh.signIn(asha);
+        await fresh.signIn(batter);
         const { id } = await fresh.record();
         await until(async () => (await fresh.list())[0].syncState === 'synced');
-        await asha.api.sessions.remove(id);
+        await batter.api.sessions.remove(id);
         await fresh.settle();
         expect(await fresh.list()).toEqual([]);
         expect(fresh.routes.filter((route) => route === 'POST /sessions')).toHaveLength(1);
     });
 
     test('offline takes the session out of the workload on every phone and in the roster, with no toast', async () => {
-        const coach = await signUp(server.url, 'coach', 'Carol');
-        await coach.api.links.create(asha.profile.inviteCode ?? '');
+        const coach = await signUp(server.url, 'coach', 'Sample Coach');
+        await coach.api.links.create(batter.profile.inviteCode ?? '');
         phone.network = (_, deliver) => deliver().then(() => Promise.reject(noReply()));
         const { id } = await phone.record({ type: 'bowling' });
         await phone.sync.refresh();
-        const other = await new Phone().signIn(asha);
+        const other = await new Phone().signIn(batter);
         await other.settle();
         const weekOn = async (device: Phone) =>
             assessWorkload({ sessions: await device.list(), usualWeeklyDeliveries: null, now: Date.now(), utcOffsetMin: 0 }).acute;
@@ -256,7 +256,7 @@ describe('deleting', () => {
         phone.network = (route, deliver) => deliver().then(() => Promise.reject(noReply()));
         const { id } = await phone.record();
         await phone.sync.refresh();
-        const other = await new Phone().signIn(asha);
+        const other = await new Phone().signIn(batter);
         await other.settle();
         other.network = OFFLINE;
         await other.sync.deleteSession(id);
@@ -264,7 +264,7 @@ describe('deleting', () => {
 
         phone.network = refusing(/^GET/, noReply());
         await phone.sync.refresh();
-        expect([await phone.list(), await other.list(), await idsOnServer(asha)]).toEqual([[], [], []]);
+        expect([await phone.list(), await other.list(), await idsOnServer(batter)]).toEqual([[], [], []]);
         expect(phone.sync.status.get().failure).toBeNull();
     });
 
@@ -278,7 +278,7 @@ describe('deleting', () => {
         await phone.sync.refresh();
         expect(await phone.list()).toEqual([]);
         await phone.settle();
-        expect([await phone.list(), await idsOnServer(asha)]).toEqual([[], []]);
+        expect([await phone.list(), await idsOnServer(batter)]).toEqual([[], []]);
     });
 
     test('takes the insights built on the session', async () => {
@@ -297,24 +297,24 @@ describe('signing out', () => {
         await phone.record();
         await phone.settle();
         const gate = holdReply(phone, 'GET /sessions');
-        await asha.api.sessions.edit((await phone.list())[0].id, { label: 'Late' });
+        await batter.api.sessions.edit((await phone.list())[0].id, { label: 'Late' });
         void phone.sync.refresh();
         await until(() => gate.arrived);
         phone.network = OFFLINE;
         const { id } = await phone.record();
-        expect(await phone.sync.countUnsynced(asha.profile.id)).toBe(1);
-        await phone.sync.close(asha.profile.id, 'unsynced');
+        expect(await phone.sync.countUnsynced(batter.profile.id)).toBe(1);
+        await phone.sync.close(batter.profile.id, 'unsynced');
 
-        const ben = await signUp(server.url, 'player', 'Ben');
-        await phone.signIn(ben);
+        const bowler = await signUp(server.url, 'player', 'Sample Bowler');
+        await phone.signIn(bowler);
         gate.release();
         await phone.settle();
-        expect([await phone.list(), await idsOnServer(ben)]).toEqual([[], []]);
+        expect([await phone.list(), await idsOnServer(bowler)]).toEqual([[], []]);
         expect(phone.file.prepare('SELECT id FROM sessions').pluck().all()).toEqual([id]);
 
-        await phone.signIn(asha);
+        await phone.signIn(batter);
         await phone.settle();
-        expect(await idsOnServer(asha)).toContain(id);
+        expect(await idsOnServer(batter)).toContain(id);
         expect(await phone.list()).toHaveLength(2);
     });
 });
@@ -324,9 +324,9 @@ describe('a coach', () => {
     const people = (of: Phone) => of.database.read((sql) => findPeople(sql, of.ownerId));
 
     beforeEach(async () => {
-        coach = await new Phone().signIn(await signUp(server.url, 'coach', 'Carol'));
+        coach = await new Phone().signIn(await signUp(server.url, 'coach', 'Sample Coach'));
         await coach.settle();
-        expect(await coach.sync.linkPlayer(asha.profile.inviteCode ?? '')).toEqual({ alreadyLinked: false });
+        expect(await coach.sync.linkPlayer(batter.profile.inviteCode ?? '')).toEqual({ alreadyLinked: false });
     });
     afterEach(() => expect(coach.errors).toEqual([]));
 
@@ -334,19 +334,22 @@ describe('a coach', () => {
         const { id } = await phone.record();
         await phone.settle();
         await coach.settle();
-        expect(await coach.list({ playerId: asha.profile.id })).toMatchObject([{ id, playerName: 'Asha' }]);
+        expect(await coach.list({ playerId: batter.profile.id })).toMatchObject([{ id, playerName: 'Sample Batter' }]);
         await expect(coach.sync.deleteSession(id)).rejects.toThrow('Only the player');
         await coach.sync.addNote(id, 'High elbow');
         await coach.settle();
 
         await phone.settle();
         await phone.sync.markNotesRead(id);
-        expect(await phone.openSession(id)).toMatchObject({ session: { hasUnreadNote: true }, notes: [{ displayName: 'Carol' }] });
+        expect(await phone.openSession(id)).toMatchObject({
+            session: { hasUnreadNote: true },
+            notes: [{ displayName: 'Sample Coach' }],
+        });
         await phone.sync.markNotesRead(id);
         expect(await phone.list()).toMatchObject([{ hasUnreadNote: false }]);
 
         await phone.settle();
-        const other = await new Phone().signIn(asha);
+        const other = await new Phone().signIn(batter);
         await other.settle();
         expect(await other.list()).toMatchObject([{ hasUnreadNote: false }]);
         await coach.sync.addNote(id, 'And a straight bat');
@@ -368,19 +371,19 @@ describe('a coach', () => {
 
     test('delivers the rest of the chunks when the link ends with a note queued', async () => {
         coach.sync.setRecording(true);
-        const { id } = await coach.record({ playerId: asha.profile.id });
+        const { id } = await coach.record({ playerId: batter.profile.id });
         await coach.sync.refresh();
-        await asha.api.links.revoke((await asha.api.links.list())[0].id);
+        await batter.api.links.revoke((await batter.api.links.list())[0].id);
         await coach.sync.addNote(id, 'Too late');
         await coach.sync.refresh();
         coach.sync.setRecording(false);
         await until(() => coach.sync.refresh().then(async () => (await coach.list()).length === 0));
-        await asha.send({ url: `/sessions/${id}/chunks/wrist/0`, responseType: 'arraybuffer' });
+        await batter.send({ url: `/sessions/${id}/chunks/wrist/0`, responseType: 'arraybuffer' });
     });
 
     test("counts a spell recorded with no signal in the player's load", async () => {
         coach.network = OFFLINE;
-        await coach.record({ playerId: asha.profile.id, type: 'bowling' });
+        await coach.record({ playerId: batter.profile.id, type: 'bowling' });
         const roster = () => coach.database.read((sql) => findRoster(sql, coach.ownerId, { now: Date.now(), utcOffsetMin: 0 }));
         expect(await roster()).toMatchObject([{ deliveriesLast7Days: 3, lastSessionType: 'bowling' }]);
         await coach.settle();
@@ -395,34 +398,36 @@ describe('a coach', () => {
         coach.network = OFFLINE;
         const roster = () => coach.database.read((sql) => findRoster(sql, coach.ownerId, { now: Date.now(), utcOffsetMin: 0 }));
         const startedAt = daysAgo(40);
-        await coach.record({ playerId: asha.profile.id, startedAt });
+        await coach.record({ playerId: batter.profile.id, startedAt });
         expect(await roster()).toMatchObject([{ atRisk: false, lastSessionAt: startedAt, lastSessionType: 'batting' }]);
-        await coach.record({ playerId: asha.profile.id, type: 'bowling' });
+        await coach.record({ playerId: batter.profile.id, type: 'bowling' });
         expect(await roster()).toMatchObject([{ atRisk: true, deliveriesLast7Days: 3 }]);
     });
 
     test.each(['made', 'ended'])('keeps a link %s while an older roster was on its way', async (change) => {
-        const ben = await signUp(server.url, 'player', 'Ben');
+        const bowler = await signUp(server.url, 'player', 'Sample Bowler');
         const gate = holdReply(coach, 'GET /players');
         const pulling = coach.sync.refresh();
         await until(() => gate.arrived);
-        if (change === 'made') await coach.sync.linkPlayer(ben.profile.inviteCode!);
+        if (change === 'made') await coach.sync.linkPlayer(bowler.profile.inviteCode!);
         else await coach.sync.revokeLink((await people(coach)).links[0].id);
 
         coach.network = OFFLINE;
         gate.release();
         await pulling;
-        expect((await people(coach)).roster.map((player) => player.displayName)).toEqual(change === 'made' ? ['Asha', 'Ben'] : []);
+        expect((await people(coach)).roster.map((player) => player.displayName)).toEqual(
+            change === 'made' ? ['Sample Batter', 'Sample Bowler'] : []
+        );
     });
 
     test('keeps only an undelivered recording once the link ends', async () => {
-        const forAsha = { playerId: asha.profile.id };
-        const delivered = await coach.record(forAsha);
+        const forBatter = { playerId: batter.profile.id };
+        const delivered = await coach.record(forBatter);
         await coach.settle();
         coach.network = OFFLINE;
-        const late = await coach.record(forAsha);
+        const late = await coach.record(forBatter);
         await phone.settle();
-        expect(await phone.list()).toMatchObject([{ id: delivered.id, recordedByName: 'Carol' }]);
+        expect(await phone.list()).toMatchObject([{ id: delivered.id, recordedByName: 'Sample Coach' }]);
         await phone.sync.revokeLink((await people(phone)).links[0].id);
 
         await coach.settle();

@@ -1,7 +1,7 @@
 export * from './account';
 export * from './corrections';
 export * from './errors';
-export { itemsOf, textUpTo, UUID } from './fields';
+export { itemsOf, UUID } from './fields';
 export * from './health';
 export * from './insights';
 export * from './links';

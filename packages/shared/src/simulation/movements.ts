@@ -27,7 +27,7 @@ const stepsOver = (ms: number, at: (share: number, index: number) => number, bou
 };
 
 /** A smooth turn that starts and ends at rest. */
-export const gentleTurn = (peakDps: number, ms: number): Step[] => stepsOver(ms, (share) => peakDps * Math.sin(Math.PI * share));
+const gentleTurn = (peakDps: number, ms: number): Step[] => stepsOver(ms, (share) => peakDps * Math.sin(Math.PI * share));
 
 export function swingSteps({ peakDps, durationMs }: Swing): Step[] {
     if (peakDps <= START_THRESHOLD_DPS) return gentleTurn(peakDps, durationMs);

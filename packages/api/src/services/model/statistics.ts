@@ -1,6 +1,6 @@
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-export const mean = (values: number[]): number => sum(values) / values.length;
+const mean = (values: number[]): number => sum(values) / values.length;
 
 export function median(values: number[]): number {
     const sorted = values.toSorted((a, b) => a - b);

@@ -3,7 +3,7 @@ import { createSend } from '../api/http';
 import { serverUrl } from '../api/serverUrl';
 import { systemClock } from '../clock';
 import { crashReporter } from '../crash/instance';
-import { accountData } from '../sync/instance';
+import { sync } from '../sync/instance';
 import { AccountService } from './accountService';
 import { secretStore } from './secretStore';
 
@@ -11,7 +11,7 @@ export const account = new AccountService({
     send: createSend(serverUrl),
     secrets: secretStore,
     cache: AsyncStorage,
-    data: accountData,
+    data: sync,
     clock: systemClock,
     onError: (error) => crashReporter.record('account', error),
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { database } from '../../db/instance';
-import type { AccountData } from '../account/accountData';
 import { systemClock } from '../clock';
 import { crashReporter } from '../crash/instance';
 import { SyncService } from './syncService';
@@ -12,5 +11,3 @@ export const sync = new SyncService({
     random: Math.random,
     onError: (error) => crashReporter.record('sync', error),
 });
-
-export const accountData: AccountData = sync;

@@ -5,7 +5,7 @@ import { findRoster } from '../../db/roster';
 import { sync } from '../../services/sync/instance';
 import { asQueryResult, localData } from '../localData';
 
-export const linkQueries = localData.injectEndpoints({
+const linkQueries = localData.injectEndpoints({
     endpoints: (build) => ({
         links: build.query<NamedLink[], void>({
             queryFn: () => asQueryResult(sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).links)),

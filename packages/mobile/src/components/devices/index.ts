@@ -1,2 +1,0 @@
-export { SensorPill } from './SensorPill';
-export { SimulatorPanel } from './SimulatorPanel';
