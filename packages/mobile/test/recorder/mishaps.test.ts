@@ -76,6 +76,11 @@ const MID_SWING: typeof MISHAPS = {
     async dropLesserSensor(rig, wearable, between) {
         if (wearable.mount !== 'bat') await silence(rig, wearable, between(10, 4000));
     },
+    async reconnectWithBacklog(rig, wearable, between) {
+        if (wearable.mount === 'bat') return;
+        await silence(rig, wearable, between(0, 200));
+        await rig.bunch([wearable], between(2000, 8000));
+    },
     async killOnceCounted(rig, _wearable, between) {
         const { eventCount } = rig.live.totals;
         for (let ms = 0; ms < 1000 && rig.live.totals.eventCount === eventCount; ms += 10) await rig.run(10);

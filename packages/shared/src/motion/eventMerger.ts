@@ -3,6 +3,8 @@ import { EVENT_GAP_MS } from './thresholds';
 import type { DetectedEvent, Sighting, SightingListener } from './types';
 
 const SAME_SWING_MS = 300;
+/** More events than the longest backlog of packets can hold. */
+const REMEMBERED_EVENTS = 32;
 const MOUNT_PREFERENCE: Record<SessionType, Mount[]> = {
     batting: ['bat', 'wrist', 'forearm'],
     bowling: ['wrist', 'forearm', 'bat'],
@@ -31,8 +33,8 @@ function anchorOf({ sightings }: OpenEvent): Sighting {
 /** Makes one event of each swing, however many sensors saw it, and keeps the gap between events. */
 export class EventMerger implements SightingListener {
     private open: OpenEvent[] = [];
+    private readonly settled: OpenEvent[] = [];
     private nextKey = 0;
-    private lastCounted: Sighting | null = null;
 
     constructor(
         private readonly type: SessionType,
@@ -44,8 +46,7 @@ export class EventMerger implements SightingListener {
     }
 
     add(sighting: Sighting): void {
-        // A packet that comes very late must not count a swing again.
-        if (this.lastCounted && separation(this.lastCounted, sighting) < EVENT_GAP_MS) return;
+        if (this.settled.some((event) => this.repeats(sighting, event))) return;
 
         const related = this.open.filter((event) => this.belongs(sighting, event));
         const event = related.find(({ reported }) => reported) ?? related[0] ?? this.begin();
@@ -71,7 +72,7 @@ export class EventMerger implements SightingListener {
     settle(time: number): void {
         while (this.open.length && time >= endOf(anchorOf(this.open[0])) + EVENT_GAP_MS) {
             const [event] = this.open.splice(0, 1);
-            if (event.sightings.some(isCounted)) this.lastCounted = anchorOf(event);
+            if (this.settled.push(event) > REMEMBERED_EVENTS) this.settled.shift();
             this.onEvent(this.figuresOf(event), true);
         }
     }
@@ -87,6 +88,11 @@ export class EventMerger implements SightingListener {
         const event = { key: this.nextKey++, sightings: [], reported: null };
         this.open.push(event);
         return event;
+    }
+
+    /** A sensor that catches up late reports swings that are already final. Only counting one that was not is news. */
+    private repeats(sighting: Sighting, settled: OpenEvent): boolean {
+        return (!isCounted(sighting) || settled.sightings.some(isCounted)) && this.belongs(sighting, settled);
     }
 
     private belongs(sighting: Sighting, event: OpenEvent): boolean {

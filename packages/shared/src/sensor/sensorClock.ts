@@ -78,19 +78,24 @@ export class SensorClock {
         const step = stepBetween(last, jump);
         const byCounter = this.time + step;
         if (jump.arrivedAt === null) return step > 0 && step < LIMITS.sessionMs ? byCounter : this.time + UNTIMED_RESTART_MS;
-        const keptCounting = step > 0 && (step <= MAX_GAP_MS || Math.abs(byCounter - jump.arrivedAt) <= MAX_DISAGREEMENT_MS);
+        // A reconnect may open with the last seconds of the silence, unless the counter is young enough to have restarted in it.
+        const mostLateMs = last.sample.t > waitBetween(last, jump) ? REPLAY_MS + MAX_DISAGREEMENT_MS : MAX_DISAGREEMENT_MS;
+        const lateMs = jump.arrivedAt - byCounter;
+        const keptCounting = step > 0 && (step <= MAX_GAP_MS || (lateMs >= -MAX_DISAGREEMENT_MS && lateMs <= mostLateMs));
         return keptCounting ? byCounter : jump.arrivedAt;
     }
 
     /** The quickest packet of each window shows the clocks' true offset, which is then paid off a millisecond at a time. */
     private driftCorrection({ sample, arrivedAt }: Received, step: number): number {
         if (arrivedAt === null) return 0;
-        this.leastDelay = Math.min(this.leastDelay, arrivedAt - this.time - step);
         if (arrivedAt - this.windowStart >= DRIFT_WINDOW_MS) {
-            this.owedMs = Math.abs(this.leastDelay) > DRIFT_TOLERANCE_MS ? Math.round(this.leastDelay) : 0;
+            // The packet that closes a window belongs to the next, since after a silence it may be the head of a backlog.
+            const drifted = this.leastDelay !== Infinity && Math.abs(this.leastDelay) > DRIFT_TOLERANCE_MS;
+            this.owedMs = drifted ? Math.round(this.leastDelay) : 0;
             this.windowStart = arrivedAt;
             this.leastDelay = Infinity;
         }
+        this.leastDelay = Math.min(this.leastDelay, arrivedAt - this.time - step);
         if (this.time - arrivedAt > MAX_LEAD_MS && angularSpeedDps(sample) < CALM_DPS) {
             // It was anchored on the head of a backlog. Let real time catch up, between movements.
             this.owedMs = 0;

@@ -127,6 +127,14 @@ describe('several sensors', () => {
         );
     });
 
+    test('a sensor that catches up late adds nothing to the events that are already final', () => {
+        const readings = simulate([1500, CLEAN_SWING, 1500, { peakDps: 480, durationMs: 400 }, 1500, CLEAN_SWING, 1500]);
+        const rig = new Rig('batting', ['bat', 'wrist']);
+        rig.send(readings.slice(0, 1)).send(readings, { sensor: 'bat' });
+        rig.send(readings.slice(1), { counter: 10, at: readings.length * 10, spacing: 0 });
+        expect(statuses(rig.finish())).toEqual(['counted', 'soft', 'counted']);
+    });
+
     test('a swing counts if any sensor counts it', () => {
         const events = together('batting', { bat: rest(10), forearm: steady(1200, 100) });
         expect(statuses(events)).toEqual(['counted']);

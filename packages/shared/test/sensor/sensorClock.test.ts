@@ -46,6 +46,17 @@ test('packets from before a long silence, repeated after it, add nothing', () =>
     expect(rig.send(before, { counter: 0, at: 60_500, spacing: 0 }).finish()).toHaveLength(1);
 });
 
+test('the last few seconds of a silence, sent on reconnecting, keep their own time', () => {
+    const missed = [...rest(1000), ...swing, ...rest(1840)];
+    const rig = new Rig().send(rest(1000), { counter: 600_000 });
+    expect(rig.send(missed, { counter: 606_000, at: 9000, spacing: 0 }).finish()).toMatchObject([{ t: 7000 }]);
+});
+
+test('a young counter that restarts is not taken for a backlog', () => {
+    const rig = new Rig().send(rest(1000), { counter: 1000 });
+    expect(rig.send(swing, { counter: 3000, at: 8000 }).finish()).toMatchObject([{ t: 8000 }]);
+});
+
 test('a stream that opens with a backlog does not stay ahead of real time', () => {
     const rig = new Rig().send(rest(3000), { spacing: 0 }).send(rest(2000), { counter: 3000, at: 0 });
     expect(rig.samples.at(-1)?.t).toBeLessThan(2000 + 320);
