@@ -47,6 +47,19 @@ describe.each(['android', 'ios'] as const)('Bluetooth on %s', (os) => {
         expect(statuses).not.toContain('lost');
     });
 
+    it('reconnects a sensor while two others, tried before it, stay switched off', async () => {
+        const { hub, native, setPowered, connectFirst } = await open();
+        await connectFirst();
+        for (const { id } of native.peripherals) hub.connect(id);
+        await pass(1000);
+        setPowered(false);
+        await pass(4000);
+        for (const peripheral of native.peripherals.slice(0, 2)) peripheral.silentUntil = Infinity;
+        setPowered(true);
+        await pass(4500);
+        expect([hub.sensors.get().map(({ status }) => status), native.misuses]).toEqual([['lost', 'lost', 'connected'], []]);
+    });
+
     it('connects a sensor that has no battery or firmware service', async () => {
         const { peripheral, first, connectFirst } = await open();
         peripheral.hasOptionalServices = false;

@@ -66,6 +66,8 @@ export class FakeBleModule {
 
     private powered = true;
     private scanStarts: number[] = [];
+    /** Android tries one device at a time, while the timeouts of those that wait are already running. */
+    private readonly attempting = new Set<Peripheral>();
 
     constructor(private readonly os: Os) {
         setInterval(() => this.advertise(), 100);
@@ -145,15 +147,17 @@ export class FakeBleModule {
             throw failure(CODES.busy);
         }
         peripheral.attempts++;
+        this.attempting.add(peripheral);
         let poll: ReturnType<typeof setInterval> | undefined;
         const deadline = Date.now() + (options?.timeout ?? Infinity);
         try {
             await new Promise<void>((resolve, reject) => {
                 peripheral.abortAttempt = reject;
                 poll = setInterval(() => {
-                    if (peripheral.gattFailures-- > 0) reject(failure(CODES.dropped, 133));
+                    if (Date.now() >= deadline) reject(failure(this.os === 'ios' ? CODES.timedOut : CODES.cancelled));
+                    else if (this.os === 'android' && [...this.attempting][0] !== peripheral) return;
+                    else if (peripheral.gattFailures-- > 0) reject(failure(CODES.dropped, 133));
                     else if (peripheral.audible) resolve();
-                    else if (Date.now() >= deadline) reject(failure(this.os === 'ios' ? CODES.timedOut : CODES.cancelled));
                 }, 100);
             });
         } catch (error) {
@@ -161,6 +165,7 @@ export class FakeBleModule {
             throw error;
         } finally {
             clearInterval(poll);
+            this.attempting.delete(peripheral);
             peripheral.abortAttempt = null;
         }
         peripheral.connected = true;

@@ -2,6 +2,7 @@ import { MOTION_CHARACTERISTIC_UUID, SENSOR_SERVICE_UUID } from '@cricket/shared
 import { toByteArray } from 'base64-js';
 import { ConnectionPriority, fullUUID, type BleManager, type Subscription } from 'react-native-ble-plx';
 import { NO_READINGS, type Connection, type ConnectionListener, type Readings } from '../transport';
+import type { AttemptQueue } from './attemptQueue';
 
 // Left alone, iOS waits for ever and Android for 30 s. This is under the period of retries.
 const CONNECT_TIMEOUT_MS = 4500;
@@ -34,6 +35,7 @@ export class BleConnection implements Connection {
         private readonly manager: BleManager,
         private readonly id: string,
         private readonly listener: ConnectionListener,
+        private readonly attempts: AttemptQueue | null,
         previousReleased: Promise<unknown>
     ) {
         this.released = previousReleased;
@@ -57,7 +59,7 @@ export class BleConnection implements Connection {
         const { manager, id } = this;
         if (this.closed) return;
         this.connecting = manager.connectToDevice(id, { timeout: CONNECT_TIMEOUT_MS });
-        await this.connecting;
+        await this.connecting.finally(this.attempts?.join(() => this.fail()));
         if (this.closed) return;
 
         // Only now, since failed attempts and the previous link's cancel raise the same event.

@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
 import type { Clock } from '../../clock';
 import { ObservableValue, type Unsubscribe } from '../../observable';
 import type { Advertisement, Connection, ConnectionListener, RadioState, SensorTransport } from '../transport';
+import { AttemptQueue } from './attemptQueue';
 import { BleConnection } from './bleConnection';
 import { BleScanner } from './bleScanner';
 import { hasBluetoothPermission } from './permissions';
@@ -21,13 +23,16 @@ export class BleTransport implements SensorTransport {
 
     private native: { manager: BleManager; scanner: BleScanner } | null = null;
     private readonly connections = new Map<string, BleConnection>();
+    private readonly attempts: AttemptQueue | null;
     private adapter: RadioState = 'unknown';
     private permitted = false;
     private locationOff = false;
     private onFound: ((advertisement: Advertisement) => void) | null = null;
     private scanning = false;
 
-    constructor(private readonly clock: Clock) {}
+    constructor(private readonly clock: Clock) {
+        this.attempts = Platform.OS === 'android' ? new AttemptQueue(clock) : null;
+    }
 
     async checkRadio({ ask }: { ask: boolean }): Promise<void> {
         this.permitted = await hasBluetoothPermission(ask).catch(() => false);
@@ -54,7 +59,8 @@ export class BleTransport implements SensorTransport {
     connect(id: string, listener: ConnectionListener): Connection {
         const previous = this.connections.get(id);
         previous?.close();
-        const connection = new BleConnection(this.start().manager, id, listener, previous?.released ?? Promise.resolve());
+        const released = previous?.released ?? Promise.resolve();
+        const connection = new BleConnection(this.start().manager, id, listener, this.attempts, released);
         this.connections.set(id, connection);
         return connection;
     }
