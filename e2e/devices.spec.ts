@@ -1,5 +1,18 @@
 import { apiAs } from './support/api';
-import { button, confirm, connectSensor, endSession, expect, field, shown, signUp, swing, test, text } from './support/fixtures';
+import {
+    button,
+    confirm,
+    connectSensor,
+    endSession,
+    expect,
+    field,
+    shown,
+    signUp,
+    startSession,
+    swing,
+    test,
+    text,
+} from './support/fixtures';
 
 const rows = (page) => shown(page.getByTestId('sensor-row'));
 
@@ -20,6 +33,19 @@ test('sensors come back on their mounts after a reload', async ({ page }) => {
     await expect(rows(page).first().getByRole('radio', { name: 'Forearm' })).toBeChecked();
     await expect(rows(page).filter({ hasText: 'Connected' })).toHaveCount(2);
     await expect(button(page, 'Start session')).toBeEnabled();
+});
+
+test('a spare sensor that joins a recording can be given its mount', async ({ page }) => {
+    await signUp(page);
+    await startSession(page);
+    await swing(page, 1);
+    await button(page, 'Back to the app').click();
+    await button(page, 'Devices').click();
+    await button(page, 'Disconnect').click();
+    await connectSensor(page, 2, 'Bat');
+    await button(page, 'Back to session').click();
+    await swing(page, 2);
+    await expect(page.getByTestId('live-speed')).toHaveText('56.5');
 });
 
 test('a forgotten sensor is a stranger again', async ({ page }) => {

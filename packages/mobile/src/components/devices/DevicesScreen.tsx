@@ -27,11 +27,7 @@ export function DevicesScreen() {
 
     return (
         <Screen title="Devices" footer={problem ? undefined : <Footer draft={draft} />}>
-            {problem ? (
-                <RadioExplainer problem={problem} />
-            ) : (
-                <SensorList sensors={sensors} recording={draft.recording} {...scan} />
-            )}
+            {problem ? <RadioExplainer problem={problem} /> : <SensorList sensors={sensors} {...scan} />}
             {scan.focused ? <SimulatorPanel /> : null}
         </Screen>
     );
@@ -39,12 +35,11 @@ export function DevicesScreen() {
 
 interface ListProps {
     sensors: readonly Sensor[];
-    recording: boolean;
     focused: boolean;
     overdue: boolean;
 }
 
-function SensorList({ sensors, recording, focused, overdue }: ListProps) {
+function SensorList({ sensors, focused, overdue }: ListProps) {
     const color = useAppTheme().colors.onSurfaceVariant;
     if (sensors.length === 0) {
         return overdue ? (
@@ -66,7 +61,7 @@ function SensorList({ sensors, recording, focused, overdue }: ListProps) {
                 </Text>
             </View>
             {sensors.map((sensor) => (
-                <SensorRow key={sensor.id} sensor={sensor} canConnect={!full} mountLocked={recording} visible={focused} />
+                <SensorRow key={sensor.id} sensor={sensor} canConnect={!full} visible={focused} />
             ))}
             {full && sensors.length > inUse ? <Notice tone="info">Up to {MAX_SENSORS} sensors record together.</Notice> : null}
             {overdue && noneInRange ? <Notice tone="info">None of your sensors is in range. {WHAT_TO_TRY}</Notice> : null}

@@ -13,16 +13,13 @@ const MOUNT_ICONS = { bat: 'cricket', wrist: 'watch', forearm: 'arm-flex-outline
 interface Props {
     sensor: Sensor;
     canConnect: boolean;
-    /** A recording keeps the mounts that it started with. */
-    mountLocked: boolean;
     /** False under another screen, where the meter would take time from the live chart. */
     visible: boolean;
 }
 
-export function SensorRow({ sensor, canConnect, mountLocked, visible }: Props) {
+export function SensorRow({ sensor, canConnect, visible }: Props) {
     const { id, name, status, retrying, battery, rssi, mount, firmware, remembered } = sensor;
     const inUse = status === 'connected' || status === 'lost';
-    const choosingMount = inUse && !mountLocked;
     const confirm = useConfirm();
     const forget = async () => {
         const message = 'This phone will no longer list it when it is out of range, or connect to it unasked. Your sessions stay.';
@@ -40,7 +37,7 @@ export function SensorRow({ sensor, canConnect, mountLocked, visible }: Props) {
                             warn={isLowBattery(battery)}
                             value={battery === null ? '–' : `${battery}%`}
                         />
-                        {choosingMount ? null : <Reading icon={MOUNT_ICONS[mount]} label="Mount" value={MOUNT_LABELS[mount]} />}
+                        {inUse ? null : <Reading icon={MOUNT_ICONS[mount]} label="Mount" value={MOUNT_LABELS[mount]} />}
                     </View>
                     {status === 'available' && remembered ? (
                         <IconButton
@@ -66,7 +63,7 @@ export function SensorRow({ sensor, canConnect, mountLocked, visible }: Props) {
                         {firmware ? <Reading icon="chip" label="Firmware" value={firmware} /> : null}
                     </View>
                 ) : null}
-                {choosingMount ? (
+                {inUse ? (
                     <Choice
                         label={`Mount for ${name}`}
                         hideLabel
