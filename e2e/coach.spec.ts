@@ -52,6 +52,7 @@ test('Players puts those at risk first, sums up the squad, and is searched witho
 
     await openTab(page, 'Home');
     await expect(text(page, 'Squad, last 7 days').locator('../..')).toContainText('2 of 3Trained78Balls bowled1At risk');
+    await expect(page.getByTestId('insight-injury_risk')).toContainText(/Insight of the day · Sample C.*66 deliveries/);
 });
 
 test('Link player tells an unknown code, no signal and an existing link apart, and takes a pasted message', async ({

@@ -9,6 +9,7 @@ import { fonts } from '../../styles/theme';
 import { ActionButton, Screen } from '../common';
 import { RosterList } from '../players/RosterList';
 import { SyncPill } from '../sync/SyncPill';
+import { CoachInsight } from './CoachInsight';
 import { LatestSessionCard } from './LatestSessionCard';
 import { PlayerDashboard } from './PlayerDashboard';
 
@@ -43,7 +44,14 @@ export function HomeScreen() {
                 </View>
             </View>
             <LatestSessionCard profile={profile} />
-            {profile.role === 'coach' ? <RosterList /> : <PlayerDashboard profile={profile} />}
+            {profile.role === 'coach' ? (
+                <>
+                    <RosterList />
+                    <CoachInsight />
+                </>
+            ) : (
+                <PlayerDashboard profile={profile} />
+            )}
         </Screen>
     );
 }

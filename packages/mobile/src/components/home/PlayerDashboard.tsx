@@ -5,10 +5,8 @@ import { CardGrid, Section } from '../common';
 import { Caption } from '../history/Caption';
 import { ReadFailure } from '../history/ReadFailure';
 import { InsightCard } from '../insights/InsightCard';
-import { insightOfTheDay } from './insightOfTheDay';
+import { INSIGHT_OF_THE_DAY, insightOfTheDay } from './insightOfTheDay';
 import { WorkloadCard } from './WorkloadCard';
-
-const TITLE = 'Insight of the day';
 
 export function PlayerDashboard({ profile }: { profile: UserProfile }) {
     const today = useToday();
@@ -21,9 +19,9 @@ export function PlayerDashboard({ profile }: { profile: UserProfile }) {
         <CardGrid>
             <WorkloadCard {...training} />
             {insight ? (
-                <InsightCard insight={insight} caption={TITLE} />
+                <InsightCard insight={insight} caption={INSIGHT_OF_THE_DAY} />
             ) : (
-                <Section title={TITLE}>
+                <Section title={INSIGHT_OF_THE_DAY}>
                     <Caption>After a session, ask for its insights to see your strengths and what to work on.</Caption>
                 </Section>
             )}
