@@ -316,6 +316,7 @@ describe('when the database refuses writes', () => {
         rig.file.pragma('query_only = OFF');
         await rig.run(1000);
         expect(rig.live.saveFailed).toBe(false);
+        expect(rig.errors).toMatchObject([{ code: 'SQLITE_READONLY' }]);
         expect((await keep(rig)).eventCount).toBe(1);
         expect(rig.storedSamples('bat')).toHaveLength(2400);
     });

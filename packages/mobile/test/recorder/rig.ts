@@ -43,6 +43,7 @@ export class Rig {
     readonly database = new Database(async () => asSql(this.file));
     readonly wearables: Wearable[];
     readonly cues: Cue[] = [];
+    readonly errors: unknown[] = [];
     recorder!: Recorder;
     calendarMs = Date.parse('2027-01-04T17:00:00Z');
 
@@ -108,7 +109,13 @@ export class Rig {
                 if (wearable.id === id && wearable.silent) this.change(wearable, { status: 'lost' });
         };
         const store = new SqliteRecordingStore(this.database);
-        this.recorder = new Recorder({ feed: { sensors: this.sensors, onPacket, expect }, store, clock, newId: randomUUID });
+        this.recorder = new Recorder({
+            feed: { sensors: this.sensors, onPacket, expect },
+            store,
+            clock,
+            newId: randomUUID,
+            onError: (error) => this.errors.push(error),
+        });
         this.recorder.cues.subscribe((cue) => this.cues.push(cue));
         await this.recorder.setOwner(OWNER);
     }

@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from 'react';
+import { crashReporter } from '../../services/crash/instance';
 import { Notice } from '../common';
 
 /** Keeps a fault in the chart from taking the count and the controls with it. */
@@ -7,6 +8,10 @@ export class ChartBoundary extends Component<{ children: ReactNode }, { failed: 
 
     static getDerivedStateFromError() {
         return { failed: true };
+    }
+
+    override componentDidCatch(error: Error) {
+        crashReporter.record('chart', error);
     }
 
     override render() {

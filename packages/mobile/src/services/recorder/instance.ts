@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { recordingStore } from '../../db/instance';
 import { systemClock } from '../clock';
+import { crashReporter } from '../crash/instance';
 import { sensors } from '../sensors/instance';
 import { Announcer } from './announcer';
 import { Recorder } from './recorder';
@@ -10,6 +11,7 @@ export const recorder = new Recorder({
     store: recordingStore,
     newId: randomUUID,
     clock: systemClock,
+    onError: (error) => crashReporter.record('recorder', error),
 });
 
 export const announcer = new Announcer();

@@ -1,6 +1,7 @@
 import { type EventStatus, LIMITS } from '@cricket/shared/contract';
 import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
 import { angularSpeedDps, type Sample } from '@cricket/shared/sensor';
+import { WORKLOAD_RULE } from '@cricket/shared/training';
 import type { InterruptedRecording, RecordingChanges, RecordingDetails, RecordingProgress } from '../../db/recordingTypes';
 import { LOST_AFTER_MS, type Sensor } from '../sensors/sensorFeed';
 import { EventLog } from './eventLog';
@@ -8,8 +9,6 @@ import { SampleLog } from './sampleLog';
 import { SensorRoster } from './sensorRoster';
 import type { Traces } from './traces';
 import type { Cue, LiveSession, LiveStatus } from './types';
-
-const LONG_SPELL_DELIVERIES = 60;
 
 interface Surroundings {
     /** Session time. */
@@ -171,11 +170,11 @@ export class Recording {
         this.around.onCue({ kind: 'measured', event: recorded.event });
         if (!this.longSpellCalled && this.isLongSpell()) {
             this.longSpellCalled = true;
-            this.around.onCue({ kind: 'longSpell', deliveries: LONG_SPELL_DELIVERIES });
+            this.around.onCue({ kind: 'longSpell', deliveries: WORKLOAD_RULE.sessionLimit });
         }
     }
 
     private isLongSpell(): boolean {
-        return this.details.type === 'bowling' && this.events.summary().totals.eventCount > LONG_SPELL_DELIVERIES;
+        return this.details.type === 'bowling' && this.events.summary().totals.eventCount > WORKLOAD_RULE.sessionLimit;
     }
 }

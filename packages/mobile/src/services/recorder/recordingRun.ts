@@ -20,6 +20,8 @@ export interface RecorderOptions {
     /** Its monotonic time must be the one that stamps the packets' arrival. */
     clock: Clock;
     newId(): string;
+    /** Hears of the first in each run of failed writes. */
+    onError?(error: unknown): void;
 }
 
 interface RunHost {
@@ -86,8 +88,8 @@ export class RecordingRun {
             await this.saves.flush();
             // Once stopped, only a successful `complete` ends the warning.
             if (this.recording.status !== 'stopped') this.setSaveFailed(false);
-        } catch {
-            this.setSaveFailed(true);
+        } catch (error) {
+            this.fail(error);
         }
     }
 
@@ -98,7 +100,7 @@ export class RecordingRun {
             await this.saves.flush();
             await this.options.store.complete(this.recording.details.id, this.recording.timeMs);
         } catch (error) {
-            this.setSaveFailed(true);
+            this.fail(error);
             throw error;
         }
     }
@@ -141,10 +143,16 @@ export class RecordingRun {
         for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     }
 
+    private fail(error: unknown): void {
+        if (this.saveFailed) return;
+        this.host.onCue({ kind: 'saveFailed' });
+        this.setSaveFailed(true);
+        this.options.onError?.(error);
+    }
+
     private setSaveFailed(failed: boolean): void {
         if (this.saveFailed === failed) return;
         this.saveFailed = failed;
-        if (failed) this.host.onCue({ kind: 'saveFailed' });
         this.host.onChange();
     }
 }

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { database } from '../../db/instance';
 import type { AccountState } from '../../services/account/accountState';
 import { account } from '../../services/account/instance';
+import { crashReporter } from '../../services/crash/instance';
 import { announcer, recorder } from '../../services/recorder/instance';
 import { sync } from '../../services/sync/instance';
 import { recordingSlice } from './recordingSlice';
@@ -43,7 +44,9 @@ export function connectRecording(dispatch: Dispatch): void {
     announcer.muted.subscribe((muted) => dispatch(mutedChanged(muted)));
     void announcer.restore();
 
-    account.state.subscribe((state) => void followAccount(state).catch(console.error));
+    account.state.subscribe(
+        (state) => void followAccount(state).catch((error: unknown) => crashReporter.record('recorder', error))
+    );
 
     AppState.addEventListener('change', (appState) => {
         recorder.setInBackground(appState !== 'active');
