@@ -51,6 +51,10 @@ it('refuses a blank note', async () => {
     await player.post(`${path}/notes`, { id: randomUUID(), text: '  ' }).expect(400);
 });
 
+it('takes a code that ends in half an emoji for an unknown one', async () => {
+    await (await club.join('coach')).post('/links', { inviteCode: `ABCDÉ${'🏏'[1]}` }).expect(404);
+});
+
 it('keeps a label whose last emoji was cut in half, with a mark in its place', async () => {
     const { body } = await player.patch(path, { label: `🏏 ${'🏏'[0]}` }).expect(200);
     expect(body).toMatchObject({ label: '🏏 \ufffd', corrections: { label: { value: '🏏 \ufffd' } } });

@@ -42,12 +42,15 @@ export const wholeNumber = (min: number, max: number) => number().integer().min(
 
 export const choice = <T extends string>(values: readonly T[]) => string<T>().oneOf(values).required();
 
-export const text = () => string().test('no-nul', '${path} must not contain a NUL character', (value) => !value?.includes('\0'));
-
 // A length limit can cut an emoji in half, which UTF-8, and so the database, has no way to hold.
 const HALF_A_CHARACTER = /[\ud800-\udfff]/gu;
 
+export const text = () =>
+    string()
+        .transform(tidy((value) => value.replace(HALF_A_CHARACTER, '\ufffd')))
+        .test('no-nul', '${path} must not contain a NUL character', (value) => !value?.includes('\0'));
+
 export const textUpTo = (length: number) =>
     text()
-        .transform(tidy((value) => value.trim().replace(HALF_A_CHARACTER, '\ufffd')))
+        .transform(tidy((value) => value.trim()))
         .max(length, `Use ${length} characters or fewer`);
