@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
-import { type AddressInfo, isIPv6 } from 'node:net';
+import { type AddressInfo, isIPv6, type Socket } from 'node:net';
 import { createApp } from './app';
 import { createRevocationLog } from './db/revocationLog';
 import { codeOf, OperatorError } from './errors';
@@ -18,10 +18,17 @@ const DRAIN_MS = 8000;
 // Longer than a proxy's or a phone's, so that they never reuse a connection just as it is closed here.
 const KEEP_ALIVE_MS = 65_000;
 
-async function drain(server: http.Server): Promise<void> {
+/** Node's own list leaves out connections that have not finished their TLS handshake. */
+function trackSockets(server: http.Server): Set<Socket> {
+    const sockets = new Set<Socket>();
+    server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+    return sockets;
+}
+
+async function drain(server: http.Server, sockets: Set<Socket>): Promise<void> {
     // `close` drops only the connections that are idle at that moment.
     const idle = setInterval(() => server.closeIdleConnections(), 50);
-    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    const deadline = setTimeout(() => sockets.forEach((socket) => socket.destroy()), DRAIN_MS);
     await new Promise((resolve) => server.close(resolve));
     clearInterval(idle);
     clearTimeout(deadline);
@@ -33,6 +40,7 @@ export async function startServer(context: Context): Promise<RunningServer> {
     const app = createApp(context);
     const server = tls ? https.createServer(tls, app) : http.createServer(app);
     server.keepAliveTimeout = KEEP_ALIVE_MS;
+    const sockets = trackSockets(server);
     await once(server.listen(port, host), 'listening').catch((error: unknown) => {
         throw new OperatorError(`Could not listen on HOST ${host} and PORT ${port} (${codeOf(error)})`);
     });
@@ -42,7 +50,7 @@ export async function startServer(context: Context): Promise<RunningServer> {
         url: `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
         async stop() {
             stopHousekeeping();
-            await drain(server);
+            await drain(server, sockets);
         },
     };
 }

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
@@ -21,13 +23,16 @@ afterAll(async () => {
 });
 
 /** A second listener on the same database, with other settings. */
-async function withSettings(settings: Record<string, string>, use: (http: ReturnType<typeof supertest>) => PromiseLike<unknown>) {
+async function withSettings(
+    settings: Record<string, string>,
+    use: (http: ReturnType<typeof supertest>, url: URL) => PromiseLike<unknown>
+) {
     const other = await startServer({
         ...server.context,
         config: loadConfig({ PORT: '0', WEB_DIR: dir, DATA_DIR: server.context.config.dataDir, ...settings }),
     });
     try {
-        await use(supertest(other.url));
+        await use(supertest(other.url), new URL(other.url));
     } finally {
         await other.stop();
     }
@@ -110,19 +115,40 @@ describe('encryption in transit', () => {
         await server.http.get('/api/health').set(forwarded('http')).expect(200);
     });
 
+    test('a proxy that is not trusted cannot pass plain HTTP off as local', () =>
+        withSettings({}, async (http) => {
+            await http.post('/api/auth/signin').set(forwarded('http')).expect(403);
+            await http.get('/').set('X-Forwarded-For', '127.0.0.1, 203.0.113.7').expect(403);
+            await http.get('/').set('X-Forwarded-For', '127.0.0.1').expect(200);
+            await http.get('/').set(forwarded('https')).expect(200);
+        }));
+
     test('development allows plain HTTP', () =>
         withSettings({ TRUST_PROXY: 'loopback', ALLOW_PLAIN_HTTP: '1' }, (http) =>
             http.get('/').set(forwarded('http')).expect(200)
         ));
 
-    test('the server takes a certificate', async () => {
-        const [cert, key] = [join(dir, 'cert.pem'), join(dir, 'key.pem')];
-        const pem = loopbackCertificate();
+    const [cert, key] = [join(dir, 'cert.pem'), join(dir, 'key.pem')];
+    const pem = loopbackCertificate();
+    beforeAll(() => {
         writeFileSync(cert, pem.cert);
         writeFileSync(key, pem.key);
+    });
 
+    test('the server takes a certificate', async () => {
         await withSettings({ TLS_CERT: cert, TLS_KEY: key }, (http) => http.get('/api/health').ca(pem.cert).expect(200));
         expect(() => loadConfig({ TLS_CERT: cert })).toThrow('TLS_KEY');
         expect(() => loadConfig({ TLS_CERT: key, TLS_KEY: cert })).toThrow('PEM');
+    });
+
+    test('a stop closes a connection that never starts its handshake', async () => {
+        const silent = new Socket();
+        const closed = once(silent, 'close');
+        await withSettings({ TLS_CERT: cert, TLS_KEY: key }, async (http, { port, hostname }) => {
+            await once(silent.connect(Number(port), hostname).resume(), 'connect');
+            await http.get('/api/health').ca(pem.cert).expect(200);
+        });
+        await closed;
+        expect(silent.readableEnded).toBe(true);
     });
 });

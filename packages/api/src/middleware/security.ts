@@ -1,4 +1,4 @@
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
 import helmet from 'helmet';
 import { isLoopback } from '../config/loopback';
 import { HttpError } from '../errors';
@@ -34,8 +34,15 @@ export const pageHeaders = (): RequestHandler =>
         },
     });
 
+/** Even a proxy that is not trusted is believed in this, since it can only get a request refused. */
+function forwardedUnencrypted(req: Request): boolean {
+    const callers = req.get('X-Forwarded-For')?.split(',') ?? [];
+    return callers.some((address) => !isLoopback(address.trim())) && !req.get('X-Forwarded-Proto')?.startsWith('https');
+}
+
 /** Behind a trusted proxy, `secure` and `ip` describe the caller's connection to the proxy. */
 export const requireHttps: RequestHandler = (req, _res, next) => {
-    if (!req.secure && !isLoopback(req.ip ?? '')) throw new HttpError('https_required', 'This server takes HTTPS only.');
+    const isPrivate = req.secure || (isLoopback(req.ip ?? '') && !forwardedUnencrypted(req));
+    if (!isPrivate) throw new HttpError('https_required', 'This server takes HTTPS only.');
     next();
 };
