@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import { failure, POSIX, useCli } from './support/cli';
 import { TEST_DATABASE_URL } from './support/database';
 import { newEmail, PASSWORD } from './support/server';
@@ -28,6 +29,12 @@ test(
         const killed = await cli.serve(settings);
         const { email, ...tokens } = await killed.join('player');
         await killed.stop('SIGKILL');
+        // After a reboot, another program may have the killed server's process id.
+        const owner = join(
+            settings.DATA_DIR,
+            readdirSync(settings.DATA_DIR).find((name) => /^owner-.*@\d+-\d+$/.test(name))
+        );
+        renameSync(owner, owner.replace(/\d+(?=-\d+$)/, String(process.pid)));
 
         const server = await cli.serve(settings);
         await server.as(tokens).get('/api/profile').expect(200);
@@ -51,6 +58,22 @@ test(
 
         expect(readdirSync(settings.DATA_DIR)).toEqual(['postgres', 'revocations.log']);
         expect(await cli.succeed(['reset-code', email], settings)).toMatch(/^\w{8}$/);
+    },
+    SLOW_MS
+);
+
+(POSIX ? test : test.skip)(
+    'a server that is suspended, or deep in a long statement, keeps its folder',
+    async () => {
+        const settings = cli.onEmbedded();
+        const server = await cli.serve(settings);
+        const { email } = await server.join('player');
+
+        server.signal('SIGSTOP');
+        const others = await Promise.all([cli.run(['backup', cli.newPath()], settings), cli.run(['reset-code', email], settings)]);
+        server.signal('SIGCONT');
+        for (const other of others) expect(other).toMatchObject(failure('in use by another server'));
+        await server.signIn(email);
     },
     SLOW_MS
 );

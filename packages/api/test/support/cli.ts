@@ -92,7 +92,8 @@ export function useCli() {
                 });
                 void ended.then(({ stderr }) => reject(new Error(stderr)));
             });
-            return { ...clientOf(url), url, stop: (signal: NodeJS.Signals) => (child.kill(signal), ended) };
+            const signal = (name: NodeJS.Signals) => child.kill(name);
+            return { ...clientOf(url), url, signal, stop: (name: NodeJS.Signals) => (signal(name), ended) };
         },
     };
 }
