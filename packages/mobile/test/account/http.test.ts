@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { anUpload } from '../../../api/test/support/uploads';
 import { chooseServerUrl } from '../../src/services/api/chooseServerUrl';
 import { createSend } from '../../src/services/api/http';
 import { createUserApi } from '../../src/services/api/userApi';
@@ -31,6 +32,13 @@ test('a refusal carries its code and Retry-After', async () => {
     answer = (_request, response) =>
         response.writeHead(429, { 'Retry-After': '7' }).end(JSON.stringify({ error: { code: 'too_often', message: 'Wait' } }));
     await expect(apiWith().links.list()).rejects.toMatchObject({ code: 'too_often', details: { status: 429, retryAfterMs: 7000 } });
+});
+
+test('a reply that lost its body is not taken for an empty one', async () => {
+    answer = (_request, response) => response.writeHead(200).end();
+    await expect(apiWith().sessions.upload(anUpload())).resolves.toBeNull();
+    answer = (_request, response) => response.writeHead(200, { 'Content-Type': 'application/json; charset=utf-8' }).end();
+    await expect(apiWith().sessions.upload(anUpload())).rejects.toMatchObject({ code: 'unreachable' });
 });
 
 test('a silent server times out', async () => {

@@ -30,6 +30,14 @@ function refusal(reply: AxiosResponse): ApiError {
     return unreachable(retryAfterMs(reply));
 }
 
+/** The API answers in JSON or with nothing. Anything else must not pass for a stored upload. */
+function isWholeReply({ status, headers, data }: AxiosResponse): boolean {
+    // A Wi-Fi login page answers 200 to anything.
+    if (data !== '') return typeof data !== 'string';
+    // On Android, a body that is cut off by an error with no message arrives as a success with an empty body.
+    return status === 204 || !String(headers['content-type']).includes('json');
+}
+
 export function createSend(serverUrl: string, defaults: CreateAxiosDefaults = {}): Send {
     const client = axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null, ...defaults });
     return async (request) => {
@@ -37,8 +45,7 @@ export function createSend(serverUrl: string, defaults: CreateAxiosDefaults = {}
         const reply = await client.request(request).catch(() => null);
         if (!reply) throw unreachable();
         if (reply.status >= 300) throw refusal(reply);
-        // A Wi-Fi login page answers 200 to anything, which must not pass for a stored upload.
-        if (typeof reply.data === 'string' && reply.data !== '') throw unreachable();
+        if (!isWholeReply(reply)) throw unreachable();
         return reply;
     };
 }
