@@ -31,12 +31,6 @@ export async function deleteEverywhere(sql: Sql, ownerId: string, id: string): P
     await enqueue(sql, ownerId, id, { kind: 'delete', body: null });
 }
 
-/** The server kept the session, so the next pull lists everything again to bring it back. */
-export async function undoDelete(sql: Sql, ownerId: string, id: string): Promise<void> {
-    await sql.runAsync('DELETE FROM deleted_sessions WHERE owner_id = ? AND id = ?', [ownerId, id]);
-    await sql.runAsync('DELETE FROM cursors WHERE owner_id = ?', [ownerId]);
-}
-
 /** Drops all that a coach's phone holds about anyone but `playerIds`, except recordings that are still to be delivered. */
 export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: string[]): Promise<void> {
     const params = [ownerId, JSON.stringify([ownerId, ...playerIds])];

@@ -180,6 +180,9 @@ describe.each<[string, Backend]>([
         });
         expect(await sessions.list({})).toMatchObject({ items: [{}, {}], deletedIds: [oldest.id] });
         await refused(sessions.upload(oldest), 'deleted', 410);
+        await refused(sessions.edit(oldest.id, { label: 'Late' }), 'deleted', 410);
+        await refused(sessions.get(oldest.id), 'not_found', 404);
+        await sessions.remove(oldest.id);
     });
 
     test('shows a player to a coach only while they are linked', async () => {

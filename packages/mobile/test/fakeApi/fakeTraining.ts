@@ -80,7 +80,7 @@ export class FakeTraining {
             get: async (id) => this.readable(caller, id),
             edit: async (id, body) => {
                 const { editId = randomUUID(), ...edit } = parse(sessionEditSchema, body);
-                const session = this.readable(caller, id);
+                const session = this.toWrite(caller, id);
                 if (session.playerId !== caller) refuse('forbidden');
                 if (this.editIds.has(editId)) return summaryOf(session);
                 this.editIds.add(editId);
@@ -106,7 +106,7 @@ export class FakeTraining {
                 this.deleted.set(id, { id, playerId, revision: this.nextRevision(playerId) });
             },
             uploadChunk: async ({ id, sensorId, seq }, gzipped) => {
-                if (this.sessions.get(id)?.recordedBy !== caller && this.readable(caller, id).playerId !== caller)
+                if (this.sessions.get(id)?.recordedBy !== caller && this.toWrite(caller, id).playerId !== caller)
                     refuse('forbidden');
                 const [key, samples] = [`${id}/${sensorId}/${seq}`, JSON.stringify(decodeChunk(gzipped))];
                 if ((this.chunks.get(key) ?? samples) !== samples) refuse('chunk_differs');
@@ -122,7 +122,7 @@ export class FakeTraining {
                 return [...this.notes.values()].filter((note) => note.sessionId === session.id);
             },
             add: async (sessionId, input) => {
-                const session = this.readable(caller, sessionId);
+                const session = this.toWrite(caller, sessionId);
                 const known = this.notes.get(input.id);
                 if (known) return known;
                 const createdAt = new Date().toISOString();
@@ -197,9 +197,13 @@ export class FakeTraining {
         return summaryOf(session);
     }
 
-    private readable(caller: string, id: string): SessionWithEvents {
+    /** Only a write is told of a delete. */
+    private toWrite(caller: string, id: string): SessionWithEvents {
         const gone = this.deleted.get(id);
-        if (gone && this.mayRead(caller, gone.playerId)) refuse('deleted');
+        return gone && this.mayRead(caller, gone.playerId) ? refuse('deleted') : this.readable(caller, id);
+    }
+
+    private readable(caller: string, id: string): SessionWithEvents {
         const session = this.sessions.get(id);
         return session && this.mayRead(caller, session.playerId) ? session : refuse('not_found');
     }

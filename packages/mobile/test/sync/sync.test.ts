@@ -7,6 +7,7 @@ import { ApiError } from '../../src/services/api/apiError';
 import { chunk } from './chunks';
 import { type Network, noReply, OFFLINE, Phone, signUp, until, type User } from './phone';
 import { startTestServer, type TestServer } from '../../../api/test/support/server';
+import { anUpload } from '../../../api/test/support/uploads';
 
 let server: TestServer;
 let batter: User;
@@ -34,13 +35,12 @@ const refusing =
 /** The server handles the first request to `held`, and its reply waits for `release`. */
 function holdReply(target: Phone, held: string) {
     const gate = { arrived: false, release: () => {} };
-    target.network = async (route, deliver) => {
-        const reply = await deliver();
-        if (route !== held || gate.arrived) return reply;
-        gate.arrived = true;
-        await new Promise<void>((resolve) => (gate.release = resolve));
-        return reply;
-    };
+    target.network = (route, deliver) =>
+        deliver().finally(async () => {
+            if (route !== held || gate.arrived) return;
+            gate.arrived = true;
+            await new Promise<void>((resolve) => (gate.release = resolve));
+        });
     return gate;
 }
 
@@ -185,6 +185,25 @@ describe('a second phone', () => {
         expect(await batter.api.sessions.get(id)).toMatchObject({ label: 'Match day', missedDeliveries: 6 });
     });
 
+    test('sends a note for a lost session that returns while the refusal is on its way', async () => {
+        const upload = anUpload();
+        await batter.api.sessions.upload(upload);
+        await phone.settle();
+        await server.context.db.deleteFrom('sessions').where('id', '=', upload.id).execute();
+        const gate = holdReply(phone, `POST /sessions/${upload.id}/notes`);
+        await phone.sync.addNote(upload.id, 'Head still');
+        await until(() => gate.arrived);
+
+        const returned = await batter.api.sessions.upload(upload);
+        const syncing = phone.sync.refresh();
+        await until(async () => (await phone.list())[0].revision === returned?.revision);
+        gate.release();
+        await syncing;
+        await phone.settle();
+        expect(await phone.list()).toMatchObject([{ syncState: 'synced' }]);
+        expect(await batter.api.notes.list(upload.id)).toHaveLength(1);
+    });
+
     test('says whether it has listed the sessions yet, also after a restart offline', async () => {
         const other = new Phone();
         other.network = OFFLINE;
@@ -279,6 +298,27 @@ describe('deleting', () => {
         expect(await phone.list()).toEqual([]);
         await phone.settle();
         expect([await phone.list(), await idsOnServer(batter)]).toEqual([[], []]);
+    });
+
+    test('outlasts a server that refuses every request for a while', async () => {
+        const { id } = await phone.record();
+        await phone.settle();
+        phone.network = refusing(/./, new ApiError('https_required', 'This server takes HTTPS only.', { status: 403 }));
+        await phone.sync.deleteSession(id);
+        await phone.sync.refresh();
+        await phone.settle();
+        expect([await phone.list(), await idsOnServer(batter)]).toEqual([[], []]);
+    });
+
+    test('reaches a phone that opens the session before its next pull', async () => {
+        const { id } = await phone.record();
+        await phone.settle();
+        const other = await new Phone().signIn(batter);
+        await other.settle();
+        await batter.api.sessions.remove(id);
+        other.sync.watch('sessions', id);
+        await until(async () => (await other.list()).length === 0);
+        expect(other.sync.status.get().failure).toBeNull();
     });
 
     test('takes the insights built on the session', async () => {

@@ -3,7 +3,6 @@ import { Semaphore } from 'async-mutex';
 import { acceptPage, findCursor, type PulledPlayer, restartListing } from '../../db/cursors';
 import { saveInsights } from '../../db/insights';
 import { type People, replacePeople, savePeople } from '../../db/people';
-import { dropSessions } from '../../db/removal';
 import { isDetailStale } from '../../db/sessionReads';
 import { acceptDetail } from '../../db/sessionWrites';
 import { isRefusal, type SyncScope } from './syncScope';
@@ -41,7 +40,8 @@ export async function fetchPeople({ api, profile }: SyncScope): Promise<People> 
     return { links, roster };
 }
 
-async function pullSessions({ api, ownerId, read, write }: SyncScope, player: PulledPlayer): Promise<void> {
+async function pullSessions(scope: SyncScope, player: PulledPlayer): Promise<void> {
+    const { api, ownerId, read, write } = scope;
     const saved = await read((sql) => findCursor(sql, ownerId, player.id));
     if (saved && saved.rosterRevision === player.revision) return;
 
@@ -54,6 +54,7 @@ async function pullSessions({ api, ownerId, read, write }: SyncScope, player: Pu
                 cursor,
                 limit: cursor ? LIMITS.maxPageSize : FIRST_PAGE_SIZE,
             });
+            scope.sessionsPulled += page.items.length;
             await write(['sessions', 'insights', 'queue'], (sql) => acceptPage(sql, ownerId, player, page));
             if (!page.hasMore) return;
             cursor = page.cursor;
@@ -64,7 +65,7 @@ async function pullSessions({ api, ownerId, read, write }: SyncScope, player: Pu
     }
 }
 
-export async function pullDetail({ api, ownerId, read, write }: SyncScope, id: string): Promise<void> {
+export async function pullDetail({ api, ownerId, read, write }: SyncScope, id: string, onRefused: () => void): Promise<void> {
     if (!(await read((sql) => isDetailStale(sql, ownerId, id)))) return;
     try {
         // In this order, so that the notes are at least as new as the revision they are stored under.
@@ -73,7 +74,7 @@ export async function pullDetail({ api, ownerId, read, write }: SyncScope, id: s
         await write(['sessions'], (sql) => acceptDetail(sql, ownerId, detail, notes));
     } catch (error) {
         if (!isRefusal(error)) throw error;
-        if (error.code === 'deleted') await write(['sessions', 'insights', 'queue'], (sql) => dropSessions(sql, ownerId, [id]));
+        onRefused();
     }
 }
 

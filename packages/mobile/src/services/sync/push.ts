@@ -4,7 +4,7 @@ import { markListingDue } from '../../db/cursors';
 import type { Sql } from '../../db/database';
 import { acceptNote } from '../../db/notes';
 import { dequeue, markFailed, nextChange, type QueuedChange, readChunk, removeChunk, sendableChunks } from '../../db/outbox';
-import { dropSessions, undoDelete } from '../../db/removal';
+import { dropSessions } from '../../db/removal';
 import { awaitReturn, unconfirm } from '../../db/resend';
 import { acceptReply } from '../../db/sessionWrites';
 import { ApiError } from '../api/apiError';
@@ -39,6 +39,7 @@ export class Pusher {
         for (;;) {
             const change = await read((sql) => nextChange(sql, ownerId, [...stuck.keys()]));
             if (!change) break;
+            const { sessionsPulled } = this.scope;
             try {
                 const accept = await this.send(change);
                 await write(['sessions', 'queue'], async (sql) => {
@@ -50,7 +51,10 @@ export class Pusher {
             } catch (error) {
                 if (breaksServer(error)) stuck.set(change.sessionId, error);
                 else if (!isRefusal(error)) throw error;
-                else if (change.kind === 'delete') await this.abandonDelete(change, error);
+                // A deleted session has no row to mark as failed, and must not come back.
+                else if (change.kind === 'delete') stuck.set(change.sessionId, error);
+                // Another phone may have sent the session again since the server said that it had none.
+                else if (error.code === 'not_found' && this.scope.sessionsPulled !== sessionsPulled) continue;
                 else await this.fail(change.sessionId, error, change.kind === 'upload');
             }
         }
@@ -129,14 +133,5 @@ export class Pusher {
         } else if (await write(['sessions', 'queue'], (sql) => markFailed(sql, ownerId, sessionId, error.message))) {
             this.listener.onRefused(error.message);
         }
-    }
-
-    private async abandonDelete(change: QueuedChange, error: ApiError): Promise<void> {
-        const isGone = error.code === 'deleted';
-        await this.scope.write(['queue'], async (sql) => {
-            await dequeue(sql, change.position);
-            if (!isGone) await undoDelete(sql, this.scope.ownerId, change.sessionId);
-        });
-        if (!isGone) this.listener.onRefused(error.message);
     }
 }

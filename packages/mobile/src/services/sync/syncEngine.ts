@@ -31,6 +31,7 @@ export class SyncEngine {
     readonly details: RetryLoop;
     readonly insights: RetryLoop;
     private readonly counts: RetryLoop;
+    private readonly refusedDetails = new Set<string>();
     private sending = 0;
     private stopped = false;
     private hasListed = false;
@@ -46,7 +47,7 @@ export class SyncEngine {
         this.changes = this.sendingLoop(() => pusher.sendChanges());
         this.chunks = this.sendingLoop(() => pusher.sendChunks(host.isRecording));
         this.pull = this.loop(() => this.pullAndReport());
-        this.details = this.loop(() => allDone([...new Set(host.watched.sessions)].map((id) => pullDetail(scope, id))));
+        this.details = this.loop(() => allDone([...new Set(host.watched.sessions)].map((id) => this.pullShown(id))));
         this.insights = this.loop(() => allDone([...new Set(host.watched.insights)].map((id) => pullInsights(scope, id))));
         this.counts = this.loop(async () => {
             const counts = await scope.read((sql) => countQueue(sql, scope.ownerId));
@@ -84,6 +85,14 @@ export class SyncEngine {
             this.report({ firstPull: this.hasListed ? 'done' : 'failed', behind: true });
             throw error;
         }
+    }
+
+    /** A refusal means a delete, an ended link or a restore, and the list tells which. Once is enough: each pull leads back here. */
+    private pullShown(id: string): Promise<void> {
+        return pullDetail(this.scope, id, () => {
+            if (!this.refusedDetails.has(id)) this.pull.nudge();
+            this.refusedDetails.add(id);
+        });
     }
 
     private sendingLoop(send: () => Promise<void>): RetryLoop {

@@ -10,6 +10,8 @@ export class SyncScope {
     readonly ownerId: string;
     /** Counts the links made or ended on this phone, so that a pull can tell when the people it fetched are out of date. */
     linkChanges = 0;
+    /** Counts the summaries pulled, so that a push can tell when a "not found" is out of date. */
+    sessionsPulled = 0;
     private ended = false;
 
     constructor(
