@@ -20,3 +20,11 @@ export async function saveInsights(sql: Sql, ownerId: string, playerId: string, 
         [ownerId, playerId, JSON.stringify(insights), ownerId]
     );
 }
+
+export async function dropInsightsBuiltOn(sql: Sql, ownerId: string, sessionIds: string[]): Promise<void> {
+    await sql.runAsync(
+        `DELETE FROM insights WHERE owner_id = ? AND EXISTS (
+            SELECT 1 FROM json_each(body, '$.sessionIds') WHERE value IN (SELECT value FROM json_each(?)))`,
+        [ownerId, JSON.stringify(sessionIds)]
+    );
+}

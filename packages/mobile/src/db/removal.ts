@@ -1,4 +1,5 @@
 import type { Sql } from './database';
+import { dropInsightsBuiltOn } from './insights';
 import { enqueue } from './outbox';
 import { resendSession, UNCONFIRMED } from './resend';
 import { IS_QUEUED } from './sessionReads';
@@ -18,10 +19,7 @@ export async function dropSessions(sql: Sql, ownerId: string, ids: string[]): Pr
     await sql.runAsync(`DELETE FROM sessions WHERE owner_id = ? AND id IN ${LISTED}`, params);
     await sql.runAsync(`DELETE FROM chunks WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
     await sql.runAsync(`DELETE FROM outbox WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
-    await sql.runAsync(
-        `DELETE FROM insights WHERE owner_id = ? AND EXISTS (SELECT 1 FROM json_each(body, '$.sessionIds') WHERE value IN ${LISTED})`,
-        params
-    );
+    await dropInsightsBuiltOn(sql, ownerId, ids);
 }
 
 /** The delete is sent even for a session that looks unsent, since its upload may have arrived without a reply. */

@@ -1,6 +1,7 @@
 import type { CoachNote, MotionEvent, Session, SessionEdit, SessionUpload, SessionWithEvents } from '@cricket/shared/contract';
 import { localDay, sessionTotals } from '@cricket/shared/training';
 import type { Sql } from './database';
+import { dropInsightsBuiltOn } from './insights';
 import { acceptNotes } from './notes';
 import { enqueue, queuedEdits } from './outbox';
 import { resendCorrections, UNCONFIRMED } from './resend';
@@ -110,6 +111,7 @@ export async function editSession(sql: Sql, ownerId: string, id: string, edit: S
             ownerId,
             id,
         ]);
+        await dropInsightsBuiltOn(sql, ownerId, [id]);
     }
     const row = await sql.getFirstAsync<{ edited: string | null }>('SELECT edited FROM sessions WHERE owner_id = ? AND id = ?', [
         ownerId,

@@ -332,6 +332,25 @@ describe('deleting', () => {
     });
 });
 
+test('setting a shot aside takes the insights that counted it, even if they are fetched again before it is sent', async () => {
+    const { id, events } = await phone.record();
+    const saved = () => phone.sync.read([], (sql, ownerId) => listInsights(sql, ownerId, ownerId));
+    phone.sync.watch('insights', phone.ownerId);
+    await phone.settle();
+    expect(await phone.sync.requestInsights(id)).not.toEqual([]);
+
+    let sendEdit = () => {};
+    const held = new Promise<void>((resolve) => (sendEdit = resolve));
+    phone.network = (route, deliver) => (route.startsWith('PATCH') ? held.then(deliver) : deliver());
+    await phone.sync.editSession(id, { eventStatus: { [events[2].id]: 'setAside' } });
+    expect(await saved()).toEqual([]);
+
+    phone.sync.watch('insights', phone.ownerId);
+    await until(async () => (await saved()).length > 0);
+    sendEdit();
+    await until(async () => (await saved()).length === 0);
+});
+
 describe('signing out', () => {
     test("shows and sends nothing of one account's to the next", async () => {
         await phone.record();

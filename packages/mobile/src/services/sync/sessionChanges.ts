@@ -29,7 +29,7 @@ export function queueNote(scope: SyncScope, note: Omit<CoachNote, 'authorId' | '
 
 export function queueEdit(scope: SyncScope, id: string, edit: SessionEdit): Promise<void> {
     const body = sessionEditSchema.validateSync(edit);
-    return change(scope, id, [], async (sql, session) => {
+    return change(scope, id, ['insights'], async (sql, session) => {
         if (session.playerId !== scope.ownerId) throw new Error('Only the player can change this session.');
         await editSession(sql, scope.ownerId, id, body);
     });

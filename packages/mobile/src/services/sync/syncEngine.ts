@@ -41,7 +41,10 @@ export class SyncEngine {
         private readonly host: EngineHost
     ) {
         const pusher = new Pusher(scope, {
-            onPullNeeded: () => this.pull.nudge(),
+            onPullNeeded: () => {
+                this.pull.nudge();
+                this.insights.nudge();
+            },
             onRefused: (reason) => this.tell(`A session didn't sync. ${reason}`),
         });
         this.changes = this.sendingLoop(() => pusher.sendChanges());
