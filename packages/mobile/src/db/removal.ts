@@ -1,6 +1,6 @@
 import type { Sql } from './database';
 import { dropInsightsBuiltOn } from './insights';
-import { enqueue } from './outbox';
+import { clearFailures, enqueue } from './outbox';
 import { resendSession, UNCONFIRMED } from './resend';
 import { IS_QUEUED } from './sessionReads';
 
@@ -56,7 +56,7 @@ export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: str
     }
 }
 
-/** Removes what the server can give back at the next sign-in. */
+/** Removes what the server can give back at the next sign-in, when the rest is sent, even if it was once refused. */
 export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
     await sql.runAsync(`DELETE FROM sessions AS s WHERE owner_id = ? AND revision <> ${UNCONFIRMED} AND NOT ${IS_QUEUED}`, [
         ownerId,
@@ -65,6 +65,7 @@ export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
         'DELETE FROM deleted_sessions WHERE owner_id = ? AND id NOT IN (SELECT session_id FROM outbox WHERE owner_id = ?)',
         [ownerId, ownerId]
     );
+    await clearFailures(sql, ownerId);
     for (const table of ['cursors', 'insights', 'people']) await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
 }
 

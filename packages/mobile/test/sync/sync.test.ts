@@ -352,6 +352,17 @@ test('setting a shot aside takes the insights that counted it, even if they are 
 });
 
 describe('signing out', () => {
+    test('leaves a refused session to be sent at the next sign-in', async () => {
+        phone.network = refusing(/^POST/, new ApiError('too_large', 'Too large.', { status: 413 }));
+        const { id } = await phone.record();
+        await until(() => phone.sync.status.get().failed);
+        await phone.sync.close(batter.profile.id, 'unsynced');
+        phone.network = OFFLINE;
+        await phone.signIn(batter);
+        await phone.settle();
+        expect(await idsOnServer(batter)).toEqual([id]);
+    });
+
     test("shows and sends nothing of one account's to the next", async () => {
         await phone.record();
         await phone.settle();
