@@ -14,6 +14,11 @@ export class HttpError extends Error {
     }
 }
 
+/** A refusal that a form shows beside one field. */
+export const fieldError = (code: ErrorCode, field: string, message: string) => new HttpError(code, message, { [field]: message });
+
+export const notSignedIn = () => new HttpError('unauthenticated', 'Sign in to continue.');
+
 export class TooOftenError extends HttpError {
     constructor(readonly retryAfterSec: number) {
         const minutes = Math.ceil(retryAfterSec / 60);

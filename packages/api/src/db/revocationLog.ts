@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { appendFile, mkdir, open } from 'node:fs/promises';
 import { join } from 'node:path';
-import { UUID } from '@cricket/shared/contract';
+import { idField } from '@cricket/shared/contract';
 import { array, type InferType, lazy, object, type Schema, string } from 'yup';
 import { codeOf, OperatorError } from '../errors';
 import { unwritableDataDir } from './dataFolder';
@@ -9,21 +9,23 @@ import { flushFolder } from './durableFiles';
 
 // What users have deleted or withdrawn, kept outside the database so that restoring a backup cannot undo it.
 
-const id = () => string().matches(UUID).required();
-
 const DETAILS = {
     /** By the token hashes the account's other phones learn to wipe their copies. */
-    account: object({ userId: id(), tokenHashes: array(string().required()).required() }),
-    link: object({ linkId: id() }),
-    session: object({ userId: id(), sessionId: id() }),
-    password: object({ userId: id() }),
+    account: object({ userId: idField(), tokenHashes: array(string().required()).required() }),
+    link: object({ linkId: idField() }),
+    session: object({ userId: idField(), sessionId: idField() }),
+    password: object({ userId: idField() }),
 };
 
 type Kind = keyof typeof DETAILS;
 export type Revocation = { [K in Kind]: { kind: K } & InferType<(typeof DETAILS)[K]> }[Kind];
 export type LogEntry = Revocation & { id: string; at: string };
 
-const heading = object({ id: id(), at: string().datetime().required(), kind: string().oneOf(Object.keys(DETAILS)).required() });
+const heading = object({
+    id: idField(),
+    at: string().datetime().required(),
+    kind: string().oneOf(Object.keys(DETAILS)).required(),
+});
 const entrySchema = lazy((value): Schema => (heading.isValidSync(value) ? DETAILS[value.kind as Kind] : heading));
 
 export const revocationLogIn = (dataDir: string): string => join(dataDir, 'revocations.log');

@@ -1,5 +1,5 @@
 import type { RequestHandler, Response } from 'express';
-import { HttpError } from '../errors';
+import { notSignedIn } from '../errors';
 import type { Context } from '../services/context';
 import { type Caller, callerLookup } from '../services/signIn.service';
 
@@ -8,7 +8,7 @@ export function requireSignIn(context: Context): RequestHandler {
     return async (req, res, next) => {
         const token = /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
         const caller = token && (await identifyCaller(token));
-        if (!caller) throw new HttpError('unauthenticated', 'Sign in to continue.');
+        if (!caller) throw notSignedIn();
         res.locals.caller = caller;
         next();
     };

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { eventSchema, LIMITS, type MotionEvent, type SessionUpload, uploadSchema } from '@cricket/shared/contract';
 import { type AnySchema, type InferType, ValidationError } from 'yup';
-import { HttpError } from '../errors';
+import { fieldError, HttpError } from '../errors';
 
 const MAX_REPORTED_FIELDS = 20;
 const EVENTS_A_TURN = 50;
@@ -35,8 +35,7 @@ export function parse<S extends AnySchema>(schema: S, input: unknown, options?: 
 export async function parseUpload(body?: { events?: unknown }): Promise<SessionUpload> {
     if (!Array.isArray(body?.events)) return parse(uploadSchema, body);
     if (body.events.length > LIMITS.sessionEvents) {
-        const message = `A session has at most ${LIMITS.sessionEvents} events`;
-        throw new HttpError('invalid', message, { events: message });
+        throw fieldError('invalid', 'events', `A session has at most ${LIMITS.sessionEvents} events`);
     }
     const upload = parse(uploadSchema, { ...body, events: [] });
     const events: MotionEvent[] = [];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PasswordChange, SignIn, SignUp, Tokens } from '@cricket/shared/contract';
-import { HttpError } from '../errors';
+import { fieldError, HttpError } from '../errors';
 import { accountThrottles } from './accountThrottles';
 import type { Context } from './context';
 import { hashPassword, passwordMatches } from './passwords';
@@ -9,11 +9,7 @@ import { type Caller, startSignIn } from './signIn.service';
 import { limitWrongGuesses, spend } from './throttle.service';
 
 const wrongCredentials = () => new HttpError('wrong_credentials', 'Wrong email or password.');
-
-function wrongPassword(): HttpError {
-    const message = 'That is not your current password';
-    return new HttpError('wrong_password', message, { currentPassword: message });
-}
+const wrongPassword = () => fieldError('wrong_password', 'currentPassword', 'That is not your current password');
 
 export async function signUp(context: Context, { email, password, role }: SignUp, address: string): Promise<Tokens> {
     await spend(context, accountThrottles.signUps(address));
@@ -26,8 +22,7 @@ export async function signUp(context: Context, { email, password, role }: SignUp
             .returning(['id', 'role'])
             .executeTakeFirst();
         if (user) return startSignIn(context, trx, user);
-        const message = 'An account with this email already exists';
-        throw new HttpError('email_taken', message, { email: message });
+        throw fieldError('email_taken', 'email', 'An account with this email already exists');
     });
 }
 

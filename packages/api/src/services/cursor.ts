@@ -1,18 +1,16 @@
-import { UUID } from '@cricket/shared/contract';
-import { type InferType, number, object, string } from 'yup';
+import { idField } from '@cricket/shared/contract';
+import { type InferType, number, object } from 'yup';
 import { HttpError } from '../errors';
 
 const LAST_MS = Date.UTC(9999, 0);
 
-const uuid = () => string().matches(UUID).required();
-
 const cursorSchema = object({
-    epoch: uuid(),
-    playerId: uuid(),
+    epoch: idField(),
+    playerId: idField(),
     /** Changes resume after this revision. */
     revision: number().integer().min(0).required(),
     /** The last session sent, while the first listing is still under way. */
-    before: object({ startedAt: number().integer().min(0).max(LAST_MS).required(), id: uuid() })
+    before: object({ startedAt: number().integer().min(0).max(LAST_MS).required(), id: idField() })
         .nullable()
         .defined(),
 }).required();

@@ -5,7 +5,7 @@ import type { LinkRow, Tables } from '../db/schema';
 import { HttpError } from '../errors';
 import { lockPlayer } from './changeCounter.service';
 import type { Context } from './context';
-import { renewInviteCode } from './inviteCode.service';
+import { holderOf, renewInviteCode } from './inviteCode.service';
 import { logRevocation } from './revocation.service';
 import { limitWrongGuesses } from './throttle.service';
 
@@ -18,10 +18,6 @@ const linksOf = (db: Kysely<Tables>, userId: string) =>
         .selectFrom('coachLinks')
         .selectAll('coachLinks')
         .where((eb) => eb.or([eb('coachId', '=', userId), eb('playerId', '=', userId)]));
-
-async function holderOf(db: Kysely<Tables>, inviteCode: string): Promise<string | undefined> {
-    return (await db.selectFrom('profiles').select('userId').where('inviteCode', '=', inviteCode).executeTakeFirst())?.userId;
-}
 
 export async function linkByCode(
     context: Context,

@@ -1,7 +1,7 @@
 import type { ResetConfirm, ResetDelivery } from '@cricket/shared/contract';
 import type { Transaction } from 'kysely';
 import type { Tables } from '../db/schema';
-import { HttpError } from '../errors';
+import { fieldError } from '../errors';
 import { accountThrottles } from './accountThrottles';
 import { digest, randomCode } from './codes';
 import type { Context } from './context';
@@ -78,10 +78,7 @@ export async function confirmReset(context: Context, input: ResetConfirm, addres
         const passwordHash = await hashPassword(input.password);
         return context.db.transaction().execute((trx) => redeem(context, trx, input, passwordHash));
     });
-    if (!redeemed) {
-        const message = 'That code is wrong or has expired';
-        throw new HttpError('wrong_code', message, { code: message });
-    }
+    if (!redeemed) throw fieldError('wrong_code', 'code', 'That code is wrong or has expired');
     // Whoever resets a password has usually just used up their tries at the old one.
     await clearThrottle(context, accountThrottles.wrongSignIns(address, input.email));
     await clearThrottle(context, accountThrottles.wrongSignInsTo(input.email));

@@ -1,5 +1,5 @@
 import type { ProfileInput, UserProfile } from '@cricket/shared/contract';
-import { HttpError } from '../errors';
+import { fieldError, HttpError, notSignedIn } from '../errors';
 import type { Context } from './context';
 import { renewInviteCode } from './inviteCode.service';
 import type { Caller } from './signIn.service';
@@ -26,7 +26,7 @@ export function saveProfile({ db, now }: Context, userId: string, { role, ...det
             .where('email', 'is not', null)
             .forNoKeyUpdate()
             .executeTakeFirst();
-        if (!user) throw new HttpError('unauthenticated', 'Sign in to continue.');
+        if (!user) throw notSignedIn();
 
         const existing = await trx.updateTable('profiles').set(details).where('userId', '=', userId).returning('userId').execute();
         if (existing.length === 0) {
@@ -37,8 +37,7 @@ export function saveProfile({ db, now }: Context, userId: string, { role, ...det
                 .execute();
             if (role === 'player') await renewInviteCode(trx, userId);
         } else if (role !== user.role) {
-            const message = 'Your role cannot be changed once the profile is saved';
-            throw new HttpError('role_fixed', message, { role: message });
+            throw fieldError('role_fixed', 'role', 'Your role cannot be changed once the profile is saved');
         }
         return readProfile(trx, userId);
     });

@@ -2,7 +2,7 @@ import type { Session, SessionUpload } from '@cricket/shared/contract';
 import { DAY_MS, sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
-import { HttpError } from '../errors';
+import { fieldError, HttpError } from '../errors';
 import { findSession, isDeletedFor, maySeePlayer, requirePlayerAccess, sessionDeleted } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
@@ -14,14 +14,13 @@ export interface UploadResult {
     session: Session | null;
 }
 
-const invalid = (field: string, message: string) => new HttpError('invalid', message, { [field]: message });
 const idTaken = () => new HttpError('id_taken', 'That id cannot be used');
 
 /** A start in the future comes from a wrong clock, so the session is moved back to end now. */
 function believableTimes(upload: SessionUpload, now: Date): { startedAt: Date; endedAt: Date } {
     const start = Date.parse(upload.startedAt);
     const length = Date.parse(upload.endedAt) - start;
-    if (length > DAY_MS) throw invalid('endedAt', 'endedAt must be within a day of startedAt');
+    if (length > DAY_MS) throw fieldError('invalid', 'endedAt', 'endedAt must be within a day of startedAt');
     const believed = start > now.getTime() ? now.getTime() - length : start;
     return { startedAt: new Date(believed), endedAt: new Date(believed + length) };
 }
@@ -51,7 +50,8 @@ async function recorderOf(trx: Kysely<Tables>, callerId: string, { recordedBy }:
 export async function uploadSession({ db, now }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
     const { id, events, playerId = callerId } = upload;
     const times = believableTimes(upload, now());
-    if (new Set(events.map((event) => event.id)).size < events.length) throw invalid('events', 'Each event needs its own id');
+    if (new Set(events.map((event) => event.id)).size < events.length)
+        throw fieldError('invalid', 'events', 'Each event needs its own id');
 
     return db.transaction().execute(async (trx) => {
         // A stranger takes no lock, and the player they name may not exist.

@@ -27,7 +27,6 @@ export const profileFor = (role: Role, details: Partial<ProfileInput> = {}): Pro
 });
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-export type TestAccount = Awaited<ReturnType<TestServer['signUp']>>;
 export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 
 /** The real server on a loopback port: PGlite in memory, or a fresh PostgreSQL database when TEST_DATABASE_URL is set. */

@@ -1,7 +1,7 @@
 export * from './account';
 export * from './corrections';
 export * from './errors';
-export { itemsOf, UUID } from './fields';
+export { id as idField, itemsOf } from './fields';
 export * from './health';
 export * from './insights';
 export * from './links';

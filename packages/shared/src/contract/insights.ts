@@ -1,8 +1,9 @@
 import { array, type InferType, object, string } from 'yup';
 import { about, choice, id, timestamp } from './fields';
+import { sessionListSchema } from './sessions';
 import { INSIGHT_KINDS } from './values';
 
-export const insightListSchema = object({ playerId: id().optional().meta(about('The caller by default')) });
+export const insightListSchema = sessionListSchema.pick(['playerId']);
 
 export const insightSchema = object({
     id: string().required(),
