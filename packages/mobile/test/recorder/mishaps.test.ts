@@ -64,7 +64,7 @@ const MISHAPS: Record<string, (rig: Rig, wearable: Wearable, between: Between) =
 /** These strike in the middle of a swing, and leave at least one sensor to deliver all of it. */
 const MID_SWING: typeof MISHAPS = {
     nothing: async () => {},
-    bunch: (rig, wearable, between) => rig.bunch([wearable], between(20, 900)),
+    bunch: (rig, wearable, between) => rig.bunch([wearable], between(20, 2900)),
     stall: (rig, _wearable, between) => rig.bunch(rig.wearables, between(500, 2900), { appHeldUp: true }),
     async wildStamp(rig, wearable, between) {
         const last = decodePacket(wearable.recent[wearable.recent.length - 1]);

@@ -72,6 +72,12 @@ export class MovementDetector {
         }
     }
 
+    /** The packets have stalled. A movement that does not count yet stays open, since the rest of it may still arrive. */
+    closeIfCounting(): void {
+        const triggeredAt = this.movement?.triggeredAt ?? this.lastT;
+        if (this.lastT - triggeredAt >= MIN_EVENT_MS) this.close();
+    }
+
     /** Ends any open movement at the last sample. */
     close(): void {
         const { movement } = this;

@@ -76,7 +76,7 @@ export class MotionPipeline {
     /** Call a few times a second, so that events become final when sensors go quiet. */
     tick(nowSessionMs: number): void {
         for (const { detector, heardAt } of this.channels.values()) {
-            if (nowSessionMs - heardAt > QUIET_MS) detector.close();
+            if (nowSessionMs - heardAt > QUIET_MS) detector.closeIfCounting();
         }
         this.settle(nowSessionMs);
     }

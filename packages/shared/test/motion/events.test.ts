@@ -84,6 +84,19 @@ describe('reporting', () => {
         expect(rig.reports.at(-1)).toMatchObject({ final: true, event: { durationMs: 140 } });
     });
 
+    test('a swing whose packets stall halfway counts once, at its full speed, wherever the stall falls', () => {
+        const readings = simulate([500, CLEAN_SWING, 1500]);
+        for (let sent = 50; sent < 80; sent++) {
+            const rig = new Rig().send(readings.slice(0, sent));
+            rig.pipeline.tick(2500);
+            const events = rig.send(readings.slice(sent), { counter: sent * 10, at: 2500, spacing: 0 }).finish();
+            expect([sent, ...events.map((event) => [event.status, event.peakSpeedKmh.toFixed(1)])]).toEqual([
+                sent,
+                ['counted', '56.5'],
+            ]);
+        }
+    });
+
     test('a pause closes the open event and records nothing until resumed', () => {
         const rig = new Rig().send(steady(900, 150));
         rig.pipeline.pause();
