@@ -18,6 +18,8 @@ export interface RecordingSensor extends SignalLoss {
     mount: Mount;
     /** The user disconnected or moved it, so a resumed recording does not wait for it. */
     away?: boolean;
+    /** Its counter less session time, by which a resumed recording knows the packets that it already has. */
+    counterOffset?: number;
 }
 
 export interface RecordingProgress {

@@ -1,5 +1,5 @@
 import { type Mount, uploadSchema } from '@cricket/shared/contract';
-import { decodePacket, encodePacket } from '@cricket/shared/sensor';
+import { decodePacket, encodePacket, readFields } from '@cricket/shared/sensor';
 import { expect, it } from '@jest/globals';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
@@ -13,9 +13,8 @@ async function silence(rig: Rig, wearable: Wearable, ms: number): Promise<void> 
     wearable.silent = false;
 }
 
-async function relaunch(rig: Rig, between: Between): Promise<void> {
-    await rig.launch(10 * between(100, 6000));
-    // A new connection repeats nothing from before it.
+async function relaunch(rig: Rig, deadForMs: number): Promise<void> {
+    await rig.launch(deadForMs);
     for (const wearable of rig.wearables) wearable.recent = [];
     await rig.recorder.resumeInterrupted();
 }
@@ -27,8 +26,8 @@ const MISHAPS: Record<string, (rig: Rig, wearable: Wearable, between: Between) =
         for (const packet of wearable.recent.slice(-between(1, 200))) rig.deliver(wearable, packet);
     },
     async restart(rig, wearable, between) {
-        // A restart on the eve of a wrap would be that wrap.
-        while (wearable.counter > 2 ** 32 - 10_000) await rig.run(1000);
+        // A restart from a counter that is all but zero would look like none.
+        while ((wearable.counter + 10_000) >>> 0 < 11_000) await rig.run(1000);
         await silence(rig, wearable, between(500, 6000));
         wearable.counter = 0;
         wearable.recent = [];
@@ -57,7 +56,7 @@ const MISHAPS: Record<string, (rig: Rig, wearable: Wearable, between: Between) =
     },
     async kill(rig, _wearable, between) {
         await rig.run(between(0, 1000));
-        await relaunch(rig, between);
+        await relaunch(rig, 10 * between(100, 6000));
     },
 };
 
@@ -84,7 +83,15 @@ const MID_SWING: typeof MISHAPS = {
     async killOnceCounted(rig, _wearable, between) {
         const { eventCount } = rig.live.totals;
         for (let ms = 0; ms < 1000 && rig.live.totals.eventCount === eventCount; ms += 10) await rig.run(10);
-        await relaunch(rig, between);
+        await relaunch(rig, 10 * between(100, 6000));
+    },
+    async killThenRepeat(rig, wearable, between) {
+        await rig.run(between(800, 1500));
+        const { counter, recent } = wearable;
+        // A young counter's repeats cannot be told from a restart.
+        const repeats = recent.filter((packet) => counter > 15_000 && (counter - readFields(packet, 0).t) >>> 0 < 2000);
+        await relaunch(rig, 10 * between(100, 800));
+        for (const packet of repeats) rig.deliver(wearable, packet);
     },
 };
 

@@ -243,6 +243,30 @@ describe('after the app is killed', () => {
         expect(rig.recorder.state.get().interrupted?.eventCount).toBe(1);
     });
 
+    it('does not count a swing again when a sensor opens by repeating it', async () => {
+        const rig = await recordingRig();
+        await rig.swing();
+        await rig.launch(5000);
+        await rig.recorder.resumeInterrupted();
+        for (const packet of rig.wearables[0].recent) rig.deliver(rig.wearables[0], packet);
+        await rig.run(2000);
+        expect((await keep(rig)).eventCount).toBe(1);
+        expect(rig.storedSamples('bat')).toHaveLength(500);
+    });
+
+    it('does not count a swing again when a second sensor had yet to deliver it', async () => {
+        const rig = await recordingRig(['bat', 'wrist']);
+        const [, wrist] = rig.wearables;
+        const backlog = (wrist.held = []);
+        await rig.swing();
+        wrist.held = null;
+        await rig.launch(5000);
+        await rig.recorder.resumeInterrupted();
+        for (const packet of backlog) rig.deliver(wrist, packet);
+        await rig.run(2000);
+        expect((await keep(rig)).eventCount).toBe(1);
+    });
+
     it('reports a sensor that does not come back as lost, but not one that the user had disconnected', async () => {
         const rig = await recordingRig(['bat', 'wrist', 'forearm']);
         const [, wrist, forearm] = rig.wearables;

@@ -33,13 +33,18 @@ function anchorOf({ sightings }: OpenEvent): Sighting {
 /** Makes one event of each swing, however many sensors saw it, and keeps the gap between events. */
 export class EventMerger implements SightingListener {
     private open: OpenEvent[] = [];
-    private readonly settled: OpenEvent[] = [];
+    private readonly settled: OpenEvent[];
     private nextKey = 0;
 
     constructor(
         private readonly type: SessionType,
-        private readonly onEvent: (event: DetectedEvent, final: boolean) => void
-    ) {}
+        private readonly onEvent: (event: DetectedEvent, final: boolean) => void,
+        earlier: readonly Sighting[] = []
+    ) {
+        this.settled = earlier
+            .slice(-REMEMBERED_EVENTS)
+            .map((seen) => ({ key: this.nextKey++, sightings: [seen], reported: null }));
+    }
 
     get hasOpenEvents(): boolean {
         return this.open.length > 0;

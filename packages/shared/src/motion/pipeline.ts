@@ -4,7 +4,7 @@ import type { Sample } from '../sensor/sample';
 import { SensorClock } from '../sensor/sensorClock';
 import { MovementDetector } from './detector';
 import { EventMerger } from './eventMerger';
-import type { DetectedEvent } from './types';
+import type { DetectedEvent, Sighting } from './types';
 import { VerticalTracker } from './vertical';
 
 /** Longer than any bunching of packets: a sensor silent for this long holds nothing up. */
@@ -12,6 +12,8 @@ const QUIET_MS = 1000;
 
 export interface PipelineOptions {
     type: SessionType;
+    /** What a resumed session had already detected, so that no sensor's backlog counts it again. */
+    earlierEvents?: readonly Sighting[];
     /** `t` is whole ms of session time, strictly increasing for each sensor. */
     onSample?(sensorId: string, sample: Sample): void;
     /** Repeats with the same key when the figures change, and last with `final` set. */
@@ -32,21 +34,25 @@ export class MotionPipeline {
     private paused = false;
 
     constructor(private readonly options: PipelineOptions) {
-        this.merger = new EventMerger(options.type, (event, final) => options.onEvent(event, final));
+        this.merger = new EventMerger(options.type, (event, final) => options.onEvent(event, final), options.earlierEvents);
     }
 
-    /** Adding a sensor again changes nothing. `lastStoredMs` keeps a resumed session's times increasing. */
-    addSensor(sensorId: string, mount: Mount, lastStoredMs?: number): void {
+    /** Adding a sensor again changes nothing. The last two carry a resumed session's clock on. */
+    addSensor(sensorId: string, mount: Mount, lastStoredMs?: number, counterOffset?: number): void {
         if (this.channels.has(sensorId)) return;
         const vertical = new VerticalTracker();
         const detector = new MovementDetector({ sensorId, mount, type: this.options.type, vertical }, this.merger);
-        const clock = new SensorClock((sample) => {
+        const take = (sample: Sample) => {
             vertical.update(sample);
             if (this.paused) return;
             this.options.onSample?.(sensorId, sample);
             detector.push(sample);
-        }, lastStoredMs);
-        this.channels.set(sensorId, { clock, detector, heardAt: -Infinity });
+        };
+        this.channels.set(sensorId, { clock: new SensorClock(take, lastStoredMs, counterOffset), detector, heardAt: -Infinity });
+    }
+
+    counterOffsetOf(sensorId: string): number | undefined {
+        return this.channels.get(sensorId)?.clock.counterOffset;
     }
 
     /** `arrivedAtSessionMs` is null when replaying a recording, whose times then run from its first sample. */

@@ -8,6 +8,7 @@ const REPLAY_MS = 10_000;
 const REMEMBERED = 1024;
 /** Radio and buffering explain this much disagreement between the two clocks. */
 const MAX_DISAGREEMENT_MS = 2000;
+const MAX_BACKLOG_MS = REPLAY_MS + MAX_DISAGREEMENT_MS;
 const UNTIMED_RESTART_MS = 1000;
 const DRIFT_WINDOW_MS = 5000;
 const DRIFT_TOLERANCE_MS = 20;
@@ -37,16 +38,23 @@ export class SensorClock {
     private owedMs = 0;
     private sinceSlew = 0;
 
+    /** A resumed session passes the time of its last stored sample, and the `counterOffset` that it had. */
     constructor(
         private readonly onSample: (sample: Sample) => void,
-        private time = -1
+        private time = -1,
+        private readonly storedOffset?: number
     ) {}
+
+    /** The counter less session time. */
+    get counterOffset(): number | undefined {
+        return this.last ? this.last.sample.t - this.time : this.storedOffset;
+    }
 
     /** `arrivedAt` is in session time, or null for a recording, which has only the counter to go by. */
     push(sample: Sample, arrivedAt: number | null): void {
         const received = { sample, arrivedAt };
         const { last, unconfirmed } = this;
-        if (!last) return this.anchor(received, arrivedAt ?? 0);
+        if (!last) return this.begin(received, arrivedAt ?? 0);
 
         const step = stepBetween(last, received);
         if (step > 0 && step <= TRUSTED_STEP_MS)
@@ -58,6 +66,17 @@ export class SensorClock {
         }
         this.anchor(unconfirmed, this.timeAfterJump(last, unconfirmed));
         this.push(sample, arrivedAt);
+    }
+
+    /** After a kill, a sensor may open with packets from before it. Those that are stored already are dropped. */
+    private begin(first: Received, arrivedAt: number): void {
+        const { storedOffset, time } = this;
+        // A counter this young would look the same had it restarted.
+        if (storedOffset === undefined || (time + storedOffset) >>> 0 <= MAX_BACKLOG_MS) return this.anchor(first, arrivedAt);
+        const byCounter = (first.sample.t - storedOffset) | 0;
+        const lateMs = arrivedAt - byCounter;
+        if (lateMs <= MAX_LEAD_MS || lateMs > MAX_BACKLOG_MS) this.anchor(first, arrivedAt);
+        else if (byCounter > time) this.anchor(first, byCounter);
     }
 
     private isRepeat(last: Received, received: Received): boolean {
@@ -79,7 +98,7 @@ export class SensorClock {
         const byCounter = this.time + step;
         if (jump.arrivedAt === null) return step > 0 && step < LIMITS.sessionMs ? byCounter : this.time + UNTIMED_RESTART_MS;
         // A reconnect may open with the last seconds of the silence, unless the counter is young enough to have restarted in it.
-        const mostLateMs = last.sample.t > waitBetween(last, jump) ? REPLAY_MS + MAX_DISAGREEMENT_MS : MAX_DISAGREEMENT_MS;
+        const mostLateMs = last.sample.t > waitBetween(last, jump) ? MAX_BACKLOG_MS : MAX_DISAGREEMENT_MS;
         const lateMs = jump.arrivedAt - byCounter;
         const keptCounting = step > 0 && (step <= MAX_GAP_MS || (lateMs >= -MAX_DISAGREEMENT_MS && lateMs <= mostLateMs));
         return keptCounting ? byCounter : jump.arrivedAt;

@@ -50,11 +50,12 @@ export class Recording {
         this.longSpellCalled = this.isLongSpell();
         this.pipeline = new MotionPipeline({
             type: stored.details.type,
+            earlierEvents: stored.events.map((event) => ({ ...event, status: event.detectedStatus ?? event.status })),
             onSample: (sensorId, sample) => this.takeSample(sensorId, sample),
             onEvent: (event, final) => this.takeEvent(event, final),
         });
-        this.roster = new SensorRoster(stored.progress.sensors, fromMs, ({ sensorId, mount }) =>
-            this.pipeline.addSensor(sensorId, mount, this.samples.lastTimeOf(sensorId))
+        this.roster = new SensorRoster(stored.progress.sensors, fromMs, ({ sensorId, mount, counterOffset }) =>
+            this.pipeline.addSensor(sensorId, mount, this.samples.lastTimeOf(sensorId), counterOffset)
         );
     }
 
@@ -131,7 +132,9 @@ export class Recording {
             status: this.status === 'recording' ? 'recording' : 'paused',
             lastSampleMs: this.lastSampleMs,
             activeMs: Math.round(this.activeMs),
-            sensors: this.roster.toStored(),
+            sensors: this.roster
+                .toStored()
+                .map((sensor) => ({ ...sensor, counterOffset: this.pipeline.counterOffsetOf(sensor.sensorId) })),
         };
     }
 

@@ -3,7 +3,9 @@ import type { RecordingSensor } from '../../db/recordingTypes';
 import type { Sensor } from '../sensors/sensorFeed';
 import type { LiveSensor } from './types';
 
-interface Member extends LiveSensor {
+type Joiner = LiveSensor & Pick<RecordingSensor, 'counterOffset'>;
+
+interface Member extends Joiner {
     /** `away` was disconnected or moved by the user, which is no loss of signal. */
     presence: 'present' | 'lost' | 'away';
     lostMs: number;
@@ -29,7 +31,7 @@ export class SensorRoster {
     constructor(
         stored: readonly RecordingSensor[],
         nowMs: number,
-        private readonly onJoin: (sensor: LiveSensor) => void
+        private readonly onJoin: (sensor: Joiner) => void
     ) {
         this.lastHeardMs = nowMs;
         for (const { lostSec, away, ...sensor } of stored) {
