@@ -123,6 +123,21 @@ test('recording goes on behind other screens, and can be paused and corrected', 
     await swing(page, 3);
 });
 
+test('a visit to Devices for a lost sensor leads back to the same Live screen', async ({ page }) => {
+    await signUp(page);
+    await startSession(page);
+    await swing(page, 1);
+    await button(page, 'More').click();
+    await button(page, 'Bluetooth off').click();
+    await button(page, 'Devices').click();
+    await button(page, 'Settings').click();
+    await button(page, 'Back to session').click();
+    await expect(page.getByTestId('live-status')).toHaveText('Recording');
+    await endSession(page);
+    await button(page, 'Back').click();
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
 test('a session with no shots can be discarded', async ({ page }) => {
     await signUp(page);
     await startSession(page);

@@ -8,10 +8,9 @@ export function useStartSession(): (draft: SessionRequest) => Promise<void> {
     const router = useRouter();
     return useCallback(
         async (draft) => {
-            const running = recorder.state.get().live !== null;
             await recorder.start(draft);
-            if (running) router.dismissTo('/session/live');
-            else router.replace('/session/live');
+            // It takes this screen's place, unless a Live screen is already underneath.
+            router.dismissTo('/session/live');
         },
         [router]
     );

@@ -6,7 +6,7 @@ import type { DraftController } from './useSessionDraft';
 export function StartButton({ draft, label, onPress }: { draft: DraftController; label: string; onPress: () => void }) {
     if (draft.recording && !draft.starting) {
         return (
-            <ActionButton icon="record-circle-outline" onPress={() => router.navigate('/session/live')}>
+            <ActionButton icon="record-circle-outline" onPress={() => router.dismissTo('/session/live')}>
                 Back to session
             </ActionButton>
         );
