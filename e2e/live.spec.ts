@@ -138,6 +138,19 @@ test('a visit to Devices for a lost sensor leads back to the same Live screen', 
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('once the retries have run out, Live asks for Reconnect and no longer promises to resume', async ({ page }) => {
+    await page.clock.install();
+    await signUp(page);
+    await startSession(page);
+    await button(page, 'More').click();
+    await button(page, 'Bluetooth off').click();
+    await expect(text(page, 'No signal. Resumes when a sensor is back.')).toBeVisible();
+    await page.clock.fastForward(61_000);
+    await expect(text(page, 'No signal. Check the sensor, then tap Reconnect.')).toBeVisible();
+    await button(page, 'Reconnect').click();
+    await expect(text(page, 'No signal. Resumes when a sensor is back.')).toBeVisible();
+});
+
 test('a session with no shots can be discarded', async ({ page }) => {
     await signUp(page);
     await startSession(page);

@@ -53,8 +53,9 @@ export function LiveMessage({ live, signedIn }: { live: LiveFrame; signedIn: boo
     }
     if (live.status === 'waiting') {
         const openDevices = <BoardButton kind="quiet" icon="bluetooth" label="Devices" onPress={() => router.push('/devices')} />;
+        const advice = reconnect ? 'Check the sensor, then tap Reconnect.' : 'Resumes when a sensor is back.';
         return (
-            <Alert color={scoreboard.amber} text="No signal. Resumes when a sensor is back.">
+            <Alert color={scoreboard.amber} text={`No signal. ${advice}`}>
                 {reconnect ?? (signedIn && openDevices)}
             </Alert>
         );
