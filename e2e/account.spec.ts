@@ -2,7 +2,22 @@ import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { bowlingSession, createAccount } from './support/api';
-import { button, confirm, expect, field, openTab, shown, signIn, signUp, test, text } from './support/fixtures';
+import {
+    button,
+    confirm,
+    endSession,
+    expect,
+    field,
+    openTab,
+    sessionRows,
+    shown,
+    signIn,
+    signUp,
+    startSession,
+    swing,
+    test,
+    text,
+} from './support/fixtures';
 import { startServer } from './support/server';
 
 test('a failed sign-in is explained in place, and can be retried', async ({ page, newPhone }) => {
@@ -154,4 +169,32 @@ test('a sign-out made offline ends the sign-in on the server on reconnecting', a
     expect(await status()).toBe(200);
     await page.context().setOffline(false);
     await expect.poll(status).toBe(401);
+});
+
+test('a refused upload shows a toast, whose Retry sends it', async ({ page }) => {
+    await signUp(page);
+    await page.route('**/api/sessions', (route) => route.fulfill({ status: 413 }), { times: 1 });
+    await startSession(page);
+    await swing(page, 1);
+    await endSession(page);
+    await button(page.getByRole('alert').filter({ hasText: "A session didn't sync" }), 'Retry').click();
+    await expect(text(page, 'not synced')).toBeHidden();
+});
+
+test('an edit made elsewhere arrives on coming to the foreground, and a delete on reconnecting', async ({ page, server }) => {
+    const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
+    const session = bowlingSession(1, 6);
+    await api('/sessions', session);
+    await signIn(page, credentials);
+    await expect(button(page, 'Synced')).toBeVisible();
+    await openTab(page, 'History');
+
+    await api(`/sessions/${session.id}`, { label: 'Yorkers' }, 'PATCH');
+    await page.dispatchEvent('html', 'visibilitychange');
+    await expect(sessionRows(page)).toContainText('Yorkers');
+
+    await page.context().setOffline(true);
+    await api(`/sessions/${session.id}`, undefined, 'DELETE');
+    await page.context().setOffline(false);
+    await expect(sessionRows(page)).toHaveCount(0);
 });
