@@ -29,6 +29,8 @@ export class TooOftenError extends HttpError {
 /** Something that whoever runs the server can put right, shown to them without a stack. */
 export class OperatorError extends Error {}
 
+export class UnreadableDatabaseError extends OperatorError {}
+
 /** The `code` that Node and the database drivers put on their errors. */
 export function codeOf(error: unknown): string | undefined {
     return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : undefined;

@@ -2,9 +2,11 @@ import { once } from 'node:events';
 import { readdirSync, renameSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { databaseIn } from '../src/db/dataFolder';
 import { failure, POSIX, useCli } from './support/cli';
 import { TEST_DATABASE_URL } from './support/database';
 import { newEmail, PASSWORD } from './support/server';
+import { anUpload } from './support/uploads';
 
 const SLOW_MS = 180_000;
 const cli = useCli();
@@ -74,6 +76,29 @@ test(
         server.signal('SIGCONT');
         for (const other of others) expect(other).toMatchObject(failure('in use by another server'));
         await server.signIn(email);
+    },
+    SLOW_MS
+);
+
+test(
+    'a full disk stops the server with nothing acknowledged lost, and a damaged database is named',
+    async () => {
+        const [settings, DISK_IS_FULL] = [cli.onEmbedded(), cli.newPath()];
+        const NODE_OPTIONS = `--import ${new URL('support/fullDisk.mjs', import.meta.url)}`;
+        const server = await cli.serve({ ...settings, DISK_IS_FULL, NODE_OPTIONS });
+        const player = await server.join('player');
+        const { id } = (await player.http.post('/api/sessions').send(anUpload()).expect(201)).body;
+
+        writeFileSync(DISK_IS_FULL, '');
+        await expect(player.http.post('/api/sessions').send(anUpload())).rejects.toMatchObject({ code: 'ECONNRESET' });
+        expect(await server.ended).toMatchObject(failure('See that its disk has room'));
+
+        const restarted = await cli.serve(settings);
+        expect((await restarted.as(player).get('/api/sessions')).body.items).toMatchObject([{ id }]);
+        await restarted.stop('SIGTERM');
+
+        writeFileSync(join(databaseIn(settings.DATA_DIR), 'global/pg_control'), '');
+        expect(await cli.run(['serve'], settings)).toMatchObject(failure('does not open'));
     },
     SLOW_MS
 );

@@ -12,6 +12,7 @@ import { openDatabase } from '../src/db/open';
 import { createLogger } from '../src/logger';
 import { openContext } from '../src/services/context';
 import { startHousekeeping } from '../src/services/housekeeping';
+import { POSIX } from './support/cli';
 
 const scriptsOn =
     (pglite: PGlite): RunScript =>
@@ -36,6 +37,15 @@ test('the embedded database flushes every commit to disk', async () => {
         fsync.mockRestore();
         await close();
     }
+});
+
+(POSIX ? test : test.skip)("another user's database is refused, and left untouched", async () => {
+    fs.mkdirSync(databaseIn(dir));
+    const owner = process.getuid();
+    const getuid = jest.spyOn(process, 'getuid').mockReturnValue(owner + 1);
+    const opening = openDatabase({ kind: 'folder', dir }, createLogger('silent')).finally(() => getuid.mockRestore());
+    await expect(opening).rejects.toThrow(`belongs to user ${owner}.`);
+    expect(fs.readdirSync(dir, { recursive: true })).toEqual(['postgres']);
 });
 
 test('a database at an earlier schema opens whole, and is kept from growing while the server runs', async () => {

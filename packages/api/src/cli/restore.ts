@@ -2,7 +2,7 @@ import type { Config } from '../config/settings';
 import { unpackArchive } from '../db/backupArchive';
 import { claimDataFolder, databaseIn, installDatabase, withScratchFolder } from '../db/dataFolder';
 import { adoptRevocations, type LogEntry, readRevocations, revocationLogIn } from '../db/revocationLog';
-import { codeOf, OperatorError } from '../errors';
+import { codeOf, OperatorError, UnreadableDatabaseError } from '../errors';
 import { type Reapplied, reconcileRestored } from '../services/restore.service';
 import { withExistingDatabase } from './existingDatabase';
 import { findRunningServer } from './operatorChannel';
@@ -35,7 +35,7 @@ export async function restore(config: Config, file: string, otherLogs: string[])
         const log = await readRevocations(config.dataDir, otherLogs);
         const takenAt = await unpackArchive(file, dir);
         const reapplied = await reconcile({ ...config, database: { kind: 'folder', dir } }, log).catch((error: unknown) => {
-            throw error instanceof OperatorError
+            throw error instanceof OperatorError && !(error instanceof UnreadableDatabaseError)
                 ? error
                 : new OperatorError(`The database in ${file} does not open (${codeOf(error) ?? 'damaged'}).`);
         });

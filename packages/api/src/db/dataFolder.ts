@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { chmod, mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { codeOf, OperatorError } from '../errors';
@@ -21,10 +21,20 @@ async function tidyAfterCrash(dataDir: string): Promise<void> {
     for (const leftover of [incoming, ...scratch]) await rm(leftover, { recursive: true, force: true });
 }
 
+/** A command run with sudo would leave files that the server cannot open. Windows has no user ids. */
+function refuseAnotherUsersDatabase(dataDir: string): void {
+    const owner = statSync(databaseIn(dataDir), { throwIfNoEntry: false })?.uid;
+    if (owner === undefined || !process.getuid || owner === process.getuid()) return;
+    throw new OperatorError(
+        `The database in DATA_DIR (${dataDir}) belongs to user ${owner}. Run this as that user, or change the owner with chown -R.`
+    );
+}
+
 /** Takes the folder for this process alone. Gives the release. */
 export async function claimDataFolder(dataDir: string): Promise<() => Promise<void>> {
     try {
         await mkdir(dataDir, { recursive: true, mode: 0o700 });
+        refuseAnotherUsersDatabase(dataDir);
         const release = await lockFolder(dataDir);
         await tidyAfterCrash(dataDir);
         return release;

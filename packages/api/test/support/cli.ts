@@ -93,7 +93,7 @@ export function useCli() {
                 void ended.then(({ stderr }) => reject(new Error(stderr)));
             });
             const signal = (name: NodeJS.Signals) => child.kill(name);
-            return { ...clientOf(url), url, signal, stop: (name: NodeJS.Signals) => (signal(name), ended) };
+            return { ...clientOf(url), url, ended, signal, stop: (name: NodeJS.Signals) => (signal(name), ended) };
         },
     };
 }
