@@ -24,8 +24,9 @@ export function ChartFrame({ height, children }: Props) {
         mutedText: colors.onSurfaceVariant,
         typography: { fontFamily: fonts.regular, axisLabelSize: 12, legendLabelSize: 12 },
     };
+    // A browser gives a covered screen no width, and the chart is kept for the way back.
     return (
-        <View ref={frame} style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View ref={frame} style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
             {width > 0 && children({ width, height, theme })}
         </View>
     );

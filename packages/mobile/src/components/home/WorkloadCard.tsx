@@ -1,5 +1,6 @@
 import { formatOvers, type Workload } from '@cricket/shared/training';
 import moment from 'moment';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Training } from '../../hooks/usePlayerInsights';
 import { useAppTheme } from '../../styles/theme';
@@ -17,7 +18,7 @@ function loadText({ acute, ratio, buildingBaseline }: Workload): string {
 }
 
 /** Deliveries by day, or shots for a player who has been batting and not bowling. */
-export function WorkloadCard({ workload, shots }: Training) {
+export const WorkloadCard = memo(function WorkloadCard({ workload, shots }: Training) {
     const { colors, chart } = useAppTheme();
     const { atRisk, spells } = workload;
     const shotCount = shots.reduce((sum, count) => sum + count, 0);
@@ -59,7 +60,7 @@ export function WorkloadCard({ workload, shots }: Training) {
             </View>
         </Section>
     );
-}
+});
 
 const styles = StyleSheet.create({
     days: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },

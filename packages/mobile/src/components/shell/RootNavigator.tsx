@@ -1,17 +1,16 @@
-import { Stack, useSegments } from 'expo-router';
+import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { database } from '../../db/instance';
 import { selectAccount } from '../../state/account/accountSlice';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
-import { useAppTheme } from '../../styles/theme';
 import { Loading } from '../common';
 import { InterruptedPrompt } from '../live/InterruptedPrompt';
 import { RecordingBar } from '../live/RecordingBar';
 import { SyncToasts } from '../sync/SyncToasts';
+import { RouteStatusBar } from './RouteStatusBar';
 import { StorageFailure } from './StorageFailure';
 
 const SIGNED_IN_ROUTES = [
@@ -25,13 +24,9 @@ const SIGNED_IN_ROUTES = [
     'change-password',
 ];
 
-const DARK_TOPPED = ['(tabs)', '(auth)', 'profile-setup', 'live'];
-
 export function RootNavigator() {
     const { phase } = useAppSelector(selectAccount);
     const recording = useAppSelector(selectIsRecording);
-    const theme = useAppTheme();
-    const segments: string[] = useSegments();
     const [storageError, setStorageError] = useState<unknown>(null);
 
     useEffect(() => void database.ready.catch(setStorageError), []);
@@ -44,10 +39,9 @@ export function RootNavigator() {
     if (storageError) return <StorageFailure error={storageError} />;
     if (phase === 'restoring') return <Loading label="Opening your account" />;
 
-    const darkHeader = theme.dark || segments.some((segment) => DARK_TOPPED.includes(segment));
     return (
         <>
-            <StatusBar style={darkHeader ? 'light' : 'dark'} />
+            <RouteStatusBar />
             {/* Measures the screens' own insets: while the recording bar shows, it is the bar that clears the home indicator. */}
             <SafeAreaProvider>
                 <Stack screenOptions={{ headerShown: false }}>

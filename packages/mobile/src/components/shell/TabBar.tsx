@@ -1,0 +1,52 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+import { layout, useAppTheme } from '../../styles/theme';
+import { BrandMark } from '../common';
+import { TabButton } from './TabButton';
+import { HEADER_HEIGHT, TABS } from './tabs';
+import type { TabBarShape } from './useTabBarShape';
+
+const RAIL_WIDTH = { slimRail: 104, fullRail: layout.rail };
+
+/** The navigator's own bar redraws two icons for every tab, several times in each move. This one redraws the two tabs that change. */
+export function TabBar({ state, navigation, insets, shape }: BottomTabBarProps & { shape: TabBarShape }) {
+    const { colors, header } = useAppTheme();
+    const surface = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+    const buttons = TABS.filter((tab) => state.routeNames.includes(tab.name)).map((tab) => (
+        <TabButton
+            key={tab.name}
+            tab={tab}
+            shape={shape}
+            selected={tab.name === state.routes[state.index].name}
+            onOpen={navigation.navigate}
+        />
+    ));
+
+    if (shape === 'bar') {
+        const clearance = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+        return (
+            <View role="tablist" style={[styles.bar, surface, clearance]}>
+                {buttons}
+            </View>
+        );
+    }
+
+    const brandFrame = { height: HEADER_HEIGHT + insets.top, paddingTop: insets.top, paddingLeft: 32 + insets.left };
+    return (
+        <View style={{ width: RAIL_WIDTH[shape] + insets.left }}>
+            {/* The header's colour runs on over the rail, so that the status bar has one ground. */}
+            <View style={[styles.brand, brandFrame, { backgroundColor: header.ground }]}>
+                <BrandMark named={shape === 'fullRail'} />
+            </View>
+            <View role="tablist" style={[styles.rail, surface, { paddingLeft: 12 + insets.left }]}>
+                {buttons}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { flexDirection: 'row', borderTopWidth: 1 },
+    brand: { justifyContent: 'center' },
+    rail: { flex: 1, gap: 4, padding: 12, borderRightWidth: 1 },
+});
