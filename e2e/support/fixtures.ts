@@ -25,8 +25,9 @@ export const test = base.extend({
     },
 });
 
-// Screens lower in the stack stay in the page, so only what shows is matched.
-export const shown = (locator) => locator.filter({ visible: true });
+// Other tabs and screens lower in the stack stay in the page, so only what shows is matched.
+export const shown = (locator) =>
+    locator.filter({ visible: true }).and(locator.page().locator(':not([aria-hidden="true"] [inert] *)'));
 export const button = (scope, name) => shown(scope.getByRole('button', { name, exact: true })).last();
 export const text = (scope, words) => shown(scope.getByText(words)).last();
 export const field = (page, label) => shown(page.getByLabel(label, { exact: true })).last();

@@ -12,10 +12,12 @@ import { SyncPill } from '../sync/SyncPill';
 import { CoachInsight } from './CoachInsight';
 import { LatestSessionCard } from './LatestSessionCard';
 import { PlayerDashboard } from './PlayerDashboard';
+import { usePreloadedHistory } from './usePreloadedHistory';
 
 export function HomeScreen() {
     const profile = useAppSelector(selectProfile);
     const startRoute = useNextSessionRoute();
+    usePreloadedHistory();
     if (!profile) return null;
 
     return (
