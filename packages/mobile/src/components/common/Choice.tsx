@@ -11,11 +11,14 @@ interface Props<T extends string> {
     onChange: (value: T) => void;
 }
 
+/** Segments share the row by the length of their words, with room for the tick whether it shows or not. */
+const TICK_CHARACTERS = 6;
+
 /** A segmented choice. Paper's own is 40 high, too small for a gloved thumb. */
 export function Choice<T extends string>({ label, hideLabel, value, options, onChange }: Props<T>) {
     const { colors } = useAppTheme();
-    // Three labels in a row would break in the middle of their words.
-    const stacked = useLargeText() && options.length > 2;
+    // In a row, large labels would break in the middle of their words.
+    const stacked = useLargeText();
     return (
         <View style={styles.choice}>
             {hideLabel ? null : <Text variant="labelLarge">{label}</Text>}
@@ -35,7 +38,7 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
                             onPress={() => onChange(option.value)}
                             style={({ pressed }) => [
                                 styles.segment,
-                                !stacked && styles.share,
+                                !stacked && { flex: option.label.length + TICK_CHARACTERS },
                                 { borderColor: colors.outline, [stacked ? 'borderTopWidth' : 'borderLeftWidth']: index ? 1 : 0 },
                                 (chosen || pressed) && {
                                     backgroundColor: chosen ? colors.primaryContainer : colors.surfaceVariant,
@@ -57,7 +60,6 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
 const styles = StyleSheet.create({
     choice: { gap: 6 },
     row: { flexDirection: 'row' },
-    share: { flex: 1 },
     segments: { borderWidth: 1, borderRadius: 20, overflow: 'hidden' },
     segment: { minHeight: 48, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, padding: 4 },
     label: { flexShrink: 1, textAlign: 'center' },

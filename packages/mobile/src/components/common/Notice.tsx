@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { type Tone, useAppTheme } from '../../styles/theme';
 import { type Action, ActionButton } from './ActionButton';
 
+/** With less room than this for the words, the action goes under them. */
+const MESSAGE_WIDTH = 170;
+
 export function Notice({ tone = 'info', action, children }: { tone?: Tone; action?: Action; children: ReactNode }) {
     const { text, tint } = useAppTheme().tones[tone];
+    const { fontScale } = useWindowDimensions();
     return (
         <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tint }]}>
-            <Text variant="bodyMedium" style={[styles.message, { color: text }]}>
+            <Text variant="bodyMedium" style={[styles.message, { color: text, flexBasis: MESSAGE_WIDTH * fontScale }]}>
                 {children}
             </Text>
             {action ? (
@@ -30,5 +34,5 @@ const styles = StyleSheet.create({
         paddingLeft: 12,
         paddingRight: 4,
     },
-    message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: 12, paddingRight: 8 },
+    message: { flexGrow: 1, flexShrink: 1, paddingVertical: 12, paddingRight: 8 },
 });

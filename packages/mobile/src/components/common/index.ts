@@ -17,4 +17,5 @@ export * from './Stat';
 export * from './Tag';
 export * from './ToastProvider';
 export * from './Unreachable';
+export * from './useLargeText';
 export * from './useRefresh';

@@ -37,6 +37,7 @@ export function DayField({ label, value, min, max, onChange }: DayFieldProps) {
                     <DateTimePicker
                         {...picker}
                         display="inline"
+                        style={styles.calendar}
                         value={draft}
                         themeVariant={dark ? 'dark' : 'light'}
                         accentColor={colors.primary}
@@ -45,10 +46,17 @@ export function DayField({ label, value, min, max, onChange }: DayFieldProps) {
                     <ActionButton kind="filled" onPress={() => choose(draft)}>
                         Done
                     </ActionButton>
+                    <ActionButton kind="text" onPress={() => setDraft(null)}>
+                        Cancel
+                    </ActionButton>
                 </FormModal>
             )}
         </View>
     );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1, minWidth: 140, gap: 4 } });
+const styles = StyleSheet.create({
+    field: { flex: 1, minWidth: 140, gap: 4 },
+    // Its width is fixed, and on a small iPhone it needs the dialog's padding on both sides.
+    calendar: { alignSelf: 'center' },
+});

@@ -6,6 +6,7 @@ import type { LocalSession } from '../../db/sessionTypes';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, useAppTheme } from '../../styles/theme';
+import { useLargeText } from '../common';
 import { Caption } from './Caption';
 import { countText, durationText, titleOf, whenText } from './sessionText';
 import { NewNoteBadge, SyncBadge } from './SyncBadge';
@@ -13,6 +14,7 @@ import { NewNoteBadge, SyncBadge } from './SyncBadge';
 export const SessionRow = memo(function SessionRow({ session, withPlayer }: { session: LocalSession; withPlayer?: boolean }) {
     const { colors } = useAppTheme();
     const units = useAppSelector(selectUnits);
+    const stacked = useLargeText();
     const ink = { color: colors.onSurface };
     const lines = [
         whenText(session),
@@ -26,10 +28,11 @@ export const SessionRow = memo(function SessionRow({ session, withPlayer }: { se
             onPress={() => router.navigate(`/session/${session.id}`)}
             style={({ pressed }) => [
                 styles.card,
+                !stacked && styles.columns,
                 { backgroundColor: pressed ? colors.surfaceVariant : colors.surface, borderColor: colors.outlineVariant },
             ]}
         >
-            <View style={styles.text}>
+            <View style={[styles.text, !stacked && styles.fill]}>
                 <View style={styles.heading}>
                     <Text style={[styles.title, ink]}>
                         {withPlayer ? `${session.playerName} · ${titleOf(session)}` : titleOf(session)}
@@ -39,7 +42,7 @@ export const SessionRow = memo(function SessionRow({ session, withPlayer }: { se
                 </View>
                 <Caption>{lines.filter(Boolean).join('\n')}</Caption>
             </View>
-            <View style={styles.result}>
+            <View style={stacked ? styles.columns : styles.result}>
                 <Text style={[styles.speed, ink]}>{formatSpeed(session.avgPeakSpeedKmh, units, session.clippedCount > 0)}</Text>
                 <Caption>{`avg ${UNIT_LABEL[units]}`}</Caption>
             </View>
@@ -49,16 +52,15 @@ export const SessionRow = memo(function SessionRow({ session, withPlayer }: { se
 
 const styles = StyleSheet.create({
     card: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
         paddingHorizontal: 16,
         paddingVertical: 10,
         marginBottom: 8,
         borderRadius: 12,
         borderWidth: 1,
     },
-    text: { flex: 1, gap: 2 },
+    columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    text: { gap: 2 },
+    fill: { flex: 1 },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
     title: { flexShrink: 1, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
     result: { alignItems: 'flex-end' },

@@ -23,7 +23,8 @@ export function whenText(session: Dated): string {
     return start.format(start.year() === moment().year() ? 'ddd D MMM, HH:mm' : 'D MMM YYYY, HH:mm');
 }
 
-export const durationText = (seconds: number): string => (seconds < 60 ? `${seconds} s` : `${Math.round(seconds / 60)} min`);
+export const durationText = (seconds: number): string =>
+    seconds < 60 ? `${seconds}\u00a0s` : `${Math.round(seconds / 60)}\u00a0min`;
 
 export const titleOf = ({ label, type }: Pick<Session, 'label' | 'type'>): string => label || `${TYPE_WORDS[type].name} session`;
 

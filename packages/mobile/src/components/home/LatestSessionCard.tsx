@@ -20,15 +20,18 @@ export function LatestSessionCard({ profile }: { profile: UserProfile }) {
     const [session] = query.data;
     if (!session) {
         return (
-            <AfterFirstPull what="sessions">
-                <Section title="No sessions yet">
-                    <Caption>
-                        {isCoach
-                            ? 'The last net that you recorded for a player appears here.'
-                            : 'Put a sensor on your bat, wrist or forearm, and record your first net.'}
-                    </Caption>
-                </Section>
-            </AfterFirstPull>
+            // The wrapper stops the spinner from taking the page's spare height, which would move the cards under it.
+            <View>
+                <AfterFirstPull what="sessions">
+                    <Section title="No sessions yet">
+                        <Caption>
+                            {isCoach
+                                ? 'The last net that you recorded for a player appears here.'
+                                : 'Put a sensor on your bat, wrist or forearm, and record your first net.'}
+                        </Caption>
+                    </Section>
+                </AfterFirstPull>
+            </View>
         );
     }
 

@@ -77,7 +77,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
                 <EventChart type={type} events={events} units={units} />
             ) : (
                 <Notice tone="info" action={online ? { label: 'Reload', onPress: onReload } : undefined}>
-                    {`The chart and the list of ${TYPE_WORDS[type].many} are not on this phone yet. ${online ? 'They are on their way.' : 'Go online to see them.'}`}
+                    {`The chart${session.lastNoteAt ? ', the notes' : ''} and the list of ${TYPE_WORDS[type].many} are not on this phone yet. ${online ? 'They are on their way.' : 'Go online to see them.'}`}
                 </Notice>
             )}
             {painted && belowTheFold}
