@@ -17,8 +17,10 @@ const TICK_CHARACTERS = 6;
 /** A segmented choice. Paper's own is 40 high, too small for a gloved thumb. */
 export function Choice<T extends string>({ label, hideLabel, value, options, onChange }: Props<T>) {
     const { colors } = useAppTheme();
-    // In a row, large labels would break in the middle of their words.
-    const stacked = useLargeText();
+    const large = useLargeText();
+    // Three large labels in a row would break in the middle of their words, and two leave no room for a tick.
+    const stacked = large && options.length > 2;
+    const underlined = large && !stacked;
     return (
         <View style={styles.choice}>
             {hideLabel ? null : <Text variant="labelLarge">{label}</Text>}
@@ -45,8 +47,8 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
                                 },
                             ]}
                         >
-                            {chosen ? <Icon source="check" size={16} color={colors.onPrimaryContainer} /> : null}
-                            <Text variant="labelLarge" style={styles.label}>
+                            {chosen && !underlined ? <Icon source="check" size={16} color={colors.onPrimaryContainer} /> : null}
+                            <Text variant="labelLarge" style={[styles.label, chosen && underlined && styles.underlined]}>
                                 {option.label}
                             </Text>
                         </Pressable>
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
     segments: { borderWidth: 1, borderRadius: 20, overflow: 'hidden' },
     segment: { minHeight: 48, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, padding: 4 },
     label: { flexShrink: 1, textAlign: 'center' },
+    underlined: { textDecorationLine: 'underline' },
 });
