@@ -109,6 +109,8 @@ test(
     const refusal = (reason: string) => ({ exitCode: 1, stderr: expect.stringMatching(`^.*DATABASE_URL.*${reason}.*\n$`) });
     expect(await serveWith('_mistyped')).toMatchObject(refusal('does not exist'));
     expect(await serveWith('?options=-c default_transaction_read_only=on')).toMatchObject(refusal('read-only'));
+    const latin1 = await cli.onPostgres("encoding LATIN1 locale 'C' template template0");
+    expect(await cli.run(['serve'], latin1)).toMatchObject(refusal('UTF8, not LATIN1'));
 });
 
 (TEST_DATABASE_URL ? test : test.skip)(

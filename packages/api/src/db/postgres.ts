@@ -9,11 +9,20 @@ const CONNECT_TIMEOUT_MS = 10_000;
 /** PostgreSQL's own words, such as "permission denied for schema public", never quote the password. */
 const reasonFor = (error: unknown) => (error instanceof pg.DatabaseError ? error.message : (codeOf(error) ?? 'no answer'));
 
+/** In LATIN1, say, a name in Hindi or a label with an emoji would fail for good. SQL_ASCII keeps any bytes as they come. */
+async function requireUnicode(client: pg.PoolClient): Promise<void> {
+    const encoding = (await client.query<{ server_encoding: string }>('show server_encoding')).rows[0].server_encoding;
+    if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII') {
+        throw new OperatorError(`The database at DATABASE_URL must be created with the encoding UTF8, not ${encoding}.`);
+    }
+}
+
 async function migrateAlone(pool: pg.Pool): Promise<void> {
     const client = await pool.connect().catch((error: unknown) => {
         throw new OperatorError(`Could not connect to the database at DATABASE_URL (${reasonFor(error)})`);
     });
     try {
+        await requireUnicode(client);
         // Processes that start together take turns. The lock goes with the connection.
         await client.query("select pg_advisory_lock(hashtext('cricket migrations'))");
         await migrate(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? []);

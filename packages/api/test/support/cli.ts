@@ -71,8 +71,8 @@ export function useCli() {
     return {
         newPath,
         onEmbedded: () => ({ DATA_DIR: newPath() }),
-        async onPostgres() {
-            const database = await createPostgresDatabase();
+        async onPostgres(options?: string) {
+            const database = await createPostgresDatabase(options);
             databases.push(database);
             return { DATABASE_URL: database.url, DATA_DIR: newPath() };
         },
