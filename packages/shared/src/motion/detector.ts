@@ -72,10 +72,10 @@ export class MovementDetector {
         }
     }
 
-    /** The packets have stalled. A movement that does not count yet stays open, since the rest of it may still arrive. */
-    closeIfCounting(): void {
-        const triggeredAt = this.movement?.triggeredAt ?? this.lastT;
-        if (this.lastT - triggeredAt >= MIN_EVENT_MS) this.close();
+    /** The sensor is lost. A movement that has yet to count or to peak stays open, since the rest may still arrive. */
+    closeIfMeasured(): void {
+        const { movement, lastT } = this;
+        if (movement && movement.peak.t < lastT && lastT - (movement.triggeredAt ?? lastT) >= MIN_EVENT_MS) this.close();
     }
 
     /** Ends any open movement at the last sample. */

@@ -1,14 +1,11 @@
 import type { Mount, SessionType } from '../contract';
 import { decodePacket } from '../sensor/packet';
-import type { Sample } from '../sensor/sample';
-import { SensorClock } from '../sensor/sensorClock';
+import { LOST_AFTER_MS, type Sample } from '../sensor/sample';
+import { MAX_BACKLOG_MS, SensorClock } from '../sensor/sensorClock';
 import { MovementDetector } from './detector';
 import { EventMerger } from './eventMerger';
 import type { DetectedEvent, Sighting } from './types';
 import { VerticalTracker } from './vertical';
-
-/** Longer than any bunching of packets: a sensor silent for this long holds nothing up. */
-const QUIET_MS = 1000;
 
 export interface PipelineOptions {
     type: SessionType;
@@ -79,10 +76,11 @@ export class MotionPipeline {
         this.paused = false;
     }
 
-    /** Call a few times a second, so that events become final when sensors go quiet. */
+    /** Call a few times a second, so that events become final when a sensor is lost. Until then its packets may only be late. */
     tick(nowSessionMs: number): void {
         for (const { detector, heardAt } of this.channels.values()) {
-            if (nowSessionMs - heardAt > QUIET_MS) detector.closeIfCounting();
+            if (nowSessionMs - heardAt > MAX_BACKLOG_MS) detector.close();
+            else if (nowSessionMs - heardAt > LOST_AFTER_MS) detector.closeIfMeasured();
         }
         this.settle(nowSessionMs);
     }
@@ -94,7 +92,7 @@ export class MotionPipeline {
     private settle(now: number): void {
         let settledUntil = Infinity;
         for (const { detector, heardAt } of this.channels.values()) {
-            if (now - heardAt <= QUIET_MS) settledUntil = Math.min(settledUntil, detector.settledUntil);
+            if (now - heardAt <= LOST_AFTER_MS) settledUntil = Math.min(settledUntil, detector.settledUntil);
         }
         this.merger.settle(settledUntil);
     }

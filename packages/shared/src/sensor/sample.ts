@@ -19,6 +19,7 @@ export const MIN_COUNT = -32768;
 export const MAX_COUNT = 32767;
 /** A longer silence breaks a movement in two. */
 export const MAX_GAP_MS = 100;
+export const LOST_AFTER_MS = 3000;
 
 // Real gyros level off a little short of full scale.
 const CLIPPED_COUNT = 32700;

@@ -8,7 +8,7 @@ const REPLAY_MS = 10_000;
 const REMEMBERED = 1024;
 /** Radio and buffering explain this much disagreement between the two clocks. */
 const MAX_DISAGREEMENT_MS = 2000;
-const MAX_BACKLOG_MS = REPLAY_MS + MAX_DISAGREEMENT_MS;
+export const MAX_BACKLOG_MS = REPLAY_MS + MAX_DISAGREEMENT_MS;
 const UNTIMED_RESTART_MS = 1000;
 const DRIFT_WINDOW_MS = 5000;
 const DRIFT_TOLERANCE_MS = 20;

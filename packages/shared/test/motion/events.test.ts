@@ -76,25 +76,38 @@ describe('reporting', () => {
         ]);
     });
 
-    test('an event becomes final when its sensor goes quiet', () => {
+    test('an event becomes final when its sensor is lost', () => {
         const rig = new Rig().send(steady(900, 150));
-        rig.pipeline.tick(500);
+        rig.pipeline.tick(3000);
         expect(rig.reports).toEqual([]);
-        rig.pipeline.tick(1500);
+        rig.pipeline.tick(3200);
         expect(rig.reports.at(-1)).toMatchObject({ final: true, event: { durationMs: 140 } });
     });
 
-    test('a swing whose packets stall halfway counts once, at its full speed, wherever the stall falls', () => {
-        const readings = simulate([500, CLEAN_SWING, 1500]);
-        for (let sent = 50; sent < 80; sent++) {
+    test('a swing that is cut off while speeding up counts once no backlog can complete it', () => {
+        const rig = new Rig().send([...steady(700, 100), ...steady(900, 10)]);
+        rig.pipeline.tick(13_000);
+        expect(rig.reports.at(-1)).toMatchObject({ final: true, event: { status: 'counted', peakAngularSpeedDps: 900 } });
+    });
+
+    test.each([150, 400])('a %i ms swing counts once, at its full speed, wherever its packets stall', (durationMs) => {
+        const readings = simulate([500, { ...CLEAN_SWING, durationMs }, 1500]);
+        for (let sent = 50; sent < readings.length - 150; sent++) {
             const rig = new Rig().send(readings.slice(0, sent));
-            rig.pipeline.tick(2500);
-            const events = rig.send(readings.slice(sent), { counter: sent * 10, at: 2500, spacing: 0 }).finish();
+            rig.pipeline.tick(5000);
+            const events = rig.send(readings.slice(sent), { counter: sent * 10, at: 5000, spacing: 0 }).finish();
             expect([sent, ...events.map((event) => [event.status, event.peakSpeedKmh.toFixed(1)])]).toEqual([
                 sent,
                 ['counted', '56.5'],
             ]);
         }
+    });
+
+    test('a stall after the gather does not leave the event with its speed', () => {
+        const rig = new Rig().send([...steady(700, 100), ...rest(100)]);
+        rig.pipeline.tick(2500);
+        rig.send([...steady(1200, 150), ...rest(100)], { counter: 200, at: 2500, spacing: 0 });
+        expect(rig.finish()).toMatchObject([{ peakAngularSpeedDps: 1200 }]);
     });
 
     test('a pause closes the open event and records nothing until resumed', () => {

@@ -1,9 +1,9 @@
 import { type EventStatus, LIMITS } from '@cricket/shared/contract';
 import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
-import { angularSpeedDps, type Sample } from '@cricket/shared/sensor';
+import { angularSpeedDps, LOST_AFTER_MS, type Sample } from '@cricket/shared/sensor';
 import { WORKLOAD_RULE } from '@cricket/shared/training';
 import type { InterruptedRecording, RecordingChanges, RecordingDetails, RecordingProgress } from '../../db/recordingTypes';
-import { LOST_AFTER_MS, type Sensor } from '../sensors/sensorFeed';
+import type { Sensor } from '../sensors/sensorFeed';
 import { EventLog } from './eventLog';
 import { SampleLog } from './sampleLog';
 import { SensorRoster } from './sensorRoster';

@@ -1,8 +1,6 @@
 import type { Mount } from '@cricket/shared/contract';
 import type { Observable, Unsubscribe } from '../observable';
 
-export const LOST_AFTER_MS = 3000;
-
 export type SensorStatus = 'available' | 'connecting' | 'connected' | 'lost';
 
 export interface Sensor {

@@ -1,6 +1,6 @@
-import { isPacket } from '@cricket/shared/sensor';
+import { isPacket, LOST_AFTER_MS } from '@cricket/shared/sensor';
 import type { Clock } from '../clock';
-import { LOST_AFTER_MS, type SensorStatus } from './sensorFeed';
+import type { SensorStatus } from './sensorFeed';
 import type { Connection, Readings, SensorTransport } from './transport';
 
 const RETRY_EVERY_MS = 5000;
