@@ -35,6 +35,16 @@ test('sensors come back on their mounts after a reload', async ({ page }) => {
     await expect(button(page, 'Start session')).toBeEnabled();
 });
 
+test('a low battery is called out to a player who starts from Home', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    await connectSensor(page, 2, 'Wrist');
+    await button(page, 'Back').click();
+    await button(page, 'Start session').click();
+    await expect(button(page, 'Continue')).toBeEnabled();
+    await expect(text(page, 'Low battery (Wrist 14%)')).toBeInViewport();
+});
+
 test('a spare sensor that joins a recording can be given its mount', async ({ page }) => {
     await signUp(page);
     await startSession(page);

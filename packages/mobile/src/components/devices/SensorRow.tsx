@@ -5,6 +5,7 @@ import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton, Choice, Notice, Section, useConfirm } from '../common';
 import { isLowBattery, MOUNT_LABELS, MOUNT_OPTIONS } from './labels';
+import { LowBatteryNotice } from './LowBatteryNotice';
 import { MotionMeter } from './MotionMeter';
 import { SensorPill } from './SensorPill';
 
@@ -77,9 +78,7 @@ export function SensorRow({ sensor, canConnect, visible }: Props) {
                         {retrying ? 'No signal. Trying again every 5 seconds.' : 'No signal. Check that it is on and nearby.'}
                     </Notice>
                 ) : null}
-                {status === 'connected' && isLowBattery(battery) ? (
-                    <Notice tone="warning">Low battery. It may not last the session.</Notice>
-                ) : null}
+                <LowBatteryNotice sensors={[sensor]} />
             </Section>
         </View>
     );

@@ -8,6 +8,7 @@ import { selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { ActionButton, Choice, Field, Notice, Screen, Section } from '../common';
 import { MOUNT_LABELS, TYPE_OPTIONS } from './labels';
+import { LowBatteryNotice } from './LowBatteryNotice';
 import { PlayerChoice } from './PlayerChoice';
 import { SensorPill } from './SensorPill';
 import { StartButton } from './StartButton';
@@ -33,6 +34,7 @@ export function SessionSetupScreen() {
             title="Session setup"
             footer={<StartButton draft={draft} label="Continue" onPress={handleSubmit(({ label }) => draft.start(label))} />}
         >
+            <LowBatteryNotice sensors={sensors} />
             <Section>
                 {draft.isCoach ? <PlayerChoice draft={draft} /> : null}
                 <Choice
