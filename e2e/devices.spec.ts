@@ -1,4 +1,4 @@
-import { apiAs } from './support/api';
+import { apiAs, createSquad } from './support/api';
 import {
     button,
     confirm,
@@ -7,6 +7,7 @@ import {
     expect,
     field,
     shown,
+    signIn,
     signUp,
     startSession,
     swing,
@@ -98,6 +99,17 @@ test('a session set up with a label replays a CSV file, and refuses a broken one
     await expect(page.getByTestId('live-speed')).toHaveText('56.5');
     await endSession(page);
     await expect(text(page, 'Evening nets')).toBeVisible();
+});
+
+test('a coach whose players have yet to reach the phone is not told to link one', async ({ page, server }) => {
+    await page.route(/\/api\/(sessions|links|players)/, (route) => route.abort());
+    await signIn(page, (await createSquad(server.url, ['Sample Player'])).coach.credentials);
+    await button(page, 'Devices').click();
+    await expect(rows(page)).toHaveCount(3);
+    await expect(text(page, 'any players you have')).toBeVisible();
+    await expect(text(page, 'Link a player first')).toBeHidden();
+    await page.unrouteAll();
+    await expect(shown(page.getByRole('radio', { name: 'Sample Player' }))).toBeVisible();
 });
 
 test('a coach picks the player for every session', async ({ page, newPhone, server }) => {

@@ -3,15 +3,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Notice } from '../common';
 import { PlayerChips } from '../players/PlayerChips';
+import { AfterFirstPull } from '../sync/AfterFirstPull';
 import type { DraftController } from './useSessionDraft';
 
 /** Whom a coach is recording. `oneLine` scrolls sideways, so that a whole squad fits in a footer. */
 export function PlayerChoice({ draft, oneLine = false }: { draft: DraftController; oneLine?: boolean }) {
     if (draft.roster.length === 0) {
         return (
-            <Notice tone="info" action={{ label: 'Players', onPress: () => router.dismissTo('/players') }}>
-                Link a player first. A session that you record belongs to them.
-            </Notice>
+            <AfterFirstPull what="players">
+                <Notice tone="info" action={{ label: 'Players', onPress: () => router.dismissTo('/players') }}>
+                    Link a player first. A session that you record belongs to them.
+                </Notice>
+            </AfterFirstPull>
         );
     }
 
