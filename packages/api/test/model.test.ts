@@ -51,12 +51,13 @@ describe('on simulated players', () => {
         });
     }
 
-    it('tells at most 5% of those with no trend of one, and at most 1% of a fade', () => {
+    it('tells at most 5% of those with no trend of one, and at most 1% of a fade or an unusual session', () => {
         const players = simulate(0);
         const share = (topic: string) =>
             players.filter((found) => found.some((finding) => finding.topic === topic)).length / PLAYERS;
         expect(share('trend')).toBeLessThanOrEqual(0.05);
         expect(share('fade')).toBeLessThanOrEqual(0.01);
+        expect(share('unusual')).toBeLessThanOrEqual(0.01);
         expect(Math.max(...players.map((found) => found.length))).toBe(3);
         const texts = players.flat().flatMap((finding) => UNITS.map((units) => wordFinding(finding, units).text));
         expect(texts.filter((text) => text.length > LIMITS.insightLength || /NaN|undefined|safe/.test(text))).toEqual([]);
@@ -96,6 +97,14 @@ it('reports a fall with one thing to try', () => {
     expect(cards(rising.toReversed())[0]).toEqual({ kind: 'improvement', text: expect.stringMatching(/fallen.*Try/) });
 });
 
+it('names one session far from the usual, and does not call a slow one a strength', () => {
+    const usual = [74, 73, 75, 74, 73, 75, 74, 75, 73].map((kmh) => session(around(kmh)));
+    const cardsAt = (kmh: number) => cards([session(around(kmh)), ...usual]);
+    expect(cardsAt(62)).toEqual([{ kind: 'improvement', text: expect.stringMatching(/62\.0 km\/h.*below your usual 74\.0.*Try/) }]);
+    expect(cardsAt(86)[0]).toEqual({ kind: 'strength', text: expect.stringContaining('above your usual 74.0') });
+    expect(cardsAt(73)[0].text).toContain('no clear trend');
+});
+
 it('sees nothing in identical sessions', () => {
     expect(topics(Array.from({ length: 10 }, () => session(Array(12).fill(56.5))))).toEqual(['level']);
 });
@@ -119,4 +128,11 @@ it('finds a fade, and a change in consistency', () => {
         { kind: 'strength', text: expect.stringContaining('steadiest') },
         { kind: 'improvement', text: expect.stringContaining('least repeatable') },
     ]);
+});
+
+it('calls a session uneven by its fastest swing only until the usual spread is known', () => {
+    const latest = session(around(60, 10));
+    const usual = Array.from({ length: 3 }, () => session(around(60, 20)));
+    expect(topics([latest])).toEqual(['level', 'reserve']);
+    expect(cards([latest, ...usual]).slice(1)).toEqual([{ kind: 'strength', text: expect.stringContaining('steadiest') }]);
 });

@@ -1,5 +1,5 @@
 import type { Aggregate } from './aggregate';
-import { chanceOfGap, fitLine, median } from './statistics';
+import { chanceOfGap, chanceOfNext, fitLine, median, spreadOf } from './statistics';
 
 export const MODEL = {
     sessions: 10,
@@ -8,6 +8,8 @@ export const MODEL = {
     trendEvents: 3,
     /** The share of players with no trend who are told of one. */
     trendChance: 0.04,
+    unusualChance: 0.01,
+    unusualShare: 0.03,
     fadeChance: 0.01,
     fadeShare: 0.03,
     fadeEventsPerThird: 4,
@@ -22,6 +24,7 @@ export const MODEL = {
 
 type Fact =
     | { topic: 'trend'; fromKmh: number; toKmh: number }
+    | { topic: 'unusual'; meanKmh: number; usualKmh: number }
     | { topic: 'fade'; earlyKmh: number; lateKmh: number; count: number }
     | { topic: 'best'; bestKmh: number; previousKmh: number }
     | { topic: 'speedSpread' | 'planeSpread'; spread: number; usual: number }
@@ -47,6 +50,17 @@ const trend: Finder = (sessions) => {
     const { from, to, chance } = fitLine(basis.map(({ speed }) => speed.mean).reverse());
     return chance < MODEL.trendChance && Math.abs(to - from) >= MODEL.smallestKmh
         ? { topic: 'trend', fromKmh: from, toKmh: to, basis }
+        : null;
+};
+
+// One session far from the rest hardly tilts a line, yet it is what the player most needs to hear of.
+const unusual: Finder = (sessions) => {
+    const basis = trendBasis(sessions);
+    const [meanKmh, ...earlier] = basis.map(({ speed }) => speed.mean);
+    const usual = spreadOf(earlier);
+    if (!usual || basis.length < MODEL.trendSessions) return null;
+    return Math.abs(meanKmh / usual.mean - 1) >= MODEL.unusualShare && chanceOfNext(meanKmh, usual) < MODEL.unusualChance
+        ? { topic: 'unusual', meanKmh, usualKmh: usual.mean, basis }
         : null;
 };
 
@@ -79,8 +93,11 @@ function unusualSpread(
     return (tightest || widest) && Math.abs(spread - usual) >= smallest ? { topic, spread, usual, basis } : null;
 }
 
+const spreadBasis = (sessions: Aggregate[]) =>
+    those(sessions, ({ clipped, speed }) => !clipped && speed.count >= MODEL.spreadEvents);
+
 const speedSpread: Finder = (sessions) => {
-    const basis = those(sessions, ({ clipped, speed }) => !clipped && speed.count >= MODEL.spreadEvents);
+    const basis = spreadBasis(sessions);
     return unusualSpread(
         'speedSpread',
         basis,
@@ -99,9 +116,13 @@ const planeSpread: Finder = (sessions) => {
     );
 };
 
-const reserve: Finder = ([latest]) => {
-    const { clipped, speed, bestKmh } = latest;
-    if (clipped || speed.count < MODEL.spreadEvents || bestKmh <= speed.mean * (1 + MODEL.reserveShare)) return null;
+/** Most sessions have such a gap, so it stands in only until there is a usual spread to compare with. */
+const reserve: Finder = (sessions) => {
+    const basis = spreadBasis(sessions);
+    if (!basis.length || basis.length >= MODEL.spreadSessions) return null;
+    const [latest] = basis;
+    const { speed, bestKmh } = latest;
+    if (bestKmh <= speed.mean * (1 + MODEL.reserveShare)) return null;
     return { topic: 'reserve', meanKmh: speed.mean, bestKmh, basis: [latest] };
 };
 
@@ -120,5 +141,5 @@ export function findingsFor(recent: Aggregate[]): Finding[] {
     const [latest] = recent;
     const alike = recent.slice(0, MODEL.sessions).filter(({ type, mount }) => type === latest.type && mount === latest.mount);
     const others = [fade, best, speedSpread, planeSpread, reserve].flatMap((finder) => finder(alike) ?? []);
-    return [trend(alike) ?? level(alike), ...others].slice(0, MODEL.cards);
+    return [trend(alike) ?? unusual(alike) ?? level(alike), ...others].slice(0, MODEL.cards);
 }

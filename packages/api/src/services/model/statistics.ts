@@ -55,3 +55,7 @@ export function fitLine(values: number[]): { from: number; to: number; chance: n
 /** How often noise alone puts the means of two groups of the same size this far apart. */
 export const chanceOfGap = (a: Spread, b: Spread): number =>
     chanceOf(a.mean - b.mean, Math.sqrt((a.sd ** 2 + b.sd ** 2) / a.count), 2 * a.count - 2);
+
+/** How often noise alone puts one more value this far from the mean of those before it. */
+export const chanceOfNext = (value: number, earlier: Spread): number =>
+    chanceOf(value - earlier.mean, earlier.sd * Math.sqrt(1 + 1 / earlier.count), earlier.count - 1);

@@ -45,6 +45,11 @@ export function wordFinding(finding: Finding, units: Units): Card {
                 ? strength(`Your average ${measure} has risen ${change}`)
                 : improvement(`Your average ${measure} has fallen ${change}`, words.slowing);
         }
+        case 'unusual': {
+            const faster = finding.meanKmh > finding.usualKmh;
+            const text = `Your ${measure} averaged ${speed(finding.meanKmh)} in this session, well ${faster ? 'above' : 'below'} your usual ${speed(finding.usualKmh)}. One session is not yet a trend.`;
+            return faster ? strength(text) : improvement(text, words.slowing);
+        }
         case 'fade':
             return improvement(
                 `Your ${measure} faded in this session, from ${speed(finding.earlyKmh)} over the first ${finding.count} ${words.many} to ${speed(finding.lateKmh)} over the last ${finding.count}.`,
@@ -81,7 +86,7 @@ export function wordFinding(finding: Finding, units: Units): Card {
                 clipped:
                     "You went beyond the sensor's range, so these speeds are minimums and are not compared with other sessions.",
                 tooFewSessions: `That is your marker. There is too little to judge a trend yet: it takes ${MODEL.trendSessions} ${latest.type} sessions of ${MODEL.trendEvents} or more ${words.many} with the sensor on the ${latest.mount}.`,
-                unclear: `Across ${sessions} there is no clear change beyond day-to-day variation.`,
+                unclear: `Across ${sessions} there is no clear trend up or down.`,
             }[finding.trend];
             return strength(`${figures} ${caveat}`);
         }
