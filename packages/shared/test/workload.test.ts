@@ -85,6 +85,7 @@ describe('a long session', () => {
         expect(cards([spell(0, 60, { missedDeliveries: 1 })])[0].text).toContain(
             '61 deliveries (10.1 overs) in one session on 6 Jan'
         );
+        expect(cards([spell(0, 66)])[0].text).toContain('66 deliveries (11 overs)');
     });
 
     it.each([

@@ -1,5 +1,5 @@
 import type { Insight } from '../contract';
-import { formatOvers } from './units';
+import { oversText } from './units';
 import { assessWorkload, isLongSpell, type Spell, type Workload, type WorkloadInput, WORKLOAD_RULE } from './workload';
 
 const { acuteDays, chronicDays, ratioLimit, sessionLimit } = WORKLOAD_RULE;
@@ -24,7 +24,7 @@ function ratioText({ acute, chronic, recordedDays }: Workload, usualWeeklyDelive
 }
 
 const spellText = ({ deliveries, date }: Spell) =>
-    `${deliveries} deliveries (${formatOvers(deliveries)} overs) in one session on ${shortDate(date)} is over the guide of ${sessionLimit}. ${ADVICE}`;
+    `${deliveries} deliveries (${oversText(deliveries)}) in one session on ${shortDate(date)} is over the guide of ${sessionLimit}. ${ADVICE}`;
 
 /** The injury rule's cards: the week's ratio, then each long session, newest first. */
 export function riskInsights(playerId: string, input: WorkloadInput): Insight[] {

@@ -18,3 +18,9 @@ export const formatAngle = (degrees: number | null): string => (degrees === null
 /** As a scorer writes it: 14 deliveries are "2.2". */
 export const formatOvers = (deliveries: number): string =>
     `${Math.floor(deliveries / BALLS_PER_OVER)}.${deliveries % BALLS_PER_OVER}`;
+
+/** Whole overs lose their ".0". */
+export const shortOvers = (deliveries: number): string => formatOvers(deliveries).replace(/\.0$/, '');
+
+export const oversText = (deliveries: number): string =>
+    `${shortOvers(deliveries)} ${deliveries === BALLS_PER_OVER ? 'over' : 'overs'}`;

@@ -1,10 +1,10 @@
 import type { UserProfile } from '@cricket/shared/contract';
+import { shortOvers } from '@cricket/shared/training';
 import { StyleSheet, View } from 'react-native';
 import { useCareerQuery } from '../../state/career/careerQueries';
 import { Loading, Section, Stat, StatRow } from '../common';
 import { ReadFailure } from '../history/ReadFailure';
 import { PersonalBest } from './PersonalBest';
-import { oversText } from './profileFormValues';
 
 export function CareerCards({ profile: { id, units } }: { profile: UserProfile }) {
     const { data: career, isError, refetch } = useCareerQuery(id);
@@ -29,7 +29,7 @@ export function CareerCards({ profile: { id, units } }: { profile: UserProfile }
                 <StatRow>
                     <Stat value={batting.sessions + bowling.sessions} label="Sessions" />
                     <Stat value={batting.balls} label="Shots" />
-                    <Stat value={oversText(bowling.balls)} label="Overs" />
+                    <Stat value={shortOvers(bowling.balls)} label="Overs" />
                     <Stat value={((batting.seconds + bowling.seconds) / 3600).toFixed(1)} label="Hours" />
                 </StatRow>
             </Section>

@@ -1,7 +1,7 @@
 import type { ProfileInput } from '@cricket/shared/contract';
+import { oversText } from '@cricket/shared/training';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../common';
-import { oversText } from './profileFormValues';
 
 type Style = Pick<ProfileInput, 'primarySkill' | 'battingHand' | 'bowlingArm' | 'usualWeeklyDeliveries'>;
 
@@ -14,7 +14,7 @@ export function PlayingStyle({ of: { primarySkill, battingHand, bowlingArm, usua
             <Tag tone="primary">{SKILL_NAMES[primarySkill]}</Tag>
             <Tag>{`${SIDE_NAMES[battingHand]}-hand bat`}</Tag>
             <Tag>{`${SIDE_NAMES[bowlingArm]}-arm bowler`}</Tag>
-            {usualWeeklyDeliveries ? <Tag>{`Usual week: ${oversText(usualWeeklyDeliveries)} overs`}</Tag> : null}
+            {usualWeeklyDeliveries ? <Tag>{`Usual week: ${oversText(usualWeeklyDeliveries)}`}</Tag> : null}
         </View>
     );
 }

@@ -1,5 +1,5 @@
 import { LIMITS, type ProfileInput, profileSchema } from '@cricket/shared/contract';
-import { BALLS_PER_OVER, formatOvers } from '@cricket/shared/training';
+import { BALLS_PER_OVER, shortOvers } from '@cricket/shared/training';
 import { type InferType, string } from 'yup';
 
 const MAX_OVERS = LIMITS.usualWeeklyDeliveries / BALLS_PER_OVER;
@@ -9,9 +9,6 @@ function deliveriesIn(overs: string): number {
     const [, whole, balls = 0] = /^(\d+)(?:[.,]([0-5]))?$/.exec(overs) ?? [];
     return Number(whole) * BALLS_PER_OVER + Number(balls);
 }
-
-/** Whole overs lose their ".0". */
-export const oversText = (deliveries: number): string => formatOvers(deliveries).replace(/\.0$/, '');
 
 const isValidOvers = (overs: string) => overs === '' || deliveriesIn(overs) <= LIMITS.usualWeeklyDeliveries;
 
@@ -34,7 +31,7 @@ export type ProfileFormValues = InferType<typeof profileFormSchema>;
 
 export function toFormValues(profile: ProfileInput): ProfileFormValues {
     const { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyDeliveries } = profile;
-    const usualWeeklyOvers = usualWeeklyDeliveries === null ? '' : oversText(usualWeeklyDeliveries);
+    const usualWeeklyOvers = usualWeeklyDeliveries === null ? '' : shortOvers(usualWeeklyDeliveries);
     return { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyOvers };
 }
 
