@@ -31,8 +31,11 @@ async function enterCode(page, code) {
     await button(page, 'Link').click();
 }
 
-test('Players puts those at risk first, sums up the squad, and is searched without case or accents', async ({ page, server }) => {
-    const { coach, players } = await createSquad(server.url, ['Sample Á', 'Sample B', 'Sample C']);
+test('Players puts those at risk first, sums up the squad, and is searched without case, accents or punctuation', async ({
+    page,
+    server,
+}) => {
+    const { coach, players } = await createSquad(server.url, ['Sample Á', 'Sample B’s', 'Sample C']);
     await players[1].api('/sessions', bowlingSession(1, 12));
     await players[2].api('/sessions', bowlingSession(2, 66));
     await signInToPlayers(page, coach);
@@ -45,6 +48,8 @@ test('Players puts those at risk first, sums up the squad, and is searched witho
 
     await field(page, 'Search players').fill(' SAMPLE a');
     await expect(playerRows(page)).toHaveText([/Sample Á/]);
+    await field(page, 'Search players').fill("b's");
+    await expect(playerRows(page)).toHaveText([/Sample B’s/]);
     await field(page, 'Search players').fill('nobody');
     await expect(text(page, 'No match')).toBeVisible();
     await button(page, 'Clear search').click();
@@ -145,6 +150,27 @@ test('a player’s page starts a recording for them, and the next one asks again
     await button(page, 'Next player').click();
     await expect(shown(page.getByRole('radio', { name: NAMES[1] }))).not.toBeChecked();
     await expect(button(page, 'Continue')).toBeDisabled();
+});
+
+test('choosing whom to record shows whole names and who is at risk, and moves nothing', async ({ page, server }) => {
+    const twins = ['Sample Twin With A Very Long Name, Elder', 'Sample Twin With A Very Long Name, Other'];
+    const { coach, players } = await createSquad(server.url, [...NAMES, ...twins]);
+    await players[0].api('/sessions', bowlingSession(1, 66));
+    await page.setViewportSize({ width: 360, height: 640 });
+    await signIn(page, coach.credentials);
+    await button(page, 'Devices').click();
+    await button(page, 'Edit').click();
+    await expect(button(page, 'Continue')).toBeVisible();
+    const chips = shown(page.getByRole('radio', { name: /^Sample/ }));
+    await expect(chips.filter({ hasText: 'Injury risk' })).toHaveText([/Sample One/]);
+    const isCut = (name) => name.scrollWidth > name.clientWidth || name.getBoundingClientRect().right > innerWidth;
+    for (const twin of twins) expect(await text(page, twin).evaluate(isCut)).toBe(false);
+
+    const places = () => chips.evaluateAll((all) => all.map((chip) => [chip.offsetLeft, chip.offsetTop, chip.offsetWidth]));
+    const before = await places();
+    await chips.first().click();
+    await expect(chips.first()).toBeChecked();
+    expect(await places()).toEqual(before);
 });
 
 test('a coach records a squad offline, and a player who revoked meanwhile gets nothing', async ({

@@ -11,28 +11,35 @@ interface Props {
 }
 
 export function PlayerChips({ roster, chosenId, oneLine, onChoose }: Props) {
-    const { colors } = useAppTheme();
+    const { colors, tones } = useAppTheme();
     return (
         <View role="radiogroup" aria-label="Player" style={[styles.players, !oneLine && styles.wrapped]}>
-            {roster.map(({ id, displayName }) => {
+            {roster.map(({ id, displayName, atRisk }) => {
                 const chosen = id === chosenId;
                 return (
                     <Pressable
                         key={id}
                         role="radio"
-                        aria-label={displayName}
+                        aria-label={atRisk ? `${displayName}, injury risk` : displayName}
                         aria-checked={chosen}
                         onPress={() => onChoose(id)}
                         style={({ pressed }) => [
                             styles.player,
+                            !oneLine && styles.withinRow,
                             { borderColor: colors.outline },
                             (chosen || pressed) && { backgroundColor: chosen ? colors.primaryContainer : colors.surfaceVariant },
                         ]}
                     >
-                        {chosen ? <Icon source="check" size={16} color={colors.onPrimaryContainer} /> : null}
-                        <Text variant="labelLarge" numberOfLines={1} style={styles.name}>
-                            {displayName}
-                        </Text>
+                        {/* Always there, so that choosing moves no chip under the finger. */}
+                        <Icon source={chosen ? 'check-circle' : 'circle-outline'} size={18} color={colors.onPrimaryContainer} />
+                        <View style={styles.name}>
+                            <Text variant="labelLarge">{displayName}</Text>
+                            {atRisk ? (
+                                <Text variant="labelMedium" style={{ color: tones.error.text }}>
+                                    Injury risk
+                                </Text>
+                            ) : null}
+                        </View>
                     </Pressable>
                 );
             })}
@@ -45,13 +52,15 @@ const styles = StyleSheet.create({
     wrapped: { flexWrap: 'wrap' },
     player: {
         minHeight: 48,
-        maxWidth: 240,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 4,
-        paddingHorizontal: 16,
+        gap: 6,
+        paddingLeft: 10,
+        paddingRight: 14,
+        paddingVertical: 4,
         borderWidth: 1,
         borderRadius: 20,
     },
+    withinRow: { maxWidth: '100%' },
     name: { flexShrink: 1 },
 });

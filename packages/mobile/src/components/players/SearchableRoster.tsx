@@ -1,54 +1,34 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Searchbar } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
-import { layout, useAppTheme } from '../../styles/theme';
+import { layout } from '../../styles/theme';
 import { EmptyState, Notice, useRefresh } from '../common';
 import { PlayerCard } from './PlayerCard';
+import { matchesSearch, PlayerSearch } from './PlayerSearch';
 
 const MARGIN = 16;
 const GAP = 12;
 
-/** Without case or accents, so that "zoe" finds "Zoë". */
-const plain = (name: string) =>
-    name
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .trim()
-        .toLowerCase();
-
 export function SearchableRoster({ roster }: { roster: RosterPlayer[] }) {
-    const { colors } = useAppTheme();
     const online = useAppSelector((state) => selectSync(state).online);
     const refresh = useRefresh(() => sync.refresh());
     const [search, setSearch] = useState('');
     const [columns, setColumns] = useState(1);
-    const wanted = plain(search);
     const fitColumns = (width: number) => width > 0 && setColumns(width >= 2 * (layout.minCard + MARGIN) + GAP ? 2 : 1);
 
     return (
         <View style={styles.fill} onLayout={({ nativeEvent }) => fitColumns(nativeEvent.layout.width)}>
-            <Searchbar
-                placeholder="Search players"
-                accessibilityLabel="Search players"
-                role="searchbox"
-                icon="magnify"
-                clearIcon="close"
-                clearAccessibilityLabel="Clear search"
-                autoCorrect={false}
-                value={search}
-                onChangeText={setSearch}
-                inputStyle={styles.input}
-                style={[styles.search, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-            />
+            <View style={styles.search}>
+                <PlayerSearch value={search} onChange={setSearch} />
+            </View>
             <FlatList
                 // A list cannot change its number of columns.
                 key={columns}
                 numColumns={columns}
-                data={roster.filter((player) => plain(player.displayName).includes(wanted))}
+                data={roster.filter((player) => matchesSearch(player.displayName, search))}
                 renderItem={({ item }) => (
                     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
                         <PlayerCard player={item} />
@@ -59,7 +39,11 @@ export function SearchableRoster({ roster }: { roster: RosterPlayer[] }) {
                 keyboardDismissMode="on-drag"
                 contentContainerStyle={styles.list}
                 ListHeaderComponent={
-                    online ? null : <Notice tone="neutral">Offline. You can still record for any of these players.</Notice>
+                    online ? null : (
+                        <Notice tone="neutral">
+                            Offline, so workloads are as of the last sync. You can still record for any of these players.
+                        </Notice>
+                    )
                 }
                 ListHeaderComponentStyle={styles.cell}
                 ListEmptyComponent={<EmptyState icon="magnify" title="No match" message="No linked player has that name." />}
@@ -70,8 +54,7 @@ export function SearchableRoster({ roster }: { roster: RosterPlayer[] }) {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    search: { margin: MARGIN, marginBottom: GAP / 2, borderWidth: 1 },
-    input: { minHeight: 48 },
+    search: { margin: MARGIN, marginBottom: GAP / 2 },
     // The end of the list clears the floating button.
     list: { paddingHorizontal: MARGIN - GAP / 2, paddingBottom: 96 },
     cell: { padding: GAP / 2 },
