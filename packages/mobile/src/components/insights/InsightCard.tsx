@@ -1,5 +1,5 @@
 import type { Insight, InsightKind } from '@cricket/shared/contract';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import moment from 'moment';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { Caption } from '../history/Caption';
 import { titleOf, whenText } from '../history/sessionText';
 
 const KINDS = {
-    strength: { title: 'Strength', icon: 'trending-up', tone: 'success' },
+    strength: { title: 'Strength', icon: 'star-outline', tone: 'success' },
     improvement: { title: 'To improve', icon: 'target', tone: 'warning' },
     injury_risk: { title: 'Injury risk', icon: 'alert', tone: 'error' },
 } as const satisfies Record<InsightKind, object>;
@@ -30,6 +30,9 @@ export const InsightCard = memo(function InsightCard({ insight, caption }: Props
     const [open, setOpen] = useState(false);
     const { title, icon, tone } = KINDS[insight.kind];
     const count = insight.sessionIds.length;
+    // On a Summary, a link to that same session would lead nowhere.
+    const { id: shownId } = useLocalSearchParams<{ id?: string }>();
+    const linked = insight.sessionIds.filter((id) => id !== shownId);
 
     return (
         <View testID={`insight-${insight.kind}`}>
@@ -42,12 +45,20 @@ export const InsightCard = memo(function InsightCard({ insight, caption }: Props
                     <Caption>{caption ?? moment(insight.createdAt).format('D MMM')}</Caption>
                 </View>
                 <Text variant="bodyMedium">{insight.textIn?.[units] ?? insight.text}</Text>
-                <View style={styles.sources}>
-                    {count > 1 && (
-                        <SourceLink label={`Based on ${count} sessions`} expanded={open} onPress={() => setOpen(!open)} />
-                    )}
-                    {(open || count === 1) && <Sources ids={insight.sessionIds} />}
-                </View>
+                {linked.length > 0 && (
+                    <View style={styles.sources}>
+                        {count > 1 && (
+                            <SourceLink
+                                label={
+                                    linked.length < count ? `Based on this and ${linked.length} more` : `Based on ${count} sessions`
+                                }
+                                expanded={open}
+                                onPress={() => setOpen(!open)}
+                            />
+                        )}
+                        {(open || count === 1) && <Sources ids={linked} />}
+                    </View>
+                )}
             </Section>
         </View>
     );

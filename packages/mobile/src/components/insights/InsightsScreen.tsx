@@ -7,6 +7,7 @@ import { useAppSelector } from '../../state/store';
 import { EmptyState, Screen } from '../common';
 import { ReadFailure } from '../history/ReadFailure';
 import { Reading } from '../history/Reading';
+import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { InsightList } from './InsightList';
 
 export function InsightsScreen() {
@@ -21,11 +22,13 @@ function Insights({ profile }: { profile: UserProfile }) {
     if (loading) return <Reading label="Loading insights" />;
     if (cards.length) return <InsightList cards={cards} />;
     return (
-        <EmptyState
-            icon="lightbulb-outline"
-            title="No insights yet"
-            message="Open a session and ask for its insights. Warnings about bowling workload appear here by themselves."
-            action={{ label: 'Choose a session', onPress: () => router.navigate('/history') }}
-        />
+        <AfterFirstPull what="sessions">
+            <EmptyState
+                icon="lightbulb-outline"
+                title="No insights yet"
+                message="Open a session and ask for its insights. Warnings about bowling workload appear here by themselves."
+                action={{ label: 'Choose a session', onPress: () => router.navigate('/history') }}
+            />
+        </AfterFirstPull>
     );
 }
