@@ -17,6 +17,13 @@ import {
 
 const dialog = (page, name) => page.getByRole('dialog', { name });
 
+const smallTargets = (page) =>
+    shown(page.locator('button, input, textarea, [role=button], [role=radio], [role=tab]')).evaluateAll((targets) =>
+        targets
+            .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+            .map((target) => target.ariaLabel ?? target.textContent)
+    );
+
 /** A coach and a player with a risk, the model's cards and a note, so that each kind of card is drawn. */
 async function busySquad(server) {
     const { coach, players } = await createSquad(server.url, ['Sample Player', 'Sample Newcomer']);
@@ -119,7 +126,7 @@ async function coachReading({ page, server, audit, tap }) {
 }
 
 async function coachRecording({ page, server, audit, tap }) {
-    await signIn(page, (await createSquad(server.url, ['Sample Player', 'Sample Newcomer'])).coach.credentials);
+    await signIn(page, (await busySquad(server)).coach.credentials);
     await tap('Devices');
     await tap('More');
     await audit('Simulator', dialog(page, 'Simulator'));
@@ -167,9 +174,13 @@ const WALKS = [
 ];
 
 for (const { who, walk, routes } of WALKS) {
-    test(`axe finds no serious fault for ${who}`, async ({ page, server }) => {
+    test(`axe finds no serious fault, and no target is under 44, for ${who}`, async ({ page, server }) => {
         const { audit, visited } = auditor(page);
-        await walk({ page, server, audit, tap: (name) => button(page, name).click() });
+        const auditWithTargets = async (name, landmark) => {
+            await audit(name, landmark);
+            expect.soft(await smallTargets(page), name).toEqual([]);
+        };
+        await walk({ page, server, audit: auditWithTargets, tap: (name) => button(page, name).click() });
         expect(visited).toEqual(new Set(routes));
     });
 }

@@ -46,6 +46,44 @@ test('an edit shows on the profile, and the invite code is copied', async ({ pag
     await expect(text(page, 'Usual week: 12.3 overs')).toBeVisible();
 });
 
+test('an email is typed once across Sign up, Sign in and Reset password', async ({ page }) => {
+    await page.goto('/sign-up');
+    await field(page, 'Email').fill('sampel@example.org');
+    await button(page, 'I already have an account').click();
+    await button(page, 'Forgot password?').click();
+    await expect(button(page, 'Get a code')).toBeVisible();
+    await expect(field(page, 'Email')).toHaveValue('sampel@example.org');
+    await field(page, 'Email').fill('sample@example.org');
+    await button(page, 'Get a code').click();
+    await button(page, 'Ask for another code').click();
+    await expect(field(page, 'Email')).toHaveValue('sample@example.org');
+    await button(page, 'Go back').click();
+    await expect(page).toHaveURL(/\/sign-in$/);
+    await expect(field(page, 'Email')).toHaveValue('sample@example.org');
+});
+
+test('an insight leads to its session, except from that session’s own Summary', async ({ page, server }) => {
+    const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
+    const session = bowlingSession(1, 6);
+    await api('/sessions', session);
+    await api(`/sessions/${session.id}/insights`, {});
+    await signIn(page, credentials);
+    const card = shown(page.getByTestId('insight-strength'));
+    await card.getByRole('button', { name: /^Bowling session/ }).click();
+    await expect(button(page, 'Get insights')).toBeVisible();
+    await expect(card).toBeVisible();
+    await expect(card.getByRole('button')).toHaveCount(0);
+});
+
+test('Insights does not claim that there are none while the server has not answered', async ({ page, server }) => {
+    await page.route('**/api/sessions?*', (route) => route.abort());
+    await signIn(page, (await createAccount(server.url, 'player', 'Sample Player')).credentials);
+    await expect(button(page, 'Devices')).toBeVisible();
+    await page.goto('/insights');
+    await expect(text(page, 'not on this phone yet')).toBeVisible();
+    await expect(text(page, 'No insights yet')).toBeHidden();
+});
+
 test('a tablet has its tabs in a rail, and a phone along the bottom', async ({ page, server }) => {
     await signIn(page, (await createAccount(server.url, 'player', 'Sample Player')).credentials);
     const shape = async () => {

@@ -1,18 +1,23 @@
 import { Stack } from 'expo-router';
+import { useState } from 'react';
 import { selectSignOutReason } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
+import { TypedEmailContext } from './typedEmail';
 
 export function AuthStack() {
     const expired = useAppSelector(selectSignOutReason) === 'expired';
+    const typedEmail = useState('');
     return (
-        <Stack screenOptions={{ headerShown: false }}>
-            {/* Someone whose sign-in has lapsed goes straight to Sign in. */}
-            <Stack.Protected guard={!expired}>
-                <Stack.Screen name="welcome" />
-            </Stack.Protected>
-            <Stack.Screen name="sign-in" />
-            <Stack.Screen name="sign-up" />
-            <Stack.Screen name="reset" />
-        </Stack>
+        <TypedEmailContext value={typedEmail}>
+            <Stack screenOptions={{ headerShown: false }}>
+                {/* Someone whose sign-in has lapsed goes straight to Sign in. */}
+                <Stack.Protected guard={!expired}>
+                    <Stack.Screen name="welcome" />
+                </Stack.Protected>
+                <Stack.Screen name="sign-in" />
+                <Stack.Screen name="sign-up" />
+                <Stack.Screen name="reset" />
+            </Stack>
+        </TypedEmailContext>
     );
 }

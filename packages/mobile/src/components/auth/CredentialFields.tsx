@@ -1,8 +1,10 @@
 import { LIMITS } from '@cricket/shared/contract';
-import { type ComponentProps, useState } from 'react';
+import { type ComponentProps, use, useState } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Field } from '../common';
+import { TypedEmailContext } from './typedEmail';
 import type { Submission } from './useSubmit';
 
 interface Props<Values extends FieldValues, Output> {
@@ -13,6 +15,7 @@ interface Props<Values extends FieldValues, Output> {
 }
 
 export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+    const [, setTypedEmail] = use(TypedEmailContext);
     // iOS saves a password with the field that it takes for the user name.
     return (
         <Field
@@ -22,6 +25,7 @@ export function EmailField<Values extends FieldValues, Output>(props: Props<Valu
             textContentType="username"
             autoCapitalize="none"
             autoCorrect={false}
+            onChange={({ nativeEvent }) => setTypedEmail(nativeEvent.text)}
             {...props}
         />
     );
@@ -42,7 +46,7 @@ export function PasswordField<Values extends FieldValues, Output>(
                 <TextInput.Icon
                     icon={revealed ? 'eye-off-outline' : 'eye-outline'}
                     accessibilityLabel={revealed ? 'Hide characters' : 'Show characters'}
-                    hitSlop={8}
+                    style={styles.reveal}
                     onPress={() => setRevealed(!revealed)}
                 />
             }
@@ -74,3 +78,6 @@ export function NewPasswordField<Values extends FieldValues & { password: string
         />
     );
 }
+
+// Paper clips its 40-wide button, so a hit slop would not widen it.
+const styles = StyleSheet.create({ reveal: { width: 48, height: 48, borderRadius: 24 } });

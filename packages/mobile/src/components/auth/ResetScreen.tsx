@@ -8,6 +8,7 @@ import { ActionButton, Field, Notice, useToast } from '../common';
 import { AuthPanel } from './AuthPanel';
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { SubmitButton } from './SubmitButton';
+import { useTypedEmail } from './typedEmail';
 import { useSubmit } from './useSubmit';
 
 interface ResetRequest extends ResetDelivery {
@@ -17,7 +18,7 @@ interface ResetRequest extends ResetDelivery {
 const backToSignIn = () => router.dismissTo('/sign-in');
 
 function RequestForm({ onRequested }: { onRequested: (request: ResetRequest) => void }) {
-    const form = useForm({ resolver: yupResolver(resetRequestSchema), defaultValues: { email: '' } });
+    const form = useForm({ resolver: yupResolver(resetRequestSchema), defaultValues: { email: useTypedEmail() } });
     const submission = useSubmit(form, async ({ email }) => onRequested({ email, ...(await account.requestReset(email)) }));
     return (
         <>

@@ -1,6 +1,7 @@
 import { signInSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
 import { selectSignOutReason } from '../../state/account/accountSlice';
@@ -9,11 +10,18 @@ import { ActionButton, Notice } from '../common';
 import { AuthPanel } from './AuthPanel';
 import { EmailField, PasswordField } from './CredentialFields';
 import { SubmitButton } from './SubmitButton';
+import { useTypedEmail } from './typedEmail';
 import { useSubmit } from './useSubmit';
 
 export function SignInScreen() {
     const expired = useAppSelector(selectSignOutReason) === 'expired';
-    const form = useForm({ resolver: yupResolver(signInSchema), defaultValues: { email: '', password: '' } });
+    const email = useTypedEmail();
+    const form = useForm({ resolver: yupResolver(signInSchema), defaultValues: { email, password: '' } });
+    // This screen waits under Reset password, where the email may be typed or mended.
+    const covered = !useIsFocused();
+    useEffect(() => {
+        if (covered) form.setValue('email', email);
+    }, [form, email, covered]);
     const submission = useSubmit(form, (credentials) => account.signIn(credentials));
     const { control } = form;
     return (

@@ -8,12 +8,13 @@ import { AuthPanel } from './AuthPanel';
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { RoleField } from './RoleField';
 import { SubmitButton } from './SubmitButton';
+import { useTypedEmail } from './typedEmail';
 import { useSubmit } from './useSubmit';
 
 export function SignUpScreen() {
     const form = useForm({
         resolver: yupResolver(signUpSchema),
-        defaultValues: { email: '', password: '', role: 'player' as Role },
+        defaultValues: { email: useTypedEmail(), password: '', role: 'player' as Role },
     });
     const submission = useSubmit(form, (details) => account.signUp(details), { email_taken: 'email' });
     const { control } = form;
