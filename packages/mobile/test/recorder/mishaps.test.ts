@@ -26,8 +26,8 @@ const MISHAPS: Record<string, (rig: Rig, wearable: Wearable, between: Between) =
         for (const packet of wearable.recent.slice(-between(1, 200))) rig.deliver(wearable, packet);
     },
     async restart(rig, wearable, between) {
-        // A restart from a counter that is all but zero would look like none.
-        while ((wearable.counter + 10_000) >>> 0 < 11_000) await rig.run(1000);
+        // A restart on the eve of a wrap would be that wrap.
+        while (wearable.counter > 2 ** 32 - 10_000) await rig.run(1000);
         await silence(rig, wearable, between(500, 6000));
         wearable.counter = 0;
         wearable.recent = [];

@@ -57,14 +57,17 @@ export class SensorClock {
         if (!last) return this.begin(received, arrivedAt ?? 0);
 
         const step = stepBetween(last, received);
-        if (step > 0 && step <= TRUSTED_STEP_MS)
+        const jump = unconfirmed && this.confirms(unconfirmed, received) ? unconfirmed : null;
+        // A counter that restarts when it has barely begun passes its last reading with its very next one.
+        const restarted = jump !== null && stepBetween(last, jump) <= 0;
+        if (step > 0 && step <= TRUSTED_STEP_MS && !restarted)
             return this.accept(received, this.time + step + this.driftCorrection(received, step));
         if (step <= 0 && this.isRepeat(last, received)) return;
-        if (!unconfirmed || !this.confirms(unconfirmed, received)) {
+        if (!jump) {
             this.unconfirmed = received;
             return;
         }
-        this.anchor(unconfirmed, this.timeAfterJump(last, unconfirmed));
+        this.anchor(jump, this.timeAfterJump(last, jump));
         this.push(sample, arrivedAt);
     }
 
@@ -82,7 +85,8 @@ export class SensorClock {
     private isRepeat(last: Received, received: Received): boolean {
         const back = -stepBetween(last, received);
         const { sample } = received;
-        const couldBeRestart = back > MAX_GAP_MS && sample.t <= REPLAY_MS + waitBetween(last, received);
+        const waitMs = waitBetween(last, received);
+        const couldBeRestart = Math.max(back, waitMs) > MAX_GAP_MS && sample.t <= REPLAY_MS + waitMs;
         if (back <= REPLAY_MS && !couldBeRestart) return true;
         // A young counter, or one from before a long silence, looks the same restarted or repeated; only the readings tell which.
         return this.recent.some((seen) => seen?.t === sample.t && AXES.every((axis) => seen[axis] === sample[axis]));

@@ -57,6 +57,11 @@ test('a young counter that restarts is not taken for a backlog', () => {
     expect(rig.send(swing, { counter: 3000, at: 8000 }).finish()).toMatchObject([{ t: 8000 }]);
 });
 
+test.each([10, 20, 90])('a restart after only %i ms of counting is anchored to its arrival', (countedMs) => {
+    const rig = new Rig().send(rest(countedMs));
+    expect(rig.send([...steady(5, 500), ...swing], { counter: 0, at: 5000 }).finish()).toMatchObject([{ t: 5500 }]);
+});
+
 test('a stream that opens with a backlog does not stay ahead of real time', () => {
     const rig = new Rig().send(rest(3000), { spacing: 0 }).send(rest(2000), { counter: 3000, at: 0 });
     expect(rig.samples.at(-1)?.t).toBeLessThan(2000 + 320);
