@@ -38,7 +38,7 @@ test('Home shows the latest session and the week, and puts a risk first with the
     await button(page, 'Back').click();
     await openTab(page, 'Home');
     await expect(page.getByTestId('latest-session')).toContainText(/Long spell.*60Deliveries56\.5/);
-    await expect(text(page, '72 balls (12.0 overs) in 7 days · Building your baseline')).toBeVisible();
+    await expect(text(page, '72 balls (12 overs) in 7 days · Building your baseline')).toBeVisible();
     await expect(page.getByTestId('workload')).toHaveAccessibleName(/day 12, \w+day 60, \w+day 0$/);
     await expect(insightCards(page).filter({ hasText: 'Insight of the day' })).toContainText('Strength');
 

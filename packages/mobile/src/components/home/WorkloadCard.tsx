@@ -1,4 +1,4 @@
-import { formatOvers, type Workload } from '@cricket/shared/training';
+import { oversText, type Workload } from '@cricket/shared/training';
 import moment from 'moment';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ const EMPTY_BAR = 3;
 
 function loadText({ acute, ratio, buildingBaseline }: Workload): string {
     if (!acute) return 'No deliveries in the last 7 days.';
-    const total = `${acute} ${acute === 1 ? 'ball' : 'balls'} (${formatOvers(acute)} overs) in 7 days`;
+    const total = `${acute} ${acute === 1 ? 'ball' : 'balls'} (${oversText(acute)}) in 7 days`;
     if (buildingBaseline) return `${total} · Building your baseline`;
     return ratio === null ? total : `${total} · ${ratio.toFixed(1)}× usual`;
 }

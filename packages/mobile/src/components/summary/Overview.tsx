@@ -1,5 +1,5 @@
 import type { MotionEvent, Units } from '@cricket/shared/contract';
-import { formatAngle, formatOvers, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
+import { formatAngle, formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
 import type { LocalSession } from '../../db/sessionTypes';
 import { Notice, Section } from '../common';
 import { Caption } from '../history/Caption';
@@ -26,7 +26,7 @@ export function Overview({ session, best, units, isOwn }: Props) {
                 <Caption>{details.filter(Boolean).join(' · ')}</Caption>
                 <SessionStats session={session} withPlane />
                 {session.type === 'bowling' && deliveries > 0 && (
-                    <Caption>{`${countText(session)} · ${formatOvers(deliveries)} overs`}</Caption>
+                    <Caption>{`${countText(session)} · ${oversText(deliveries)}`}</Caption>
                 )}
                 {session.softCount > 0 && <Caption>{`${countText(session)}. Soft shots stay out of the averages.`}</Caption>}
                 {best && (
