@@ -106,4 +106,7 @@ export const MIGRATIONS: readonly string[] = [
     -- Without these, finding a batter's bowling sessions reads the whole history.
     CREATE INDEX sessions_by_player_and_type ON sessions (owner_id, player_id, type, started_ms);
     CREATE INDEX sessions_by_recorder_and_type ON sessions (owner_id, recorded_by, type, started_ms)`,
+    `
+    -- The roster's workloads hold only for the day on which it was fetched.
+    ALTER TABLE people ADD COLUMN fetched_ms INTEGER NOT NULL DEFAULT 0`,
 ];

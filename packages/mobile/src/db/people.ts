@@ -6,13 +6,15 @@ export interface People {
     links: NamedLink[];
     /** Empty for a player. */
     roster: RosterPlayer[];
+    fetchedMs: number;
 }
 
 export async function findPeople(sql: Sql, ownerId: string): Promise<People> {
-    const row = await sql.getFirstAsync<Record<keyof People, string>>('SELECT links, roster FROM people WHERE owner_id = ?', [
-        ownerId,
-    ]);
-    return { links: JSON.parse(row?.links ?? '[]'), roster: JSON.parse(row?.roster ?? '[]') };
+    const row = await sql.getFirstAsync<{ links: string; roster: string; fetched_ms: number }>(
+        'SELECT links, roster, fetched_ms FROM people WHERE owner_id = ?',
+        [ownerId]
+    );
+    return { links: JSON.parse(row?.links ?? '[]'), roster: JSON.parse(row?.roster ?? '[]'), fetchedMs: row?.fetched_ms ?? 0 };
 }
 
 /** The people are saved once the account's own listing is complete, and removed with it at sign-out. */
@@ -20,12 +22,13 @@ export async function hasPulled(sql: Sql, ownerId: string): Promise<boolean> {
     return (await sql.getFirstAsync('SELECT 1 FROM people WHERE owner_id = ?', [ownerId])) !== null;
 }
 
-export async function savePeople(sql: Sql, ownerId: string, { links, roster }: People): Promise<void> {
+export async function savePeople(sql: Sql, ownerId: string, { links, roster, fetchedMs }: People): Promise<void> {
     const before = await findPeople(sql, ownerId);
-    await sql.runAsync('INSERT OR REPLACE INTO people (owner_id, links, roster) VALUES (?, ?, ?)', [
+    await sql.runAsync('INSERT OR REPLACE INTO people (owner_id, links, roster, fetched_ms) VALUES (?, ?, ?, ?)', [
         ownerId,
         JSON.stringify(links),
         JSON.stringify(roster),
+        fetchedMs,
     ]);
     for (const { id, displayName } of roster) {
         if (before.roster.some((known) => known.id === id && known.displayName === displayName)) continue;
@@ -41,9 +44,10 @@ export async function replacePeople(sql: Sql, ownerId: string, people: People): 
 }
 
 export async function removeLink(sql: Sql, ownerId: string, linkId: string): Promise<void> {
-    const { links, roster } = await findPeople(sql, ownerId);
+    const { links, roster, fetchedMs } = await findPeople(sql, ownerId);
     await replacePeople(sql, ownerId, {
         links: links.filter((link) => link.id !== linkId),
         roster: roster.filter((player) => player.linkId !== linkId),
+        fetchedMs,
     });
 }

@@ -396,7 +396,10 @@ describe('a coach', () => {
     beforeEach(async () => {
         coach = await new Phone().signIn(await signUp(server.url, 'coach', 'Sample Coach'));
         await coach.settle();
-        expect(await coach.sync.linkPlayer(batter.profile.inviteCode ?? '')).toEqual({ alreadyLinked: false });
+        expect(await coach.sync.linkPlayer(batter.profile.inviteCode ?? '')).toEqual({
+            alreadyLinked: false,
+            playerName: 'Sample Batter',
+        });
     });
     afterEach(() => expect(coach.errors).toEqual([]));
 
@@ -460,6 +463,17 @@ describe('a coach', () => {
         expect(await roster()).toMatchObject([{ deliveriesLast7Days: 3, lastSessionType: 'bowling' }]);
     });
 
+    test('lets a spell and its risk flag pass out of the week with no signal', async () => {
+        const { id } = await phone.record({ type: 'bowling' });
+        await phone.sync.editSession(id, { missedDeliveries: 60 });
+        await phone.settle();
+        await coach.settle();
+        const rosterIn = (days: number) =>
+            coach.database.read((sql) => findRoster(sql, coach.ownerId, { now: Date.now() + days * 86_400_000, utcOffsetMin: 0 }));
+        for (const days of [0, 5]) expect(await rosterIn(days)).toMatchObject([{ deliveriesLast7Days: 63, atRisk: true }]);
+        expect(await rosterIn(8)).toMatchObject([{ deliveriesLast7Days: 0, atRisk: false, lastSessionType: 'bowling' }]);
+    });
+
     test('knows from one old spell that a player recorded with no signal is not a new bowler', async () => {
         const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString();
         await phone.record({ type: 'bowling', startedAt: daysAgo(90) });
@@ -501,7 +515,7 @@ describe('a coach', () => {
         await phone.sync.revokeLink((await people(phone)).links[0].id);
 
         await coach.settle();
-        expect(await people(coach)).toEqual({ links: [], roster: [] });
+        expect(await people(coach)).toEqual({ links: [], roster: [], fetchedMs: expect.any(Number) });
         expect(await coach.list()).toMatchObject([{ id: late.id, syncState: 'failed', stored: false }]);
         await coach.sync.deleteSession(late.id);
         expect(await coach.sync.countUnsynced(coach.ownerId)).toBe(0);

@@ -1,8 +1,8 @@
 import type { SessionType } from '@cricket/shared/contract';
 import { useRef, useState } from 'react';
 import { useStartSession } from '../../hooks/useStartSession';
+import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { selectProfile } from '../../state/account/accountSlice';
-import { useRosterQuery } from '../../state/links/linkQueries';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { selectHasConnectedSensor } from '../../state/sensors/sensorsSlice';
 import { draftChanged, draftCleared, selectSessionDraft, type SessionDraft } from '../../state/sessionDraft/sessionDraftSlice';
@@ -23,7 +23,7 @@ export function useSessionDraft() {
     const startInFlight = useRef(false);
 
     const isCoach = profile?.role === 'coach';
-    const roster = useRosterQuery(undefined, { skip: !isCoach }).data ?? [];
+    const roster = useTodaysRoster({ skip: !isCoach }).data ?? [];
     const player = isCoach ? roster.find(({ id }) => id === draft.playerId) : profile;
     const lastSession = useSessionsQuery({ playerId: player?.id, limit: 1 }, { skip: !player }).currentData?.[0];
     const type: SessionType = draft.type ?? lastSession?.type ?? (player?.primarySkill === 'bowling' ? 'bowling' : 'batting');

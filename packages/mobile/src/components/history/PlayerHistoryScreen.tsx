@@ -2,8 +2,8 @@ import type { RosterPlayer } from '@cricket/shared/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
+import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
-import { useRosterQuery } from '../../state/links/linkQueries';
 import { EmptyState, Screen } from '../common';
 import { WorkloadCard } from '../home/WorkloadCard';
 import { InsightList } from '../insights/InsightList';
@@ -16,7 +16,7 @@ import { SessionList } from './SessionList';
 /** A coach's view of one linked player. */
 export function PlayerHistoryScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const roster = useRosterQuery();
+    const roster = useTodaysRoster();
     const player = roster.data?.find((candidate) => candidate.id === id);
     if (player) return <LinkedPlayer key={player.id} player={player} />;
 

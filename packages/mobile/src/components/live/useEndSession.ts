@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { RecordingDetails } from '../../db/recordingTypes';
+import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { recorder } from '../../services/recorder/instance';
-import { useRosterQuery } from '../../state/links/linkQueries';
 import { useConfirm, useToast } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { countOf } from './liveText';
@@ -16,7 +16,7 @@ export function useEndSession(details: RecordingDetails) {
     const toast = useToast();
     const [asking, setAsking] = useState(false);
     const forAnother = details.playerId !== details.ownerId;
-    const { data: roster = [] } = useRosterQuery(undefined, { skip: !forAnother });
+    const { data: roster = [] } = useTodaysRoster({ skip: !forAnother });
     const complain = (message: string) => () => toast.show({ tone: 'error', message });
     const discardNow = () => recorder.discard().catch(complain('The session could not be discarded. Try again.'));
 

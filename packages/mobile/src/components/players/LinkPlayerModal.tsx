@@ -14,11 +14,11 @@ export function LinkPlayerModal({ onClose }: { onClose: () => void }) {
     const submission = useSubmit(
         form,
         async ({ inviteCode }) => {
-            const { alreadyLinked } = await sync.linkPlayer(inviteCode);
+            const { alreadyLinked, playerName = 'That player' } = await sync.linkPlayer(inviteCode);
             toast.show(
                 alreadyLinked
-                    ? { tone: 'info', message: 'That player is already linked' }
-                    : { tone: 'success', message: 'Player linked' }
+                    ? { tone: 'info', message: `${playerName} is already linked` }
+                    : { tone: 'success', message: `${playerName} is now linked` }
             );
             onClose();
         },

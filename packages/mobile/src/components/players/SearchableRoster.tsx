@@ -41,7 +41,7 @@ export function SearchableRoster({ roster }: { roster: RosterPlayer[] }) {
                 ListHeaderComponent={
                     online ? null : (
                         <Notice tone="neutral">
-                            Offline, so workloads are as of the last sync. You can still record for any of these players.
+                            Offline, so players' newest sessions may be missing. You can still record for any of them.
                         </Notice>
                     )
                 }

@@ -17,14 +17,20 @@ export async function requestInsights({ scope, changes }: SyncEngine, sessionId:
     return cards;
 }
 
-export async function linkPlayer({ scope, pull }: SyncEngine, inviteCode: string): Promise<{ alreadyLinked: boolean }> {
-    const { alreadyLinked } = await scope.api.links.create(inviteCode);
+export interface LinkOutcome {
+    alreadyLinked: boolean;
+    /** Absent if the roster could not be fetched. */
+    playerName?: string;
+}
+
+export async function linkPlayer({ scope, pull }: SyncEngine, inviteCode: string): Promise<LinkOutcome> {
+    const { link, alreadyLinked } = await scope.api.links.create(inviteCode);
     scope.linkChanges++;
     // The link stands even if the roster cannot be fetched just now; the pull keeps trying.
     const people = await fetchPeople(scope).catch(() => null);
     if (people) await scope.write(['links', 'sessions'], (sql) => savePeople(sql, scope.ownerId, people));
     void pull.restart();
-    return { alreadyLinked };
+    return { alreadyLinked, playerName: people?.roster.find(({ id }) => id === link.playerId)?.displayName };
 }
 
 export async function revokeLink({ scope, pull }: SyncEngine, linkId: string): Promise<void> {

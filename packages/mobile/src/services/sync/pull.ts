@@ -37,7 +37,7 @@ function ignoreEndedLink(error: unknown): void {
 
 export async function fetchPeople({ api, profile }: SyncScope): Promise<People> {
     const [links, roster] = await Promise.all([api.links.list(), profile.role === 'coach' ? api.links.players() : []]);
-    return { links, roster };
+    return { links, roster, fetchedMs: Date.now() };
 }
 
 async function pullSessions(scope: SyncScope, player: PulledPlayer): Promise<void> {

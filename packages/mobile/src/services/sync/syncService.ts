@@ -7,7 +7,7 @@ import type { AccountData, Keep } from '../account/accountData';
 import { signInEnded } from '../api/apiError';
 import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
-import { linkPlayer, requestInsights, revokeLink } from './onlineRequests';
+import { type LinkOutcome, linkPlayer, requestInsights, revokeLink } from './onlineRequests';
 import { queueDelete, queueEdit, queueNote } from './sessionChanges';
 import { SyncEngine } from './syncEngine';
 import { type DataApi, SyncScope } from './syncScope';
@@ -121,7 +121,7 @@ export class SyncService implements AccountData {
         return requestInsights(this.current(), sessionId);
     }
 
-    async linkPlayer(inviteCode: string): Promise<{ alreadyLinked: boolean }> {
+    async linkPlayer(inviteCode: string): Promise<LinkOutcome> {
         return linkPlayer(this.current(), inviteCode);
     }
 

@@ -11,7 +11,8 @@ const linkQueries = localData.injectEndpoints({
             queryFn: () => asQueryResult(sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).links)),
             providesTags: ['links'],
         }),
-        roster: build.query<RosterPlayer[], void>({
+        /** Takes the day, so that the workloads move on at midnight. */
+        roster: build.query<RosterPlayer[], string>({
             queryFn: () =>
                 asQueryResult(
                     sync.read([], (sql, ownerId) =>
