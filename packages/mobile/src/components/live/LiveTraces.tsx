@@ -42,6 +42,7 @@ const Tile = memo(function Tile({ plot, sensors, startMs }: Props & { startMs: n
             fill="none"
             strokeWidth={STROKE_WIDTH}
             strokeLinejoin="bevel"
+            style={styles.tile}
         >
             {lines.filter(Boolean).reverse()}
         </Svg>
@@ -76,4 +77,7 @@ export function LiveTraces({ plot, sensors }: Props) {
     );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', ...chartLayers.sliding } });
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', pointerEvents: 'none', ...chartLayers.sliding },
+    tile: chartLayers.tile,
+});
