@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { DAY_FORMAT } from '../../hooks/useToday';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, FormModal } from '../common';
-import { Caption } from './Caption';
+import { ActionButton, Caption, FormModal } from '../common';
 import type { DayFieldProps } from './dayFieldProps';
 
 const toDate = (day?: string) => (day ? moment(day).toDate() : undefined);

@@ -1,7 +1,7 @@
 import type { CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { Caption } from './Caption';
+import { Caption } from '../common';
 import type { DayFieldProps } from './dayFieldProps';
 
 // Without an upper bound the browser accepts six-digit years.

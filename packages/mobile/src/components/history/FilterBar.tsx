@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { HistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
 import { useAppTheme } from '../../styles/theme';
-import { Choice } from '../common';
+import { Choice, IconTarget } from '../common';
 import { DayField } from './DayField';
-import { IconTarget } from './IconTarget';
 import { TYPE_WORDS } from './sessionText';
 
 const TYPES_WIDTH = 220;

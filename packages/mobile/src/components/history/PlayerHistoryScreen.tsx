@@ -4,13 +4,11 @@ import { useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
-import { EmptyState, Screen } from '../common';
+import { EmptyState, ReadFailure, Reading, Screen } from '../common';
 import { WorkloadCard } from '../home/WorkloadCard';
 import { InsightList } from '../insights/InsightList';
 import { PlayerIntro } from '../players/PlayerIntro';
 import { UnlinkButton } from '../players/UnlinkButton';
-import { ReadFailure } from './ReadFailure';
-import { Reading } from './Reading';
 import { SessionList } from './SessionList';
 
 /** A coach's view of one linked player. */

@@ -6,8 +6,7 @@ import type { LocalSession } from '../../db/sessionTypes';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { useLargeText } from '../common';
-import { Caption } from './Caption';
+import { Caption, useLargeText } from '../common';
 import { countText, durationText, titleOf, whenText } from './sessionText';
 import { NewNoteBadge, SyncBadge } from './SyncBadge';
 

@@ -6,9 +6,7 @@ import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
-import { Section } from '../common';
-import { Caption } from './Caption';
-import { ChartFrame } from './ChartFrame';
+import { Caption, ChartFrame, Section } from '../common';
 import { playedAt, TYPE_WORDS } from './sessionText';
 
 /** `sessions` are of one type, oldest first, and all have speeds. */

@@ -1,9 +1,7 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useToday } from '../../hooks/useToday';
-import { Section } from '../common';
-import { Caption } from '../history/Caption';
-import { ReadFailure } from '../history/ReadFailure';
+import { Caption, ReadFailure, Section } from '../common';
 import { InsightCard } from '../insights/InsightCard';
 import { useRoster } from '../players/useRoster';
 import { INSIGHT_OF_THE_DAY, insightOfTheDay } from './insightOfTheDay';

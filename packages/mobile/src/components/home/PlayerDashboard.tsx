@@ -1,9 +1,7 @@
 import type { UserProfile } from '@cricket/shared/contract';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useToday } from '../../hooks/useToday';
-import { CardGrid, Section } from '../common';
-import { Caption } from '../history/Caption';
-import { ReadFailure } from '../history/ReadFailure';
+import { Caption, CardGrid, ReadFailure, Section } from '../common';
 import { InsightCard } from '../insights/InsightCard';
 import { INSIGHT_OF_THE_DAY, insightOfTheDay } from './insightOfTheDay';
 import { WorkloadCard } from './WorkloadCard';

@@ -4,8 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Training } from '../../hooks/usePlayerInsights';
 import { useAppTheme } from '../../styles/theme';
-import { Section, Tag } from '../common';
-import { Caption } from '../history/Caption';
+import { Caption, Section, Tag } from '../common';
 
 const TALLEST_BAR = 56;
 const EMPTY_BAR = 3;

@@ -8,8 +8,7 @@ import { selectUnits } from '../../state/account/accountSlice';
 import { useSessionsByIdQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
-import { Section } from '../common';
-import { Caption } from '../history/Caption';
+import { Caption, Section } from '../common';
 import { titleOf, whenText } from '../history/sessionText';
 
 const KINDS = {

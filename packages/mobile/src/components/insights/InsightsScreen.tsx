@@ -4,9 +4,7 @@ import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { EmptyState, Screen } from '../common';
-import { ReadFailure } from '../history/ReadFailure';
-import { Reading } from '../history/Reading';
+import { EmptyState, ReadFailure, Reading, Screen } from '../common';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { InsightList } from './InsightList';
 

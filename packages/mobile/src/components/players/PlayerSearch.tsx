@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { IconTarget } from '../history/IconTarget';
+import { IconTarget } from '../common';
 
 /** Without case, accents or punctuation, so that "zoe" finds "Zoë" and either keyboard's apostrophe finds "O’Brien". */
 const plain = (name: string): string =>

@@ -1,7 +1,6 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { type ReactNode, useState } from 'react';
-import { EmptyState, Loading } from '../common';
-import { ReadFailure } from '../history/ReadFailure';
+import { EmptyState, Loading, ReadFailure } from '../common';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { LinkPlayerModal } from './LinkPlayerModal';
 import { useRoster } from './useRoster';

@@ -2,8 +2,7 @@ import type { UserProfile } from '@cricket/shared/contract';
 import { shortOvers } from '@cricket/shared/training';
 import { StyleSheet, View } from 'react-native';
 import { useCareerQuery } from '../../state/career/careerQueries';
-import { Loading, Section, Stat, StatRow } from '../common';
-import { ReadFailure } from '../history/ReadFailure';
+import { Loading, ReadFailure, Section, Stat, StatRow } from '../common';
 import { PersonalBest } from './PersonalBest';
 
 export function CareerCards({ profile: { id, units } }: { profile: UserProfile }) {

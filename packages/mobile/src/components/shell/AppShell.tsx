@@ -12,8 +12,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { store } from '../../state/store';
 import { type AppTheme, darkTheme, lightTheme } from '../../styles/theme';
-import { ConfirmProvider, DialogCounter, DialogHost, ToastProvider } from '../common';
-import { DecorativeIcon } from './DecorativeIcon';
+import { ConfirmProvider, DecorativeIcon, DialogCounter, DialogHost, ToastProvider } from '../common';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { DecorativeIcon } from './DecorativeIcon';
+import { DecorativeIcon } from '../common';
 import { MAX_TEXT_SCALE, type Tab } from './tabs';
 import type { TabBarShape } from './useTabBarShape';
 

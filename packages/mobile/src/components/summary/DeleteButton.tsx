@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
-import { useConfirm, useToast } from '../common';
-import { IconTarget } from '../history/IconTarget';
+import { IconTarget, useConfirm, useToast } from '../common';
 import { isUndelivered } from '../history/SyncBadge';
 
 const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));

@@ -4,9 +4,7 @@ import { memo, useState } from 'react';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { useAppTheme } from '../../styles/theme';
-import { Choice, Section } from '../common';
-import { Caption } from '../history/Caption';
-import { ChartFrame } from '../history/ChartFrame';
+import { Caption, ChartFrame, Choice, Section } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { toBars } from './eventRules';
 

@@ -3,8 +3,7 @@ import { UNIT_LABEL } from '@cricket/shared/training';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Caption } from '../history/Caption';
-import { TARGET_SIZE } from '../history/IconTarget';
+import { Caption, TARGET_SIZE } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
 

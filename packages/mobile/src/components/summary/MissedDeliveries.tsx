@@ -3,9 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Section } from '../common';
-import { Caption } from '../history/Caption';
-import { IconTarget } from '../history/IconTarget';
+import { Caption, IconTarget, Section } from '../common';
 
 export function MissedDeliveries({ count, onChange }: { count: number; onChange(count: number): Promise<boolean> }) {
     const outline = { borderWidth: 1, borderColor: useAppTheme().colors.outline };

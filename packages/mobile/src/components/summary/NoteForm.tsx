@@ -4,8 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { sync } from '../../services/sync/instance';
-import { ActionButton, Field, FormModal, Notice, useConfirm } from '../common';
-import { Caption } from '../history/Caption';
+import { ActionButton, Caption, Field, FormModal, Notice, useConfirm } from '../common';
 
 const resolver = yupResolver(noteSchema.pick(['text']));
 

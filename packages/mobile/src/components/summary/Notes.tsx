@@ -3,8 +3,7 @@ import moment from 'moment';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ActionButton, Section } from '../common';
-import { Caption } from '../history/Caption';
+import { ActionButton, Caption, Section } from '../common';
 import { NoteForm } from './NoteForm';
 
 export function Notes({ sessionId, notes, viewerId }: { sessionId: string; notes: CoachNote[]; viewerId: string }) {

@@ -1,8 +1,7 @@
 import type { MotionEvent, Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
 import type { LocalSession } from '../../db/sessionTypes';
-import { Notice, Section } from '../common';
-import { Caption } from '../history/Caption';
+import { Caption, Notice, Section } from '../common';
 import { SessionStats } from '../history/SessionStats';
 import { clockText, countText, durationText, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
 import { SyncBadge } from '../history/SyncBadge';

@@ -5,8 +5,7 @@ import { sync } from '../../services/sync/instance';
 import { useInsightsQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
-import { ActionButton, Notice } from '../common';
-import { Caption } from '../history/Caption';
+import { ActionButton, Caption, Notice } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { InsightCard } from '../insights/InsightCard';
 

@@ -3,9 +3,7 @@ import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, EmptyState, Screen } from '../common';
-import { ReadFailure } from '../history/ReadFailure';
-import { Reading } from '../history/Reading';
+import { ActionButton, EmptyState, ReadFailure, Reading, Screen } from '../common';
 import { DeleteButton } from './DeleteButton';
 import { SessionSummary } from './SessionSummary';
 

@@ -1,6 +1,6 @@
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
-import { DecorativeIcon } from '../shell/DecorativeIcon';
+import { DecorativeIcon } from './DecorativeIcon';
 
 export const TARGET_SIZE = 48;
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Loading } from '../common';
+import { Loading } from './EmptyState';
 
 const PATIENCE_MS = 400;
 

@@ -1,4 +1,4 @@
-import { Notice } from '../common';
+import { Notice } from './Notice';
 
 export function ReadFailure({ onRetry }: { onRetry(): void }) {
     return (
