@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from '../common';
 import { MAX_TEXT_SCALE, type Tab } from './tabs';
@@ -17,9 +17,8 @@ const ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabButton = memo(function TabButton({ tab: { name, title, icon }, shape, selected, onOpen }: Props) {
     const { colors } = useAppTheme();
-    const filled = selected && shape !== 'bar';
-    const selectedInk = filled ? colors.onPrimaryContainer : colors.primary;
-    const color = selected ? selectedInk : colors.onSurfaceVariant;
+    const fill = selected && { backgroundColor: colors.primaryContainer };
+    const color = selected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
     return (
         <Pressable
             role={ROLE}
@@ -28,13 +27,11 @@ export const TabButton = memo(function TabButton({ tab: { name, title, icon }, s
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
             onPress={() => onOpen(name)}
-            style={({ pressed }) => [
-                styles[shape],
-                filled && { backgroundColor: colors.primaryContainer },
-                pressed && { backgroundColor: colors.surfaceVariant },
-            ]}
+            style={({ pressed }) => [styles[shape], shape !== 'bar' && fill, pressed && { backgroundColor: colors.surfaceVariant }]}
         >
-            <DecorativeIcon name={icon} size={24} color={color} />
+            <View style={shape === 'bar' && [styles.pill, fill]}>
+                <DecorativeIcon name={icon} size={24} color={color} />
+            </View>
             <Text
                 maxFontSizeMultiplier={MAX_TEXT_SCALE}
                 style={{ color, fontFamily: selected ? fonts.bold : fonts.regular, fontSize: shape === 'fullRail' ? 16 : 12 }}
@@ -47,6 +44,7 @@ export const TabButton = memo(function TabButton({ tab: { name, title, icon }, s
 
 const styles = StyleSheet.create({
     bar: { flex: 1, height: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+    pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15, overflow: 'hidden' },
     slimRail: { height: 64, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: 16 },
     fullRail: { height: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, borderRadius: 28 },
 });
