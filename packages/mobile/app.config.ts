@@ -18,7 +18,12 @@ const config: ExpoConfig = {
     version: '1.0.0',
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: APP_ID, supportsTablet: true, googleServicesFile: firebaseFiles?.ios },
+    ios: {
+        bundleIdentifier: APP_ID,
+        supportsTablet: true,
+        googleServicesFile: firebaseFiles?.ios,
+        infoPlist: { NSLocalNetworkUsageDescription: 'Your club’s server may be on this network.' },
+    },
     android: {
         package: APP_ID,
         adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: NAVY },
@@ -35,6 +40,7 @@ const config: ExpoConfig = {
         ['expo-splash-screen', { image: './assets/emblem.png', imageWidth: 220, backgroundColor: NAVY }],
         ['expo-secure-store', { faceIDPermission: false }],
         'expo-sqlite',
+        './withLastingActivity',
         [
             'react-native-ble-plx',
             {
