@@ -9,16 +9,18 @@ import { Elapsed } from './Elapsed';
 import { countOf, STATUS_WORDS } from './liveText';
 
 const LIVE_PATH = '/session/live';
+const PADDING = 14;
 
 /** Shown under every other screen while a session is running, and leads back to it. */
 export function RecordingBar() {
     const pathname = usePathname();
     const live = useAppSelector((state) => (pathname === LIVE_PATH ? null : selectLive(state)));
-    const { bottom } = useSafeAreaInsets();
+    const { bottom, left, right } = useSafeAreaInsets();
     if (!live) return null;
 
     const recording = live.status === 'recording';
     const summary = `${live.saveFailed ? 'Could not save' : STATUS_WORDS[live.status]} · ${countOf(live.details.type, live.totals.eventCount)}`;
+    const clearance = { paddingBottom: PADDING + bottom, paddingLeft: PADDING + left, paddingRight: PADDING + right };
     return (
         <Pressable
             testID="recording-bar"
@@ -26,7 +28,7 @@ export function RecordingBar() {
             aria-label={`${summary}. Back to the session`}
             // Devices may have been opened on top of Live. Anywhere else, Live goes on top of what is there.
             onPress={() => (pathname === '/devices' ? router.dismissTo(LIVE_PATH) : router.navigate(LIVE_PATH))}
-            style={({ pressed }) => [styles.bar, { paddingBottom: 14 + bottom }, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.bar, clearance, pressed && styles.pressed]}
         >
             <Icon
                 source={live.saveFailed ? 'alert' : recording ? 'record' : 'pause'}
@@ -41,7 +43,7 @@ export function RecordingBar() {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 14, backgroundColor: scoreboard.ground },
+    bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: PADDING, backgroundColor: scoreboard.ground },
     pressed: { backgroundColor: scoreboard.border },
     summary: { flex: 1, color: scoreboard.chalk, fontFamily: fonts.semibold, fontSize: 15 },
     elapsed: { fontSize: 16 },

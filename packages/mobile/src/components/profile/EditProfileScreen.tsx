@@ -1,4 +1,5 @@
 import type { UserProfile } from '@cricket/shared/contract';
+import { Keyboard } from 'react-native';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { SubmitButton } from '../auth/SubmitButton';
@@ -9,9 +10,11 @@ import { useProfileForm } from './useProfileForm';
 
 function ProfileEditor({ profile }: { profile: UserProfile }) {
     const toast = useToast();
-    const { control, isDirty, submission } = useProfileForm(profile, () =>
-        toast.show({ tone: 'success', message: 'Profile saved' })
-    );
+    const { control, isDirty, submission } = useProfileForm(profile, () => {
+        // The keyboard would hide the toast, which is the only sign of the save.
+        Keyboard.dismiss();
+        toast.show({ tone: 'success', message: 'Profile saved' });
+    });
     useLeaveGuard(isDirty);
     return (
         <Screen narrow title="Edit profile" footer={<SubmitButton submission={submission}>Save profile</SubmitButton>}>
