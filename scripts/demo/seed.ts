@@ -1,7 +1,7 @@
 import type { Role, Session, Skill, Tokens, UserProfile } from '@cricket/shared/contract';
+import { DAY_MS } from '@cricket/shared/training';
 import { type Plan, scatter, simulateSession } from './simulateSession';
 
-const DAY_MS = 86_400_000;
 const HISTORY_DAYS = 56;
 
 export const PASSWORD = 'sample-nets';

@@ -1,9 +1,8 @@
 import type { MotionEvent, SessionType, SessionUpload } from '@cricket/shared/contract';
 import { MotionPipeline } from '@cricket/shared/motion';
-import { encodePacket } from '@cricket/shared/sensor';
+import { encodePacket, SAMPLE_INTERVAL_MS } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
 
-const SAMPLE_MS = 10;
 const MS_PER_BALL = 27_000;
 // The wait between balls is not simulated, so that the demo starts quickly.
 const SAMPLED_MS = 3500;
@@ -35,7 +34,7 @@ export function simulateSession({ label, type, balls, typicalDps, fade = 0 }: Pl
     const durationMs = balls * MS_PER_BALL;
     for (let ball = 0; ball < balls; ball++) {
         const effort = 1 + 0.08 * scatter(seed, ball) - (fade * ball) / balls;
-        for (let ms = 0; ms < SAMPLED_MS; ms += SAMPLE_MS) {
+        for (let ms = 0; ms < SAMPLED_MS; ms += SAMPLE_INTERVAL_MS) {
             if (ms === SWING_AT_MS) motion.swing({ peakDps: typicalDps * effort, durationMs: 150 });
             const t = ball * MS_PER_BALL + ms;
             pipeline.push(mount, encodePacket({ t, ...motion.next() }), t);

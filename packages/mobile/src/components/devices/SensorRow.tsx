@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconButton, Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { sensors } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, Notice, Section, useConfirm } from '../common';
+import { ActionButton, Choice, IconTarget, Notice, Section, useConfirm } from '../common';
 import { isLowBattery, MOUNT_LABELS, MOUNT_OPTIONS } from './labels';
 import { LowBatteryNotice } from './LowBatteryNotice';
 import { MotionMeter } from './MotionMeter';
@@ -41,12 +41,7 @@ export function SensorRow({ sensor, canConnect, visible }: Props) {
                         {inUse ? null : <Reading icon={MOUNT_ICONS[mount]} label="Mount" value={MOUNT_LABELS[mount]} />}
                     </View>
                     {status === 'available' && remembered ? (
-                        <IconButton
-                            icon="delete-outline"
-                            accessibilityLabel={`Forget ${name}`}
-                            style={styles.forget}
-                            onPress={forget}
-                        />
+                        <IconTarget icon="delete-outline" label={`Forget ${name}`} onPress={forget} />
                     ) : null}
                     {status === 'available' ? (
                         <ActionButton kind="text" compact disabled={!canConnect} onPress={() => sensors.connect(id)}>
@@ -109,7 +104,6 @@ function batteryIcon(percent: number | null): string {
 
 const styles = StyleSheet.create({
     summary: { flexDirection: 'row', alignItems: 'center', marginVertical: -8, marginRight: -8 },
-    forget: { width: 48, height: 48, margin: 0, borderRadius: 24 },
     motion: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
     reading: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },

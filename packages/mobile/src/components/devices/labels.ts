@@ -1,5 +1,6 @@
-import { MOUNTS, SESSION_TYPES, type Mount, type SessionType } from '@cricket/shared/contract';
+import { MOUNTS, SESSION_TYPES, type Mount } from '@cricket/shared/contract';
 import type { SensorStatus } from '../../services/sensors/sensorFeed';
+import { TYPE_WORDS } from '../history/sessionText';
 
 const LOW_BATTERY_PERCENT = 20;
 
@@ -12,7 +13,6 @@ export const STATUS_LABELS: Record<SensorStatus, string> = {
     connected: 'Connected',
     lost: 'Lost',
 };
-const TYPE_LABELS: Record<SessionType, string> = { batting: 'Batting', bowling: 'Bowling' };
 
 export const MOUNT_OPTIONS = MOUNTS.map((value) => ({ value, label: MOUNT_LABELS[value] }));
-export const TYPE_OPTIONS = SESSION_TYPES.map((value) => ({ value, label: TYPE_LABELS[value] }));
+export const TYPE_OPTIONS = SESSION_TYPES.map((value) => ({ value, label: TYPE_WORDS[value].name }));

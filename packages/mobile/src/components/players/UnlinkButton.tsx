@@ -1,9 +1,7 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
-import { IconButton } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
-import { useConfirm, useToast } from '../common';
+import { IconTarget, useConfirm, useToast } from '../common';
 import { useAction } from '../settings/useAction';
 
 export function UnlinkButton({ player: { displayName, linkId } }: { player: RosterPlayer }) {
@@ -27,15 +25,5 @@ export function UnlinkButton({ player: { displayName, linkId } }: { player: Rost
         });
     };
 
-    return (
-        <IconButton
-            icon="account-remove-outline"
-            accessibilityLabel="Unlink player"
-            disabled={busy}
-            onPress={unlink}
-            style={styles.button}
-        />
-    );
+    return <IconTarget icon="account-remove-outline" label="Unlink player" disabled={busy} onPress={unlink} />;
 }
-
-const styles = StyleSheet.create({ button: { width: 48, height: 48, margin: 0 } });

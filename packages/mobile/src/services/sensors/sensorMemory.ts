@@ -1,5 +1,6 @@
 import { MOUNTS } from '@cricket/shared/contract';
 import { array, boolean, number, object, string, type InferType } from 'yup';
+import type { KeyValueStore } from '../account/accountStorage';
 
 const rememberedSchema = object({
     id: string().required(),
@@ -14,17 +15,11 @@ const rememberedSchema = object({
 
 export type RememberedSensor = InferType<typeof rememberedSchema>;
 
-export interface KeyValueStorage {
-    getItem(key: string): Promise<string | null>;
-    setItem(key: string, value: string): Promise<void>;
-    removeItem(key: string): Promise<void>;
-}
-
 const keyOf = (userId: string) => `sensors.${userId}`;
 
 /** Each account's sensors on this phone. A storage failure only costs a tap on Connect, so it never stops a connection. */
 export class SensorMemory {
-    constructor(private readonly storage: KeyValueStorage) {}
+    constructor(private readonly storage: KeyValueStore) {}
 
     async load(userId: string): Promise<RememberedSensor[]> {
         try {

@@ -19,7 +19,7 @@ const watchWhileShown =
         stop();
     };
 
-export const sessionQueries = localData.injectEndpoints({
+const sessionQueries = localData.injectEndpoints({
     endpoints: (build) => ({
         sessions: build.query<LocalSession[], SessionFilter>({
             queryFn: (filter) => asQueryResult(sync.read([], (sql, ownerId) => listSessions(sql, ownerId, filter))),

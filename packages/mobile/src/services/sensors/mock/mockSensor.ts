@@ -1,9 +1,8 @@
 import type { Mount } from '@cricket/shared/contract';
-import { encodePacket, type Sample } from '@cricket/shared/sensor';
+import { encodePacket, type Sample, SAMPLE_INTERVAL_MS } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
 import type { ConnectionListener } from '../transport';
 
-export const PACKET_EVERY_MS = 10;
 // After a longer stall, such as a laptop asleep, the backlog is skipped as a real sensor's would be.
 const MAX_BACKLOG_MS = 60_000;
 
@@ -38,7 +37,7 @@ export class MockSensor {
 
     attach(listener: ConnectionListener, now: number): void {
         this.listener = listener;
-        this.nextAt = Math.max(this.nextAt, Math.ceil(now / PACKET_EVERY_MS) * PACKET_EVERY_MS);
+        this.nextAt = Math.max(this.nextAt, Math.ceil(now / SAMPLE_INTERVAL_MS) * SAMPLE_INTERVAL_MS);
     }
 
     detach(): void {
@@ -64,8 +63,8 @@ export class MockSensor {
 
     /** A recording keeps its own spacing, except where its clock went back. */
     private stepMs(): number {
-        if (!this.replaying) return PACKET_EVERY_MS;
+        if (!this.replaying) return SAMPLE_INTERVAL_MS;
         const step = this.recording[this.position].t - this.recording[this.position - 1].t;
-        return step > 0 && step <= MAX_BACKLOG_MS ? step : PACKET_EVERY_MS;
+        return step > 0 && step <= MAX_BACKLOG_MS ? step : SAMPLE_INTERVAL_MS;
     }
 }

@@ -1,4 +1,4 @@
-import type { Sample } from '@cricket/shared/sensor';
+import { type Sample, SAMPLE_INTERVAL_MS } from '@cricket/shared/sensor';
 import type { Clock } from '../../clock';
 import { ObservableValue, type Unsubscribe } from '../../observable';
 import {
@@ -9,7 +9,7 @@ import {
     type RadioState,
     type SensorTransport,
 } from '../transport';
-import { MockSensor, PACKET_EVERY_MS, type MockDevice } from './mockSensor';
+import { MockSensor, type MockDevice } from './mockSensor';
 
 const DEVICES: MockDevice[] = [
     { id: 'mock-4f2a', name: 'Mock sensor 4F2A', mount: 'bat', battery: 84, rssi: -52 },
@@ -135,7 +135,7 @@ export class MockTransport implements SensorTransport {
 
         this.ticking = this.connected().length > 0;
         // On the beat, so that one late tick does not delay every packet after it.
-        if (this.ticking) this.clock.after(Math.ceil(PACKET_EVERY_MS - (now % PACKET_EVERY_MS)), () => this.tick());
+        if (this.ticking) this.clock.after(Math.ceil(SAMPLE_INTERVAL_MS - (now % SAMPLE_INTERVAL_MS)), () => this.tick());
     }
 
     private connected(): MockSensor[] {
