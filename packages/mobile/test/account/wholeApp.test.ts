@@ -1,6 +1,7 @@
 // The account service, axios, sync and SQLite together, against the real API.
-import { afterAll, beforeAll, beforeEach, expect, test } from '@jest/globals';
-import { PASSWORD, startTestServer, type TestServer, type TestUser } from '../../../api/test/support/server';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
+import { issueResetCode } from '../../../api/src/services/passwordReset.service';
+import { newEmail, PASSWORD, startTestServer, type TestServer, type TestUser } from '../../../api/test/support/server';
 import { createSend } from '../../src/services/api/http';
 import { TOKEN_LIFETIME_MS } from '../simulation/actions';
 import { Handset, type RunningApp } from '../simulation/handset';
@@ -88,4 +89,39 @@ test('unsynced notes carry a new name at once', async () => {
     await app.account.saveProfile({ ...user.profile, displayName: 'Sample Renamed' });
     await app.sync.addNote(id, 'After');
     expect((await app.detail(id))?.notes).toMatchObject([{ displayName: 'Sample Renamed' }, { displayName: 'Sample Renamed' }]);
+});
+
+describe('Retry, after the server acted and its reply was lost,', () => {
+    const password = 'late cut 22';
+
+    async function twice(submit: () => Promise<void>) {
+        network = (_, deliver) => deliver().finally(() => Promise.reject(noReply()));
+        await expect(submit()).rejects.toMatchObject({ code: 'unreachable' });
+        network = WORKING;
+        await submit();
+    }
+
+    test("finishes a sign-up, but not into somebody else's account", async () => {
+        const email = newEmail();
+        await twice(() => app.account.signUp({ email, password, role: 'coach' }));
+        expect(app.account.state.get()).toMatchObject({ phase: 'needsProfile', email, role: 'coach' });
+
+        const taken = { email: user.email, password, role: 'player' } as const;
+        await expect(twice(() => app.account.signUp(taken))).rejects.toMatchObject({ code: 'email_taken' });
+        await expect(app.account.signUp({ ...taken, password: PASSWORD })).rejects.toMatchObject({ code: 'email_taken' });
+    });
+
+    test('finishes a change of password, but not from a wrong one', async () => {
+        const changeFrom = (currentPassword: string) => twice(() => app.account.changePassword({ currentPassword, password }));
+        await expect(changeFrom('not the password')).rejects.toMatchObject({ code: 'wrong_password' });
+        await changeFrom(PASSWORD);
+        await app.account.signIn({ email: user.email, password });
+    });
+
+    test('does not call the code of a reset wrong, and points to the new password', async () => {
+        const { email } = user;
+        const code = (await issueResetCode(server.context, email))!;
+        await expect(twice(() => app.account.confirmReset({ email, code, password }))).rejects.toThrow('with the new password');
+        await app.account.signIn({ email, password });
+    });
 });

@@ -9,7 +9,7 @@ import type {
     UserProfile,
 } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
-import { ApiError, signInEnded } from '../api/apiError';
+import { ApiError, hasCode, signInEnded } from '../api/apiError';
 import { createAuthApi } from '../api/authApi';
 import type { Send } from '../api/http';
 import type { AuthApi, UserApi } from '../api/types';
@@ -20,6 +20,7 @@ import type { AccountData, Keep } from './accountData';
 import type { AccountState } from './accountState';
 import { type KeyValueStore, type SavedAccount, StoredValue, type TokenPair } from './accountStorage';
 import { Authorization, type EndReason } from './authorization';
+import { LostReplies } from './lostReplies';
 import { PendingSignOuts } from './pendingSignOuts';
 import { fetchProfile, ProfileSync } from './profileSync';
 
@@ -54,6 +55,7 @@ export class AccountService {
     /** One sign-in completes or fails before the next begins. */
     private readonly entering = new Mutex();
     private readonly signOuts: PendingSignOuts;
+    private readonly lostReplies = new LostReplies();
     private current: SignedIn | null = null;
 
     constructor(private readonly deps: AccountDependencies) {
@@ -79,7 +81,13 @@ export class AccountService {
     }
 
     async signUp(details: SignUp): Promise<void> {
-        await this.enter(details.email, await this.auth.signUp(details), async () => null);
+        const { email, password } = details;
+        const signingUp = this.auth.signUp(details).then((tokens) => this.enter(email, tokens, async () => null));
+        await this.lostReplies.send('email_taken', signingUp, (taken) =>
+            this.signIn({ email, password }).catch((error: unknown) => {
+                throw hasCode(error, 'wrong_credentials') ? taken : error;
+            })
+        );
     }
 
     async signIn(credentials: SignIn): Promise<void> {
@@ -91,11 +99,19 @@ export class AccountService {
     }
 
     confirmReset(reset: ResetConfirm): Promise<void> {
-        return this.auth.confirmReset(reset);
+        // Signing in would not prove a reset: the "new" password may be the old one, with the other phones still signed in.
+        return this.lostReplies.send('wrong_code', this.auth.confirmReset(reset), ({ code, details }) =>
+            Promise.reject(
+                new ApiError(code, 'Your last try may have used this code. Try signing in with the new password', details)
+            )
+        );
     }
 
     async changePassword(change: PasswordChange): Promise<void> {
-        await this.signedIn().api.account.changePassword(change);
+        const { account } = this.signedIn().api;
+        await this.lostReplies.send('wrong_password', account.changePassword(change), () =>
+            account.changePassword({ ...change, currentPassword: change.password })
+        );
     }
 
     async saveProfile(input: ProfileInput): Promise<void> {
