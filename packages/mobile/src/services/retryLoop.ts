@@ -36,8 +36,13 @@ export class RetryLoop {
         if (!this.cancelRetry) void this.run();
     }
 
-    restart(): Promise<void> {
+    /** For a job that got part of its work done: its next failure is the first in a row. */
+    forgetFailures(): void {
         this.failures = 0;
+    }
+
+    restart(): Promise<void> {
+        this.forgetFailures();
         return this.run();
     }
 

@@ -80,7 +80,7 @@ export async function record(
     return { id: details.id, events, chunks };
 }
 
-/** The app's real database and sync service. Retry timers never fire here: a test says when to try again. */
+/** The app's real database and sync service. By default no retry timer fires: a test says when to try again. */
 export class Phone {
     network = WORKING;
     readonly routes: string[] = [];
@@ -91,9 +91,9 @@ export class Phone {
     readonly sync: SyncService;
     private user: User | null = null;
 
-    constructor() {
+    constructor(clock = NO_TIMERS) {
         const onError = (error: unknown) => void this.errors.push(error);
-        this.sync = new SyncService({ database: this.database, clock: NO_TIMERS, newId: randomUUID, random: Math.random, onError });
+        this.sync = new SyncService({ database: this.database, clock, newId: randomUUID, random: Math.random, onError });
     }
 
     get ownerId(): string {

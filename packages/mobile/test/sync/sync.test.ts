@@ -4,6 +4,7 @@ import { listInsights } from '../../src/db/insights';
 import { findPeople } from '../../src/db/people';
 import { findRoster } from '../../src/db/roster';
 import { ApiError } from '../../src/services/api/apiError';
+import { systemClock } from '../../src/services/clock';
 import { chunk } from './chunks';
 import { type Network, noReply, OFFLINE, Phone, signUp, until, type User } from './phone';
 import { startTestServer, type TestServer } from '../../../api/test/support/server';
@@ -26,6 +27,8 @@ afterEach(async () => {
 });
 
 const idsOnServer = async (user: User) => (await user.api.sessions.list({})).items.map((session) => session.id);
+
+const manyChunks = (length: number) => Array.from({ length }, (_, seq) => chunk('bat', seq));
 
 const refusing =
     (pattern: RegExp, error: ApiError): Network =>
@@ -131,13 +134,41 @@ describe('uploading', () => {
         expect((await phone.detail(bad.id))?.session.syncState).toBe('local');
     });
 
+    test('neither does one whose upload, or whose chunks, a proxy always cuts off', async () => {
+        phone.network = OFFLINE;
+        const sessions = [await phone.record(), await phone.record({}, manyChunks(9)), await phone.record({}, manyChunks(9))];
+        const [noChunks, good] = [sessions[1].id, sessions[2].id].sort();
+        phone.network = (route, deliver, { data }) =>
+            data?.id === sessions[0].id || route.includes(`${noChunks}/chunks`) ? Promise.reject(noReply()) : deliver();
+        await until(() => phone.sync.refresh().then(async () => (await phone.detail(good))?.session.syncState === 'synced'));
+        expect((await idsOnServer(batter)).sort()).toEqual([noChunks, good]);
+
+        await phone.settle();
+        expect(await phone.list()).toMatchObject(Array(3).fill({ syncState: 'synced' }));
+    });
+
+    test('a signal that drops one request in ten neither lengthens the wait nor raises a toast', async () => {
+        const waits: number[] = [];
+        const after = (ms: number, task: () => void) => (waits.push(ms), systemClock.after(0, task));
+        const patchy = await new Phone({ ...systemClock, after }).signIn(batter);
+        await patchy.settle();
+        const toasts: unknown[] = [];
+        patchy.sync.status.subscribe(({ failure }) => failure && toasts.push(failure));
+        let sent = 0;
+        patchy.network = (route, deliver) =>
+            route.startsWith('POST') && ++sent % 10 === 0 ? Promise.reject(noReply()) : deliver();
+
+        await patchy.record({}, manyChunks(100));
+        await until(async () => (await patchy.list())[0].syncState === 'synced');
+        expect(waits.length).toBeGreaterThan(3);
+        expect(Math.max(...waits)).toBeLessThanOrEqual(1000);
+        expect(toasts).toEqual([]);
+    });
+
     test('a slow chunk holds up no other, and neither does a session whose chunks make the server fail', async () => {
         phone.network = OFFLINE;
         const bad = await phone.record();
-        const good = await phone.record(
-            {},
-            Array.from({ length: 70 }, (_, seq) => chunk('bat', seq))
-        );
+        const good = await phone.record({}, manyChunks(70));
         let arrived = 0;
         phone.network = async (route, deliver) => {
             if (route.includes(`${bad.id}/chunks`)) throw new ApiError('internal', 'Oops', { status: 500 });
@@ -390,11 +421,13 @@ describe('signing out', () => {
 });
 
 describe('a coach', () => {
+    let coachUser: User;
     let coach: Phone;
     const people = (of: Phone) => of.database.read((sql) => findPeople(sql, of.ownerId));
 
     beforeEach(async () => {
-        coach = await new Phone().signIn(await signUp(server.url, 'coach', 'Sample Coach'));
+        coachUser = await signUp(server.url, 'coach', 'Sample Coach');
+        coach = await new Phone().signIn(coachUser);
         await coach.settle();
         expect(await coach.sync.linkPlayer(batter.profile.inviteCode ?? '')).toEqual({
             alreadyLinked: false,

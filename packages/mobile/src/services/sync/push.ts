@@ -7,8 +7,9 @@ import { dequeue, markFailed, nextChange, type QueuedChange, readChunk, removeCh
 import { dropSessions } from '../../db/removal';
 import { awaitReturn, unconfirm } from '../../db/resend';
 import { acceptReply } from '../../db/sessionWrites';
-import { ApiError } from '../api/apiError';
+import { ApiError, hasCode } from '../api/apiError';
 import { isRefusal, type SyncScope } from './syncScope';
+import { Turns } from './turns';
 
 /**
  * Android sends five requests to a host at once, and browsers six. The spare chunks are gzipped and waiting when a
@@ -23,11 +24,14 @@ const breaksServer = (error: unknown): error is ApiError => error instanceof Api
 export interface PushListener {
     /** The server's copy of a session is not what the phone last pulled. */
     onPullNeeded(): void;
+    onSent(queue: 'changes' | 'chunks'): void;
     onRefused(reason: string): void;
 }
 
 /** Sends what the phone has queued. Every request can be repeated, so an entry is removed only after its reply. */
 export class Pusher {
+    private readonly turns = { changes: new Turns(), chunks: new Turns() };
+
     constructor(
         private readonly scope: SyncScope,
         private readonly listener: PushListener
@@ -37,7 +41,9 @@ export class Pusher {
         const { ownerId, read, write } = this.scope;
         const stuck = new Map<string, ApiError>();
         for (;;) {
-            const change = await read((sql) => nextChange(sql, ownerId, [...stuck.keys()]));
+            const change = await this.turns.changes.next((skipped) =>
+                read((sql) => nextChange(sql, ownerId, [...skipped, ...stuck.keys()]))
+            );
             if (!change) break;
             const { sessionsPulled } = this.scope;
             try {
@@ -47,8 +53,10 @@ export class Pusher {
                     await accept?.(sql);
                     await markListingDue(sql, ownerId, change.sessionId);
                 });
+                this.listener.onSent('changes');
                 this.listener.onPullNeeded();
             } catch (error) {
+                if (hasCode(error, 'unreachable')) this.turns.changes.sendToBack(change.sessionId);
                 if (breaksServer(error)) stuck.set(change.sessionId, error);
                 else if (!isRefusal(error)) throw error;
                 // A deleted session has no row to mark as failed, and must not come back.
@@ -66,8 +74,11 @@ export class Pusher {
         const slots = new Semaphore(PARALLEL_CHUNKS);
         const stuck = new Map<string, ApiError>();
         while (!isPaused()) {
-            const waiting = await read((sql) => sendableChunks(sql, ownerId, [...stuck.keys()], CHUNKS_PER_READ));
-            if (!waiting.length) break;
+            const waiting = await this.turns.chunks.next(async (skipped) => {
+                const found = await read((sql) => sendableChunks(sql, ownerId, [...skipped, ...stuck.keys()], CHUNKS_PER_READ));
+                return found.length ? found : null;
+            });
+            if (!waiting) break;
             const failures = new Map<string, unknown>();
             let anySent = false;
             let cutOff = false;
@@ -76,7 +87,9 @@ export class Pusher {
                 try {
                     await this.sendChunk(address);
                     anySent = true;
+                    this.listener.onSent('chunks');
                 } catch (error) {
+                    if (hasCode(error, 'unreachable')) this.turns.chunks.sendToBack(address.id);
                     failures.set(address.id, error);
                     cutOff ||= !isRefusal(error) && !breaksServer(error);
                 }

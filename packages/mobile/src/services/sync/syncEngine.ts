@@ -45,6 +45,7 @@ export class SyncEngine {
                 this.pull.nudge();
                 this.insights.nudge();
             },
+            onSent: (queue) => this[queue].forgetFailures(),
             onRefused: (reason) => this.tell(`A session didn't sync. ${reason}`),
         });
         this.changes = this.sendingLoop(() => pusher.sendChanges());
