@@ -17,9 +17,14 @@ export async function findPeople(sql: Sql, ownerId: string): Promise<People> {
     return { links: JSON.parse(row?.links ?? '[]'), roster: JSON.parse(row?.roster ?? '[]'), fetchedMs: row?.fetched_ms ?? 0 };
 }
 
-/** The people are saved once the account's own listing is complete, and removed with it at sign-out. */
+/** The people are saved once the account's own listing is complete, and removed with it at sign-out. A coach's players follow. */
 export async function hasPulled(sql: Sql, ownerId: string): Promise<boolean> {
-    return (await sql.getFirstAsync('SELECT 1 FROM people WHERE owner_id = ?', [ownerId])) !== null;
+    const pulled = await sql.getFirstAsync(
+        `SELECT 1 FROM people WHERE owner_id = ? AND NOT EXISTS (
+            SELECT 1 FROM json_each(roster) WHERE value ->> '$.id' NOT IN (SELECT player_id FROM cursors WHERE owner_id = ?))`,
+        [ownerId, ownerId]
+    );
+    return pulled !== null;
 }
 
 export async function savePeople(sql: Sql, ownerId: string, { links, roster, fetchedMs }: People): Promise<void> {

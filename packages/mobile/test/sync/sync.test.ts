@@ -464,6 +464,19 @@ describe('a coach', () => {
         expect(await other.list()).toMatchObject([{ hasUnreadNote: true }]);
     });
 
+    test("on a new phone is still waiting for the first pull until the players' sessions have come", async () => {
+        await coach.record({ playerId: batter.profile.id });
+        await coach.settle();
+        const other = new Phone();
+        other.network = (_, deliver, { params }) =>
+            params?.playerId === batter.profile.id ? Promise.reject(noReply()) : deliver();
+        await other.signIn(coachUser);
+        for (let attempt = 0; attempt < 2; attempt++) await other.sync.refresh();
+        expect([await other.list(), other.sync.status.get().firstPull]).toEqual([[], 'failed']);
+        await other.settle();
+        expect(other.sync.status.get().firstPull).toBe('done');
+    });
+
     test('does not list a player again until the roster shows a change', async () => {
         await coach.settle();
         const listed: string[] = [];
