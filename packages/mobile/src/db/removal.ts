@@ -5,6 +5,7 @@ import { resendSession, UNCONFIRMED } from './resend';
 import { IS_QUEUED } from './sessionReads';
 
 const LISTED = '(SELECT value FROM json_each(?))';
+const HAS_CHUNKS = 'EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id)';
 
 /** Each player of whom the account has a session. It hops along the index, where DISTINCT would read a squad's whole history. */
 const HELD_PLAYERS = `WITH RECURSIVE held (owner_id, player_id) AS (
@@ -32,10 +33,12 @@ export async function deleteEverywhere(sql: Sql, ownerId: string, id: string): P
 /** Drops all that a coach's phone holds about anyone but `playerIds`, except recordings that are still to be delivered. */
 export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: string[]): Promise<void> {
     const params = [ownerId, JSON.stringify([ownerId, ...playerIds])];
-    // A restore can take a link with it, and this phone may then have the only copy.
+    // A restore can take a link with it, and this phone may then have the only copy. It also takes the cursors,
+    // so a session that was refused while its player's cursor stands was not lost: the link or the account has ended.
     const doubted = await sql.getAllAsync<{ id: string }>(
-        `SELECT id FROM sessions INDEXED BY sessions_unconfirmed
-         WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND revision = ${UNCONFIRMED}`,
+        `SELECT id FROM sessions s INDEXED BY sessions_unconfirmed
+         WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND revision = ${UNCONFIRMED} AND (failure IS NULL OR ${HAS_CHUNKS}
+            OR NOT EXISTS (SELECT 1 FROM cursors WHERE owner_id = s.owner_id AND player_id = s.player_id))`,
         params
     );
     for (const { id } of doubted) await resendSession(sql, ownerId, id);
@@ -43,7 +46,7 @@ export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: str
         `${HELD_PLAYERS}
          SELECT s.id FROM held CROSS JOIN sessions s INDEXED BY sessions_by_player USING (owner_id, player_id)
          WHERE held.player_id NOT IN ${LISTED} AND stored
-         AND (failure IS NOT NULL OR NOT EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id))`,
+         AND (failure IS NOT NULL OR NOT ${HAS_CHUNKS})`,
         params
     );
     await dropSessions(

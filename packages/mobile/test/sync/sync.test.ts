@@ -550,6 +550,16 @@ describe('a coach', () => {
         );
     });
 
+    test("keeps nothing of a deleted account's delivered session, even with a note queued for it", async () => {
+        const { id } = await coach.record({ playerId: batter.profile.id });
+        await coach.settle();
+        await batter.api.account.remove();
+        await coach.sync.addNote(id, 'Too late');
+        await until(() => coach.routes.includes(`POST /sessions/${id}/notes`) && !coach.sync.status.get().syncing);
+        await coach.settle();
+        expect([await coach.list(), coach.sync.status.get().failure]).toEqual([[], null]);
+    });
+
     test('keeps only an undelivered recording once the link ends', async () => {
         const forBatter = { playerId: batter.profile.id };
         const delivered = await coach.record(forBatter);
