@@ -331,6 +331,21 @@ describe('deleting', () => {
         expect([await phone.list(), await idsOnServer(batter)]).toEqual([[], []]);
     });
 
+    test('elsewhere wins over a page that was on its way when the phone heard of it', async () => {
+        const { id } = await phone.record();
+        await phone.settle();
+        await batter.api.sessions.edit(id, { label: 'Elsewhere' });
+        const gate = holdReply(phone, 'GET /sessions');
+        const pulling = phone.sync.refresh();
+        await until(() => gate.arrived);
+        await batter.api.sessions.remove(id);
+        await phone.sync.addNote(id, 'Too late');
+        await until(async () => (await phone.list()).length === 0);
+        gate.release();
+        await pulling;
+        expect(await phone.list()).toHaveLength(0);
+    });
+
     test('outlasts a server that refuses every request for a while', async () => {
         const { id } = await phone.record();
         await phone.settle();

@@ -135,6 +135,8 @@ export class Pusher {
         const { ownerId, write } = this.scope;
         if (error.code === 'deleted') {
             await write(['sessions', 'insights', 'queue'], (sql) => dropSessions(sql, ownerId, [sessionId]));
+            // A page from before the delete may still be on its way.
+            this.listener.onPullNeeded();
         } else if (error.code === 'not_found' && !isUpload) {
             // The server was restored without it, or a coach's link has ended. The pull finds out which.
             await write(['sessions', 'queue'], async (sql) => {
