@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { bowlingSession, createAccount } from './support/api';
+import { apiAs, bowlingSession, createAccount } from './support/api';
 import {
     button,
     confirm,
@@ -19,6 +19,8 @@ import {
     text,
 } from './support/fixtures';
 import { startServer } from './support/server';
+
+const storedCount = async (api) => (await (await api('/sessions')).json()).items.length;
 
 test('a failed sign-in is explained in place, and can be retried', async ({ page, newPhone }) => {
     const credentials = await signUp(await newPhone());
@@ -80,6 +82,24 @@ test('a new password sends the other phone to Sign in', async ({ page, newPhone 
     await expect(button(page, 'Create account')).toBeVisible();
     await signIn(page, { ...credentials, password: 'late cut for four' });
     await expect(button(page, 'Devices')).toBeVisible();
+});
+
+test('a slow reply to Change password does not take the player out of a session', async ({ page, server }) => {
+    const { credentials } = await createAccount(server.url, 'player', 'Sample Player');
+    let held;
+    await page.route('**/api/account/password', (route) => void (held = route));
+    await signIn(page, credentials);
+    await openTab(page, 'Settings');
+    await button(page, 'Change password').click();
+    await field(page, 'Current password').fill(credentials.password);
+    await field(page, 'New password').fill('late cut for four');
+    await button(page, 'Save password').click();
+    await button(page, 'Back').click();
+    await openTab(page, 'Home');
+    await startSession(page);
+    await held.continue();
+    await expect(text(page, 'Password changed')).toBeVisible();
+    await swing(page, 1);
 });
 
 async function resetPassword(page, email, codeFor) {
@@ -171,13 +191,53 @@ test('a sign-out made offline ends the sign-in on the server on reconnecting', a
     await expect.poll(status).toBe(401);
 });
 
-test('a refused upload shows a toast, whose Retry sends it', async ({ page }) => {
-    await signUp(page);
+test('signing out counts the unsynced sessions, which the next account never sees and their owner then sends', async ({
+    page,
+    server,
+}) => {
+    const [owner, next] = await Promise.all(
+        ['Sample Owner', 'Sample Next'].map((name) => createAccount(server.url, 'player', name))
+    );
+    // With no reload, so that whatever the app holds in memory would show.
+    const handOverTo = async ({ credentials }) => {
+        await confirm(page);
+        await button(page, 'Sign in').click();
+        await page.context().setOffline(false);
+        await field(page, 'Email').fill(credentials.email);
+        await field(page, 'Password').fill(credentials.password);
+        await button(page, 'Sign in').click();
+        await expect(button(page, 'Synced')).toBeVisible();
+        await openTab(page, 'History');
+    };
+    await signIn(page, owner.credentials);
+    await startSession(page);
+    await page.context().setOffline(true);
+    await swing(page, 1);
+    await endSession(page);
+    await button(page, 'Back').click();
+    await openTab(page, 'Settings');
+    await button(page, 'Sign out').click();
+    await expect(text(page, '1 session on this phone has not finished syncing')).toBeVisible();
+
+    await handOverTo(next);
+    await expect(text(page, 'No sessions yet')).toBeVisible();
+    expect([await storedCount(owner.api), await storedCount(next.api)]).toEqual([0, 0]);
+
+    await openTab(page, 'Settings');
+    await button(page, 'Sign out').click();
+    await handOverTo(owner);
+    await expect(sessionRows(page)).toHaveCount(1);
+    expect([await storedCount(owner.api), await storedCount(next.api)]).toEqual([1, 0]);
+});
+
+test('a refused upload shows a toast, whose Retry sends it', async ({ page, server }) => {
+    const api = await apiAs(server.url, await signUp(page));
     await page.route('**/api/sessions', (route) => route.fulfill({ status: 413 }), { times: 1 });
     await startSession(page);
     await swing(page, 1);
     await endSession(page);
     await button(page.getByRole('alert').filter({ hasText: "A session didn't sync" }), 'Retry').click();
+    await expect.poll(() => storedCount(api)).toBe(1);
     await expect(text(page, 'not synced')).toBeHidden();
 });
 

@@ -1,6 +1,6 @@
 import { passwordChangeSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
 import { NewPasswordField, PasswordField } from '../auth/CredentialFields';
@@ -10,13 +10,15 @@ import { Hint, Screen, Section, useToast } from '../common';
 
 export function ChangePasswordScreen() {
     const toast = useToast();
+    const navigation = useNavigation();
     const form = useForm({ resolver: yupResolver(passwordChangeSchema), defaultValues: { currentPassword: '', password: '' } });
     const submission = useSubmit(
         form,
         async (change) => {
             await account.changePassword(change);
             toast.show({ tone: 'success', message: 'Password changed' });
-            router.dismissTo('/settings');
+            // On a weak signal the user may have moved on.
+            if (navigation.isFocused()) router.dismissTo('/settings');
         },
         { wrong_password: 'currentPassword' }
     );
