@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { ApiError } from '../services/api/apiError';
+import { crashReporter } from '../services/crash/instance';
 
 /** Runs a save or a request, and keeps its progress and failure for the screen to show. `attempt` resolves to whether it worked. */
 export function useAttempt(fallbackMessage: string) {
@@ -14,6 +15,7 @@ export function useAttempt(fallbackMessage: string) {
                 await task();
                 return true;
             } catch (error) {
+                if (!(error instanceof ApiError)) crashReporter.record('sync', error);
                 setFailure(error instanceof ApiError ? error.message : fallbackMessage);
                 return false;
             } finally {
