@@ -1,7 +1,7 @@
-import { resetRequestSchema } from '@cricket/shared/contract';
+import { LIMITS, resetRequestSchema } from '@cricket/shared/contract';
 import type { Config } from '../config/settings';
 import { OperatorError } from '../errors';
-import { issueResetCode, RESET_CODE_MINUTES } from '../services/passwordReset.service';
+import { issueResetCode } from '../services/passwordReset.service';
 import { withExistingDatabase } from './existingDatabase';
 import { findRunningServer } from './operatorChannel';
 
@@ -15,5 +15,5 @@ export async function printResetCode(config: Config, email: string): Promise<voi
     const code = await issue(config, resetRequestSchema.cast({ email }).email);
     if (!code) throw new OperatorError('No account has that email.');
     console.log(code);
-    console.error(`It works once, within ${RESET_CODE_MINUTES} minutes.`);
+    console.error(`It works once, within ${LIMITS.resetCodeMinutes} minutes.`);
 }

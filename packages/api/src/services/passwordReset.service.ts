@@ -1,4 +1,4 @@
-import type { ResetConfirm, ResetDelivery } from '@cricket/shared/contract';
+import { LIMITS, type ResetConfirm, type ResetDelivery } from '@cricket/shared/contract';
 import type { Transaction } from 'kysely';
 import type { Tables } from '../db/schema';
 import { fieldError } from '../errors';
@@ -10,7 +10,6 @@ import { hashPassword } from './passwords';
 import { logRevocation } from './revocation.service';
 import { clearThrottle, limitWrongGuesses, spend } from './throttle.service';
 
-export const RESET_CODE_MINUTES = 30;
 const CODE_LENGTH = 8;
 const MAX_WRONG_TRIES = 5;
 
@@ -20,7 +19,11 @@ export async function issueResetCode({ db, now }: Context, email: string): Promi
     if (!user) return null;
 
     const code = randomCode(CODE_LENGTH);
-    const row = { hash: digest(user.id + code), wrongTries: 0, expiresAt: new Date(now().getTime() + RESET_CODE_MINUTES * 60_000) };
+    const row = {
+        hash: digest(user.id + code),
+        wrongTries: 0,
+        expiresAt: new Date(now().getTime() + LIMITS.resetCodeMinutes * 60_000),
+    };
     await db
         .insertInto('resetCodes')
         .values({ userId: user.id, ...row })
@@ -32,7 +35,7 @@ export async function issueResetCode({ db, now }: Context, email: string): Promi
 const resetMessage = (code: string) =>
     [
         `Your password reset code is ${code}`,
-        `Enter it in the app within ${RESET_CODE_MINUTES} minutes. It works once.`,
+        `Enter it in the app within ${LIMITS.resetCodeMinutes} minutes. It works once.`,
         'If you did not ask for it, your password stays as it is.',
     ].join('\n\n');
 

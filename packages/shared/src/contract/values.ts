@@ -24,6 +24,7 @@ export const LIMITS = {
     passwordMinLength: 8,
     // bcrypt reads no further.
     passwordMaxBytes: 72,
+    resetCodeMinutes: 30,
     inviteCodeLength: 6,
     usualWeeklyDeliveries: 1200,
     missedDeliveries: 600,

@@ -1,4 +1,4 @@
-import { resetConfirmSchema, type ResetDelivery, resetRequestSchema } from '@cricket/shared/contract';
+import { LIMITS, resetConfirmSchema, type ResetDelivery, resetRequestSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -46,7 +46,7 @@ function ConfirmForm({ email, delivery }: ResetRequest) {
                 {delivery === 'email'
                     ? `If ${email} has an account, a code is on its way there.`
                     : `This server sends no email. Ask whoever runs it for a reset code for ${email}.`}{' '}
-                A code works once, within 30 minutes.
+                A code works once, within {LIMITS.resetCodeMinutes} minutes.
             </Notice>
             <Field
                 control={form.control}

@@ -28,11 +28,14 @@ export const durationText = (seconds: number): string =>
 
 export const titleOf = ({ label, type }: Pick<Session, 'label' | 'type'>): string => label || `${TYPE_WORDS[type].name} session`;
 
+export const noun = (type: SessionType, count: number): string => TYPE_WORDS[type][count === 1 ? 'one' : 'many'];
+
+export const countOf = (type: SessionType, count: number): string => `${count} ${noun(type, count)}`;
+
 /** "24 shots + 9 soft", or "40 deliveries + 2 missed". */
 export function countText(session: Pick<Session, 'type' | 'eventCount' | 'softCount' | 'missedDeliveries'>): string {
-    const { one, many } = TYPE_WORDS[session.type];
     return [
-        `${session.eventCount} ${session.eventCount === 1 ? one : many}`,
+        countOf(session.type, session.eventCount),
         session.softCount && `${session.softCount} soft`,
         session.missedDeliveries && `${session.missedDeliveries} missed`,
     ]

@@ -5,7 +5,7 @@ import { selectEventCount } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { ActionButton, FormModal } from '../common';
 import { PlayerChips } from '../players/PlayerChips';
-import { countOf } from './liveText';
+import { countOf } from '../history/sessionText';
 import type { EndController } from './useEndSession';
 
 /** A coach also gets a last chance here to change the player or discard, since afterwards the session is the player's. */

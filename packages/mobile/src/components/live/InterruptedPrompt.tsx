@@ -1,8 +1,7 @@
 import moment from 'moment';
 import { Text } from 'react-native-paper';
 import { ActionButton, FormModal, Notice } from '../common';
-import { clockText } from '../history/sessionText';
-import { countOf } from './liveText';
+import { clockText, countOf } from '../history/sessionText';
 import { useInterruptedSession } from './useInterruptedSession';
 
 /** Offered at launch when the app was closed in the middle of a recording. */

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectLive } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
+import { countOf } from '../history/sessionText';
 import { Elapsed } from './Elapsed';
-import { countOf, STATUS_WORDS } from './liveText';
+import { STATUS_WORDS } from './liveText';
 
 const LIVE_PATH = '/session/live';
 const PADDING = 14;

@@ -1,7 +1,7 @@
-import type { SessionType, Units } from '@cricket/shared/contract';
+import type { Units } from '@cricket/shared/contract';
 import { formatOvers, speedIn } from '@cricket/shared/training';
 import type { LiveSession, LiveStatus } from '../../services/recorder/types';
-import { TYPE_WORDS } from '../history/sessionText';
+import { noun, TYPE_WORDS } from '../history/sessionText';
 
 export const STATUS_WORDS: Record<LiveStatus, string> = {
     recording: 'Recording',
@@ -9,10 +9,6 @@ export const STATUS_WORDS: Record<LiveStatus, string> = {
     waiting: 'Paused',
     stopped: 'Ended',
 };
-
-const noun = (type: SessionType, count: number): string => TYPE_WORDS[type][count === 1 ? 'one' : 'many'];
-
-export const countOf = (type: SessionType, count: number): string => `${count} ${noun(type, count)}`;
 
 export function countCaption({ details: { type }, totals: { eventCount, softCount } }: LiveSession): string {
     if (type === 'bowling') return `${eventCount === 1 ? 'ball' : 'balls'} · ${formatOvers(eventCount)} ov`;

@@ -3,8 +3,7 @@ import type { RecordingDetails } from '../../db/recordingTypes';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { recorder } from '../../services/recorder/instance';
 import { useConfirm, useToast } from '../common';
-import { TYPE_WORDS } from '../history/sessionText';
-import { countOf } from './liveText';
+import { countOf, TYPE_WORDS } from '../history/sessionText';
 
 const totalsNow = () => recorder.state.get().live?.totals ?? { eventCount: 0, softCount: 0 };
 
