@@ -1,7 +1,9 @@
+import { RECEIPT_HEADER } from '@cricket/shared/contract';
 import cors from 'cors';
 import express, { type Express, Router } from 'express';
 import { requireSignIn } from './middleware/auth';
 import { errorHandler, notFound } from './middleware/errorHandler';
+import { receipt } from './middleware/receipt';
 import { requestLog } from './middleware/requestLog';
 import { apiHeaders, pageHeaders, requireHttps } from './middleware/security';
 import { addAccountRoutes, addAuthRoutes } from './routes/account.routes';
@@ -13,11 +15,11 @@ import type { Context } from './services/context';
 /** One router for all of it, since a request waits for the next turn of the event loop at each router that it passes. */
 function apiRoutes(context: Context): Router {
     const { corsOrigins, allowPlainHttp } = context.config;
-    const api = Router().use(apiHeaders);
+    const api = Router().use(apiHeaders, receipt);
     // Load balancers probe over plain HTTP, and the answer holds nothing private.
     addHealthRoute(api, context);
     if (!allowPlainHttp) api.use(requireHttps);
-    if (corsOrigins.length > 0) api.use(cors({ origin: corsOrigins, exposedHeaders: ['Retry-After'] }));
+    if (corsOrigins.length > 0) api.use(cors({ origin: corsOrigins, exposedHeaders: ['Retry-After', RECEIPT_HEADER] }));
     addAuthRoutes(api, context);
     api.use('/auth', notFound).use(requireSignIn(context));
     addTrainingRoutes(api, context);

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorCode, type UserProfile } from '@cricket/shared/contract';
+import { ERROR_STATUS, type ErrorCode, RECEIPT_HEADER, receiptFor, TAG_HEADER, type UserProfile } from '@cricket/shared/contract';
 import type { InternalAxiosRequestConfig } from 'axios';
 import type { Keep } from '../../src/services/account/accountData';
 import { AccountService } from '../../src/services/account/accountService';
@@ -121,7 +121,11 @@ export class AccountRig {
     private createService(): AccountService {
         return new AccountService({
             send: createSend('', {
-                adapter: async (config) => ({ data: '', statusText: '', headers: {}, config, ...(await this.answer(config)) }),
+                adapter: async (config) => {
+                    const reply = await this.answer(config);
+                    const receipt = { [RECEIPT_HEADER]: receiptFor(config.headers[TAG_HEADER], reply.status) };
+                    return { data: '', statusText: '', config, ...reply, headers: { ...reply.headers, ...receipt } };
+                },
             }),
             secrets: this.secrets,
             cache: this.cache,

@@ -24,8 +24,9 @@ function answer({ status, headers = {}, body = '', error = null }) {
     const sent = {};
     mockSendRequest.mockImplementationOnce((method, url, id, requestHeaders, data, _type, _incremental, timeout) => {
         Object.assign(sent, { method, url, headers: Object.fromEntries(requestHeaders), data, timeout });
+        const receipt = { 'Cricket-Receipt': `${sent.headers['cricket-request']} ${status}` };
         setTimeout(() => {
-            if (status) DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, status, headers, url]);
+            if (status) DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, status, { ...headers, ...receipt }, url]);
             if (body) DeviceEventEmitter.emit('didReceiveNetworkData', [id, body]);
             DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, error]);
         });

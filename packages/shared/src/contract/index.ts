@@ -5,6 +5,7 @@ export { id as idField, itemsOf } from './fields';
 export * from './health';
 export * from './insights';
 export * from './links';
+export * from './receipt';
 export * from './sessionReplies';
 export * from './sessions';
 export * from './values';

@@ -1,18 +1,22 @@
-import type { ErrorBody } from '@cricket/shared/contract';
+import { type ErrorBody, RECEIPT_HEADER, receiptFor, TAG_HEADER } from '@cricket/shared/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
 import { ApiError } from './apiError';
 
 const TIMEOUT_MS = 15_000;
 
-/** Sends one request, and rejects with an `ApiError` unless the server accepted it. */
+/** Sends one request, and rejects with an `ApiError` unless the API itself accepted it. */
 export type Send = <T>(request: AxiosRequestConfig) => Promise<AxiosResponse<T>>;
-
-export const bodyOf = async <T>(reply: Promise<AxiosResponse<T>>): Promise<T> => (await reply).data;
-
-export const itemsOf = async <T>(reply: Promise<AxiosResponse<{ items: T[] }>>): Promise<T[]> => (await reply).data.items;
 
 const unreachable = (retryAfterMs?: number) =>
     new ApiError('unreachable', "Can't reach the server. Check your connection and try again.", { retryAfterMs });
+
+export async function bodyOf<T>(reply: Promise<AxiosResponse<T>>): Promise<T> {
+    const { data } = await reply;
+    if (!data) throw unreachable();
+    return data;
+}
+
+export const itemsOf = async <T>(reply: Promise<AxiosResponse<{ items: T[] }>>): Promise<T[]> => (await bodyOf(reply)).items;
 
 function retryAfterMs({ headers }: AxiosResponse): number | undefined {
     const value = String(headers['retry-after'] ?? '');
@@ -21,31 +25,32 @@ function retryAfterMs({ headers }: AxiosResponse): number | undefined {
 }
 
 function refusal(reply: AxiosResponse): ApiError {
-    const { status } = reply;
     const error = (reply.data as Partial<ErrorBody> | null)?.error;
-    if (error?.code)
-        return new ApiError(error.code, error.message, { status, fields: error.fields, retryAfterMs: retryAfterMs(reply) });
-    if (status === 413) return new ApiError('too_large', 'That is too large for the server.', { status });
-    // Not the API's own words, so a proxy answered and the request is worth repeating.
-    return unreachable(retryAfterMs(reply));
+    if (!error?.code) return unreachable(retryAfterMs(reply));
+    const details = { status: reply.status, fields: error.fields, retryAfterMs: retryAfterMs(reply) };
+    return new ApiError(error.code, error.message, details);
 }
 
-/** The API answers in JSON or with nothing. Anything else must not pass for a stored upload. */
-function isWholeReply({ status, headers, data }: AxiosResponse): boolean {
-    // A Wi-Fi login page answers 200 to anything.
-    if (data !== '') return typeof data !== 'string';
-    // On Android, a body that is cut off by an error with no message arrives as a success with an empty body.
-    return status === 204 || !String(headers['content-type']).includes('json');
-}
+/** Something in front of the API answered. Only its size limit is worth telling the user; anything else may pass. */
+const interception = (reply: AxiosResponse): ApiError =>
+    reply.status === 413
+        ? new ApiError('too_large', 'That is too large for the server.', { status: 413 })
+        : unreachable(retryAfterMs(reply));
+
+/** The API answers in JSON or with nothing. On Android a body that was cut off can arrive as an empty one. */
+const isWhole = ({ status, headers, data }: AxiosResponse): boolean =>
+    data === '' ? status === 204 || !String(headers['content-type']).includes('json') : typeof data !== 'string';
 
 export function createSend(serverUrl: string, defaults: CreateAxiosDefaults = {}): Send {
     const client = axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null, ...defaults });
     return async (request) => {
+        const tag = Math.random().toString(36).slice(2);
         // An axios error carries the request's token and body, so it goes no further than here.
-        const reply = await client.request(request).catch(() => null);
+        const reply = await client.request({ ...request, headers: { ...request.headers, [TAG_HEADER]: tag } }).catch(() => null);
         if (!reply) throw unreachable();
+        if (reply.headers[RECEIPT_HEADER] !== receiptFor(tag, reply.status)) throw interception(reply);
         if (reply.status >= 300) throw refusal(reply);
-        if (!isWholeReply(reply)) throw unreachable();
+        if (!isWhole(reply)) throw unreachable();
         return reply;
     };
 }

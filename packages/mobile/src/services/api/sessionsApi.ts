@@ -9,8 +9,8 @@ const pathOf = (sessionId: string) => `/sessions/${encodeURIComponent(sessionId)
 
 export const createSessionsApi = (send: Send): UserApi['sessions'] => ({
     async upload(data) {
-        const stored = await bodyOf(send<Session | ''>({ method: 'POST', url: '/sessions', data, timeout: BULK_TIMEOUT_MS }));
-        return stored || null;
+        const reply = await send<Session | ''>({ method: 'POST', url: '/sessions', data, timeout: BULK_TIMEOUT_MS });
+        return reply.data || null;
     },
     list: (params) => bodyOf(send({ url: '/sessions', params })),
     get: (sessionId) => bodyOf(send({ url: pathOf(sessionId), timeout: BULK_TIMEOUT_MS })),
