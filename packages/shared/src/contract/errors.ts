@@ -28,14 +28,15 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export const errorBodySchema = object({
-    error: object({
-        code: choice(Object.keys(ERROR_STATUS) as ErrorCode[]),
-        message: string().required().meta(about('Fit to show to the user')),
-        fields: mixed<Record<string, string>>().meta(
-            about('A message for each field at fault, 20 at most', { type: 'object', additionalProperties: { type: 'string' } })
-        ),
-    }).required(),
+export const refusalSchema = object({
+    code: choice(Object.keys(ERROR_STATUS) as ErrorCode[]),
+    message: string().required().meta(about('Fit to show to the user')),
+    fields: mixed<Record<string, string>>().meta(
+        about('A message for each field at fault, 20 at most', { type: 'object', additionalProperties: { type: 'string' } })
+    ),
 });
 
+export const errorBodySchema = object({ error: refusalSchema.required() });
+
+export type Refusal = InferType<typeof refusalSchema>;
 export type ErrorBody = InferType<typeof errorBodySchema>;

@@ -1,5 +1,6 @@
+export * from './access';
 export * from './account';
-export * from './corrections';
+export * from './edits';
 export * from './errors';
 export { id as idField, itemsOf } from './fields';
 export * from './health';
@@ -8,4 +9,5 @@ export * from './links';
 export * from './receipt';
 export * from './sessionReplies';
 export * from './sessions';
+export * from './sync';
 export * from './values';

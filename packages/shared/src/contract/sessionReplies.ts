@@ -24,7 +24,7 @@ const totalsSchema = object({
 });
 
 export const sessionSchema = uploadSchema
-    .omit(['events', 'playerId', 'recordedBy'])
+    .omit(['events', 'playerId', 'recordedBy', 'sentAt'])
     .concat(totalsSchema)
     .shape({
         playerId: id(),
@@ -35,9 +35,9 @@ export const sessionSchema = uploadSchema
             .meta(about("The coach who recorded it; null when the player did, or the coach's account is gone")),
         status: choice(['completed'] as const),
         revision: count(),
-        lastNoteAt: timestamp().nullable(),
-        lastCoachNoteAt: timeOrNull('The newest note by anyone but the player'),
-        notesReadAt: timeOrNull('The player has read the notes up to this time'),
+        lastNoteAt: timeOrNull('When the latest note arrived'),
+        lastCoachNoteAt: timeOrNull('When the latest note by anyone but the player arrived'),
+        notesReadAt: timeOrNull('The player has read the notes that had arrived by this time'),
         corrections: mixed<Corrections>()
             .required()
             .meta(
@@ -62,7 +62,7 @@ export const sessionPageSchema = object({
     hasMore: boolean().required(),
 });
 
-export const coachNoteSchema = noteSchema.shape({
+export const coachNoteSchema = noteSchema.pick(['id', 'text']).shape({
     sessionId: id(),
     authorId: id(),
     displayName: string().defined().meta(about("The author's name")),

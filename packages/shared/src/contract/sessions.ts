@@ -9,6 +9,13 @@ const sessionSeconds = () => wholeNumber(0, LIMITS.sessionMs / 1000);
 const label = textUpTo(LIMITS.labelLength);
 const missedDeliveries = wholeNumber(0, LIMITS.missedDeliveries);
 
+export const optionalTime = (meaning: string) =>
+    timestamp()
+        .optional()
+        .meta(about(meaning, { format: 'date-time' }));
+
+export const sentAt = optionalTime("The time of sending by the caller's clock, from which the server learns how wrong it is");
+
 const sensorKey = string()
     .required()
     .matches(/^[\w-]{1,32}$/, '${path} must be 1 to 32 letters, digits or dashes')
@@ -45,6 +52,8 @@ export const uploadSchema = object({
     endedAt: timestamp().test('after-start', 'endedAt must not be before startedAt', (endedAt, { parent }) => {
         return !(Date.parse(endedAt) < Date.parse(parent.startedAt));
     }),
+    sentAt,
+    movedFrom: optionalTime('The start as it was first sent, if the server moved it because a clock was wrong').nullable(),
     utcOffsetMin: wholeNumber(-12 * 60, 14 * 60),
     durationSec: sessionSeconds(),
     sensorMounts: listUpTo(LIMITS.sessionSensors, choice(MOUNTS)).required(),
@@ -68,11 +77,7 @@ export const sessionEditSchema = object({
     eventStatus: mixed(isStatusByEventId)
         .typeError(`eventStatus must map event ids to ${EVENT_STATUSES.join(', ')}`)
         .meta(about('The new status of each event, by its id', { type: 'object', additionalProperties: { enum: EVENT_STATUSES } })),
-    madeAt: timestamp()
-        .optional()
-        .meta(
-            about('Only on a correction that is sent again after a restore: when the server first took it', { format: 'date-time' })
-        ),
+    madeAt: optionalTime('Only on a correction that is sent again after a restore: when the server first took it'),
     notesReadAt: timestamp().optional(),
 });
 
@@ -88,7 +93,12 @@ export const chunkAddressSchema = object({
     seq: wholeNumber(0, LIMITS.sessionMs / LIMITS.chunkMs - 1),
 });
 
-export const noteSchema = object({ id: id(), text: textUpTo(LIMITS.noteLength).required('Write a note first') });
+export const noteSchema = object({
+    id: id(),
+    text: textUpTo(LIMITS.noteLength).required('Write a note first'),
+    createdAt: optionalTime('When it was written. The time of its arrival by default'),
+    sentAt,
+});
 
 export type MotionEvent = InferType<typeof eventSchema>;
 export type SessionUpload = InferType<typeof uploadSchema>;

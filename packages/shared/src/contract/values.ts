@@ -37,4 +37,7 @@ export const LIMITS = {
     chunkBytes: 64 * 1024,
     defaultPageSize: 200,
     maxPageSize: 500,
+    pushedChanges: 500,
+    listedPlayers: 100,
+    heldSec: 55,
 } as const;

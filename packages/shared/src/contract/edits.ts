@@ -1,5 +1,21 @@
 import type { Corrections } from './sessionReplies';
-import type { SessionEdit } from './sessions';
+import type { MotionEvent, SessionEdit } from './sessions';
+
+/** The events with their corrected statuses. It is the same array if none changes. */
+export function withStatuses(events: MotionEvent[], eventStatus: SessionEdit['eventStatus']): MotionEvent[] {
+    const corrected = events.map((event) => {
+        const status = eventStatus?.[event.id] ?? event.status;
+        return status === event.status ? event : { ...event, status, detectedStatus: event.detectedStatus ?? event.status };
+    });
+    return corrected.some((event, index) => event !== events[index]) ? corrected : events;
+}
+
+/** One edit with the effect of both. An edit that carries `madeAt` has a time of its own, and must not be merged. */
+export function mergeEdits(older: SessionEdit, newer: SessionEdit): SessionEdit {
+    const given = Object.fromEntries(Object.entries(newer).filter(([, value]) => value !== undefined));
+    const eventStatus = older.eventStatus && { ...older.eventStatus, ...newer.eventStatus };
+    return { ...older, ...given, ...(eventStatus && { eventStatus }) };
+}
 
 type Values = Pick<SessionEdit, 'label' | 'missedDeliveries' | 'eventStatus'>;
 
