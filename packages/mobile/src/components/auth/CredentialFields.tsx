@@ -3,9 +3,8 @@ import { type ComponentProps, use, useState } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { Field } from '../common';
+import { Field, type Submission } from '../common';
 import { TypedEmailContext } from './typedEmail';
-import type { Submission } from './useSubmit';
 
 interface Props<Values extends FieldValues, Output> {
     control: Control<Values, unknown, Output>;

@@ -4,12 +4,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
-import { ActionButton, Field, Notice, useToast } from '../common';
+import { ActionButton, Field, Notice, useSubmit, useToast } from '../common';
 import { AuthPanel } from './AuthPanel';
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { SubmitButton } from './SubmitButton';
 import { useTypedEmail } from './typedEmail';
-import { useSubmit } from './useSubmit';
 
 interface ResetRequest extends ResetDelivery {
     email: string;

@@ -6,12 +6,11 @@ import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
 import { selectSignOutReason } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, Notice } from '../common';
+import { ActionButton, Notice, useSubmit } from '../common';
 import { AuthPanel } from './AuthPanel';
 import { EmailField, PasswordField } from './CredentialFields';
 import { SubmitButton } from './SubmitButton';
 import { useTypedEmail } from './typedEmail';
-import { useSubmit } from './useSubmit';
 
 export function SignInScreen() {
     const expired = useAppSelector(selectSignOutReason) === 'expired';

@@ -3,13 +3,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
-import { ActionButton } from '../common';
+import { ActionButton, useSubmit } from '../common';
 import { AuthPanel } from './AuthPanel';
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { RoleField } from './RoleField';
 import { SubmitButton } from './SubmitButton';
 import { useTypedEmail } from './typedEmail';
-import { useSubmit } from './useSubmit';
 
 export function SignUpScreen() {
     const form = useForm({

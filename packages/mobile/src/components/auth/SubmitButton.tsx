@@ -1,5 +1,4 @@
-import { ActionButton, Notice } from '../common';
-import type { Submission } from './useSubmit';
+import { ActionButton, Notice, type Submission } from '../common';
 
 interface Props {
     submission: Submission;

@@ -1,6 +1,7 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { type AppTheme, fonts, useAppTheme } from '../../styles/theme';
+import { quickTaps } from './taps';
 
 type Kind = 'filled' | 'tonal' | 'outlined' | 'danger' | 'text';
 
@@ -18,6 +19,8 @@ interface Props {
     loading?: boolean;
     disabled?: boolean;
     compact?: boolean;
+    /** Meant to be tapped several times quickly, so `TapGuard` leaves it alone. */
+    repeats?: boolean;
     textColor?: string;
     style?: StyleProp<ViewStyle>;
     testID?: string;
@@ -46,6 +49,7 @@ export function ActionButton({ kind = 'filled', icon, loading, disabled = false,
     const color = disabled ? ink : (textColor ?? ink);
     return (
         <TouchableRipple
+            {...(target.repeats && quickTaps)}
             borderless
             role="button"
             aria-label={target.accessibilityLabel ?? children}

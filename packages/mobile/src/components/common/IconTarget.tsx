@@ -1,6 +1,7 @@
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from './DecorativeIcon';
+import { quickTaps } from './taps';
 
 export const TARGET_SIZE = 48;
 
@@ -8,15 +9,18 @@ interface Props {
     icon: string;
     label: string;
     disabled?: boolean;
+    /** Meant to be tapped several times quickly, so `TapGuard` leaves it alone. */
+    repeats?: boolean;
     onPress(): void;
     style?: StyleProp<ViewStyle>;
 }
 
 /** An icon button light enough for every row of a list, which Paper's animated one is not. */
-export function IconTarget({ icon, label, disabled, onPress, style }: Props) {
+export function IconTarget({ icon, label, disabled, repeats, onPress, style }: Props) {
     const { colors } = useAppTheme();
     return (
         <Pressable
+            {...(repeats && quickTaps)}
             role="button"
             aria-label={label}
             disabled={disabled}

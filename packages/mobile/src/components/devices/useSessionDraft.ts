@@ -1,26 +1,23 @@
 import type { SessionType } from '@cricket/shared/contract';
-import { useRef, useState } from 'react';
-import { useStartSession } from '../../hooks/useStartSession';
+import { router } from 'expo-router';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
+import { recorder } from '../../services/recorder/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { selectHasConnectedSensor } from '../../state/sensors/sensorsSlice';
 import { draftChanged, draftCleared, selectSessionDraft, type SessionDraft } from '../../state/sessionDraft/sessionDraftSlice';
 import { useSessionsQuery } from '../../state/sessions/sessionQueries';
 import { useAppDispatch, useAppSelector } from '../../state/store';
-import { useToast } from '../common';
+import { useAttempt } from '../common';
 
 /** The next session's choices with their defaults filled in, and the way to start it. */
 export function useSessionDraft() {
     const dispatch = useAppDispatch();
-    const toast = useToast();
-    const startSession = useStartSession();
+    const { attempt, busy: starting } = useAttempt('start', { what: 'The session could not start.' });
     const draft = useAppSelector(selectSessionDraft);
     const profile = useAppSelector(selectProfile);
     const hasSensor = useAppSelector(selectHasConnectedSensor);
     const recording = useAppSelector(selectIsRecording);
-    const [starting, setStarting] = useState(false);
-    const startInFlight = useRef(false);
 
     const isCoach = profile?.role === 'coach';
     const roster = useTodaysRoster({ skip: !isCoach }).data ?? [];
@@ -29,21 +26,13 @@ export function useSessionDraft() {
     const type: SessionType = draft.type ?? lastSession?.type ?? (player?.primarySkill === 'bowling' ? 'bowling' : 'batting');
 
     const start = async (label = draft.label) => {
-        if (!player || startInFlight.current) return;
-        startInFlight.current = true;
-        setStarting(true);
-        try {
-            await startSession({ type, label: label.trim(), playerId: player.id, playerName: player.displayName });
+        if (!player) return;
+        await attempt(async () => {
+            await recorder.start({ type, label: label.trim(), playerId: player.id, playerName: player.displayName });
+            // Live takes this screen's place, unless it is already underneath.
+            router.dismissTo('/session/live');
             dispatch(draftCleared());
-        } catch {
-            toast.show({
-                tone: 'error',
-                message: 'The session could not start. Check that the phone has free space and try again.',
-            });
-        } finally {
-            startInFlight.current = false;
-            setStarting(false);
-        }
+        });
     };
 
     return {

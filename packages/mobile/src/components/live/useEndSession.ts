@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { RecordingDetails } from '../../db/recordingTypes';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { recorder } from '../../services/recorder/instance';
-import { useConfirm, useToast } from '../common';
+import { useAttempt, useConfirm } from '../common';
 import { countOf, TYPE_WORDS } from '../history/sessionText';
 
 const totalsNow = () => recorder.state.get().live?.totals ?? { eventCount: 0, softCount: 0 };
@@ -12,12 +12,12 @@ export type EndController = ReturnType<typeof useEndSession>;
 /** From the tap on End until the recording is kept or discarded. It goes on recording until End is confirmed. */
 export function useEndSession(details: RecordingDetails) {
     const confirm = useConfirm();
-    const toast = useToast();
+    const discarding = useAttempt('recorder', { what: 'The session could not be discarded.' });
+    const changing = useAttempt('recorder', { what: 'The player could not be changed.' });
     const [asking, setAsking] = useState(false);
     const forAnother = details.playerId !== details.ownerId;
     const { data: roster = [] } = useTodaysRoster({ skip: !forAnother });
-    const complain = (message: string) => () => toast.show({ tone: 'error', message });
-    const discardNow = () => recorder.discard().catch(complain('The session could not be discarded. Try again.'));
+    const discardNow = () => discarding.attempt(() => recorder.discard());
 
     const end = async () => {
         setAsking(false);
@@ -50,8 +50,7 @@ export function useEndSession(details: RecordingDetails) {
 
     const changePlayer = (playerId: string) => {
         const player = roster.find(({ id }) => id === playerId);
-        if (player)
-            recorder.changePlayer(player.id, player.displayName).catch(complain('The player could not be changed. Try again.'));
+        if (player) void changing.attempt(() => recorder.changePlayer(player.id, player.displayName));
     };
 
     return { asking, forAnother, roster, ask: () => setAsking(true), cancel: () => setAsking(false), end, discard, changePlayer };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { recorder } from '../../services/recorder/instance';
 import { selectInterrupted } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
-import { useConfirm } from '../common';
+import { useAttempt, useConfirm } from '../common';
 
 const DISCARD_QUESTION = {
     title: 'Discard this session?',
@@ -16,31 +16,26 @@ export function useInterruptedSession() {
     const confirm = useConfirm();
     const router = useRouter();
     const interrupted = useAppSelector(selectInterrupted);
-    const [progress, setProgress] = useState<'idle' | 'busy' | 'failed' | 'putOff'>('idle');
+    const { attempt, busy, failure } = useAttempt('recorder', { inline: true });
+    const [isPutOff, setPutOff] = useState(false);
 
     const settle = (action: () => Promise<void>) => async () => {
-        setProgress('busy');
-        try {
-            await action();
-        } catch {
-            return setProgress('failed');
-        }
-        setProgress('idle');
+        if (!(await attempt(action))) return;
         const { live, keptId } = recorder.state.get();
         if (live) router.navigate('/session/live');
         else if (keptId) router.push(`/session/${keptId}`);
     };
 
     return {
-        interrupted: progress === 'putOff' ? null : interrupted,
-        busy: progress === 'busy',
-        failed: progress === 'failed',
+        interrupted: isPutOff ? null : interrupted,
+        busy,
+        failed: failure !== null,
         resume: settle(() => recorder.resumeInterrupted()),
         finish: settle(() => recorder.keep()),
         discard: async () => {
             if (await confirm(DISCARD_QUESTION)) await settle(() => recorder.discard())();
         },
         /** Only after a failure, so that a full phone does not lock the user out of the app. */
-        putOff: () => setProgress('putOff'),
+        putOff: () => setPutOff(true),
     };
 }

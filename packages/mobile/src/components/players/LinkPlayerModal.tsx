@@ -4,8 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
 import { SubmitButton } from '../auth/SubmitButton';
-import { useSubmit } from '../auth/useSubmit';
-import { ActionButton, Field, FormModal, useToast } from '../common';
+import { ActionButton, Field, FormModal, useSubmit, useToast } from '../common';
 import { codeIn } from './inviteMessage';
 
 export function LinkPlayerModal({ onClose }: { onClose: () => void }) {

@@ -1,13 +1,12 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { sync } from '../../services/sync/instance';
-import { IconTarget, useConfirm, useToast } from '../common';
-import { useAction } from '../settings/useAction';
+import { IconTarget, useAttempt, useConfirm, useToast } from '../common';
 
 export function UnlinkButton({ player: { displayName, linkId } }: { player: RosterPlayer }) {
     const confirm = useConfirm();
     const toast = useToast();
-    const { busy, run } = useAction();
+    const { busy, attempt } = useAttempt('account');
 
     const unlink = async () => {
         const agreed = await confirm({
@@ -18,7 +17,7 @@ export function UnlinkButton({ player: { displayName, linkId } }: { player: Rost
             destructive: true,
         });
         if (!agreed) return;
-        await run(async () => {
+        await attempt(async () => {
             await sync.revokeLink(linkId);
             router.dismissTo('/players');
             toast.show({ tone: 'success', message: `${displayName} is no longer linked` });

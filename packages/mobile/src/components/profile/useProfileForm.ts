@@ -2,7 +2,7 @@ import type { ProfileInput } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
-import { useSubmit } from '../auth/useSubmit';
+import { useSubmit } from '../common';
 import { profileFormSchema, toFormValues, toProfileInput } from './profileFormValues';
 
 /** Untouched fields follow `profile`, so that saving does not undo what another phone changed while the form was open. */

@@ -5,8 +5,7 @@ import { useForm } from 'react-hook-form';
 import { account } from '../../services/account/instance';
 import { NewPasswordField, PasswordField } from '../auth/CredentialFields';
 import { SubmitButton } from '../auth/SubmitButton';
-import { useSubmit } from '../auth/useSubmit';
-import { Hint, Screen, Section, useToast } from '../common';
+import { Hint, Screen, Section, useSubmit, useToast } from '../common';
 
 export function ChangePasswordScreen() {
     const toast = useToast();

@@ -4,14 +4,13 @@ import { Text } from 'react-native-paper';
 import { account } from '../../services/account/instance';
 import { sync } from '../../services/sync/instance';
 import { useLinksQuery } from '../../state/links/linkQueries';
-import { ActionButton, Hint, Notice, Section, useConfirm } from '../common';
+import { ActionButton, Hint, Notice, Section, useAttempt, useConfirm } from '../common';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { SettingsRow } from './SettingsRow';
-import { useAction } from './useAction';
 
 function CoachRow({ link }: { link: NamedLink }) {
     const confirm = useConfirm();
-    const { busy, run } = useAction();
+    const { busy, attempt } = useAttempt('account');
 
     const revoke = async () => {
         const agreed = await confirm({
@@ -21,7 +20,7 @@ function CoachRow({ link }: { link: NamedLink }) {
             destructive: true,
         });
         if (!agreed) return;
-        await run(() => sync.revokeLink(link.id));
+        await attempt(() => sync.revokeLink(link.id));
         await account.syncProfile();
     };
 

@@ -2,8 +2,7 @@ import { useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 import { account } from '../../services/account/instance';
 import { SubmitButton } from '../auth/SubmitButton';
-import { useSubmit } from '../auth/useSubmit';
-import { ActionButton, Field, FormModal, Notice } from '../common';
+import { ActionButton, Field, FormModal, Notice, useSubmit } from '../common';
 import { unsyncedText } from './unsyncedText';
 
 interface Props {

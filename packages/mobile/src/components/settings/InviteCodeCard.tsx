@@ -3,17 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { account } from '../../services/account/instance';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { ActionButton, Hint, Section, useConfirm, useToast } from '../common';
+import { ActionButton, Hint, Section, useAttempt, useConfirm, useToast } from '../common';
 import { inviteMessage } from '../players/inviteMessage';
 import { shareText } from './shareText';
-import { useAction } from './useAction';
 
 export function InviteCodeCard({ code }: { code: string }) {
     const { text, tint } = useAppTheme().tones.primary;
     const toast = useToast();
     const confirm = useConfirm();
-    const passing = useAction();
-    const renewal = useAction();
+    const passing = useAttempt('account');
+    const renewal = useAttempt('account');
 
     const copy = async () => {
         const copied = await setStringAsync(code);
@@ -23,7 +22,7 @@ export function InviteCodeCard({ code }: { code: string }) {
     const renew = async () => {
         const message = 'This code stops working. Coaches who are already linked stay linked.';
         if (await confirm({ title: 'Change your code?', message, confirmLabel: 'Change code' })) {
-            await renewal.run(() => account.renewInviteCode());
+            await renewal.attempt(() => account.renewInviteCode());
         }
     };
 
@@ -43,11 +42,11 @@ export function InviteCodeCard({ code }: { code: string }) {
             </View>
             <Hint>Give it to your coach. Any coach who has it can link to you.</Hint>
             <View style={styles.buttons}>
-                <ActionButton kind="tonal" icon="content-copy" style={styles.button} onPress={() => passing.run(copy)}>
+                <ActionButton kind="tonal" icon="content-copy" style={styles.button} onPress={() => passing.attempt(copy)}>
                     Copy
                 </ActionButton>
                 {shareText ? (
-                    <ActionButton kind="tonal" icon="share-variant" style={styles.button} onPress={() => passing.run(share)}>
+                    <ActionButton kind="tonal" icon="share-variant" style={styles.button} onPress={() => passing.attempt(share)}>
                         Share
                     </ActionButton>
                 ) : null}

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { account } from '../../services/account/instance';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, Notice, useConfirm } from '../common';
+import { ActionButton, Notice, useAttempt, useConfirm } from '../common';
 import { DeleteAccountModal } from './DeleteAccountModal';
 import { unsyncedText } from './unsyncedText';
-import { useAction } from './useAction';
 
 export function LeaveButtons({ isCoach }: { isCoach: boolean }) {
     const recording = useAppSelector(selectIsRecording);
     const confirm = useConfirm();
-    const { busy, run } = useAction();
+    const { busy, attempt } = useAttempt('account');
     const [deletion, setDeletion] = useState<{ unsynced: number } | null>(null);
 
     const signOut = async () => {
@@ -25,10 +24,10 @@ export function LeaveButtons({ isCoach }: { isCoach: boolean }) {
     return (
         <>
             {recording ? <Notice tone="info">End the session that is recording before you leave this account.</Notice> : null}
-            <ActionButton kind="outlined" icon="logout" disabled={recording || busy} onPress={() => run(signOut)}>
+            <ActionButton kind="outlined" icon="logout" disabled={recording || busy} onPress={() => attempt(signOut)}>
                 Sign out
             </ActionButton>
-            <ActionButton kind="danger" icon="delete-outline" disabled={recording || busy} onPress={() => run(askToDelete)}>
+            <ActionButton kind="danger" icon="delete-outline" disabled={recording || busy} onPress={() => attempt(askToDelete)}>
                 Delete account
             </ActionButton>
             {deletion ? <DeleteAccountModal isCoach={isCoach} {...deletion} onDismiss={() => setDeletion(null)} /> : null}

@@ -8,14 +8,13 @@ import { account } from '../../services/account/instance';
 import { sync } from '../../services/sync/instance';
 import { selectEmail, selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { Choice, PressableCard, Screen, Section } from '../common';
+import { Choice, PressableCard, Screen, Section, useAttempt } from '../common';
 import { Identity } from '../profile/Identity';
 import { CoachesCard } from './CoachesCard';
 import { InviteCodeCard } from './InviteCodeCard';
 import { LeaveButtons } from './LeaveButtons';
 import { SettingsRow } from './SettingsRow';
 import { SyncRow } from './SyncRow';
-import { useAction } from './useAction';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_LABEL[value] }));
 
@@ -26,7 +25,7 @@ const refreshOnFocus = () => void refresh();
 export function SettingsScreen() {
     const profile = useAppSelector(selectProfile);
     const email = useAppSelector(selectEmail);
-    const { run } = useAction();
+    const { attempt } = useAttempt('account');
     useFocusEffect(refreshOnFocus);
     if (!profile) return null;
 
@@ -49,7 +48,7 @@ export function SettingsScreen() {
                     label="Units"
                     value={profile.units}
                     options={UNIT_OPTIONS}
-                    onChange={(units) => run(() => account.setUnits(units))}
+                    onChange={(units) => attempt(() => account.setUnits(units))}
                 />
             </Section>
             <Section title="Account">

@@ -12,7 +12,7 @@ import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { store } from '../../state/store';
 import { type AppTheme, darkTheme, lightTheme } from '../../styles/theme';
-import { ConfirmProvider, DecorativeIcon, DialogCounter, DialogHost, ToastProvider } from '../common';
+import { ConfirmProvider, DecorativeIcon, DialogCounter, DialogHost, TapGuard, ToastProvider } from '../common';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
@@ -41,19 +41,21 @@ export function AppShell({ children }: { children: ReactNode }) {
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     return (
         <GestureHandlerRootView testID="app" style={[styles.fill, { backgroundColor: theme.colors.background }]}>
-            <Provider store={store}>
-                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-                    <ThemeProvider value={navigation}>
-                        <DialogCounter>
-                            <ConfirmProvider>
-                                <ToastProvider>
-                                    <DialogHost>{fontsLoaded || fontError ? children : null}</DialogHost>
-                                </ToastProvider>
-                            </ConfirmProvider>
-                        </DialogCounter>
-                    </ThemeProvider>
-                </PaperProvider>
-            </Provider>
+            <TapGuard>
+                <Provider store={store}>
+                    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                        <ThemeProvider value={navigation}>
+                            <DialogCounter>
+                                <ConfirmProvider>
+                                    <ToastProvider>
+                                        <DialogHost>{fontsLoaded || fontError ? children : null}</DialogHost>
+                                    </ToastProvider>
+                                </ConfirmProvider>
+                            </DialogCounter>
+                        </ThemeProvider>
+                    </PaperProvider>
+                </Provider>
+            </TapGuard>
         </GestureHandlerRootView>
     );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
-import { IconTarget, useConfirm, useToast } from '../common';
+import { IconTarget, useAttempt, useConfirm, useToast } from '../common';
 import { isUndelivered } from '../history/SyncBadge';
 
 const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));
@@ -10,6 +10,7 @@ const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace(
 export function DeleteButton({ session, viewerId }: { session: LocalSession; viewerId: string }) {
     const confirm = useConfirm();
     const { show } = useToast();
+    const { attempt } = useAttempt('sync', { what: 'The session could not be deleted.' });
     const isOwn = session.playerId === viewerId;
     if (!isOwn && !isUndelivered(session, viewerId)) return null;
 
@@ -18,13 +19,11 @@ export function DeleteButton({ session, viewerId }: { session: LocalSession; vie
             ? 'Its figures, notes and insights are removed from all your devices. This cannot be undone.'
             : `${session.playerName} never received it, and this phone has the only copy.`;
         if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
-        try {
+        await attempt(async () => {
             await sync.deleteSession(session.id);
             leaveSummary();
             show({ tone: 'success', message: 'Session deleted' });
-        } catch {
-            show({ tone: 'error', message: 'The session could not be deleted. Try again.' });
-        }
+        });
     };
 
     return <IconTarget icon="delete-outline" label="Delete session" onPress={remove} />;

@@ -22,6 +22,7 @@ export function MissedDeliveries({ count, onChange }: { count: number; onChange(
             action={
                 <View style={styles.stepper}>
                     <IconTarget
+                        repeats
                         icon="minus"
                         label="Remove a missed delivery"
                         disabled={count === 0}
@@ -32,6 +33,7 @@ export function MissedDeliveries({ count, onChange }: { count: number; onChange(
                         {count}
                     </Text>
                     <IconTarget
+                        repeats
                         icon="plus"
                         label="Add a missed delivery"
                         disabled={count >= LIMITS.missedDeliveries}

@@ -2,15 +2,14 @@ import { LIMITS, noteSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useAttempt } from '../../hooks/useAttempt';
 import { sync } from '../../services/sync/instance';
-import { ActionButton, Caption, Field, FormModal, Notice, useConfirm } from '../common';
+import { ActionButton, Caption, Field, FormModal, Notice, useAttempt, useConfirm } from '../common';
 
 const resolver = yupResolver(noteSchema.pick(['text']));
 
 export function NoteForm({ sessionId, onClose }: { sessionId: string; onClose(): void }) {
     const confirm = useConfirm();
-    const { attempt, busy, failure } = useAttempt('The note could not be saved. Try again.');
+    const { attempt, busy, failure } = useAttempt('sync', { what: 'The note could not be saved.', inline: true });
     const { control, handleSubmit, watch } = useForm({ resolver, defaultValues: { text: '' } });
     const typed = watch('text');
 
@@ -32,7 +31,7 @@ export function NoteForm({ sessionId, onClose }: { sessionId: string; onClose():
         <FormModal visible title="New note" onDismiss={cancel}>
             <Field control={control} name="text" label="Note" multiline autoFocus numberOfLines={4} style={styles.text} />
             <Caption>{`${[...typed].length} of ${LIMITS.noteLength} · Seen by the player and coaches`}</Caption>
-            {failure && <Notice tone="error">{failure}</Notice>}
+            {failure && <Notice tone="error">{failure.message}</Notice>}
             <ActionButton kind="filled" loading={busy} onPress={save}>
                 Save note
             </ActionButton>

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
-import { useAttempt } from '../../hooks/useAttempt';
 import { sync } from '../../services/sync/instance';
 import { useInsightsQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
-import { ActionButton, Caption, Notice } from '../common';
+import { ActionButton, Caption, Notice, useAttempt } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { InsightCard } from '../insights/InsightCard';
 
@@ -18,7 +17,7 @@ function whyUnavailable(session: LocalSession, online: boolean): string | null {
 
 export function SessionInsights({ session, canAsk }: { session: LocalSession; canAsk: boolean }) {
     const online = useAppSelector((state) => selectSync(state).online);
-    const { attempt, busy, failure } = useAttempt('The insights could not be fetched. Try again.');
+    const { attempt, busy, failure } = useAttempt('sync', { what: 'The insights could not be fetched.', inline: true });
     const [nothingFound, setNothingFound] = useState(false);
     const { data = [] } = useInsightsQuery(session.playerId);
     const cards = data.filter((card) => card.source === 'model' && card.sessionIds[0] === session.id);
@@ -34,7 +33,7 @@ export function SessionInsights({ session, canAsk }: { session: LocalSession; ca
                 </ActionButton>
             )}
             {canAsk && reason && <Caption>{reason}</Caption>}
-            {failure && <Notice tone="error">{failure}</Notice>}
+            {failure && <Notice tone="error">{failure.message}</Notice>}
             {nothingFound && <Notice tone="info">Nothing stands out yet. Ask again after a few more sessions.</Notice>}
             {cards.map((card) => (
                 <InsightCard key={card.id} insight={card} />

@@ -3,12 +3,12 @@ import { bestEvent } from '@cricket/shared/training';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
-import { useToast } from '../common';
+import { useAttempt } from '../common';
 import { isUndelivered } from '../history/SyncBadge';
 import { numberEvents, toggledStatus } from './eventRules';
 
 export function useSummary(session: LocalSession, events: MotionEvent[] | null, noteCount: number, viewerId: string) {
-    const { show } = useToast();
+    const { attempt } = useAttempt('sync', { what: 'The correction could not be saved.' });
     const { id, hasUnreadNote } = session;
     const isOwn = session.playerId === viewerId;
     const undelivered = isUndelivered(session, viewerId);
@@ -18,18 +18,7 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null, 
         if (hasUnreadNote) sync.markNotesRead(id).catch(() => undefined);
     }, [id, hasUnreadNote, noteCount]);
 
-    const edit = useCallback(
-        async (change: SessionEdit) => {
-            try {
-                await sync.editSession(id, change);
-                return true;
-            } catch {
-                show({ tone: 'error', message: 'The correction could not be saved. Try again.' });
-                return false;
-            }
-        },
-        [id, show]
-    );
+    const edit = useCallback((change: SessionEdit) => attempt(() => sync.editSession(id, change)), [attempt, id]);
 
     const toggle = useCallback((event: MotionEvent) => edit({ eventStatus: { [event.id]: toggledStatus(event) } }), [edit]);
 

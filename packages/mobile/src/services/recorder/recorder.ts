@@ -2,6 +2,7 @@ import { type EventStatus, LIMITS } from '@cricket/shared/contract';
 import { sessionTotals } from '@cricket/shared/training';
 import { Mutex } from 'async-mutex';
 import type { InterruptedRecording } from '../../db/recordingTypes';
+import { Refusal } from '../failure';
 import { Emitter, ObservableValue } from '../observable';
 import { type RecorderOptions, RecordingRun } from './recordingRun';
 import { Traces } from './traces';
@@ -47,8 +48,8 @@ export class Recorder {
         return this.turns.runExclusive(async () => {
             const { feed, store, clock, newId } = this.options;
             if (this.run) return;
-            if (!this.ownerId) throw new Error('Sign in to record a session.');
-            if (!feed.sensors.get().some(({ status }) => status === 'connected')) throw new Error('Connect a sensor first.');
+            if (!this.ownerId) throw new Refusal('Sign in to record a session.');
+            if (!feed.sensors.get().some(({ status }) => status === 'connected')) throw new Refusal('Connect a sensor first.');
             await this.completeInterrupted();
             const date = new Date(clock.now());
             const fresh: InterruptedRecording = {
