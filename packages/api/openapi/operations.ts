@@ -78,6 +78,18 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             replies: { 204: ['Every sign-in has ended'] },
             errors: ['wrong_code', 'too_often'],
         },
+        'GET /account': {
+            id: 'getAccount',
+            summary: "Read the caller's email",
+            replies: { 200: ['The account', contract.accountSchema] },
+        },
+        'POST /account/email': {
+            id: 'changeEmail',
+            summary: 'Change the email',
+            body: contract.emailChangeSchema,
+            replies: { 200: ['The account, with its new email. Every sign-in carries on', contract.accountSchema] },
+            errors: ['wrong_password', 'email_taken', 'too_often'],
+        },
         'POST /account/password': {
             id: 'changePassword',
             summary: 'Change the password',

@@ -16,7 +16,9 @@ export function addAuthRoutes(api: Router, context: Context): void {
 
 export function addAccountRoutes(api: Router, context: Context): void {
     const account = accountController(context);
-    api.post('/account/password', smallBody, account.changePassword)
+    api.get('/account', account.readAccount)
+        .post('/account/email', smallBody, account.changeEmail)
+        .post('/account/password', smallBody, account.changePassword)
         .delete('/account', smallBody, account.deleteAccount)
         .get('/profile', account.readProfile)
         .put('/profile', smallBody, account.saveProfile)

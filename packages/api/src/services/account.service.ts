@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { PasswordChange, SignIn, SignUp, Tokens } from '@cricket/shared/contract';
-import { fieldError, HttpError } from '../errors';
+import type { Account, EmailChange, PasswordChange, SignIn, SignUp, Tokens } from '@cricket/shared/contract';
+import { codeOf, fieldError, HttpError, notSignedIn } from '../errors';
 import { accountThrottles } from './accountThrottles';
 import type { Context } from './context';
+import { sendMail } from './mail.service';
 import { hashPassword, passwordMatches } from './passwords';
 import { logRevocation } from './revocation.service';
 import { type Caller, startSignIn } from './signIn.service';
 import { limitWrongGuesses, spend } from './throttle.service';
 
+const UNIQUE_VIOLATION = '23505';
+
+const emailTaken = () => fieldError('email_taken', 'email', 'An account with this email already exists');
 const wrongCredentials = () => new HttpError('wrong_credentials', 'Wrong email or password.');
 const wrongPassword = () => fieldError('wrong_password', 'currentPassword', 'That is not your current password');
 
@@ -22,7 +26,7 @@ export async function signUp(context: Context, { email, password, role }: SignUp
             .returning(['id', 'role'])
             .executeTakeFirst();
         if (user) return startSignIn(context, trx, user);
-        throw fieldError('email_taken', 'email', 'An account with this email already exists');
+        throw emailTaken();
     });
 }
 
@@ -54,12 +58,16 @@ export async function signIn(context: Context, { email, password }: SignIn, addr
     });
 }
 
-export async function changePassword(context: Context, { userId, signInId }: Caller, change: PasswordChange): Promise<void> {
+async function checkCurrentPassword(context: Context, userId: string, password: string) {
     const checked = await limitWrongGuesses(context, [accountThrottles.wrongCurrentPasswords(userId)], () =>
-        userWithPassword(context, { id: userId }, change.currentPassword)
+        userWithPassword(context, { id: userId }, password)
     );
     if (!checked) throw wrongPassword();
+    return checked;
+}
 
+export async function changePassword(context: Context, { userId, signInId }: Caller, change: PasswordChange): Promise<void> {
+    const checked = await checkCurrentPassword(context, userId, change.currentPassword);
     const passwordHash = await hashPassword(change.password);
     await context.db.transaction().execute(async (trx) => {
         const changed = await trx
@@ -73,4 +81,42 @@ export async function changePassword(context: Context, { userId, signInId }: Cal
         await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
         await logRevocation(context, trx, { kind: 'password', userId });
     });
+}
+
+export async function readAccount({ db }: Context, userId: string): Promise<Account> {
+    const user = await db.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst();
+    if (!user?.email) throw notSignedIn();
+    return { email: user.email };
+}
+
+const EMAIL_CHANGED = [
+    'Your Cricket Sensor account now signs in with another email.',
+    'If you did not change it, tell whoever runs your club’s server.',
+].join('\n\n');
+
+/** Safe to repeat. Every sign-in carries on. */
+export async function changeEmail(context: Context, userId: string, { email, currentPassword }: EmailChange): Promise<Account> {
+    const checked = await checkCurrentPassword(context, userId, currentPassword);
+    const { email: oldEmail } = await readAccount(context, userId);
+    if (email === oldEmail) return { email };
+
+    await spend(context, accountThrottles.emailChanges(userId));
+    await context.db.transaction().execute(async (trx) => {
+        const changed = await trx
+            .updateTable('users')
+            .set({ email })
+            .where((where) => where.and(checked))
+            .returning('id')
+            .executeTakeFirst()
+            .catch((error: unknown) => Promise.reject(codeOf(error) === UNIQUE_VIOLATION ? emailTaken() : error));
+        if (!changed) throw wrongPassword();
+        // A code that went to the old address no longer opens the account.
+        await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
+    });
+    const { mail } = context.config;
+    if (mail) {
+        const tell = () => sendMail(mail, oldEmail, 'Your Cricket Sensor email was changed', EMAIL_CHANGED);
+        context.background.run('email change mail', tell, oldEmail);
+    }
+    return { email };
 }

@@ -8,6 +8,7 @@ export const accountThrottles = {
     wrongSignInsFrom: (address: string) => ({ key: `sign-in-from:${address}`, limit: 300, windowMinutes: 15 }),
     wrongSignInsTo: (email: string) => ({ key: `sign-in-to:${email}`, limit: 100, windowMinutes: 15 }),
     wrongCurrentPasswords: (userId: string) => ({ key: `password:${userId}`, limit: 10, windowMinutes: 15 }),
+    emailChanges: (userId: string) => ({ key: `email:${userId}`, limit: 10, windowMinutes: 15 }),
     resetRequestsFor: (email: string) => ({ key: `reset-for:${email}`, limit: 5, windowMinutes: 15 }),
     resetRequestsFrom: (address: string) => ({ key: `reset-from:${address}`, limit: 100, windowMinutes: 15 }),
     wrongResetCodesFrom: (address: string) => ({ key: `reset-code:${address}`, limit: 100, windowMinutes: 15 }),

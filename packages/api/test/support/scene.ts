@@ -83,6 +83,7 @@ const REQUESTS: Record<string, (scene: Scene, caller: Person) => Request> = {
     'POST /auth/signout': ownToken,
     'POST /auth/reset': ({ player }) => ({ body: { email: player.email } }),
     'POST /auth/reset/confirm': ({ resetCode }, { email }) => ({ body: { email, code: resetCode, password: PASSWORD } }),
+    'POST /account/email': () => ({ body: { currentPassword: PASSWORD, email: newEmail() } }),
     'POST /account/password': () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
     'PUT /profile': ({ player }, { role }) => ({ body: { ...profileFor(role, { units: 'mph' }), id: player.userId } }),
     'POST /links': ({ player }) => ({ body: { inviteCode: player.inviteCode } }),

@@ -1,4 +1,5 @@
 import { array, type ISchema, number, object, setLocale, string } from 'yup';
+import { cleanText, hasVisibleCharacter, wholeCharacters } from './text';
 
 // yup's own type errors quote the value, which would put passwords and emails in replies and crash reports.
 setLocale({ mixed: { notType: ({ path, type }) => `${path} must be of type ${type}` } });
@@ -42,15 +43,20 @@ export const wholeNumber = (min: number, max: number) => number().integer().min(
 
 export const choice = <T extends string>(values: readonly T[]) => string<T>().oneOf(values).required();
 
-// A length limit can cut an emoji in half, which UTF-8, and so the database, has no way to hold.
-const HALF_A_CHARACTER = /[\ud800-\udfff]/gu;
-
 export const text = () =>
     string()
-        .transform(tidy((value) => value.replace(HALF_A_CHARACTER, '\ufffd')))
+        .transform(tidy(wholeCharacters))
         .test('no-nul', '${path} must not contain a NUL character', (value) => !value?.includes('\0'));
+
+/** Text with nothing to see counts as empty. */
+function cleanUpTo(length: number, typed: string): string {
+    const clean = cleanText(typed);
+    if (!hasVisibleCharacter(clean) && !clean.includes('\0')) return '';
+    // The standard spelling of some Indian letters is the longer one, and must not push what fitted over the limit.
+    return clean.length > length && typed.trim().length <= length ? typed.trim() : clean;
+}
 
 export const textUpTo = (length: number) =>
     text()
-        .transform(tidy((value) => value.trim()))
+        .transform(tidy((typed) => cleanUpTo(length, typed)))
         .max(length, `Use ${length} characters or fewer`);

@@ -10,4 +10,5 @@ export * from './receipt';
 export * from './sessionReplies';
 export * from './sessions';
 export * from './sync';
+export * from './text';
 export * from './values';

@@ -1,4 +1,4 @@
-import type { Units } from '../contract';
+import { plainNumber, type Units } from '../contract';
 
 const KMH_PER_MPH = 1.609344;
 
@@ -24,3 +24,14 @@ export const shortOvers = (deliveries: number): string => formatOvers(deliveries
 
 export const oversText = (deliveries: number): string =>
     `${shortOvers(deliveries)} ${deliveries === BALLS_PER_OVER ? 'over' : 'overs'}`;
+
+export type OversReading = { balls: number; problem?: undefined } | { balls?: undefined; problem: string };
+
+/** Overs as people type them, from any keyboard: "2.2", "2,2", "২.২" and "2.2 overs" are all 14 balls. */
+export function readOvers(typed: string, maxBalls: number): OversReading {
+    const [, overs, part = ''] = /^(?=\.?\d)(\d*)(?:\.(\d*))?\s*(?:overs?|ovs?|o)?$/i.exec(plainNumber(typed)) ?? [];
+    if (overs === undefined) return { problem: 'Enter overs as a number, such as 12 or 12.3' };
+    if (!/^(0*|[1-5])$/.test(part)) return { problem: 'An over has 6 balls, so the figure after the point is 0 to 5' };
+    const balls = Number(overs) * BALLS_PER_OVER + Number(part);
+    return balls > maxBalls ? { problem: `Enter up to ${oversText(maxBalls)}` } : { balls };
+}

@@ -1,16 +1,10 @@
+import { searchKey } from '@cricket/shared/contract';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { IconTarget } from '../common';
 
-/** Without case, accents or punctuation, so that "zoe" finds "Zoë" and either keyboard's apostrophe finds "O’Brien". */
-const plain = (name: string): string =>
-    name
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]|[\s.'‘’-]/g, '')
-        .toLowerCase();
-
-export const matchesSearch = (name: string, search: string): boolean => plain(name).includes(plain(search));
+export const matchesSearch = (name: string, search: string): boolean => searchKey(name).includes(searchKey(search));
 
 /** Paper's search bar has two 40-wide buttons, one of which does nothing. */
 export function PlayerSearch({ value, onChange }: { value: string; onChange: (value: string) => void }) {
