@@ -19,8 +19,9 @@ for (const [name, value] of settings) {
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entryFiles, options, ...rest) => {
     const isPhoneRelease = !options.dev && ['android', 'ios'].includes(options.platform);
-    if (isPhoneRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-        throw new Error("A release build needs EXPO_PUBLIC_API_URL set to your server's https:// address.");
+    const preset = process.env.EXPO_PUBLIC_API_URL;
+    if (isPhoneRelease && preset && !preset.startsWith('https://')) {
+        throw new Error('In a release build, EXPO_PUBLIC_API_URL must be an https:// address, or left out.');
     }
     return getTransformOptions(entryFiles, options, ...rest);
 };

@@ -72,6 +72,7 @@ export class AccountRig {
         'POST /auth/signup': () => this.issueTokens(),
         'POST /auth/refresh': () => this.issueTokens(),
         'POST /auth/signout': () => ({ status: 204 }),
+        'GET /account': () => ({ status: 200, data: { email: CREDENTIALS.email } }),
         'DELETE /account': () => ({ status: 202, data: {} }),
         'GET /profile': () => ({ status: 200, data: this.profile }),
         'PUT /profile': (body) => ({ status: 200, data: (this.profile = { ...this.profile, ...body }) }),
@@ -120,13 +121,16 @@ export class AccountRig {
 
     private createService(): AccountService {
         return new AccountService({
-            send: createSend('', {
-                adapter: async (config) => {
-                    const reply = await this.answer(config);
-                    const receipt = { [RECEIPT_HEADER]: receiptFor(config.headers[TAG_HEADER], reply.status) };
-                    return { data: '', statusText: '', config, ...reply, headers: { ...reply.headers, ...receipt } };
-                },
-            }),
+            presetServer: 'https://club.example',
+            owners: async () => [],
+            connect: (server) =>
+                createSend(server, {
+                    adapter: async (config) => {
+                        const reply = await this.answer(config);
+                        const receipt = { [RECEIPT_HEADER]: receiptFor(config.headers[TAG_HEADER], reply.status) };
+                        return { data: '', statusText: '', config, ...reply, headers: { ...reply.headers, ...receipt } };
+                    },
+                }),
             secrets: this.secrets,
             cache: this.cache,
             clock: NO_TIMERS,

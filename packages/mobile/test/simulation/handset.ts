@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import BetterSqlite from 'better-sqlite3';
 import { Database, type Sql } from '../../src/db/database';
+import { listOwners } from '../../src/db/owners';
 import { SqliteRecordingStore } from '../../src/db/recordingStore';
 import { findDetail, listSessions } from '../../src/db/sessionReads';
 import { AccountService } from '../../src/services/account/accountService';
@@ -75,10 +76,12 @@ export class RunningApp {
         this.recordings = new SqliteRecordingStore(database);
         this.sync = new SyncService({ database, clock, newId: randomUUID, random: handset.random, onError });
         this.account = new AccountService({
-            send: (request) => this.step(() => handset.send(request)),
+            presetServer: 'https://club.example',
+            connect: () => (request) => this.step(() => handset.send(request)),
             secrets: this.storeOver(handset.secrets),
             cache: this.storeOver(handset.cache),
             data: this.sync,
+            owners: () => database.read(listOwners),
             clock,
             onError,
         });

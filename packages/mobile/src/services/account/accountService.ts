@@ -1,4 +1,6 @@
 import type {
+    Account,
+    EmailChange,
     PasswordChange,
     ProfileInput,
     ResetConfirm,
@@ -12,23 +14,28 @@ import { Mutex } from 'async-mutex';
 import { ApiError, hasCode, signInEnded } from '../api/apiError';
 import { createAuthApi } from '../api/authApi';
 import type { Send } from '../api/http';
-import type { AuthApi, UserApi } from '../api/types';
+import { findServer, type ServerSettings } from '../api/serverAddress';
+import type { UserApi } from '../api/types';
 import { createUserApi } from '../api/userApi';
 import type { Clock } from '../clock';
+import { Refusal } from '../failure';
 import { ObservableValue } from '../observable';
 import type { AccountData, Keep } from './accountData';
 import type { AccountState } from './accountState';
 import { type KeyValueStore, type SavedAccount, StoredValue, type TokenPair } from './accountStorage';
 import { Authorization, type EndReason } from './authorization';
+import { KeptAccounts } from './keptAccounts';
 import { LostReplies } from './lostReplies';
 import { PendingSignOuts } from './pendingSignOuts';
 import { fetchProfile, ProfileSync } from './profileSync';
 
-export interface AccountDependencies {
-    send: Send;
+export interface AccountDependencies extends ServerSettings {
+    connect(server: string): Send;
     secrets: KeyValueStore;
     cache: KeyValueStore;
     data: AccountData;
+    /** The ids of the accounts that have anything in the phone's database. */
+    owners(): Promise<string[]>;
     clock: Clock;
     /** Hears of failures that no caller is waiting for. */
     onError(error: unknown): void;
@@ -43,11 +50,18 @@ interface SignedIn {
 
 const KEEP: Record<EndReason, Keep> = { expired: 'everything', deleted: 'nothing' };
 
+const NOT_DELETED = 'That did not go through, and your account is still there. Try again.';
+const PERHAPS_DELETED =
+    'The server did not answer, so your account may or may not have been deleted. If it was, this phone clears it as soon as it reaches the server.';
+
 /** Who is signed in on this phone. */
 export class AccountService {
     readonly state = new ObservableValue<AccountState>({ phase: 'restoring' });
+    /** The server of the sign-in, or the one that the next will go to. */
+    readonly server = new ObservableValue<string | null>(null);
+    readonly kept: KeptAccounts;
 
-    private readonly auth: AuthApi;
+    private readonly chosenServer: StoredValue<string>;
     private readonly storedTokens: StoredValue<TokenPair>;
     private readonly storedAccount: StoredValue<SavedAccount>;
     /** Orders changes to the phone's storage. Never held across a request. */
@@ -59,8 +73,10 @@ export class AccountService {
     private current: SignedIn | null = null;
 
     constructor(private readonly deps: AccountDependencies) {
-        this.auth = createAuthApi(deps.send);
-        this.signOuts = new PendingSignOuts(this.auth, deps);
+        this.server.set(deps.presetServer);
+        this.kept = new KeptAccounts(deps);
+        this.signOuts = new PendingSignOuts(deps);
+        this.chosenServer = new StoredValue(deps.cache, 'account.server');
         this.storedTokens = new StoredValue(deps.secrets, 'account.tokens');
         this.storedAccount = new StoredValue(deps.cache, 'account.saved');
     }
@@ -68,11 +84,13 @@ export class AccountService {
     /** Opens the last account without waiting for the network. */
     async restore(): Promise<void> {
         try {
-            const saved = await this.storedAccount.read();
+            const saved = await this.readAccount();
             if (saved) return await this.update(this.begin(saved), (same) => same);
+            this.server.set((await this.chosenServer.read()) ?? this.deps.presetServer);
+            await this.kept.review();
             // Tokens without an account are left by a kill during sign-in, or on iOS by an uninstall.
-            const left = await this.storedTokens.read();
-            if (left) await this.signOuts.add(left.refreshToken);
+            const { refreshToken, server = this.deps.presetServer } = (await this.storedTokens.read()) ?? {};
+            if (refreshToken && server) await this.signOuts.add({ server, refreshToken });
             await this.storedTokens.clear();
         } catch (error) {
             this.deps.onError(error);
@@ -80,9 +98,27 @@ export class AccountService {
         this.state.set({ phase: 'signedOut', reason: null });
     }
 
+    /** Rejects with what is wrong with the address. */
+    async chooseServer(typed: string): Promise<void> {
+        const server = await findServer(typed, this.deps.allowsHttp ?? false, this.deps.connect);
+        await this.whileSignedOut(async () => {
+            await this.chosenServer.write(server);
+            this.server.set(server);
+        });
+    }
+
+    /** Removes all that the phone holds of an account that is not signed in. */
+    removeLeftovers(userId: string): Promise<void> {
+        return this.whileSignedOut(async () => {
+            await this.deps.data.close(userId, 'nothing');
+            await this.kept.review();
+        });
+    }
+
     async signUp(details: SignUp): Promise<void> {
         const { email, password } = details;
-        const signingUp = this.auth.signUp(details).then((tokens) => this.enter(email, tokens, async () => null));
+        const { server, auth } = this.destination();
+        const signingUp = auth.signUp(details).then((tokens) => this.enter(server, email, tokens, async () => null));
         await this.lostReplies.send('email_taken', signingUp, (taken) =>
             this.signIn({ email, password }).catch((error: unknown) => {
                 throw hasCode(error, 'wrong_credentials') ? taken : error;
@@ -91,20 +127,42 @@ export class AccountService {
     }
 
     async signIn(credentials: SignIn): Promise<void> {
-        await this.enter(credentials.email, await this.auth.signIn(credentials), fetchProfile);
+        const { server, auth } = this.destination();
+        await this.enter(server, credentials.email, await auth.signIn(credentials), fetchProfile);
     }
 
-    requestReset(email: string) {
-        return this.auth.requestReset(email);
+    async requestReset(email: string) {
+        return this.destination().auth.requestReset(email);
     }
 
-    confirmReset(reset: ResetConfirm): Promise<void> {
+    async confirmReset(reset: ResetConfirm): Promise<void> {
         // Signing in would not prove a reset: the "new" password may be the old one, with the other phones still signed in.
-        return this.lostReplies.send('wrong_code', this.auth.confirmReset(reset), ({ code, details }) =>
+        return this.lostReplies.send('wrong_code', this.destination().auth.confirmReset(reset), ({ code, details }) =>
             Promise.reject(
                 new ApiError(code, 'Your last try may have used this code. Try signing in with the new password', details)
             )
         );
+    }
+
+    async changeEmail(change: EmailChange): Promise<void> {
+        const signedIn = this.signedIn();
+        await this.takeEmail(signedIn, await signedIn.api.account.changeEmail(change));
+    }
+
+    /** Takes up an email that was changed on another phone, and learns of a deletion. Resolves to whether the server answered. */
+    async checkAccount(): Promise<boolean> {
+        const signedIn = this.current;
+        if (!signedIn) return false;
+        const { email } = signedIn.saved;
+        try {
+            const account = await signedIn.api.account.get();
+            // A slow reply must not undo a change made here meanwhile.
+            if (signedIn.saved.email === email) await this.takeEmail(signedIn, account);
+            return true;
+        } catch (error) {
+            if (!(error instanceof ApiError)) this.deps.onError(error);
+            return false;
+        }
     }
 
     async changePassword(change: PasswordChange): Promise<void> {
@@ -138,7 +196,7 @@ export class AccountService {
 
     /** For when the network may be back. Never rejects. */
     async catchUp(): Promise<void> {
-        await Promise.all([this.signOuts.send(), this.syncProfile()]);
+        await Promise.all([this.signOuts.send(), this.checkAccount(), this.syncProfile()]);
     }
 
     async countUnsynced(): Promise<number> {
@@ -152,10 +210,14 @@ export class AccountService {
     async deleteAccount(): Promise<void> {
         const signedIn = this.signedIn();
         await signedIn.api.account.remove().catch(async (error: unknown) => {
-            // After a lost reply, the second try is told that the account has already gone.
+            // With no reply the account may have gone all the same, which the next request is told.
+            const inDoubt = hasCode(error, 'unreachable', 'internal');
+            const stillThere = inDoubt && (await this.checkAccount());
             await this.storage.waitForUnlock();
             const state = this.state.get();
-            if (state.phase !== 'signedOut' || state.reason !== 'deleted') throw error;
+            if (state.phase === 'signedOut' && state.reason === 'deleted') return;
+            if (!inDoubt) throw error;
+            throw stillThere ? new ApiError('internal', NOT_DELETED) : new ApiError('unreachable', PERHAPS_DELETED);
         });
         await this.leave(signedIn, 'nothing', 'deleted');
     }
@@ -165,11 +227,40 @@ export class AccountService {
         return this.current;
     }
 
+    private destination() {
+        const server = this.server.get();
+        if (!server) throw new Refusal('Enter your club’s server first.');
+        return { server, auth: createAuthApi(this.deps.connect(server)) };
+    }
+
+    /** Does nothing if a sign-in that was under way gets in first. */
+    private whileSignedOut(change: () => Promise<void>): Promise<void> {
+        return this.entering.runExclusive(() => (this.current ? undefined : this.storage.runExclusive(change)));
+    }
+
+    /** A sign-in of version 1.0.0 names no server, and is the preset's. With no preset it ends, and its data waits. */
+    private async readAccount(): Promise<SavedAccount | null> {
+        const saved = await this.storedAccount.read();
+        if (!saved || saved.server) return saved;
+        const server = this.deps.presetServer;
+        if (!server) return this.storedAccount.clear().then(() => null);
+        const upgraded = { ...saved, server };
+        await this.kept.admit(upgraded);
+        await this.storedAccount.write(upgraded);
+        return upgraded;
+    }
+
+    private takeEmail(signedIn: SignedIn, { email }: Account): Promise<void> {
+        return this.update(signedIn, (saved) => (saved.email === email ? saved : { ...saved, email }));
+    }
+
     private begin(saved: SavedAccount, tokens?: TokenPair): SignedIn {
-        const { send, onError } = this.deps;
+        const { connect, onError } = this.deps;
+        const { server } = saved;
+        this.server.set(server);
         const onRefused = (reason: EndReason) => void this.leave(signedIn, KEEP[reason], reason);
         const authorization = new Authorization(
-            { send, auth: this.auth, storedTokens: this.storedTokens, onRefused, onError },
+            { server, send: connect(server), storedTokens: this.storedTokens, onRefused, onError },
             tokens
         );
         const api = createUserApi(authorization.send);
@@ -178,11 +269,24 @@ export class AccountService {
         return (this.current = signedIn);
     }
 
-    private enter(email: string, tokens: Tokens, loadProfile: (api: UserApi) => Promise<UserProfile | null>): Promise<void> {
-        const { userId, role, ...pair } = tokens;
+    private enter(
+        server: string,
+        email: string,
+        tokens: Tokens,
+        loadProfile: (api: UserApi) => Promise<UserProfile | null>
+    ): Promise<void> {
+        const { userId, role, accessToken, refreshToken } = tokens;
+        const pair = { accessToken, refreshToken, server };
+        const account = { server, userId, email, role, profile: null };
         return this.entering.runExclusive(async () => {
             if (this.current) await this.giveUp(this.current, 'everything');
-            const signedIn = this.begin({ userId, email, role, profile: null }, pair);
+            await this.storage
+                .runExclusive(() => this.kept.admit(account))
+                .catch(async (error: unknown) => {
+                    await this.signOuts.add({ server, refreshToken });
+                    throw error;
+                });
+            const signedIn = this.begin(account, pair);
             try {
                 await this.storage.runExclusive(async () => {
                     // Cleared first, so that a kill in between never pairs these tokens with another account.
@@ -220,7 +324,7 @@ export class AccountService {
 
     private async giveUp(signedIn: SignedIn, keep: Keep): Promise<void> {
         const refreshToken = await signedIn.authorization.surrender();
-        if (refreshToken) await this.signOuts.add(refreshToken);
+        if (refreshToken) await this.signOuts.add({ server: signedIn.saved.server, refreshToken });
         await this.leave(signedIn, keep, null);
     }
 
@@ -234,6 +338,7 @@ export class AccountService {
             await this.deps.data.close(userId, keep).catch(this.deps.onError);
             await this.storedAccount.clear().catch(this.deps.onError);
             await this.storedTokens.clear().catch(this.deps.onError);
+            await this.kept.review(signedIn.saved).catch(this.deps.onError);
             this.publish(
                 reason === 'deleted' ? { phase: 'signedOut', reason, deletedUserId: userId } : { phase: 'signedOut', reason }
             );

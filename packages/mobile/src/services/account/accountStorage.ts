@@ -7,10 +7,14 @@ export interface KeyValueStore {
     removeItem(key: string): Promise<void>;
 }
 
-export type TokenPair = Pick<Tokens, 'accessToken' | 'refreshToken'>;
+export interface TokenPair extends Pick<Tokens, 'accessToken' | 'refreshToken'> {
+    /** Whose tokens they are, since on iOS they outlive the rest of the app's storage. Version 1.0.0 did not say. */
+    server?: string;
+}
 
 /** Enough to open the app with no network. */
 export interface SavedAccount {
+    server: string;
     userId: string;
     email: string;
     role: Role;

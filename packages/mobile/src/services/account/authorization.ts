@@ -1,14 +1,14 @@
 import type { AxiosRequestConfig } from 'axios';
 import { ApiError, hasCode, signInEnded } from '../api/apiError';
+import { createAuthApi } from '../api/authApi';
 import type { Send } from '../api/http';
-import type { AuthApi } from '../api/types';
 import type { StoredValue, TokenPair } from './accountStorage';
 
 export type EndReason = 'expired' | 'deleted';
 
 interface Dependencies {
+    server: string;
     send: Send;
-    auth: AuthApi;
     storedTokens: StoredValue<TokenPair>;
     /** The server refused the refresh token, or the phone no longer has it. */
     onRefused(reason: EndReason): void;
@@ -86,8 +86,9 @@ export class Authorization {
 
     private async renew(used: TokenPair): Promise<TokenPair> {
         try {
-            const { accessToken, refreshToken } = await this.unlessOver(() => this.deps.auth.refresh(used.refreshToken));
-            this.tokens = { accessToken, refreshToken };
+            const { server, send } = this.deps;
+            const { accessToken, refreshToken } = await this.unlessOver(() => createAuthApi(send).refresh(used.refreshToken));
+            this.tokens = { accessToken, refreshToken, server };
             await this.deps.storedTokens.write(this.tokens).catch(this.deps.onError);
             return this.tokens;
         } catch (error) {

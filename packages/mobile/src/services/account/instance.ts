@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { database } from '../../db/instance';
+import { listOwners } from '../../db/owners';
 import { createSend } from '../api/http';
-import { serverUrl } from '../api/serverUrl';
+import { serverSettings } from '../api/serverSettings';
 import { systemClock } from '../clock';
 import { crashReporter } from '../crash/instance';
 import { sync } from '../sync/instance';
@@ -8,10 +10,12 @@ import { AccountService } from './accountService';
 import { secretStore } from './secretStore';
 
 export const account = new AccountService({
-    send: createSend(serverUrl),
+    ...serverSettings,
+    connect: createSend,
     secrets: secretStore,
     cache: AsyncStorage,
     data: sync,
+    owners: () => database.read(listOwners),
     clock: systemClock,
     onError: (error) => crashReporter.record('account', error),
 });

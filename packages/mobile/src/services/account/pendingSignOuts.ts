@@ -1,35 +1,41 @@
 import { Mutex } from 'async-mutex';
 import { ApiError } from '../api/apiError';
-import type { AuthApi } from '../api/types';
+import { createAuthApi } from '../api/authApi';
+import type { Send } from '../api/http';
 import type { Clock } from '../clock';
 import { RetryLoop } from '../retryLoop';
 import { type KeyValueStore, StoredValue } from './accountStorage';
 
 interface Dependencies {
+    connect(server: string): Send;
+    presetServer: string | null;
     secrets: KeyValueStore;
     clock: Clock;
     onError(error: unknown): void;
 }
 
-/** The refresh tokens of sign-ins that have ended on this phone, kept only until the server has ended them too. */
+interface SignOut {
+    server: string;
+    refreshToken: string;
+}
+
+/** The refresh tokens of sign-ins that have ended on this phone, kept only until their server has ended them too. */
 export class PendingSignOuts {
-    private readonly stored: StoredValue<string[]>;
+    /** Version 1.0.0 stored bare tokens, which are the preset server's. */
+    private readonly stored: StoredValue<(SignOut | string)[]>;
     private readonly changing = new Mutex();
     private readonly loop: RetryLoop;
 
-    constructor(
-        private readonly auth: AuthApi,
-        private readonly deps: Dependencies
-    ) {
+    constructor(private readonly deps: Dependencies) {
         this.stored = new StoredValue(deps.secrets, 'account.signOuts');
         this.loop = new RetryLoop(() => this.sendAll(), { clock: deps.clock, random: Math.random, onFailure() {} });
     }
 
     /** Resolves once the token is stored, without waiting for the network. Never rejects. */
-    async add(refreshToken: string): Promise<void> {
-        await this.change((tokens) => [...tokens, refreshToken]).catch((error: unknown) => {
+    async add(signOut: SignOut): Promise<void> {
+        await this.change((waiting) => [...waiting, signOut]).catch((error: unknown) => {
             this.deps.onError(error);
-            this.auth.signOut(refreshToken).catch(() => undefined);
+            this.tellServer(signOut).catch(() => undefined);
         });
         void this.send();
     }
@@ -39,19 +45,37 @@ export class PendingSignOuts {
         return this.loop.restart();
     }
 
+    /** A server that has gone does not hold up the others. */
     private async sendAll(): Promise<void> {
-        for (const token of (await this.stored.read()) ?? []) {
-            await this.auth.signOut(token).catch((error: unknown) => {
-                if (!(error instanceof ApiError) || error.isTransient) throw error;
-            });
-            await this.change((tokens) => tokens.filter((other) => other !== token));
-        }
+        const outcomes = await Promise.allSettled(
+            (await this.read()).map(async (signOut) => {
+                await this.tellServer(signOut);
+                await this.change((waiting) => waiting.filter(({ refreshToken }) => refreshToken !== signOut.refreshToken));
+            })
+        );
+        for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
     }
 
-    private change(next: (tokens: string[]) => string[]): Promise<void> {
+    private tellServer({ server, refreshToken }: SignOut): Promise<void> {
+        return createAuthApi(this.deps.connect(server))
+            .signOut(refreshToken)
+            .catch((error: unknown) => {
+                if (!(error instanceof ApiError) || error.isTransient) throw error;
+            });
+    }
+
+    private async read(): Promise<SignOut[]> {
+        const server = this.deps.presetServer;
+        return ((await this.stored.read()) ?? []).flatMap((entry) => {
+            if (typeof entry !== 'string') return entry;
+            return server ? { server, refreshToken: entry } : [];
+        });
+    }
+
+    private change(next: (waiting: SignOut[]) => SignOut[]): Promise<void> {
         return this.changing.runExclusive(async () => {
-            const tokens = next((await this.stored.read()) ?? []);
-            await (tokens.length ? this.stored.write(tokens) : this.stored.clear());
+            const waiting = next(await this.read());
+            await (waiting.length ? this.stored.write(waiting) : this.stored.clear());
         });
     }
 }

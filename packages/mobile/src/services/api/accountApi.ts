@@ -2,6 +2,8 @@ import { bodyOf, type Send } from './http';
 import type { UserApi } from './types';
 
 export const createAccountApi = (send: Send): UserApi['account'] => ({
+    get: () => bodyOf(send({ url: '/account' })),
+    changeEmail: (data) => bodyOf(send({ method: 'POST', url: '/account/email', data })),
     changePassword: async (data) => void (await send({ method: 'POST', url: '/account/password', data })),
     remove: () => bodyOf(send({ method: 'DELETE', url: '/account' })),
 });

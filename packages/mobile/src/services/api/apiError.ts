@@ -7,6 +7,8 @@ interface Details {
     status?: number;
     fields?: Record<string, string>;
     retryAfterMs?: number;
+    /** Who answered in the API's place. A gateway is a proxy that could not reach it. */
+    answeredBy?: 'nobody' | 'gateway' | 'oldServer' | 'stranger';
 }
 
 /** A failed request. Its message can be shown to the user, and it holds no token or body. */

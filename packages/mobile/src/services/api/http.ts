@@ -7,8 +7,11 @@ const TIMEOUT_MS = 15_000;
 /** Sends one request, and rejects with an `ApiError` unless the API itself accepted it. */
 export type Send = <T>(request: AxiosRequestConfig) => Promise<AxiosResponse<T>>;
 
-const unreachable = (retryAfterMs?: number) =>
-    new ApiError('unreachable', "Can't reach the server. Check your connection and try again.", { retryAfterMs });
+// Version 1.0.0 sends no receipts, and is known by this header on each of its replies.
+const API_POLICY = "default-src 'none'; frame-ancestors 'none'";
+
+const unreachable = (details?: ApiError['details']) =>
+    new ApiError('unreachable', "Can't reach the server. Check your connection and try again.", details);
 
 export async function bodyOf<T>(reply: Promise<AxiosResponse<T>>): Promise<T> {
     const { data } = await reply;
@@ -26,16 +29,21 @@ function retryAfterMs({ headers }: AxiosResponse): number | undefined {
 
 function refusal(reply: AxiosResponse): ApiError {
     const error = (reply.data as Partial<ErrorBody> | null)?.error;
-    if (!error?.code) return unreachable(retryAfterMs(reply));
+    if (!error?.code) return unreachable({ retryAfterMs: retryAfterMs(reply) });
     const details = { status: reply.status, fields: error.fields, retryAfterMs: retryAfterMs(reply) };
     return new ApiError(error.code, error.message, details);
 }
 
 /** Something in front of the API answered. Only its size limit is worth telling the user; anything else may pass. */
-const interception = (reply: AxiosResponse): ApiError =>
-    reply.status === 413
-        ? new ApiError('too_large', 'That is too large for the server.', { status: 413 })
-        : unreachable(retryAfterMs(reply));
+function interception(reply: AxiosResponse): ApiError {
+    const { status, headers } = reply;
+    if (!headers[RECEIPT_HEADER] && headers['content-security-policy'] === API_POLICY) {
+        const message = 'The server needs updating before this app can use it. Tell whoever runs it.';
+        return new ApiError('unreachable', message, { answeredBy: 'oldServer' });
+    }
+    if (status === 413) return new ApiError('too_large', 'That is too large for the server.', { status });
+    return unreachable({ retryAfterMs: retryAfterMs(reply), answeredBy: status >= 502 ? 'gateway' : 'stranger' });
+}
 
 /** The API answers in JSON or with nothing. On Android a body that was cut off can arrive as an empty one. */
 const isWhole = ({ status, headers, data }: AxiosResponse): boolean =>
@@ -47,7 +55,7 @@ export function createSend(serverUrl: string, defaults: CreateAxiosDefaults = {}
         const tag = Math.random().toString(36).slice(2);
         // An axios error carries the request's token and body, so it goes no further than here.
         const reply = await client.request({ ...request, headers: { ...request.headers, [TAG_HEADER]: tag } }).catch(() => null);
-        if (!reply) throw unreachable();
+        if (!reply) throw unreachable({ answeredBy: 'nobody' });
         if (reply.headers[RECEIPT_HEADER] !== receiptFor(tag, reply.status)) throw interception(reply);
         if (reply.status >= 300) throw refusal(reply);
         if (!isWhole(reply)) throw unreachable();

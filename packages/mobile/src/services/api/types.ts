@@ -1,8 +1,10 @@
 import type {
+    Account,
     ChunkAddress,
     CoachLink,
     CoachNote,
     DeletionRequest,
+    EmailChange,
     Insight,
     NamedLink,
     NoteInput,
@@ -36,6 +38,8 @@ export interface AuthApi {
 /** The routes of one sign-in. Every call rejects with an `ApiError`. */
 export interface UserApi {
     account: {
+        get(): Promise<Account>;
+        changeEmail(change: EmailChange): Promise<Account>;
         changePassword(change: PasswordChange): Promise<void>;
         remove(): Promise<DeletionRequest>;
     };

@@ -1,8 +1,10 @@
 import Constants from 'expo-constants';
-import { chooseServerUrl } from './chooseServerUrl';
+import { phoneSettings } from './serverAddress';
 
-export const serverUrl = chooseServerUrl({
+export const serverSettings = phoneSettings({
     configuredUrl: process.env.EXPO_PUBLIC_API_URL,
     isDevelopment: __DEV__,
     bundlerHost: Constants.expoConfig?.hostUri,
 });
+
+export const canChooseServer: boolean = true;
