@@ -4,7 +4,7 @@ import { Writable } from 'node:stream';
 import { pipeline as pipe } from 'node:stream/promises';
 import type { MotionEvent, Mount, SessionType } from '@cricket/shared/contract';
 import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
-import { encodePacket, recordingCsvOptions, RecordingRows } from '@cricket/shared/sensor';
+import { recordingCsvOptions, RecordingRows } from '@cricket/shared/sensor';
 import { parse } from 'csv-parse';
 
 const HEAD_BYTES = 64 * 1024;
@@ -36,7 +36,7 @@ export async function analyseFile(path: string, type: SessionType, mount: Mount)
         write(cells: string[], _encoding, done) {
             try {
                 const sample = rows.read(cells);
-                if (sample) motion.push(mount, encodePacket(sample), null);
+                if (sample) motion.push(mount, { ...sample, t: sample.t >>> 0 }, null);
             } catch (error) {
                 return done(error as Error);
             }

@@ -1,6 +1,6 @@
 import type { MotionEvent, SessionType, SessionUpload } from '@cricket/shared/contract';
 import { MotionPipeline } from '@cricket/shared/motion';
-import { encodePacket, SAMPLE_INTERVAL_MS } from '@cricket/shared/sensor';
+import { SAMPLE_INTERVAL_MS } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
 
 const MS_PER_BALL = 27_000;
@@ -37,7 +37,7 @@ export function simulateSession({ label, type, balls, typicalDps, fade = 0 }: Pl
         for (let ms = 0; ms < SAMPLED_MS; ms += SAMPLE_INTERVAL_MS) {
             if (ms === SWING_AT_MS) motion.swing({ peakDps: typicalDps * effort, durationMs: 150 });
             const t = ball * MS_PER_BALL + ms;
-            pipeline.push(mount, encodePacket({ t, ...motion.next() }), t);
+            pipeline.push(mount, { t, ...motion.next() }, t);
         }
     }
     pipeline.finish();

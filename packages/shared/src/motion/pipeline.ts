@@ -1,5 +1,4 @@
 import type { Mount, SessionType } from '../contract';
-import { decodePacket } from '../sensor/packet';
 import { LOST_AFTER_MS, type Sample } from '../sensor/sample';
 import { MAX_BACKLOG_MS, SensorClock } from '../sensor/sensorClock';
 import { MovementDetector } from './detector';
@@ -23,9 +22,8 @@ interface Channel {
     heardAt: number;
 }
 
-/** Packets in; timed samples and events out. */
+/** Samples in, on their sensors' clocks; samples in session time and events out. */
 export class MotionPipeline {
-    droppedPackets = 0;
     private readonly channels = new Map<string, Channel>();
     private readonly merger: EventMerger;
     private paused = false;
@@ -53,19 +51,15 @@ export class MotionPipeline {
     }
 
     /** `arrivedAtSessionMs` is null when replaying a recording, whose times then run from its first sample. */
-    push(sensorId: string, packet: Uint8Array, arrivedAtSessionMs: number | null): void {
+    push(sensorId: string, sample: Sample, arrivedAtSessionMs: number | null): void {
         const channel = this.channels.get(sensorId);
-        const sample = decodePacket(packet);
-        if (!channel || !sample) {
-            this.droppedPackets += 1;
-            return;
-        }
+        if (!channel) return;
         channel.heardAt = arrivedAtSessionMs ?? 0;
         channel.clock.push(sample, arrivedAtSessionMs);
         if (this.merger.hasOpenEvents) this.settle(channel.heardAt);
     }
 
-    /** Closes open events. Packets still feed the clocks and vertical, but emit nothing. */
+    /** Closes open events. Samples still feed the clocks and vertical, but emit nothing. */
     pause(): void {
         for (const { detector } of this.channels.values()) detector.close();
         this.merger.settle(Infinity);
@@ -76,7 +70,7 @@ export class MotionPipeline {
         this.paused = false;
     }
 
-    /** Call a few times a second, so that events become final when a sensor is lost. Until then its packets may only be late. */
+    /** Call a few times a second, so that events become final when a sensor is lost. Until then its samples may only be late. */
     tick(nowSessionMs: number): void {
         for (const { detector, heardAt } of this.channels.values()) {
             if (nowSessionMs - heardAt > MAX_BACKLOG_MS) detector.close();

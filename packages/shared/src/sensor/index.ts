@@ -1,4 +1,6 @@
+export * from './capture';
 export * from './chunk';
+export * from './drivers';
 export * from './packet';
 export * from './parseRecording';
 export * from './recordingRows';

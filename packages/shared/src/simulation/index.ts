@@ -1,2 +1,3 @@
 export * from './simulatedMotion';
 export type { Swing } from './movements';
+export * from './twins';

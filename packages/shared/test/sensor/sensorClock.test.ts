@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { encodePacket, SensorClock } from '../../src/sensor';
+import { SensorClock } from '../../src/sensor';
 import { CLEAN_SWING, PROPERTY, rest, Rig, simulate, steady } from '../support/rig';
 
 const [STILL] = rest(10);
@@ -113,7 +113,7 @@ test('times are whole, increasing and near arrival whatever the counter does', (
             for (const { counter, packets, wait } of runs) {
                 now += wait;
                 for (let i = 0; i < packets; i++)
-                    rig.pipeline.push('wrist', encodePacket({ ...STILL, t: counter + 10 * i }), (now += 10));
+                    rig.pipeline.push('wrist', { ...STILL, t: (counter + 10 * i) >>> 0 }, (now += 10));
             }
             const times = rig.samples.map(({ t }) => t);
             expect(times.every((t, i) => Number.isInteger(t) && t > (times[i - 1] ?? -1) && t < now + 2500)).toBe(true);

@@ -1,6 +1,6 @@
 import type { Mount, SessionType } from '../../src/contract';
 import { type DetectedEvent, MotionPipeline } from '../../src/motion';
-import { COUNTS_PER_DPS, encodePacket, type Reading, type Sample } from '../../src/sensor';
+import { COUNTS_PER_DPS, type Reading, type Sample, toCount } from '../../src/sensor';
 import { SimulatedMotion, type Swing } from '../../src/simulation';
 
 export const PROPERTY = { seed: 20270106, numRuns: 60 };
@@ -8,7 +8,7 @@ export const CLEAN_SWING: Swing = { peakDps: 1200, durationMs: 150 };
 
 /** A flat burst about one axis, with gravity alone on the accelerometer. */
 export const steady = (dps: number, ms: number): Reading[] =>
-    Array.from({ length: ms / 10 }, () => ({ ax: 0, ay: 0, az: 2048, gx: Math.round(dps * COUNTS_PER_DPS), gy: 0, gz: 0 }));
+    Array.from({ length: ms / 10 }, () => ({ ax: 0, ay: 0, az: 2048, gx: toCount(dps * COUNTS_PER_DPS), gy: 0, gz: 0 }));
 
 export const rest = (ms: number) => steady(0, ms);
 
@@ -42,9 +42,7 @@ export class Rig {
 
     /** Sends readings 10 ms apart by the counter, arriving `spacing` apart. */
     send(readings: Reading[], { counter = 0, at = 0, spacing = 10, sensor = 'wrist' } = {}): this {
-        readings.forEach((reading, i) =>
-            this.pipeline.push(sensor, encodePacket({ ...reading, t: counter + 10 * i }), at + spacing * i)
-        );
+        readings.forEach((reading, i) => this.pipeline.push(sensor, { ...reading, t: (counter + 10 * i) >>> 0 }, at + spacing * i));
         return this;
     }
 

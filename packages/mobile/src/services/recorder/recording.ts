@@ -20,7 +20,7 @@ interface Surroundings {
     onCue(cue: Cue): void;
 }
 
-/** One session while it runs: its clock, its pauses, and everything that the pipeline makes of its packets. It does no I/O. */
+/** One session while it runs: its clock, its pauses, and everything that the pipeline makes of its samples. It does no I/O. */
 export class Recording {
     details: RecordingDetails;
 
@@ -79,10 +79,10 @@ export class Recording {
         return this.roster.presentCount;
     }
 
-    push(deviceId: string, packet: Uint8Array, atMs: number): void {
+    push(deviceId: string, sample: Sample, atMs: number): void {
         if (atMs - this.roster.lastHeardMs > LOST_AFTER_MS) this.settle();
         const sensorId = this.roster.heard(deviceId, atMs);
-        if (sensorId !== undefined && this.stoppedAtMs === null) this.pipeline.push(sensorId, packet, atMs);
+        if (sensorId !== undefined && this.stoppedAtMs === null) this.pipeline.push(sensorId, sample, atMs);
     }
 
     closeQuietEvents(): void {

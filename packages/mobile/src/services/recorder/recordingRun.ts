@@ -1,4 +1,5 @@
 import { LIMITS } from '@cricket/shared/contract';
+import { decodePacket } from '@cricket/shared/sensor';
 import type { InterruptedRecording, RecordingStore } from '../../db/recordingTypes';
 import { type Clock, repeat } from '../clock';
 import type { Unsubscribe } from '../observable';
@@ -113,7 +114,8 @@ export class RecordingRun {
 
     private receive(deviceId: string, packet: Uint8Array, arrivedAtMs: number): void {
         const atMs = this.time.arrival(arrivedAtMs);
-        this.recording.push(deviceId, packet, atMs);
+        const sample = decodePacket(packet);
+        if (sample) this.recording.push(deviceId, sample, atMs);
         // Android stops timers in the background, but not packets.
         if (atMs - this.tickedAtMs > 2 * TICK_MS) this.tick();
     }
