@@ -1,5 +1,5 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
-import { assessWorkload, DAY_MS, dayNumber, isLongSpell, localDay, WORKLOAD_RULE } from '@cricket/shared/training';
+import { assessWorkload, DAY_MS, dayNumber, localDay, WORKLOAD_RULE } from '@cricket/shared/training';
 import { findCursor } from './cursors';
 import type { Sql } from './database';
 import { findPeople } from './people';
@@ -17,7 +17,7 @@ async function reassess(sql: Sql, ownerId: string, player: RosterPlayer, today: 
     const [newest] = await listSessions(sql, ownerId, { playerId: player.id, limit: 1 });
     const holdsWholeHistory = (await findCursor(sql, ownerId, player.id))?.rosterRevision === player.revision;
     const sessions = holdsWholeHistory ? held : held.filter((session) => !session.stored);
-    const { acute, atRisk, spells } = assessWorkload({ sessions, usualWeeklyDeliveries: player.usualWeeklyDeliveries, ...today });
+    const { acute, atRisk, breaches } = assessWorkload({ sessions, usualWeeklyDeliveries: player.usualWeeklyDeliveries, ...today });
     const latest =
         newest && newest.startedAt > (player.lastSessionAt ?? '')
             ? { lastSessionAt: newest.startedAt, lastSessionType: newest.type }
@@ -25,7 +25,7 @@ async function reassess(sql: Sql, ownerId: string, player: RosterPlayer, today: 
     if (holdsWholeHistory) return { ...player, ...latest, deliveriesLast7Days: acute, atRisk };
 
     // The ratio needs the whole history, but a long spell speaks for itself.
-    const longSpell = spells.some((spell) => spell.daysAgo < WORKLOAD_RULE.acuteDays && isLongSpell(spell));
+    const longSpell = breaches.some(({ flag }) => flag === 'longSession');
     return { ...player, ...latest, deliveriesLast7Days: player.deliveriesLast7Days + acute, atRisk: player.atRisk || longSpell };
 }
 

@@ -45,7 +45,7 @@ export function usePlayerInsights({ id: playerId, usualWeeklyDeliveries }: Pick<
         const input = { sessions: recent.data, usualWeeklyDeliveries, now: now.valueOf(), utcOffsetMin: now.utcOffset() };
         const workload = assessWorkload(input);
         const training: Training = { workload, shots: shotsByDay(recent.data, workload) };
-        return { training, risks: riskInsights(playerId, input) };
+        return { training, risks: riskInsights(playerId, workload) };
     }, [recent.data, arriving, playerId, usualWeeklyDeliveries, today]);
 
     return {

@@ -1,5 +1,6 @@
 export * from './access';
 export * from './account';
+export * from './bowling';
 export * from './edits';
 export * from './errors';
 export { id as idField, itemsOf } from './fields';

@@ -16,3 +16,6 @@ export function dateOfDay(day: number): string {
 /** The date where the player was, as YYYY-MM-DD. */
 export const localDay = (startedAt: string, utcOffsetMin: number): string =>
     dateOfDay(dayNumber(Date.parse(startedAt), utcOffsetMin));
+
+/** The day number of a YYYY-MM-DD. */
+export const dayOfDate = (date: string): number => Date.parse(date) / DAY_MS;

@@ -1,95 +1,175 @@
-import type { Session } from '../contract';
+import type { AgeGroup, BowlingLimits, LoadFlag, RosterLoad, Session } from '../contract';
+import { ageGroupOf, type Bowler, limitsOf } from './ageLimits';
 import { dateOfDay, dayNumber } from './calendar';
+import {
+    ballsBetween,
+    type BallsLeft,
+    ballsLeft,
+    daysBowled,
+    type Diary,
+    judgeWeek,
+    type WeekVerdict,
+    withBalls,
+    WORKLOAD_RULE,
+} from './dayRules';
+import { BALLS_PER_OVER } from './units';
 
-export const WORKLOAD_RULE = {
-    acuteDays: 7,
-    chronicDays: 28,
-    ratioLimit: 1.5,
-    sessionLimit: 60,
-    /** With no baseline, a week of at most this many deliveries is not judged by its ratio. */
-    newBowlerAllowance: 120,
-} as const;
+const { acuteDays, chronicDays, ratioLimit, sessionLimit } = WORKLOAD_RULE;
 
-export type WorkloadSession = Pick<Session, 'id' | 'type' | 'startedAt' | 'utcOffsetMin' | 'eventCount' | 'missedDeliveries'>;
+export type WorkloadSession = Pick<Session, 'id' | 'type' | 'startedAt' | 'utcOffsetMin' | 'eventCount' | 'missedDeliveries'> & {
+    source?: string;
+};
 
-export interface WorkloadInput {
-    /** In any order. Must hold the last 28 days and, if there is one, an earlier session with deliveries. */
+export interface WorkloadInput extends Bowler {
+    /** In any order. Must hold the last 28 days and, if there is one, the latest earlier session with deliveries. */
     sessions: readonly WorkloadSession[];
-    usualWeeklyDeliveries: number | null;
     now: number;
+    /** Where the player is. */
     utcOffsetMin: number;
 }
 
 export interface Spell {
     sessionId: string;
     startedAt: string;
-    date: string;
-    daysAgo: number;
+    day: number;
     deliveries: number;
+    typedIn: boolean;
 }
 
-export interface Workload {
+/** A limit that was passed. `amount` and `limit` are balls, days or a ratio, as the flag has it. */
+export interface Breach {
+    flag: LoadFlag;
+    date: string;
+    amount: number;
+    limit: number;
+    /** What it rests on, newest first. */
+    spells: Spell[];
+}
+
+export interface Workload extends WeekVerdict {
+    today: string;
     /** The last 7 days, ending today. */
     days: { date: string; deliveries: number }[];
-    acute: number;
-    chronic: number;
-    /** Null while there is nothing to compare the week with. */
+    /** Null while the average is no fair measure: when building, or when it counts days before the first record as none. */
     ratio: number | null;
-    buildingBaseline: boolean;
+    usualWeeklyDeliveries: number | null;
+    ageGroup: AgeGroup | null;
+    limits: BowlingLimits;
+    /** Before any session in progress, whose balls come straight off it. */
+    left: BallsLeft;
     atRisk: boolean;
-    ratioTooHigh: boolean;
-    /** How many of the 28 days fall on or after the first recorded bowling session. */
-    recordedDays: number;
+    /** Those of the last 7 days, worst first. */
+    breaches: Breach[];
+    /** Sessions of over 60 deliveries from 7 to 27 days ago, newest first. */
+    pastLongSessions: Breach[];
     /** The bowling sessions of the last 28 days, newest first. */
     spells: Spell[];
 }
 
-const { acuteDays, chronicDays, ratioLimit, sessionLimit, newBowlerAllowance } = WORKLOAD_RULE;
-
-const totalOf = (spells: Spell[]) => spells.reduce((sum, spell) => sum + spell.deliveries, 0);
-
-export const isLongSpell = (spell: Spell): boolean => spell.deliveries > sessionLimit;
-
-export function assessWorkload({ sessions, usualWeeklyDeliveries, now, utcOffsetMin }: WorkloadInput): Workload {
+/** A player's bowling, as sessions (newest first) and as days. */
+export function readBowling({ sessions, now, utcOffsetMin }: WorkloadInput): { today: number; spells: Spell[]; diary: Diary } {
     const today = dayNumber(now, utcOffsetMin);
-    const timed: { startMs: number; spell: Spell }[] = [];
-    let recordedDays = 0;
-    for (const session of sessions) {
-        const deliveries = session.eventCount + session.missedDeliveries;
-        if (session.type !== 'bowling' || deliveries === 0) continue;
-        const startMs = Date.parse(session.startedAt);
-        const day = dayNumber(startMs, session.utcOffsetMin);
-        // After a flight west a session can be dated tomorrow, and still counts. Anything later is a wrong clock.
+    const timed: (Spell & { startMs: number })[] = [];
+    for (const { id, type, startedAt, eventCount, missedDeliveries, source, utcOffsetMin: offset } of sessions) {
+        const deliveries = eventCount + missedDeliveries;
+        if (type !== 'bowling' || deliveries === 0) continue;
+        const startMs = Date.parse(startedAt);
+        const day = dayNumber(startMs, offset);
+        // After a flight west a session can be dated tomorrow, and counts as today's. Anything later is a wrong clock.
         if (day > today + 1) continue;
-        const daysAgo = Math.max(0, today - day);
-        recordedDays = Math.max(recordedDays, Math.min(chronicDays, daysAgo + 1));
-        if (daysAgo >= chronicDays) continue;
-        const spell = { sessionId: session.id, startedAt: session.startedAt, date: dateOfDay(day), daysAgo, deliveries };
-        timed.push({ startMs, spell });
+        timed.push({ sessionId: id, startedAt, startMs, day: Math.min(day, today), deliveries, typedIn: source === 'manual' });
     }
-    const spells = timed.sort((a, b) => b.startMs - a.startMs).map(({ spell }) => spell);
+    const spells = timed.sort((a, b) => b.day - a.day || b.startMs - a.startMs);
+    return { today, spells, diary: spells.reduceRight<Diary>((diary, spell) => withBalls(diary, spell.day, spell.deliveries), []) };
+}
 
-    const week = spells.filter((spell) => spell.daysAgo < acuteDays);
-    const acute = totalOf(week);
-    // Kept in whole numbers, so that a ratio of exactly 1.5 is not pushed over the limit by rounding.
-    const chronicTimes28 = totalOf(spells) * acuteDays + (usualWeeklyDeliveries ?? 0) * (chronicDays - recordedDays);
-    // A usual week of no overs is a new bowler's answer, and gives no more of a baseline than no answer.
-    const buildingBaseline = !usualWeeklyDeliveries && recordedDays < chronicDays && acute <= newBowlerAllowance;
-    const ratio = buildingBaseline || chronicTimes28 === 0 ? null : (acute * chronicDays) / chronicTimes28;
-    const ratioTooHigh = ratio !== null && ratio > ratioLimit;
+const overload = ({ amount, limit }: Breach) => amount / limit;
+
+const inBalls = (overs: number | null) => overs && overs * BALLS_PER_OVER;
+
+/** Makes a list of the one breach, or an empty one when the limit holds. */
+function breachOf(flag: LoadFlag, amount: number, limit: number | null, spells: () => Spell[]): Breach[] {
+    if (limit === null || amount <= limit) return [];
+    const under = spells();
+    return [{ flag, date: dateOfDay(under[0].day), amount, limit, spells: under }];
+}
+
+const longSession = (spell: Spell) => breachOf('longSession', spell.deliveries, sessionLimit, () => [spell]);
+
+function ageBreaches(spells: Spell[], diary: Diary, today: number, limits: BowlingLimits): Breach[] {
+    const spellsOf = (last: number, days: number) => () => spells.filter(({ day }) => day <= last && last - day < days);
+    const week = diary.filter(({ day }) => today - day < acuteDays).reverse();
+    const runs = week.map(({ day }) => ({ day, ...daysBowled(diary, day) }));
+    // A run of days passes its limit again on each further day, and is one breach.
+    const worst = (breaches: Breach[]) => breaches.sort((a, b) => b.amount - a.amount).slice(0, 1);
+    return [
+        ...spells
+            .filter(({ day, typedIn }) => typedIn && today - day < acuteDays)
+            .flatMap((spell) => breachOf('oversASpell', spell.deliveries, inBalls(limits.oversASpell), () => [spell])),
+        ...week.flatMap(({ day, balls }) => breachOf('oversADay', balls, inBalls(limits.oversADay), spellsOf(day, 1))),
+        ...worst(
+            runs.flatMap(({ day, daysInSeven }) =>
+                breachOf('daysInSeven', daysInSeven, limits.daysInSeven, spellsOf(day, acuteDays))
+            )
+        ),
+        ...worst(
+            runs.flatMap(({ day, daysInARow }) => breachOf('daysInARow', daysInARow, limits.daysInARow, spellsOf(day, daysInARow)))
+        ),
+    ];
+}
+
+/** The one rule for the week's ratio, long sessions, age limits and what is left today. Phone and server both run it. */
+export function assessWorkload(input: WorkloadInput): Workload {
+    const { usualWeeklyDeliveries } = input;
+    const { today, spells: all, diary } = readBowling(input);
+    const date = dateOfDay(today);
+    const limits = limitsOf(input, date);
+    const verdict = judgeWeek(diary, today, usualWeeklyDeliveries);
+    const { acute, chronic, recordedDays, building, ratioTooHigh } = verdict;
+    const spells = all.filter(({ day }) => today - day < chronicDays);
+    const week = spells.filter(({ day }) => today - day < acuteDays);
+
+    const breaches = [
+        ...(ratioTooHigh ? [{ flag: 'ratio' as const, date, amount: acute / chronic, limit: ratioLimit, spells: week }] : []),
+        ...week.flatMap(longSession),
+        ...ageBreaches(spells, diary, today, limits),
+    ].sort((a, b) => overload(b) - overload(a));
+    const wholeAverage = usualWeeklyDeliveries !== null || recordedDays === chronicDays;
 
     return {
-        days: Array.from({ length: acuteDays }, (_, index) => acuteDays - 1 - index).map((daysAgo) => ({
-            date: dateOfDay(today - daysAgo),
-            deliveries: totalOf(week.filter((spell) => spell.daysAgo === daysAgo)),
+        ...verdict,
+        today: date,
+        days: Array.from({ length: acuteDays }, (_, index) => today - acuteDays + 1 + index).map((day) => ({
+            date: dateOfDay(day),
+            deliveries: ballsBetween(diary, day, day),
         })),
-        acute,
-        chronic: chronicTimes28 / chronicDays,
-        ratio,
-        buildingBaseline,
-        atRisk: ratioTooHigh || week.some(isLongSpell),
-        ratioTooHigh,
-        recordedDays,
+        ratio: wholeAverage && !building && chronic > 0 ? acute / chronic : null,
+        usualWeeklyDeliveries,
+        ageGroup: ageGroupOf(input, date),
+        limits,
+        left: ballsLeft(diary, today, usualWeeklyDeliveries, limits, sessionLimit),
+        atRisk: breaches.length > 0,
+        breaches,
+        pastLongSessions: spells.slice(week.length).flatMap(longSession),
         spells,
     };
 }
+
+export const rosterLoad = ({ ageGroup, today, days, acute, left, ratio, atRisk, breaches: [worst] }: Workload): RosterLoad => ({
+    ageGroup,
+    today,
+    deliveriesByDay: days.map((day) => day.deliveries),
+    deliveriesLast7Days: acute,
+    ballsLeftToday: left.balls,
+    leftReason: left.reason,
+    ratio,
+    atRisk,
+    flag: worst?.flag ?? null,
+    overload: worst ? overload(worst) : 0,
+});
+
+/** Those furthest over a limit, then those with nothing left today, then by the week's balls. */
+export const worstFirst = (a: RosterLoad, b: RosterLoad): number =>
+    b.overload - a.overload ||
+    Number(!b.ballsLeftToday) - Number(!a.ballsLeftToday) ||
+    b.deliveriesLast7Days - a.deliveriesLast7Days;

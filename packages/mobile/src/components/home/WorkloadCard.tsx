@@ -9,10 +9,10 @@ import { Caption, Section, Tag } from '../common';
 const TALLEST_BAR = 56;
 const EMPTY_BAR = 3;
 
-function loadText({ acute, ratio, buildingBaseline }: Workload): string {
+function loadText({ acute, ratio, building }: Workload): string {
     if (!acute) return 'No deliveries in the last 7 days.';
     const total = `${acute} ${acute === 1 ? 'ball' : 'balls'} (${oversText(acute)}) in 7 days`;
-    if (buildingBaseline) return `${total} · Building your baseline`;
+    if (building) return `${total} · ${building === 'baseline' ? 'Building your baseline' : 'Building back up'}`;
     return ratio === null ? total : `${total} · ${ratio.toFixed(1)}× usual`;
 }
 

@@ -1,4 +1,18 @@
-import { assessWorkload, DAY_MS, localDay, riskInsights, type WorkloadInput, type WorkloadSession } from '../src/training';
+import { bowlingFields } from '../../src/contract';
+import {
+    ageGroupOf,
+    assessWorkload,
+    DAY_MS,
+    formatRatio,
+    limitsWereChanged,
+    localDay,
+    NO_LIMITS,
+    riskInsights,
+    rosterLoad,
+    type WorkloadInput,
+    type WorkloadSession,
+    worstFirst,
+} from '../../src/training';
 
 const NOW = Date.parse('2027-01-06T12:00:00Z');
 
@@ -24,7 +38,7 @@ const input = (sessions: WorkloadSession[], more: Partial<WorkloadInput> = {}): 
     utcOffsetMin: 0,
     ...more,
 });
-const cards = (...args: Parameters<typeof input>) => riskInsights('player', input(...args));
+const cards = (...args: Parameters<typeof input>) => riskInsights('player', assessWorkload(input(...args)));
 
 describe('the weekly ratio', () => {
     it('flags 300 deliveries against an average of 150', () => {
@@ -40,15 +54,24 @@ describe('the weekly ratio', () => {
         const sessions = weeks(225, 125, 125, 125);
         expect(assessWorkload(input(sessions))).toMatchObject({ ratio: 1.5, atRisk: false });
         expect(cards(sessions)).toEqual([]);
-        expect(cards([...sessions, spell(2, 1)])[0].text).toContain('just over 1.5');
+        expect(cards([...sessions, spell(2, 1)])[0].text).toContain('1.51 times');
+        expect([1.46, 1.5, 1.5001, 1.51, 1.54, 1.56].map(formatRatio)).toEqual(['1.5', '1.5', '1.51', '1.51', '1.54', '1.6']);
     });
 
     it('does not flag someone who bowls on the same day each week', () => {
         expect(assessWorkload(input([0, 7, 14, 21, 28].map((day) => spell(day, 48)))).ratio).toBe(1);
     });
 
-    it('flags a return after a month off', () => {
-        expect(assessWorkload(input([spell(0, 30), spell(60, 30)]))).toMatchObject({ ratio: 4, atRisk: true });
+    it('allows 6 overs a week after a break, and no more', () => {
+        const back = (balls: number, daysOff: number) =>
+            assessWorkload(input([spell(0, balls), spell(daysOff + 1, 6), spell(90, 6)]));
+        expect(back(12, 35)).toMatchObject({
+            building: 'backUp',
+            ratio: null,
+            atRisk: false,
+            left: { balls: 24, reason: 'ratio' },
+        });
+        expect(back(37, 35)).toMatchObject({ building: null, ratio: 4, atRisk: true });
     });
 
     it('ignores batting', () => {
@@ -58,19 +81,25 @@ describe('the weekly ratio', () => {
 
 describe('a new bowler', () => {
     it.each([[[spell(0, 6)]], [weeks(120)]])('is building a baseline up to 120 deliveries', (sessions) => {
-        expect(assessWorkload(input(sessions))).toMatchObject({ buildingBaseline: true, ratio: null, atRisk: false });
+        expect(assessWorkload(input(sessions))).toMatchObject({ building: 'baseline', ratio: null, atRisk: false });
     });
 
     it('is flagged above that, and told how little it rests on', () => {
         const [{ text }] = cards(weeks(125));
-        expect(text).toMatch(/only 7 days.*usual week/);
+        expect(text).toMatch(/only 7 days.*usual overs/);
         expect(text.length).toBeLessThanOrEqual(400);
     });
 
-    it('who usually bowls no overs gets the same allowance, and is not asked again', () => {
-        expect(assessWorkload(input([spell(0, 6)], { usualWeeklyDeliveries: 0 }))).toMatchObject({ buildingBaseline: true });
-        expect(cards(weeks(120), { usualWeeklyDeliveries: 0 })).toEqual([]);
-        expect(cards(weeks(125), { usualWeeklyDeliveries: 0 })[0].text).toContain('only 7 days of records. This is not');
+    it('is flagged for a leap from their own first weeks, with no ratio on show', () => {
+        const sessions = [spell(21, 12), spell(14, 12), spell(7, 12), spell(2, 60), spell(0, 60)];
+        expect(assessWorkload(input(sessions))).toMatchObject({ building: null, ratio: null, atRisk: true });
+    });
+
+    it('who usually bowls no overs is coming back', () => {
+        expect(assessWorkload(input([spell(0, 36)], { usualWeeklyDeliveries: 0 }))).toMatchObject({ building: 'backUp' });
+        expect(cards([spell(0, 37)], { usualWeeklyDeliveries: 0 })[0].text).toContain(
+            '1 day of records, and before them on your usual 0 overs'
+        );
     });
 
     it('has the days before the first session filled by their usual week', () => {
@@ -97,6 +126,59 @@ describe('a long session', () => {
         expect(assessWorkload(input([spell(daysAgo, 61)])).atRisk).toBe(atRisk);
         expect(cards([spell(daysAgo, 61)])).toHaveLength(count);
     });
+
+    it('gives its advice for 7 days only', () => {
+        expect([6, 7, 25].map((daysAgo) => cards([spell(daysAgo, 61)])[0].text.includes('lighter'))).toEqual([true, false, false]);
+    });
+});
+
+describe('age limits', () => {
+    const under11 = { birthMonth: '2016-05' };
+
+    it.each([
+        ['2015-09', '2027-01-06', 'U11'],
+        ['2015-08', '2027-01-06', 'U13'],
+        ['2015-09', '2027-08-30', 'U11'],
+        ['2015-09', '2027-08-31', 'U13'],
+        ['2007-09', '2027-01-06', 'U19'],
+        ['2007-08', '2027-01-06', 'senior'],
+    ])('put someone born in %s, on %s, in %s', (birthMonth, date, group) => {
+        expect(ageGroupOf({ birthMonth }, date)).toBe(group);
+    });
+
+    it('flag an under-11 with 18 overs in a day, though they are new', () => {
+        const sessions = [spell(0, 54), spell(0, 54)];
+        expect(assessWorkload(input(sessions, under11))).toMatchObject({ atRisk: true, left: { balls: 0, reason: 'dayLimit' } });
+        expect(cards(sessions, under11)[0].text).toContain('18 overs on 6 Jan was over your limit of 4 overs a day');
+        expect(cards(sessions, { ...under11, bowlingStyle: 'spin' })).toEqual([]);
+    });
+
+    it('count as changed only when they differ from the age group', () => {
+        const changed = (oversADay: number) =>
+            limitsWereChanged(input([], { ...under11, bowlingLimits: { ...NO_LIMITS, oversADay } }), '2027-01-06');
+        expect([changed(4), changed(5)]).toEqual([false, true]);
+    });
+
+    it.each([
+        ['2014-13', /year and a month/],
+        ['2999-01', /future/],
+        ['1066-10', /before 1920/],
+        [`${new Date().getUTCFullYear() - 1}-01`, /under 3/],
+    ])('refuse a birth month of %s', (month, cause) => {
+        expect(() => bowlingFields.birthMonth.validateSync(month)).toThrow(cause);
+    });
+});
+
+it('sorts a squad by how far over a limit each is, then by who must rest', () => {
+    const squad = {
+        idle: input([]),
+        justOver: input([spell(1, 61)]),
+        busy: input([spell(1, 50)]),
+        farOver: input([spell(1, 54)], { birthMonth: '2016-05' }),
+        resting: input([spell(1, 6), spell(2, 6)], { birthMonth: '2016-05' }),
+    };
+    const rows = Object.entries(squad).map(([name, bowler]) => ({ name, ...rosterLoad(assessWorkload(bowler)) }));
+    expect(rows.sort(worstFirst).map(({ name }) => name)).toEqual(['farOver', 'justOver', 'resting', 'busy', 'idle']);
 });
 
 describe('days', () => {
