@@ -1,0 +1,8 @@
+/** Safari reads the address some time after the click. */
+const KEEP_MS = 60_000;
+
+export async function saveFile(name: string, mimeType: string, content: string | Uint8Array<ArrayBuffer>): Promise<void> {
+    const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
+}
