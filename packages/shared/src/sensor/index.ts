@@ -5,5 +5,6 @@ export * from './packet';
 export * from './parseRecording';
 export * from './recordingRows';
 export * from './sample';
+export * from './sensorCheck';
 export * from './sensorClock';
 export * from './uuids';
