@@ -213,6 +213,26 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             errors: ['not_found', 'id_taken', 'deleted'],
         },
     },
+    Sync: {
+        'POST /sync/pull': {
+            id: 'pull',
+            summary: "Read the account's profile, links and roster, or wait until anything that it can see changes",
+            body: contract.pullSchema,
+            replies: { 200: ['Something has changed, the wait is over, or the server is stopping', contract.pullReplySchema] },
+        },
+        'POST /sync/sessions': {
+            id: 'listSessionsOfMany',
+            summary: "List several players' sessions, as GET /sessions does one's",
+            body: contract.listingsSchema,
+            replies: { 200: ['A page or an error for each player, in order, until the limit is reached', contract.listingsReplySchema] },
+        },
+        'POST /sync/push': {
+            id: 'push',
+            summary: 'Make edits, notes, deletes and profile edits, each once',
+            body: contract.pushSchema,
+            replies: { 200: ['A result for each change, in order', contract.pushReplySchema] },
+        },
+    },
     Insights: {
         'POST /sessions/{id}/insights': {
             id: 'requestInsights',

@@ -35,6 +35,7 @@ const NAMED: Record<Direction, Record<string, AnyObjectSchema>> = {
         SessionPage: contract.sessionPageSchema,
         CoachNote: contract.coachNoteSchema,
         Insight: contract.insightSchema,
+        Refusal: contract.refusalSchema,
         Error: contract.errorBodySchema,
     },
 };

@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorCode } from '@cricket/shared/contract';
+import { ERROR_STATUS, type ErrorCode, type Refusal } from '@cricket/shared/contract';
 
 /** A refusal whose message is written for the caller. */
 export class HttpError extends Error {
@@ -12,12 +12,18 @@ export class HttpError extends Error {
         super(message);
         this.status = ERROR_STATUS[code];
     }
+
+    get refusal(): Refusal {
+        return { code: this.code, message: this.message, fields: this.fields };
+    }
 }
 
 /** A refusal that a form shows beside one field. */
 export const fieldError = (code: ErrorCode, field: string, message: string) => new HttpError(code, message, { [field]: message });
 
 export const notSignedIn = () => new HttpError('unauthenticated', 'Sign in to continue.');
+
+export const serverFault = () => new HttpError('internal', 'Something went wrong on the server.');
 
 export class TooOftenError extends HttpError {
     constructor(readonly retryAfterSec: number) {

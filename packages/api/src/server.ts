@@ -37,7 +37,8 @@ async function drain(server: http.Server, sockets: Set<Socket>): Promise<void> {
 export async function startServer(context: Context): Promise<RunningServer> {
     const { host, port, tls, database, dataDir } = context.config;
     if (database.kind !== 'memory') await createRevocationLog(dataDir);
-    const app = createApp(context);
+    const stopping = new AbortController();
+    const app = createApp(context, stopping.signal);
     const server = tls ? https.createServer(tls, app) : http.createServer(app);
     server.keepAliveTimeout = KEEP_ALIVE_MS;
     const sockets = trackSockets(server);
@@ -50,6 +51,7 @@ export async function startServer(context: Context): Promise<RunningServer> {
         url: `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
         async stop() {
             stopHousekeeping();
+            stopping.abort();
             await drain(server, sockets);
         },
     };

@@ -2,7 +2,9 @@ import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { codeOf, OperatorError } from '../errors';
+import type { Listener } from './announcements';
 import { migrate } from './migrate';
+import { listenToPostgres } from './postgresListener';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -55,5 +57,15 @@ export async function openPostgres(url: string, log: Logger) {
         await pool.end();
         throw error;
     }
-    return { dialect: new PostgresDialect({ pool }), close: () => pool.end() };
+    const closing = new AbortController();
+    let listening: Promise<void> | undefined;
+    return {
+        dialect: new PostgresDialect({ pool }),
+        listen: (listener: Listener) => void (listening = listenToPostgres(pool, listener, log, closing.signal)),
+        async close() {
+            closing.abort();
+            await listening;
+            await pool.end();
+        },
+    };
 }

@@ -20,6 +20,7 @@ export interface SessionRow extends SessionTotals {
     label: string;
     startedAt: Date;
     endedAt: Date;
+    movedFrom: Date | null;
     utcOffsetMin: number;
     durationSec: number;
     sensorMounts: Mount[];
@@ -52,9 +53,11 @@ export interface Tables extends AccountTables {
     sessions: SessionRow;
     sessionEvents: { sessionId: string; events: MotionEvent[] };
     appliedEdits: { sessionId: string; editId: string };
+    appliedProfileEdits: { userId: string; editId: string };
+    serverClock: { confirmedAt: Date | null };
     deletedSessions: { sessionId: string; playerId: string; recordedBy: string | null; revision: number };
     sampleChunks: { sessionId: string; sensorId: string; seq: number; digest: string; gzipped: Uint8Array };
-    notes: { id: string; sessionId: string; authorId: string; revision: number; text: string; createdAt: Date };
+    notes: { id: string; sessionId: string; authorId: string; revision: number; text: string; createdAt: Date; receivedAt: Date };
     insights: InsightRow;
 }
 

@@ -3,6 +3,7 @@ import compression from 'compression';
 import { json, raw } from 'express';
 
 export const smallBody = json({ limit: '16kb' });
+export const cursorsBody = json({ limit: '64kb' });
 export const sessionBody = json({ limit: LIMITS.sessionBytes });
 export const chunkBody = raw({ type: 'application/gzip', limit: LIMITS.chunkBytes, inflate: false });
 

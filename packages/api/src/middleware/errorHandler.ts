@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@cricket/shared/contract';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { HttpError, TooOftenError } from '../errors';
+import { HttpError, serverFault, TooOftenError } from '../errors';
 
 /** Express and its parsers mark the caller's mistakes with a status. Their messages quote the input, so ours replace them. */
 function asRefusal(error: unknown): HttpError | null {
@@ -23,7 +23,7 @@ export const errorHandler =
         if (!refusal) log.error({ error, method: req.method, route: req.route?.path }, 'request failed');
         if (res.headersSent) return void res.destroy();
 
-        const { status, code, message, fields } = refusal ?? new HttpError('internal', 'Something went wrong on the server.');
+        const answer = refusal ?? serverFault();
         if (refusal instanceof TooOftenError) res.set('Retry-After', String(refusal.retryAfterSec));
-        res.status(status).json({ error: { code, message, fields } } satisfies ErrorBody);
+        res.status(answer.status).json({ error: answer.refusal } satisfies ErrorBody);
     };

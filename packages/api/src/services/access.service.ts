@@ -1,41 +1,31 @@
+import { type Action, can, type Standing } from '@cricket/shared/contract';
 import type { Kysely } from 'kysely';
 import type { SessionRow, Tables } from '../db/schema';
 import { HttpError } from '../errors';
 import { lockPlayer } from './changeCounter.service';
 
 type Db = Kysely<Tables>;
-type Standing = 'player' | 'linkedCoach' | 'recorder';
 
-/** Who may do what with a session. Every route that touches one goes through this table. */
-const ALLOWED = {
-    read: ['player', 'linkedCoach'],
-    comment: ['player', 'linkedCoach'],
-    change: ['player'],
-    upload: ['player', 'recorder'],
-} satisfies Record<string, Standing[]>;
-
-type Action = keyof typeof ALLOWED;
-
-/** The `upload` row of that table, as columns of `sessions`. */
+/** Those whom `can` lets send samples whatever their link, as columns of `sessions`. */
 export const UPLOADERS_SQL = 'player_id, recorded_by';
 
 export const noSuchSession = () => new HttpError('not_found', 'There is no such session');
 export const sessionDeleted = () => new HttpError('deleted', 'That session was deleted');
 
-export async function maySeePlayer(db: Db, callerId: string, playerId: string): Promise<boolean> {
-    if (callerId === playerId) return true;
+export async function standingOf(db: Db, userId: string, playerId: string): Promise<Standing> {
+    if (userId === playerId) return { userId, playerId };
     const link = await db
         .selectFrom('coachLinks')
         .select('id')
-        .where('coachId', '=', callerId)
+        .where('coachId', '=', userId)
         .where('playerId', '=', playerId)
         .where('status', '=', 'active')
         .executeTakeFirst();
-    return link !== undefined;
+    return { userId, playerId, link: link && 'coaches' };
 }
 
-export async function requirePlayerAccess(db: Db, callerId: string, playerId: string): Promise<void> {
-    if (!(await maySeePlayer(db, callerId, playerId))) throw new HttpError('link_inactive', 'You are not linked to that player');
+export async function requirePlayerAccess(db: Db, callerId: string, playerId: string, action: Action): Promise<void> {
+    if (!can(action, await standingOf(db, callerId, playerId))) throw new HttpError('link_inactive', 'You are not linked to that player');
 }
 
 export const findSession = (db: Db, id: string): Promise<SessionRow | undefined> =>
@@ -57,19 +47,13 @@ export async function isDeletedFor(db: Db, callerId: string, sessionId: string):
     return marker !== undefined;
 }
 
-async function standingsOf(db: Db, callerId: string, session: SessionRow): Promise<Standing[]> {
-    if (session.playerId === callerId) return ['player'];
-    const standings: Standing[] = session.recordedBy === callerId ? ['recorder'] : [];
-    return (await maySeePlayer(db, callerId, session.playerId)) ? [...standings, 'linkedCoach'] : standings;
-}
-
 /** The session if the caller may act on it, or null if for them it does not exist. */
 export async function sessionFor(db: Db, callerId: string, id: string, action: Action): Promise<SessionRow | null> {
     const session = await findSession(db, id);
     if (!session) return null;
-    const standings = await standingsOf(db, callerId, session);
-    if (ALLOWED[action].some((standing) => standings.includes(standing))) return session;
-    if (standings.includes('linkedCoach')) throw new HttpError('forbidden', "A coach cannot change a player's session");
+    const standing = { ...(await standingOf(db, callerId, session.playerId)), recordedBy: session.recordedBy };
+    if (can(action, standing)) return session;
+    if (can('read', standing)) throw new HttpError('forbidden', "A coach cannot change a player's session");
     return null;
 }
 

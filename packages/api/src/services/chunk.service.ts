@@ -44,7 +44,7 @@ async function appendChunks(db: Kysely<Tables>, chunks: readonly SentChunk[]): P
 /** For a sensor's first chunk, a repeat and every refusal. */
 function placeChunk(db: Kysely<Tables>, { callerId, ...row }: SentChunk): Promise<void> {
     const { sessionId, sensorId, seq, digest } = row;
-    return writeToSession(db, callerId, sessionId, 'upload', async (trx) => {
+    return writeToSession(db, callerId, sessionId, 'sendSamples', async (trx) => {
         const chunks = trx.selectFrom('sampleChunks').where('sessionId', '=', sessionId);
         const otherSensors = await chunks.select('sensorId').distinct().where('sensorId', '!=', sensorId).execute();
         if (otherSensors.length >= LIMITS.sessionSensors)

@@ -6,6 +6,8 @@ import { openDatabase } from '../db/open';
 import type { Tables } from '../db/schema';
 import { createLogger } from '../logger';
 import { BackgroundWork } from './backgroundWork';
+import { ChangeFeed } from './changeFeed';
+import { ClockJudge } from './clockJudge';
 
 export interface Context {
     db: Kysely<Tables>;
@@ -13,6 +15,8 @@ export interface Context {
     now(): Date;
     log: Logger;
     background: BackgroundWork;
+    changes: ChangeFeed;
+    clocks: ClockJudge;
     tokenKey: KeyObject;
 }
 
@@ -43,6 +47,8 @@ export async function openContext(config: Config, overrides: ContextOverrides = 
         now,
         log,
         background,
+        changes: new ChangeFeed(database.listen),
+        clocks: new ClockJudge(database.db, now),
         tokenKey: createSecretKey(await loadTokenSecret(database.db), 'base64url'),
         async close() {
             await background.settled();

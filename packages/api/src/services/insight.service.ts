@@ -3,6 +3,7 @@ import type { Insight, Units } from '@cricket/shared/contract';
 import type { Kysely } from 'kysely';
 import { type InsightRow, jsonb, type SessionRow, type Tables } from '../db/schema';
 import { requirePlayerAccess, writeToSession } from './access.service';
+import { raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { aggregate } from './model/aggregate';
 import { findingsFor, MODEL } from './model/findings';
@@ -73,13 +74,15 @@ export function requestInsights({ db, now }: Context, callerId: string, sessionI
                 .values(cards.map((card) => ({ ...card, sessionIds: jsonb(card.sessionIds) })))
                 .execute();
         }
+        // So that other phones fetch the cards.
+        await raiseCounter(trx, session.playerId);
         const units = await unitsOf(trx, callerId);
         return cards.map((card) => toInsight(card, units));
     });
 }
 
 export async function listInsights({ db }: Context, callerId: string, playerId = callerId): Promise<Insight[]> {
-    await requirePlayerAccess(db, callerId, playerId);
+    await requirePlayerAccess(db, callerId, playerId, 'read');
     const units = await unitsOf(db, callerId);
     const rows = await db
         .selectFrom('insights')

@@ -1,10 +1,11 @@
-import type { CoachNote, NoteInput } from '@cricket/shared/contract';
+import type { CoachNote, NoteInput, Session } from '@cricket/shared/contract';
 import type { InferResult, Kysely } from 'kysely';
 import type { Tables } from '../db/schema';
 import { HttpError } from '../errors';
 import { requireReadable, writeToSession } from './access.service';
 import { raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
+import { readSummary } from './sessionSummary.service';
 
 const selectNotes = (db: Kysely<Tables>, sessionId: string) =>
     db
@@ -21,28 +22,43 @@ const toNote = (row: InferResult<ReturnType<typeof selectNotes>>[number]): Coach
 
 export async function listNotes({ db }: Context, callerId: string, sessionId: string): Promise<CoachNote[]> {
     await requireReadable(db, callerId, sessionId);
-    return (await selectNotes(db, sessionId).orderBy('notes.revision').execute()).map(toNote);
+    return (await selectNotes(db, sessionId).orderBy('notes.createdAt').orderBy('notes.revision').execute()).map(toNote);
 }
 
-export function addNote(
-    { db, now }: Context,
+/** Later than the session's other notes and its read mark, whatever the clock says, so that it shows as unread. */
+function arrivalTime({ lastNoteAt, notesReadAt }: Session, now: Date): Date {
+    const earlier = [lastNoteAt, notesReadAt].map((time) => (time ? Date.parse(time) + 1 : 0));
+    return new Date(Math.max(now.getTime(), ...earlier));
+}
+
+async function timeWritten({ clocks, now }: Context, { createdAt, sentAt }: NoteInput): Promise<Date> {
+    if (!createdAt) return now();
+    const time = Date.parse(createdAt);
+    return new Date(time + (await clocks.shiftFor(time, time, sentAt)));
+}
+
+export async function addNote(
+    context: Context,
     callerId: string,
     sessionId: string,
-    { id, text }: NoteInput
-): Promise<{ created: boolean; note: CoachNote }> {
-    return writeToSession(db, callerId, sessionId, 'comment', async (trx, session) => {
+    input: NoteInput
+): Promise<{ created: boolean; note: CoachNote; session: Session }> {
+    const { id, text } = input;
+    const createdAt = await timeWritten(context, input);
+    return writeToSession(context.db, callerId, sessionId, 'comment', async (trx) => {
         const ownNote = selectNotes(trx, sessionId).where('notes.id', '=', id).where('notes.authorId', '=', callerId);
         const stored = await ownNote.executeTakeFirst();
-        if (stored) return { created: false, note: toNote(stored) };
+        const session = await readSummary(trx, sessionId);
+        if (stored) return { created: false, note: toNote(stored), session };
 
         const revision = await raiseCounter(trx, session.playerId);
         await trx
             .insertInto('notes')
-            .values({ id, sessionId, authorId: callerId, revision, text, createdAt: now() })
+            .values({ id, sessionId, authorId: callerId, revision, text, createdAt, receivedAt: arrivalTime(session, context.now()) })
             .onConflict((conflict) => conflict.column('id').doNothing())
             .returning('id')
             .executeTakeFirstOrThrow(() => new HttpError('id_taken', 'That id cannot be used'));
         await trx.updateTable('sessions').set({ revision }).where('id', '=', sessionId).execute();
-        return { created: true, note: toNote(await ownNote.executeTakeFirstOrThrow()) };
+        return { created: true, note: toNote(await ownNote.executeTakeFirstOrThrow()), session: await readSummary(trx, sessionId) };
     });
 }

@@ -1,10 +1,10 @@
-import type { ProfileInput, UserProfile } from '@cricket/shared/contract';
+import type { ProfileEdit, ProfileInput, UserProfile } from '@cricket/shared/contract';
 import { fieldError, HttpError, notSignedIn } from '../errors';
 import type { Context } from './context';
 import { renewInviteCode } from './inviteCode.service';
 import type { Caller } from './signIn.service';
 
-export async function readProfile(db: Context['db'], userId: string): Promise<UserProfile> {
+export async function findProfile(db: Context['db'], userId: string): Promise<UserProfile | null> {
     const row = await db
         .selectFrom('profiles')
         .innerJoin('users', 'users.id', 'profiles.userId')
@@ -12,8 +12,13 @@ export async function readProfile(db: Context['db'], userId: string): Promise<Us
         .select(['inviteCode', 'profiles.createdAt'])
         .where('userId', '=', userId)
         .executeTakeFirst();
-    if (!row) throw new HttpError('profile_missing', 'Set up your profile first.');
-    return { ...row, createdAt: row.createdAt.toISOString() };
+    return row ? { ...row, createdAt: row.createdAt.toISOString() } : null;
+}
+
+export async function readProfile(db: Context['db'], userId: string): Promise<UserProfile> {
+    const profile = await findProfile(db, userId);
+    if (!profile) throw new HttpError('profile_missing', 'Set up your profile first.');
+    return profile;
 }
 
 export function saveProfile({ db, now }: Context, userId: string, { role, ...details }: ProfileInput): Promise<UserProfile> {
@@ -39,6 +44,20 @@ export function saveProfile({ db, now }: Context, userId: string, { role, ...det
         } else if (role !== user.role) {
             throw fieldError('role_fixed', 'role', 'Your role cannot be changed once the profile is saved');
         }
+        return readProfile(trx, userId);
+    });
+}
+
+/** Changes only the fields that the edit names, and only the first time that its id is seen. */
+export function editProfile({ db }: Context, userId: string, editId: string, edit: ProfileEdit): Promise<UserProfile> {
+    return db.transaction().execute(async (trx) => {
+        const isFirstUse = await trx
+            .insertInto('appliedProfileEdits')
+            .values({ userId, editId })
+            .onConflict((conflict) => conflict.doNothing())
+            .returning('editId')
+            .executeTakeFirst();
+        if (isFirstUse && Object.keys(edit).length > 0) await trx.updateTable('profiles').set(edit).where('userId', '=', userId).execute();
         return readProfile(trx, userId);
     });
 }

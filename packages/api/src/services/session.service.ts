@@ -5,6 +5,7 @@ import {
     type Session,
     type SessionEdit,
     type SessionTotals,
+    withStatuses,
 } from '@cricket/shared/contract';
 import { sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
@@ -40,18 +41,13 @@ async function correctEvents(
     session: SessionRow,
     statusById: Record<string, EventStatus>
 ): Promise<SessionTotals> {
-    const events: MotionEvent[] = JSON.parse(await readEventsJson(trx, session.id));
-    const eventById = new Map(events.map((event) => [event.id, event]));
-    let changed = false;
-    for (const [eventId, status] of Object.entries(statusById)) {
-        const event = eventById.get(eventId);
-        if (!event) throw new HttpError('invalid', 'eventStatus names an event that is not in this session');
-        if (event.status === status) continue;
-        event.detectedStatus ??= event.status;
-        event.status = status;
-        changed = true;
+    const stored: MotionEvent[] = JSON.parse(await readEventsJson(trx, session.id));
+    const known = new Set(stored.map((event) => event.id));
+    if (Object.keys(statusById).some((eventId) => !known.has(eventId))) {
+        throw new HttpError('invalid', 'eventStatus names an event that is not in this session');
     }
-    if (changed) {
+    const events = withStatuses(stored, statusById);
+    if (events !== stored) {
         await trx
             .updateTable('sessionEvents')
             .set({ events: jsonb(events) })
@@ -62,10 +58,12 @@ async function correctEvents(
     return sessionTotals(events);
 }
 
-/** Never moves back, and never past now, where it would hide notes that are yet to be written. */
-function readMark({ notesReadAt }: SessionRow, edit: SessionEdit, now: Date): Date | null {
+/** Never moves back, and never past the latest note or now, where it would hide notes that are yet to arrive. */
+async function readMark(trx: Kysely<Tables>, { id, notesReadAt }: SessionRow, edit: SessionEdit, now: Date): Promise<Date | null> {
     if (!edit.notesReadAt) return notesReadAt;
-    return new Date(Math.max(notesReadAt?.getTime() ?? 0, Math.min(Date.parse(edit.notesReadAt), now.getTime())));
+    const { lastNoteAt } = await readSummary(trx, id);
+    const latest = Math.max(now.getTime(), lastNoteAt ? Date.parse(lastNoteAt) : 0);
+    return new Date(Math.max(notesReadAt?.getTime() ?? 0, Math.min(Date.parse(edit.notesReadAt), latest)));
 }
 
 export function editSession({ db, now }: Context, callerId: string, id: string, edit: SessionEdit): Promise<Session> {
@@ -80,7 +78,7 @@ export function editSession({ db, now }: Context, callerId: string, id: string, 
                     ...totals,
                     ...fields,
                     corrections: jsonb(corrections),
-                    notesReadAt: readMark(session, edit, now()),
+                    notesReadAt: await readMark(trx, session, edit, now()),
                     revision,
                 })
                 .where('id', '=', id)

@@ -1,4 +1,4 @@
-import type { SessionPage } from '@cricket/shared/contract';
+import type { Listing, ListingsRequest, SessionPage } from '@cricket/shared/contract';
 import type { Kysely } from 'kysely';
 import type { Tables } from '../db/schema';
 import { HttpError } from '../errors';
@@ -65,7 +65,7 @@ export async function listSessions(
     callerId: string,
     { playerId = callerId, cursor: cursorText, limit }: { playerId?: string; cursor?: string; limit: number }
 ): Promise<SessionPage> {
-    await requirePlayerAccess(db, callerId, playerId);
+    await requirePlayerAccess(db, callerId, playerId, 'read');
     const { epoch, revision } = await readCounter(db, playerId);
     if (!cursorText) return historyPage(db, { epoch, playerId, revision, before: null }, revision, limit);
 
@@ -75,4 +75,22 @@ export async function listSessions(
         throw new HttpError('cursor_expired', 'The server was restored from a backup. List again from the start');
     }
     return (cursor.before ? historyPage : changePage)(db, cursor, revision, limit);
+}
+
+/** A page for each player in turn, until `limit` sessions are in. A refusal is that player's alone. */
+export async function listSessionsOfMany(context: Context, callerId: string, { players, limit }: ListingsRequest): Promise<Listing[]> {
+    const listings: Listing[] = [];
+    let room = limit;
+    for (const { playerId, cursor } of players) {
+        if (room === 0) break;
+        try {
+            const page = await listSessions(context, callerId, { playerId, cursor, limit: room });
+            room -= page.items.length;
+            listings.push({ playerId, page });
+        } catch (error) {
+            if (!(error instanceof HttpError)) throw error;
+            listings.push({ playerId, error: error.refusal });
+        }
+    }
+    return listings;
 }

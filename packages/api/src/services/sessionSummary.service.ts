@@ -10,7 +10,7 @@ export const selectSummaries = (db: Kysely<Tables>) =>
         .select((eb) => {
             const newestNote = eb
                 .selectFrom('notes')
-                .select((note) => note.fn.max('notes.createdAt').as('at'))
+                .select((note) => note.fn.max('notes.receivedAt').as('at'))
                 .whereRef('notes.sessionId', '=', 'sessions.id');
             return [
                 newestNote.as('lastNoteAt'),
@@ -29,6 +29,7 @@ export const toSession = (row: InferResult<ReturnType<typeof selectSummaries>>[n
     status: 'completed',
     startedAt: row.startedAt.toISOString(),
     endedAt: row.endedAt.toISOString(),
+    movedFrom: row.movedFrom?.toISOString() ?? null,
     notesReadAt: row.notesReadAt?.toISOString() ?? null,
     lastNoteAt: row.lastNoteAt?.toISOString() ?? null,
     lastCoachNoteAt: row.lastCoachNoteAt?.toISOString() ?? null,

@@ -1,9 +1,9 @@
-import type { Session, SessionUpload } from '@cricket/shared/contract';
+import { can, type Session, type SessionUpload } from '@cricket/shared/contract';
 import { DAY_MS, sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
 import { fieldError, HttpError } from '../errors';
-import { findSession, isDeletedFor, maySeePlayer, requirePlayerAccess, sessionDeleted } from './access.service';
+import { findSession, isDeletedFor, requirePlayerAccess, sessionDeleted, standingOf } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { readSummary } from './sessionSummary.service';
@@ -16,21 +16,20 @@ export interface UploadResult {
 
 const idTaken = () => new HttpError('id_taken', 'That id cannot be used');
 
-/** A start in the future comes from a wrong clock, so the session is moved back to end now. */
-function believableTimes(upload: SessionUpload, now: Date): { startedAt: Date; endedAt: Date } {
-    const start = Date.parse(upload.startedAt);
-    const length = Date.parse(upload.endedAt) - start;
-    if (length > DAY_MS) throw fieldError('invalid', 'endedAt', 'endedAt must be within a day of startedAt');
-    const believed = start > now.getTime() ? now.getTime() - length : start;
-    return { startedAt: new Date(believed), endedAt: new Date(believed + length) };
+async function trueTimes(clocks: Context['clocks'], upload: SessionUpload): Promise<Pick<SessionRow, 'startedAt' | 'endedAt' | 'movedFrom'>> {
+    const [start, end] = [Date.parse(upload.startedAt), Date.parse(upload.endedAt)];
+    if (end - start > DAY_MS) throw fieldError('invalid', 'endedAt', 'endedAt must be within a day of startedAt');
+    const shift = await clocks.shiftFor(start, end, upload.sentAt);
+    const movedFrom = upload.movedFrom ?? (shift === 0 ? null : upload.startedAt);
+    return { startedAt: new Date(start + shift), endedAt: new Date(end + shift), movedFrom: movedFrom ? new Date(movedFrom) : null };
 }
 
 async function answerRepeat(trx: Kysely<Tables>, callerId: string, playerId: string, stored: SessionRow): Promise<UploadResult> {
     const samePlayer = stored.playerId === playerId;
-    if (samePlayer && stored.recordedBy === callerId && !(await maySeePlayer(trx, callerId, playerId))) {
+    if (samePlayer && stored.recordedBy === callerId && !can('read', await standingOf(trx, callerId, playerId))) {
         return { created: false, session: null };
     }
-    await requirePlayerAccess(trx, callerId, playerId);
+    await requirePlayerAccess(trx, callerId, playerId, 'read');
     if (!samePlayer) throw idTaken();
     return { created: false, session: await readSummary(trx, stored.id) };
 }
@@ -47,21 +46,20 @@ async function recorderOf(trx: Kysely<Tables>, callerId: string, { recordedBy }:
     return link?.coachId ?? callerId;
 }
 
-export async function uploadSession({ db, now }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
+export async function uploadSession({ db, clocks }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
     const { id, events, playerId = callerId } = upload;
-    const times = believableTimes(upload, now());
+    const times = await trueTimes(clocks, upload);
     if (new Set(events.map((event) => event.id)).size < events.length)
         throw fieldError('invalid', 'events', 'Each event needs its own id');
 
     return db.transaction().execute(async (trx) => {
         // A stranger takes no lock, and the player they name may not exist.
-        const linked = await maySeePlayer(trx, callerId, playerId);
-        if (linked) await lockPlayer(trx, playerId);
+        if (can('record', await standingOf(trx, callerId, playerId))) await lockPlayer(trx, playerId);
 
         const stored = await findSession(trx, id);
         if (stored?.playerId !== playerId && (await isDeletedFor(trx, callerId, id))) throw sessionDeleted();
         if (stored) return answerRepeat(trx, callerId, playerId, stored);
-        await requirePlayerAccess(trx, callerId, playerId);
+        await requirePlayerAccess(trx, callerId, playerId, 'record');
 
         const inserted = await trx
             .insertInto('sessions')

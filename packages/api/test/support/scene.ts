@@ -105,6 +105,17 @@ const REQUESTS: Record<string, (scene: Scene, caller: Person) => Request> = {
     'POST /sessions/{id}/notes': (scene) => ({ ...session(scene), body: { id: randomUUID(), text: 'Head still' } }),
     'POST /sessions/{id}/insights': session,
     'GET /insights': ofPlayer,
+    'POST /sync/pull': ({ player }) => ({ body: { playerIds: [player.userId] } }),
+    'POST /sync/sessions': ({ player }) => ({ body: { players: [{ playerId: player.userId }] } }),
+    'POST /sync/push': ({ upload }) => ({
+        body: {
+            changes: [
+                { kind: 'edit', edit: { label: 'Edited' } },
+                { kind: 'note', note: { text: 'Head still' } },
+                { kind: 'delete' },
+            ].map((change) => ({ id: randomUUID(), sessionId: upload.id, ...change })),
+        },
+    }),
 };
 
 export const requestFor = (route: string, scene: Scene, caller: Person): Request => REQUESTS[route]?.(scene, caller) ?? {};

@@ -65,6 +65,8 @@ export const CHANGE_SCHEMAS = {
 
 export type ChangeKind = keyof typeof CHANGE_SCHEMAS;
 
+export const changeKindSchema = object({ kind: choice(Object.keys(CHANGE_SCHEMAS) as ChangeKind[]) });
+
 /** The rest of each change is checked by its kind's schema, so that a bad one fails alone. */
 export const pushSchema = object({
     changes: listUpTo(

@@ -1,0 +1,69 @@
+import { type Kysely, sql } from 'kysely';
+import type { Tables } from '../db/schema';
+
+/** Clocks this close agree. It also covers a slow request. */
+const TOLERANCE_MS = 5 * 60_000;
+/** A clock that reads earlier than this has been reset. */
+const EARLIEST_MS = Date.UTC(2025, 0);
+
+const agree = (a: number, b: number) => Math.abs(a - b) <= TOLERANCE_MS;
+
+/** When a phone's clock and the server's disagree, decides which of them is wrong. */
+export class ClockJudge {
+    /** When a phone last agreed, by the wall clock and by one that cannot be set. */
+    private confirmed?: { wall: number; steady: number };
+
+    constructor(
+        private readonly db: Kysely<Tables>,
+        private readonly now: () => Date
+    ) {}
+
+    /** How far ahead the clock that read `sentAt` is. 0 if it agrees with the server's, or the server doubts its own. */
+    async errorOf(sentAt: string | undefined): Promise<number> {
+        const now = this.now().getTime();
+        const theirs = sentAt ? Date.parse(sentAt) : now;
+        return sentAt && (await this.isServerRight(now, theirs)) && !agree(theirs, now) ? theirs - now : 0;
+    }
+
+    /** What to add to the times of something that a caller's clock dated from `start` to `end`. */
+    async shiftFor(start: number, end: number, sentAt: string | undefined): Promise<number> {
+        const now = this.now().getTime();
+        const theirs = sentAt ? Date.parse(sentAt) : undefined;
+        // With no `sentAt`, an old date may be meant.
+        const isPossible = (shift: number) => start + shift <= now + TOLERANCE_MS && (!sentAt || start + shift >= EARLIEST_MS);
+        if (theirs === undefined && isPossible(0)) return 0;
+        if (!(await this.isServerRight(now, theirs))) return 0;
+        // The phone's clock may have been set since. If neither reading is possible, the best guess is that it has just ended.
+        const shifts = theirs === undefined || agree(theirs, now) ? [0] : [now - theirs, 0];
+        return shifts.find(isPossible) ?? now - end;
+    }
+
+    private async isServerRight(now: number, theirs: number | undefined): Promise<boolean> {
+        if (now < EARLIEST_MS) return false;
+        if (theirs !== undefined && agree(theirs, now)) {
+            await this.confirm(now);
+            return true;
+        }
+        if (this.confirmed && agree(now - this.confirmed.wall, performance.now() - this.confirmed.steady)) return true;
+
+        const { confirmedAt, newestRecord } = await this.readRecords();
+        if (newestRecord && now < newestRecord.getTime() - TOLERANCE_MS) return false;
+        // The server's clock may have jumped ahead, if the phone's lies between it and the last time that was confirmed.
+        return !(confirmedAt && theirs !== undefined && theirs >= confirmedAt.getTime() - TOLERANCE_MS && theirs < now);
+    }
+
+    private async confirm(now: number): Promise<void> {
+        if (this.confirmed && agree(now, this.confirmed.wall)) return;
+        this.confirmed = { wall: now, steady: performance.now() };
+        await this.db
+            .updateTable('serverClock')
+            .set({ confirmedAt: new Date(now) })
+            .execute();
+    }
+
+    private readRecords() {
+        const newest = sql<Date | null>`greatest(
+            confirmed_at, (SELECT max(created_at) FROM sign_ins), (SELECT max(started_at) FROM sessions))`;
+        return this.db.selectFrom('serverClock').select(['confirmedAt', newest.as('newestRecord')]).executeTakeFirstOrThrow();
+    }
+}

@@ -1,0 +1,103 @@
+import type { AccountSnapshot, PullReply, PullRequest } from '@cricket/shared/contract';
+import { CompiledQuery, type Kysely } from 'kysely';
+import { batched } from '../db/batched';
+import type { Tables } from '../db/schema';
+import { notSignedIn } from '../errors';
+import type { Context } from './context';
+import { listLinks } from './link.service';
+import { findProfile } from './profile.service';
+import { listPlayers } from './roster.service';
+import type { Caller } from './signIn.service';
+
+interface Version extends Pick<AccountSnapshot, 'epoch' | 'revision'> {
+    signInId: string;
+    digest: string;
+}
+
+/**
+ * A digest of all that an account can see: its counter and profile, its links, and the profiles and counters at their other
+ * ends. A row's `xmin` changes whenever the row does, so a column that is added later is covered too.
+ */
+const VERSIONS = `
+    SELECT sign_ins.id AS sign_in_id, epoch, coalesce(own.revision, 0) AS revision,
+        md5(concat_ws(' ', epoch, coalesce(own.revision, 0), profiles.xmin, (
+            SELECT string_agg(concat_ws(' ', link.id, link.xmin, other.xmin, coalesce(theirs.revision, 0)), ',' ORDER BY link.id)
+            FROM coach_links link
+            LEFT JOIN profiles other ON link.status = 'active'
+                AND other.user_id = CASE sign_ins.user_id WHEN link.coach_id THEN link.player_id ELSE link.coach_id END
+            LEFT JOIN change_counters theirs ON link.status = 'active' AND theirs.player_id = link.player_id
+            WHERE sign_ins.user_id IN (link.coach_id, link.player_id)
+        ))) AS digest
+    FROM sign_ins
+    CROSS JOIN (SELECT epoch FROM database_epoch LIMIT 1) database_epoch
+    LEFT JOIN change_counters own ON own.player_id = sign_ins.user_id
+    LEFT JOIN profiles ON profiles.user_id = sign_ins.user_id
+    WHERE sign_ins.id = any($1::uuid[])`;
+
+/** A roster's loads change at each player's midnight, and every time zone has that on a quarter of an hour. */
+const ROSTER_LIFE_MS = 15 * 60_000;
+
+async function deletedAmong(db: Kysely<Tables>, playerIds: string[] = []): Promise<string[]> {
+    if (playerIds.length === 0) return [];
+    const rows = await db.selectFrom('deletionRequests').select('userId').where('userId', 'in', playerIds).execute();
+    return rows.map(({ userId }) => userId);
+}
+
+async function readSnapshot(context: Context, { userId, role }: Caller, { epoch, revision }: Version): Promise<AccountSnapshot> {
+    const [profile, links, roster] = await Promise.all([
+        findProfile(context.db, userId),
+        listLinks(context, userId),
+        role === 'coach' ? listPlayers(context, userId) : [],
+    ]);
+    return { epoch, revision, profile, links, roster };
+}
+
+/** `onGone` takes the function to call if the caller hangs up. */
+type Pull = (caller: Caller, request: PullRequest, onGone: (end: () => void) => void) => Promise<PullReply>;
+
+/** The function that it gives answers once the account differs from the caller's version, the wait is over, or the server stops. */
+export function puller(context: Context, stopping: AbortSignal): Pull {
+    const { db, changes, clocks, now } = context;
+    stopping.addEventListener('abort', () => changes.wakeAll());
+    const readVersion = batched(async (signInIds: readonly string[]) => {
+        const { rows } = await db.executeQuery<Version>(CompiledQuery.raw(VERSIONS, [signInIds]));
+        return signInIds.map((id) => rows.find(({ signInId }) => signInId === id));
+    });
+
+    /** The version is read first, so a change that lands meanwhile makes the next pull answer too. */
+    async function look(caller: Caller, request: PullRequest): Promise<Omit<PullReply, 'clockErrorMs'>> {
+        const current = await readVersion(caller.signInId);
+        if (!current) throw notSignedIn();
+        const version = current.digest + (caller.role === 'coach' ? Math.floor(now().getTime() / ROSTER_LIFE_MS) : '');
+        const account = version === request.version ? null : await readSnapshot(context, caller, current);
+        return { version, account, deletedPlayerIds: await deletedAmong(db, request.playerIds) };
+    }
+
+    return async (caller, request, onGone) => {
+        const clockErrorMs = await clocks.errorOf(request.sentAt);
+        if (!request.waitSec) return { ...(await look(caller, request)), clockErrorMs };
+
+        let isOver = false;
+        let wake = () => {};
+        const end = () => {
+            isOver = true;
+            wake();
+        };
+        onGone(end);
+        const deadline = setTimeout(end, request.waitSec * 1000);
+        const unwatch = changes.watch(caller.userId, () => wake());
+        try {
+            for (;;) {
+                // Made before the look, so that a change during it is not missed.
+                const woken = new Promise<void>((resolve) => (wake = resolve));
+                const reply = { ...(await look(caller, request)), clockErrorMs };
+                if (reply.account || reply.deletedPlayerIds.length > 0 || isOver || stopping.aborted) return reply;
+                await woken;
+                if (isOver) return reply;
+            }
+        } finally {
+            clearTimeout(deadline);
+            unwatch();
+        }
+    };
+}

@@ -1,0 +1,52 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { Change, ChangeResult } from '@cricket/shared/contract';
+import { HttpError, serverFault } from '../errors';
+import type { Context } from './context';
+import { addNote } from './note.service';
+import { editProfile } from './profile.service';
+import { deleteSession, editSession } from './session.service';
+
+/** A change whose fields are checked when its turn comes, so that a bad one fails alone. */
+export interface SentChange {
+    id: string;
+    read(): Change;
+}
+
+async function apply(context: Context, callerId: string, change: Change): Promise<Omit<ChangeResult, 'id'>> {
+    switch (change.kind) {
+        case 'edit':
+            return { session: await editSession(context, callerId, change.sessionId, { ...change.edit, editId: change.id }) };
+        case 'note': {
+            const { note, session } = await addNote(context, callerId, change.sessionId, { ...change.note, id: change.id });
+            return { note, session };
+        }
+        case 'delete':
+            await deleteSession(context, callerId, change.sessionId);
+            return {};
+        case 'profile':
+            return { profile: await editProfile(context, callerId, change.id, change.edit) };
+    }
+}
+
+/** Each change commits by itself, in order. After a fault, later changes to the same thing wait, so that a retry keeps the order. */
+export async function pushChanges(context: Context, callerId: string, changes: SentChange[]): Promise<ChangeResult[]> {
+    const results: ChangeResult[] = [];
+    const stuck = new Set<string>();
+    for (const { id, read } of changes) {
+        let subject = '';
+        try {
+            const change = read();
+            subject = change.kind === 'profile' ? callerId : change.sessionId;
+            if (stuck.has(subject)) throw serverFault();
+            results.push({ id, ...(await apply(context, callerId, change)) });
+        } catch (error) {
+            if (!(error instanceof HttpError)) {
+                context.log.error({ error }, 'a pushed change failed');
+                stuck.add(subject);
+            }
+            results.push({ id, error: (error instanceof HttpError ? error : serverFault()).refusal });
+        }
+        await letOthersRun();
+    }
+    return results;
+}
