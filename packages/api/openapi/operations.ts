@@ -224,7 +224,9 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             id: 'listSessionsOfMany',
             summary: "List several players' sessions, as GET /sessions does one's",
             body: contract.listingsSchema,
-            replies: { 200: ['A page or an error for each player, in order, until the limit is reached', contract.listingsReplySchema] },
+            replies: {
+                200: ['A page or an error for each player, in order, until the limit is reached', contract.listingsReplySchema],
+            },
         },
         'POST /sync/push': {
             id: 'push',

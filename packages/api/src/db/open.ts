@@ -17,5 +17,9 @@ export async function openDatabase(location: DatabaseLocation, log: Logger): Pro
         location.kind === 'postgres'
             ? await (await import('./postgres')).openPostgres(location.url, log)
             : await (await import('./embedded')).openEmbedded(location.kind === 'folder' ? location.dir : null);
-    return { db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] }), listen, close };
+    return {
+        db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] }),
+        listen,
+        close,
+    };
 }

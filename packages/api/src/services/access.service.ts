@@ -25,7 +25,8 @@ export async function standingOf(db: Db, userId: string, playerId: string): Prom
 }
 
 export async function requirePlayerAccess(db: Db, callerId: string, playerId: string, action: Action): Promise<void> {
-    if (!can(action, await standingOf(db, callerId, playerId))) throw new HttpError('link_inactive', 'You are not linked to that player');
+    if (!can(action, await standingOf(db, callerId, playerId)))
+        throw new HttpError('link_inactive', 'You are not linked to that player');
 }
 
 export const findSession = (db: Db, id: string): Promise<SessionRow | undefined> =>

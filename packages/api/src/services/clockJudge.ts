@@ -64,6 +64,9 @@ export class ClockJudge {
     private readRecords() {
         const newest = sql<Date | null>`greatest(
             confirmed_at, (SELECT max(created_at) FROM sign_ins), (SELECT max(started_at) FROM sessions))`;
-        return this.db.selectFrom('serverClock').select(['confirmedAt', newest.as('newestRecord')]).executeTakeFirstOrThrow();
+        return this.db
+            .selectFrom('serverClock')
+            .select(['confirmedAt', newest.as('newestRecord')])
+            .executeTakeFirstOrThrow();
     }
 }

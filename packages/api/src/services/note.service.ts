@@ -54,7 +54,15 @@ export async function addNote(
         const revision = await raiseCounter(trx, session.playerId);
         await trx
             .insertInto('notes')
-            .values({ id, sessionId, authorId: callerId, revision, text, createdAt, receivedAt: arrivalTime(session, context.now()) })
+            .values({
+                id,
+                sessionId,
+                authorId: callerId,
+                revision,
+                text,
+                createdAt,
+                receivedAt: arrivalTime(session, context.now()),
+            })
             .onConflict((conflict) => conflict.column('id').doNothing())
             .returning('id')
             .executeTakeFirstOrThrow(() => new HttpError('id_taken', 'That id cannot be used'));

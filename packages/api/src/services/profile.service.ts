@@ -57,7 +57,8 @@ export function editProfile({ db }: Context, userId: string, editId: string, edi
             .onConflict((conflict) => conflict.doNothing())
             .returning('editId')
             .executeTakeFirst();
-        if (isFirstUse && Object.keys(edit).length > 0) await trx.updateTable('profiles').set(edit).where('userId', '=', userId).execute();
+        if (isFirstUse && Object.keys(edit).length > 0)
+            await trx.updateTable('profiles').set(edit).where('userId', '=', userId).execute();
         return readProfile(trx, userId);
     });
 }

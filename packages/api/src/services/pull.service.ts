@@ -57,7 +57,7 @@ type Pull = (caller: Caller, request: PullRequest, onGone: (end: () => void) => 
 
 /** The function that it gives answers once the account differs from the caller's version, the wait is over, or the server stops. */
 export function puller(context: Context, stopping: AbortSignal): Pull {
-    const { db, changes, clocks, now } = context;
+    const { db, changes, now } = context;
     stopping.addEventListener('abort', () => changes.wakeAll());
     const readVersion = batched(async (signInIds: readonly string[]) => {
         const { rows } = await db.executeQuery<Version>(CompiledQuery.raw(VERSIONS, [signInIds]));
@@ -74,7 +74,7 @@ export function puller(context: Context, stopping: AbortSignal): Pull {
     }
 
     return async (caller, request, onGone) => {
-        const clockErrorMs = await clocks.errorOf(request.sentAt);
+        const clockErrorMs = await context.clocks.errorOf(request.sentAt);
         if (!request.waitSec) return { ...(await look(caller, request)), clockErrorMs };
 
         let isOver = false;

@@ -78,7 +78,11 @@ export async function listSessions(
 }
 
 /** A page for each player in turn, until `limit` sessions are in. A refusal is that player's alone. */
-export async function listSessionsOfMany(context: Context, callerId: string, { players, limit }: ListingsRequest): Promise<Listing[]> {
+export async function listSessionsOfMany(
+    context: Context,
+    callerId: string,
+    { players, limit }: ListingsRequest
+): Promise<Listing[]> {
     const listings: Listing[] = [];
     let room = limit;
     for (const { playerId, cursor } of players) {

@@ -16,12 +16,19 @@ export interface UploadResult {
 
 const idTaken = () => new HttpError('id_taken', 'That id cannot be used');
 
-async function trueTimes(clocks: Context['clocks'], upload: SessionUpload): Promise<Pick<SessionRow, 'startedAt' | 'endedAt' | 'movedFrom'>> {
+async function trueTimes(
+    clocks: Context['clocks'],
+    upload: SessionUpload
+): Promise<Pick<SessionRow, 'startedAt' | 'endedAt' | 'movedFrom'>> {
     const [start, end] = [Date.parse(upload.startedAt), Date.parse(upload.endedAt)];
     if (end - start > DAY_MS) throw fieldError('invalid', 'endedAt', 'endedAt must be within a day of startedAt');
     const shift = await clocks.shiftFor(start, end, upload.sentAt);
     const movedFrom = upload.movedFrom ?? (shift === 0 ? null : upload.startedAt);
-    return { startedAt: new Date(start + shift), endedAt: new Date(end + shift), movedFrom: movedFrom ? new Date(movedFrom) : null };
+    return {
+        startedAt: new Date(start + shift),
+        endedAt: new Date(end + shift),
+        movedFrom: movedFrom ? new Date(movedFrom) : null,
+    };
 }
 
 async function answerRepeat(trx: Kysely<Tables>, callerId: string, playerId: string, stored: SessionRow): Promise<UploadResult> {

@@ -1,5 +1,5 @@
 import { boolean, type InferType, mixed, number, object, string } from 'yup';
-import { about, choice, id, listUpTo, textUpTo, timestamp, UUID, wholeNumber } from './fields';
+import { about, choice, id, listUpTo, text, textUpTo, timestamp, UUID, wholeNumber } from './fields';
 import { EVENT_STATUSES, type EventStatus, LIMITS, MOUNTS, SESSION_TYPES } from './values';
 
 const sessionTime = () => wholeNumber(0, LIMITS.sessionMs);
@@ -83,7 +83,7 @@ export const sessionEditSchema = object({
 
 export const sessionListSchema = object({
     playerId,
-    cursor: string().max(512).optional(),
+    cursor: text().max(512).optional(),
     limit: wholeNumber(1, LIMITS.maxPageSize).default(LIMITS.defaultPageSize),
 });
 

@@ -1,7 +1,7 @@
 import { array, type InferType, number, object, string } from 'yup';
 import { profileSchema, userProfileSchema } from './account';
 import { refusalSchema } from './errors';
-import { about, choice, count, id, listUpTo, wholeNumber } from './fields';
+import { about, choice, count, id, listUpTo, text, wholeNumber } from './fields';
 import { namedLinkSchema, rosterPlayerSchema } from './links';
 import { coachNoteSchema, sessionPageSchema, sessionSchema } from './sessionReplies';
 import { noteSchema, sentAt, sessionEditSchema, sessionListSchema } from './sessions';
@@ -11,7 +11,7 @@ import { LIMITS } from './values';
 export const HOLD_SEC = 45;
 
 export const pullSchema = object({
-    version: string().max(64).optional().meta(about("The last reply's. While it is current, the request is held")),
+    version: text().max(64).optional().meta(about("The last reply's. While it is current, the request is held")),
     waitSec: wholeNumber(0, LIMITS.heldSec).optional().meta(about('The longest hold. None by default')),
     playerIds: listUpTo(LIMITS.listedPlayers, id()).optional().meta(about('Players who may have deleted their accounts')),
     sentAt,
