@@ -10,7 +10,7 @@ import type { Clock } from '../../src/services/clock';
 import { ObservableValue } from '../../src/services/observable';
 import { Recorder } from '../../src/services/recorder/recorder';
 import type { Cue, LiveSession } from '../../src/services/recorder/types';
-import type { PacketListener, Sensor } from '../../src/services/sensors/sensorFeed';
+import type { SampleListener, Sensor } from '../../src/services/sensors/sensorFeed';
 import { asSql } from '../sync/sqlite';
 
 export const OWNER = '7b0c1f0e-5d55-4a52-9d0c-0d6f5b1c2a01';
@@ -52,7 +52,7 @@ export class Rig {
 
     private nowMs = 0;
     private timers = new Set<{ dueMs: number; task: () => void }>();
-    private listeners = new Set<PacketListener>();
+    private listeners = new Set<SampleListener>();
     private sensors = new ObservableValue<readonly Sensor[]>([]);
 
     constructor(mounts: Mount[] = ['bat'], seed = 1) {
@@ -100,7 +100,7 @@ export class Rig {
                 return () => void this.timers.delete(timer);
             },
         };
-        const onPacket = (listener: PacketListener) => {
+        const onSample = (listener: SampleListener) => {
             this.listeners.add(listener);
             return () => void this.listeners.delete(listener);
         };
@@ -110,7 +110,7 @@ export class Rig {
         };
         const store = new SqliteRecordingStore(this.database);
         this.recorder = new Recorder({
-            feed: { sensors: this.sensors, onPacket, expect },
+            feed: { sensors: this.sensors, onSample, expect },
             store,
             clock,
             newId: randomUUID,
@@ -175,7 +175,7 @@ export class Rig {
     deliver(wearable: Wearable, packet: Uint8Array): void {
         wearable.heardAt = this.nowMs;
         this.change(wearable, { status: 'connected' });
-        for (const listener of this.listeners) listener(wearable.id, packet, this.nowMs);
+        for (const listener of this.listeners) listener(wearable.id, readFields(packet, 0), this.nowMs);
     }
 
     change({ id }: Wearable, change: Partial<Pick<Sensor, 'status' | 'mount'>>): void {

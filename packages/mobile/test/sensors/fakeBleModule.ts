@@ -1,5 +1,6 @@
-import { encodePacket, MOTION_CHARACTERISTIC_UUID, SENSOR_SERVICE_UUID } from '@cricket/shared/sensor';
-import { fromByteArray } from 'base64-js';
+import type { SensorKind } from '@cricket/shared/sensor';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { Peripheral, wait } from './peripheral';
 
 export type Os = 'android' | 'ios';
 type Listener = (payload: unknown) => void;
@@ -13,6 +14,7 @@ const CODES = {
     notConnected: 205,
     noService: 302,
     undiscovered: 303,
+    refused: 401,
 };
 const SCAN_CODES = { unauthorized: 101, throttled: 600, locationOff: 601 };
 const LATE_MS = 15;
@@ -20,30 +22,16 @@ const LATE_MS = 15;
 const errorText = (errorCode: number, androidErrorCode: number | null = null) =>
     JSON.stringify({ errorCode, androidErrorCode, attErrorCode: null, iosErrorCode: null, reason: null });
 const failure = (code: number, androidCode?: number) => new Error(errorText(code, androidCode));
-const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
-export class Peripheral {
-    silentUntil = 0;
+class BlePeripheral extends Peripheral {
     /** How many attempts to connect will fail with GATT error 133. */
     gattFailures = 0;
-    hasOptionalServices = true;
-    connected = false;
     discovered = false;
-    attempts = 0;
     abortAttempt: ((error: Error) => void) | null = null;
-    readonly monitors = new Map<string, (error: Error) => void>();
-
-    constructor(
-        readonly id: string,
-        readonly localName: string | null
-    ) {}
-
-    get audible(): boolean {
-        return Date.now() >= this.silentUntil;
-    }
+    readonly monitors = new Map<string, { characteristic: string; reject(error: Error): void }>();
 
     get native() {
-        return { id: this.id, name: null, localName: this.localName, rssi: -58, mtu: 23 };
+        return { id: this.id, name: null, localName: this.name, serviceUUIDs: this.twin.advertisedServices, rssi: -58 };
     }
 }
 
@@ -55,7 +43,7 @@ export class FakeBleModule {
     readonly RestoreStateEvent = 'RestoreStateEvent';
     readonly DisconnectionEvent = 'DisconnectionEvent';
 
-    readonly peripherals = ['A', 'B', 'C'].map((letter) => new Peripheral(`device-${letter}`, `Sensor ${letter}`));
+    readonly peripherals = ['A', 'B', 'C'].map((letter) => new BlePeripheral(`device-${letter}`, 'reference'));
     readonly listeners = new Map<string, Set<Listener>>();
     /** Calls that a real phone would punish. */
     readonly misuses: string[] = [];
@@ -67,12 +55,18 @@ export class FakeBleModule {
     private powered = true;
     private scanStarts: number[] = [];
     /** Android tries one device at a time, while the timeouts of those that wait are already running. */
-    private readonly attempting = new Set<Peripheral>();
+    private readonly attempting = new Set<BlePeripheral>();
 
     constructor(private readonly os: Os) {
         setInterval(() => this.advertise(), 100);
         // Packets come three at a time, as they do at a 30 ms connection interval.
-        setInterval(() => [20, 10, 0].forEach((age) => this.stream(Date.now() - age)), 30);
+        setInterval(() => this.stream(), 30);
+    }
+
+    add(kind: SensorKind): BlePeripheral {
+        const peripheral = new BlePeripheral(`device-${this.peripherals.length}`, kind);
+        this.peripherals.push(peripheral);
+        return peripheral;
     }
 
     addListener(event: string, listener: Listener) {
@@ -93,10 +87,11 @@ export class FakeBleModule {
         if (this.os === 'ios') this.emit(this.StateChangeEvent, this.adapterState());
     }
 
-    dropLink(peripheral: Peripheral): void {
+    dropLink(peripheral: BlePeripheral): void {
         if (!peripheral.connected) return;
         peripheral.connected = peripheral.discovered = false;
-        for (const [transactionId, reject] of peripheral.monitors) {
+        peripheral.twin.disconnect();
+        for (const [transactionId, { reject }] of peripheral.monitors) {
             if (this.os === 'ios') this.emit(this.ReadEvent, [errorText(CODES.cancelled), null, transactionId]);
             reject(failure(CODES.dropped));
         }
@@ -104,8 +99,10 @@ export class FakeBleModule {
         this.announceDisconnection(peripheral);
     }
 
-    notify(peripheral: Peripheral, value: string | null): void {
-        for (const transactionId of peripheral.monitors.keys()) this.emit(this.ReadEvent, [null, { value }, transactionId]);
+    notify(peripheral: BlePeripheral, from: string, value: string | null): void {
+        for (const [transactionId, { characteristic }] of peripheral.monitors) {
+            if (characteristic === from) this.emit(this.ReadEvent, [null, { value }, transactionId]);
+        }
     }
 
     createClient(restoreIdentifier: string | null): void {
@@ -121,7 +118,7 @@ export class FakeBleModule {
 
     async startDeviceScan(uuids: string[] | null, options: object | null) {
         this.refuseNull('startDeviceScan', uuids, options);
-        if (!uuids?.includes(SENSOR_SERVICE_UUID)) this.misuses.push('scanned without the service filter');
+        if (uuids?.length) this.misuses.push('filtered the scan, which hides sensors that advertise no service');
         this.scanStarts = [...this.scanStarts.filter((at) => Date.now() - at < 30_000), Date.now()];
         const refusal = this.scanRefusal();
         if (refusal === SCAN_CODES.throttled) this.misuses.push('started too many scans');
@@ -169,6 +166,7 @@ export class FakeBleModule {
             peripheral.abortAttempt = null;
         }
         peripheral.connected = true;
+        peripheral.twin.connect(Date.now(), this.os === 'ios' ? 185 : 23);
         return peripheral.native;
     }
 
@@ -189,8 +187,14 @@ export class FakeBleModule {
         return peripheral.native;
     }
 
-    async servicesForDevice() {
-        return [{ uuid: SENSOR_SERVICE_UUID }];
+    async servicesForDevice(id: string) {
+        return this.linked(id).services;
+    }
+
+    async requestMTUForDevice(id: string, mtu: number) {
+        await this.linked(id).roundTrip(this.misuses);
+        if (this.os === 'android') this.linked(id).twin.setMtu(Math.min(mtu, 247));
+        return this.linked(id).native;
     }
 
     async requestConnectionPriorityForDevice(id: string) {
@@ -201,24 +205,34 @@ export class FakeBleModule {
         return this.linked(id).native;
     }
 
-    async readCharacteristicForDevice(id: string, _service: string, characteristic: string) {
-        if (characteristic === MOTION_CHARACTERISTIC_UUID) this.misuses.push('read the motion characteristic');
-        if (!this.linked(id).hasOptionalServices) throw failure(CODES.noService);
-        return { value: characteristic.startsWith('00002a19') ? fromByteArray(Uint8Array.of(84)) : btoa('2.1.0\0') };
+    async readCharacteristicForDevice(id: string, service: string, characteristic: string) {
+        await this.linked(id).roundTrip(this.misuses);
+        const bytes = this.holding(id, service, characteristic).twin.read(characteristic);
+        if (!bytes) throw failure(CODES.refused);
+        // Firmware often ends its text with a zero.
+        return { value: fromByteArray(Uint8Array.of(...bytes, 0)) };
     }
 
-    async monitorCharacteristicForDevice(id: string, _service: string, characteristic: string, transactionId: string) {
-        const peripheral = this.linked(id);
-        if (!peripheral.discovered) throw failure(CODES.undiscovered);
-        if (characteristic !== MOTION_CHARACTERISTIC_UUID) throw failure(CODES.noService);
-        await new Promise((_resolve, reject) => peripheral.monitors.set(transactionId, reject));
+    async writeCharacteristicForDevice(id: string, service: string, characteristic: string, value: string) {
+        await this.linked(id).roundTrip(this.misuses);
+        if (!this.holding(id, service, characteristic).twin.write(characteristic, toByteArray(value))) throw failure(CODES.refused);
+        // The reply can overtake the write's own response.
+        this.stream();
+        return {};
+    }
+
+    /** Takes effect late, and says nothing when it has. */
+    async monitorCharacteristicForDevice(id: string, service: string, characteristic: string, transactionId: string) {
+        const peripheral = this.holding(id, service, characteristic);
+        setTimeout(() => peripheral.twin.subscribe(characteristic), 2 * LATE_MS);
+        await new Promise((_resolve, reject) => peripheral.monitors.set(transactionId, { characteristic, reject }));
     }
 
     /** Takes effect late, so packets can still follow. */
     async cancelTransaction(transactionId: string) {
         await wait(3 * LATE_MS);
         for (const { monitors } of this.peripherals) {
-            monitors.get(transactionId)?.(failure(CODES.cancelled));
+            monitors.get(transactionId)?.reject(failure(CODES.cancelled));
             monitors.delete(transactionId);
         }
     }
@@ -242,12 +256,15 @@ export class FakeBleModule {
         }
     }
 
-    private stream(now: number): void {
-        const packet = encodePacket({ t: now % 2 ** 32, ax: 0, ay: 0, az: 2048, gx: 0, gy: 0, gz: 0 });
-        for (const peripheral of this.peripherals) if (peripheral.audible) this.notify(peripheral, fromByteArray(packet));
+    private stream(): void {
+        for (const peripheral of this.peripherals) {
+            for (const { characteristic, bytes } of peripheral.twin.advance(Date.now())) {
+                if (peripheral.audible) this.notify(peripheral, characteristic, fromByteArray(bytes));
+            }
+        }
     }
 
-    private announceDisconnection({ native }: Peripheral): void {
+    private announceDisconnection({ native }: BlePeripheral): void {
         setTimeout(() => this.emit(this.DisconnectionEvent, [null, native]), LATE_MS);
     }
 
@@ -260,13 +277,20 @@ export class FakeBleModule {
             this.misuses.push(`null passed to ${method}`);
     }
 
-    private find(id: string): Peripheral {
+    private find(id: string): BlePeripheral {
         const peripheral = this.peripherals.find((candidate) => candidate.id === id);
         if (!peripheral) throw failure(204);
         return peripheral;
     }
 
-    private linked(id: string): Peripheral {
+    private holding(id: string, service: string, characteristic: string): BlePeripheral {
+        const peripheral = this.linked(id);
+        if (!peripheral.discovered) throw failure(CODES.undiscovered);
+        if (!peripheral.has(service, characteristic)) throw failure(CODES.noService);
+        return peripheral;
+    }
+
+    private linked(id: string): BlePeripheral {
         const peripheral = this.find(id);
         if (!peripheral.connected) throw failure(CODES.notConnected);
         return peripheral;

@@ -1,5 +1,5 @@
 import { MotionPipeline } from '@cricket/shared/motion';
-import { decodePacket, type Sample } from '@cricket/shared/sensor';
+import type { Sample } from '@cricket/shared/sensor';
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
 import { MockTransport } from '../../src/services/sensors/mock/mockTransport';
 import { clock, openHub, pass } from './rigs';
@@ -9,10 +9,10 @@ afterEach(() => void jest.clearAllTimers());
 
 async function connected() {
     const mock = new MockTransport(clock);
-    const app = await openHub(mock);
+    const app = await openHub({ transport: mock });
     await app.connectFirst();
-    app.packets.length = 0;
-    return { mock, ...app, samples: () => app.packets.flatMap(({ packet }) => decodePacket(packet) ?? []) };
+    app.samples.length = 0;
+    return { mock, ...app, samples: () => app.samples.map(({ status: _status, ...sample }) => sample) };
 }
 
 it('gives one event at 56.5 km/h for a swing that three sensors see, and none for a short burst', async () => {
@@ -28,7 +28,7 @@ it('gives one event at 56.5 km/h for a swing that three sensors see, and none fo
         pipeline.addSensor(id, mount);
     }
     const startedAt = clock.monotonic();
-    hub.onPacket((id, packet, arrivedAt) => pipeline.push(id, packet, arrivedAt - startedAt));
+    hub.onSample((id, sample, arrivedAt) => pipeline.push(id, sample, arrivedAt - startedAt));
     await pass(2000);
     mock.swing();
     await pass(3000);
@@ -68,7 +68,21 @@ it('replays a recording with its own values and spacing, then goes back to rest'
     expect(mock.activity.get().replaying).toBe(false);
 });
 
+it('reconnects a sensor that version 1.0.0 remembered', async () => {
+    const stored =
+        '[{"id":"mock-91c0","name":"Mock sensor 91C0","mount":"forearm","firmware":"1.0.0-sim","lastBattery":51,"lastSeenAt":5,"autoConnect":true}]';
+    const { first } = await openHub({ transport: new MockTransport(clock) }, new Map([['sensors.batter', stored]]));
+    await pass(1000);
+    expect(first()).toMatchObject({
+        kind: 'reference',
+        name: 'Mock sensor 91C0',
+        mount: 'forearm',
+        check: null,
+        status: 'connected',
+    });
+});
+
 it.each(['not json', '{}', '[{"id":"a","mount":"knee"}]'])('starts with no sensors when storage holds %s', async (text) => {
-    const { hub } = await openHub(new MockTransport(clock), new Map([['sensors.batter', text]]));
+    const { hub } = await openHub({ transport: new MockTransport(clock) }, new Map([['sensors.batter', text]]));
     expect(hub.sensors.get()).toEqual([]);
 });

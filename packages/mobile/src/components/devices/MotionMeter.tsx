@@ -1,4 +1,4 @@
-import { angularSpeedDps, decodePacket } from '@cricket/shared/sensor';
+import { angularSpeedDps } from '@cricket/shared/sensor';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -18,9 +18,8 @@ export function MotionMeter({ sensorId, active }: { sensorId: string; active: bo
     useEffect(() => {
         if (!active) return;
         let peakDps = 0;
-        const unsubscribe = sensors.onPacket((id, packet) => {
-            const sample = id === sensorId ? decodePacket(packet) : null;
-            if (sample) peakDps = Math.max(peakDps, angularSpeedDps(sample));
+        const unsubscribe = sensors.onSample((id, sample) => {
+            if (id === sensorId) peakDps = Math.max(peakDps, angularSpeedDps(sample));
         });
         const timer = setInterval(() => {
             setPercent(Math.min(100, Math.floor((100 * peakDps) / FULL_DPS)));

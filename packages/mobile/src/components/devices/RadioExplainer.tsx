@@ -25,11 +25,16 @@ const EXPLAINERS: Record<RadioProblem, { icon: string; title: string; message: s
         title: 'Location is off',
         message: 'This version of Android only finds Bluetooth sensors while Location is on. The app never reads where you are.',
     },
+    insecure: {
+        icon: 'lock-open-outline',
+        title: 'This address is not secure',
+        message: 'Browsers allow Bluetooth only at an address that begins with https. Ask whoever runs your club’s server.',
+    },
     unsupported: {
         icon: 'bluetooth-off',
         title: 'No Bluetooth here',
         message: Platform.select({
-            web: 'Sessions are recorded in the phone app. Here you can read your history and insights.',
+            web: 'To record, use Chrome or Edge on Android, Windows, a Mac or a Chromebook. Here you can read your history and insights.',
             default: 'This device has no Bluetooth Low Energy, so it cannot record. You can still read your history and insights.',
         }),
     },
@@ -42,7 +47,7 @@ export function RadioExplainer({ problem }: { problem: RadioProblem }) {
     return (
         <EmptyState
             {...EXPLAINERS[problem]}
-            action={problem === 'unsupported' ? undefined : { label: 'Settings', onPress: openSettings }}
+            action={problem === 'unsupported' || problem === 'insecure' ? undefined : { label: 'Settings', onPress: openSettings }}
         />
     );
 }

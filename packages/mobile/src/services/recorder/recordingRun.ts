@@ -1,5 +1,5 @@
 import { LIMITS } from '@cricket/shared/contract';
-import { decodePacket } from '@cricket/shared/sensor';
+import type { Sample } from '@cricket/shared/sensor';
 import type { InterruptedRecording, RecordingStore } from '../../db/recordingTypes';
 import { type Clock, repeat } from '../clock';
 import type { Unsubscribe } from '../observable';
@@ -11,14 +11,14 @@ import type { Traces } from './traces';
 import type { Cue, LiveSession } from './types';
 
 const TICK_MS = 100;
-/** A tick this late was held up, with packets perhaps queued behind it. */
+/** A tick this late was held up, with samples perhaps queued behind it. */
 const HELD_UP_MS = 500;
 const SAVE_EVERY_MS = 1000;
 
 export interface RecorderOptions {
     feed: SensorFeed;
     store: RecordingStore;
-    /** Its monotonic time must be the one that stamps the packets' arrival. */
+    /** Its monotonic time must be the one that stamps the samples' arrival. */
     clock: Clock;
     newId(): string;
     /** Hears of the first in each run of failed writes. */
@@ -32,7 +32,7 @@ interface RunHost {
     onTimeLimit(): void;
 }
 
-/** Drives one recording: feeds it the sensors' packets, keeps its time and saves it as it goes. */
+/** Drives one recording: feeds it the sensors' samples, keeps its time and saves it as it goes. */
 export class RecordingRun {
     readonly recording: Recording;
 
@@ -66,7 +66,7 @@ export class RecordingRun {
         for (const { deviceId, away } of stored.progress.sensors) if (!away) feed.expect(deviceId);
         this.recording.setSensors(feed.sensors.get());
         this.subscriptions = [
-            feed.onPacket((deviceId, packet, arrivedAtMs) => this.receive(deviceId, packet, arrivedAtMs)),
+            feed.onSample((deviceId, sample, arrivedAtMs) => this.receive(deviceId, sample, arrivedAtMs)),
             feed.sensors.subscribe((sensors) => this.recording.setSensors(sensors) && this.changed()),
             repeat(clock, TICK_MS, () => this.tick()),
         ];
@@ -112,11 +112,10 @@ export class RecordingRun {
         await this.options.store.discard(this.recording.details.id);
     }
 
-    private receive(deviceId: string, packet: Uint8Array, arrivedAtMs: number): void {
+    private receive(deviceId: string, sample: Sample, arrivedAtMs: number): void {
         const atMs = this.time.arrival(arrivedAtMs);
-        const sample = decodePacket(packet);
-        if (sample) this.recording.push(deviceId, sample, atMs);
-        // Android stops timers in the background, but not packets.
+        this.recording.push(deviceId, sample, atMs);
+        // Android stops timers in the background, but not samples.
         if (atMs - this.tickedAtMs > 2 * TICK_MS) this.tick();
     }
 

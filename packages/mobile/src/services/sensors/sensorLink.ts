@@ -1,12 +1,14 @@
-import { isPacket, LOST_AFTER_MS } from '@cricket/shared/sensor';
+import { LOST_AFTER_MS, type Sample } from '@cricket/shared/sensor';
 import type { Clock } from '../clock';
 import type { SensorStatus } from './sensorFeed';
-import type { Connection, Readings, SensorTransport } from './transport';
+import type { Readings, SensorStream, StreamListener } from './sensorStream';
 
 const RETRY_EVERY_MS = 5000;
 const RETRY_FOR_MS = 60_000;
 const FIRST_ATTEMPTS = 3;
 const FIRST_ATTEMPT_MS = 8000;
+// From an open link to its first sample. A browser's discovery and a sensor's set-up can outlast the period of retries.
+const SET_UP_MS = 8000;
 // Android's GATT error 133 usually clears after a short rest.
 const REST_AFTER_FAILURE_MS = 600;
 const BACKLOG_DRAIN_MS = 250;
@@ -15,22 +17,29 @@ const READ_EVERY_MS = 30_000;
 export interface LinkListener {
     onStatus(status: SensorStatus, retrying: boolean): void;
     onReadings(readings: Readings): void;
-    onPacket(packet: Uint8Array, arrivedAtMs: number): void;
+    onSample(sample: Sample, arrivedAtMs: number): void;
+    onProblem(problem: string): void;
     onUnreachable(): void;
 }
 
-/** Keeps one sensor streaming. Packets decide its status, since a link can stay up and say nothing. */
+export interface Route {
+    /** False while no attempt could succeed, because the sensor has to be chosen again. */
+    usable(): boolean;
+    open(listener: StreamListener): SensorStream;
+}
+
+/** Keeps one sensor streaming. Samples decide its status, since a link can stay up and say nothing. */
 export class SensorLink {
     private status: SensorStatus = 'available';
-    private connection: Connection | null = null;
+    private stream: SensorStream | null = null;
     private cancelTimer = () => {};
     private attemptsLeft = 0;
-    private lastPacketAt = 0;
+    private lastSampleAt = 0;
+    private settingUpUntil = 0;
     private lastReadAt = 0;
 
     constructor(
-        private readonly id: string,
-        private readonly transport: SensorTransport,
+        private readonly route: Route,
         private readonly clock: Clock,
         private readonly listener: LinkListener
     ) {}
@@ -43,7 +52,7 @@ export class SensorLink {
         } else if (this.status === 'lost') {
             this.open();
             this.retryForAMinute();
-        } else if (this.status === 'connected' && !this.connection) {
+        } else if (this.status === 'connected' && !this.stream) {
             this.open();
         }
     }
@@ -51,7 +60,7 @@ export class SensorLink {
     /** Treats a sensor that is not streaming as lost. An attempt that is under way is left to finish. */
     expect(): void {
         if (this.status === 'connected') return;
-        if (!this.connection) this.open();
+        if (!this.stream && this.route.usable()) this.open();
         this.retryForAMinute();
     }
 
@@ -61,16 +70,13 @@ export class SensorLink {
         this.report('available');
     }
 
-    async refreshReadings(): Promise<void> {
-        const { connection } = this;
-        if (!connection || this.status !== 'connected') return;
+    refreshReadings(): void {
         this.lastReadAt = this.clock.monotonic();
-        const readings = await connection.read();
-        if (connection === this.connection) this.listener.onReadings(readings);
+        void this.stream?.refreshReadings();
     }
 
     private attemptFirstConnection(): void {
-        if (this.attemptsLeft-- === 0) {
+        if (this.attemptsLeft-- === 0 || !this.route.usable()) {
             this.disconnect();
             this.listener.onUnreachable();
             return;
@@ -80,59 +86,76 @@ export class SensorLink {
     }
 
     private retryForAMinute(): void {
+        if (!this.route.usable()) return this.waitForReconnect();
         const deadline = this.clock.monotonic() + RETRY_FOR_MS;
         const retry = () => {
-            this.open();
-            // The last attempt is left to finish: a packet from it still brings the sensor back.
+            if (this.clock.monotonic() >= this.settingUpUntil) this.open();
+            // The last attempt is left to finish: a sample from it still brings the sensor back.
             if (this.clock.monotonic() < deadline) this.schedule(RETRY_EVERY_MS, retry);
-            else this.report('lost', false);
+            else this.waitForReconnect();
         };
         this.schedule(RETRY_EVERY_MS, retry);
         this.report('lost', true);
     }
 
+    private waitForReconnect(): void {
+        this.cancelTimer();
+        this.report('lost', false);
+    }
+
     private open(): void {
         this.close();
         const openedAt = this.clock.monotonic();
-        this.connection = this.transport.connect(this.id, {
-            onPacket: (packet) => this.receive(packet),
+        this.stream = this.route.open({
+            onOpen: () => {
+                this.settingUpUntil = this.clock.monotonic() + SET_UP_MS;
+                if (this.status === 'connecting') this.schedule(SET_UP_MS, () => this.attemptFirstConnection());
+            },
+            onSample: (sample, arrivedAtMs) => this.receive(sample, arrivedAtMs),
+            onReadings: (readings) => this.listener.onReadings(readings),
+            onProblem: (problem) => {
+                // One that has been streaming is tried again like any lost sensor, since a recording may be waiting for it.
+                if (this.status === 'connecting') this.disconnect();
+                else this.close();
+                this.listener.onProblem(problem);
+            },
             onClosed: () => {
-                this.connection = null;
+                this.close();
                 if (this.status === 'connecting') this.schedule(REST_AFTER_FAILURE_MS, () => this.attemptFirstConnection());
                 // A link that was streaming is tried once straight away, which often beats the watchdog.
-                else if (this.status === 'connected' && this.lastPacketAt > openedAt) this.open();
+                else if (this.status === 'connected' && this.lastSampleAt > openedAt) this.open();
+                else if (this.status === 'lost' && !this.route.usable()) this.waitForReconnect();
             },
         });
     }
 
     private close(): void {
-        this.connection?.close();
-        this.connection = null;
+        this.stream?.close();
+        this.stream = null;
+        this.settingUpUntil = 0;
     }
 
-    private receive(packet: Uint8Array): void {
-        const now = this.clock.monotonic();
-        if (isPacket(packet)) {
-            this.lastPacketAt = now;
-            if (this.status !== 'connected') {
-                this.watch(LOST_AFTER_MS);
-                this.report('connected');
-                void this.refreshReadings();
-            } else if (now - this.lastReadAt >= READ_EVERY_MS) {
-                void this.refreshReadings();
-            }
+    private receive(sample: Sample, arrivedAtMs: number): void {
+        this.lastSampleAt = arrivedAtMs;
+        this.settingUpUntil = 0;
+        if (this.status !== 'connected') {
+            this.watch(LOST_AFTER_MS);
+            this.report('connected');
+            this.refreshReadings();
+        } else if (arrivedAtMs - this.lastReadAt >= READ_EVERY_MS) {
+            this.refreshReadings();
         }
-        this.listener.onPacket(packet, now);
+        this.listener.onSample(sample, arrivedAtMs);
     }
 
-    /** One timer every few seconds, rather than one reset by each packet. */
+    /** One timer every few seconds, rather than one reset by each sample. */
     private watch(ms: number, drained = false): void {
         const dueAt = this.clock.monotonic() + ms;
         this.schedule(ms, () => {
             const now = this.clock.monotonic();
-            const silentFor = now - this.lastPacketAt;
+            const silentFor = now - this.lastSampleAt;
             if (silentFor < LOST_AFTER_MS) return this.watch(LOST_AFTER_MS - silentFor);
-            // A late timer means that the app was held up, and packets may be queued behind it.
+            // A late timer means that the app was held up, and samples may be queued behind it.
             if (!drained && now - dueAt > BACKLOG_DRAIN_MS) return this.watch(BACKLOG_DRAIN_MS, true);
             this.retryForAMinute();
         });

@@ -1,10 +1,17 @@
 import { MOUNTS } from '@cricket/shared/contract';
+import { SENSOR_KINDS } from '@cricket/shared/sensor';
 import { array, boolean, number, object, string, type InferType } from 'yup';
 import type { KeyValueStore } from '../account/accountStorage';
 
 const rememberedSchema = object({
     id: string().required(),
+    /** Set once the transport knows it by something other than `id`: browsers make up new addresses when they restart. */
+    address: string().nullable().default(null),
+    kind: string().oneOf(SENSOR_KINDS).default('reference'),
+    /** The name that it advertises. */
     name: string().required(),
+    nickname: string().nullable().default(null),
+    check: object({ at: number().required(), passed: boolean().required(), message: string().defined() }).nullable().default(null),
     mount: string().oneOf(MOUNTS).required(),
     firmware: string().nullable().defined(),
     lastBattery: number().min(0).max(100).nullable().defined(),

@@ -1,7 +1,7 @@
 import { simulator } from './platformTransport';
 import type { RadioProblem } from './transport';
 
-/** A browser's only radio is the simulated one, so a visit to Settings is simulated too: it puts the radio right. */
+/** A page cannot open Settings. For the simulator the visit is simulated too: it puts the radio right. */
 export async function openSettingsFor(_problem: RadioProblem): Promise<void> {
     simulator?.setRadio('ready');
 }

@@ -1,13 +1,13 @@
-import { MOTION_CHARACTERISTIC_UUID, SENSOR_SERVICE_UUID } from '@cricket/shared/sensor';
-import { toByteArray } from 'base64-js';
-import { ConnectionPriority, fullUUID, type BleManager, type Subscription } from 'react-native-ble-plx';
-import { NO_READINGS, type Connection, type ConnectionListener, type Readings } from '../transport';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { ConnectionPriority, type BleManager, type Subscription } from 'react-native-ble-plx';
+import type { Clock } from '../../clock';
+import type { Characteristic, Connection, ConnectionListener, Gatt } from '../transport';
 import type { AttemptQueue } from './attemptQueue';
 
 // Left alone, iOS waits for ever and Android for 30 s. This is under the period of retries.
 const CONNECT_TIMEOUT_MS = 4500;
-const BATTERY = { service: fullUUID('180f'), characteristic: fullUUID('2a19') };
-const FIRMWARE = { service: fullUUID('180a'), characteristic: fullUUID('2a26') };
+// The library does not say when notifications are on, and the reply to a command written before then would be lost.
+const SUBSCRIBE_MS = 100;
 
 const orNull = () => null;
 
@@ -20,21 +20,20 @@ function bytesOf(base64: string | null): Uint8Array {
 }
 
 /** One attempt to connect, and the link that comes of it. Never reused, so late callbacks cannot reach a newer link. */
-export class BleConnection implements Connection {
+export class BleConnection implements Connection, Gatt {
     /** Settles once the native side has let go of the device, and another attempt may begin. */
     released: Promise<unknown>;
 
     private readonly subscriptions: Subscription[] = [];
     private connecting: Promise<unknown> | null = null;
-    private streaming = false;
+    private opened = false;
     private closed = false;
-    private firmware: string | null = null;
-    private reading: Promise<Readings> | null = null;
 
     constructor(
         private readonly manager: BleManager,
         private readonly id: string,
         private readonly listener: ConnectionListener,
+        private readonly clock: Clock,
         private readonly attempts: AttemptQueue | null,
         previousReleased: Promise<unknown>
     ) {
@@ -42,10 +41,34 @@ export class BleConnection implements Connection {
         previousReleased.then(() => this.open()).catch(() => this.fail());
     }
 
-    read(): Promise<Readings> {
-        if (!this.streaming || this.closed) return Promise.resolve(NO_READINGS);
-        this.reading ??= this.readInTurn().finally(() => (this.reading = null));
-        return this.reading;
+    async services(): Promise<string[]> {
+        return (await this.link.servicesForDevice(this.id)).map(({ uuid }) => uuid);
+    }
+
+    async requestMtu(bytes: number): Promise<void> {
+        await this.link.requestMTUForDevice(this.id, bytes);
+    }
+
+    async subscribe({ service, uuid }: Characteristic, onValue: (bytes: Uint8Array) => void): Promise<void> {
+        this.subscriptions.push(
+            this.link.monitorCharacteristicForDevice(this.id, service, uuid, (error, characteristic) => {
+                if (error) this.fail();
+                else if (!this.closed) onValue(bytesOf(characteristic?.value ?? null));
+            })
+        );
+        await new Promise<void>((resolve) => this.clock.after(SUBSCRIBE_MS, resolve));
+    }
+
+    async write({ service, uuid }: Characteristic, bytes: Uint8Array): Promise<void> {
+        await this.link.writeCharacteristicWithResponseForDevice(this.id, service, uuid, fromByteArray(bytes));
+    }
+
+    async read({ service, uuid }: Characteristic): Promise<Uint8Array> {
+        return bytesOf((await this.link.readCharacteristicForDevice(this.id, service, uuid)).value);
+    }
+
+    async rssi(): Promise<number | null> {
+        return (await this.link.readRSSIForDevice(this.id)).rssi;
     }
 
     close(): void {
@@ -55,33 +78,31 @@ export class BleConnection implements Connection {
         if (this.connecting) this.released = this.cancel();
     }
 
+    /** The library goes by the device's id, so an operation left over from this link would land on the next. */
+    private get link(): BleManager {
+        if (this.closed) throw new Error('The link has closed');
+        return this.manager;
+    }
+
     private async open(): Promise<void> {
-        const { manager, id } = this;
-        if (this.closed) return;
-        this.connecting = manager.connectToDevice(id, { timeout: CONNECT_TIMEOUT_MS });
+        const { id } = this;
+        this.connecting = this.link.connectToDevice(id, { timeout: CONNECT_TIMEOUT_MS });
         await this.connecting.finally(this.attempts?.join(() => this.fail()));
-        if (this.closed) return;
 
         // Only now, since failed attempts and the previous link's cancel raise the same event.
-        this.subscriptions.push(manager.onDeviceDisconnected(id, () => this.fail()));
-        await manager.discoverAllServicesAndCharacteristicsForDevice(id);
-        if (this.closed) return;
-        await manager.requestConnectionPriorityForDevice(id, ConnectionPriority.High).catch(orNull);
+        this.subscriptions.push(this.link.onDeviceDisconnected(id, () => this.fail()));
+        await this.link.discoverAllServicesAndCharacteristicsForDevice(id);
+        await this.link.requestConnectionPriorityForDevice(id, ConnectionPriority.High).catch(orNull);
         if (this.closed) return;
 
-        this.streaming = true;
-        this.subscriptions.push(
-            manager.monitorCharacteristicForDevice(id, SENSOR_SERVICE_UUID, MOTION_CHARACTERISTIC_UUID, (error, characteristic) => {
-                if (error) this.fail();
-                else if (!this.closed) this.listener.onPacket(bytesOf(characteristic?.value ?? null));
-            })
-        );
+        this.opened = true;
+        this.listener.onOpen(this);
     }
 
     /** Cancelling rejects when there is no link, and on iOS even when it does stop an attempt. */
     private async cancel(): Promise<void> {
         await this.manager.cancelDeviceConnection(this.id).catch(orNull);
-        if (this.streaming) return;
+        if (this.opened) return;
         // On Android the library checks the device before it connects, so the attempt can begin after the cancel.
         if (await this.connecting?.catch(orNull)) await this.manager.cancelDeviceConnection(this.id).catch(orNull);
     }
@@ -90,25 +111,5 @@ export class BleConnection implements Connection {
         if (this.closed) return;
         this.close();
         this.listener.onClosed();
-    }
-
-    private async readInTurn(): Promise<Readings> {
-        const level = (await this.readBytes(BATTERY))?.[0];
-        if (this.firmware === null) {
-            const text = String.fromCharCode(...((await this.readBytes(FIRMWARE)) ?? []));
-            this.firmware = text.replaceAll('\0', '').trim();
-        }
-        const device = await this.manager.readRSSIForDevice(this.id).catch(orNull);
-        return {
-            battery: level !== undefined && level <= 100 ? level : null,
-            firmware: this.firmware || null,
-            rssi: device?.rssi ?? null,
-        };
-    }
-
-    private readBytes({ service, characteristic }: typeof BATTERY): Promise<Uint8Array | null> {
-        return this.manager
-            .readCharacteristicForDevice(this.id, service, characteristic)
-            .then(({ value }) => bytesOf(value), orNull);
     }
 }

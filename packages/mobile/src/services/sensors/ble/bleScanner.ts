@@ -1,5 +1,4 @@
-import { SENSOR_SERVICE_UUID } from '@cricket/shared/sensor';
-import { BleErrorCode, ScanMode, type BleError, type BleManager } from 'react-native-ble-plx';
+import { BleErrorCode, ScanMode, type BleError, type BleManager, type Device } from 'react-native-ble-plx';
 import type { Clock } from '../../clock';
 import type { Advertisement } from '../transport';
 
@@ -8,6 +7,10 @@ const MAX_STARTS = 5;
 const START_WINDOW_MS = 31_000;
 const RETRY_MS = 7000;
 const REFUSED_WITHIN_MS = 1000;
+
+function advertisementOf({ id, localName, name, serviceUUIDs, rssi }: Device): Advertisement {
+    return { address: id, name: localName || name || null, services: serviceUUIDs ?? [], rssi };
+}
 
 /** One scan, restarted after errors and paced to stay within Android's limit. */
 export class BleScanner {
@@ -42,10 +45,11 @@ export class BleScanner {
         };
         // Nothing announces that location is back on, except a scan that is not refused.
         this.cancelTimer = this.clock.after(REFUSED_WITHIN_MS, () => this.onLocationOff(false));
+        // No filter, since most sensors do not advertise their service. An empty list, since iOS has crashed on null.
         this.manager
-            .startDeviceScan([SENSOR_SERVICE_UUID], { allowDuplicates: true, scanMode: ScanMode.LowLatency }, (error, device) => {
+            .startDeviceScan([], { allowDuplicates: true, scanMode: ScanMode.LowLatency }, (error, device) => {
                 if (error) fail(error);
-                else if (device) onFound({ id: device.id, name: device.localName || device.name || null, rssi: device.rssi });
+                else if (device) onFound(advertisementOf(device));
             })
             .catch(fail);
     }

@@ -17,7 +17,7 @@ const RADIO_STATES: Record<State, RadioState> = {
     [State.PoweredOn]: 'ready',
 };
 
-/** Sensors over react-native-ble-plx. */
+/** Bluetooth over react-native-ble-plx. */
 export class BleTransport implements SensorTransport {
     readonly radio = new ObservableValue<RadioState>('unknown');
 
@@ -60,7 +60,7 @@ export class BleTransport implements SensorTransport {
         const previous = this.connections.get(id);
         previous?.close();
         const released = previous?.released ?? Promise.resolve();
-        const connection = new BleConnection(this.start().manager, id, listener, this.attempts, released);
+        const connection = new BleConnection(this.start().manager, id, listener, this.clock, this.attempts, released);
         this.connections.set(id, connection);
         return connection;
     }

@@ -1,22 +1,20 @@
-import { type Sample, SAMPLE_INTERVAL_MS } from '@cricket/shared/sensor';
+import { type Sample, SAMPLE_INTERVAL_MS, SENSOR_KINDS, type SensorKind } from '@cricket/shared/sensor';
 import type { Clock } from '../../clock';
 import { ObservableValue, type Unsubscribe } from '../../observable';
-import {
-    NO_READINGS,
-    type Advertisement,
-    type Connection,
-    type ConnectionListener,
-    type RadioState,
-    type SensorTransport,
-} from '../transport';
+import { type Advertisement, type Connection, type ConnectionListener, type RadioState, type SensorTransport } from '../transport';
 import { MockSensor, type MockDevice } from './mockSensor';
 
 const DEVICES: MockDevice[] = [
-    { id: 'mock-4f2a', name: 'Mock sensor 4F2A', mount: 'bat', battery: 84, rssi: -52 },
-    { id: 'mock-91c0', name: 'Mock sensor 91C0', mount: 'wrist', battery: 51, rssi: -67 },
-    { id: 'mock-07be', name: 'Mock sensor 07BE', mount: 'forearm', battery: 14, rssi: -81 },
+    { kind: 'reference', address: 'mock-4f2a', name: 'Mock sensor 4F2A', mount: 'bat', battery: 84, rssi: -52 },
+    { kind: 'reference', address: 'mock-91c0', name: 'Mock sensor 91C0', mount: 'wrist', battery: 51, rssi: -67 },
+    { kind: 'reference', address: 'mock-07be', name: 'Mock sensor 07BE', mount: 'forearm', battery: 14, rssi: -81 },
 ];
-const FIRMWARE = '1.0.0-sim';
+const TWINS = SENSOR_KINDS.filter((kind) => kind !== 'reference').map((kind): MockDevice => ({
+    kind,
+    address: `mock-${kind}`,
+    mount: 'bat',
+    rssi: -58,
+}));
 const FIRST_ADVERTISEMENT_MS = 100;
 const ADVERTISE_EVERY_MS = 1000;
 const CONNECT_MS = 300;
@@ -30,20 +28,24 @@ export interface SimulatorActivity {
     replaying: boolean;
 }
 
-/** Three simulated sensors, and the controls that the Simulator panel offers. */
+/** Three mock sensors, a twin of each kind on sale, and the controls that the Simulator panel offers. */
 export class MockTransport implements SensorTransport {
     readonly radio = new ObservableValue<RadioState>('ready');
     readonly activity = new ObservableValue<SimulatorActivity>({ steadyPlay: false, replaying: false });
+    /** The twins that have been switched on. */
+    readonly twins = new ObservableValue<readonly SensorKind[]>([]);
 
-    private readonly sensors = DEVICES.map((device, index) => new MockSensor(device, index + 1));
+    private readonly sensors: MockSensor[];
     private ticking = false;
     private nextStrokeAt = 0;
     private strokes = 0;
 
-    constructor(private readonly clock: Clock) {}
+    constructor(private readonly clock: Clock) {
+        this.sensors = [...DEVICES, ...TWINS].map((device, index) => new MockSensor(device, index + 1, clock));
+    }
 
-    owns(id: string): boolean {
-        return DEVICES.some((device) => device.id === id);
+    owns(address: string): boolean {
+        return this.sensors.some(({ device }) => device.address === address);
     }
 
     async checkRadio(): Promise<void> {}
@@ -52,31 +54,33 @@ export class MockTransport implements SensorTransport {
         const advertise = () => {
             cancel = this.clock.after(ADVERTISE_EVERY_MS, advertise);
             for (const sensor of this.sensors) {
-                const { id, name } = sensor.device;
-                if (!sensor.listener && this.inReach(sensor)) onFound({ id, name, rssi: this.rssiOf(sensor) });
+                if (this.isOn(sensor.device.kind) && !sensor.listener && this.inReach(sensor)) onFound(sensor.advertisement);
             }
         };
         let cancel = this.clock.after(FIRST_ADVERTISEMENT_MS, advertise);
         return () => cancel();
     }
 
-    connect(id: string, listener: ConnectionListener): Connection {
-        const sensor = this.sensors.find(({ device }) => device.id === id);
+    connect(address: string, listener: ConnectionListener): Connection {
+        const sensor = this.sensors.find(({ device }) => device.address === address);
         const cancel = this.clock.after(CONNECT_MS, () => {
             if (!sensor || !this.inReach(sensor)) return listener.onClosed();
-            sensor.attach(listener, this.clock.monotonic());
+            // A twin that was in use before a reload is on again.
+            this.addTwin(sensor.device.kind);
+            sensor.attach(listener);
             if (!this.ticking) this.tick();
         });
         return {
-            read: async () =>
-                sensor?.listener === listener
-                    ? { battery: sensor.device.battery, rssi: this.rssiOf(sensor), firmware: FIRMWARE }
-                    : NO_READINGS,
             close: () => {
                 cancel();
                 if (sensor?.listener === listener) sensor.detach();
             },
         };
+    }
+
+    /** Switches on the twin of a sensor on sale, which then advertises like any other. */
+    addTwin(kind: SensorKind): void {
+        if (!this.isOn(kind)) this.twins.set([...this.twins.get(), kind]);
     }
 
     swing(peakDps = 1200, durationMs = 150): void {
@@ -87,6 +91,11 @@ export class MockTransport implements SensorTransport {
 
     shortBurst(): void {
         this.swing(1200, 50);
+    }
+
+    /** Half a turn, slowly, as "Check sensor" asks for. */
+    turnOver(): void {
+        for (const { motion } of this.connected()) motion.swing({ peakDps: 200, durationMs: 1410, planeAngleDeg: 90 });
     }
 
     setSteadyPlay(steadyPlay: boolean): void {
@@ -100,11 +109,7 @@ export class MockTransport implements SensorTransport {
     }
 
     setRadio(state: RadioState): void {
-        for (const sensor of state === 'ready' ? [] : this.connected()) {
-            const { listener } = sensor;
-            sensor.detach();
-            listener?.onClosed();
-        }
+        if (state !== 'ready') for (const sensor of this.connected()) sensor.dropLink();
         this.radio.set(state);
     }
 
@@ -146,7 +151,7 @@ export class MockTransport implements SensorTransport {
         return this.radio.get() === 'ready' && this.clock.monotonic() >= sensor.silentUntil;
     }
 
-    private rssiOf({ device }: MockSensor): number {
-        return device.rssi + Math.round(2 * Math.sin(this.clock.monotonic() / 3000 + device.battery));
+    private isOn(kind: SensorKind): boolean {
+        return kind === 'reference' || this.twins.get().includes(kind);
     }
 }
