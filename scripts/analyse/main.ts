@@ -5,7 +5,8 @@ import { analyseFile } from './analyseFile';
 import { formatTable } from './table';
 
 const USAGE = `Usage: npm run analyse -- --type ${SESSION_TYPES.join('|')} --mount ${MOUNTS.join('|')} [--json] FILE…
-Each FILE is a CSV recording in raw counts, with the columns t_ms, ax, ay, az, gx, gy and gz.`;
+Each FILE is a CSV recording in raw counts, with the columns t_ms, ax, ay, az, gx, gy and gz,
+or a sensor's capture, as Devices saves it.`;
 
 const FILE_ERRORS: Record<string, string> = {
     ENOENT: 'there is no such file',
@@ -46,8 +47,9 @@ async function main(): Promise<number> {
     for (const file of files) {
         try {
             // npm runs scripts from the project's root, not from where the command was typed.
-            const events = await analyseFile(resolve(process.env.INIT_CWD ?? '.', file), type, mount);
+            const { events, droppedFrames } = await analyseFile(resolve(process.env.INIT_CWD ?? '.', file), type, mount);
             console.log(values.json ? JSON.stringify({ file, events }) : formatTable(file, events));
+            if (droppedFrames) console.error(`${file}: frames that made no sense and were dropped: ${droppedFrames}`);
         } catch (error) {
             console.error(`${file}: ${causeOf(error)}`);
             exitCode = 1;

@@ -4,6 +4,10 @@ import { type Sample, toCount } from './sample';
 export const FIELD_BYTES = 16;
 export const PACKET_BYTES = 20;
 
+export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+export const readInt16 = (bytes: Uint8Array, at: number): number => bytes[at] | ((bytes[at + 1] << 24) >> 16);
+
 export function readFields(bytes: Uint8Array, at: number): Sample {
     return {
         t: (bytes[at] | (bytes[at + 1] << 8) | (bytes[at + 2] << 16) | (bytes[at + 3] << 24)) >>> 0,

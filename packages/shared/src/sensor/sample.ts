@@ -15,6 +15,7 @@ export const AXES = ['ax', 'ay', 'az', 'gx', 'gy', 'gz'] as const;
 export const SAMPLE_INTERVAL_MS = 10;
 export const COUNTS_PER_G = 2048;
 export const COUNTS_PER_DPS = 16.4;
+export const STANDARD_GRAVITY = 9.80665;
 export const MIN_COUNT = -32768;
 export const MAX_COUNT = 32767;
 /** A longer silence breaks a movement in two. */
@@ -32,4 +33,5 @@ export const accelerationG = ({ ax, ay, az }: Reading): number => Math.sqrt(ax *
 export const isClipped = ({ gx, gy, gz }: Reading): boolean => Math.max(Math.abs(gx), Math.abs(gy), Math.abs(gz)) >= CLIPPED_COUNT;
 
 /** The nearest value that the sensor could report. */
-export const toCount = (value: number): number => Math.max(MIN_COUNT, Math.min(MAX_COUNT, Math.round(value))) | 0;
+export const toCount = (value: number): number =>
+    value >= MAX_COUNT ? MAX_COUNT : value <= MIN_COUNT ? MIN_COUNT : Math.round(value) | 0;

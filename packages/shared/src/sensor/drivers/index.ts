@@ -1,11 +1,14 @@
 import { BATTERY_SERVICE_UUID, DEVICE_INFORMATION_SERVICE_UUID } from '../uuids';
 import type { SensorDriver } from './driver';
+import { movesense } from './movesense';
+import { polar } from './polar';
 import { reference } from './reference';
+import { witmotion } from './witmotion';
 
 export type * from './driver';
 
 /** The keys are stored on the phone and written in captures. */
-export const DRIVERS = { reference } satisfies Record<string, SensorDriver>;
+export const DRIVERS = { reference, witmotion, polar, movesense } satisfies Record<string, SensorDriver>;
 
 export type SensorKind = keyof typeof DRIVERS;
 export const SENSOR_KINDS = Object.keys(DRIVERS) as SensorKind[];

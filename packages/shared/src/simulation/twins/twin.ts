@@ -1,5 +1,5 @@
 import type { SensorMessage } from '../../sensor/capture';
-import { type Reading, SAMPLE_INTERVAL_MS } from '../../sensor/sample';
+import { type Reading, SAMPLE_INTERVAL_MS, toCount } from '../../sensor/sample';
 import {
     BATTERY_LEVEL_UUID,
     BATTERY_SERVICE_UUID,
@@ -24,6 +24,9 @@ export const STANDARD_SERVICES: TwinService[] = [
     { uuid: BATTERY_SERVICE_UUID, characteristics: [{ uuid: BATTERY_LEVEL_UUID, properties: ['read'] }] },
     { uuid: DEVICE_INFORMATION_SERVICE_UUID, characteristics: [{ uuid: FIRMWARE_REVISION_UUID, properties: ['read'] }] },
 ];
+
+/** As a 16-bit instrument with this step would read it. */
+export const limited = (value: number, step: number): number => toCount(value / step) * step;
 
 /** Reads a source between its readings, along a Catmull-Rom curve. */
 class Curve {
@@ -58,7 +61,7 @@ export abstract class Twin {
     readonly advertisedServices: string[] = [];
 
     protected readonly firmware: string = '1.0.0';
-    protected mtu = 0;
+    private mtu = 0;
     private curve: Curve | null = null;
     private nowMs = 0;
     private nextSampleMs = 0;
@@ -113,6 +116,10 @@ export abstract class Twin {
         return this.outbox.splice(0);
     }
 
+    protected get payloadBytes(): number {
+        return this.mtu - ATT_HEADER_BYTES;
+    }
+
     /** The true rate, which is seldom the one asked for. */
     protected abstract get rateHz(): number;
     /** The reading is in the app's counts, neither rounded nor limited. */
@@ -124,7 +131,7 @@ export abstract class Twin {
     /** As over the air, what does not fit the MTU is cut off. */
     protected send(characteristic: string, bytes: ArrayLike<number>): void {
         if (!this.subscribed.has(characteristic)) return;
-        this.outbox.push({ characteristic, bytes: Uint8Array.from(bytes).slice(0, this.mtu - ATT_HEADER_BYTES), atMs: this.nowMs });
+        this.outbox.push({ characteristic, bytes: Uint8Array.from(bytes).slice(0, this.payloadBytes), atMs: this.nowMs });
     }
 
     private startSampling(nowMs: number): void {
