@@ -97,6 +97,9 @@ async function playerSettings({ page, server, audit, tap }) {
     await tap('Delete account');
     await audit('Delete account', dialog(page, 'Delete your account?'));
     await tap('Keep my account');
+    await tap('Change email');
+    await audit('Change email', field(page, 'New email'));
+    await tap('Back');
     await tap('Change password');
     await audit('Change password', field(page, 'Current password'));
     await tap('Back');
@@ -160,7 +163,11 @@ const WALKS = [
         routes: ['/welcome', '/privacy', '/sign-in', '/reset', '/sign-up', '/profile-setup', '/', '/history'],
     },
     { who: 'a player reading', walk: playerReading, routes: ['/', '/insights', '/history', '/session/[id]'] },
-    { who: 'a player in Settings', walk: playerSettings, routes: ['/settings', '/change-password', '/profile', '/edit-profile'] },
+    {
+        who: 'a player in Settings',
+        walk: playerSettings,
+        routes: ['/settings', '/change-email', '/change-password', '/profile', '/edit-profile'],
+    },
     {
         who: 'a coach reading',
         walk: coachReading,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { apiAs, bowlingSession, createAccount } from './support/api';
+import { apiAs, bowlingSession, createAccount, newCredentials } from './support/api';
 import {
     button,
     confirm,
@@ -84,6 +84,68 @@ test('a new password sends the other phone to Sign in', async ({ page, newPhone 
     await expect(button(page, 'Devices')).toBeVisible();
 });
 
+test('the email changes with the current password, and the new one signs in', async ({ page, server }) => {
+    const { credentials } = await createAccount(server.url, 'player', 'Sample Player');
+    const email = `new.${credentials.email}`;
+    await signIn(page, credentials);
+    await openTab(page, 'Settings');
+    await button(page, 'Change email').click();
+    for (const [typed, password, answer] of [
+        ['name@example', credentials.password, 'with its ending'],
+        [email, 'not the password', 'not your current password'],
+        [email, credentials.password, 'You now sign in as'],
+    ]) {
+        await field(page, 'New email').fill(typed);
+        await field(page, 'Current password').fill(password);
+        await button(page, 'Save email').click();
+        await expect(text(page, answer)).toBeVisible();
+    }
+    await expect(shown(page.getByTestId('open-profile'))).toContainText(email);
+    await apiAs(server.url, { ...credentials, email });
+});
+
+test('a deletion whose reply is lost is called uncertain, and then found out', async ({ page, server }) => {
+    const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
+    await signIn(page, credentials);
+    await openTab(page, 'Settings');
+    await button(page, 'Delete account').click();
+    await field(page, 'Type DELETE').fill('DELETE');
+    await page.context().setOffline(true);
+    await button(page, 'Delete for good').click();
+    await expect(text(page, 'may or may not have been deleted')).toBeVisible();
+    await api('/account', undefined, 'DELETE');
+    await page.context().setOffline(false);
+    await expect(text(page, 'Your account has been deleted')).toBeVisible();
+});
+
+test('Sign in offers to remove what a signed-out account left on the phone', async ({ page, server }) => {
+    const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
+    await api('/sessions', bowlingSession(1, 6));
+    await signIn(page, credentials);
+    await expect(shown(page.getByTestId('latest-session'))).toBeVisible();
+    await api('/account/password', { currentPassword: credentials.password, password: 'late cut for four' });
+    await page.reload();
+    await expect(text(page, 'This phone still holds data for')).toBeVisible();
+    await button(page, 'Remove').click();
+    await confirm(page);
+    await expect(text(page, 'Removed from this phone')).toBeVisible();
+    await expect(page.getByText(/still holds data|still on this phone/)).toHaveCount(0);
+});
+
+test('Profile setup shows the role as chosen, and it can still change', async ({ page }) => {
+    const { email, password } = newCredentials();
+    await page.goto('/sign-up');
+    await field(page, 'Email').fill(email);
+    await field(page, 'Password').fill(password);
+    await button(page, 'Create account').click();
+    await field(page, 'Display name').fill('Sample Coach');
+    await expect(shown(page.getByRole('radio', { name: 'Coach' }))).toHaveCount(0);
+    await button(page, 'Change role').click();
+    await shown(page.getByRole('radio', { name: 'Coach' })).click();
+    await button(page, 'Save profile').click();
+    await expect(page.getByRole('tab', { name: 'Players' })).toBeVisible();
+});
+
 test('a slow reply to Change password does not take the player out of a session', async ({ page, server }) => {
     const { credentials } = await createAccount(server.url, 'player', 'Sample Player');
     let held;
@@ -102,32 +164,47 @@ test('a slow reply to Change password does not take the player out of a session'
     await swing(page, 1);
 });
 
-async function resetPassword(page, email, codeFor) {
+async function askForCode(page, email) {
     await button(page, 'Sign in').click();
     await button(page, 'Forgot password?').click();
     await field(page, 'Email').fill(email);
     await button(page, 'Get a code').click();
+}
+
+async function resetPassword(page, email, code) {
     await field(page, 'Reset code').fill('ABCD-2345');
     await field(page, 'New password').fill('late cut for four');
     await button(page, 'Set password').click();
     await expect(shown(page.getByRole('alert'))).toContainText(/code/i);
 
-    await field(page, 'Reset code').fill(await codeFor());
+    await field(page, 'Reset code').fill(code);
     await button(page, 'Set password').click();
     await expect(text(page, 'Password changed')).toBeVisible();
-    await field(page, 'Email').fill(email);
+    await expect(field(page, 'Email')).toHaveValue(email);
+    await expect(field(page, 'Password')).toHaveValue('');
+    await expect(page.getByText('Wrong email or password')).toHaveCount(0);
     await field(page, 'Password').fill('late cut for four');
     await button(page, 'Sign in').click();
     await expect(button(page, 'Devices')).toBeVisible();
 }
 
+test('a code that the player already has resets the password, and Sign in is then clean', async ({ page, server }) => {
+    const { email } = (await createAccount(server.url, 'player', 'Sample Player')).credentials;
+    const code = (await server.run('reset-code', email)).stdout.trim();
+    await signIn(page, { email: 'mistyped@example.test', password: 'forgotten it' });
+    await expect(text(page, 'Wrong email or password')).toBeVisible();
+    await button(page, 'Forgot password?').click();
+    await button(page, 'I have a code').click();
+    await field(page, 'Email').fill(email);
+    await resetPassword(page, email, code);
+});
+
 test("without a mail server, the operator's code resets a password and a wrong one does not", async ({ page, server }) => {
     const { email } = (await createAccount(server.url, 'player', 'Sample Player')).credentials;
     await page.goto('/');
-    await resetPassword(page, email, async () => {
-        await expect(text(page, 'Ask whoever runs it')).toBeVisible();
-        return (await server.run('reset-code', email)).stdout.trim();
-    });
+    await askForCode(page, email);
+    await expect(text(page, 'Ask whoever runs it')).toBeVisible();
+    await resetPassword(page, email, (await server.run('reset-code', email)).stdout.trim());
 });
 
 test('a mailed code resets a password', async ({ page }) => {
@@ -143,11 +220,10 @@ test('a mailed code resets a password', async ({ page }) => {
     try {
         const { email } = (await createAccount(server.url, 'player', 'Sample Player')).credentials;
         await page.goto(server.url);
-        await resetPassword(page, email, async () => {
-            await expect(text(page, 'a code is on its way')).toBeVisible();
-            await expect.poll(() => mail).toContain(email);
-            return /code is (\w+)/.exec(mail)[1];
-        });
+        await askForCode(page, email);
+        await expect(text(page, 'a code is on its way')).toBeVisible();
+        await expect.poll(() => mail).toContain(email);
+        await resetPassword(page, email, /code is (\w+)/.exec(mail)[1]);
     } finally {
         await server.stop();
         smtp.close();

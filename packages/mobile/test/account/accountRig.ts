@@ -12,6 +12,7 @@ interface Reply {
     data?: unknown;
 }
 
+export const CLUB = 'https://club.example';
 export const CREDENTIALS = { email: 'batter@example.com', password: 'cover drive 44' };
 
 export const refusal = (code: ErrorCode): Reply => ({ status: ERROR_STATUS[code], data: { error: { code, message: code } } });
@@ -48,7 +49,11 @@ class MemoryStore implements KeyValueStore {
 export class AccountRig {
     readonly secrets = new MemoryStore();
     readonly cache = new MemoryStore();
-    readonly requests: string[] = [];
+    readonly sent: { server: string; route: string; body: Record<string, string> }[] = [];
+    /** Every address gives the same answers, unless it is in here. */
+    readonly down = new Set<string>();
+    /** The accounts with rows in the phone's database. */
+    readonly owners = new Set<string>();
     readonly closes: Keep[] = [];
     offline = false;
     api!: UserApi;
@@ -91,7 +96,13 @@ export class AccountRig {
     }
 
     count(route: string): number {
-        return this.requests.filter((request) => request === route).length;
+        return this.sent.filter((request) => request.route === route).length;
+    }
+
+    get signOuts(): string[] {
+        return this.sent
+            .filter(({ route }) => route === 'POST /auth/signout')
+            .map(({ server, body }) => `${server} ${body.refreshToken}`);
     }
 
     expireAccessToken(): void {
@@ -106,27 +117,28 @@ export class AccountRig {
         };
     }
 
-    async relaunch(): Promise<void> {
-        this.account = this.createService();
+    async relaunch(presetServer?: string | null): Promise<void> {
+        this.account = this.createService(presetServer);
         await this.account.restore();
     }
 
-    private async answer({ method, url, headers, data }: InternalAxiosRequestConfig): Promise<Reply> {
-        if (this.offline) return noReply();
+    private async answer(server: string, { method, url, headers, data }: InternalAxiosRequestConfig): Promise<Reply> {
+        if (this.offline || this.down.has(server)) return noReply();
         const route = `${method?.toUpperCase()} ${url}`;
-        this.requests.push(route);
+        const body = JSON.parse(data ?? '{}');
+        this.sent.push({ server, route, body });
         const allowed = url?.startsWith('/auth/') || headers.Authorization === `Bearer access-${this.generation}`;
-        return allowed ? this.routes[route](JSON.parse(data ?? '{}')) : refusal('unauthenticated');
+        return allowed ? this.routes[route](body) : refusal('unauthenticated');
     }
 
-    private createService(): AccountService {
+    private createService(presetServer: string | null = CLUB): AccountService {
         return new AccountService({
-            presetServer: 'https://club.example',
-            owners: async () => [],
+            presetServer,
+            owners: async () => [...this.owners],
             connect: (server) =>
                 createSend(server, {
                     adapter: async (config) => {
-                        const reply = await this.answer(config);
+                        const reply = await this.answer(server, config);
                         const receipt = { [RECEIPT_HEADER]: receiptFor(config.headers[TAG_HEADER], reply.status) };
                         return { data: '', statusText: '', config, ...reply, headers: { ...reply.headers, ...receipt } };
                     },
@@ -136,7 +148,10 @@ export class AccountRig {
             clock: NO_TIMERS,
             data: {
                 open: async (_profile, api) => void (this.api = api),
-                close: async (_userId, keep) => void this.closes.push(keep),
+                close: async (userId, keep) => {
+                    this.closes.push(keep);
+                    if (keep === 'nothing') this.owners.delete(userId);
+                },
                 countUnsynced: async () => 0,
             },
             onError: (error) => {

@@ -10,9 +10,10 @@ test.each([
     [' 12 ', 72],
     ['2.2', 14],
     ['2,5', 17],
+    ['১২.৩', 75],
     ['200', 1200],
 ])('%j overs are %j deliveries', (overs, deliveries) => {
-    expect(toProfileInput(profileFormSchema.validateSync(typed(overs))).usualWeeklyDeliveries).toBe(deliveries);
+    expect(toProfileInput(profileFormSchema.validateSync(typed(overs)), profile).usualWeeklyDeliveries).toBe(deliveries);
 });
 
 test.each(['2.6', '-1', '200.1', 'ten'])('%j overs are refused, unless the field is hidden', (overs) => {
@@ -23,10 +24,15 @@ test.each(['2.6', '-1', '200.1', 'ten'])('%j overs are refused, unless the field
 test.each([{ role: 'coach' }, { primarySkill: 'batting' }] as const)(
     'overs typed before choosing %j are not saved unseen',
     (choice) => {
-        expect(toProfileInput({ ...typed('12'), ...choice }).usualWeeklyDeliveries).toBeNull();
+        expect(toProfileInput({ ...typed('12'), ...choice }, profile).usualWeeklyDeliveries).toBeNull();
     }
 );
 
 test('an untouched form saves the same week', () => {
-    expect(toProfileInput(toFormValues({ ...profile, usualWeeklyDeliveries: 75 })).usualWeeklyDeliveries).toBe(75);
+    expect(toProfileInput(toFormValues({ ...profile, usualWeeklyDeliveries: 75 }), profile).usualWeeklyDeliveries).toBe(75);
+});
+
+test('changing the primary skill keeps the usual overs', () => {
+    const bowler = { ...profile, usualWeeklyDeliveries: 75 };
+    expect(toProfileInput({ ...toFormValues(bowler), primarySkill: 'batting' }, bowler).usualWeeklyDeliveries).toBe(75);
 });

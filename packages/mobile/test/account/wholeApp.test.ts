@@ -125,3 +125,61 @@ describe('Retry, after the server acted and its reply was lost,', () => {
         await app.account.signIn({ email, password });
     });
 });
+
+describe('when the reply to deleting the account is lost, the phone', () => {
+    const state = () => app.account.state.get();
+
+    test('finds out that it has gone', async () => {
+        network = (route, deliver) => (route === 'DELETE /account' ? deliver().then(() => Promise.reject(noReply())) : deliver());
+        await app.account.deleteAccount();
+        expect(state()).toMatchObject({ phase: 'signedOut', reason: 'deleted' });
+    });
+
+    test('finds out that it has not', async () => {
+        network = (route, deliver) => (route === 'DELETE /account' ? Promise.reject(noReply()) : deliver());
+        await expect(app.account.deleteAccount()).rejects.toThrow('still there');
+        expect(state().phase).toBe('ready');
+    });
+
+    test('says that it may have gone, and clears it once the signal is back', async () => {
+        await record(app.recordings, user.userId);
+        await synced();
+        network = (route, deliver) =>
+            (route === 'DELETE /account' ? deliver() : Promise.resolve()).then(() => Promise.reject(noReply()));
+        await expect(app.account.deleteAccount()).rejects.toThrow('may or may not have been deleted');
+        network = WORKING;
+        await app.account.catchUp();
+        await until(() => state().phase === 'signedOut');
+        expect([state(), app.account.kept.leftovers.get()]).toEqual([expect.objectContaining({ reason: 'deleted' }), []]);
+    });
+});
+
+test('an email changed on another phone arrives', async () => {
+    const email = newEmail();
+    await user.http.post('/api/account/email').send({ email, currentPassword: PASSWORD }).expect(200);
+    await app.account.catchUp();
+    expect(app.account.state.get()).toMatchObject({ phase: 'ready', email });
+});
+
+test("a sign-out with nothing waiting leaves nothing, and what one does leave can be removed without touching another's", async () => {
+    const leftovers = () => app.account.kept.leftovers.get().map(({ userId }) => userId);
+    await record(app.recordings, user.userId);
+    await synced();
+    await app.account.signOut();
+    expect(leftovers()).toEqual([]);
+
+    const other = await server.createUser();
+    for (const owner of [user, other]) {
+        await signIn(owner);
+        network = OFFLINE;
+        await app.sync.addNote((await record(app.recordings, owner.userId)).id, 'Unsent');
+        await app.account.signOut();
+        network = WORKING;
+    }
+    expect(leftovers().sort()).toEqual([user.userId, other.userId].sort());
+    await app.account.removeLeftovers(user.userId);
+    expect(leftovers()).toEqual([other.userId]);
+    await signIn(other);
+    await synced();
+    expect(await storedFor(other)).toHaveLength(1);
+});

@@ -11,6 +11,8 @@ interface Props<Values extends FieldValues, Output> {
     name: Path<Values>;
     returnKeyType: 'next' | 'go';
     onSubmitEditing: () => void;
+    label?: string;
+    hint?: string;
 }
 
 export function EmailField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
@@ -31,7 +33,7 @@ export function EmailField<Values extends FieldValues, Output>(props: Props<Valu
 }
 
 export function PasswordField<Values extends FieldValues, Output>(
-    props: Props<Values, Output> & Partial<Pick<ComponentProps<typeof Field>, 'label' | 'hint' | 'autoComplete' | 'passwordRules'>>
+    props: Props<Values, Output> & Partial<Pick<ComponentProps<typeof Field>, 'autoComplete' | 'passwordRules'>>
 ) {
     const [revealed, setRevealed] = useState(false);
     return (

@@ -10,15 +10,14 @@ import { EmailField, NewPasswordField } from './CredentialFields';
 import { SubmitButton } from './SubmitButton';
 import { useTypedEmail } from './typedEmail';
 
-interface ResetRequest extends ResetDelivery {
-    email: string;
-}
+/** `delivery` is null for a code that the user already has. */
+type Step = { name: 'request' } | { name: 'confirm'; delivery: ResetDelivery['delivery'] | null };
 
 const backToSignIn = () => router.dismissTo('/sign-in');
 
-function RequestForm({ onRequested }: { onRequested: (request: ResetRequest) => void }) {
+function RequestForm({ onRequested }: { onRequested: (reply: ResetDelivery) => void }) {
     const form = useForm({ resolver: yupResolver(resetRequestSchema), defaultValues: { email: useTypedEmail() } });
-    const submission = useSubmit(form, async ({ email }) => onRequested({ email, ...(await account.requestReset(email)) }));
+    const submission = useSubmit(form, async ({ email }) => onRequested(await account.requestReset(email)));
     return (
         <>
             <EmailField control={form.control} name="email" returnKeyType="go" onSubmitEditing={submission.submit} />
@@ -27,7 +26,8 @@ function RequestForm({ onRequested }: { onRequested: (request: ResetRequest) => 
     );
 }
 
-function ConfirmForm({ email, delivery }: ResetRequest) {
+function ConfirmForm({ delivery }: { delivery: ResetDelivery['delivery'] | null }) {
+    const email = useTypedEmail().trim();
     const toast = useToast();
     const form = useForm({ resolver: yupResolver(resetConfirmSchema), defaultValues: { email, code: '', password: '' } });
     const submission = useSubmit(
@@ -41,12 +41,21 @@ function ConfirmForm({ email, delivery }: ResetRequest) {
     );
     return (
         <>
-            <Notice tone="info">
-                {delivery === 'email'
-                    ? `If ${email} has an account, a code is on its way there.`
-                    : `This server sends no email. Ask whoever runs it for a reset code for ${email}.`}{' '}
-                A code works once, within {LIMITS.resetCodeMinutes} minutes.
-            </Notice>
+            {delivery ? (
+                <Notice tone="info">
+                    {delivery === 'email'
+                        ? `If ${email} has an account, a code is on its way there.`
+                        : `This server sends no email. Ask whoever runs it for a reset code for ${email}.`}{' '}
+                    A code works once, within {LIMITS.resetCodeMinutes} minutes.
+                </Notice>
+            ) : (
+                <EmailField
+                    control={form.control}
+                    name="email"
+                    returnKeyType="next"
+                    onSubmitEditing={() => form.setFocus('code')}
+                />
+            )}
             <Field
                 control={form.control}
                 name="code"
@@ -64,25 +73,33 @@ function ConfirmForm({ email, delivery }: ResetRequest) {
 }
 
 export function ResetScreen() {
-    const [request, setRequest] = useState<ResetRequest | null>(null);
+    const [step, setStep] = useState<Step>({ name: 'request' });
     return (
         <AuthPanel
             title="Reset password"
             subtitle="A new password signs you out on every phone."
             links={
                 <>
-                    {request ? (
-                        <ActionButton kind="text" onPress={() => setRequest(null)}>
+                    {step.name === 'confirm' ? (
+                        <ActionButton kind="text" onPress={() => setStep({ name: 'request' })}>
                             Ask for another code
                         </ActionButton>
-                    ) : null}
+                    ) : (
+                        <ActionButton kind="text" onPress={() => setStep({ name: 'confirm', delivery: null })}>
+                            I have a code
+                        </ActionButton>
+                    )}
                     <ActionButton kind="text" onPress={backToSignIn}>
                         Go back
                     </ActionButton>
                 </>
             }
         >
-            {request ? <ConfirmForm {...request} /> : <RequestForm onRequested={setRequest} />}
+            {step.name === 'confirm' ? (
+                <ConfirmForm delivery={step.delivery} />
+            ) : (
+                <RequestForm onRequested={({ delivery }) => setStep({ name: 'confirm', delivery })} />
+            )}
         </AuthPanel>
     );
 }

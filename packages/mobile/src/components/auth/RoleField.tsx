@@ -1,8 +1,10 @@
 import type { Role } from '@cricket/shared/contract';
+import { useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
+import { ChosenRow } from './ChosenRow';
 
 const ROLES: { role: Role; name: string; icon: string; purpose: string }[] = [
     { role: 'player', name: 'Player', icon: 'cricket', purpose: 'Record and track my own nets' },
@@ -15,12 +17,18 @@ interface Props<Values extends FieldValues, Output> {
     control: Control<Values, unknown, Output>;
     name: Path<Values>;
     label: string;
+    /** It was asked for earlier, so it shows as chosen until the user taps Change. */
+    answered?: boolean;
 }
 
-export function RoleField<Values extends FieldValues, Output>({ label, ...controlled }: Props<Values, Output>) {
+export function RoleField<Values extends FieldValues, Output>({ label, answered, ...controlled }: Props<Values, Output>) {
     const { field } = useController(controlled);
     const { colors } = useAppTheme();
     const flexBasis = TILE_WIDTH * useWindowDimensions().fontScale;
+    const [asking, setAsking] = useState(!answered);
+    const answer = ROLES.find(({ role }) => role === field.value);
+    if (answer && !asking)
+        return <ChosenRow icon={answer.icon} label={label} value={answer.name} onChange={() => setAsking(true)} />;
     return (
         <View style={styles.field}>
             <Text variant="labelLarge">{label}</Text>

@@ -7,6 +7,7 @@ import { ActionButton, useSubmit } from '../common';
 import { AuthPanel } from './AuthPanel';
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { RoleField } from './RoleField';
+import { ServerChoice } from './ServerChoice';
 import { SubmitButton } from './SubmitButton';
 import { useTypedEmail } from './typedEmail';
 
@@ -27,6 +28,7 @@ export function SignUpScreen() {
                 </ActionButton>
             }
         >
+            <ServerChoice />
             <RoleField control={control} name="role" label="I am a" />
             <EmailField control={control} name="email" returnKeyType="next" onSubmitEditing={() => form.setFocus('password')} />
             <NewPasswordField control={control} label="Password" submission={submission} />

@@ -2,11 +2,14 @@ import { router } from 'expo-router';
 import { Image, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import emblem from '../../../assets/emblem.png';
+import { useObserved } from '../../hooks/useObserved';
+import { account } from '../../services/account/instance';
 import { selectSignOutReason } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { brand, fonts, scoreboard } from '../../styles/theme';
 import { ActionButton, Notice } from '../common';
 import { AuthPage } from './AuthPage';
+import { ServerForm } from './ServerChoice';
 
 const PROMISES = [
     { icon: 'speedometer', text: 'Bat and arm speed, ball by ball' },
@@ -38,13 +41,20 @@ function Hero() {
 
 export function WelcomeScreen() {
     const deleted = useAppSelector(selectSignOutReason) === 'deleted';
+    const server = useObserved(account.server);
     return (
         <AuthPage top={<Hero />}>
             {deleted ? <Notice tone="info">Your account has been deleted.</Notice> : null}
-            <ActionButton onPress={() => router.navigate('/sign-up')}>Create account</ActionButton>
-            <ActionButton kind="outlined" onPress={() => router.navigate('/sign-in')}>
-                Sign in
-            </ActionButton>
+            {server ? (
+                <>
+                    <ActionButton onPress={() => router.navigate('/sign-up')}>Create account</ActionButton>
+                    <ActionButton kind="outlined" onPress={() => router.navigate('/sign-in')}>
+                        Sign in
+                    </ActionButton>
+                </>
+            ) : (
+                <ServerForm />
+            )}
             <ActionButton kind="text" style={styles.privacy} onPress={() => router.navigate('/privacy')}>
                 Privacy
             </ActionButton>

@@ -29,7 +29,7 @@ export function ProfileFields({ control, choosesRole }: { control: Control<Profi
             />
             {choosesRole ? (
                 <>
-                    <RoleField control={control} name="role" label="Role" />
+                    <RoleField control={control} name="role" label="Role" answered />
                     <Hint>
                         Your role is fixed once saved.{' '}
                         {role === 'player'

@@ -1,16 +1,8 @@
-import { LIMITS, type ProfileInput, profileSchema } from '@cricket/shared/contract';
-import { BALLS_PER_OVER, shortOvers } from '@cricket/shared/training';
+import { LIMITS, plainNumber, type ProfileInput, profileSchema } from '@cricket/shared/contract';
+import { readOvers, shortOvers } from '@cricket/shared/training';
 import { type InferType, string } from 'yup';
 
-const MAX_OVERS = LIMITS.usualWeeklyDeliveries / BALLS_PER_OVER;
-
-/** Reads overs as a scorer writes them: "2.2" is 14 deliveries. NaN for anything else. */
-function deliveriesIn(overs: string): number {
-    const [, whole, balls = 0] = /^(\d+)(?:[.,]([0-5]))?$/.exec(overs) ?? [];
-    return Number(whole) * BALLS_PER_OVER + Number(balls);
-}
-
-const isValidOvers = (overs: string) => overs === '' || deliveriesIn(overs) <= LIMITS.usualWeeklyDeliveries;
+const readUsualOvers = (overs: string) => (plainNumber(overs) ? readOvers(overs, LIMITS.usualWeeklyDeliveries) : null);
 
 export const bowls = ({ role, primarySkill }: Pick<ProfileInput, 'role' | 'primarySkill'>): boolean =>
     role === 'player' && primarySkill !== 'batting';
@@ -20,11 +12,10 @@ export const profileFormSchema = profileSchema.omit(['usualWeeklyDeliveries']).s
     usualWeeklyOvers: string()
         .trim()
         .defined()
-        .test(
-            'overs',
-            `Enter up to ${MAX_OVERS} overs, such as 12 or 12.3`,
-            (overs, { parent }) => !bowls(parent) || isValidOvers(overs)
-        ),
+        .test('overs', (overs, { parent, createError }) => {
+            const message = bowls(parent) && readUsualOvers(overs)?.problem;
+            return message ? createError({ message }) : true;
+        }),
 });
 
 export type ProfileFormValues = InferType<typeof profileFormSchema>;
@@ -35,6 +26,8 @@ export function toFormValues(profile: ProfileInput): ProfileFormValues {
     return { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyOvers };
 }
 
-export function toProfileInput({ usualWeeklyOvers: overs, ...profile }: ProfileFormValues): ProfileInput {
-    return { ...profile, usualWeeklyDeliveries: bowls(profile) && overs !== '' ? deliveriesIn(overs) : null };
+/** While the overs are hidden they stay as `saved` has them. */
+export function toProfileInput({ usualWeeklyOvers, ...profile }: ProfileFormValues, saved: ProfileInput): ProfileInput {
+    const typed = readUsualOvers(usualWeeklyOvers)?.balls ?? null;
+    return { ...profile, usualWeeklyDeliveries: bowls(profile) ? typed : saved.usualWeeklyDeliveries };
 }

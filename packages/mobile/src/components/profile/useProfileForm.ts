@@ -13,8 +13,9 @@ export function useProfileForm(profile: ProfileInput, onSaved?: () => void) {
         resetOptions: { keepDirtyValues: true },
     });
     const submission = useSubmit(form, async (values) => {
-        await account.saveProfile(toProfileInput(values));
-        form.reset(values, { keepDirtyValues: false });
+        const input = toProfileInput(values, profile);
+        await account.saveProfile(input);
+        form.reset(toFormValues(input), { keepDirtyValues: false });
         onSaved?.();
     });
     return { control: form.control, isDirty: form.formState.isDirty, submission };

@@ -1,3 +1,4 @@
+import { plainText } from '@cricket/shared/contract';
 import { useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
 import { account } from '../../services/account/instance';
@@ -24,11 +25,12 @@ export function DeleteAccountModal({ isCoach, unsynced, onDismiss }: Props) {
             </Text>
             {unsynced ? <Notice tone="warning">{unsyncedText(unsynced)} That work is deleted too.</Notice> : null}
             <Field control={form.control} name="word" label="Type DELETE" autoCapitalize="characters" autoCorrect={false} />
-            <SubmitButton kind="danger" submission={submission} disabled={form.watch('word').trim() !== 'DELETE'}>
+            <SubmitButton kind="danger" submission={submission} disabled={plainText(form.watch('word')).trim() !== 'DELETE'}>
                 Delete for good
             </SubmitButton>
             <ActionButton kind="text" disabled={submission.busy} onPress={onDismiss}>
-                Keep my account
+                {/* After a lost reply, closing may not keep it. */}
+                {submission.failure ? 'Close' : 'Keep my account'}
             </ActionButton>
         </FormModal>
     );

@@ -9,7 +9,7 @@ const TOPICS = {
     'Crash reports':
         'When the app fails, it may send a report to Firebase Crashlytics with your account id, the kind of phone and where in the app it failed. Reports hold no name, email or sensor readings.',
     'How to delete it':
-        'Delete a session from its summary, or everything with Delete account in Settings. You are signed out at once and your data is then removed from the server. Your other phones clear their copies when they next connect while signed in.',
+        'Delete a session from its summary, or everything with Delete account in Settings. You are signed out at once and your data is then removed from the server. Your other phones clear their copies when they next connect while signed in. On a phone that is signed out, Sign in offers to remove what is left.',
 };
 
 export function PrivacyScreen() {

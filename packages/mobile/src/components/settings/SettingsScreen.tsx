@@ -4,7 +4,10 @@ import Constants from 'expo-constants';
 import { router, useFocusEffect } from 'expo-router';
 import { View } from 'react-native';
 import { Divider, Icon } from 'react-native-paper';
+import { useObserved } from '../../hooks/useObserved';
 import { account } from '../../services/account/instance';
+import { serverName } from '../../services/api/serverAddress';
+import { canChooseServer } from '../../services/api/serverSettings';
 import { sync } from '../../services/sync/instance';
 import { selectEmail, selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
@@ -18,7 +21,7 @@ import { SyncRow } from './SyncRow';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_LABEL[value] }));
 
-const refresh = () => Promise.allSettled([account.syncProfile(), sync.refresh()]);
+const refresh = () => Promise.allSettled([account.checkAccount(), account.syncProfile(), sync.refresh()]);
 // A coach may have linked or unlinked since the last look, which changes the list and the code.
 const refreshOnFocus = () => void refresh();
 
@@ -26,6 +29,7 @@ export function SettingsScreen() {
     const profile = useAppSelector(selectProfile);
     const email = useAppSelector(selectEmail);
     const { attempt } = useAttempt('account');
+    const server = useObserved(account.server);
     useFocusEffect(refreshOnFocus);
     if (!profile) return null;
 
@@ -59,10 +63,18 @@ export function SettingsScreen() {
                         onPress={() => router.navigate('/edit-profile')}
                     />
                     <Divider />
+                    <SettingsRow icon="email-outline" title="Change email" onPress={() => router.navigate('/change-email')} />
+                    <Divider />
                     <SettingsRow icon="lock-outline" title="Change password" onPress={() => router.navigate('/change-password')} />
                     <Divider />
                     <SyncRow />
                     <Divider />
+                    {canChooseServer && server ? (
+                        <>
+                            <SettingsRow icon="server-outline" title="Server" detail={serverName(server)} />
+                            <Divider />
+                        </>
+                    ) : null}
                     <SettingsRow icon="shield-account-outline" title="Privacy" onPress={() => router.navigate('/privacy')} />
                     <Divider />
                     <SettingsRow icon="information-outline" title="Version" detail={Constants.expoConfig?.version} />

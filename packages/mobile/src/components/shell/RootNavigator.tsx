@@ -21,6 +21,7 @@ const SIGNED_IN_ROUTES = [
     'player/[id]',
     'profile',
     'edit-profile',
+    'change-email',
     'change-password',
 ];
 
