@@ -18,7 +18,7 @@ export function ChosenRow({ icon, label, value, onChange }: Props) {
             <Icon source={icon} size={24} color={colors.primary} />
             <View style={styles.words}>
                 <Hint>{label}</Hint>
-                <Text variant="titleMedium">{value}</Text>
+                <Text variant="labelLarge">{value}</Text>
             </View>
             <ActionButton kind="text" accessibilityLabel={`Change ${label.toLowerCase()}`} onPress={onChange}>
                 Change

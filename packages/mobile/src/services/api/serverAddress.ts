@@ -39,7 +39,7 @@ function urlOf(typed: string): URL {
     if (url?.username) throw new Refusal('That looks like an email. Enter the server’s address, such as cricket.example.org');
     // A mistyped https:// is read as a host called "https".
     if (!url || !/^([\w-]+(\.[\w-]+)+|localhost|\[.+\])$/.test(url.hostname)) {
-        throw new Refusal('That is not a web address. It looks like cricket.example.org');
+        throw new Refusal('That is not a web address. Enter one such as cricket.example.org');
     }
     return url;
 }
