@@ -7,6 +7,11 @@ export async function lockPlayer(trx: Kysely<Tables>, playerId: string): Promise
     await raiseCounter(trx, playerId, 0);
 }
 
+/** As `lockPlayer`, but it inserts nothing, since the player may be gone already. */
+export async function lockIfPresent(trx: Kysely<Tables>, playerId: string): Promise<void> {
+    await trx.selectFrom('changeCounters').select('revision').where('playerId', '=', playerId).forUpdate().execute();
+}
+
 /** Returns the new value. The row stays locked, so revisions become visible in the order they were taken. */
 export async function raiseCounter(trx: Kysely<Tables>, playerId: string, by = 1): Promise<number> {
     const { revision } = await trx

@@ -1,48 +1,23 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { type Kysely, sql } from 'kysely';
-import { jsonb, type Tables } from '../db/schema';
-import { raiseCounter } from './changeCounter.service';
+import type { Tables } from '../db/schema';
+import { lockIfPresent } from './changeCounter.service';
 import type { Context } from './context';
+import { coachedBy, reviseSessionsNaming } from './naming.service';
 
 const SESSIONS_AT_ONCE = 50;
 const CHUNKS_AT_ONCE = 250;
 
-/** Waits for writes under way. Unlike `lockPlayer` it inserts nothing, since the player may be gone already. */
-async function lockIfPresent(trx: Kysely<Tables>, playerId: string): Promise<void> {
-    await trx.selectFrom('changeCounters').select('revision').where('playerId', '=', playerId).forUpdate().execute();
-}
-
-/** Takes the user's name and notes off a player's sessions, with new revisions so that the player's phones follow. */
+/** Takes the user's name and notes off a player's sessions. */
 async function withdrawFrom(trx: Kysely<Tables>, playerId: string, userId: string): Promise<void> {
-    const notes = trx.selectFrom('notes').select('sessionId').where('authorId', '=', userId);
-    const touched = await trx
-        .selectFrom('sessions')
-        .select('id')
-        .where('playerId', '=', playerId)
-        .where((eb) => eb.or([eb('recordedBy', '=', userId), eb('id', 'in', notes)]))
-        .execute();
-    if (!touched.length) return;
-    const latest = await raiseCounter(trx, playerId, touched.length);
-    await sql`
-        UPDATE sessions
-        SET revision = ${latest}::integer + 1 - touched.position, recorded_by = nullif(recorded_by, ${userId}::uuid)
-        FROM jsonb_array_elements_text(${jsonb(touched.map(({ id }) => id))}) WITH ORDINALITY AS touched (id, position)
-        WHERE sessions.id = touched.id::uuid
-    `.execute(trx);
     const sessions = trx.selectFrom('sessions').select('id').where('playerId', '=', playerId);
     await trx.deleteFrom('notes').where('authorId', '=', userId).where('sessionId', 'in', sessions).execute();
-}
-
-/** Ended links count too: notes and recordings outlast them. */
-async function leaveCoachedPlayers(db: Kysely<Tables>, userId: string): Promise<void> {
-    const coached = await db.selectFrom('coachLinks').select('playerId').distinct().where('coachId', '=', userId).execute();
-    for (const { playerId } of coached) {
-        await db.transaction().execute(async (trx) => {
-            await lockIfPresent(trx, playerId);
-            await withdrawFrom(trx, playerId, userId);
-        });
-        await letOthersRun();
-    }
+    await trx
+        .updateTable('sessions')
+        .set({ recordedBy: null })
+        .where('playerId', '=', playerId)
+        .where('recordedBy', '=', userId)
+        .execute();
 }
 
 async function eraseChunksOf(db: Kysely<Tables>, sessionIds: string[]): Promise<void> {
@@ -78,7 +53,7 @@ async function eraseSessionsOf(db: Kysely<Tables>, playerId: string): Promise<vo
  * a coach recorded stay with the player. Safe to interrupt and to repeat.
  */
 export async function eraseTrainingData({ db }: Pick<Context, 'db'>, userId: string): Promise<void> {
-    await leaveCoachedPlayers(db, userId);
+    await reviseSessionsNaming(db, userId, await coachedBy(db, userId), withdrawFrom);
     await eraseSessionsOf(db, userId);
     await db.transaction().execute(async (trx) => {
         await lockIfPresent(trx, userId);
