@@ -149,7 +149,14 @@ describe('the profile', () => {
         const { http, email, userId } = await server.signUp('player');
         expect(await http.get('/api/profile').expect(404)).toMatchObject(refusal('profile_missing'));
         const saved = await http.put('/api/profile').send(profileFor('coach')).expect(200);
-        expect(saved.body).toEqual({ ...profileFor('coach'), id: userId, inviteCode: null, createdAt: expect.any(String) });
+        const unset = { birthMonth: null, bowlingStyle: 'pace', bowlingLimits: null, weeklyTarget: null };
+        expect(saved.body).toEqual({
+            ...profileFor('coach'),
+            ...unset,
+            id: userId,
+            inviteCode: null,
+            createdAt: expect.any(String),
+        });
         expect((await signIn(email)).body.role).toBe('coach');
 
         const switched = await http.put('/api/profile').send(profileFor('player')).expect(409);

@@ -1,4 +1,13 @@
-import type { DeletionRequest, Role, Side, Skill, Units } from '@cricket/shared/contract';
+import type {
+    BowlingLimits,
+    BowlingStyle,
+    DeletionRequest,
+    Role,
+    Side,
+    Skill,
+    Units,
+    WeeklyTarget,
+} from '@cricket/shared/contract';
 import type { Generated } from 'kysely';
 
 export interface AccountTables {
@@ -11,6 +20,10 @@ export interface AccountTables {
         primarySkill: Skill;
         units: Units;
         usualWeeklyDeliveries: number | null;
+        birthMonth: string | null;
+        bowlingStyle: Generated<BowlingStyle>;
+        bowlingLimits: BowlingLimits | null;
+        weeklyTarget: WeeklyTarget | null;
         inviteCode: string | null;
         createdAt: Generated<Date>;
     };

@@ -1,15 +1,25 @@
-import type { ProfileEdit, ProfileInput, UserProfile } from '@cricket/shared/contract';
+import { can, type ProfileEdit, type ProfileInput, type UserProfile } from '@cricket/shared/contract';
+import { jsonb } from '../db/schema';
 import { fieldError, HttpError, notSignedIn } from '../errors';
+import { requirePlayerAccess, standingOf } from './access.service';
+import { lockPlayer } from './changeCounter.service';
 import type { Context } from './context';
 import { renewInviteCode } from './inviteCode.service';
 import type { Caller } from './signIn.service';
+
+/** A field that is left out stays as it is. */
+const toColumns = <Fields extends ProfileEdit>({ bowlingLimits, weeklyTarget, ...plain }: Fields) => ({
+    ...plain,
+    bowlingLimits: bowlingLimits && jsonb(bowlingLimits),
+    weeklyTarget: weeklyTarget && jsonb(weeklyTarget),
+});
 
 export async function findProfile(db: Context['db'], userId: string): Promise<UserProfile | null> {
     const row = await db
         .selectFrom('profiles')
         .innerJoin('users', 'users.id', 'profiles.userId')
         .select(['id', 'role', 'displayName', 'battingHand', 'bowlingArm', 'primarySkill', 'units', 'usualWeeklyDeliveries'])
-        .select(['inviteCode', 'profiles.createdAt'])
+        .select(['birthMonth', 'bowlingStyle', 'bowlingLimits', 'weeklyTarget', 'inviteCode', 'profiles.createdAt'])
         .where('userId', '=', userId)
         .executeTakeFirst();
     return row ? { ...row, createdAt: row.createdAt.toISOString() } : null;
@@ -21,7 +31,8 @@ export async function readProfile(db: Context['db'], userId: string): Promise<Us
     return profile;
 }
 
-export function saveProfile({ db, now }: Context, userId: string, { role, ...details }: ProfileInput): Promise<UserProfile> {
+export function saveProfile({ db, now }: Context, userId: string, { role, ...fields }: ProfileInput): Promise<UserProfile> {
+    const details = toColumns(fields);
     return db.transaction().execute(async (trx) => {
         // The lock makes one of two first saves the first.
         const user = await trx
@@ -49,17 +60,26 @@ export function saveProfile({ db, now }: Context, userId: string, { role, ...det
 }
 
 /** Changes only the fields that the edit names, and only the first time that its id is seen. */
-export function editProfile({ db }: Context, userId: string, editId: string, edit: ProfileEdit): Promise<UserProfile> {
+export function editProfile({ db }: Context, callerId: string, playerId: string, editId: string, edit: ProfileEdit): Promise<void> {
+    const fields = Object.keys(edit);
     return db.transaction().execute(async (trx) => {
+        if (playerId !== callerId) {
+            await requirePlayerAccess(trx, callerId, playerId, 'setTarget');
+            // Under the player's lock, the edit cannot cross the end of the link.
+            await lockPlayer(trx, playerId);
+            const action = fields.every((field) => field === 'weeklyTarget') ? 'setTarget' : 'editProfile';
+            if (!can(action, await standingOf(trx, callerId, playerId)))
+                throw new HttpError('forbidden', "A coach can set a player's weekly target, and nothing else in their profile");
+        }
         const isFirstUse = await trx
             .insertInto('appliedProfileEdits')
-            .values({ userId, editId })
+            .values({ userId: callerId, editId })
             .onConflict((conflict) => conflict.doNothing())
             .returning('editId')
             .executeTakeFirst();
-        if (isFirstUse && Object.keys(edit).length > 0)
-            await trx.updateTable('profiles').set(edit).where('userId', '=', userId).execute();
-        return readProfile(trx, userId);
+        if (isFirstUse && fields.length > 0)
+            await trx.updateTable('profiles').set(toColumns(edit)).where('userId', '=', playerId).execute();
+        await readProfile(trx, playerId);
     });
 }
 

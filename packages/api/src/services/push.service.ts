@@ -3,7 +3,8 @@ import type { Change, ChangeResult } from '@cricket/shared/contract';
 import { HttpError, serverFault } from '../errors';
 import type { Context } from './context';
 import { addNote } from './note.service';
-import { editProfile } from './profile.service';
+import { editProfile, readProfile } from './profile.service';
+import { listPlayers } from './roster.service';
 import { deleteSession, editSession } from './session.service';
 
 /** A change whose fields are checked when its turn comes, so that a bad one fails alone. */
@@ -23,8 +24,13 @@ async function apply(context: Context, callerId: string, change: Change): Promis
         case 'delete':
             await deleteSession(context, callerId, change.sessionId);
             return {};
-        case 'profile':
-            return { profile: await editProfile(context, callerId, change.id, change.edit) };
+        case 'profile': {
+            const { playerId = callerId } = change;
+            await editProfile(context, callerId, playerId, change.id, change.edit);
+            // A coach gets the roster's row, which leaves out what is private.
+            if (playerId !== callerId) return { player: (await listPlayers(context, callerId, playerId))[0] };
+            return { profile: await readProfile(context.db, callerId) };
+        }
     }
 }
 
@@ -36,7 +42,7 @@ export async function pushChanges(context: Context, callerId: string, changes: S
         let subject = '';
         try {
             const change = read();
-            subject = change.kind === 'profile' ? callerId : change.sessionId;
+            subject = change.kind === 'profile' ? (change.playerId ?? callerId) : change.sessionId;
             if (stuck.has(subject)) throw serverFault();
             results.push({ id, ...(await apply(context, callerId, change)) });
         } catch (error) {

@@ -1,5 +1,5 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
-import { assessWorkload, DAY_MS, type WorkloadSession, WORKLOAD_RULE } from '@cricket/shared/training';
+import { assessWorkload, DAY_MS, rosterLoad, type WorkloadSession, WORKLOAD_RULE } from '@cricket/shared/training';
 import { type Kysely, sql } from 'kysely';
 import type { Tables } from '../db/schema';
 import type { Context } from './context';
@@ -22,11 +22,12 @@ const bowlingSince = (since: Date) => sql<WorkloadSession[]>`(
     ) spell
 )`;
 
-function readPlayers(db: Kysely<Tables>, coachId: string, since: Date) {
+function readPlayers(db: Kysely<Tables>, coachId: string, since: Date, playerId?: string) {
     return db
         .selectFrom('coachLinks as link')
         .where('link.coachId', '=', coachId)
         .where('link.status', '=', 'active')
+        .$if(playerId !== undefined, (query) => query.where('link.playerId', '=', playerId ?? ''))
         .innerJoin('profiles', 'profiles.userId', 'link.playerId')
         .leftJoin('changeCounters', 'changeCounters.playerId', 'link.playerId')
         .leftJoinLateral(
@@ -48,6 +49,10 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date) {
             'profiles.bowlingArm',
             'profiles.primarySkill',
             'profiles.usualWeeklyDeliveries',
+            'profiles.birthMonth',
+            'profiles.bowlingStyle',
+            'profiles.bowlingLimits',
+            'profiles.weeklyTarget',
             'changeCounters.revision',
             'latest.startedAt as lastSessionAt',
             'latest.type as lastSessionType',
@@ -59,23 +64,14 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date) {
         .execute();
 }
 
-/** One query, however large the squad. */
-export async function listPlayers(context: Context, coachId: string): Promise<RosterPlayer[]> {
+/** One query, however large the squad. The month of birth stays here: a coach gets the age group. */
+export async function listPlayers(context: Context, coachId: string, onlyPlayerId?: string): Promise<RosterPlayer[]> {
     const now = context.now().getTime();
-    const players = await readPlayers(context.db, coachId, new Date(now - WINDOW_MS));
-    return players.map(({ utcOffsetMin, bowling, ...player }) => {
-        const { acute, atRisk } = assessWorkload({
-            sessions: bowling,
-            usualWeeklyDeliveries: player.usualWeeklyDeliveries,
-            now,
-            utcOffsetMin: utcOffsetMin ?? 0,
-        });
-        return {
-            ...player,
-            revision: player.revision ?? 0,
-            lastSessionAt: player.lastSessionAt?.toISOString() ?? null,
-            deliveriesLast7Days: acute,
-            atRisk,
-        };
-    });
+    const players = await readPlayers(context.db, coachId, new Date(now - WINDOW_MS), onlyPlayerId);
+    return players.map(({ birthMonth, bowling, ...player }) => ({
+        ...player,
+        ...rosterLoad(assessWorkload({ ...player, birthMonth, sessions: bowling, now, utcOffsetMin: player.utcOffsetMin ?? 0 })),
+        revision: player.revision ?? 0,
+        lastSessionAt: player.lastSessionAt?.toISOString() ?? null,
+    }));
 }

@@ -12,6 +12,10 @@ const ALLOWED = {
     comment: ['player', 'manages', 'coaches'],
     /** Correct or delete a session. */
     change: ['player', 'manages'],
+    /** Any of the profile, bowling limits included. */
+    editProfile: ['player', 'manages'],
+    /** The weekly target alone. */
+    setTarget: ['player', 'manages', 'coaches'],
     /** A recorder may finish sending a stored session after their link has ended. */
     sendSamples: ['player', 'manages', 'recorder'],
 } satisfies Record<string, Relation[]>;

@@ -1,4 +1,5 @@
 import { type InferType, object, string } from 'yup';
+import { bowlingFields } from './bowling';
 import { about, choice, id, text, textUpTo, tidy, timestamp, wholeNumber } from './fields';
 import { plainText } from './text';
 import { LIMITS, ROLES, SIDES, SKILLS, UNITS } from './values';
@@ -57,6 +58,7 @@ export const profileSchema = object({
     primarySkill: choice(SKILLS),
     units: choice(UNITS),
     usualWeeklyDeliveries: wholeNumber(0, LIMITS.usualWeeklyDeliveries).nullable().default(null),
+    ...bowlingFields,
 });
 
 export const tokensSchema = object({

@@ -1,5 +1,6 @@
-import { boolean, type InferType, object, string } from 'yup';
+import { type InferType, number, object, string } from 'yup';
 import { typedCode, userProfileSchema } from './account';
+import { rosterLoadSchema } from './bowling';
 import { about, choice, count, id, timestamp } from './fields';
 import { LIMITS, SESSION_TYPES } from './values';
 
@@ -22,13 +23,23 @@ export const coachLinkSchema = object({
 export const namedLinkSchema = coachLinkSchema.shape({ displayName: string().required().meta(about("The other side's name")) });
 
 export const rosterPlayerSchema = userProfileSchema
-    .pick(['id', 'displayName', 'battingHand', 'bowlingArm', 'primarySkill', 'usualWeeklyDeliveries'])
+    .pick([
+        'id',
+        'displayName',
+        'battingHand',
+        'bowlingArm',
+        'primarySkill',
+        'usualWeeklyDeliveries',
+        'bowlingStyle',
+        'bowlingLimits',
+        'weeklyTarget',
+    ])
+    .concat(rosterLoadSchema)
     .shape({
         linkId: id(),
         lastSessionAt: timestamp().nullable(),
         lastSessionType: choice(SESSION_TYPES).nullable(),
-        deliveriesLast7Days: count(),
-        atRisk: boolean().required(),
+        utcOffsetMin: number().integer().nullable().defined().meta(about("The last session's, which sets the player's day")),
         revision: count().meta(about("The player's change counter: a coach's phone lists their sessions again only when it moves")),
     });
 

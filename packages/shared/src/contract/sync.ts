@@ -60,7 +60,7 @@ export const CHANGE_SCHEMAS = {
     edit: changeOf('edit').shape({ sessionId: id(), edit: sessionEditSchema.omit(['editId']).default(undefined).required() }),
     note: changeOf('note').shape({ sessionId: id(), note: noteSchema.omit(['id']).default(undefined).required() }),
     delete: changeOf('delete').shape({ sessionId: id() }),
-    profile: changeOf('profile').shape({ edit: profileEditSchema.default(undefined).required() }),
+    profile: changeOf('profile').shape({ playerId: id().optional(), edit: profileEditSchema.default(undefined).required() }),
 };
 
 export type ChangeKind = keyof typeof CHANGE_SCHEMAS;
@@ -82,6 +82,7 @@ export const pushReplySchema = object({
             session: sessionSchema.default(undefined).optional().meta(about('After an edit or a note')),
             note: coachNoteSchema.default(undefined).optional(),
             profile: userProfileSchema.default(undefined).optional(),
+            player: rosterPlayerSchema.default(undefined).optional().meta(about("After a coach's edit of a player's profile")),
             error: refusalSchema.default(undefined).optional().meta(about('Present if the change was not made')),
         })
     ).required(),

@@ -1,15 +1,15 @@
 import type { AgeGroup, BowlingLimits, LoadFlag, RosterLoad, Session } from '../contract';
-import { ageGroupOf, type Bowler, limitsOf } from './ageLimits';
+import { ageGroupOf, type Bowler, LIMIT_NAMES, limitsOf } from './ageLimits';
 import { dateOfDay, dayNumber } from './calendar';
 import {
     ballsBetween,
     type BallsLeft,
     ballsLeft,
+    type BowlingDay,
     daysBowled,
     type Diary,
     judgeWeek,
     type WeekVerdict,
-    withBalls,
     WORKLOAD_RULE,
 } from './dayRules';
 import { BALLS_PER_OVER } from './units';
@@ -80,7 +80,13 @@ export function readBowling({ sessions, now, utcOffsetMin }: WorkloadInput): { t
         timed.push({ sessionId: id, startedAt, startMs, day: Math.min(day, today), deliveries, typedIn: source === 'manual' });
     }
     const spells = timed.sort((a, b) => b.day - a.day || b.startMs - a.startMs);
-    return { today, spells, diary: spells.reduceRight<Diary>((diary, spell) => withBalls(diary, spell.day, spell.deliveries), []) };
+    const diary: BowlingDay[] = [];
+    for (const { day, deliveries } of spells) {
+        const last = diary.at(-1);
+        if (last?.day === day) last.balls += deliveries;
+        else diary.push({ day, balls: deliveries });
+    }
+    return { today, spells, diary: diary.reverse() };
 }
 
 const overload = ({ amount, limit }: Breach) => amount / limit;
@@ -97,6 +103,7 @@ function breachOf(flag: LoadFlag, amount: number, limit: number | null, spells: 
 const longSession = (spell: Spell) => breachOf('longSession', spell.deliveries, sessionLimit, () => [spell]);
 
 function ageBreaches(spells: Spell[], diary: Diary, today: number, limits: BowlingLimits): Breach[] {
+    if (LIMIT_NAMES.every((name) => limits[name] === null)) return [];
     const spellsOf = (last: number, days: number) => () => spells.filter(({ day }) => day <= last && last - day < days);
     const week = diary.filter(({ day }) => today - day < acuteDays).reverse();
     const runs = week.map(({ day }) => ({ day, ...daysBowled(diary, day) }));
