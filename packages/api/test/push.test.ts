@@ -89,4 +89,9 @@ it('keeps the time a note was written, and shows it as unread however late it ar
     expect(note.createdAt).toBe(createdAt);
     expect(session.lastCoachNoteAt > read.notesReadAt).toBe(true);
     expect((await player.http.get(`/api/sessions/${sessionId}/notes`)).body.items[0].text).toBe('Offline');
+    const [marked] = await push(player, [{ kind: 'edit', sessionId, edit: { notesReadAt: createdAt } }]);
+    expect(marked.session.notesReadAt).toBe(session.lastCoachNoteAt);
+
+    const [undated] = await push(activeCoach, [{ kind: 'note', sessionId, note: { text: 'Undated' } }]);
+    expect(undated.note.createdAt).toBe(undated.session.lastCoachNoteAt);
 });

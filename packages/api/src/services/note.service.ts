@@ -31,10 +31,18 @@ function arrivalTime({ lastNoteAt, notesReadAt }: Session, now: Date): Date {
     return new Date(Math.max(now.getTime(), ...earlier));
 }
 
-async function timeWritten({ clocks, now }: Context, { createdAt, sentAt }: NoteInput): Promise<Date> {
-    if (!createdAt) return now();
+async function timeWritten({ clocks }: Context, { createdAt, sentAt }: NoteInput): Promise<Date | null> {
+    if (!createdAt) return null;
     const time = Date.parse(createdAt);
     return new Date(time + (await clocks.shiftFor(time, time, sentAt)));
+}
+
+/** The arrival time up to which a session's notes have been read. It never passes now, where it would hide notes yet to come. */
+export async function readUpTo(trx: Kysely<Tables>, sessionId: string, mark: Date, now: Date): Promise<number> {
+    const notes = await trx.selectFrom('notes').select(['createdAt', 'receivedAt']).where('sessionId', '=', sessionId).execute();
+    // A caller may name a note by either of its times.
+    const named = notes.filter(({ createdAt, receivedAt }) => +createdAt === +mark || +receivedAt === +mark);
+    return Math.max(Math.min(+mark, +now), ...named.map(({ receivedAt }) => +receivedAt));
 }
 
 export async function addNote(
@@ -44,7 +52,7 @@ export async function addNote(
     input: NoteInput
 ): Promise<{ created: boolean; note: CoachNote; session: Session }> {
     const { id, text } = input;
-    const createdAt = await timeWritten(context, input);
+    const writtenAt = await timeWritten(context, input);
     return writeToSession(context.db, callerId, sessionId, 'comment', async (trx) => {
         const ownNote = selectNotes(trx, sessionId).where('notes.id', '=', id).where('notes.authorId', '=', callerId);
         const stored = await ownNote.executeTakeFirst();
@@ -52,17 +60,10 @@ export async function addNote(
         if (stored) return { created: false, note: toNote(stored), session };
 
         const revision = await raiseCounter(trx, session.playerId);
+        const receivedAt = arrivalTime(session, context.now());
         await trx
             .insertInto('notes')
-            .values({
-                id,
-                sessionId,
-                authorId: callerId,
-                revision,
-                text,
-                createdAt,
-                receivedAt: arrivalTime(session, context.now()),
-            })
+            .values({ id, sessionId, authorId: callerId, revision, text, createdAt: writtenAt ?? receivedAt, receivedAt })
             .onConflict((conflict) => conflict.column('id').doNothing())
             .returning('id')
             .executeTakeFirstOrThrow(() => new HttpError('id_taken', 'That id cannot be used'));

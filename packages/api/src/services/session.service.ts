@@ -15,6 +15,7 @@ import { requireReadable, sessionFor, writeToSession } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { dropInsightsBuiltOn } from './insight.service';
+import { readUpTo } from './note.service';
 import { logRevocation } from './revocation.service';
 import { readEventsJson, readSummary } from './sessionSummary.service';
 
@@ -58,12 +59,10 @@ async function correctEvents(
     return sessionTotals(events);
 }
 
-/** Never moves back, and never past the latest note or now, where it would hide notes that are yet to arrive. */
+/** Never moves back. */
 async function readMark(trx: Kysely<Tables>, { id, notesReadAt }: SessionRow, edit: SessionEdit, now: Date): Promise<Date | null> {
     if (!edit.notesReadAt) return notesReadAt;
-    const { lastNoteAt } = await readSummary(trx, id);
-    const latest = Math.max(now.getTime(), lastNoteAt ? Date.parse(lastNoteAt) : 0);
-    return new Date(Math.max(notesReadAt?.getTime() ?? 0, Math.min(Date.parse(edit.notesReadAt), latest)));
+    return new Date(Math.max(notesReadAt?.getTime() ?? 0, await readUpTo(trx, id, new Date(edit.notesReadAt), now)));
 }
 
 export function editSession({ db, now }: Context, callerId: string, id: string, edit: SessionEdit): Promise<Session> {
