@@ -78,6 +78,15 @@ test('an address without an account gets the same replies, throttle included, an
     expect((await confirm(emails[0], '00000000')).body).toEqual((await confirm(emails[1], '00000000')).body);
 });
 
+test('a change of email is told to the old address, without the new one', async () => {
+    const { email, http } = await server.signUp();
+    const change = { email: newEmail(), currentPassword: PASSWORD };
+    await http.post('/api/account/email').send(change).expect(200);
+    await server.context.background.settled();
+    expect(inbox.get(email)).toContain('email was changed');
+    expect(inbox.get(email)).not.toContain(change.email);
+});
+
 test('a refused mail is logged without its address', async () => {
     await server.signUp('player', FULL_MAILBOX);
     await mailedCode(FULL_MAILBOX);

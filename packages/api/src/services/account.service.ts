@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Account, EmailChange, PasswordChange, SignIn, SignUp, Tokens } from '@cricket/shared/contract';
+import type { Transaction } from 'kysely';
+import type { Tables } from '../db/schema';
 import { codeOf, fieldError, HttpError, notSignedIn } from '../errors';
 import { accountThrottles } from './accountThrottles';
 import type { Context } from './context';
@@ -66,19 +68,28 @@ async function checkCurrentPassword(context: Context, userId: string, password: 
     return checked;
 }
 
+/** Refuses if the password has changed since it was checked. A reset code from before no longer opens the account. */
+async function updateChecked(
+    trx: Transaction<Tables>,
+    checked: { id: string; passwordHash: string | null },
+    change: { passwordHash: string } | { email: string }
+): Promise<void> {
+    const changed = await trx
+        .updateTable('users')
+        .set(change)
+        .where((where) => where.and(checked))
+        .returning('id')
+        .executeTakeFirst();
+    if (!changed) throw wrongPassword();
+    await trx.deleteFrom('resetCodes').where('userId', '=', checked.id).execute();
+}
+
 export async function changePassword(context: Context, { userId, signInId }: Caller, change: PasswordChange): Promise<void> {
     const checked = await checkCurrentPassword(context, userId, change.currentPassword);
     const passwordHash = await hashPassword(change.password);
     await context.db.transaction().execute(async (trx) => {
-        const changed = await trx
-            .updateTable('users')
-            .set({ passwordHash })
-            .where((where) => where.and(checked))
-            .returning('id')
-            .executeTakeFirst();
-        if (!changed) throw wrongPassword();
+        await updateChecked(trx, checked, { passwordHash });
         await trx.deleteFrom('signIns').where('userId', '=', userId).where('id', '!=', signInId).execute();
-        await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
         await logRevocation(context, trx, { kind: 'password', userId });
     });
 }
@@ -102,16 +113,9 @@ export async function changeEmail(context: Context, userId: string, { email, cur
 
     await spend(context, accountThrottles.emailChanges(userId));
     await context.db.transaction().execute(async (trx) => {
-        const changed = await trx
-            .updateTable('users')
-            .set({ email })
-            .where((where) => where.and(checked))
-            .returning('id')
-            .executeTakeFirst()
-            .catch((error: unknown) => Promise.reject(codeOf(error) === UNIQUE_VIOLATION ? emailTaken() : error));
-        if (!changed) throw wrongPassword();
-        // A code that went to the old address no longer opens the account.
-        await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
+        await updateChecked(trx, checked, { email }).catch((error: unknown) =>
+            Promise.reject(codeOf(error) === UNIQUE_VIOLATION ? emailTaken() : error)
+        );
     });
     const { mail } = context.config;
     if (mail) {
