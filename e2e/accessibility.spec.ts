@@ -138,6 +138,18 @@ async function coachRecording({ page, server, audit, tap }) {
     await page.reload();
     await connectSensor(page);
     await audit('Devices', shown(page.getByRole('radio', { name: 'Sample Player' })));
+    await tap('Check sensor');
+    await audit('Check sensor', text(page, 'Now turn it over'));
+    await tap('Cancel');
+    await page
+        .getByRole('button', { name: /^Details of/ })
+        .first()
+        .click();
+    await audit('A sensor’s details', field(page, 'Name'));
+    await tap('Done');
+    await text(page, 'Which sensor?').click();
+    await audit('Which sensor?', text(page, 'Our pick'));
+    await tap('Back');
     await tap('Edit');
     await shown(page.getByRole('radio', { name: 'Sample Player' })).click();
     await audit('Session setup', button(page, 'Continue'));
@@ -176,7 +188,7 @@ const WALKS = [
     {
         who: 'a coach recording',
         walk: coachRecording,
-        routes: ['/devices', '/session/setup', '/session/live', '/', '/session/[id]'],
+        routes: ['/devices', '/which-sensor', '/session/setup', '/session/live', '/', '/session/[id]'],
     },
 ];
 

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { apiAs, createSquad } from './support/api';
 import {
     button,
@@ -16,6 +17,7 @@ import {
 } from './support/fixtures';
 
 const rows = (page) => shown(page.getByTestId('sensor-row'));
+const openDetails = (row) => row.getByRole('button', { name: /^Details of/ }).click();
 
 async function replay(page, csv) {
     await button(page, 'More').click();
@@ -64,12 +66,74 @@ test('a forgotten sensor is a stranger again', async ({ page }) => {
     await button(page, 'Devices').click();
     await connectSensor(page, 0, 'Forearm');
     await button(page, 'Disconnect').click();
-    await button(page, 'Forget Mock sensor 4F2A').click();
+    await openDetails(rows(page).first());
+    await field(page, 'Name').fill('Red strap');
+    await button(page, 'Forget').click();
     await confirm(page);
-    await expect(button(page, 'Forget Mock sensor 4F2A')).toHaveCount(0);
+    await openDetails(rows(page).first());
+    await expect(page.getByRole('dialog', { name: 'Mock sensor 4F2A' })).toBeVisible();
+    await expect(button(page, 'Forget')).toHaveCount(0);
     await page.reload();
     await expect(rows(page).first()).toContainText('Bat');
     await expect(rows(page).first()).not.toContainText('84%');
+});
+
+test('a sensor keeps its name, gives its signal in words, and has its figures one tap away', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    const row = await connectSensor(page);
+    await expect(row).toContainText(/84%\s·\sstrong\ssignal/);
+    await expect(row).not.toContainText('dBm');
+    await openDetails(row);
+    await expect(page.getByRole('dialog')).toContainText(/-\d+ dBm.*Firmware[^–]+Last check/);
+    await field(page, 'Name').fill('  Red strap ');
+    await button(page, 'Done').click();
+    await page.reload();
+    await expect(row.getByText('Red strap', { exact: true })).toBeVisible();
+});
+
+test('a WitMotion passes its check, and its capture replays the swing', async ({ page }, { outputDir }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    await button(page, 'More').click();
+    await button(page, 'Add WitMotion').click();
+    const row = rows(page).filter({ hasText: 'WitMotion' });
+    await openDetails(row);
+    await button(page, 'Save a capture').click();
+    await expect(text(page, 'has sent nothing yet')).toBeVisible();
+    await button(page, 'Done').click();
+
+    await button(row, 'Connect').click();
+    await button(row, 'Check sensor').click();
+    await button(page, 'Simulate a turn').click();
+    await expect(text(page, /^\d+ readings a second. Gravity and turning both read true/)).toBeVisible();
+    await button(page, 'Done').click();
+    await expect(button(row, 'Checked')).toBeVisible();
+
+    await button(page, 'Start session').click();
+    await swing(page, 1);
+    await button(page, 'Back to the app').click();
+    await button(page, 'Devices').click();
+    await openDetails(row);
+    const download = page.waitForEvent('download');
+    await button(page, 'Save a capture').click();
+    const file = `${outputDir}/${(await download).suggestedFilename()}`;
+    await (await download).saveAs(file);
+    const report = execFileSync('npm', ['run', '-s', 'analyse', '--', '--type', 'batting', '--mount', 'bat', '--json', file]);
+    expect(JSON.parse(report).events).toMatchObject([{ peakSpeedKmh: expect.closeTo(56.5, -0.5) }]);
+});
+
+test('a failed check names what is wrong, and stays on the row', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    const row = await connectSensor(page);
+    const halfGravity = Array.from({ length: 3000 }, (_, i) => `${i * 10},0,0,1024,0,0,0`);
+    await replay(page, ['t_ms,ax,ay,az,gx,gy,gz', ...halfGravity].join('\n'));
+    await expect(text(page, 'Replaying')).toBeVisible();
+    await button(row, 'Check sensor').click();
+    await expect(page.getByRole('dialog')).toContainText('At rest it feels 0.50 g, not 1');
+    await button(page, 'Done').click();
+    await expect(row).toContainText('It failed its last check');
 });
 
 test('the permission explainer clears once permission is given', async ({ page }) => {

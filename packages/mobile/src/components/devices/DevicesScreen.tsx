@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { sensors as hub } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { MAX_SENSORS } from '../../services/sensors/sensorHub';
 import { selectRadio, selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, EmptyState, Loading, Notice, Screen } from '../common';
+import { ActionButton, Choice, EmptyState, Hint, Loading, Notice, PressableCard, Screen } from '../common';
 import { TYPE_OPTIONS } from './labels';
 import { PlayerChoice } from './PlayerChoice';
 import { RadioExplainer } from './RadioExplainer';
@@ -17,8 +18,10 @@ import { useSensorScan } from './useSensorScan';
 import { useSessionDraft, type DraftController } from './useSessionDraft';
 
 const WHAT_TO_TRY = 'Check that the sensor is charged, switched on and close by, and that no other phone is connected to it.';
+const ADD_A_SENSOR = { label: 'Add a sensor', onPress: () => void hub.choose() };
 
 export function DevicesScreen() {
+    const { colors } = useAppTheme();
     const sensors = useAppSelector(selectSensors);
     const radio = useAppSelector(selectRadio);
     const scan = useSensorScan();
@@ -29,6 +32,15 @@ export function DevicesScreen() {
         <Screen title="Devices" footer={problem ? undefined : <Footer draft={draft} />}>
             {problem ? <RadioExplainer problem={problem} /> : <SensorList sensors={sensors} {...scan} />}
             {scan.focused ? <SimulatorPanel /> : null}
+            <View>
+                <PressableCard onPress={() => router.navigate('/which-sensor')}>
+                    <View style={styles.fill}>
+                        <Text variant="titleMedium">Which sensor?</Text>
+                        <Hint>What to buy, and where to strap it</Hint>
+                    </View>
+                    <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />
+                </PressableCard>
+            </View>
         </Screen>
     );
 }
@@ -39,31 +51,45 @@ interface ListProps {
     overdue: boolean;
 }
 
+function NoSensors({ overdue }: { overdue: boolean }) {
+    if (hub.canChoose) {
+        const message = 'Switch your sensor on and keep it close. Then pick it from the list that the browser shows.';
+        return <EmptyState icon="radar" title="No sensor yet" message={message} action={ADD_A_SENSOR} />;
+    }
+    return overdue ? (
+        <EmptyState icon="radar" title="No sensors found yet" message={WHAT_TO_TRY} />
+    ) : (
+        <Loading label="Looking for sensors" />
+    );
+}
+
 function SensorList({ sensors, focused, overdue }: ListProps) {
     const color = useAppTheme().colors.onSurfaceVariant;
-    if (sensors.length === 0) {
-        return overdue ? (
-            <EmptyState icon="radar" title="No sensors found yet" message={WHAT_TO_TRY} />
-        ) : (
-            <Loading label="Looking for sensors" />
-        );
-    }
+    if (sensors.length === 0) return <NoSensors overdue={overdue} />;
 
     const inUse = sensors.filter(({ status }) => status !== 'available').length;
     const full = inUse >= MAX_SENSORS;
-    const noneInRange = inUse === 0 && sensors.every(({ rssi }) => rssi === null);
+    const noneInRange = hub.canScan && inUse === 0 && sensors.every(({ rssi }) => rssi === null);
+    const idleHint = hub.canScan ? 'Looking for sensors. Pick one to start.' : 'Switch your sensor on, then tap Connect.';
     return (
         <>
             <View style={styles.row}>
                 <Icon source="radar" size={18} color={color} />
                 <Text variant="bodyMedium" style={[styles.fill, { color }]}>
-                    {inUse > 0 ? 'Shake a sensor to see which it is.' : 'Looking for sensors. Pick one to start.'}
+                    {inUse > 0 ? 'Shake a sensor to see which it is.' : idleHint}
                 </Text>
             </View>
             {sensors.map((sensor) => (
                 <SensorRow key={sensor.id} sensor={sensor} canConnect={!full} visible={focused} />
             ))}
-            {full && sensors.length > inUse ? <Notice tone="info">Up to {MAX_SENSORS} sensors record together.</Notice> : null}
+            {hub.canChoose && !full ? (
+                <ActionButton kind="tonal" icon="plus" onPress={ADD_A_SENSOR.onPress}>
+                    {ADD_A_SENSOR.label}
+                </ActionButton>
+            ) : null}
+            {full && (hub.canChoose || sensors.length > inUse) ? (
+                <Notice tone="info">Up to {MAX_SENSORS} sensors record together.</Notice>
+            ) : null}
             {overdue && noneInRange ? <Notice tone="info">None of your sensors is in range. {WHAT_TO_TRY}</Notice> : null}
         </>
     );

@@ -50,7 +50,7 @@ export function MotionMeter({ sensorId, active }: { sensorId: string; active: bo
 }
 
 const styles = StyleSheet.create({
-    meter: { flexGrow: 1, minWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: 8 },
+    meter: { flexGrow: 1, minWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 8 },
     track: { flex: 1, height: 6, borderRadius: 3, overflow: 'hidden' },
     level: { height: 6, minWidth: 6, borderRadius: 3 },
 });

@@ -25,18 +25,18 @@ const EXPLAINERS: Record<RadioProblem, { icon: string; title: string; message: s
         title: 'Location is off',
         message: 'This version of Android only finds Bluetooth sensors while Location is on. The app never reads where you are.',
     },
-    insecure: {
-        icon: 'lock-open-outline',
-        title: 'This address is not secure',
-        message: 'Browsers allow Bluetooth only at an address that begins with https. Ask whoever runs your club’s server.',
-    },
     unsupported: {
         icon: 'bluetooth-off',
-        title: 'No Bluetooth here',
+        title: Platform.select({ web: 'This browser has no Bluetooth', default: 'No Bluetooth here' }),
         message: Platform.select({
-            web: 'To record, use Chrome or Edge on Android, Windows, a Mac or a Chromebook. Here you can read your history and insights.',
+            web: 'To record, open this address in Chrome or Edge on Android, Windows, a Mac or a Chromebook, or in Bluefy on an iPhone or iPad. Here you can still read your history and insights.',
             default: 'This device has no Bluetooth Low Energy, so it cannot record. You can still read your history and insights.',
         }),
+    },
+    insecure: {
+        icon: 'lock-open-alert-outline',
+        title: 'Bluetooth needs a secure address',
+        message: 'A browser lets only an https:// address use Bluetooth. Ask whoever runs your club’s server for that one.',
     },
 };
 

@@ -1,15 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { DRIVERS } from '@cricket/shared/sensor';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { sensors } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, IconTarget, Notice, Section, useConfirm } from '../common';
-import { isLowBattery, MOUNT_LABELS, MOUNT_OPTIONS } from './labels';
+import { ActionButton, Choice, Hint, Notice, Section } from '../common';
+import { CheckModal } from './CheckModal';
+import { MOUNT_LABELS, MOUNT_OPTIONS, signalInWords } from './labels';
 import { LowBatteryNotice } from './LowBatteryNotice';
 import { MotionMeter } from './MotionMeter';
+import { SensorDetails } from './SensorDetails';
 import { SensorPill } from './SensorPill';
-
-const MOUNT_ICONS = { bat: 'cricket', wrist: 'watch', forearm: 'arm-flex-outline' };
 
 interface Props {
     sensor: Sensor;
@@ -18,93 +20,114 @@ interface Props {
     visible: boolean;
 }
 
+const isInUse = ({ status }: Sensor) => status === 'connected' || status === 'lost';
+
+/** A browser gives no signal strength, so a missing one is left out and not called weak. */
+function summaryOf(sensor: Sensor): string {
+    const { kind, battery, rssi, mount } = sensor;
+    const parts = [
+        DRIVERS[kind].maker,
+        battery === null ? 'battery –' : `${battery}%`,
+        rssi !== null && `${signalInWords(rssi)} signal`,
+        !isInUse(sensor) && MOUNT_LABELS[mount],
+    ];
+    // A line breaks between the parts only.
+    return parts.flatMap((part) => (part ? part.replaceAll(' ', '\u00a0') : [])).join('\u00a0· ');
+}
+
 export function SensorRow({ sensor, canConnect, visible }: Props) {
-    const { id, name, status, retrying, battery, rssi, mount, firmware, remembered } = sensor;
-    const inUse = status === 'connected' || status === 'lost';
-    const confirm = useConfirm();
-    const forget = async () => {
-        const message = 'This phone will no longer list it when it is out of range, or connect to it unasked. Your sessions stay.';
-        if (await confirm({ title: `Forget ${name}?`, message, confirmLabel: 'Forget', destructive: true })) sensors.forget(id);
-    };
+    const { id, name, status, retrying, mount, problem, check } = sensor;
+    const { colors, tones } = useAppTheme();
+    const [open, setOpen] = useState<'details' | 'check' | null>(null);
+    const close = () => setOpen(null);
+    const inUse = isInUse(sensor);
+    const summary = summaryOf(sensor);
+
     return (
         <View testID="sensor-row">
-            <Section title={name} action={<SensorPill sensor={sensor} />}>
-                <View style={styles.summary}>
-                    <View style={styles.readings}>
-                        <Reading icon={signalIcon(rssi)} label="Signal" value={rssi === null ? '–' : `${rssi} dBm`} />
-                        <Reading
-                            icon={batteryIcon(battery)}
-                            label="Battery"
-                            warn={isLowBattery(battery)}
-                            value={battery === null ? '–' : `${battery}%`}
-                        />
-                        {inUse ? null : <Reading icon={MOUNT_ICONS[mount]} label="Mount" value={MOUNT_LABELS[mount]} />}
+            <Section>
+                <View style={styles.top}>
+                    <Pressable
+                        role="button"
+                        aria-label={`Details of ${name}: ${summary}`}
+                        onPress={() => setOpen('details')}
+                        style={({ pressed }) => [styles.identity, pressed && styles.pressed]}
+                    >
+                        <View style={styles.nameLine}>
+                            <Text variant="titleMedium" style={styles.name}>
+                                {name}
+                            </Text>
+                            <Icon source="chevron-right" size={20} color={colors.onSurfaceVariant} />
+                        </View>
+                        <Hint>{summary}</Hint>
+                    </Pressable>
+                    <View style={styles.link}>
+                        <SensorPill sensor={sensor} />
+                        {status === 'available' ? (
+                            <ActionButton kind="text" compact disabled={!canConnect} onPress={() => sensors.connect(id)}>
+                                Connect
+                            </ActionButton>
+                        ) : (
+                            <ActionButton kind="text" compact onPress={() => sensors.disconnect(id)}>
+                                {inUse ? 'Disconnect' : 'Cancel'}
+                            </ActionButton>
+                        )}
                     </View>
-                    {status === 'available' && remembered ? (
-                        <IconTarget icon="delete-outline" label={`Forget ${name}`} onPress={forget} />
-                    ) : null}
-                    {status === 'available' ? (
-                        <ActionButton kind="text" compact disabled={!canConnect} onPress={() => sensors.connect(id)}>
-                            Connect
-                        </ActionButton>
-                    ) : (
-                        <ActionButton kind="text" compact onPress={() => sensors.disconnect(id)}>
-                            {inUse ? 'Disconnect' : 'Cancel'}
-                        </ActionButton>
-                    )}
                 </View>
                 {inUse ? (
-                    <View style={styles.motion}>
-                        <MotionMeter sensorId={id} active={visible && status === 'connected'} />
-                        {firmware ? <Reading icon="chip" label="Firmware" value={firmware} /> : null}
-                    </View>
-                ) : null}
-                {inUse ? (
-                    <Choice
-                        label={`Mount for ${name}`}
-                        hideLabel
-                        value={mount}
-                        options={MOUNT_OPTIONS}
-                        onChange={(next) => sensors.setMount(id, next)}
-                    />
+                    <>
+                        <View style={styles.motion}>
+                            <MotionMeter sensorId={id} active={visible && status === 'connected'} />
+                            <ActionButton
+                                kind="text"
+                                compact
+                                icon={check?.passed ? 'check' : undefined}
+                                textColor={check?.passed ? tones.success.text : undefined}
+                                disabled={status !== 'connected'}
+                                onPress={() => setOpen('check')}
+                            >
+                                {check?.passed ? 'Checked' : 'Check sensor'}
+                            </ActionButton>
+                        </View>
+                        <Choice
+                            label={`Mount for ${name}`}
+                            hideLabel
+                            value={mount}
+                            options={MOUNT_OPTIONS}
+                            onChange={(next) => sensors.setMount(id, next)}
+                        />
+                    </>
                 ) : null}
                 {status === 'lost' ? (
                     <Notice tone="error" action={retrying ? undefined : { label: 'Reconnect', onPress: () => sensors.connect(id) }}>
                         {retrying ? 'No signal. Trying again every 5 seconds.' : 'No signal. Check that it is on and nearby.'}
                     </Notice>
                 ) : null}
+                {problem ? <Notice tone="error">{problem}</Notice> : null}
+                {status === 'connected' && check && !check.passed ? (
+                    <Notice tone="warning">It failed its last check. {check.message}</Notice>
+                ) : null}
                 <LowBatteryNotice sensors={[sensor]} />
             </Section>
+            {open === 'details' ? <SensorDetails sensor={sensor} onClose={close} /> : null}
+            {open === 'check' ? <CheckModal sensor={sensor} onClose={close} /> : null}
         </View>
     );
-}
-
-function Reading({ icon, label, value, warn }: { icon: string; label: string; value: string; warn?: boolean }) {
-    const { colors, tones } = useAppTheme();
-    const color = warn ? tones.warning.text : colors.onSurfaceVariant;
-    return (
-        <View accessible role="group" aria-label={`${label} ${value === '–' ? 'unknown' : value}`} style={styles.reading}>
-            <Icon source={icon} size={16} color={color} />
-            <Text variant="bodyMedium" style={{ color }} numberOfLines={1}>
-                {value}
-            </Text>
-        </View>
-    );
-}
-
-function signalIcon(rssi: number | null): string {
-    if (rssi === null) return 'signal-cellular-outline';
-    return `signal-cellular-${rssi > -60 ? 3 : rssi > -75 ? 2 : 1}`;
-}
-
-function batteryIcon(percent: number | null): string {
-    if (percent === null) return 'battery-unknown';
-    return percent >= 95 ? 'battery' : `battery-${Math.max(10, Math.round(percent / 10) * 10)}`;
 }
 
 const styles = StyleSheet.create({
-    summary: { flexDirection: 'row', alignItems: 'center', marginVertical: -8, marginRight: -8 },
-    motion: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    readings: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
-    reading: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1 },
+    top: { flexDirection: 'row', gap: 8 },
+    identity: { flex: 1, minHeight: 48, gap: 2 },
+    pressed: { opacity: 0.6 },
+    nameLine: { flexDirection: 'row', alignItems: 'center' },
+    name: { flexShrink: 1 },
+    link: { alignItems: 'flex-end', marginBottom: -12 },
+    motion: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        columnGap: 8,
+        marginBottom: -6,
+    },
 });

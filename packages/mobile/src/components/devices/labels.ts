@@ -16,3 +16,5 @@ export const STATUS_LABELS: Record<SensorStatus, string> = {
 
 export const MOUNT_OPTIONS = MOUNTS.map((value) => ({ value, label: MOUNT_LABELS[value] }));
 export const TYPE_OPTIONS = SESSION_TYPES.map((value) => ({ value, label: TYPE_WORDS[value].name }));
+
+export const signalInWords = (rssi: number): string => (rssi > -60 ? 'strong' : rssi > -80 ? 'fair' : 'weak');

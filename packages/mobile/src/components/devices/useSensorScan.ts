@@ -26,13 +26,14 @@ export function useSensorScan() {
     );
 
     useFocusEffect(
-        useCallback(
-            () =>
-                sensors.unreachable.subscribe(({ name }) => {
-                    show({ tone: 'error', message: `${name} did not answer. Bring it closer and try again.` });
-                }),
-            [show]
-        )
+        useCallback(() => {
+            const complain = (message: string) => show({ tone: 'error', message });
+            const stops = [
+                sensors.notices.subscribe(complain),
+                sensors.unreachable.subscribe(({ name }) => complain(`${name} did not answer. Bring it closer and try again.`)),
+            ];
+            return () => stops.forEach((stop) => stop());
+        }, [show])
     );
 
     return { focused, overdue };

@@ -1,4 +1,4 @@
-import { parseRecording } from '@cricket/shared/sensor';
+import { DRIVERS, parseRecording } from '@cricket/shared/sensor';
 import { useCallback, useSyncExternalStore } from 'react';
 import type { Observable } from '../../services/observable';
 import { chooseRecording } from '../../services/sensors/mock/chooseRecording';
@@ -6,6 +6,7 @@ import type { MockTransport } from '../../services/sensors/mock/mockTransport';
 import { selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { useToast } from '../common';
+import { KINDS_ON_SALE } from './buyingGuides';
 
 interface Control {
     label: string;
@@ -23,6 +24,7 @@ export function useSimulatorControls(mock: MockTransport): { caption: string; ma
     const toast = useToast();
     const radio = useObserved(mock.radio);
     const { steadyPlay, replaying } = useObserved(mock.activity);
+    const twins = useObserved(mock.twins);
     const streaming = useAppSelector((state) =>
         selectSensors(state).some(({ id, status }) => status === 'connected' && mock.owns(id))
     );
@@ -58,6 +60,11 @@ export function useSimulatorControls(mock: MockTransport): { caption: string; ma
                 ? { label: 'Permission granted', icon: 'shield-check-outline', run: () => mock.setRadio('ready') }
                 : { label: 'Permission denied', icon: 'shield-lock-outline', run: () => mock.setRadio('denied') },
             ...(chooseRecording ? [replayControl] : []),
+            ...KINDS_ON_SALE.filter((kind) => !twins.includes(kind)).map((kind) => ({
+                label: `Add ${DRIVERS[kind].maker}`,
+                icon: 'plus',
+                run: () => mock.addTwin(kind),
+            })),
         ],
     };
 }

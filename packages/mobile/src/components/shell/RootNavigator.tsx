@@ -16,6 +16,7 @@ import { StorageFailure } from './StorageFailure';
 const SIGNED_IN_ROUTES = [
     '(tabs)',
     'devices',
+    'which-sensor',
     'session/setup',
     'session/[id]',
     'player/[id]',

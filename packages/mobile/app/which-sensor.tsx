@@ -1,0 +1,1 @@
+export { WhichSensorScreen as default } from '../src/components/devices/WhichSensorScreen';
