@@ -26,7 +26,7 @@ const isInUse = ({ status }: Sensor) => status === 'connected' || status === 'lo
 function summaryOf(sensor: Sensor): string {
     const { kind, battery, rssi, mount } = sensor;
     const parts = [
-        DRIVERS[kind].maker,
+        kind !== 'reference' && DRIVERS[kind].maker,
         battery === null ? 'battery –' : `${battery}%`,
         rssi !== null && `${signalInWords(rssi)} signal`,
         !isInUse(sensor) && MOUNT_LABELS[mount],
