@@ -136,6 +136,19 @@ test('a failed check names what is wrong, and stays on the row', async ({ page }
     await expect(row).toContainText('It failed its last check');
 });
 
+test('a browser without Bluetooth names those that have it', async ({ page }) => {
+    await signUp(page);
+    await page.addInitScript(() => delete Navigator.prototype.bluetooth);
+    await page.route('**/devices', async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, body: (await response.text()).replace('cricket-simulator', 'none') });
+    });
+    await page.goto('/devices');
+    await expect(text(page, /Chrome or Edge.*Bluefy/)).toBeVisible();
+    await expect(button(page, 'Add a sensor')).toHaveCount(0);
+    await expect(button(page, 'Settings')).toHaveCount(0);
+});
+
 test('the permission explainer clears once permission is given', async ({ page }) => {
     await signUp(page);
     await button(page, 'Devices').click();

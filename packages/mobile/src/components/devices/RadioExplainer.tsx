@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { simulator } from '../../services/sensors/instance';
 import { openSettingsFor } from '../../services/sensors/systemSettings';
 import type { RadioProblem } from '../../services/sensors/transport';
 import { EmptyState, useToast } from '../common';
@@ -9,6 +10,7 @@ const EXPLAINERS: Record<RadioProblem, { icon: string; title: string; message: s
         title: 'Bluetooth is off',
         message: Platform.select({
             ios: 'Your sensors talk to this phone over Bluetooth. In Settings, go back to the first page, choose Bluetooth and turn it on.',
+            web: 'Your sensors talk to this device over Bluetooth. Turn it on in the device’s own settings, and come back here.',
             default: 'Your sensors talk to this phone over Bluetooth. Turn it on and they will appear here.',
         }),
     },
@@ -44,10 +46,7 @@ export function RadioExplainer({ problem }: { problem: RadioProblem }) {
     const toast = useToast();
     const openSettings = () =>
         openSettingsFor(problem).catch(() => toast.show({ tone: 'error', message: 'Open Settings from your home screen.' }));
-    return (
-        <EmptyState
-            {...EXPLAINERS[problem]}
-            action={problem === 'unsupported' || problem === 'insecure' ? undefined : { label: 'Settings', onPress: openSettings }}
-        />
-    );
+    // A web page cannot open the system's settings. The simulator plays a phone, which can.
+    const settingsHelp = Platform.OS === 'web' ? simulator !== null : problem !== 'unsupported';
+    return <EmptyState {...EXPLAINERS[problem]} action={settingsHelp ? { label: 'Settings', onPress: openSettings } : undefined} />;
 }
