@@ -86,9 +86,11 @@ export function checkSensor(arrivals: readonly Arrival[], elapsedMs: number): Ch
 /** By the phone's clock, since some sensors have none. The median, so that a moment's hold-up in the phone does not count. */
 function arrivalRate(arrivals: readonly Arrival[]): number | null {
     if (arrivals.length < 2 || arrivals.at(-1)!.atMs - arrivals[0].atMs < RATE_MS) return null;
-    const half = arrivals.length >> 1;
-    const spansMs = arrivals.slice(half).map(({ atMs }, index) => atMs - arrivals[index].atMs);
-    return (1000 * half) / Math.max(1, spansMs.sort((a, b) => a - b)[spansMs.length >> 1]);
+    const bunchEnds = arrivals.flatMap(({ atMs }, index) => (atMs === arrivals[index + 1]?.atMs ? [] : { index, atMs }));
+    const rates = bunchEnds
+        .slice(bunchEnds.length >> 1)
+        .map((end, at) => (1000 * (end.index - bunchEnds[at].index)) / (end.atMs - bunchEnds[at].atMs));
+    return rates.sort((a, b) => a - b)[rates.length >> 1];
 }
 
 function findRests(samples: Sample[]): Rest[] {

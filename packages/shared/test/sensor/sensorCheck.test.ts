@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { AXES, checkSensor, toCount } from '../../src/sensor';
-import { SimulatedMotion } from '../../src/simulation';
+import { AXES, checkSensor, DRIVERS, SENSOR_KINDS, toCount } from '../../src/sensor';
+import { captureTwin, createTwin, SimulatedMotion } from '../../src/simulation';
 import { PROPERTY } from '../support/rig';
 
 const RUNS = { ...PROPERTY, numRuns: 25 };
@@ -39,6 +39,35 @@ test('a sound sensor passes, and is never failed on the way', () => {
         expect(judge(arrivals).stage).toBe('passed');
     });
     fc.assert(passes, RUNS);
+});
+
+test.each(SENSOR_KINDS)('a %s twin passes through its own driver, however its frames are held up', (kind) => {
+    const passes = fc.property(fc.nat(), (seed) => {
+        const readings = handle({ ...PLAIN, seed }, undefined, 1000).map(({ sample }) => sample);
+        const twin = createTwin(kind, () => readings.shift());
+        const arrivals = [];
+        let atMs = 0;
+        const ignore = () => {};
+        const onSample = (sample) => arrivals.push({ sample, atMs });
+        const decoder = DRIVERS[kind].decoder({
+            onSample,
+            onBattery: ignore,
+            onReply: ignore,
+            onDropped: ignore,
+            onProblem: ignore,
+        });
+        let state = checkSensor([], 0);
+        for (const [index, message] of captureTwin(twin, DRIVERS[kind], 8000, seed).entries()) {
+            atMs = message.atMs;
+            decoder.receive(message.characteristic, message.bytes, atMs);
+            if (index % 25 === 0 && !('message' in state)) state = checkSensor(arrivals, atMs);
+        }
+        expect('message' in state ? state : judge(arrivals)).toEqual({
+            stage: 'passed',
+            message: expect.stringMatching(/^(9[7-9]|10\d) readings/),
+        });
+    });
+    fc.assert(passes, { ...RUNS, numRuns: 8 });
 });
 
 test('a gyro on the wrong scale is named, with its error', () => {

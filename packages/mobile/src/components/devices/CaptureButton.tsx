@@ -21,7 +21,9 @@ export function CaptureButton({ sensor: { id, kind } }: { sensor: Sensor }) {
             {failure ? (
                 <Notice tone="error">{failure.message}</Notice>
             ) : (
-                <Caption>Its last 5 minutes, to send to whoever looks after the app if it misbehaves. It names nobody.</Caption>
+                <Caption>
+                    If the sensor misbehaves, send this to whoever looks after the app. It holds its last 5 minutes, and no names.
+                </Caption>
             )}
         </>
     );

@@ -27,7 +27,7 @@ function summaryOf(sensor: Sensor): string {
     const { kind, battery, rssi, mount } = sensor;
     const parts = [
         kind !== 'reference' && DRIVERS[kind].maker,
-        battery === null ? 'battery –' : `${battery}%`,
+        battery === null ? 'Battery –' : `${battery}%`,
         rssi !== null && `${signalInWords(rssi)} signal`,
         !isInUse(sensor) && MOUNT_LABELS[mount],
     ];

@@ -24,7 +24,7 @@ export function WhichSensorScreen() {
                 None of these has been tried with this app on a real device yet. After connecting one, tap Check sensor.
             </Notice>
             {KINDS_ON_SALE.map((kind, index) => {
-                const { model, verdict, price, body, limits } = BUYING_GUIDES[kind];
+                const { model, verdict, price, battery, limits } = BUYING_GUIDES[kind];
                 const { lagMs, rangeDps, rangeG } = DRIVERS[kind];
                 return (
                     <Section key={kind} title={model} action={index === 0 ? <Tag tone="success">Our pick</Tag> : null}>
@@ -34,7 +34,7 @@ export function WhichSensorScreen() {
                                 Price: price,
                                 Lag: `About ${lagMs / 1000} s`,
                                 Range: `${rangeDps}° a second, ${rangeG} g`,
-                                Body: body,
+                                Battery: battery,
                             }}
                         />
                         <Hint>{limits}</Hint>
