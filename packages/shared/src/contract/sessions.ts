@@ -1,6 +1,6 @@
 import { boolean, type InferType, mixed, number, object, string } from 'yup';
 import { about, choice, id, listUpTo, text, textUpTo, timestamp, UUID, wholeNumber } from './fields';
-import { EVENT_STATUSES, type EventStatus, LIMITS, MOUNTS, SESSION_TYPES } from './values';
+import { EVENT_STATUSES, type EventStatus, LIMITS, MOUNTS, SESSION_TYPES, SET_ASIDE_REASONS } from './values';
 
 const sessionTime = () => wholeNumber(0, LIMITS.sessionMs);
 const sinceStart = () => sessionTime().meta(about("In ms from the session's start"));
@@ -21,6 +21,18 @@ const sensorKey = string()
     .matches(/^[\w-]{1,32}$/, '${path} must be 1 to 32 letters, digits or dashes')
     .meta(about("A sensor's key within one session, such as bat or wrist-2. Bluetooth ids stay on the phone"));
 
+const measure = (max: number, meaning: string) => number().min(0).max(max).nullable().defined().meta(about(meaning));
+/** Three and a half seconds of the fastest turn that a gyro reports. */
+const MOST_TURN_DEG = 20_000;
+
+export const techniqueSchema = object({
+    backliftDeg: measure(MOST_TURN_DEG, 'The angle turned from the stance to the top of the backlift. Batting only'),
+    downswingMs: measure(5000, 'From the start of the downswing to the peak'),
+    arcDeg: measure(MOST_TURN_DEG, 'The angle turned over the downswing'),
+    planeDeg: measure(90, "Between vertical and the downswing's axis: 0 is flat and 90 upright"),
+    followThroughDeg: measure(MOST_TURN_DEG, 'The angle turned from the peak until angular speed is under a tenth of it'),
+});
+
 export const eventSchema = object({
     id: id(),
     index: wholeNumber(0, LIMITS.sessionEvents),
@@ -37,6 +49,17 @@ export const eventSchema = object({
     detectedStatus: choice(EVENT_STATUSES)
         .optional()
         .meta(about('What the detector said, kept so that a correction can be undone. Absent means the same as status')),
+    setAsideReason: choice(SET_ASIDE_REASONS).optional().meta(about('Why the detector set it aside')),
+    estimatedSpeedKmh: number()
+        .min(0)
+        .max(300)
+        .optional()
+        .meta(about('Only when clipped: the likely peak speed, where peakSpeedKmh is the least that it was')),
+    technique: techniqueSchema
+        .nullable()
+        .optional()
+        .default(undefined)
+        .meta(about('Absent until it has been measured, and null when no samples show it. So is each field')),
 });
 
 export const uploadSchema = object({
@@ -101,6 +124,7 @@ export const noteSchema = object({
 });
 
 export type MotionEvent = InferType<typeof eventSchema>;
+export type Technique = InferType<typeof techniqueSchema>;
 export type SessionUpload = InferType<typeof uploadSchema>;
 export type SignalLoss = SessionUpload['signalLoss'][number];
 export type SessionEdit = InferType<typeof sessionEditSchema>;

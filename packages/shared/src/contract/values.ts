@@ -5,6 +5,7 @@ export const UNITS = ['kmh', 'mph'] as const;
 export const MOUNTS = ['bat', 'wrist', 'forearm'] as const;
 export const SESSION_TYPES = ['batting', 'bowling'] as const;
 export const EVENT_STATUSES = ['counted', 'setAside', 'soft'] as const;
+export const SET_ASIDE_REASONS = ['running', 'knocks', 'noSwing'] as const;
 export const INSIGHT_KINDS = ['strength', 'improvement', 'injury_risk'] as const;
 
 export type Role = (typeof ROLES)[number];
@@ -14,6 +15,7 @@ export type Units = (typeof UNITS)[number];
 export type Mount = (typeof MOUNTS)[number];
 export type SessionType = (typeof SESSION_TYPES)[number];
 export type EventStatus = (typeof EVENT_STATUSES)[number];
+export type SetAsideReason = (typeof SET_ASIDE_REASONS)[number];
 export type InsightKind = (typeof INSIGHT_KINDS)[number];
 
 export const LIMITS = {

@@ -1,25 +1,18 @@
 import type { EventStatus, Mount, SessionType } from '../contract';
-import { angularSpeedDps, isClipped, MAX_GAP_MS, type Sample } from '../sensor/sample';
-import { couldBeFirstStride, isRunningArm, isSoftShot, isWristFlick, ranOn } from './classify';
-import { describeLeadOut, describeMovement, type Features, LEAD_OUT_MS } from './features';
+import { isClipped, MAX_GAP_MS, type Sample } from '../sensor/sample';
+import { describeMovement, type Features, LEAD_OUT_MS, withLeadOut } from './features';
 import { degreesBetweenLines, type Vector } from './geometry';
+import { between, eventStartOf, indexAt, type Movement, MovementFinder } from './movement';
 import { speedKmh } from './speed';
-import { END_THRESHOLD_DPS, MIN_EVENT_MS, START_THRESHOLD_DPS } from './thresholds';
+import { isPlainStroke, reasonOf, statusOf } from './strokeScore';
+import { measureSwing } from './swing';
+import { SWING_BEFORE_MS } from './technique';
+import { MIN_EVENT_MS } from './thresholds';
 import type { Sighting, SightingListener } from './types';
 import type { VerticalTracker } from './vertical';
 
-const HISTORY_SAMPLES = 1000;
-
-/** A spell at or above the end threshold. */
-interface Movement {
-    startedAt: number;
-    /** When it first passed the start threshold. */
-    triggeredAt: number | null;
-    peak: Sample;
-    peakDps: number;
-    upAtPeak: Vector | null;
-    clipped: boolean;
-}
+/** Room for a swing's lead-in, the movement itself and its lead-out. */
+const HISTORY_MS = SWING_BEFORE_MS + 3 * LEAD_OUT_MS;
 
 interface Source {
     sensorId: string;
@@ -28,92 +21,112 @@ interface Source {
     vertical: VerticalTracker;
 }
 
-const round = (value: number, decimals: number) => Number(value.toFixed(decimals));
-
-function statusOf(features: Features, triggered: boolean, type: SessionType): EventStatus | null {
-    if (triggered) return isRunningArm(features) || (type === 'bowling' && isWristFlick(features)) ? 'setAside' : 'counted';
-    return isSoftShot(features) ? 'soft' : null;
+/** A movement that has ended, and waits for its lead-out. */
+interface Candidate {
+    movement: Movement;
+    upAtPeak: Vector | null;
+    features: Features;
+    /** A plain stroke is counted at once. */
+    counted: Sighting | null;
 }
+
+const round = (value: number, decimals: number) => Number(value.toFixed(decimals));
 
 /** Finds and measures the movements of one sensor. The gap between events is applied later, across all sensors. */
 export class MovementDetector {
     private history: Sample[] = [];
-    private movement: Movement | null = null;
-    private readonly doubtful: Sighting[] = [];
+    private readonly finder = new MovementFinder();
+    private upAtPeak: Vector | null = null;
+    private readonly waiting: Candidate[] = [];
     private lastT = -Infinity;
+    private lastStrokeMs = -Infinity;
 
     constructor(
         private readonly source: Source,
         private readonly listener: SightingListener
     ) {}
 
-    /** No later sighting will start before this time. */
+    /** No later sighting or revision will start before this time. */
     get settledUntil(): number {
-        return this.movement?.startedAt ?? this.lastT;
+        return (this.waiting[0]?.movement ?? this.finder.open)?.startedAt ?? this.lastT;
     }
 
     push(sample: Sample): void {
-        if (sample.t - this.lastT > MAX_GAP_MS) this.close();
+        const { finder, waiting } = this;
+        if (sample.t - this.lastT > MAX_GAP_MS) this.consider(finder.close());
         this.lastT = sample.t;
         this.history.push(sample);
-        if (this.history.length > HISTORY_SAMPLES) this.history = this.history.slice(-HISTORY_SAMPLES / 2);
-        this.reviewDoubtful();
+        this.consider(finder.push(sample));
+        if (finder.open?.peak === sample) this.upAtPeak = this.source.vertical.up;
 
-        const dps = angularSpeedDps(sample);
-        if (dps < END_THRESHOLD_DPS) return this.close();
-        this.movement ??= { startedAt: sample.t, triggeredAt: null, peak: sample, peakDps: 0, upAtPeak: null, clipped: false };
-        const { movement } = this;
-        if (dps > START_THRESHOLD_DPS) movement.triggeredAt ??= sample.t;
-        movement.clipped ||= isClipped(sample);
-        if (dps > movement.peakDps) {
-            movement.peak = sample;
-            movement.peakDps = dps;
-            movement.upAtPeak = this.source.vertical.up;
-        }
+        while (waiting.length && sample.t >= waiting[0].movement.peak.t + LEAD_OUT_MS) this.judge(waiting.splice(0, 1)[0]);
+        if (sample.t - this.history[0].t > 2 * HISTORY_MS)
+            this.history = this.history.slice(indexAt(this.history, sample.t - HISTORY_MS));
     }
 
     /** The sensor is lost. A movement that has yet to count or to peak stays open, since the rest may still arrive. */
-    closeIfMeasured(): void {
-        const { movement, lastT } = this;
-        if (movement && movement.peak.t < lastT && lastT - (movement.triggeredAt ?? lastT) >= MIN_EVENT_MS) this.close();
+    finishIfMeasured(): void {
+        const { open } = this.finder;
+        const isMeasured = open && open.peak.t < this.lastT && this.lastT - (open.triggeredAt ?? this.lastT) >= MIN_EVENT_MS;
+        if (isMeasured) this.consider(this.finder.close());
+        this.judgeWaiting();
     }
 
-    /** Ends any open movement at the last sample. */
-    close(): void {
-        const { movement } = this;
-        if (!movement) return;
-        this.movement = null;
-        const t = movement.triggeredAt ?? movement.startedAt;
-        const durationMs = this.lastT - t;
-        const triggered = movement.triggeredAt !== null;
-        if (durationMs < MIN_EVENT_MS || (!triggered && this.source.type !== 'batting')) return;
-        const features = describeMovement(this.history, movement.peak.t, movement.peakDps);
-        const status = statusOf(features, triggered, this.source.type);
-        if (!status) return;
+    /** Ends any open movement at the last sample, and judges what waits by the samples so far. */
+    finish(): void {
+        this.consider(this.finder.close());
+        this.judgeWaiting();
+    }
 
+    private judgeWaiting(): void {
+        for (const candidate of this.waiting.splice(0)) this.judge(candidate);
+    }
+
+    private consider(movement: Movement | null): void {
+        const { type } = this.source;
+        if (!movement) return;
+        // A follow-through would only join its stroke's event, and waiting to judge it would hold that event's figures up.
+        const followsStroke = this.waiting.some(({ counted }) => counted);
+        if (movement.triggeredAt === null && (type !== 'batting' || followsStroke)) return;
+        const features = describeMovement(this.history, movement, this.lastStrokeMs);
+        const candidate: Candidate = { movement, upAtPeak: this.upAtPeak, features, counted: null };
+        this.waiting.push(candidate);
+        if (movement.triggeredAt === null || !isPlainStroke(features, type)) return;
+        candidate.counted = this.sightingOf(candidate, 'counted');
+        this.listener.add(candidate.counted);
+    }
+
+    private judge(candidate: Candidate): void {
+        const { history, source } = this;
+        const { movement, upAtPeak, counted } = candidate;
+        const features = withLeadOut(candidate.features, history, movement);
+        const status = statusOf(features, source.type);
+        if (!status) return;
+        const seen = this.sightingOf({ ...candidate, features }, status);
+        const sighting = { ...seen, ...measureSwing(history, seen, upAtPeak, source.type) };
+        if (status === 'counted') this.lastStrokeMs = movement.endedAt;
+        if (status === 'setAside') sighting.setAsideReason = reasonOf(features);
+        if (counted) this.listener.revise(counted, sighting);
+        else this.listener.add(sighting);
+    }
+
+    private sightingOf({ movement, upAtPeak, features }: Candidate, status: EventStatus): Sighting {
         const { sensorId, mount } = this.source;
-        const { peak, peakDps, upAtPeak, clipped } = movement;
-        const sighting: Sighting = {
+        const { startedAt, endedAt, peak, peakDps } = movement;
+        const t = eventStartOf(movement);
+        return {
             t,
             peakAtMs: peak.t,
-            durationMs,
+            durationMs: endedAt - t,
             peakAngularSpeedDps: round(peakDps, 1),
             // Left at four decimals, since rounding twice would show 56.549 as 56.6.
             peakSpeedKmh: round(speedKmh(peakDps, mount), 4),
             planeAngleDeg: upAtPeak && round(degreesBetweenLines([peak.gx, peak.gy, peak.gz], upAtPeak), 2),
             sensorId,
             mount,
-            clipped,
+            clipped: between(this.history, startedAt, endedAt).some(isClipped),
             status,
+            heldG: features.swing.heldG,
         };
-        if (status !== 'setAside' && couldBeFirstStride(features)) this.doubtful.push(sighting);
-        this.listener.add(sighting);
-    }
-
-    private reviewDoubtful(): void {
-        while (this.doubtful.length && this.lastT >= this.doubtful[0].peakAtMs + LEAD_OUT_MS) {
-            const [sighting] = this.doubtful.splice(0, 1);
-            if (ranOn(describeLeadOut(this.history, sighting.peakAtMs))) this.listener.wasStride(sighting);
-        }
     }
 }

@@ -19,15 +19,17 @@ interface OpenEvent {
 
 const endOf = ({ t, durationMs }: Sighting) => t + durationMs;
 const isCounted = ({ status }: Sighting) => status === 'counted';
-const fastest = (sightings: Sighting[]) => sightings.reduce((a, b) => (b.peakAngularSpeedDps > a.peakAngularSpeedDps ? b : a));
+/** A twirl of the wrist can be faster than the stroke beside it, but it lacks the pull. */
+const vigourOf = ({ peakAngularSpeedDps, heldG = 1 }: Sighting) => peakAngularSpeedDps * Math.max(1, heldG);
+const strongest = (sightings: Sighting[]) => sightings.reduce((a, b) => (vigourOf(b) > vigourOf(a) ? b : a));
 const separation = (a: Sighting, b: Sighting) => Math.max(a.t - endOf(b), b.t - endOf(a));
 const isSameSwing = (a: Sighting, b: Sighting) =>
     a === b || (a.sensorId !== b.sensorId && (separation(a, b) <= 0 || Math.abs(a.peakAtMs - b.peakAtMs) <= SAME_SWING_MS));
 
-/** The sighting that the gap runs from: the first counted one, or else the fastest. */
+/** The sighting that the gap runs from: the first counted one, or else the strongest. */
 function anchorOf({ sightings }: OpenEvent): Sighting {
     const counted = sightings.filter(isCounted);
-    return counted.length ? counted.reduce((a, b) => (b.t < a.t ? b : a)) : fastest(sightings);
+    return counted.length ? counted.reduce((a, b) => (b.t < a.t ? b : a)) : strongest(sightings);
 }
 
 /** Makes one event of each swing, however many sensors saw it, and keeps the gap between events. */
@@ -64,13 +66,11 @@ export class EventMerger implements SightingListener {
         if (event.sightings.some(isCounted)) this.report(event);
     }
 
-    wasStride(stride: Sighting): void {
-        const event = this.open.find(({ sightings }) => sightings.includes(stride));
+    revise(earlier: Sighting, sighting: Sighting): void {
+        const event = this.open.find(({ sightings }) => sightings.includes(earlier));
         if (!event) return;
-        event.sightings = event.sightings.filter((seen) => seen !== stride);
-        if (isCounted(stride)) event.sightings.push({ ...stride, status: 'setAside' });
-        if (event.reported) this.report(event);
-        this.open = this.open.filter(({ sightings }) => sightings.length > 0);
+        event.sightings = event.sightings.map((seen) => (seen === earlier ? sighting : seen));
+        if (sighting.status !== earlier.status) this.report(event);
     }
 
     /** Finalises the events that nothing starting at or after `time` could change. */
@@ -109,10 +109,11 @@ export class EventMerger implements SightingListener {
 
     private figuresOf({ key, sightings }: OpenEvent): DetectedEvent {
         const counted = sightings.filter(isCounted);
-        const stroke = fastest(counted.length ? counted : sightings);
+        const stroke = strongest(counted.length ? counted : sightings);
         const rank = ({ mount }: Sighting) => MOUNT_PREFERENCE[this.type].indexOf(mount);
         const views = sightings.filter((seen) => isSameSwing(seen, stroke));
         const bestRank = Math.min(...views.map(rank));
-        return { ...fastest(views.filter((seen) => rank(seen) === bestRank)), status: stroke.status, key };
+        const { heldG, setAsideReason, ...figures } = strongest(views.filter((seen) => rank(seen) === bestRank));
+        return { ...figures, status: stroke.status, ...(stroke.setAsideReason && { setAsideReason: stroke.setAsideReason }), key };
     }
 }

@@ -6,6 +6,11 @@ export const ZERO: Vector = [0, 0, 0];
 export const NO_ROTATION: Quaternion = [1, 0, 0, 0];
 
 export const dot = (a: Vector, b: Vector): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+export const cross = (a: Vector, b: Vector): Vector => [
+    a[1] * b[2] - a[2] * b[1],
+    a[2] * b[0] - a[0] * b[2],
+    a[0] * b[1] - a[1] * b[0],
+];
 export const length = (v: Vector): number => Math.sqrt(dot(v, v));
 export const scale = (v: Vector, k: number): Vector => [v[0] * k, v[1] * k, v[2] * k];
 /** a + k·b */

@@ -1,4 +1,11 @@
+export { restoreClipped } from './clipping';
+export { describeMovement, type Features, withLeadOut } from './features';
+export * from './geometry';
+export { between, type Movement, MovementFinder } from './movement';
 export * from './pipeline';
 export * from './speed';
+export * from './strokeScore';
+export * from './swing';
+export { SWING_AFTER_MS, SWING_BEFORE_MS } from './technique';
 export * from './thresholds';
 export type { DetectedEvent } from './types';

@@ -61,7 +61,7 @@ export class MotionPipeline {
 
     /** Closes open events. Samples still feed the clocks and vertical, but emit nothing. */
     pause(): void {
-        for (const { detector } of this.channels.values()) detector.close();
+        for (const { detector } of this.channels.values()) detector.finish();
         this.merger.settle(Infinity);
         this.paused = true;
     }
@@ -73,8 +73,8 @@ export class MotionPipeline {
     /** Call a few times a second, so that events become final when a sensor is lost. Until then its samples may only be late. */
     tick(nowSessionMs: number): void {
         for (const { detector, heardAt } of this.channels.values()) {
-            if (nowSessionMs - heardAt > MAX_BACKLOG_MS) detector.close();
-            else if (nowSessionMs - heardAt > LOST_AFTER_MS) detector.closeIfMeasured();
+            if (nowSessionMs - heardAt > MAX_BACKLOG_MS) detector.finish();
+            else if (nowSessionMs - heardAt > LOST_AFTER_MS) detector.finishIfMeasured();
         }
         this.settle(nowSessionMs);
     }

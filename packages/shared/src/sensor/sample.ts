@@ -23,7 +23,7 @@ export const MAX_GAP_MS = 100;
 export const LOST_AFTER_MS = 3000;
 
 // Real gyros level off a little short of full scale.
-const CLIPPED_COUNT = 32700;
+export const CLIPPED_COUNT = 32700;
 
 export const angularSpeedDps = ({ gx, gy, gz }: Pick<Sample, 'gx' | 'gy' | 'gz'>): number =>
     Math.sqrt(gx * gx + gy * gy + gz * gz) / COUNTS_PER_DPS;

@@ -1,3 +1,3 @@
 export * from './simulatedMotion';
-export type { Swing } from './movements';
+export type { Stroke, Swing } from './movements';
 export * from './twins';

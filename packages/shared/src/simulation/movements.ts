@@ -6,6 +6,8 @@ export interface Step {
     dps: number;
     /** Vertical acceleration of the whole body, in g. */
     bounceG: number;
+    /** Angular acceleration, for a movement smooth enough to have a likely one. */
+    dpsPerS?: number;
 }
 
 export interface Swing {
@@ -16,6 +18,17 @@ export interface Swing {
     planeAngleDeg?: number;
 }
 
+/** A whole stroke in one plane. The downswing and the follow-through last as long as their angles take. */
+export interface Stroke {
+    peakDps: number;
+    /** 0 for none, as in a delivery. */
+    backliftDeg: number;
+    arcDeg: number;
+    followThroughDeg: number;
+    planeAngleDeg?: number;
+}
+
+const BACKLIFT_MS = 600;
 const STRIDE_MS = 700;
 const STRIDES = 4;
 const RUNNING_ARM_DPS = 640;
@@ -28,6 +41,19 @@ const stepsOver = (ms: number, at: (share: number, index: number) => number, bou
 
 /** A smooth turn that starts and ends at rest. */
 const gentleTurn = (peakDps: number, ms: number): Step[] => stepsOver(ms, (share) => peakDps * Math.sin(Math.PI * share));
+
+/** Speed rises to the peak, and falls from it, along a quarter of a sine wave. */
+export const quarterWaveMs = (turnDeg: number, peakDps: number): number => (1000 * turnDeg * Math.PI) / 2 / peakDps;
+
+export function strokeSteps({ peakDps, backliftDeg, arcDeg, followThroughDeg }: Stroke): Step[] {
+    const steps = [
+        ...(backliftDeg ? gentleTurn((-backliftDeg * Math.PI * 1000) / 2 / BACKLIFT_MS, BACKLIFT_MS) : []),
+        ...stepsOver(quarterWaveMs(arcDeg, peakDps), (share) => peakDps * Math.sin((Math.PI / 2) * share)),
+        ...stepsOver(quarterWaveMs(followThroughDeg, peakDps), (share) => peakDps * Math.cos((Math.PI / 2) * share)),
+    ];
+    const dpsAt = (i: number) => steps[i]?.dps ?? 0;
+    return steps.map((step, i) => ({ ...step, dpsPerS: (dpsAt(i + 1) - dpsAt(i - 1)) / ((2 * SAMPLE_INTERVAL_MS) / 1000) }));
+}
 
 export function swingSteps({ peakDps, durationMs }: Swing): Step[] {
     if (peakDps <= START_THRESHOLD_DPS) return gentleTurn(peakDps, durationMs);

@@ -1,7 +1,7 @@
 import type { Mount, SessionType } from '../../src/contract';
 import { type DetectedEvent, MotionPipeline } from '../../src/motion';
 import { COUNTS_PER_DPS, type Reading, type Sample, toCount } from '../../src/sensor';
-import { SimulatedMotion, type Swing } from '../../src/simulation';
+import { SimulatedMotion, type Stroke, type Swing } from '../../src/simulation';
 
 export const PROPERTY = { seed: 20270106, numRuns: 60 };
 export const CLEAN_SWING: Swing = { peakDps: 1200, durationMs: 150 };
@@ -13,7 +13,7 @@ export const steady = (dps: number, ms: number): Reading[] =>
 export const rest = (ms: number) => steady(0, ms);
 
 /** A number is a rest of that many ms. */
-export function simulate(script: (Swing | 'runUp' | number)[], seed = 1, mount: Mount = 'wrist'): Reading[] {
+export function simulate(script: (Swing | Stroke | 'runUp' | number)[], seed = 1, mount: Mount = 'wrist'): Reading[] {
     const motion = new SimulatedMotion({ mount, seed });
     const readings: Reading[] = [];
     for (const step of script) {

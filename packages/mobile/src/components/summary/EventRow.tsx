@@ -6,7 +6,7 @@ import { fonts, useAppTheme } from '../../styles/theme';
 import { Caption, IconTarget, Tag } from '../common';
 import { clockText, TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
-import { type NumberedEvent, wasRunning } from './eventRules';
+import { detectorsReason, type NumberedEvent } from './eventRules';
 
 export const EVENT_ROW_HEIGHT = 52;
 
@@ -25,7 +25,7 @@ export const EventRow = memo(function EventRow({ event, number, type, units, isB
     const time = clockText(event.t);
     const speed = formatSpeed(event.peakSpeedKmh, units, event.clipped);
     const plane = formatAngle(event.planeAngleDeg);
-    const reason = wasRunning(event) ? 'Running' : TYPE_WORDS[type].reject;
+    const reason = detectorsReason(event) ?? TYPE_WORDS[type].reject;
     const remark = { counted: isBest && 'Best', soft: 'Soft', setAside: reason }[event.status];
     const spoken = [number, `at ${time}`, `${speed} ${UNIT_LABEL[units]}`, `plane ${plane}`, remark].filter(Boolean).join(', ');
 

@@ -1,4 +1,4 @@
-import type { EventStatus, MotionEvent } from '@cricket/shared/contract';
+import type { EventStatus, MotionEvent, SetAsideReason } from '@cricket/shared/contract';
 
 export interface NumberedEvent {
     event: MotionEvent;
@@ -22,8 +22,11 @@ export function toggledStatus({ status, detectedStatus }: Pick<MotionEvent, 'sta
     return detectedStatus === 'soft' ? 'soft' : 'counted';
 }
 
-export const wasRunning = ({ status, detectedStatus = status }: Pick<MotionEvent, 'status' | 'detectedStatus'>): boolean =>
-    detectedStatus === 'setAside';
+const REASON_WORDS: Record<SetAsideReason, string> = { running: 'Running', knocks: 'Among knocks', noSwing: 'Too little swing' };
+
+/** Why the detector set an event aside. Null when the user did, or when no reason was stored. */
+export const detectorsReason = ({ setAsideReason }: Pick<MotionEvent, 'setAsideReason'>): string | null =>
+    setAsideReason ? REASON_WORDS[setAsideReason] : null;
 
 /** Joins neighbours so that a long session fits the chart. Each bar is labelled with the number of its first event. */
 export function toBars(values: readonly (number | null)[], mostBars: number, combine: (group: number[]) => number) {

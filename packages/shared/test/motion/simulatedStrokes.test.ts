@@ -36,12 +36,29 @@ describe('running', () => {
         expect(statuses(detect([...steady(0, 1500), ...flick], 'bowling'))).toEqual(['counted']);
     });
 
+    test('a set-aside gives its own reason', () => {
+        const twirl = steady(900, 100);
+        const fidgeting = steady(60, 1500);
+        const knocking = fidgeting.map((reading, i) => (i === 70 ? { ...reading, az: 16_000 } : reading));
+        const reasonsOf = (readings: Reading[]) => new Set(detect(readings).map(({ setAsideReason }) => setAsideReason));
+        expect(reasonsOf(simulate([2000, 'runUp', 1500]))).toEqual(new Set(['running']));
+        expect(reasonsOf([...knocking, ...twirl, ...fidgeting])).toEqual(new Set(['knocks']));
+        expect(reasonsOf([...fidgeting, ...twirl, ...fidgeting])).toEqual(new Set(['noSwing']));
+    });
+
     test('a first stride is taken back once the run shows', () => {
-        const stride = [...steady(80, 1500), ...steady(700, 100), ...steady(80, 100)];
+        const stride = [...steady(80, 1500), ...steady(700, 150).map((reading) => ({ ...reading, az: 4500 })), ...steady(80, 100)];
         const footfalls = steady(150, 1500).map((reading, i) => ({ ...reading, az: i % 30 < 15 ? 5000 : 400 }));
         expect(statuses(detect([...stride, ...footfalls], 'bowling'))).toEqual(['setAside']);
         expect(statuses(detect([...stride, ...steady(80, 1500)], 'bowling'))).toEqual(['counted']);
     });
+});
+
+test('a faster twirl of the wrist does not take over the figures of the stroke before it', () => {
+    const stroke = steady(700, 200).map((reading) => ({ ...reading, az: 9000 }));
+    const twirl = steady(900, 200).map((reading) => ({ ...reading, az: 4000 }));
+    const events = detect([...steady(0, 1500), ...stroke, ...steady(0, 400), ...twirl, ...steady(0, 1500)]);
+    expect(events).toMatchObject([{ status: 'counted', peakAngularSpeedDps: 700 }]);
 });
 
 describe('soft shots', () => {
