@@ -1,4 +1,4 @@
-import type { SessionType } from '@cricket/shared/contract';
+import { cleanText, type SessionType } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { recorder } from '../../services/recorder/instance';
@@ -28,7 +28,7 @@ export function useSessionDraft() {
     const start = async (label = draft.label) => {
         if (!player) return;
         await attempt(async () => {
-            await recorder.start({ type, label: label.trim(), playerId: player.id, playerName: player.displayName });
+            await recorder.start({ type, label: cleanText(label), playerId: player.id, playerName: player.displayName });
             // Live takes this screen's place, unless it is already underneath.
             router.dismissTo('/session/live');
             dispatch(draftCleared());

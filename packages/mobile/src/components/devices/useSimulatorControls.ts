@@ -1,6 +1,5 @@
 import { DRIVERS, parseRecording } from '@cricket/shared/sensor';
-import { useCallback, useSyncExternalStore } from 'react';
-import type { Observable } from '../../services/observable';
+import { useObserved } from '../../hooks/useObserved';
 import { chooseRecording } from '../../services/sensors/mock/chooseRecording';
 import type { MockTransport } from '../../services/sensors/mock/mockTransport';
 import { selectSensors } from '../../state/sensors/sensorsSlice';
@@ -13,11 +12,6 @@ interface Control {
     icon?: string;
     disabled?: boolean;
     run: () => void;
-}
-
-function useObserved<T>(observable: Observable<T>): T {
-    const subscribe = useCallback((onChange: () => void) => observable.subscribe(onChange), [observable]);
-    return useSyncExternalStore(subscribe, () => observable.get());
 }
 
 export function useSimulatorControls(mock: MockTransport): { caption: string; main: Control[]; more: Control[] } {
