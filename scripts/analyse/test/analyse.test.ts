@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { eventSchema } from '@cricket/shared/contract';
+import { DRIVERS, SENSOR_KINDS, writeCapture } from '@cricket/shared/sensor';
+import { captureTwin, createTwin, SimulatedMotion } from '@cricket/shared/simulation';
 
 const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
 const BATTING = ['--type', 'batting', '--mount', 'wrist'];
@@ -45,4 +47,42 @@ test('names what it refuses, and still prints the table for the rest', () => {
 
 test('explains its options', () => {
     expect(analyse('--type', 'fielding')).toMatchObject({ status: 2, stderr: expect.stringContaining('batting, bowling') });
+});
+
+test('replays a capture of each kind, with times from its first sample', () => {
+    const files = SENSOR_KINDS.map((kind) => {
+        const motion = new SimulatedMotion({ mount: 'wrist', seed: 1 });
+        let ms = 0;
+        const twin = createTwin(kind, () => {
+            if ((ms += 10) === 40_000) motion.swing({ peakDps: 1200, durationMs: 150 });
+            return motion.next();
+        });
+        return save(
+            `${kind}.jsonl`,
+            `\ufeff${writeCapture(kind, captureTwin(twin, DRIVERS[kind], 43_000)).replaceAll('\n', '\r\n\r\n')}`
+        );
+    });
+    const { stdout, stderr } = analyse(...BATTING, '--json', ...files);
+    const [reference, ...others] = stdout
+        .trim()
+        .split('\n')
+        .map((line) => JSON.parse(line).events);
+    expect(stderr).toBe('');
+    expect(others).toHaveLength(SENSOR_KINDS.length - 1);
+    for (const events of others) {
+        expect(events).toMatchObject([
+            { status: 'counted', t: expect.closeTo(reference[0].t, -2.2), peakSpeedKmh: expect.closeTo(56.5, 0) },
+        ]);
+    }
+});
+
+test('says why a capture gives nothing', () => {
+    const [characteristic] = DRIVERS.witmotion.subscribe;
+    const capture = (bytes: number[]) =>
+        writeCapture('witmotion', Array(9).fill({ characteristic, bytes: Uint8Array.from(bytes), atMs: 0 }));
+    const files = [save('long.jsonl', capture([0x55, 0x61, ...Array(26).fill(0)])), save('noise.jsonl', capture([1, 2, 3]))];
+    expect(analyse(...BATTING, ...files)).toMatchObject({
+        status: 1,
+        stderr: expect.stringMatching(/long.jsonl: line \d+: .*WT901SDCL.*\n.*noise.jsonl: the capture holds no motion/),
+    });
 });

@@ -1,5 +1,6 @@
 import { gunzipSync, gzipSync } from 'fflate';
 import { LIMITS } from '../contract/values';
+import { viewOf } from './packet';
 import { AXES, type Sample } from './sample';
 
 const FORMAT = 1;
@@ -49,7 +50,7 @@ function unzip(zipped: Uint8Array): Uint8Array {
 /** Takes a chunk after gunzip, and throws on anything but a whole one whose times increase. Any other bytes are readings. */
 export function readChunkTimes(bytes: Uint8Array): number[] {
     if (bytes.length < HEADER_BYTES || bytes[0] !== FORMAT) throw new Error('The chunk has an unknown format');
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    const view = viewOf(bytes);
     const count = view.getUint16(1, true);
     if (count > LIMITS.chunkSamples) throw new Error(`A chunk holds at most ${LIMITS.chunkSamples} samples`);
     if (bytes.length !== sizeOf(count)) throw new Error(`The chunk's length does not match its ${count} samples`);

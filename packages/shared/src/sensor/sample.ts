@@ -25,6 +25,9 @@ export const LOST_AFTER_MS = 3000;
 // Real gyros level off a little short of full scale.
 export const CLIPPED_COUNT = 32700;
 
+/** Room for this long of any sensor's samples. Drivers give about 100 a second, and none gives 200. */
+export const samplesIn = (ms: number): number => Math.ceil((2 * ms) / SAMPLE_INTERVAL_MS);
+
 export const angularSpeedDps = ({ gx, gy, gz }: Pick<Sample, 'gx' | 'gy' | 'gz'>): number =>
     Math.sqrt(gx * gx + gy * gy + gz * gz) / COUNTS_PER_DPS;
 

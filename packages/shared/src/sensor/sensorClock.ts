@@ -1,11 +1,11 @@
 import { LIMITS } from '../contract/values';
-import { angularSpeedDps, AXES, MAX_GAP_MS, type Sample } from './sample';
+import { angularSpeedDps, AXES, MAX_GAP_MS, type Sample, samplesIn } from './sample';
 
 /** A step up to this is believed at once; a longer one waits for the next packet to confirm it. */
 const TRUSTED_STEP_MS = 30;
 /** How far back a sensor may repeat itself after a reconnect. */
 const REPLAY_MS = 10_000;
-const REMEMBERED = 1024;
+const REMEMBERED = samplesIn(REPLAY_MS);
 /** Radio and buffering explain this much disagreement between the two clocks. */
 const MAX_DISAGREEMENT_MS = 2000;
 export const MAX_BACKLOG_MS = REPLAY_MS + MAX_DISAGREEMENT_MS;
@@ -37,6 +37,7 @@ export class SensorClock {
     private leastDelay = Infinity;
     private owedMs = 0;
     private sinceSlew = 0;
+    private ahead = false;
 
     /** A resumed session passes the time of its last stored sample, and the `counterOffset` that it had. */
     constructor(
@@ -119,8 +120,9 @@ export class SensorClock {
             this.leastDelay = Infinity;
         }
         this.leastDelay = Math.min(this.leastDelay, arrivedAt - this.time - step);
-        if (this.time - arrivedAt > MAX_LEAD_MS && angularSpeedDps(sample) < CALM_DPS) {
-            // It was anchored on the head of a backlog. Let real time catch up, between movements.
+        this.ahead = this.time - arrivedAt > (this.ahead ? 0 : MAX_LEAD_MS);
+        if (this.ahead && angularSpeedDps(sample) < CALM_DPS) {
+            // It was anchored on the head of a backlog or a bunch. Let real time catch up, between movements.
             this.owedMs = 0;
             this.leastDelay = Infinity;
             return -LEAD_REPAID_SHARE * step;

@@ -1,7 +1,8 @@
+import { samplesIn } from '@cricket/shared/sensor';
+
 export const TRACE_WINDOW_MS = 5000;
 
-/** Room for the window at twice the sensors' rate. */
-const CAPACITY = 1024;
+const CAPACITY = samplesIn(TRACE_WINDOW_MS);
 
 /** One sensor's latest angular speeds, in a ring that allocates nothing as it turns. */
 export class Trace {

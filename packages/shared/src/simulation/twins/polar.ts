@@ -22,6 +22,8 @@ const STATUS = {
 const TRUE_RATE_HZ = 424;
 const FRAME_BYTES = 232;
 const BLOCK_SAMPLES = 10;
+/** A real sensor's noise needs this many bits, which keeps a frame to about 150 samples. */
+const LEAST_WIDTH = 3;
 const CLOCK_NS = 762_028_708_863_099_136n;
 const GYRO_LIMIT = 28_571;
 
@@ -30,7 +32,7 @@ type Triple = number[];
 /** A bit width, a count, and each sample's differences from the one before, packed from the lowest bit. */
 function block(before: Triple, samples: Triple[]): number[] {
     const steps = samples.flatMap((sample, i) => sample.map((value, axis) => value - (i ? samples[i - 1] : before)[axis]));
-    const width = Math.max(...steps.map((step) => 33 - Math.clz32(step < 0 ? ~step : step)));
+    const width = Math.max(LEAST_WIDTH, ...steps.map((step) => 33 - Math.clz32(step < 0 ? ~step : step)));
     const bytes = new Array<number>(Math.ceil((steps.length * width) / 8)).fill(0);
     steps.forEach((step, i) => {
         const at = i * width;

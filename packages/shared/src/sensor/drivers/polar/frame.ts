@@ -27,10 +27,15 @@ const view = viewOf(padded);
 const integers = new Int32Array(MOST_VALUES);
 const floats = new Float32Array(integers.buffer);
 
+/** A signed number of any width, packed from the lowest bit. */
+function readBits(bit: number, width: number): number {
+    const word = (view.getInt32(bit >> 3, true) >>> (bit & 7)) | ((padded[(bit >> 3) + 4] << 1) << (31 - (bit & 7)));
+    return width && (word << (32 - width)) >> (32 - width);
+}
+
 /** Each block is a bit width, a count, and that many x, y, z differences. Returns the number of values, or 0 for a broken frame. */
 function addBlocks(from: number, end: number): number {
     const values = integers;
-    const words = view;
     let count = 3;
     let at = from;
     while (at < end) {
@@ -39,14 +44,20 @@ function addBlocks(from: number, end: number): number {
         let bit = 8 * (at + 2);
         at += 2 + Math.ceil((width * (upTo - count)) / 8);
         if (at > end || width > 32 || upTo > MOST_VALUES) return 0;
-        const spare = 32 - width;
-        if (width === 0) for (; count < upTo; count++) values[count] = values[count - 3];
-        for (; count < upTo; count++, bit += width) {
-            let word = words.getInt32(bit >> 3, true);
-            if (spare >= 7) word <<= spare - (bit & 7);
-            else word = ((word >>> (bit & 7)) | ((padded[(bit >> 3) + 4] << 1) << (31 - (bit & 7)))) << spare;
-            values[count] = values[count - 3] + (word >> spare);
+        // Outside a swing all three differences fit one word, and reading them together is much quicker without a JIT.
+        if (width > 0 && width <= 8) {
+            const spare = 32 - width;
+            let x = values[count - 3];
+            let y = values[count - 2];
+            let z = values[count - 1];
+            for (; count < upTo; bit += 3 * width) {
+                const word = view.getInt32(bit >> 3, true) >> (bit & 7);
+                values[count++] = x += (word << spare) >> spare;
+                values[count++] = y += (word << (spare - width)) >> spare;
+                values[count++] = z += (word << (spare - 2 * width)) >> spare;
+            }
         }
+        for (; count < upTo; count++, bit += width) values[count] = values[count - 3] + readBits(bit, width);
     }
     return count;
 }

@@ -6,7 +6,12 @@ const TRUE_RATE_HZ = 424;
 /** How long one stream may wait for the other. */
 const KEPT_MS = 3000;
 const IMPOSSIBLE_COUNT = 4 * MAX_COUNT;
-const NEARLY_FULL_COUNT = 0.95 * MAX_COUNT;
+/** About 400 °/s. No weaker peak is a stroke's. */
+const LEAST_PEAK_COUNT = MAX_COUNT / 5;
+/** At a lower rate, smoothing over three samples would flatten a peak more than averaging does. */
+const SHORTEST_RUN_SEARCHED = 3;
+/** Smoothing a run needs the two samples before it. */
+const LEAD_IN_VALUES = 6;
 
 /** Three axes in the app's counts, not yet rounded. */
 export interface Point {
@@ -16,9 +21,25 @@ export interface Point {
     z: number;
 }
 
+interface Peak extends Point {
+    squared: number;
+}
+
+/** The strongest moment of a run, smoothed 1-2-1, which at 424 Hz halves 106 Hz. */
+function peakOf(values: Float32Array, from: number, to: number, scale: number, ms: number): Peak {
+    const smoothed = (at: number) => ((values[at - 6] + 2 * values[at - 3] + values[at]) * scale) / 4;
+    let peak = { ms, x: 0, y: 0, z: 0, squared: 0 };
+    for (let at = Math.max(from, LEAD_IN_VALUES); at < to; at += 3) {
+        const [x, y, z] = [smoothed(at), smoothed(at + 1), smoothed(at + 2)];
+        const squared = x * x + y * y + z * z;
+        if (squared > peak.squared) peak = { ms, x, y, z, squared };
+    }
+    return peak;
+}
+
 /**
  * One instrument's frames, brought down to about 100 Hz. Each run of samples is averaged, which keeps a bat's ringing from passing
- * as movement, and then sharpened against its neighbours, which gives back what averaging takes off a peak.
+ * as movement. A run that holds a peak gives its strongest moment instead, so that neither speed nor clipping is averaged away.
  */
 export class Stream {
     /** In order of time. Whoever uses them takes them off the front. */
@@ -28,10 +49,13 @@ export class Stream {
     private stampMs: number | null = null;
     /** The first frame waits for the second, which shows the rate. */
     private first: { frame: Frame; scale: number } | null = null;
-    /** Values left over from the last frame, too few for a run. */
-    private carried: number[] = [];
-    private before: Point | null = null;
-    private middle: Point | null = null;
+    /** The end of the last frame: a lead-in, then values too few for a run. */
+    private carried = new Float32Array(0);
+    private leadIn = 0;
+    /** The latest run waits for the next, which shows whether it held a peak. */
+    private waiting: Point | null = null;
+    private waitingPeak: Peak | null = null;
+    private earlierSquared = 0;
 
     /** `scale` turns a value into counts. Returns false for a frame that makes no sense. */
     push(frame: Frame, scale: number): boolean {
@@ -51,9 +75,9 @@ export class Stream {
     }
 
     private breakOff(): void {
-        if (this.middle) this.points.push(this.middle);
-        this.before = this.middle = null;
-        this.carried = [];
+        this.queue(null, null);
+        this.carried = new Float32Array(0);
+        this.leadIn = 0;
     }
 
     private reduce({ stampMs, values: fresh }: Frame, scale: number): boolean {
@@ -62,16 +86,14 @@ export class Stream {
         const values = new Float32Array(this.carried.length + fresh.length);
         values.set(this.carried);
         values.set(fresh, this.carried.length);
+        let at = this.leadIn;
         // Counted back from the stamp, so that a lost frame leaves a gap and stretches nothing.
-        let ms = stampMs - (values.length / 3 - 1 - (run - 1) / 2) * periodMs;
-        this.forgetAllBut(stampMs - KEPT_MS, ms);
+        let ms = stampMs - ((values.length - at) / 3 - 1 - (run - 1) / 2) * periodMs;
+        // Later points came from a wild stamp, or from before the clock was set back.
+        this.points = this.points.filter((point) => point.ms >= stampMs - KEPT_MS && point.ms < ms);
 
-        const { points } = this;
         const share = scale / run;
-        const sharpening = (1 - 1 / (run * run)) / 24;
-        let { before, middle } = this;
-        let at = 0;
-        for (let end = 3 * run; end <= values.length; end += 3 * run, ms += run * periodMs) {
+        for (let end = at + 3 * run; end <= values.length; end += 3 * run, ms += run * periodMs) {
             let x = 0;
             let y = 0;
             let z = 0;
@@ -80,43 +102,28 @@ export class Stream {
                 y += values[at + 1];
                 z += values[at + 2];
             }
-            const next = { ms, x: x * share, y: y * share, z: z * share };
-            const squared = (x * x + y * y + z * z) * share * share;
-            if (!(squared < NEARLY_FULL_COUNT * NEARLY_FULL_COUNT)) {
-                if (!(squared < IMPOSSIBLE_COUNT * IMPOSSIBLE_COUNT)) {
-                    this.middle = null;
-                    this.breakOff();
-                    return false;
-                }
-                keepSaturation(next, values.subarray(end - 3 * run, end), scale);
+            const size = Math.sqrt(x * x + y * y + z * z) * share;
+            if (!(size < IMPOSSIBLE_COUNT)) {
+                this.breakOff();
+                return false;
             }
-            if (before && middle) {
-                points.push({
-                    ms: middle.ms,
-                    x: middle.x + sharpening * (2 * middle.x - before.x - next.x),
-                    y: middle.y + sharpening * (2 * middle.y - before.y - next.y),
-                    z: middle.z + sharpening * (2 * middle.z - before.z - next.z),
-                });
-            } else if (middle) points.push(middle);
-            before = middle;
-            middle = next;
+            const searched = size >= LEAST_PEAK_COUNT && run >= SHORTEST_RUN_SEARCHED;
+            this.queue(
+                { ms, x: x * share, y: y * share, z: z * share },
+                searched ? peakOf(values, end - 3 * run, end, scale, ms) : null
+            );
         }
-        this.before = before;
-        this.middle = middle;
-        this.carried = Array.from(values.subarray(at));
+        this.leadIn = Math.min(at, LEAD_IN_VALUES);
+        this.carried = values.slice(at - this.leadIn);
         return true;
     }
 
-    /** Points after `toMs` came from a wild stamp, or from before the clock was set back. */
-    private forgetAllBut(fromMs: number, toMs: number): void {
-        this.points = this.points.filter(({ ms }) => ms >= fromMs && ms < toMs);
+    private queue(mean: Point | null, peak: Peak | null): void {
+        const { waiting, waitingPeak } = this;
+        const isPeak = waitingPeak && waitingPeak.squared >= Math.max(this.earlierSquared, peak?.squared ?? 0);
+        if (waiting) this.points.push(isPeak ? waitingPeak : waiting);
+        this.earlierSquared = waitingPeak?.squared ?? 0;
+        this.waiting = mean;
+        this.waitingPeak = peak;
     }
-}
-
-/** Averaging must not hide that an axis stood at the end of its range. */
-function keepSaturation(point: Point, run: Float32Array, scale: number): void {
-    (['x', 'y', 'z'] as const).forEach((axis, column) => {
-        const saturated = run.some((value, i) => i % 3 === column && Math.abs(value * scale) >= MAX_COUNT);
-        if (saturated && Math.abs(point[axis]) >= NEARLY_FULL_COUNT) point[axis] = Math.sign(point[axis]) * MAX_COUNT;
-    });
 }

@@ -1,0 +1,32 @@
+import { CaptureLog, DRIVERS, readCaptureKind, readCaptureMessage } from '../../src/sensor';
+
+const [DATA, CONTROL] = DRIVERS.polar.subscribe;
+
+test('keeps the last five minutes, and the replies from before them', () => {
+    const log = new CaptureLog('polar');
+    expect(log.text()).toBeNull();
+    log.add(CONTROL, Uint8Array.of(0xf0, 2), 5000);
+    for (let second = 6; second <= 3600; second++) log.add(DATA, Uint8Array.of(2), 1000 * second);
+    const [header, ...lines] = log.text()!.trim().split('\n');
+    expect(readCaptureKind(header)).toBe('polar');
+    expect(readCaptureMessage(lines[0])).toEqual({ atMs: 0, characteristic: CONTROL, bytes: Uint8Array.of(0xf0, 2) });
+    expect(readCaptureMessage(lines.at(-1)!)).toMatchObject({ atMs: 3_595_000, characteristic: DATA });
+    expect(lines.length).toBeGreaterThan(300);
+    expect(lines.length).toBeLessThan(315);
+});
+
+test('reads either case, and skips lines with other keys', () => {
+    expect(readCaptureMessage('{"atMs":1,"characteristic":"AB","hex":"0aFF"}')).toMatchObject({
+        characteristic: 'ab',
+        bytes: { 1: 255 },
+    });
+    expect(readCaptureMessage('{"atMs":1,"characteristic":"ab","hex":"00","write":true}')).toBeNull();
+    expect(readCaptureMessage('{"atMs":1,"write":"ab"}')).toBeNull();
+});
+
+test('names what is wrong with a line', () => {
+    expect(() => readCaptureKind('{"sensor":"constructor"}')).toThrow('reference, witmotion, polar, movesense');
+    expect(() => readCaptureMessage('{"atMs":1,"charac')).toThrow('not JSON');
+    expect(() => readCaptureMessage('{"atMs":"1","characteristic":"ab","hex":"00"}')).toThrow('"atMs"');
+    expect(() => readCaptureMessage('{"atMs":1,"characteristic":"ab","hex":"0"}')).toThrow('"hex"');
+});
