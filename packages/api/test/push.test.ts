@@ -61,6 +61,19 @@ it('changes only the fields of the profile that are named, and each id once', as
     expect(codesOf(await push(await server.signUp(), first))).toEqual(['profile_missing']);
 });
 
+it('lists again the sessions that show a name which has changed', async () => {
+    const { player, activeCoach, revokedRecorder } = await setScene(server);
+    await record(player);
+    let { cursor } = (await player.http.get('/api/sessions')).body;
+    for (const renamed of [activeCoach, revokedRecorder]) {
+        await push(renamed, [{ kind: 'profile', edit: { displayName: 'Renamed' } }]);
+        await server.context.background.settled();
+        const page = (await player.http.get('/api/sessions').query({ cursor })).body;
+        expect(page.items).toMatchObject([{ recordedByName: renamed === activeCoach ? 'Sample Coach' : 'Renamed' }]);
+        cursor = page.cursor;
+    }
+});
+
 it('holds each change to the rules of its own route', async () => {
     const { upload, activeCoach, revokedRecorder } = await setScene(server);
     const edit = { kind: 'edit', sessionId: upload.id, edit: { label: 'Edited' } };

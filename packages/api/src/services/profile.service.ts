@@ -5,6 +5,7 @@ import { requirePlayerAccess, standingOf } from './access.service';
 import { lockPlayer } from './changeCounter.service';
 import type { Context } from './context';
 import { renewInviteCode } from './inviteCode.service';
+import { coachedBy, reviseSessionsNaming } from './naming.service';
 import type { Caller } from './signIn.service';
 
 /** A field that is left out stays as it is. */
@@ -31,9 +32,29 @@ export async function readProfile(db: Context['db'], userId: string): Promise<Us
     return profile;
 }
 
-export function saveProfile({ db, now }: Context, userId: string, { role, ...fields }: ProfileInput): Promise<UserProfile> {
+/** One transaction. If it changes the name, the sessions that show it are revised afterwards, since they can be many. */
+async function changeProfile<T>(
+    { db, background }: Context,
+    userId: string,
+    change: (trx: Context['db']) => Promise<T>
+): Promise<T> {
+    const nameIn = async (trx: Context['db']) => (await findProfile(trx, userId))?.displayName;
+    const [before, result, after] = await db
+        .transaction()
+        .execute(async (trx) => [await nameIn(trx), await change(trx), await nameIn(trx)] as const);
+    if (before !== undefined && before !== after) {
+        background.run(
+            'renaming',
+            async () => reviseSessionsNaming(db, userId, [userId, ...(await coachedBy(db, userId))]),
+            userId
+        );
+    }
+    return result;
+}
+
+export function saveProfile(context: Context, userId: string, { role, ...fields }: ProfileInput): Promise<UserProfile> {
     const details = toColumns(fields);
-    return db.transaction().execute(async (trx) => {
+    return changeProfile(context, userId, async (trx) => {
         // The lock makes one of two first saves the first.
         const user = await trx
             .selectFrom('users')
@@ -49,7 +70,7 @@ export function saveProfile({ db, now }: Context, userId: string, { role, ...fie
             await trx.updateTable('users').set({ role }).where('id', '=', userId).execute();
             await trx
                 .insertInto('profiles')
-                .values({ userId, ...details, createdAt: now() })
+                .values({ userId, ...details, createdAt: context.now() })
                 .execute();
             if (role === 'player') await renewInviteCode(trx, userId);
         } else if (role !== user.role) {
@@ -60,9 +81,15 @@ export function saveProfile({ db, now }: Context, userId: string, { role, ...fie
 }
 
 /** Changes only the fields that the edit names, and only the first time that its id is seen. */
-export function editProfile({ db }: Context, callerId: string, playerId: string, editId: string, edit: ProfileEdit): Promise<void> {
+export function editProfile(
+    context: Context,
+    callerId: string,
+    playerId: string,
+    editId: string,
+    edit: ProfileEdit
+): Promise<void> {
     const fields = Object.keys(edit);
-    return db.transaction().execute(async (trx) => {
+    return changeProfile(context, playerId, async (trx) => {
         if (playerId !== callerId) {
             await requirePlayerAccess(trx, callerId, playerId, 'setTarget');
             // Under the player's lock, the edit cannot cross the end of the link.
