@@ -84,7 +84,8 @@ export function puller(context: Context, stopping: AbortSignal): Pull {
             wake();
         };
         onGone(end);
-        const deadline = setTimeout(end, request.waitSec * 1000);
+        // Holds end together on the second, so that the phones' next requests share their queries.
+        const deadline = setTimeout(end, request.waitSec * 1000 - (performance.now() % 1000));
         const unwatch = changes.watch(caller.userId, () => wake());
         try {
             for (;;) {
