@@ -12,6 +12,8 @@ export default defineConfig({
     use: {
         actionTimeout: 20_000,
         viewport: { width: 390, height: 844 },
+        // `page.route` cannot see what a service worker answers. The tests of the worker allow it.
+        serviceWorkers: 'block',
         screenshot: 'only-on-failure',
         launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
     },

@@ -8,7 +8,7 @@ async function buildPackage() {
     // The npm commands below would inherit these from the one that is packing.
     for (const name of ['npm_package_resolved', 'npm_config_global', 'npm_config_install_links']) delete env[name];
     installIfStale();
-    run('npm run --silent build:web');
+    run('npm run --silent build:web -- --release');
 
     // Imported late: in a fresh clone esbuild has only just been installed.
     const { bundleServer } = await import('./support/bundleServer.mjs');

@@ -31,6 +31,8 @@ export function auditor(page) {
 
     async function audit(name, landmark) {
         await expect(landmark).toBeVisible();
+        const missingIcons = page.locator('[style*="material-community"]').filter({ hasText: '?' });
+        expect.soft(await missingIcons.count(), `${name}: icons that the build did not find in the source`).toBe(0);
         await check(name);
         const ground = await groundOf(page);
         dark = !dark;

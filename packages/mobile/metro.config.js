@@ -1,9 +1,20 @@
+const { readdirSync } = require('node:fs');
+const { basename, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// SQLite's web build.
-config.resolver.assetExts.push('wasm');
+// SQLite's web build, and the web's fonts.
+config.resolver.assetExts.push('wasm', 'woff2');
+
+// `npm run build:web` cuts the fonts and the table of icons down to what the source uses.
+const { WEB_FONTS_DIR } = process.env;
+if (WEB_FONTS_DIR) {
+    const cutFiles = readdirSync(WEB_FONTS_DIR).map((file) => [file.replace(/woff2$/, 'ttf'), join(WEB_FONTS_DIR, file)]);
+    const standIns = new Map(cutFiles);
+    config.resolver.resolveRequest = (context, name, platform) =>
+        context.resolveRequest(context, standIns.get(basename(name)) ?? name, platform);
+}
 
 // Release builds inline these settings, but Metro's cache knows nothing of them and would keep the last build's.
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import supertest from 'supertest';
 import { loadConfig } from '../src/config/settings';
 import { startServer } from '../src/server';
@@ -79,6 +80,17 @@ describe('the web app', () => {
 
     test('has no simulator unless asked', () =>
         withSettings({}, async (http) => expect((await http.get('/').expect(200)).text).not.toContain('simulator')));
+
+    test('sends the Brotli copy of a file to a browser that takes it', async () => {
+        writeFileSync(join(dir, 'app.js'), 'plain');
+        writeFileSync(join(dir, 'app.js.br'), brotliCompressSync('packed'));
+        const get = (encodings: string) => server.http.get('/app.js').set('Accept-Encoding', encodings);
+        await get('gzip, br')
+            .expect('Content-Type', /javascript/)
+            .expect('Vary', 'Accept-Encoding')
+            .expect(200, 'packed');
+        await get('gzip').expect(200, 'plain');
+    });
 
     test('serves files, and never the page in place of a file or an API route', async () => {
         await server.http.get('/sqlite.wasm').expect(200).expect('Content-Type', 'application/wasm');

@@ -17,12 +17,13 @@ export const apiHeaders: RequestHandler = (_req, res, next) => {
     next();
 };
 
-export const pageHeaders = (): RequestHandler =>
+/** `inlineScripts` are the hashes of the scripts that the page itself holds. */
+export const pageHeaders = (inlineScripts: string[] = []): RequestHandler =>
     helmet({
         contentSecurityPolicy: {
             directives: {
                 // The web app's SQLite is WebAssembly in a worker.
-                scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+                scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...inlineScripts.map((hash) => `'${hash}'`)],
                 workerSrc: ["'self'", 'blob:'],
                 connectSrc: ["'self'", 'data:', 'blob:'],
                 imgSrc: ["'self'", 'data:', 'blob:'],

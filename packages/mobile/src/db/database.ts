@@ -16,6 +16,9 @@ export type Topic = 'sessions' | 'links' | 'insights' | 'queue';
 
 export class NewerDataError extends Error {}
 
+/** A browser lends the database's file to one tab at a time. Its worker passes the error on as text. */
+export const isHeldByAnotherTab = (error: unknown): boolean => String(error).includes('NoModificationAllowedError');
+
 async function inTransaction<T>(sql: Sql, work: (sql: Sql) => Promise<T>): Promise<T> {
     await sql.execAsync('BEGIN IMMEDIATE');
     try {

@@ -6,13 +6,13 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { store } from '../../state/store';
 import { type AppTheme, darkTheme, lightTheme } from '../../styles/theme';
 import { ConfirmProvider, DecorativeIcon, DialogCounter, DialogHost, TapGuard, ToastProvider } from '../common';
+import { UpdateToast } from './UpdateToast';
 
 const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
@@ -40,7 +40,7 @@ export function AppShell({ children }: { children: ReactNode }) {
     const { theme, navigation } = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     return (
-        <GestureHandlerRootView testID="app" style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+        <View testID="app" style={[styles.fill, { backgroundColor: theme.colors.background }]}>
             <TapGuard>
                 <Provider store={store}>
                     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
@@ -49,6 +49,7 @@ export function AppShell({ children }: { children: ReactNode }) {
                                 <ConfirmProvider>
                                     <ToastProvider>
                                         <DialogHost>{fontsLoaded || fontError ? children : null}</DialogHost>
+                                        <UpdateToast />
                                     </ToastProvider>
                                 </ConfirmProvider>
                             </DialogCounter>
@@ -56,7 +57,7 @@ export function AppShell({ children }: { children: ReactNode }) {
                     </PaperProvider>
                 </Provider>
             </TapGuard>
-        </GestureHandlerRootView>
+        </View>
     );
 }
 

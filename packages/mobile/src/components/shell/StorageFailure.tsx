@@ -1,9 +1,8 @@
-import { NewerDataError } from '../../db/database';
+import { isHeldByAnotherTab, NewerDataError } from '../../db/database';
 import { EmptyState } from '../common';
 
 function explain(error: unknown) {
-    // A browser lends the database's file to one tab at a time. Its worker passes the error on as text.
-    if (String(error).includes('NoModificationAllowedError')) {
+    if (isHeldByAnotherTab(error)) {
         return { title: 'The app is open in another tab', message: 'Carry on there, or close that tab and reload this one.' };
     }
     const message =
