@@ -44,7 +44,8 @@ function keepUpToDate(workers: ServiceWorkerContainer): void {
     }
 
     async function consider(): Promise<void> {
-        if (touched) updateOffer.set((await updateIsDue()) ? () => void update() : null);
+        if (!(await updateIsDue())) updateOffer.set(null);
+        else if (touched) updateOffer.set(() => void update());
         else await update();
     }
 
