@@ -12,7 +12,11 @@ export interface Sql {
     getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
 }
 
-export type Topic = 'sessions' | 'links' | 'insights' | 'queue';
+export const TOPICS = ['sessions', 'links', 'insights', 'notices', 'queue'] as const;
+export type Topic = (typeof TOPICS)[number];
+
+/** For `column IN ${LISTED}`, with a JSON array as the parameter. */
+export const LISTED = '(SELECT value FROM json_each(?))';
 
 export class NewerDataError extends Error {}
 

@@ -109,4 +109,88 @@ export const MIGRATIONS: readonly string[] = [
     `
     -- The roster's workloads hold only for the day on which it was fetched.
     ALTER TABLE people ADD COLUMN fetched_ms INTEGER NOT NULL DEFAULT 0`,
+    `
+    ALTER TABLE chunks DROP COLUMN gzipped;
+
+    -- One queue for every kind of change. See outbox.ts.
+    CREATE TABLE queue (
+        position INTEGER PRIMARY KEY AUTOINCREMENT,
+        owner_id TEXT NOT NULL,
+        id TEXT NOT NULL,
+        kind TEXT NOT NULL,
+        subject_id TEXT NOT NULL,
+        body TEXT NOT NULL,
+        state TEXT NOT NULL DEFAULT 'waiting',
+        refusal TEXT,
+        -- The server has had this change before, and may have lost it in a restore.
+        is_resend INTEGER NOT NULL DEFAULT 0,
+        -- The phone's clock when the change was made, and the true time when the server was last heard before that.
+        made_ms INTEGER,
+        heard_ms INTEGER
+    );
+    INSERT INTO queue (position, owner_id, id, kind, subject_id, body, state, is_resend)
+    SELECT position, o.owner_id,
+        coalesce(iif(kind = 'note', o.body ->> '$.id', o.body ->> '$.editId'), lower(printf('%s-%s-4000-8000-%s',
+            hex(randomblob(4)), hex(randomblob(2)), hex(randomblob(6))))),
+        kind, o.session_id,
+        CASE kind
+            WHEN 'note' THEN json_patch(json_remove(o.body, '$.id'), json_object('createdAt', n.body ->> '$.createdAt'))
+            WHEN 'edit' THEN json_remove(o.body, '$.editId')
+            ELSE o.body END,
+        'sent', o.body ->> '$.madeAt' IS NOT NULL
+    FROM outbox o LEFT JOIN notes n ON n.owner_id = o.owner_id AND n.session_id = o.session_id AND n.id = o.body ->> '$.id';
+    INSERT INTO queue (owner_id, id, kind, subject_id, body)
+    SELECT DISTINCT owner_id, session_id, 'samples', session_id, 'null' FROM chunks WHERE session_id NOT IN (SELECT id FROM recordings);
+    DROP TABLE outbox;
+    ALTER TABLE queue RENAME TO outbox;
+    CREATE INDEX outbox_by_subject ON outbox (owner_id, subject_id);
+
+    -- See sessionStates.ts. What had been refused is tried once more, and the reply says why.
+    ALTER TABLE sessions ADD COLUMN state TEXT NOT NULL DEFAULT 'stored';
+    UPDATE sessions SET revision = summary ->> '$.revision', state = iif(stored, iif(failure IS NULL, 'doubted', 'missing'), 'unsent')
+    WHERE NOT stored OR revision = -1;
+    DROP INDEX sessions_failed;
+    DROP INDEX sessions_unconfirmed;
+    ALTER TABLE sessions DROP COLUMN stored;
+    ALTER TABLE sessions DROP COLUMN failure;
+    CREATE INDEX sessions_unconfirmed ON sessions (owner_id, player_id) WHERE state <> 'stored';
+    CREATE INDEX sessions_by_revision ON sessions (owner_id, player_id, revision);
+
+    -- When the latest of the other people's notes that the phone holds reached the server.
+    ALTER TABLE session_details ADD COLUMN notes_up_to TEXT;
+    UPDATE session_details AS d SET notes_up_to = (
+        SELECT max(body ->> '$.createdAt') FROM notes
+        WHERE owner_id = d.owner_id AND session_id = d.session_id AND body ->> '$.authorId' <> owner_id);
+
+    ALTER TABLE cursors RENAME COLUMN roster_revision TO revision;
+    CREATE TABLE players (
+        owner_id TEXT NOT NULL,
+        id TEXT NOT NULL,
+        position INTEGER NOT NULL,
+        link TEXT NOT NULL,
+        body TEXT NOT NULL,
+        PRIMARY KEY (owner_id, id)
+    );
+    INSERT INTO players SELECT owner_id, value ->> '$.id', key, 'coaches', value FROM people, json_each(roster);
+    CREATE TABLE accounts (
+        owner_id TEXT PRIMARY KEY,
+        -- The server's latest copy. Queued edits lie over it.
+        profile TEXT,
+        links TEXT NOT NULL DEFAULT '[]',
+        epoch TEXT,
+        fetched_ms INTEGER NOT NULL DEFAULT 0,
+        has_listed INTEGER NOT NULL DEFAULT 0
+    );
+    INSERT INTO accounts (owner_id, links, fetched_ms, has_listed)
+    SELECT owner_id, links, fetched_ms, NOT EXISTS (
+        SELECT 1 FROM players p LEFT JOIN cursors c ON c.owner_id = p.owner_id AND c.player_id = p.id
+        WHERE p.owner_id = people.owner_id AND c.cursor IS NULL)
+    FROM people;
+    DROP TABLE people;
+
+    CREATE TABLE notices (
+        id INTEGER PRIMARY KEY AUTOINCREMENT,
+        owner_id TEXT NOT NULL,
+        message TEXT NOT NULL
+    )`,
 ];

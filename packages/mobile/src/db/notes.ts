@@ -1,4 +1,4 @@
-import type { CoachNote, UserProfile } from '@cricket/shared/contract';
+import type { CoachNote } from '@cricket/shared/contract';
 import type { Sql } from './database';
 import { enqueue } from './outbox';
 import { findSession } from './sessionReads';
@@ -14,7 +14,8 @@ async function putNotes(sql: Sql, ownerId: string, notes: CoachNote[]): Promise<
 
 export async function addNote(sql: Sql, ownerId: string, note: CoachNote): Promise<void> {
     await putNotes(sql, ownerId, [note]);
-    await enqueue(sql, ownerId, note.sessionId, { kind: 'note', body: { id: note.id, text: note.text } });
+    const { id, sessionId, text, createdAt } = note;
+    await enqueue(sql, ownerId, { kind: 'note', id, subjectId: sessionId, body: { text, createdAt } });
 }
 
 export async function acceptNote(sql: Sql, ownerId: string, note: CoachNote): Promise<void> {
@@ -30,22 +31,14 @@ export async function acceptNotes(sql: Sql, ownerId: string, sessionId: string, 
     await putNotes(sql, ownerId, notes);
 }
 
-export async function renameAuthor(sql: Sql, { id, displayName }: UserProfile): Promise<void> {
-    await sql.runAsync(
-        "UPDATE notes SET body = json_set(body, '$.displayName', ?) WHERE owner_id = ? AND body ->> '$.authorId' = owner_id",
-        [displayName, id]
-    );
-}
-
 /** Marks as read only what the phone has downloaded, and so could show. The mark follows the player to other phones. */
 export async function markNotesRead(sql: Sql, ownerId: string, id: string): Promise<void> {
-    const unread = await sql.getFirstAsync<{ newest: string | null }>(
-        `SELECT max(n.body ->> '$.createdAt') AS newest FROM sessions s JOIN notes n ON n.owner_id = s.owner_id AND n.session_id = s.id
-         WHERE s.owner_id = ? AND s.id = ? AND s.player_id = s.owner_id AND n.body ->> '$.authorId' <> s.owner_id
-         AND n.body ->> '$.createdAt' > coalesce(s.notes_read_at, '')`,
+    const unread = await sql.getFirstAsync<{ notesReadAt: string }>(
+        `SELECT notes_up_to AS notesReadAt FROM sessions s JOIN session_details d ON d.owner_id = s.owner_id AND d.session_id = s.id
+         WHERE s.owner_id = ? AND s.id = ? AND notes_up_to > coalesce(notes_read_at, '')`,
         [ownerId, id]
     );
-    if (!unread?.newest) return;
-    await sql.runAsync('UPDATE sessions SET notes_read_at = ? WHERE owner_id = ? AND id = ?', [unread.newest, ownerId, id]);
-    await enqueue(sql, ownerId, id, { kind: 'edit', body: { notesReadAt: unread.newest } });
+    if (!unread || !(await findSession(sql, ownerId, id))?.may.change) return;
+    await sql.runAsync('UPDATE sessions SET notes_read_at = ? WHERE owner_id = ? AND id = ?', [unread.notesReadAt, ownerId, id]);
+    await enqueue(sql, ownerId, { kind: 'edit', subjectId: id, body: unread });
 }

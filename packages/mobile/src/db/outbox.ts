@@ -1,61 +1,162 @@
-import type { ChunkAddress, NoteInput, SessionEdit, SessionUpload } from '@cricket/shared/contract';
+// The one queue of everything that the phone has to tell the server. Queue a change in the transaction that makes it.
+import {
+    type ChunkAddress,
+    mergeEdits,
+    type NoteInput,
+    type ProfileEdit,
+    type SessionEdit,
+    type SessionUpload,
+} from '@cricket/shared/contract';
 import { encodeChunk } from '@cricket/shared/sensor';
-import type { Sql } from './database';
+import { LISTED, type Sql } from './database';
 import { readSamples } from './recordingSamples';
-import { IS_QUEUED } from './sessionReads';
 
-export type Change =
-    | { kind: 'upload'; body: SessionUpload }
-    | { kind: 'edit'; body: SessionEdit }
-    | { kind: 'note'; body: NoteInput }
-    | { kind: 'delete'; body: null };
-
-export type QueuedChange = Change & { position: number; sessionId: string };
-
-export async function enqueue(sql: Sql, ownerId: string, sessionId: string, { kind, body }: Change): Promise<void> {
-    await sql.runAsync('INSERT INTO outbox (owner_id, session_id, kind, body) VALUES (?, ?, ?, ?)', [
-        ownerId,
-        sessionId,
-        kind,
-        JSON.stringify(body),
-    ]);
+/** Each kind of change, and what it carries. Its subject is a session, but for a profile's, which is the account. */
+interface Bodies {
+    upload: SessionUpload;
+    /** Stands for the session's rows in `chunks`. */
+    samples: null;
+    edit: SessionEdit;
+    note: Pick<NoteInput, 'text' | 'createdAt'>;
+    delete: null;
+    profile: ProfileEdit;
 }
 
-/** The oldest change of a session that has not failed. Uploads go first, since a session's other changes need it stored. */
-export async function nextChange(sql: Sql, ownerId: string, skippedIds: string[]): Promise<QueuedChange | null> {
-    const row = await sql.getFirstAsync<Omit<QueuedChange, 'body'> & { body: string }>(
-        `SELECT position, session_id AS sessionId, kind, body FROM outbox WHERE position = (
-            SELECT position FROM outbox o LEFT JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.session_id
-            WHERE o.owner_id = ? AND s.failure IS NULL AND o.session_id NOT IN (SELECT value FROM json_each(?))
-            ORDER BY kind <> 'upload', position LIMIT 1)`,
-        [ownerId, JSON.stringify(skippedIds)]
+export type Kind = keyof Bodies;
+
+type Entry<K extends Kind> = { kind: K; subjectId: string; body: Bodies[K] };
+
+export type Queued<Kinds extends Kind = Kind> = {
+    [K in Kinds]: Entry<K> & { position: number; id: string; isResend: number; madeMs: number | null; heardMs: number | null };
+}[Kinds];
+
+/** The kinds that share a request. */
+export type SmallKind = Exclude<Kind, 'upload' | 'samples'>;
+
+/** The kinds that join the change waiting before them. */
+const MERGE: { [K in Kind]?: (older: Bodies[K], newer: Bodies[K]) => Bodies[K] } = {
+    edit: mergeEdits,
+    profile: (older, newer) => ({ ...older, ...newer }),
+};
+
+/**
+ * - `waiting`: it has not left the phone, so a later edit can merge into it.
+ * - `sent`: it may have arrived. The server applies an id once, so it is repeated unchanged until it is answered.
+ * - `refused`: it waits for Retry, and so do later changes of the same kind and subject.
+ */
+type EntryState = 'waiting' | 'sent' | 'refused';
+
+/** An entry leaves the queue when the server confirms it, or with its subject. */
+const MOVES = {
+    sending: { from: ['waiting'], to: 'sent' },
+    refused: { from: ['waiting', 'sent'], to: 'refused' },
+    retried: { from: ['refused'], to: 'sent' },
+} satisfies Record<string, { from: EntryState[]; to: EntryState }>;
+
+export const NEW_ID = `lower(printf('%s-%s-4000-8000-%s', hex(randomblob(4)), hex(randomblob(2)), hex(randomblob(6))))`;
+
+export async function enqueue<K extends Kind>(
+    sql: Sql,
+    ownerId: string,
+    { kind, subjectId, body, id, isResend = false }: Entry<K> & { id?: string; isResend?: boolean }
+): Promise<void> {
+    const merge = isResend ? undefined : MERGE[kind];
+    const waiting =
+        merge &&
+        (await sql.getFirstAsync<{ position: number; body: string }>(
+            "SELECT position, body FROM outbox WHERE owner_id = ? AND subject_id = ? AND kind = ? AND state = 'waiting' AND NOT is_resend",
+            [ownerId, subjectId, kind]
+        ));
+    if (merge && waiting) {
+        const merged = JSON.stringify(merge(JSON.parse(waiting.body), body));
+        await sql.runAsync('UPDATE outbox SET body = ? WHERE position = ?', [merged, waiting.position]);
+        return;
+    }
+    await sql.runAsync(
+        `INSERT INTO outbox (owner_id, id, kind, subject_id, body, is_resend, heard_ms)
+         VALUES (?, coalesce(?, ${NEW_ID}), ?, ?, ?, ?, (SELECT fetched_ms FROM accounts WHERE owner_id = ?))`,
+        [ownerId, id ?? null, kind, subjectId, JSON.stringify(body), Number(isResend), ownerId]
     );
-    return row && { ...row, body: JSON.parse(row.body) };
 }
 
-export async function dequeue(sql: Sql, position: number): Promise<void> {
-    await sql.runAsync('DELETE FROM outbox WHERE position = ?', [position]);
+/** Returns how many moved. */
+async function move(sql: Sql, event: keyof typeof MOVES, condition: string, params: string[], refusal: string | null = null) {
+    const { from, to } = MOVES[event];
+    const { changes } = await sql.runAsync(`UPDATE outbox SET state = ?, refusal = ? WHERE ${condition} AND state IN ${LISTED}`, [
+        to,
+        refusal,
+        ...params,
+        JSON.stringify(from),
+    ]);
+    return changes;
 }
 
-export async function queuedEdits(sql: Sql, ownerId: string, sessionId: string): Promise<SessionEdit[]> {
+type Position = Pick<Queued, 'position'>;
+
+const AT_POSITIONS = `position IN ${LISTED}`;
+const positionsOf = (entries: Position[]) => [JSON.stringify(entries.map(({ position }) => position))];
+
+/** Returns false if the entry has left the queue meanwhile. */
+export const markRefused = async (sql: Sql, entry: Position, reason: string): Promise<boolean> =>
+    (await move(sql, 'refused', AT_POSITIONS, positionsOf([entry]), reason)) > 0;
+
+export const retryRefused = (sql: Sql, ownerId: string) => move(sql, 'retried', 'owner_id = ?', [ownerId]);
+
+export async function dequeue(sql: Sql, entry: Position): Promise<void> {
+    await sql.runAsync('DELETE FROM outbox WHERE position = ?', [entry.position]);
+}
+
+/** Gives the changes that were queued since the last call the time by the phone's clock. Returns whether there were any. */
+export async function stampNew(sql: Sql, ownerId: string, nowMs: number): Promise<boolean> {
+    const stamped = await sql.runAsync('UPDATE outbox SET made_ms = ? WHERE owner_id = ? AND made_ms IS NULL', [nowMs, ownerId]);
+    return stamped.changes > 0;
+}
+
+/** The entries `o` that can be sent now, but for those of the subjects that the second parameter lists. */
+const SENDABLE = `outbox o LEFT JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.subject_id
+    WHERE o.owner_id = ? AND o.subject_id NOT IN ${LISTED}
+    AND (o.kind = 'upload' OR s.state IS NULL OR s.state IN ('stored', 'doubted'))
+    AND NOT EXISTS (SELECT 1 FROM outbox
+        WHERE owner_id = o.owner_id AND subject_id = o.subject_id AND kind = o.kind AND position <= o.position AND state = 'refused')`;
+
+async function take<K extends Kind>(sql: Sql, ownerId: string, skippedIds: string[], kinds: string, limit: number) {
+    const rows = await sql.getAllAsync<Omit<Queued, 'body'> & { body: string }>(
+        `SELECT position, id, kind, subject_id AS subjectId, body, is_resend AS isResend, made_ms AS madeMs, heard_ms AS heardMs
+         FROM outbox WHERE position IN (SELECT o.position FROM ${SENDABLE} AND ${kinds} ORDER BY o.position LIMIT ?) ORDER BY position`,
+        [ownerId, JSON.stringify(skippedIds), limit]
+    );
+    if (rows.length) await move(sql, 'sending', AT_POSITIONS, positionsOf(rows));
+    return rows.map((row) => ({ ...row, body: JSON.parse(row.body) }) as Queued<K>);
+}
+
+/** The oldest upload, marked as sent. */
+export const takeUpload = async (sql: Sql, ownerId: string, skippedIds: string[]): Promise<Queued<'upload'> | undefined> =>
+    (await take<'upload'>(sql, ownerId, skippedIds, "o.kind = 'upload'", 1))[0];
+
+/** The oldest small changes, marked as sent. */
+export const takeBatch = (sql: Sql, ownerId: string, skippedIds: string[], limit: number): Promise<Queued<SmallKind>[]> =>
+    take<SmallKind>(sql, ownerId, skippedIds, "o.kind NOT IN ('upload', 'samples')", limit);
+
+/** The user's changes of one kind to one subject that the server has yet to confirm, oldest first. */
+export async function queuedFor<K extends Kind>(sql: Sql, ownerId: string, kind: K, subjectId: string): Promise<Bodies[K][]> {
     const rows = await sql.getAllAsync<{ body: string }>(
-        "SELECT body FROM outbox WHERE owner_id = ? AND session_id = ? AND kind = 'edit' ORDER BY position",
-        [ownerId, sessionId]
+        'SELECT body FROM outbox WHERE owner_id = ? AND subject_id = ? AND kind = ? AND NOT is_resend ORDER BY position',
+        [ownerId, subjectId, kind]
     );
     return rows.map((row) => JSON.parse(row.body));
 }
 
-/** Chunks whose session the server has. CROSS JOIN makes SQLite start from the chunks, not from the whole history. */
-export function sendableChunks(sql: Sql, ownerId: string, skippedIds: string[], limit: number): Promise<ChunkAddress[]> {
-    return sql.getAllAsync<ChunkAddress>(
-        `SELECT c.session_id AS id, c.sensor_id AS sensorId, c.seq
-         FROM chunks c CROSS JOIN sessions s ON s.owner_id = c.owner_id AND s.id = c.session_id
-         WHERE c.owner_id = ? AND s.stored AND s.failure IS NULL AND s.id NOT IN (SELECT value FROM json_each(?)) LIMIT ?`,
+/** With the position of its session's `samples` entry. */
+export type QueuedChunk = ChunkAddress & Position;
+
+export function sendableChunks(sql: Sql, ownerId: string, skippedIds: string[], limit: number): Promise<QueuedChunk[]> {
+    return sql.getAllAsync<QueuedChunk>(
+        `SELECT position, c.session_id AS id, c.sensor_id AS sensorId, c.seq
+         FROM (SELECT o.position, o.owner_id, o.subject_id FROM ${SENDABLE} AND o.kind = 'samples') e
+         CROSS JOIN chunks c ON c.owner_id = e.owner_id AND c.session_id = e.subject_id LIMIT ?`,
         [ownerId, JSON.stringify(skippedIds), limit]
     );
 }
-
-const AT_ADDRESS = 'owner_id = ? AND session_id = ? AND sensor_id = ? AND seq = ?';
 
 /** The chunk as it is uploaded. Gzipping it within the read puts a query, and so a turn for the screen, between any two. */
 export async function readChunk(sql: Sql, ownerId: string, address: ChunkAddress): Promise<Uint8Array | null> {
@@ -63,36 +164,37 @@ export async function readChunk(sql: Sql, ownerId: string, address: ChunkAddress
     return samples.length ? encodeChunk(samples) : null;
 }
 
-export async function removeChunk(sql: Sql, ownerId: string, { id, sensorId, seq }: ChunkAddress): Promise<void> {
-    await sql.runAsync(`DELETE FROM chunks WHERE ${AT_ADDRESS}`, [ownerId, id, sensorId, seq]);
+export async function hasChunks(sql: Sql, ownerId: string, sessionId: string): Promise<boolean> {
+    return (await sql.getFirstAsync('SELECT 1 FROM chunks WHERE owner_id = ? AND session_id = ?', [ownerId, sessionId])) !== null;
 }
 
-/** Returns false if the session is no longer on the phone. */
-export async function markFailed(sql: Sql, ownerId: string, id: string, reason: string): Promise<boolean> {
-    const { changes } = await sql.runAsync('UPDATE sessions SET failure = ? WHERE owner_id = ? AND id = ?', [reason, ownerId, id]);
-    return changes > 0;
-}
-
-export async function clearFailures(sql: Sql, ownerId: string): Promise<void> {
-    await sql.runAsync(`UPDATE sessions AS s SET failure = NULL WHERE owner_id = ? AND failure IS NOT NULL AND ${IS_QUEUED}`, [
+/** The `samples` entry leaves with the last chunk. Returns whether this was it. */
+export async function removeChunk(sql: Sql, ownerId: string, chunk: QueuedChunk): Promise<boolean> {
+    await sql.runAsync('DELETE FROM chunks WHERE owner_id = ? AND session_id = ? AND sensor_id = ? AND seq = ?', [
         ownerId,
+        chunk.id,
+        chunk.sensorId,
+        chunk.seq,
     ]);
+    if (await hasChunks(sql, ownerId, chunk.id)) return false;
+    await dequeue(sql, chunk);
+    return true;
 }
 
 export interface QueueCounts {
-    /** Ended sessions with anything left to send. */
+    /** Sessions with anything left to send, and the profile if it has. */
     pending: number;
-    /** Those of them that the server refused. */
+    /** Those of them that the server refused, or no longer has. */
     failed: number;
+    profilePending: boolean;
 }
 
 export async function countQueue(sql: Sql, ownerId: string): Promise<QueueCounts> {
-    const counts = await sql.getFirstAsync<QueueCounts>(
-        `SELECT count(*) AS pending, count(s.failure) AS failed
-         FROM (SELECT session_id FROM outbox WHERE owner_id = ? UNION SELECT session_id FROM chunks WHERE owner_id = ?) q
-         LEFT JOIN sessions s ON s.owner_id = ? AND s.id = q.session_id
-         WHERE q.session_id NOT IN (SELECT id FROM recordings)`,
-        [ownerId, ownerId, ownerId]
+    const counts = await sql.getFirstAsync<Record<keyof QueueCounts, number>>(
+        `SELECT count(DISTINCT o.subject_id) AS pending, total(o.kind = 'profile') AS profilePending,
+            count(DISTINCT iif(o.state = 'refused' OR s.state = 'missing', o.subject_id, NULL)) AS failed
+         FROM outbox o LEFT JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.subject_id WHERE o.owner_id = ?`,
+        [ownerId]
     );
-    return counts ?? { pending: 0, failed: 0 };
+    return { pending: counts?.pending ?? 0, failed: counts?.failed ?? 0, profilePending: Boolean(counts?.profilePending) };
 }

@@ -1,58 +1,55 @@
 import type { NamedLink, RosterPlayer } from '@cricket/shared/contract';
 import type { Sql } from './database';
-import { dropOtherPlayers } from './removal';
 
 export interface People {
     links: NamedLink[];
     /** Empty for a player. */
     roster: RosterPlayer[];
+    /** The true time at which the server gave them. */
     fetchedMs: number;
 }
 
 export async function findPeople(sql: Sql, ownerId: string): Promise<People> {
     const row = await sql.getFirstAsync<{ links: string; roster: string; fetched_ms: number }>(
-        'SELECT links, roster, fetched_ms FROM people WHERE owner_id = ?',
+        `SELECT links, fetched_ms, (SELECT json_group_array(json(body) ORDER BY position) FROM players WHERE owner_id = a.owner_id) AS roster
+         FROM accounts a WHERE owner_id = ?`,
         [ownerId]
     );
     return { links: JSON.parse(row?.links ?? '[]'), roster: JSON.parse(row?.roster ?? '[]'), fetchedMs: row?.fetched_ms ?? 0 };
 }
 
-/** The people are saved once the account's own listing is complete, and removed with it at sign-out. A coach's players follow. */
-export async function hasPulled(sql: Sql, ownerId: string): Promise<boolean> {
-    const pulled = await sql.getFirstAsync(
-        `SELECT 1 FROM people WHERE owner_id = ? AND NOT EXISTS (
-            SELECT 1 FROM json_each(roster) WHERE value ->> '$.id' NOT IN (SELECT player_id FROM cursors WHERE owner_id = ?))`,
-        [ownerId, ownerId]
-    );
-    return pulled !== null;
-}
-
 export async function savePeople(sql: Sql, ownerId: string, { links, roster, fetchedMs }: People): Promise<void> {
-    const before = await findPeople(sql, ownerId);
-    await sql.runAsync('INSERT OR REPLACE INTO people (owner_id, links, roster, fetched_ms) VALUES (?, ?, ?, ?)', [
-        ownerId,
-        JSON.stringify(links),
-        JSON.stringify(roster),
-        fetchedMs,
-    ]);
-    for (const { id, displayName } of roster) {
-        if (before.roster.some((known) => known.id === id && known.displayName === displayName)) continue;
-        await sql.runAsync('UPDATE sessions SET player_name = ? WHERE owner_id = ? AND player_id = ?', [displayName, ownerId, id]);
+    const players = JSON.stringify(roster);
+    await sql.runAsync(
+        `INSERT INTO accounts (owner_id, links, fetched_ms) VALUES (?, ?, ?)
+         ON CONFLICT DO UPDATE SET links = excluded.links, fetched_ms = excluded.fetched_ms`,
+        [ownerId, JSON.stringify(links), fetchedMs]
+    );
+    const renamed = await sql.getAllAsync<{ id: string; name: string }>(
+        `SELECT value ->> '$.id' AS id, value ->> '$.displayName' AS name FROM json_each(?) listed
+         WHERE value ->> '$.displayName' <> (
+            SELECT player_name FROM sessions WHERE owner_id = ? AND player_id = listed.value ->> '$.id' LIMIT 1)`,
+        [players, ownerId]
+    );
+    for (const { id, name } of renamed) {
+        await sql.runAsync('UPDATE sessions SET player_name = ? WHERE owner_id = ? AND player_id = ?', [name, ownerId, id]);
     }
+    await sql.runAsync('DELETE FROM players WHERE owner_id = ?', [ownerId]);
+    await sql.runAsync(
+        "INSERT INTO players (owner_id, id, position, link, body) SELECT ?, value ->> '$.id', key, 'coaches', value FROM json_each(?)",
+        [ownerId, players]
+    );
 }
 
-/** Also drops the data of players who are no longer on the roster. */
-export async function replacePeople(sql: Sql, ownerId: string, people: People): Promise<void> {
-    await savePeople(sql, ownerId, people);
-    const playerIds = people.roster.map((player) => player.id);
-    await dropOtherPlayers(sql, ownerId, playerIds);
-}
-
-export async function removeLink(sql: Sql, ownerId: string, linkId: string): Promise<void> {
+/** Takes a link, and its player on a coach's phone, off the lists. Returns whether they held it. */
+export async function removeLink(sql: Sql, ownerId: string, matches: (link: NamedLink) => boolean): Promise<boolean> {
     const { links, roster, fetchedMs } = await findPeople(sql, ownerId);
-    await replacePeople(sql, ownerId, {
-        links: links.filter((link) => link.id !== linkId),
-        roster: roster.filter((player) => player.linkId !== linkId),
+    const ended = links.find(matches);
+    if (!ended) return false;
+    await savePeople(sql, ownerId, {
+        links: links.filter((link) => link !== ended),
+        roster: roster.filter((player) => player.linkId !== ended.id),
         fetchedMs,
     });
+    return true;
 }

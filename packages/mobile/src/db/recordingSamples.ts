@@ -1,5 +1,5 @@
 import type { ChunkAddress } from '@cricket/shared/contract';
-import { decodeChunk, FIELD_BYTES, readFields, type Sample, writeFields } from '@cricket/shared/sensor';
+import { FIELD_BYTES, readFields, type Sample, writeFields } from '@cricket/shared/sensor';
 import type { Sql } from './database';
 import type { SampleRun } from './recordingTypes';
 
@@ -19,8 +19,8 @@ export async function appendSamples(sql: Sql, sessionId: string, runs: readonly 
         const batch = runs.slice(from, from + RUNS_A_STATEMENT);
         await sql.runAsync(
             `WITH runs (position, sensor_id, seq, raw) AS (VALUES ${batch.map((_, position) => `(${position}, ?, ?, ?)`).join()})
-             INSERT INTO chunks (owner_id, session_id, sensor_id, seq, gzipped, raw)
-             SELECT owner_id, id, sensor_id, seq, x'', raw FROM runs, recordings WHERE id = ? ORDER BY position
+             INSERT INTO chunks (owner_id, session_id, sensor_id, seq, raw)
+             SELECT owner_id, id, sensor_id, seq, raw FROM runs, recordings WHERE id = ? ORDER BY position
              ON CONFLICT DO UPDATE SET raw = CAST(raw || excluded.raw AS BLOB)`,
             [...batch.flatMap(({ sensorId, seq, raw }) => [sensorId, seq, raw]), sessionId]
         );
@@ -29,12 +29,12 @@ export async function appendSamples(sql: Sql, sessionId: string, runs: readonly 
 
 /** None if the chunk is no longer on the phone. */
 export async function readSamples(sql: Sql, ownerId: string, { id, sensorId, seq }: ChunkAddress): Promise<Sample[]> {
-    const row = await sql.getFirstAsync<{ gzipped: Uint8Array | null; raw: Uint8Array | null }>(
-        `SELECT nullif(gzipped, x'') AS gzipped, nullif(raw, x'') AS raw FROM chunks
+    const row = await sql.getFirstAsync<{ raw: Uint8Array | null }>(
+        `SELECT nullif(raw, x'') AS raw FROM chunks
          WHERE owner_id = ? AND session_id = ? AND sensor_id = ? AND seq = ?`,
         [ownerId, id, sensorId, seq]
     );
-    const samples = row?.gzipped ? decodeChunk(row.gzipped) : [];
+    const samples: Sample[] = [];
     for (let at = 0; row?.raw && at < row.raw.length; at += FIELD_BYTES) samples.push(readFields(row.raw, at));
     return samples;
 }

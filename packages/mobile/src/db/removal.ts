@@ -1,11 +1,19 @@
-import type { Sql } from './database';
+import { LISTED, type Sql } from './database';
 import { dropInsightsBuiltOn } from './insights';
-import { clearFailures, enqueue } from './outbox';
-import { resendSession, UNCONFIRMED } from './resend';
+import { addNotice } from './notices';
+import { enqueue, retryRefused } from './outbox';
+import { resendSession } from './resend';
 import { IS_QUEUED } from './sessionReads';
+import { listUnconfirmed } from './sessionStates';
 
-const LISTED = '(SELECT value FROM json_each(?))';
-const HAS_CHUNKS = 'EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id)';
+/** Why a session goes, as the user is told if a note of theirs goes with it. */
+const REASONS = {
+    deleted: 'the session was deleted',
+    unlinked: 'you are no longer linked to that player',
+    accountDeleted: 'that player deleted their account',
+};
+
+type Reason = keyof typeof REASONS;
 
 /** Each player of whom the account has a session. It hops along the index, where DISTINCT would read a squad's whole history. */
 const HELD_PLAYERS = `WITH RECURSIVE held (owner_id, player_id) AS (
@@ -13,13 +21,35 @@ const HELD_PLAYERS = `WITH RECURSIVE held (owner_id, player_id) AS (
     SELECT owner_id, (SELECT min(player_id) FROM sessions WHERE owner_id = held.owner_id AND player_id > held.player_id)
     FROM held WHERE player_id IS NOT NULL)`;
 
-/** Removes sessions from the phone, with whatever they had queued and the insights built on them. */
-export async function dropSessions(sql: Sql, ownerId: string, ids: string[]): Promise<void> {
+const isUnlinked = (table: string) =>
+    `${table}.player_id <> ${table}.owner_id AND NOT EXISTS (SELECT 1 FROM players WHERE owner_id = ${table}.owner_id AND id = ${table}.player_id)`;
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
+/** The user is shown the words of each note that had not been delivered. */
+export async function dropNotes(sql: Sql, ownerId: string, sessionIds: string[], reason?: Reason): Promise<void> {
+    const params = [ownerId, JSON.stringify(sessionIds)];
+    const queued = `outbox WHERE owner_id = ? AND subject_id IN ${LISTED} AND kind = 'note'`;
+    if (reason) {
+        const unsent = await sql.getAllAsync<{ text: string }>(
+            `SELECT body ->> '$.text' AS text FROM ${queued} AND NOT is_resend ORDER BY position`,
+            params
+        );
+        for (const { text } of unsent)
+            await addNotice(sql, ownerId, `Couldn't send your note, because ${REASONS[reason]}: “${text}”`);
+    }
+    await sql.runAsync(`DELETE FROM ${queued}`, params);
+    await sql.runAsync(`DELETE FROM notes WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
+}
+
+/** Removes sessions from the phone, with whatever they had queued. There is no `reason` when the user asked for it. */
+export async function dropSessions(sql: Sql, ownerId: string, ids: string[], reason?: Reason): Promise<void> {
     if (!ids.length) return;
     const params = [ownerId, JSON.stringify(ids)];
+    await dropNotes(sql, ownerId, ids, reason);
     await sql.runAsync(`DELETE FROM sessions WHERE owner_id = ? AND id IN ${LISTED}`, params);
     await sql.runAsync(`DELETE FROM chunks WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
-    await sql.runAsync(`DELETE FROM outbox WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
+    await sql.runAsync(`DELETE FROM outbox WHERE owner_id = ? AND subject_id IN ${LISTED}`, params);
     await dropInsightsBuiltOn(sql, ownerId, ids);
 }
 
@@ -27,49 +57,59 @@ export async function dropSessions(sql: Sql, ownerId: string, ids: string[]): Pr
 export async function deleteEverywhere(sql: Sql, ownerId: string, id: string): Promise<void> {
     await dropSessions(sql, ownerId, [id]);
     await sql.runAsync('INSERT OR IGNORE INTO deleted_sessions (owner_id, id) VALUES (?, ?)', [ownerId, id]);
-    await enqueue(sql, ownerId, id, { kind: 'delete', body: null });
+    await enqueue(sql, ownerId, { kind: 'delete', subjectId: id, body: null });
 }
 
-/** Drops all that a coach's phone holds about anyone but `playerIds`, except recordings that are still to be delivered. */
-export async function dropOtherPlayers(sql: Sql, ownerId: string, playerIds: string[]): Promise<void> {
-    const params = [ownerId, JSON.stringify([ownerId, ...playerIds])];
-    // A restore can take a link with it, and this phone may then have the only copy. It also takes the cursors,
-    // so a session that was refused while its player's cursor stands was not lost: the link or the account has ended.
-    const doubted = await sql.getAllAsync<{ id: string }>(
-        `SELECT id FROM sessions s INDEXED BY sessions_unconfirmed
-         WHERE owner_id = ? AND player_id NOT IN ${LISTED} AND revision = ${UNCONFIRMED} AND (failure IS NULL OR ${HAS_CHUNKS}
-            OR NOT EXISTS (SELECT 1 FROM cursors WHERE owner_id = s.owner_id AND player_id = s.player_id))`,
-        params
-    );
-    for (const { id } of doubted) await resendSession(sql, ownerId, id);
-    const rows = await sql.getAllAsync<{ id: string }>(
+/**
+ * Drops what a coach's phone holds about players who are not on the roster. Of the coach's own recordings it keeps those that
+ * the server lacks, or may lack, and those with samples left to send. With `keepRecordings` it keeps them all.
+ */
+export async function dropUnlinked(sql: Sql, ownerId: string, { keepRecordings = false } = {}): Promise<void> {
+    const sessions = await sql.getAllAsync<{ id: string; state: string; isRecorder: number | null; hasSamples: number }>(
         `${HELD_PLAYERS}
-         SELECT s.id FROM held CROSS JOIN sessions s INDEXED BY sessions_by_player USING (owner_id, player_id)
-         WHERE held.player_id NOT IN ${LISTED} AND stored
-         AND (failure IS NOT NULL OR NOT ${HAS_CHUNKS})`,
-        params
+         SELECT s.id, s.state, s.recorded_by = s.owner_id AS isRecorder, EXISTS (SELECT 1 FROM outbox
+            WHERE owner_id = s.owner_id AND subject_id = s.id AND kind = 'samples' AND state <> 'refused') AS hasSamples
+         FROM held CROSS JOIN sessions s INDEXED BY sessions_by_player USING (owner_id, player_id)
+         WHERE ${isUnlinked('held')} AND s.state <> 'unsent'`,
+        [ownerId]
     );
-    await dropSessions(
-        sql,
-        ownerId,
-        rows.map((row) => row.id)
-    );
-    for (const table of ['cursors', 'insights']) {
-        await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ? AND player_id NOT IN ${LISTED}`, params);
+    const [dropped, stillSending]: string[][] = [[], []];
+    for (const { id, state, isRecorder, hasSamples } of sessions) {
+        if (isRecorder && keepRecordings) continue;
+        if (state !== 'stored' && (await resendSession(sql, ownerId, id))) continue;
+        (state === 'stored' && hasSamples ? stillSending : dropped).push(id);
     }
+    await dropSessions(sql, ownerId, dropped, 'unlinked');
+    if (stillSending.length) await dropNotes(sql, ownerId, stillSending, 'unlinked');
+    for (const table of ['cursors', 'insights']) {
+        await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ? AND ${isUnlinked(table)}`, [ownerId]);
+    }
+}
+
+/** Nothing of a player who has deleted their account stays, not even a recording that never reached them. */
+export async function dropDeletedPlayers(sql: Sql, ownerId: string, playerIds: string[]): Promise<void> {
+    if (!playerIds.length) return;
+    const undelivered = (await listUnconfirmed(sql, ownerId, playerIds)).filter(({ state }) => state === 'unsent').length;
+    if (undelivered) {
+        const what =
+            undelivered === 1 ? 'the session that you recorded for them was' : `${undelivered} sessions that you recorded were`;
+        await addNotice(sql, ownerId, `A player deleted their account, so ${what} not delivered, and removed from this phone.`);
+    }
+    const sessions = await sql.getAllAsync<{ id: string }>(
+        `SELECT id FROM sessions WHERE owner_id = ? AND player_id IN ${LISTED}`,
+        [ownerId, JSON.stringify(playerIds)]
+    );
+    await dropSessions(sql, ownerId, idsOf(sessions), 'accountDeleted');
 }
 
 /** Removes what the server can give back at the next sign-in, when the rest is sent, even if it was once refused. */
 export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
-    await sql.runAsync(`DELETE FROM sessions AS s WHERE owner_id = ? AND revision <> ${UNCONFIRMED} AND NOT ${IS_QUEUED}`, [
-        ownerId,
-    ]);
-    await sql.runAsync(
-        'DELETE FROM deleted_sessions WHERE owner_id = ? AND id NOT IN (SELECT session_id FROM outbox WHERE owner_id = ?)',
-        [ownerId, ownerId]
-    );
-    await clearFailures(sql, ownerId);
-    for (const table of ['cursors', 'insights', 'people']) await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
+    await sql.runAsync(`DELETE FROM sessions AS s WHERE owner_id = ? AND state = 'stored' AND NOT ${IS_QUEUED}`, [ownerId]);
+    await sql.runAsync(`DELETE FROM deleted_sessions AS s WHERE owner_id = ? AND NOT ${IS_QUEUED}`, [ownerId]);
+    await retryRefused(sql, ownerId);
+    for (const table of ['cursors', 'insights', 'players', 'accounts', 'notices']) {
+        await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
+    }
 }
 
 export async function dropAccount(sql: Sql, ownerId: string): Promise<void> {

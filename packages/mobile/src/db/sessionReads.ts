@@ -1,22 +1,29 @@
-import type { MotionEvent, Session } from '@cricket/shared/contract';
+import { can, type Link, type MotionEvent, type Session } from '@cricket/shared/contract';
 import type { Sql, SqlValue } from './database';
+import type { SessionState } from './sessionStates';
 import type { LocalSession, SessionDetail, SessionFilter, SyncState } from './sessionTypes';
 
 interface SessionRow {
     summary: string;
     edited: string | null;
     player_name: string;
-    stored: number;
-    failure: string | null;
+    state: SessionState;
     notes_read_at: string | null;
     queued: number;
+    refusal: string | null;
+    link: Link | null;
 }
 
-/** Whether the session `s` has anything left to send. */
-export const IS_QUEUED = `(EXISTS (SELECT 1 FROM outbox WHERE owner_id = s.owner_id AND session_id = s.id)
-    OR EXISTS (SELECT 1 FROM chunks WHERE owner_id = s.owner_id AND session_id = s.id))`;
+const MISSING = 'The server no longer has this session. It returns when a phone that recorded or opened it next syncs.';
 
-const COLUMNS = `summary, edited, player_name, stored, failure, notes_read_at, ${IS_QUEUED} AS queued`;
+const ITS_CHANGES = 'outbox WHERE owner_id = s.owner_id AND subject_id = s.id';
+
+/** Whether the session `s` has anything left to send. */
+export const IS_QUEUED = `EXISTS (SELECT 1 FROM ${ITS_CHANGES})`;
+
+const COLUMNS = `summary, edited, player_name, state, notes_read_at, ${IS_QUEUED} AS queued,
+    (SELECT max(refusal) FROM ${ITS_CHANGES}) AS refusal,
+    (SELECT link FROM players WHERE owner_id = s.owner_id AND id = s.player_id) AS link`;
 const SELECT = `SELECT ${COLUMNS} FROM sessions s`;
 
 const corrected = (field: keyof Session) => `coalesce(json_extract(edited, '$.${field}'), json_extract(summary, '$.${field}'))`;
@@ -25,21 +32,25 @@ const HAVING = {
     deliveries: `${corrected('eventCount')} + ${corrected('missedDeliveries')} > 0`,
 };
 
-function syncStateOf(row: SessionRow): SyncState {
-    if (row.failure !== null) return 'failed';
-    if (!row.stored) return 'local';
-    return row.queued ? 'syncing' : 'synced';
+function syncStateOf({ state, refusal, queued }: SessionRow): SyncState {
+    if (refusal !== null || state === 'missing') return 'failed';
+    if (state === 'unsent') return 'local';
+    return queued ? 'syncing' : 'synced';
 }
 
 function toSession(row: SessionRow, ownerId: string): LocalSession {
     const session: Session = { ...JSON.parse(row.summary), ...JSON.parse(row.edited ?? '{}') };
+    const standing = { userId: ownerId, playerId: session.playerId, recordedBy: session.recordedBy, link: row.link };
+    const may = { change: can('change', standing), comment: can('comment', standing) };
     return {
         ...session,
         syncState: syncStateOf(row),
-        stored: row.stored === 1,
-        failure: row.failure,
+        stored: row.state !== 'unsent',
+        failure: row.state === 'missing' ? MISSING : row.refusal,
         playerName: row.player_name,
-        hasUnreadNote: session.playerId === ownerId && (session.lastCoachNoteAt ?? '') > (row.notes_read_at ?? ''),
+        // The read mark is saved as an edit of the session.
+        hasUnreadNote: may.change && (session.lastCoachNoteAt ?? '') > (row.notes_read_at ?? ''),
+        may,
     };
 }
 
@@ -100,7 +111,7 @@ export async function findDetail(sql: Sql, ownerId: string, id: string): Promise
 export async function isDetailStale(sql: Sql, ownerId: string, id: string): Promise<boolean> {
     const row = await sql.getFirstAsync(
         `SELECT 1 FROM sessions s LEFT JOIN session_details d ON d.owner_id = s.owner_id AND d.session_id = s.id
-         WHERE s.owner_id = ? AND s.id = ? AND s.stored AND coalesce(d.revision, -1) < s.revision`,
+         WHERE s.owner_id = ? AND s.id = ? AND s.state = 'stored' AND coalesce(d.revision, -1) < s.revision`,
         [ownerId, id]
     );
     return row !== null;

@@ -1,5 +1,6 @@
 import type { CoachNote, MotionEvent, Session, SessionType } from '@cricket/shared/contract';
 
+/** What a screen says of a session: its state and its queued changes, in the spec's four words. */
 export type SyncState = 'local' | 'syncing' | 'synced' | 'failed';
 
 export interface LocalSession extends Session {
@@ -10,6 +11,8 @@ export interface LocalSession extends Session {
     failure: string | null;
     playerName: string;
     hasUnreadNote: boolean;
+    /** What the signed-in account may do with it. */
+    may: { change: boolean; comment: boolean };
 }
 
 export interface SessionFilter {

@@ -1,49 +1,77 @@
-import type { CoachNote, MotionEvent, Session, SessionEdit, SessionUpload, SessionWithEvents } from '@cricket/shared/contract';
+import {
+    type CoachNote,
+    mergeEdits,
+    type MotionEvent,
+    type Session,
+    type SessionEdit,
+    type SessionUpload,
+    type SessionWithEvents,
+    withStatuses,
+} from '@cricket/shared/contract';
 import { localDay, sessionTotals } from '@cricket/shared/training';
-import type { Sql } from './database';
+import { LISTED, type Sql } from './database';
 import { dropInsightsBuiltOn } from './insights';
 import { acceptNotes } from './notes';
-import { enqueue, queuedEdits } from './outbox';
-import { resendCorrections, UNCONFIRMED } from './resend';
+import { enqueue, hasChunks, queuedFor } from './outbox';
+import { resendCorrections } from './resend';
 import { findEvents, findSession } from './sessionReads';
+import { move, type SessionState } from './sessionStates';
 
-const withStatuses = (events: MotionEvent[], { eventStatus }: SessionEdit): MotionEvent[] =>
-    events.map((event) => {
-        const status = eventStatus?.[event.id];
-        return status ? { ...event, status, detectedStatus: event.detectedStatus ?? event.status } : event;
-    });
+interface NamedSession {
+    session: Session;
+    playerName: string;
+}
 
-/** One statement for a whole page, since each statement is a round trip to the database's thread. */
-async function upsert(sql: Sql, ownerId: string, sessions: Session[], playerName: string, stored: boolean): Promise<void> {
-    const rows = sessions.map((session) => ({
+/**
+ * One statement for a whole page, since each statement is a round trip to the database's thread.
+ * An older copy never replaces a confirmed one. Revisions from before a restore say nothing about those after it.
+ */
+async function upsert(sql: Sql, ownerId: string, sessions: NamedSession[], stateIfNew: SessionState): Promise<void> {
+    const rows = sessions.map(({ session, playerName }) => ({
         session,
+        playerName,
         startedMs: Date.parse(session.startedAt),
         day: localDay(session.startedAt, session.utcOffsetMin),
     }));
     await sql.runAsync(
-        `INSERT INTO sessions (owner_id, player_name, stored, id, player_id, recorded_by, type, revision, started_ms, local_day,
+        `INSERT INTO sessions (owner_id, state, player_name, id, player_id, recorded_by, type, revision, started_ms, local_day,
                                notes_read_at, summary)
-         SELECT ?, ?, ?, value ->> '$.session.id', value ->> '$.session.playerId', value ->> '$.session.recordedBy',
-                value ->> '$.session.type', value ->> '$.session.revision', value ->> '$.startedMs', value ->> '$.day',
-                value ->> '$.session.notesReadAt', value -> '$.session'
+         SELECT ?, ?, value ->> '$.playerName', value ->> '$.session.id', value ->> '$.session.playerId',
+                value ->> '$.session.recordedBy', value ->> '$.session.type', value ->> '$.session.revision',
+                value ->> '$.startedMs', value ->> '$.day', value ->> '$.session.notesReadAt', value -> '$.session'
          FROM json_each(?)
          WHERE NOT EXISTS (SELECT 1 FROM deleted_sessions d WHERE d.owner_id = ? AND d.id = value ->> '$.session.id')
          ON CONFLICT (owner_id, id) DO UPDATE SET
-            stored = excluded.stored, recorded_by = excluded.recorded_by, revision = excluded.revision,
+            recorded_by = excluded.recorded_by, type = excluded.type, revision = excluded.revision,
             started_ms = excluded.started_ms, local_day = excluded.local_day, summary = excluded.summary,
-            notes_read_at = max(coalesce(notes_read_at, ''), coalesce(excluded.notes_read_at, '')),
-            failure = CASE WHEN revision <> ${UNCONFIRMED} THEN failure END
-         WHERE excluded.revision >= sessions.revision`,
-        [ownerId, playerName, Number(stored), JSON.stringify(rows), ownerId]
+            notes_read_at = max(coalesce(notes_read_at, ''), coalesce(excluded.notes_read_at, ''))
+         WHERE excluded.revision >= sessions.revision OR sessions.state <> 'stored'`,
+        [ownerId, stateIfNew, JSON.stringify(rows), ownerId]
     );
 }
 
-async function putEvents(sql: Sql, ownerId: string, id: string, revision: number, events: MotionEvent[]): Promise<void> {
+async function putEvents(sql: Sql, ownerId: string, session: Session, events: MotionEvent[]): Promise<void> {
     await sql.runAsync(
-        `INSERT INTO session_details (owner_id, session_id, revision, events) VALUES (?, ?, ?, ?)
-         ON CONFLICT (owner_id, session_id) DO UPDATE SET revision = excluded.revision, events = excluded.events`,
-        [ownerId, id, revision, JSON.stringify(events)]
+        'INSERT OR REPLACE INTO session_details (owner_id, session_id, revision, notes_up_to, events) VALUES (?, ?, ?, ?, ?)',
+        [ownerId, session.id, session.revision, session.lastCoachNoteAt, JSON.stringify(events)]
     );
+}
+
+/** Lays the queued edits over the server's copy and over the events, so that no pull undoes them. */
+async function showEdits(sql: Sql, ownerId: string, id: string): Promise<void> {
+    const edits = await queuedFor(sql, ownerId, 'edit', id);
+    const { eventStatus, notesReadAt, ...fields } = edits.reduce(mergeEdits, {});
+    const held = eventStatus && (await findEvents(sql, ownerId, id));
+    const events = held && withStatuses(held, eventStatus);
+    if (events !== held) {
+        await sql.runAsync('UPDATE session_details SET events = ? WHERE owner_id = ? AND session_id = ?', [
+            JSON.stringify(events),
+            ownerId,
+            id,
+        ]);
+    }
+    const edited = edits.length ? JSON.stringify({ ...fields, ...(events && sessionTotals(events)) }) : null;
+    await sql.runAsync('UPDATE sessions SET edited = ? WHERE owner_id = ? AND id = ?', [edited, ownerId, id]);
 }
 
 export async function addRecorded(sql: Sql, ownerId: string, upload: SessionUpload, playerName: string): Promise<void> {
@@ -61,65 +89,59 @@ export async function addRecorded(sql: Sql, ownerId: string, upload: SessionUplo
         notesReadAt: null,
         corrections: {},
     };
-    await upsert(sql, ownerId, [session], playerName, false);
-    await putEvents(sql, ownerId, upload.id, 0, events);
-    await enqueue(sql, ownerId, upload.id, { kind: 'upload', body: upload });
+    const subjectId = session.id;
+    await upsert(sql, ownerId, [{ session, playerName }], 'unsent');
+    await putEvents(sql, ownerId, session, events);
+    await enqueue(sql, ownerId, { kind: 'upload', subjectId, body: upload });
+    if (await hasChunks(sql, ownerId, subjectId)) await enqueue(sql, ownerId, { kind: 'samples', subjectId, body: null });
 }
 
-export async function acceptSessions(sql: Sql, ownerId: string, sessions: Session[], playerName: string): Promise<void> {
-    if (!sessions.length) return;
-    await resendCorrections(sql, ownerId, sessions);
-    await upsert(sql, ownerId, sessions, playerName, true);
+export async function editSession(sql: Sql, ownerId: string, id: string, edit: SessionEdit): Promise<void> {
+    await enqueue(sql, ownerId, { kind: 'edit', subjectId: id, body: edit });
+    await showEdits(sql, ownerId, id);
+    if (edit.eventStatus) await dropInsightsBuiltOn(sql, ownerId, [id]);
 }
 
-/** Takes in the server's reply to an upload or an edit. It is null when the recorder may no longer read the session. */
-export async function acceptReply(sql: Sql, ownerId: string, id: string, reply: Session | null): Promise<void> {
-    const local = await findSession(sql, ownerId, id);
-    if (!local) return;
-    if (reply) await acceptSessions(sql, ownerId, [reply], local.playerName);
-    else await sql.runAsync("DELETE FROM outbox WHERE owner_id = ? AND session_id = ? AND kind = 'note'", [ownerId, id]);
-    const stillEdited = (await queuedEdits(sql, ownerId, id)).length > 0;
-    await sql.runAsync('UPDATE sessions SET stored = 1, edited = CASE WHEN ? THEN edited END WHERE owner_id = ? AND id = ?', [
-        Number(stillEdited),
+/** The server has these sessions, so no upload of them is needed, whichever phone's arrived. */
+export async function confirmSessions(sql: Sql, ownerId: string, ids: string[]): Promise<void> {
+    await move(sql, ownerId, { ids }, 'confirmed');
+    await sql.runAsync(`DELETE FROM outbox WHERE owner_id = ? AND subject_id IN ${LISTED} AND kind = 'upload'`, [
         ownerId,
-        id,
+        JSON.stringify(ids),
     ]);
+}
+
+export async function acceptSessions(sql: Sql, ownerId: string, named: NamedSession[]): Promise<void> {
+    if (!named.length) return;
+    const sessions = named.map(({ session }) => session);
+    await resendCorrections(sql, ownerId, sessions);
+    await upsert(sql, ownerId, named, 'stored');
+    await confirmSessions(
+        sql,
+        ownerId,
+        sessions.map(({ id }) => id)
+    );
+}
+
+/** Takes in the copy that the server gave in reply to a change, unless the session has left the phone meanwhile. */
+export async function acceptReply(sql: Sql, ownerId: string, session: Session): Promise<void> {
+    const local = await findSession(sql, ownerId, session.id);
+    if (!local) return;
+    await acceptSessions(sql, ownerId, [{ session, playerName: local.playerName }]);
+    await showEdits(sql, ownerId, session.id);
     // The events may be at the reply's revision and still show this edit, which another phone has since undone.
-    await sql.runAsync('UPDATE session_details SET revision = 0 WHERE owner_id = ? AND session_id = ?', [ownerId, id]);
+    await sql.runAsync('UPDATE session_details SET revision = 0 WHERE owner_id = ? AND session_id = ?', [ownerId, session.id]);
 }
 
 export async function acceptDetail(sql: Sql, ownerId: string, detail: SessionWithEvents, notes: CoachNote[]): Promise<void> {
     const { events, ...session } = detail;
-    const local = await findSession(sql, ownerId, session.id);
-    const known = await sql.getFirstAsync<{ revision: number }>('SELECT revision FROM sessions WHERE owner_id = ? AND id = ?', [
-        ownerId,
-        session.id,
-    ]);
-    if (!local || !known || session.revision < known.revision) return;
-    await acceptSessions(sql, ownerId, [session], local.playerName);
-    const edits = await queuedEdits(sql, ownerId, session.id);
-    await putEvents(sql, ownerId, session.id, session.revision, edits.reduce(withStatuses, events));
+    const local = await sql.getFirstAsync<{ playerName: string }>(
+        "SELECT player_name AS playerName FROM sessions WHERE owner_id = ? AND id = ? AND (revision <= ? OR state <> 'stored')",
+        [ownerId, session.id, session.revision]
+    );
+    if (!local) return;
+    await acceptSessions(sql, ownerId, [{ session, ...local }]);
+    await putEvents(sql, ownerId, session, events);
+    await showEdits(sql, ownerId, session.id);
     await acceptNotes(sql, ownerId, session.id, notes);
-}
-
-export async function editSession(sql: Sql, ownerId: string, id: string, edit: SessionEdit): Promise<void> {
-    const events = edit.eventStatus && (await findEvents(sql, ownerId, id));
-    const corrected = events && withStatuses(events, edit);
-    if (corrected) {
-        await sql.runAsync('UPDATE session_details SET events = ? WHERE owner_id = ? AND session_id = ?', [
-            JSON.stringify(corrected),
-            ownerId,
-            id,
-        ]);
-        await dropInsightsBuiltOn(sql, ownerId, [id]);
-    }
-    const row = await sql.getFirstAsync<{ edited: string | null }>('SELECT edited FROM sessions WHERE owner_id = ? AND id = ?', [
-        ownerId,
-        id,
-    ]);
-    const edited: Partial<Session> = { ...JSON.parse(row?.edited ?? '{}'), ...(corrected && sessionTotals(corrected)) };
-    edited.label = edit.label ?? edited.label;
-    edited.missedDeliveries = edit.missedDeliveries ?? edited.missedDeliveries;
-    await sql.runAsync('UPDATE sessions SET edited = ? WHERE owner_id = ? AND id = ?', [JSON.stringify(edited), ownerId, id]);
-    await enqueue(sql, ownerId, id, { kind: 'edit', body: edit });
 }

@@ -9,6 +9,7 @@ import {
 } from '@cricket/shared/training';
 import moment from 'moment';
 import { useMemo } from 'react';
+import { sync } from '../services/sync/instance';
 import { useInsightsQuery, useTrainingQuery } from '../state/sessions/sessionQueries';
 import { useAppSelector } from '../state/store';
 import { selectFirstPull } from '../state/sync/syncSlice';
@@ -41,7 +42,7 @@ export function usePlayerInsights({ id: playerId, usualWeeklyDeliveries }: Pick<
 
     const assessed = useMemo(() => {
         if (!recent.data || arriving) return { training: null, risks: [] };
-        const now = moment.min(moment(), moment(today).endOf('day'));
+        const now = moment.min(moment(sync.now()), moment(today).endOf('day'));
         const input = { sessions: recent.data, usualWeeklyDeliveries, now: now.valueOf(), utcOffsetMin: now.utcOffset() };
         const workload = assessWorkload(input);
         const training: Training = { workload, shots: shotsByDay(recent.data, workload) };

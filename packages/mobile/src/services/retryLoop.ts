@@ -13,7 +13,8 @@ export interface RetryOptions {
 /** Runs a job one at a time, and again with exponential backoff for as long as it throws. */
 export class RetryLoop {
     private running: Promise<void> | null = null;
-    private askedAgain = false;
+    /** What is to follow the run in progress. */
+    private next: 'nothing' | 'unlessItFails' | 'anotherRun' = 'nothing';
     private failures = 0;
     private cancelRetry: (() => void) | null = null;
     private notBefore = 0;
@@ -26,14 +27,20 @@ export class RetryLoop {
 
     /** Runs the job now, or straight after the run in progress, unless the server asked for a wait. Never rejects. */
     run(): Promise<void> {
-        this.askedAgain = true;
-        this.running ??= Promise.resolve().then(() => this.drain());
-        return this.running;
+        this.next = 'anotherRun';
+        return this.start();
     }
 
-    /** Like `run`, but leaves a backoff in progress alone. */
+    /** Like `run`, but leaves a backoff alone, whether it has begun or the run in progress ends in one. */
     nudge(): void {
-        if (!this.cancelRetry) void this.run();
+        if (this.cancelRetry) return;
+        if (this.next === 'nothing') this.next = 'unlessItFails';
+        void this.start();
+    }
+
+    /** Resolves when the run in progress, if any, has ended. */
+    async idle(): Promise<void> {
+        await this.running;
     }
 
     /** For a job that got part of its work done: its next failure is the first in a row. */
@@ -51,9 +58,13 @@ export class RetryLoop {
         this.cancelRetry?.();
     }
 
+    private start(): Promise<void> {
+        return (this.running ??= Promise.resolve().then(() => this.drain()));
+    }
+
     private async drain(): Promise<void> {
-        while (this.askedAgain && !this.stopped && this.options.clock.monotonic() >= this.notBefore) {
-            this.askedAgain = false;
+        while (this.next !== 'nothing' && !this.stopped && this.options.clock.monotonic() >= this.notBefore) {
+            this.next = 'nothing';
             this.cancelRetry?.();
             this.cancelRetry = null;
             try {
@@ -71,6 +82,7 @@ export class RetryLoop {
         const askedMs = (error instanceof ApiError && error.details.retryAfterMs) || 0;
         // Jitter keeps a squad's phones from all returning in the same instant.
         const delayMs = Math.min(FIRST_DELAY_MS * 2 ** this.failures, LONGEST_DELAY_MS) * (1 - random() / 4);
+        if (this.next === 'unlessItFails') this.next = 'nothing';
         this.notBefore = clock.monotonic() + askedMs;
         this.cancelRetry = clock.after(Math.max(delayMs, askedMs), () => {
             this.notBefore = 0;

@@ -4,7 +4,7 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 export const localData = createApi({
     reducerPath: 'localData',
     baseQuery: fakeBaseQuery<{ message: string }>(),
-    tagTypes: ['sessions', 'links', 'insights'],
+    tagTypes: ['sessions', 'links', 'insights', 'notices'],
     endpoints: () => ({}),
 });
 

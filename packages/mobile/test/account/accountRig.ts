@@ -147,7 +147,8 @@ export class AccountRig {
             cache: this.cache,
             clock: NO_TIMERS,
             data: {
-                open: async (_profile, api) => void (this.api = api),
+                open: async (profile, api) => ((this.api = api), profile),
+                editProfile: async () => {},
                 close: async (userId, keep) => {
                     this.closes.push(keep);
                     if (keep === 'nothing') this.owners.delete(userId);

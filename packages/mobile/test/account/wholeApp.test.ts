@@ -83,10 +83,10 @@ test("signing in over another sign-in never shows the first account's sessions",
 });
 
 test('unsynced notes carry a new name at once', async () => {
-    network = (route, deliver) => (route.endsWith('/notes') ? Promise.reject(noReply()) : deliver());
+    network = (route, deliver) => (route === 'POST /sync/push' ? Promise.reject(noReply()) : deliver());
     const { id } = await record(app.recordings, user.userId);
     await app.sync.addNote(id, 'Before');
-    await app.account.saveProfile({ ...user.profile, displayName: 'Sample Renamed' });
+    await app.sync.editProfile({ displayName: 'Sample Renamed' });
     await app.sync.addNote(id, 'After');
     expect((await app.detail(id))?.notes).toMatchObject([{ displayName: 'Sample Renamed' }, { displayName: 'Sample Renamed' }]);
 });

@@ -1,20 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import {
-    applyCorrections,
+    can,
     type CoachLink,
     type CoachNote,
     LIMITS,
     type Role,
     type Session,
-    sessionEditSchema,
     type SessionWithEvents,
     uploadSchema,
     type UserProfile,
 } from '@cricket/shared/contract';
 import { decodeChunk } from '@cricket/shared/sensor';
 import { assessWorkload, sessionTotals } from '@cricket/shared/training';
-import type { DataApi } from '../../src/services/sync/syncScope';
+import type { UserApi } from '../../src/services/api/types';
 import { parse, refuse } from './refusals';
+
+interface DataApi {
+    sessions: Omit<UserApi['sessions'], 'get' | 'edit'>;
+    notes: UserApi['notes'];
+    links: Omit<UserApi['links'], 'list'>;
+    insights: UserApi['insights'];
+}
 
 export const newCode = () => randomUUID().slice(0, LIMITS.inviteCodeLength).toUpperCase();
 
@@ -24,11 +30,11 @@ const summaryOf = ({ events, ...session }: SessionWithEvents): Session => sessio
 export class FakeTraining {
     private readonly profiles = new Map<string, UserProfile>();
     private readonly sessions = new Map<string, SessionWithEvents>();
-    private readonly deleted = new Map<string, Pick<Session, 'id' | 'playerId' | 'revision'>>();
+    /** Each deleted session's player. */
+    private readonly deleted = new Map<string, string>();
     private readonly revisions = new Map<string, number>();
     private readonly chunks = new Map<string, string>();
     private readonly notes = new Map<string, CoachNote>();
-    private readonly editIds = new Set<string>();
     private readonly links: CoachLink[] = [];
 
     join(role: Role): { profile: UserProfile; api: DataApi } {
@@ -53,6 +59,12 @@ export class FakeTraining {
         };
     }
 
+    /** Ends the account's links. */
+    leave(id: string): void {
+        for (const link of this.links) if ([link.coachId, link.playerId].includes(id)) link.status = 'revoked';
+        this.profile(id).inviteCode = null;
+    }
+
     private sessionRoutes(caller: string): DataApi['sessions'] {
         return {
             upload: async (body) => {
@@ -66,44 +78,16 @@ export class FakeTraining {
                 const notes = { lastNoteAt: null, lastCoachNoteAt: null, notesReadAt: null, corrections: {} };
                 return this.save({ ...upload, ...notes, playerId, recordedBy: caller, recordedByName, status: 'completed' });
             },
-            list: async ({ playerId = caller, cursor, limit = LIMITS.defaultPageSize }) => {
+            list: async ({ playerId = caller }) => {
                 if (!this.mayRead(caller, playerId)) refuse('link_inactive');
-                const [after, upTo, seen]: [number, number, string[]] = JSON.parse(cursor ?? '[0,0,[]]');
-                const until = seen.length ? upTo : (this.revisions.get(playerId) ?? 0);
-                const changed = this.sessionsOf(playerId).filter(({ id, revision }) => revision > after && !seen.includes(id));
-                const items = changed.slice(0, limit).map(summaryOf);
-                const gone = [...this.deleted.values()].filter((row) => row.playerId === playerId && row.revision > after);
-                const hasMore = changed.length > limit;
-                const next = hasMore ? [after, until, [...seen, ...items.map(({ id }) => id)]] : [until, until, []];
-                return { items, deletedIds: gone.map(({ id }) => id), cursor: JSON.stringify(next), hasMore };
-            },
-            get: async (id) => this.readable(caller, id),
-            edit: async (id, body) => {
-                const { editId = randomUUID(), ...edit } = parse(sessionEditSchema, body);
-                const session = this.toWrite(caller, id);
-                if (session.playerId !== caller) refuse('forbidden');
-                if (this.editIds.has(editId)) return summaryOf(session);
-                this.editIds.add(editId);
-                const { eventStatus, label, missedDeliveries, corrections } = applyCorrections(
-                    session.corrections,
-                    edit,
-                    Date.now()
-                );
-                return this.save({
-                    ...session,
-                    corrections,
-                    notesReadAt:
-                        (edit.notesReadAt ?? '') > (session.notesReadAt ?? '') ? (edit.notesReadAt ?? null) : session.notesReadAt,
-                    label: label ?? session.label,
-                    missedDeliveries: missedDeliveries ?? session.missedDeliveries,
-                    events: session.events.map((event) => ({ ...event, status: eventStatus?.[event.id] ?? event.status })),
-                });
+                const deletedIds = [...this.deleted].filter(([, owner]) => owner === playerId).map(([id]) => id);
+                return { items: this.sessionsOf(playerId).map(summaryOf), deletedIds, cursor: 'all', hasMore: false };
             },
             remove: async (id) => {
                 const playerId = this.sessions.get(id)?.playerId ?? caller;
                 if (playerId !== caller) return this.mayRead(caller, playerId) ? refuse('forbidden') : undefined;
                 this.sessions.delete(id);
-                this.deleted.set(id, { id, playerId, revision: this.nextRevision(playerId) });
+                this.deleted.set(id, playerId);
             },
             uploadChunk: async ({ id, sensorId, seq }, gzipped) => {
                 if (this.sessions.get(id)?.recordedBy !== caller && this.toWrite(caller, id).playerId !== caller)
@@ -157,11 +141,6 @@ export class FakeTraining {
                 this.links.push(link);
                 return { link, alreadyLinked: false };
             },
-            list: async () =>
-                mine().map((link) => ({
-                    ...link,
-                    displayName: this.profile(link.coachId === caller ? link.playerId : link.coachId).displayName,
-                })),
             revoke: async (id) => {
                 const link = mine().find((candidate) => candidate.id === id) ?? refuse('not_found');
                 link.status = 'revoked';
@@ -200,7 +179,7 @@ export class FakeTraining {
     /** Only a write is told of a delete. */
     private toWrite(caller: string, id: string): SessionWithEvents {
         const gone = this.deleted.get(id);
-        return gone && this.mayRead(caller, gone.playerId) ? refuse('deleted') : this.readable(caller, id);
+        return gone && this.mayRead(caller, gone) ? refuse('deleted') : this.readable(caller, id);
     }
 
     private readable(caller: string, id: string): SessionWithEvents {
@@ -209,10 +188,10 @@ export class FakeTraining {
     }
 
     private mayRead(caller: string, playerId: string): boolean {
-        return (
-            caller === playerId ||
-            this.links.some((link) => link.status === 'active' && link.coachId === caller && link.playerId === playerId)
+        const isLinked = this.links.some(
+            (link) => link.status === 'active' && link.coachId === caller && link.playerId === playerId
         );
+        return can('read', { userId: caller, playerId, link: isLinked ? 'coaches' : null });
     }
 
     private sessionsOf(playerId: string): SessionWithEvents[] {

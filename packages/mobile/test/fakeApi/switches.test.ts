@@ -3,6 +3,7 @@ import { expect, test } from '@jest/globals';
 import { newEmail, PASSWORD, profileFor } from '../../../api/test/support/server';
 import { anUpload } from '../../../api/test/support/uploads';
 import { ApiError } from '../../src/services/api/apiError';
+import { createUserApi } from '../../src/services/api/userApi';
 import { systemClock } from '../../src/services/clock';
 import { SyncService } from '../../src/services/sync/syncService';
 import { noReply, Phone, until } from '../sync/phone';
@@ -40,7 +41,9 @@ test('through a slow outage the phone says so, and recovers by its own timer', a
     const details = detailsFor(profile.id);
     await store.begin(details, progress);
     await store.complete(details.id, 1000);
-    await sync.open(profile, api);
+    // An upload needs no more than the fake has.
+    const routes = { ...createUserApi(() => Promise.reject(noReply())), ...api, withSignal: () => routes };
+    await sync.open(profile, routes, async () => {});
 
     await until(() => sync.status.get().failure);
     Object.assign(outage, { failure: null });

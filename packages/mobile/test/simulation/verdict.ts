@@ -96,7 +96,7 @@ async function checkPhone(app: RunningApp, stored: Awaited<ReturnType<typeof che
     for (const { session, notes } of stored) {
         const detail = await app.detail(session.id);
         assert(detail);
-        const { syncState, stored: isStored, failure, playerName, hasUnreadNote, ...summary } = detail.session;
+        const { syncState, stored: isStored, failure, playerName, hasUnreadNote, may, ...summary } = detail.session;
         same({ ...summary, events: detail.events, syncState }, { ...session, syncState: 'synced' }, 'a session on a phone');
         same(detail.notes, notes, 'notes on a phone');
     }

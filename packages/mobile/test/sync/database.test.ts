@@ -1,9 +1,9 @@
 import { describe, expect, test } from '@jest/globals';
 import BetterSqlite from 'better-sqlite3';
 import { Database, type Sql } from '../../src/db/database';
-import { countQueue, nextChange, sendableChunks } from '../../src/db/outbox';
+import { countQueue, sendableChunks, takeBatch } from '../../src/db/outbox';
 import { SqliteRecordingStore } from '../../src/db/recordingStore';
-import { dropAccount, dropOtherPlayers } from '../../src/db/removal';
+import { dropAccount, dropUnlinked } from '../../src/db/removal';
 import { listSessions } from '../../src/db/sessionReads';
 import { chunk } from './chunks';
 import { detailsFor, progress, shot } from './recordings';
@@ -50,13 +50,13 @@ describe('the database', () => {
         expect(steps.filter((step) => /SCAN|TEMP B-TREE/.test(step))).toEqual([]);
 
         steps.length = 0;
-        await Promise.all([countQueue(sql, 'a'), nextChange(sql, 'a', []), sendableChunks(sql, 'a', [], 60)]);
+        await Promise.all([countQueue(sql, 'a'), takeBatch(sql, 'a', [], 60), sendableChunks(sql, 'a', [], 60)]);
         const onSessions = steps.filter((step) => /^(SEARCH|SCAN) s /.test(step));
         expect(onSessions).toHaveLength(3);
         for (const step of onSessions) expect(step).toContain('owner_id=? AND id=?');
 
         steps.length = 0;
-        await dropOtherPlayers(sql, 'a', ['p']);
+        await dropUnlinked(sql, 'a');
         const overWholeAccount = /^(SEARCH|SCAN) (s|sessions) (?!.*(sessions_unconfirmed|player_id[=>]))/;
         expect(steps.filter((step) => overWholeAccount.test(step))).toEqual([]);
     });
@@ -87,7 +87,11 @@ describe('a recording', () => {
                 { sensorId: 'wrist', seq: 1, count: 9, lastMs: 10_080 },
             ],
         });
-        expect(await relaunched.database.read((sql) => countQueue(sql, 'a'))).toEqual({ pending: 0, failed: 0 });
+        expect(await relaunched.database.read((sql) => countQueue(sql, 'a'))).toEqual({
+            pending: 0,
+            failed: 0,
+            profilePending: false,
+        });
     });
 
     test('ends as a local session with totals, on the day where the player was', async () => {

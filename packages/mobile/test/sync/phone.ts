@@ -3,6 +3,7 @@ import type { Role, UserProfile } from '@cricket/shared/contract';
 import type { AxiosRequestConfig } from 'axios';
 import BetterSqlite from 'better-sqlite3';
 import { Database } from '../../src/db/database';
+import { listNotices } from '../../src/db/notices';
 import { SqliteRecordingStore } from '../../src/db/recordingStore';
 import type { RecordingDetails } from '../../src/db/recordingTypes';
 import { findDetail, listSessions } from '../../src/db/sessionReads';
@@ -51,6 +52,8 @@ export type Network = <T>(route: string, deliver: () => Promise<T>, request: Axi
 
 export const routeOf = ({ method = 'GET', url }: AxiosRequestConfig) => `${method.toUpperCase()} ${url}`;
 
+export const [PULL, LIST, PUSH] = ['pull', 'sessions', 'push'].map((name) => `POST /sync/${name}`);
+
 export const NO_TIMERS: Clock = { ...systemClock, after: () => () => undefined };
 
 export const noReply = () => new ApiError('unreachable', "Can't reach the server.");
@@ -85,13 +88,18 @@ export class Phone {
     network = WORKING;
     readonly routes: string[] = [];
     readonly errors: unknown[] = [];
-    readonly file = new BetterSqlite(':memory:');
-    readonly database = new Database(async () => asSql(this.file));
-    readonly store = new SqliteRecordingStore(this.database);
+    readonly file: BetterSqlite.Database;
+    readonly database: Database;
+    readonly store: SqliteRecordingStore;
     readonly sync: SyncService;
+    /** As the screens are shown it. */
+    profile!: UserProfile;
     private user: User | null = null;
 
-    constructor(clock = NO_TIMERS) {
+    constructor(clock = NO_TIMERS, file = new BetterSqlite(':memory:')) {
+        this.file = file;
+        this.database = new Database(async () => asSql(file));
+        this.store = new SqliteRecordingStore(this.database);
         const onError = (error: unknown) => void this.errors.push(error);
         this.sync = new SyncService({ database: this.database, clock, newId: randomUUID, random: Math.random, onError });
     }
@@ -108,7 +116,7 @@ export class Phone {
             this.routes.push(route);
             return this.network(route, () => user.send(request), request);
         };
-        await this.sync.open(user.profile, createUserApi(send));
+        this.profile = await this.sync.open(user.profile, createUserApi(send), async (latest) => void (this.profile = latest));
         return this;
     }
 
@@ -130,6 +138,10 @@ export class Phone {
         return this.sync.read([], (sql, ownerId) => listSessions(sql, ownerId, { limit: 20_000, ...filter }));
     }
 
+    async notices() {
+        return (await this.sync.read([], listNotices)).map(({ message }) => message);
+    }
+
     detail(id: string) {
         return this.sync.read(null, (sql, ownerId) => findDetail(sql, ownerId, id));
     }
@@ -140,4 +152,21 @@ export class Phone {
         stop();
         return this.detail(id);
     }
+}
+
+export const refusing =
+    (pattern: RegExp, error: ApiError): Network =>
+    (route, deliver) =>
+        pattern.test(route) ? Promise.reject(error) : deliver();
+
+/** The server handles the first request to `held`, and its reply waits for `release`. */
+export function holdReply(target: Phone, held: string) {
+    const gate = { arrived: false, release: () => {} };
+    target.network = (route, deliver) =>
+        deliver().finally(async () => {
+            if (route !== held || gate.arrived) return;
+            gate.arrived = true;
+            await new Promise<void>((resolve) => (gate.release = resolve));
+        });
+    return gate;
 }

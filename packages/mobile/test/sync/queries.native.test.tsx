@@ -22,7 +22,7 @@ beforeAll(() => void jest.useFakeTimers());
 afterAll(() => void jest.useRealTimers());
 
 const offline = createUserApi(() => Promise.reject(new ApiError('unreachable', 'No reply')));
-const open = (id: string) => act(() => sync.open({ id, role: 'player', displayName: id } as UserProfile, offline));
+const open = (id: string) => act(() => sync.open({ id, role: 'player', displayName: id } as UserProfile, offline, async () => {}));
 
 function Labels() {
     const { data } = useSessionsQuery({ limit: 10 });

@@ -204,7 +204,7 @@ story('changes that reach the server before the phone learns of the restore lose
     await player.online(async () => {
         await player.signInAgain();
         await player.app.sync.refresh();
-    }, /^GET \/sessions/);
+    }, /sync\/sessions/);
     await player.sync();
     expect(await onServer(player, older.id)).toMatchObject({ session: { label: 'Corrected', missedDeliveries: 4 } });
     expect(await onServer(player, newer.id)).toMatchObject({ session: { missedDeliveries: 4 } });

@@ -43,3 +43,15 @@ test('waits out Retry-After even when restarted', async () => {
     await flush();
     expect(seen.runs).toBe(2);
 });
+
+test('a job that nudges itself and then fails waits for its backoff', async () => {
+    let runs = 0;
+    const job = async () => {
+        if (++runs < 5) loop.nudge();
+        throw new Error('Refused');
+    };
+    const clock = { now: () => 0, monotonic: () => 0, after: () => () => undefined };
+    const loop: RetryLoop = new RetryLoop(job, { clock, random: () => 0, onFailure() {} });
+    await loop.run();
+    expect(runs).toBe(1);
+});

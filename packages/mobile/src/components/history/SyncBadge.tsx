@@ -1,11 +1,9 @@
 import type { LocalSession } from '../../db/sessionTypes';
-import { selectProfile } from '../../state/account/accountSlice';
-import { useAppSelector } from '../../state/store';
 import { Tag } from '../common';
 
 /** A session that a coach recorded and the server refused, so the player does not have it. */
-export const isUndelivered = (session: LocalSession, viewerId: string | undefined): boolean =>
-    !session.stored && session.syncState === 'failed' && session.playerId !== viewerId;
+export const isUndelivered = (session: LocalSession): boolean =>
+    !session.stored && session.syncState === 'failed' && !session.may.change;
 
 export function NewNoteBadge({ session }: { session: LocalSession }) {
     return (
@@ -18,8 +16,7 @@ export function NewNoteBadge({ session }: { session: LocalSession }) {
 }
 
 export function SyncBadge({ session }: { session: LocalSession }) {
-    const viewerId = useAppSelector(selectProfile)?.id;
-    if (isUndelivered(session, viewerId))
+    if (isUndelivered(session))
         return (
             <Tag tone="error" icon="alert-circle-outline">
                 Not delivered

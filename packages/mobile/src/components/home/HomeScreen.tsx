@@ -8,6 +8,7 @@ import { useAppSelector } from '../../state/store';
 import { fonts } from '../../styles/theme';
 import { ActionButton, Screen } from '../common';
 import { RosterList } from '../players/RosterList';
+import { SyncNotices } from '../sync/SyncNotices';
 import { SyncPill } from '../sync/SyncPill';
 import { CoachInsight } from './CoachInsight';
 import { LatestSessionCard } from './LatestSessionCard';
@@ -30,6 +31,7 @@ export function HomeScreen() {
                 >{`Hello, ${profile.displayName.split(' ')[0]}`}</Text>
                 <SyncPill />
             </View>
+            <SyncNotices />
             <ActionButton kind="filled" icon="play" onPress={() => router.navigate(startRoute)}>
                 Start session
             </ActionButton>

@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { sync } from '../../services/sync/instance';
 import { shadows } from '../../styles/theme';
@@ -7,10 +6,7 @@ import { SearchableRoster } from './SearchableRoster';
 import { useRoster } from './useRoster';
 import { WithRoster } from './WithRoster';
 
-const refreshOnFocus = () => void sync.refresh();
-
 export function PlayersScreen() {
-    useFocusEffect(refreshOnFocus);
     const hasList = Boolean(useRoster().roster?.length);
     return (
         <Screen scroll={!hasList} onRefresh={() => sync.refresh()}>

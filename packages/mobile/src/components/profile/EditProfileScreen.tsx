@@ -1,5 +1,6 @@
-import type { UserProfile } from '@cricket/shared/contract';
+import type { ProfileInput, UserProfile } from '@cricket/shared/contract';
 import { Keyboard } from 'react-native';
+import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { SubmitButton } from '../auth/SubmitButton';
@@ -8,9 +9,13 @@ import { ProfileFields } from './ProfileFields';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useProfileForm } from './useProfileForm';
 
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
 function ProfileEditor({ profile }: { profile: UserProfile }) {
     const toast = useToast();
-    const { control, isDirty, submission } = useProfileForm(profile, () => {
+    const { control, isDirty, submission } = useProfileForm(profile, async (input) => {
+        const changed = Object.entries(input).filter(([field, value]) => !isSame(value, profile[field as keyof ProfileInput]));
+        if (changed.length) await sync.editProfile(Object.fromEntries(changed));
         // The keyboard would hide the toast, which is the only sign of the save.
         Keyboard.dismiss();
         toast.show({ tone: 'success', message: 'Profile saved' });

@@ -20,7 +20,10 @@ const DEFAULTS: Omit<ProfileInput, 'role'> = {
 export function ProfileSetupScreen() {
     const state = useAppSelector(selectAccount);
     const email = useAppSelector(selectEmail);
-    const { control, submission } = useProfileForm({ ...DEFAULTS, role: state.phase === 'needsProfile' ? state.role : 'player' });
+    const { control, submission } = useProfileForm(
+        { ...DEFAULTS, role: state.phase === 'needsProfile' ? state.role : 'player' },
+        (input) => account.saveProfile(input)
+    );
     return (
         <AuthPanel
             title="Profile setup"

@@ -1,12 +1,11 @@
 import type { ProfileInput } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { account } from '../../services/account/instance';
 import { useSubmit } from '../common';
 import { profileFormSchema, toFormValues, toProfileInput } from './profileFormValues';
 
 /** Untouched fields follow `profile`, so that saving does not undo what another phone changed while the form was open. */
-export function useProfileForm(profile: ProfileInput, onSaved?: () => void) {
+export function useProfileForm(profile: ProfileInput, save: (input: ProfileInput) => Promise<void>) {
     const form = useForm({
         resolver: yupResolver(profileFormSchema),
         values: toFormValues(profile),
@@ -14,9 +13,8 @@ export function useProfileForm(profile: ProfileInput, onSaved?: () => void) {
     });
     const submission = useSubmit(form, async (values) => {
         const input = toProfileInput(values, profile);
-        await account.saveProfile(input);
+        await save(input);
         form.reset(toFormValues(input), { keepDirtyValues: false });
-        onSaved?.();
     });
     return { control: form.control, isDirty: form.formState.isDirty, submission };
 }

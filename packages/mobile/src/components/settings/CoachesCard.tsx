@@ -1,7 +1,6 @@
 import type { NamedLink } from '@cricket/shared/contract';
 import moment from 'moment';
 import { Text } from 'react-native-paper';
-import { account } from '../../services/account/instance';
 import { sync } from '../../services/sync/instance';
 import { useLinksQuery } from '../../state/links/linkQueries';
 import { ActionButton, Hint, Notice, Section, useAttempt, useConfirm } from '../common';
@@ -21,7 +20,6 @@ function CoachRow({ link }: { link: NamedLink }) {
         });
         if (!agreed) return;
         await attempt(() => sync.revokeLink(link.id));
-        await account.syncProfile();
     };
 
     return (

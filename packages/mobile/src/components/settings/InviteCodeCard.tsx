@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { account } from '../../services/account/instance';
+import { sync } from '../../services/sync/instance';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { ActionButton, Hint, Section, useAttempt, useConfirm, useToast } from '../common';
 import { inviteMessage } from '../players/inviteMessage';
@@ -22,7 +22,7 @@ export function InviteCodeCard({ code }: { code: string }) {
     const renew = async () => {
         const message = 'This code stops working. Coaches who are already linked stay linked.';
         if (await confirm({ title: 'Change your code?', message, confirmLabel: 'Change code' })) {
-            await renewal.attempt(() => account.renewInviteCode());
+            await renewal.attempt(() => sync.renewInviteCode());
         }
     };
 

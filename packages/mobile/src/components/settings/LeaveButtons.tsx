@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { account } from '../../services/account/instance';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
+import { selectSync } from '../../state/sync/syncSlice';
 import { ActionButton, Notice, useAttempt, useConfirm } from '../common';
 import { DeleteAccountModal } from './DeleteAccountModal';
 import { unsyncedText } from './unsyncedText';
 
 export function LeaveButtons({ isCoach }: { isCoach: boolean }) {
     const recording = useAppSelector(selectIsRecording);
+    const { profilePending } = useAppSelector(selectSync);
     const confirm = useConfirm();
     const { busy, attempt } = useAttempt('account');
     const [deletion, setDeletion] = useState<{ unsynced: number } | null>(null);
@@ -15,11 +17,11 @@ export function LeaveButtons({ isCoach }: { isCoach: boolean }) {
     const signOut = async () => {
         const unsynced = await account.countUnsynced();
         const message = unsynced
-            ? `${unsyncedText(unsynced)} That work stays here, hidden, and is sent when you next sign in on this phone.`
+            ? `${unsyncedText(unsynced, profilePending)} That work stays here, hidden, and is sent when you next sign in on this phone.`
             : 'Your sessions are saved to your account, and come back when you sign in.';
         if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await account.signOut();
     };
-    const askToDelete = async () => setDeletion({ unsynced: await account.countUnsynced() });
+    const askToDelete = async () => setDeletion({ unsynced: (await account.countUnsynced()) - Number(profilePending) });
 
     return (
         <>

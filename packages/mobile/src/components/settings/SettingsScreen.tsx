@@ -21,9 +21,9 @@ import { SyncRow } from './SyncRow';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_LABEL[value] }));
 
-const refresh = () => Promise.allSettled([account.checkAccount(), account.syncProfile(), sync.refresh()]);
-// A coach may have linked or unlinked since the last look, which changes the list and the code.
-const refreshOnFocus = () => void refresh();
+const refresh = () => Promise.allSettled([account.checkAccount(), sync.refresh()]);
+// The email may have been changed on another phone, which a pull does not bring.
+const refreshOnFocus = () => void account.checkAccount();
 
 export function SettingsScreen() {
     const profile = useAppSelector(selectProfile);
@@ -52,7 +52,7 @@ export function SettingsScreen() {
                     label="Units"
                     value={profile.units}
                     options={UNIT_OPTIONS}
-                    onChange={(units) => attempt(() => account.setUnits(units))}
+                    onChange={(units) => attempt(() => sync.editProfile({ units }))}
                 />
             </Section>
             <Section title="Account">

@@ -1,4 +1,7 @@
-export const unsyncedText = (count: number): string =>
-    count === 1
-        ? '1 session on this phone has not finished syncing.'
-        : `${count} sessions on this phone have not finished syncing.`;
+/** `count` includes the profile if that is waiting. */
+export function unsyncedText(count: number, profilePending = false): string {
+    const sessions = count - Number(profilePending);
+    const parts = [sessions > 0 && `${sessions} session${sessions === 1 ? '' : 's'}`, profilePending && 'a change to your profile'];
+    const what = parts.filter(Boolean).join(' and ');
+    return `${what[0].toUpperCase()}${what.slice(1)} on this phone ${count === 1 ? 'has' : 'have'} not finished syncing.`;
+}

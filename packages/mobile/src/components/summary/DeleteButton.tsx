@@ -7,15 +7,14 @@ import { isUndelivered } from '../history/SyncBadge';
 const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));
 
 /** For the player, or for a coach whose recording never reached them. */
-export function DeleteButton({ session, viewerId }: { session: LocalSession; viewerId: string }) {
+export function DeleteButton({ session }: { session: LocalSession }) {
     const confirm = useConfirm();
     const { show } = useToast();
     const { attempt } = useAttempt('sync', { what: 'The session could not be deleted.' });
-    const isOwn = session.playerId === viewerId;
-    if (!isOwn && !isUndelivered(session, viewerId)) return null;
+    if (!session.may.change && !isUndelivered(session)) return null;
 
     const remove = async () => {
-        const message = isOwn
+        const message = session.may.change
             ? 'Its figures, notes and insights are removed from all your devices. This cannot be undone.'
             : `${session.playerName} never received it, and this phone has the only copy.`;
         if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;

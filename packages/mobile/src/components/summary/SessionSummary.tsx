@@ -34,10 +34,10 @@ const keyOf = ({ event }: NumberedEvent) => event.id;
 
 /** The event list comes last, so that a long session does not push the notes and insights out of reach. */
 export function SessionSummary({ session, events, notes, viewer, onReload }: Props) {
-    const { isOwn, undelivered, rows, best, toggle, setMissed } = useSummary(session, events, notes.length, viewer.id);
+    const { undelivered, rows, best, toggle, setMissed } = useSummary(session, events, notes.length);
     const online = useAppSelector((state) => selectSync(state).online);
     const painted = useAfterFirstPaint();
-    const { type } = session;
+    const { type, may } = session;
     const { units } = viewer;
 
     const lastEvent = events?.at(-1);
@@ -57,16 +57,16 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
 
     const belowTheFold = (
         <>
-            {!undelivered && <SessionInsights session={session} canAsk={isOwn} />}
-            {!undelivered && <Notes sessionId={session.id} notes={notes} viewerId={viewer.id} />}
+            {may.comment && !undelivered && <SessionInsights session={session} canAsk={may.change} />}
+            {may.comment && !undelivered && <Notes sessionId={session.id} notes={notes} viewerId={viewer.id} />}
             {setMissed && <MissedDeliveries count={session.missedDeliveries} onChange={setMissed} />}
-            {events && <EventListHeading type={type} events={events} units={units} correctable={isOwn} />}
+            {events && <EventListHeading type={type} events={events} units={units} correctable={may.change} />}
         </>
     );
 
     const header = (
         <View style={styles.header}>
-            <Overview session={session} best={best} units={units} isOwn={isOwn} />
+            <Overview session={session} best={best} units={units} isOwn={session.playerId === viewer.id} />
             {session.syncState === 'failed' && (
                 <Notice tone="error" action={{ label: 'Retry', onPress: () => sync.retry() }}>
                     {session.failure ?? 'The server refused this session.'}

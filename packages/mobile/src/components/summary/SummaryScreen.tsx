@@ -33,7 +33,7 @@ export function SummaryScreen() {
         <Screen
             title="Summary"
             scroll={false}
-            action={session && <DeleteButton session={session} viewerId={profile.id} />}
+            action={session && <DeleteButton session={session} />}
             footer={
                 session?.recordedBy === profile.id &&
                 session.playerId !== profile.id && (

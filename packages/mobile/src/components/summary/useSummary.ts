@@ -7,11 +7,10 @@ import { useAttempt } from '../common';
 import { isUndelivered } from '../history/SyncBadge';
 import { numberEvents, toggledStatus } from './eventRules';
 
-export function useSummary(session: LocalSession, events: MotionEvent[] | null, noteCount: number, viewerId: string) {
+export function useSummary(session: LocalSession, events: MotionEvent[] | null, noteCount: number) {
     const { attempt } = useAttempt('sync', { what: 'The correction could not be saved.' });
-    const { id, hasUnreadNote } = session;
-    const isOwn = session.playerId === viewerId;
-    const undelivered = isUndelivered(session, viewerId);
+    const { id, hasUnreadNote, may } = session;
+    const undelivered = isUndelivered(session);
 
     useEffect(() => {
         // Runs again when the notes arrive. If it fails the note stays marked as new, which is harmless.
@@ -23,11 +22,10 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null, 
     const toggle = useCallback((event: MotionEvent) => edit({ eventStatus: { [event.id]: toggledStatus(event) } }), [edit]);
 
     return {
-        isOwn,
         undelivered,
         rows: useMemo(() => numberEvents(events ?? []), [events]),
         best: useMemo(() => bestEvent(events ?? []), [events]),
-        toggle: isOwn ? toggle : undefined,
-        setMissed: isOwn && session.type === 'bowling' ? (missedDeliveries: number) => edit({ missedDeliveries }) : undefined,
+        toggle: may.change ? toggle : undefined,
+        setMissed: may.change && session.type === 'bowling' ? (missedDeliveries: number) => edit({ missedDeliveries }) : undefined,
     };
 }

@@ -1,23 +1,28 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
-import type { SyncStatus } from '../../services/sync/syncStatus';
+import { type Standing, standingOf, type SyncStatus } from '../../services/sync/syncStatus';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { fonts, type Tone, useAppTheme } from '../../styles/theme';
 
-function describe({ online, pending, failed, syncing, firstPull, behind }: SyncStatus) {
-    if (!online) return { tone: 'neutral', text: pending ? `Offline · ${pending} waiting` : 'Offline' } as const;
-    if (failed) return { tone: 'error', text: `${failed} failed · Retry` } as const;
-    if (pending) return { tone: 'warning', text: syncing ? `Syncing ${pending}` : `${pending} waiting` } as const;
-    if (behind) return { tone: 'warning', text: 'Not up to date' } as const;
-    if (firstPull === 'waiting') return { tone: 'warning', text: 'Syncing' } as const;
-    return { tone: 'success', text: 'Synced' } as const;
+function describe(status: SyncStatus): [Tone, string] {
+    const { pending, failed } = status;
+    const words: Record<Standing, [Tone, string]> = {
+        offline: ['neutral', pending ? `Offline · ${pending} waiting` : 'Offline'],
+        failed: ['error', `${failed} failed · Retry`],
+        sending: ['warning', `Syncing ${pending}`],
+        waiting: ['warning', `${pending} waiting`],
+        outOfTouch: ['warning', 'Not up to date'],
+        checking: ['neutral', 'Syncing'],
+        synced: ['success', 'Synced'],
+    };
+    return words[standingOf(status)];
 }
 
 export function SyncPill() {
     const { tones } = useAppTheme();
-    const { tone, text } = describe(useAppSelector(selectSync));
+    const [tone, text] = describe(useAppSelector(selectSync));
     return (
         <Pressable
             accessibilityRole="button"

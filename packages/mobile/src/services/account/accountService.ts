@@ -7,7 +7,6 @@ import type {
     SignIn,
     SignUp,
     Tokens,
-    Units,
     UserProfile,
 } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
@@ -27,7 +26,6 @@ import { Authorization, type EndReason } from './authorization';
 import { KeptAccounts } from './keptAccounts';
 import { LostReplies } from './lostReplies';
 import { PendingSignOuts } from './pendingSignOuts';
-import { fetchProfile, ProfileSync } from './profileSync';
 
 export interface AccountDependencies extends ServerSettings {
     connect(server: string): Send;
@@ -45,8 +43,10 @@ interface SignedIn {
     saved: SavedAccount;
     authorization: Authorization;
     api: UserApi;
-    profile: ProfileSync;
 }
+
+const fetchProfile = (api: UserApi): Promise<UserProfile | null> =>
+    api.profile.get().catch((error: unknown) => (hasCode(error, 'profile_missing') ? null : Promise.reject(error)));
 
 const KEEP: Record<EndReason, Keep> = { expired: 'everything', deleted: 'nothing' };
 
@@ -85,7 +85,7 @@ export class AccountService {
     async restore(): Promise<void> {
         try {
             const saved = await this.readAccount();
-            if (saved) return await this.update(this.begin(saved), (same) => same);
+            if (saved) return await this.reopen(saved);
             this.server.set((await this.chosenServer.read()) ?? this.deps.presetServer);
             await this.kept.review();
             // Tokens without an account are left by a kill during sign-in, or on iOS by an uninstall.
@@ -172,31 +172,15 @@ export class AccountService {
         );
     }
 
+    /** The first save, which fixes the role and needs the network. Later changes go through sync's queue. */
     async saveProfile(input: ProfileInput): Promise<void> {
-        await this.signedIn().profile.save(input);
-    }
-
-    async renewInviteCode(): Promise<void> {
-        await this.signedIn().profile.renewInviteCode();
-    }
-
-    /** Takes effect at once, with or without a network. */
-    async setUnits(units: Units): Promise<void> {
-        await this.signedIn().profile.chooseUnits(units);
-        void this.syncProfile();
-    }
-
-    /** Never rejects. */
-    async syncProfile(): Promise<void> {
-        if (this.state.get().phase === 'signedOut') return;
-        await this.current?.profile.sync().catch((error: unknown) => {
-            if (!(error instanceof ApiError)) this.deps.onError(error);
-        });
+        const signedIn = this.signedIn();
+        await this.takeProfile(signedIn, await signedIn.api.profile.save(input));
     }
 
     /** For when the network may be back. Never rejects. */
     async catchUp(): Promise<void> {
-        await Promise.all([this.signOuts.send(), this.checkAccount(), this.syncProfile()]);
+        await Promise.all([this.signOuts.send(), this.checkAccount(), this.lookForProfile()]);
     }
 
     async countUnsynced(): Promise<number> {
@@ -250,6 +234,30 @@ export class AccountService {
         return upgraded;
     }
 
+    private async reopen(saved: SavedAccount): Promise<void> {
+        const signedIn = this.begin(saved);
+        await this.update(signedIn, (same) => same);
+        if (!saved.unsentUnits) return;
+        await this.deps.data
+            .editProfile({ units: saved.unsentUnits })
+            .then(() => this.update(signedIn, ({ unsentUnits, ...rest }) => rest))
+            .catch(this.deps.onError);
+    }
+
+    /** Sync keeps the profile once there is one. Until then, it may have been set up on another phone. Never rejects. */
+    private async lookForProfile(): Promise<void> {
+        const signedIn = this.current;
+        if (!signedIn || this.state.get().phase !== 'needsProfile') return;
+        const profile = await fetchProfile(signedIn.api).catch(() => null);
+        if (profile) await this.takeProfile(signedIn, profile).catch(this.deps.onError);
+    }
+
+    private takeProfile(signedIn: SignedIn, profile: UserProfile): Promise<void> {
+        return this.update(signedIn, (saved) =>
+            JSON.stringify(saved.profile) === JSON.stringify(profile) ? saved : { ...saved, profile }
+        );
+    }
+
     private takeEmail(signedIn: SignedIn, { email }: Account): Promise<void> {
         return this.update(signedIn, (saved) => (saved.email === email ? saved : { ...saved, email }));
     }
@@ -264,8 +272,7 @@ export class AccountService {
             tokens
         );
         const api = createUserApi(authorization.send);
-        const profile = new ProfileSync(api, { get: () => signedIn.saved, update: (change) => this.update(signedIn, change) });
-        const signedIn: SignedIn = { saved, authorization, api, profile };
+        const signedIn: SignedIn = { saved, authorization, api };
         return (this.current = signedIn);
     }
 
@@ -309,10 +316,9 @@ export class AccountService {
             if (saved !== signedIn.saved) await this.storedAccount.write(saved);
             signedIn.saved = saved;
 
-            const { userId, email, role, unsentUnits } = saved;
+            const { userId, email, role } = saved;
             if (!saved.profile) return this.publish({ phase: 'needsProfile', userId, email, role });
-            const profile = { ...saved.profile, units: unsentUnits ?? saved.profile.units };
-            await this.deps.data.open(profile, signedIn.api);
+            const profile = await this.deps.data.open(saved.profile, signedIn.api, (latest) => this.takeProfile(signedIn, latest));
             this.publish({ phase: 'ready', userId, email, profile });
         });
     }

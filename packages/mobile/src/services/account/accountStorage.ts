@@ -19,7 +19,7 @@ export interface SavedAccount {
     email: string;
     role: Role;
     profile: UserProfile | null;
-    /** A choice of units that the server has not heard of yet. */
+    /** Written only by version 1.0.0: a choice of units that the server had not heard of. It moves to the queue at launch. */
     unsentUnits?: Units;
 }
 

@@ -6,6 +6,8 @@ import type { StoredValue, TokenPair } from './accountStorage';
 
 export type EndReason = 'expired' | 'deleted';
 
+type Signal = AxiosRequestConfig['signal'];
+
 interface Dependencies {
     server: string;
     send: Send;
@@ -39,7 +41,7 @@ export class Authorization {
         } catch (error) {
             if (!isUnauthorized(error)) throw error;
         }
-        return this.attempt<T>(request, await this.successorOf(used)).catch((error: unknown) => {
+        return this.attempt<T>(request, await this.successorOf(used, request.signal)).catch((error: unknown) => {
             // Only a refused refresh token ends a sign-in. With no status, callers try again later.
             throw isUnauthorized(error) ? new ApiError('unauthenticated', 'The server did not accept that. Try again.') : error;
         });
@@ -57,7 +59,7 @@ export class Authorization {
 
     private attempt<T>(request: AxiosRequestConfig, { accessToken }: TokenPair) {
         const headers = { ...request.headers, Authorization: `Bearer ${accessToken}` };
-        return this.unlessOver(() => this.deps.send<T>({ ...request, headers, signal: this.lifetime.signal }));
+        return this.unlessOver(() => this.deps.send<T>({ signal: this.lifetime.signal, ...request, headers }));
     }
 
     private async unlessOver<T>(work: () => Promise<T>): Promise<T> {
@@ -79,15 +81,17 @@ export class Authorization {
     }
 
     /** Requests that fail together share one renewal, since each exchange rotates the refresh token. */
-    private async successorOf(used: TokenPair): Promise<TokenPair> {
+    private async successorOf(used: TokenPair, signal: Signal): Promise<TokenPair> {
         if (!this.renewal && this.tokens && this.tokens !== used) return this.tokens;
-        return (this.renewal ??= this.renew(used).finally(() => (this.renewal = null)));
+        return (this.renewal ??= this.renew(used, signal).finally(() => (this.renewal = null)));
     }
 
-    private async renew(used: TokenPair): Promise<TokenPair> {
+    /** Cancelled with the request that asked for it, or a hung renewal would hold up all that follow. */
+    private async renew(used: TokenPair, signal: Signal): Promise<TokenPair> {
         try {
             const { server, send } = this.deps;
-            const { accessToken, refreshToken } = await this.unlessOver(() => createAuthApi(send).refresh(used.refreshToken));
+            const auth = createAuthApi((request) => send({ ...request, signal }));
+            const { accessToken, refreshToken } = await this.unlessOver(() => auth.refresh(used.refreshToken));
             this.tokens = { accessToken, refreshToken, server };
             await this.deps.storedTokens.write(this.tokens).catch(this.deps.onError);
             return this.tokens;

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@cricket/shared/contract';
+import { ERROR_STATUS, type ErrorCode, type Refusal } from '@cricket/shared/contract';
 
 /** `unreachable`: no reply came. `sign_in_ended`: the sign-in that made the request is over, so its reply was dropped. */
 export type ApiErrorCode = ErrorCode | 'unreachable' | 'sign_in_ended';
@@ -29,6 +29,12 @@ export class ApiError extends Error {
         return status === undefined || status >= 500 || status === 408 || status === 429;
     }
 }
+
+export const unreachable = (details?: Details): ApiError =>
+    new ApiError('unreachable', "Can't reach the server. Check your connection and try again.", details);
+
+/** For one item of a reply that holds several. */
+export const refusedWith = ({ code, message }: Refusal): ApiError => new ApiError(code, message, { status: ERROR_STATUS[code] });
 
 export const signInEnded = (): ApiError => new ApiError('sign_in_ended', 'You have been signed out. Sign in again.');
 

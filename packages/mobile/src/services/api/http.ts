@@ -1,6 +1,6 @@
 import { type ErrorBody, RECEIPT_HEADER, receiptFor, TAG_HEADER } from '@cricket/shared/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
-import { ApiError } from './apiError';
+import { ApiError, unreachable } from './apiError';
 
 const TIMEOUT_MS = 15_000;
 
@@ -9,9 +9,6 @@ export type Send = <T>(request: AxiosRequestConfig) => Promise<AxiosResponse<T>>
 
 // Version 1.0.0 sends no receipts, and is known by this header on each of its replies.
 const API_POLICY = "default-src 'none'; frame-ancestors 'none'";
-
-const unreachable = (details?: ApiError['details']) =>
-    new ApiError('unreachable', "Can't reach the server. Check your connection and try again.", details);
 
 export async function bodyOf<T>(reply: Promise<AxiosResponse<T>>): Promise<T> {
     const { data } = await reply;

@@ -1,15 +1,21 @@
 import type {
     Account,
+    Change,
+    ChangeResult,
     ChunkAddress,
     CoachLink,
     CoachNote,
     DeletionRequest,
     EmailChange,
     Insight,
+    Listing,
+    ListingsRequest,
     NamedLink,
     NoteInput,
     PasswordChange,
     ProfileInput,
+    PullReply,
+    PullRequest,
     ResetConfirm,
     ResetDelivery,
     RosterPlayer,
@@ -71,4 +77,11 @@ export interface UserApi {
         generate(sessionId: string): Promise<Insight[]>;
         list(playerId?: string): Promise<Insight[]>;
     };
+    sync: {
+        pull(request: PullRequest): Promise<PullReply>;
+        list(request: ListingsRequest): Promise<Listing[]>;
+        push(changes: Change[]): Promise<ChangeResult[]>;
+    };
+    /** The same routes, with requests that the signal cancels. */
+    withSignal(signal: AbortSignal): UserApi;
 }

@@ -5,6 +5,7 @@ import { createLinksApi } from './linksApi';
 import { createNotesApi } from './notesApi';
 import { createProfileApi } from './profileApi';
 import { createSessionsApi } from './sessionsApi';
+import { createSyncApi } from './syncApi';
 import type { UserApi } from './types';
 
 /** `send` must add the access token. */
@@ -15,4 +16,6 @@ export const createUserApi = (send: Send): UserApi => ({
     sessions: createSessionsApi(send),
     notes: createNotesApi(send),
     insights: createInsightsApi(send),
+    sync: createSyncApi(send),
+    withSignal: (signal) => createUserApi((request) => send({ ...request, signal })),
 });

@@ -1,88 +1,96 @@
-import { LIMITS } from '@cricket/shared/contract';
-import { Semaphore } from 'async-mutex';
-import { acceptPage, findCursor, type PulledPlayer, restartListing } from '../../db/cursors';
-import { saveInsights } from '../../db/insights';
-import { type People, replacePeople, savePeople } from '../../db/people';
-import { isDetailStale } from '../../db/sessionReads';
-import { acceptDetail } from '../../db/sessionWrites';
-import { isRefusal, type SyncScope } from './syncScope';
+import { type AccountSnapshot, HOLD_SEC, LIMITS } from '@cricket/shared/contract';
+import { TOPICS } from '../../db/database';
+import { acceptPages, acceptSnapshot, findCursors, type ListedPlayer, restartListing } from '../../db/pulled';
+import { dropDeletedPlayers } from '../../db/removal';
+import { listUnconfirmed } from '../../db/sessionStates';
+import { refusedWith, unreachable } from '../api/apiError';
+import { heedRefusal } from './refusals';
+import type { SyncScope } from './syncScope';
 
 /** Small, so that a new phone shows rows at once. */
 const FIRST_PAGE_SIZE = 50;
-const PARALLEL_PLAYERS = 4;
 
-/** Waits for all of them, so that a retry never overlaps the attempt before it. */
-export async function allDone(jobs: Promise<unknown>[]): Promise<void> {
-    for (const result of await Promise.allSettled(jobs)) if (result.status === 'rejected') throw result.reason;
-}
+/** Brings the phone up to date with the account: a snapshot of it, then the sessions of each player whose counter has moved. */
+export class Puller {
+    /** Of the last snapshot that the phone has taken in whole. */
+    private version: string | undefined;
+    private generation = 0;
 
-export async function pullAccount(scope: SyncScope): Promise<void> {
-    const { ownerId, profile, write, linkChanges } = scope;
-    // A coach's own list is empty, but it tells of a restore, which must be known before any player's data is dropped.
-    const fetching = fetchPeople(scope);
-    await allDone([pullSessions(scope, profile), fetching]);
-    const people = await fetching;
-    if (scope.linkChanges !== linkChanges) return pullAccount(scope);
-    if (profile.role === 'player') return write(['links'], (sql) => savePeople(sql, ownerId, people));
+    constructor(
+        private readonly scope: SyncScope,
+        private readonly onNews: () => void
+    ) {}
 
-    await write(['links', 'sessions', 'insights', 'queue'], (sql) => replacePeople(sql, ownerId, people));
-    const slots = new Semaphore(PARALLEL_PLAYERS);
-    await allDone(people.roster.map((player) => slots.runExclusive(() => pullSessions(scope, player).catch(ignoreEndedLink))));
-}
+    /** The phone has learnt something by another way. A reply that is on its way may be older, so it is dropped. */
+    startAfresh(): void {
+        this.version = undefined;
+        this.generation++;
+    }
 
-/** The next roster will lack the player, and their data is dropped then. */
-function ignoreEndedLink(error: unknown): void {
-    if (!isRefusal(error) || error.code !== 'link_inactive') throw error;
-}
+    /** With `hold`, the server waits for a change before it answers. Returns whether there was one. */
+    async pull(hold?: AbortController): Promise<boolean> {
+        const { ownerId, read, write, time } = this.scope;
+        const unconfirmed = await read((sql) => listUnconfirmed(sql, ownerId));
+        const others = new Set(unconfirmed.map(({ playerId }) => playerId).filter((id) => id !== ownerId));
+        const { generation } = this;
+        const isCurrent = () => generation === this.generation;
+        const request = { version: this.version, waitSec: hold && HOLD_SEC, playerIds: [...others].slice(0, LIMITS.listedPlayers) };
+        const { version, account, deletedPlayerIds } = await this.scope.pull(request, hold);
 
-export async function fetchPeople({ api, profile }: SyncScope): Promise<People> {
-    const [links, roster] = await Promise.all([api.links.list(), profile.role === 'coach' ? api.links.players() : []]);
-    return { links, roster, fetchedMs: Date.now() };
-}
-
-async function pullSessions(scope: SyncScope, player: PulledPlayer): Promise<void> {
-    const { api, ownerId, read, write } = scope;
-    const saved = await read((sql) => findCursor(sql, ownerId, player.id));
-    if (saved && saved.rosterRevision === player.revision) return;
-
-    let cursor = saved?.cursor;
-    for (;;) {
-        if (!cursor) await write([], (sql) => restartListing(sql, ownerId, player.id));
-        try {
-            const page = await api.sessions.list({
-                playerId: player.id,
-                cursor,
-                limit: cursor ? LIMITS.maxPageSize : FIRST_PAGE_SIZE,
+        const hasNews = account !== null || deletedPlayerIds.length > 0;
+        if (hasNews && isCurrent()) {
+            this.onNews();
+            await write(TOPICS, async (sql) => {
+                await dropDeletedPlayers(sql, ownerId, deletedPlayerIds);
+                if (account) await acceptSnapshot(sql, ownerId, account, time.now());
             });
-            scope.sessionsPulled += page.items.length;
-            await write(['sessions', 'insights', 'queue'], (sql) => acceptPage(sql, ownerId, player, page));
-            if (!page.hasMore) return;
-            cursor = page.cursor;
-        } catch (error) {
-            if (!cursor || !isRefusal(error) || error.code !== 'cursor_expired') throw error;
-            cursor = undefined;
+            if (account?.profile === null) await this.putBackProfile();
+            if (account) await this.listSessions(account, isCurrent);
         }
+        if (!isCurrent()) return this.pull();
+        this.version = version;
+        return hasNews;
     }
-}
 
-export async function pullDetail({ api, ownerId, read, write }: SyncScope, id: string, onRefused: () => void): Promise<void> {
-    if (!(await read((sql) => isDetailStale(sql, ownerId, id)))) return;
-    try {
-        // In this order, so that the notes are at least as new as the revision they are stored under.
-        const detail = await api.sessions.get(id);
-        const notes = detail.lastNoteAt ? await api.notes.list(id) : [];
-        await write(['sessions'], (sql) => acceptDetail(sql, ownerId, detail, notes));
-    } catch (error) {
-        if (!isRefusal(error)) throw error;
-        onRefused();
+    /** For a server that was restored from a backup made before the profile was. */
+    private async putBackProfile(): Promise<void> {
+        await this.scope.requests.make((api) => api.profile.save(this.scope.profile));
+        this.startAfresh();
     }
-}
 
-export async function pullInsights({ api, ownerId, write }: SyncScope, playerId: string): Promise<void> {
-    try {
-        const insights = await api.insights.list(playerId);
-        await write(['insights'], (sql) => saveInsights(sql, ownerId, playerId, insights));
-    } catch (error) {
-        ignoreEndedLink(error);
+    private async listSessions({ revision, roster }: AccountSnapshot, isCurrent: () => boolean): Promise<void> {
+        const { ownerId, profile, read, write, requests } = this.scope;
+        const saved = await read((sql) => findCursors(sql, ownerId));
+        const everyone: ListedPlayer[] = [{ id: ownerId, displayName: profile.displayName, revision }, ...roster];
+        const behind = everyone.filter((player) => saved.get(player.id)?.revision !== player.revision);
+        const due = new Map(behind.map((player) => [player.id, { player, cursor: saved.get(player.id)?.cursor }]));
+
+        for (let limit = saved.size ? LIMITS.maxPageSize : FIRST_PAGE_SIZE; due.size && isCurrent(); limit = LIMITS.maxPageSize) {
+            const asked = [...due.values()].slice(0, LIMITS.listedPlayers);
+            const players = asked.map(({ player, cursor }) => ({ playerId: player.id, cursor }));
+            const listings = await requests.make((api) => api.sync.list({ players, limit }));
+            if (!listings?.length || listings.some(({ playerId }, index) => playerId !== players[index]?.playerId))
+                throw unreachable();
+            if (!isCurrent()) return;
+
+            const pages = listings.flatMap(({ page }, index) => (page ? [{ player: asked[index].player, page }] : []));
+            for (const { player, page } of pages) {
+                this.scope.sessionsPulled += page.items.length;
+                if (page.hasMore) due.set(player.id, { player, cursor: page.cursor });
+                else due.delete(player.id);
+            }
+            // One write for the whole reply, since each makes the screens read again.
+            await write(TOPICS, async (sql) => {
+                await acceptPages(sql, ownerId, pages);
+                for (const { playerId, error } of listings) {
+                    if (!error) continue;
+                    // The account's own cursor speaks for the whole server.
+                    if (error.code === 'cursor_expired')
+                        await restartListing(sql, ownerId, playerId === ownerId ? undefined : playerId);
+                    else if (!(await heedRefusal(sql, ownerId, error, { playerId }))) throw refusedWith(error);
+                    this.startAfresh();
+                }
+            });
+        }
     }
 }

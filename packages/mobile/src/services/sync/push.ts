@@ -1,13 +1,26 @@
-import type { ChunkAddress } from '@cricket/shared/contract';
+import { type Change, type ChangeResult, LIMITS } from '@cricket/shared/contract';
 import { Semaphore } from 'async-mutex';
-import { markListingDue } from '../../db/cursors';
-import type { Sql } from '../../db/database';
+import { type Sql, TOPICS } from '../../db/database';
 import { acceptNote } from '../../db/notes';
-import { dequeue, markFailed, nextChange, type QueuedChange, readChunk, removeChunk, sendableChunks } from '../../db/outbox';
-import { dropSessions } from '../../db/removal';
-import { awaitReturn, unconfirm } from '../../db/resend';
-import { acceptReply } from '../../db/sessionWrites';
-import { ApiError, hasCode } from '../api/apiError';
+import {
+    dequeue,
+    markRefused,
+    type Queued,
+    type QueuedChunk,
+    readChunk,
+    removeChunk,
+    sendableChunks,
+    type SmallKind,
+    takeBatch,
+    takeUpload,
+} from '../../db/outbox';
+import { acceptProfile } from '../../db/profile';
+import { markMissing } from '../../db/pulled';
+import { dropNotes } from '../../db/removal';
+import { findSession } from '../../db/sessionReads';
+import { acceptReply, confirmSessions } from '../../db/sessionWrites';
+import { type ApiError, hasCode, refusedWith, unreachable } from '../api/apiError';
+import { heedRefusal } from './refusals';
 import { isRefusal, type SyncScope } from './syncScope';
 import { Turns } from './turns';
 
@@ -18,19 +31,32 @@ import { Turns } from './turns';
 const PARALLEL_CHUNKS = 8;
 const CHUNKS_PER_READ = 1000;
 
-/** A session that makes the server itself fail must not hold up the others. */
-const breaksServer = (error: unknown): error is ApiError => error instanceof ApiError && error.details.status === 500;
+/** The server answered, but not with a success. Anything else says nothing about the change, and is simply tried again. */
+const isAnswer = (error: unknown): error is ApiError => isRefusal(error) || hasCode(error, 'internal');
 
 export interface PushListener {
-    /** The server's copy of a session is not what the phone last pulled. */
-    onPullNeeded(): void;
     onSent(queue: 'changes' | 'chunks'): void;
-    onRefused(reason: string): void;
+    /** The server's view of the account is not what the phone last pulled. */
+    onOutOfDate(): void;
+    onRefused(message: string): void;
 }
+
+/** One run through a queue. */
+interface Pass {
+    /** The subjects that must wait for the next run, so that they hold up no others. */
+    stuck: Map<string, ApiError>;
+    /** `sessionsPulled` when the request in hand was made. */
+    pulledBefore: number;
+}
+
+type Entry = Pick<Queued, 'kind' | 'position' | 'subjectId'>;
 
 /** Sends what the phone has queued. Every request can be repeated, so an entry is removed only after its reply. */
 export class Pusher {
+    /** Resolves when the small changes in flight have been answered. A pull before that would have to be made again. */
+    batchAnswered: Promise<unknown> = Promise.resolve();
     private readonly turns = { changes: new Turns(), chunks: new Turns() };
+    private batchSize: number = LIMITS.pushedChanges;
 
     constructor(
         private readonly scope: SyncScope,
@@ -38,115 +64,171 @@ export class Pusher {
     ) {}
 
     async sendChanges(): Promise<void> {
-        const { ownerId, read, write } = this.scope;
-        const stuck = new Map<string, ApiError>();
-        for (;;) {
-            const change = await this.turns.changes.next((skipped) =>
-                read((sql) => nextChange(sql, ownerId, [...skipped, ...stuck.keys()]))
-            );
-            if (!change) break;
-            const { sessionsPulled } = this.scope;
-            try {
-                const accept = await this.send(change);
-                await write(['sessions', 'queue'], async (sql) => {
-                    await dequeue(sql, change.position);
-                    await accept?.(sql);
-                    await markListingDue(sql, ownerId, change.sessionId);
-                });
-                this.listener.onSent('changes');
-                this.listener.onPullNeeded();
-            } catch (error) {
-                if (hasCode(error, 'unreachable')) this.turns.changes.sendToBack(change.sessionId);
-                if (breaksServer(error)) stuck.set(change.sessionId, error);
-                else if (!isRefusal(error)) throw error;
-                // A deleted session has no row to mark as failed, and must not come back.
-                else if (change.kind === 'delete') stuck.set(change.sessionId, error);
-                // Another phone may have sent the session again since the server said that it had none.
-                else if (error.code === 'not_found' && this.scope.sessionsPulled !== sessionsPulled) continue;
-                else await this.fail(change.sessionId, error, change.kind === 'upload');
-            }
-        }
-        if (stuck.size) throw [...stuck.values()][0];
+        const pass: Pass = { stuck: new Map(), pulledBefore: 0 };
+        const sendNext = async (unanswered: string[]) => {
+            const skipped = [...unanswered, ...pass.stuck.keys()];
+            const batch = this.sendBatch(skipped, pass);
+            this.batchAnswered = batch.catch(() => undefined);
+            return (await batch) || (await this.sendUpload(skipped, pass)) || null;
+        };
+        while (await this.turns.changes.next(sendNext));
+        this.batchSize = LIMITS.pushedChanges;
+        if (pass.stuck.size) throw [...pass.stuck.values()][0];
     }
 
     async sendChunks(isPaused: () => boolean): Promise<void> {
         const { ownerId, read, write } = this.scope;
         const slots = new Semaphore(PARALLEL_CHUNKS);
-        const stuck = new Map<string, ApiError>();
+        const pass: Pass = { stuck: new Map(), pulledBefore: 0 };
         while (!isPaused()) {
             const waiting = await this.turns.chunks.next(async (skipped) => {
-                const found = await read((sql) => sendableChunks(sql, ownerId, [...skipped, ...stuck.keys()], CHUNKS_PER_READ));
+                const found = await read((sql) =>
+                    sendableChunks(sql, ownerId, [...skipped, ...pass.stuck.keys()], CHUNKS_PER_READ)
+                );
                 return found.length ? found : null;
             });
             if (!waiting) break;
-            const failures = new Map<string, unknown>();
+            pass.pulledBefore = this.scope.sessionsPulled;
+            const failures = new Map<string, { position: number; error: unknown }>();
             let anySent = false;
             let cutOff = false;
-            const attempt = async (address: ChunkAddress) => {
-                if (cutOff || failures.has(address.id) || isPaused()) return;
+            const attempt = async (chunk: QueuedChunk) => {
+                if (cutOff || failures.has(chunk.id) || isPaused()) return;
                 try {
-                    await this.sendChunk(address);
+                    await this.sendChunk(chunk);
                     anySent = true;
                     this.listener.onSent('chunks');
                 } catch (error) {
-                    if (hasCode(error, 'unreachable')) this.turns.chunks.sendToBack(address.id);
-                    failures.set(address.id, error);
-                    cutOff ||= !isRefusal(error) && !breaksServer(error);
+                    if (hasCode(error, 'unreachable')) this.turns.chunks.sendToBack(chunk.id);
+                    failures.set(chunk.id, { position: chunk.position, error });
+                    cutOff ||= !isAnswer(error);
                 }
             };
-            await Promise.all(waiting.map((address) => slots.runExclusive(() => attempt(address))));
+            await Promise.all(waiting.map((chunk) => slots.runExclusive(() => attempt(chunk))));
             // The screens read again once, rather than after every chunk.
             if (anySent) await write(['sessions', 'queue'], async () => undefined);
-            for (const [id, error] of failures) {
-                if (breaksServer(error)) stuck.set(id, error);
-                else if (isRefusal(error)) await this.fail(id, error);
-                else throw error;
+            for (const [subjectId, { position, error }] of failures) {
+                await this.failed([{ kind: 'samples', position, subjectId }], error, pass);
             }
         }
-        if (stuck.size) throw [...stuck.values()][0];
+        if (pass.stuck.size) throw [...pass.stuck.values()][0];
     }
 
-    private async sendChunk(address: ChunkAddress): Promise<void> {
-        const { api, ownerId, read, write } = this.scope;
-        const bytes = await read((sql) => readChunk(sql, ownerId, address));
-        if (bytes) await api.sessions.uploadChunk(address, bytes);
-        await write([], (sql) => removeChunk(sql, ownerId, address));
+    private async sendChunk(chunk: QueuedChunk): Promise<void> {
+        const { ownerId, read, write, requests } = this.scope;
+        const bytes = await read((sql) => readChunk(sql, ownerId, chunk));
+        if (bytes) await requests.make((api) => api.sessions.uploadChunk(chunk, bytes));
+        await write([], async (sql) => {
+            const wasLast = await removeChunk(sql, ownerId, chunk);
+            // A coach whose link has ended kept the recording only for its samples.
+            if (wasLast && !(await findSession(sql, ownerId, chunk.id))?.may.comment) this.listener.onOutOfDate();
+        });
     }
 
-    /** Returns the step that stores the reply. */
-    private async send(change: QueuedChange): Promise<((sql: Sql) => Promise<void>) | null> {
-        const { api, ownerId } = this.scope;
-        const { sessionId } = change;
-        if (change.kind === 'delete') {
-            await api.sessions.remove(sessionId);
-            return null;
-        }
-        if (change.kind === 'note') {
-            const note = await api.notes.add(sessionId, change.body);
-            return (sql) => acceptNote(sql, ownerId, note);
-        }
-        const reply = await (change.kind === 'upload'
-            ? api.sessions.upload(change.body)
-            : api.sessions.edit(sessionId, change.body));
-        return (sql) => acceptReply(sql, ownerId, sessionId, reply);
-    }
-
-    private async fail(sessionId: string, error: ApiError, isUpload = false): Promise<void> {
-        const { ownerId, write } = this.scope;
-        if (error.code === 'deleted') {
-            await write(['sessions', 'insights', 'queue'], (sql) => dropSessions(sql, ownerId, [sessionId]));
-            // A page from before the delete may still be on its way.
-            this.listener.onPullNeeded();
-        } else if (error.code === 'not_found' && !isUpload) {
-            // The server was restored without it, or a coach's link has ended. The pull finds out which.
-            await write(['sessions', 'queue'], async (sql) => {
-                await unconfirm(sql, ownerId, { id: sessionId });
-                await awaitReturn(sql, ownerId, sessionId);
-                await markListingDue(sql, ownerId, sessionId);
+    /** Returns false if there was none to send. */
+    private async sendUpload(skipped: string[], pass: Pass): Promise<boolean> {
+        const { ownerId, write, requests } = this.scope;
+        const entry = await write([], (sql) => takeUpload(sql, ownerId, skipped));
+        if (!entry) return false;
+        try {
+            const sentAt = await this.sentAtFor(entry);
+            const session = await requests.make((api) => api.sessions.upload({ ...entry.body, sentAt }));
+            if (session && session.id !== entry.subjectId) throw unreachable();
+            await write(['sessions', 'queue', 'notices'], async (sql) => {
+                if (session) return acceptReply(sql, ownerId, session);
+                // It is stored, but the link has ended.
+                await confirmSessions(sql, ownerId, [entry.subjectId]);
+                await dropNotes(sql, ownerId, [entry.subjectId], 'unlinked');
+                this.listener.onOutOfDate();
             });
-            this.listener.onPullNeeded();
-        } else if (await write(['sessions', 'queue'], (sql) => markFailed(sql, ownerId, sessionId, error.message))) {
-            this.listener.onRefused(error.message);
+            this.listener.onSent('changes');
+        } catch (error) {
+            await this.failed([entry], error, pass);
+        }
+        return true;
+    }
+
+    /** Returns false if there was nothing to send. */
+    private async sendBatch(skipped: string[], pass: Pass): Promise<boolean> {
+        const { ownerId, write, requests } = this.scope;
+        const entries = await write([], (sql) => takeBatch(sql, ownerId, skipped, this.batchSize));
+        if (!entries.length) return false;
+        try {
+            const changes: Change[] = [];
+            for (const entry of entries) changes.push(await this.toChange(entry));
+            pass.pulledBefore = this.scope.sessionsPulled;
+            const results = await requests.make((api) => api.sync.push(changes));
+            if (entries.some(({ id }, index) => results?.[index]?.id !== id)) throw unreachable();
+            await write(TOPICS, async (sql) => {
+                for (const [index, entry] of entries.entries()) await this.accept(sql, entry, results[index], pass);
+            });
+            if (results.some(({ error }) => !error)) this.listener.onSent('changes');
+        } catch (error) {
+            // The request was refused whole, perhaps for its size. Halving it finds the change that is to blame, if one is.
+            if (isRefusal(error) && entries.length > 1) this.batchSize = Math.ceil(entries.length / 2);
+            else await this.failed(entries, error, pass);
+        }
+        return true;
+    }
+
+    private async toChange(entry: Queued<SmallKind>): Promise<Change> {
+        const { id, subjectId: sessionId } = entry;
+        switch (entry.kind) {
+            case 'edit':
+                return { id, kind: 'edit', sessionId, edit: entry.body };
+            case 'note':
+                return { id, kind: 'note', sessionId, note: { ...entry.body, sentAt: await this.sentAtFor(entry) } };
+            case 'delete':
+                return { id, kind: 'delete', sessionId };
+            case 'profile':
+                return { id, kind: 'profile', edit: entry.body };
+        }
+    }
+
+    private sentAtFor(entry: Queued): Promise<string | undefined> {
+        return this.scope.time.sentAtFor(entry, () => this.scope.pull({}));
+    }
+
+    private async accept(sql: Sql, entry: Entry, { error, session, note, profile }: ChangeResult, pass: Pass): Promise<void> {
+        const { ownerId } = this.scope;
+        if (error) return this.heed(sql, entry, refusedWith(error), pass);
+        await dequeue(sql, entry);
+        if (session) await acceptReply(sql, ownerId, session);
+        if (note) await acceptNote(sql, ownerId, note);
+        if (profile) {
+            await acceptProfile(sql, profile);
+            // A profile has no revision, so only a new pull can tell whether this copy or the last pull's is the newer.
+            this.listener.onOutOfDate();
+        }
+    }
+
+    /** For a request that failed as a whole. Throws unless the server answered it. */
+    private async failed(entries: Entry[], error: unknown, pass: Pass): Promise<void> {
+        if (!isAnswer(error)) {
+            const sharesTurns = entries.filter(({ kind }) => kind !== 'samples');
+            if (hasCode(error, 'unreachable')) for (const { subjectId } of sharesTurns) this.turns.changes.sendToBack(subjectId);
+            throw error;
+        }
+        await this.scope.write(TOPICS, async (sql) => {
+            for (const entry of entries) await this.heed(sql, entry, error, pass);
+        });
+    }
+
+    private async heed(sql: Sql, entry: Entry, error: ApiError, pass: Pass): Promise<void> {
+        const { ownerId, sessionsPulled } = this.scope;
+        const { kind, subjectId } = entry;
+        const { code } = error;
+        await heedRefusal(sql, ownerId, error, { sessionId: subjectId });
+        if (['deleted', 'link_inactive', 'not_found', 'profile_missing'].includes(code)) this.listener.onOutOfDate();
+        if (code === 'deleted') return;
+
+        // A deleted session has no row to show a refusal on, and must not come back. The pull puts back a missing profile.
+        if (error.isTransient || kind === 'delete' || code === 'profile_missing') pass.stuck.set(subjectId, error);
+        else if (code === 'not_found' && kind !== 'upload' && kind !== 'profile') {
+            // If a pull came meanwhile, another phone may have sent the session again, so the change gets another try.
+            if (sessionsPulled === pass.pulledBefore) await markMissing(sql, ownerId, subjectId);
+        } else if (await markRefused(sql, entry, error.message)) {
+            this.listener.onRefused(`${kind === 'profile' ? 'Your profile' : 'A session'} didn't sync. ${error.message}`);
         }
     }
 }

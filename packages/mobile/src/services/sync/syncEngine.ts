@@ -1,11 +1,13 @@
+import type { UserProfile } from '@cricket/shared/contract';
 import type { Topic } from '../../db/database';
-import { countQueue } from '../../db/outbox';
-import { hasPulled } from '../../db/people';
+import { countQueue, stampNew } from '../../db/outbox';
+import { findProfile } from '../../db/profile';
 import { ApiError } from '../api/apiError';
 import type { Clock } from '../clock';
 import { RetryLoop } from '../retryLoop';
-import { allDone, pullAccount, pullDetail, pullInsights } from './pull';
+import { Follower } from './follower';
 import { Pusher } from './push';
+import { fetchDetail, fetchInsights } from './shownData';
 import type { SyncScope } from './syncScope';
 import type { SyncStatus } from './syncStatus';
 
@@ -16,7 +18,10 @@ export interface EngineHost {
     clock: Clock;
     random(): number;
     onError(error: unknown): void;
+    onProfile(profile: UserProfile): Promise<void>;
     isOnline(): boolean;
+    /** Whether the app is on the screen. */
+    isOpen(): boolean;
     isRecording(): boolean;
     /** The sessions, and the players' insights, that a screen is showing. */
     watched: Record<'sessions' | 'insights', readonly string[]>;
@@ -27,76 +32,84 @@ export interface EngineHost {
 export class SyncEngine {
     readonly changes: RetryLoop;
     readonly chunks: RetryLoop;
-    readonly pull: RetryLoop;
+    readonly follower: Follower;
     readonly details: RetryLoop;
     readonly insights: RetryLoop;
-    private readonly counts: RetryLoop;
-    private readonly refusedDetails = new Set<string>();
+    /** Reads what the queue holds and what the profile now is. */
+    readonly review: RetryLoop;
+    private readonly loops: RetryLoop[] = [];
+    private readonly refusedIds = new Set<string>();
     private sending = 0;
     private stopped = false;
-    private hasListed = false;
 
     constructor(
         readonly scope: SyncScope,
         private readonly host: EngineHost
     ) {
         const pusher = new Pusher(scope, {
-            onPullNeeded: () => {
-                this.pull.nudge();
-                this.insights.nudge();
+            onSent: (queue) => {
+                this[queue].forgetFailures();
+                if (queue === 'changes') this.follower.expectNews();
             },
-            onSent: (queue) => this[queue].forgetFailures(),
-            onRefused: (reason) => this.tell(`A session didn't sync. ${reason}`),
+            onOutOfDate: () => this.follower.startAfresh(),
+            onRefused: (message) => this.tell(message),
+        });
+        this.follower = new Follower(scope, {
+            ...host,
+            loop: (job) => this.loop(job),
+            whenClear: () => pusher.batchAnswered,
+            onNews: () => this.insights.nudge(),
+            report: (change) => this.report(change),
         });
         this.changes = this.sendingLoop(() => pusher.sendChanges());
         this.chunks = this.sendingLoop(() => pusher.sendChunks(host.isRecording));
-        this.pull = this.loop(() => this.pullAndReport());
-        this.details = this.loop(() => allDone([...new Set(host.watched.sessions)].map((id) => this.pullShown(id))));
-        this.insights = this.loop(() => allDone([...new Set(host.watched.insights)].map((id) => pullInsights(scope, id))));
-        this.counts = this.loop(async () => {
-            const counts = await scope.read((sql) => countQueue(sql, scope.ownerId));
-            this.report(counts.pending ? counts : { ...counts, failure: null });
-        });
+        this.details = this.loop(() => this.fetchShown(host.watched.sessions, fetchDetail));
+        this.insights = this.loop(() => this.fetchShown(host.watched.insights, fetchInsights));
+        this.review = this.loop(() => this.reviewQueue());
     }
 
-    /** Forgets any backoff and syncs now. Resolves without waiting for the raw chunks, and never rejects. */
+    /** Gives up hung requests, forgets any backoff and syncs now. Resolves without waiting for the raw chunks, and never rejects. */
     async refresh(): Promise<void> {
+        this.scope.requests.giveUpHung();
         void this.chunks.restart();
-        await Promise.all([this.counts, this.changes, this.pull, this.insights].map((loop) => loop.restart()));
-        await this.details.restart();
+        await Promise.all([this.review.restart(), this.changes.restart(), this.follower.askNow()]);
+        await this.follower.asking.idle();
+        await Promise.all([this.details.restart(), this.insights.restart(), this.review.idle()]);
     }
 
     databaseChanged(topics: readonly Topic[]): void {
-        if (topics.includes('queue')) for (const loop of [this.counts, this.changes, this.chunks]) loop.nudge();
+        if (topics.includes('queue')) for (const loop of [this.review, this.changes, this.chunks]) loop.nudge();
         if (topics.includes('queue') && topics.includes('sessions')) this.details.nudge();
     }
 
     stop(): void {
         this.stopped = true;
+        for (const loop of this.loops) loop.stop();
         this.scope.end();
-        for (const loop of [this.changes, this.chunks, this.pull, this.details, this.insights, this.counts]) loop.stop();
     }
 
-    private async pullAndReport(): Promise<void> {
-        const { ownerId, read } = this.scope;
-        this.hasListed ||= await read((sql) => hasPulled(sql, ownerId));
-        if (this.hasListed) this.report({ firstPull: 'done' });
-        try {
-            await pullAccount(this.scope);
-            this.hasListed = true;
-            this.report({ firstPull: 'done', behind: false });
-        } catch (error) {
-            this.report({ firstPull: this.hasListed ? 'done' : 'failed', behind: true });
-            throw error;
-        }
-    }
-
-    /** A refusal means a delete, an ended link or a restore, and the list tells which. Once is enough: each pull leads back here. */
-    private pullShown(id: string): Promise<void> {
-        return pullDetail(this.scope, id, () => {
-            if (!this.refusedDetails.has(id)) this.pull.nudge();
-            this.refusedDetails.add(id);
+    private async reviewQueue(): Promise<void> {
+        const { scope } = this;
+        const { ownerId, time } = scope;
+        const { counts, profile } = await scope.read(async (sql) => {
+            const reading = time.read();
+            if (await stampNew(sql, ownerId, reading.wallMs)) time.noteStamp(reading);
+            return { counts: await countQueue(sql, ownerId), profile: await findProfile(sql, scope.profile) };
         });
+        this.report(counts.pending ? counts : { ...counts, failure: null });
+        scope.profile = profile;
+        await this.host.onProfile(profile);
+    }
+
+    /** A refusal means a delete, an ended link or a restore, and a pull tells which. Once is enough: each pull leads back here. */
+    private async fetchShown(ids: readonly string[], fetch: typeof fetchDetail): Promise<void> {
+        const jobs = [...new Set(ids)].map(async (id) => {
+            if (!(await fetch(this.scope, id))) return void this.refusedIds.delete(id);
+            if (!this.refusedIds.has(id)) this.follower.startAfresh();
+            this.refusedIds.add(id);
+        });
+        // All of them are waited for, so that a retry never overlaps the attempt before it.
+        for (const result of await Promise.allSettled(jobs)) if (result.status === 'rejected') throw result.reason;
     }
 
     private sendingLoop(send: () => Promise<void>): RetryLoop {
@@ -114,7 +127,7 @@ export class SyncEngine {
     /** Jobs run even when the phone says it is offline: that flag can go stale, so requests decide. */
     private loop(job: () => Promise<void>, onFailure?: (failuresInRow: number) => void): RetryLoop {
         const { clock, random, onError } = this.host;
-        return new RetryLoop(job, {
+        const loop = new RetryLoop(job, {
             clock,
             random,
             onFailure(error, failuresInRow) {
@@ -122,6 +135,8 @@ export class SyncEngine {
                 onFailure?.(failuresInRow);
             },
         });
+        this.loops.push(loop);
+        return loop;
     }
 
     private tell(message: string): void {

@@ -1,25 +1,30 @@
-import type { UserProfile } from '@cricket/shared/contract';
+import type { PullReply, PullRequest, UserProfile } from '@cricket/shared/contract';
 import type { Database } from '../../db/database';
 import { ApiError, signInEnded } from '../api/apiError';
 import type { UserApi } from '../api/types';
-
-export type DataApi = Pick<UserApi, 'sessions' | 'notes' | 'links' | 'insights'>;
+import type { Clock } from '../clock';
+import { PhoneTime, toIso } from './phoneTime';
+import { Requests } from './requests';
 
 /** One sign-in's view of the server and the database. Once it ends, reads and writes throw, so late replies are dropped. */
 export class SyncScope {
     readonly ownerId: string;
-    /** Counts the links made or ended on this phone, so that a pull can tell when the people it fetched are out of date. */
-    linkChanges = 0;
+    /** For what the loops send. What a user is waiting for goes straight to `api`. */
+    readonly requests: Requests;
+    readonly time: PhoneTime;
     /** Counts the summaries pulled, so that a push can tell when a "not found" is out of date. */
     sessionsPulled = 0;
     private ended = false;
 
     constructor(
         public profile: UserProfile,
-        readonly api: DataApi,
-        private readonly database: Database
+        readonly api: UserApi,
+        private readonly database: Database,
+        clock: Clock
     ) {
         this.ownerId = profile.id;
+        this.requests = new Requests(api, clock);
+        this.time = new PhoneTime(clock);
     }
 
     readonly read: Database['read'] = async (work) => {
@@ -34,8 +39,17 @@ export class SyncScope {
         return this.database.write(topics, work);
     };
 
+    /** Every pull also measures the phone's clock. */
+    async pull(request: PullRequest, controller?: AbortController): Promise<PullReply> {
+        const reading = this.time.read();
+        const reply = await this.requests.make((api) => api.sync.pull({ ...request, sentAt: toIso(reading.wallMs) }), controller);
+        this.time.noteError(reading, reply.clockErrorMs);
+        return reply;
+    }
+
     end(): void {
         this.ended = true;
+        this.requests.giveUpAll();
     }
 
     private assertOpen(): void {

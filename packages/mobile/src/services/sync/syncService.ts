@@ -1,17 +1,27 @@
-import type { Insight, SessionEdit, UserProfile } from '@cricket/shared/contract';
+import type { Insight, ProfileEdit, SessionEdit, UserProfile } from '@cricket/shared/contract';
 import type { Database, Sql } from '../../db/database';
-import { markNotesRead, renameAuthor } from '../../db/notes';
-import { clearFailures, countQueue } from '../../db/outbox';
+import { markNotesRead } from '../../db/notes';
+import { dismissNotice } from '../../db/notices';
+import { countQueue, retryRefused } from '../../db/outbox';
+import { findProfile, forgetProfile } from '../../db/profile';
 import { dropAccount, dropSynced } from '../../db/removal';
 import type { AccountData, Keep } from '../account/accountData';
 import { signInEnded } from '../api/apiError';
+import type { UserApi } from '../api/types';
 import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
-import { type LinkOutcome, linkPlayer, requestInsights, revokeLink } from './onlineRequests';
-import { queueDelete, queueEdit, queueNote } from './sessionChanges';
+import { type LinkOutcome, linkPlayer, renewInviteCode, requestInsights, revokeLink } from './onlineRequests';
+import { toIso } from './phoneTime';
 import { SyncEngine } from './syncEngine';
-import { type DataApi, SyncScope } from './syncScope';
+import { SyncScope } from './syncScope';
 import { IDLE_STATUS, type SyncStatus } from './syncStatus';
+import { queueDelete, queueEdit, queueNote, queueProfileEdit } from './userChanges';
+
+const LEAVE: Record<Keep, (sql: Sql, ownerId: string) => Promise<void>> = {
+    everything: forgetProfile,
+    unsynced: dropSynced,
+    nothing: dropAccount,
+};
 
 export interface SyncDependencies {
     database: Database;
@@ -22,12 +32,13 @@ export interface SyncDependencies {
     onError(error: unknown): void;
 }
 
-/** The signed-in account's data. Changes to sessions are saved on the phone and queued; links and insights need the network. */
+/** The signed-in account's data. Changes are saved on the phone and queued; links and insights need the network. */
 export class SyncService implements AccountData {
     readonly status = new ObservableValue<SyncStatus>(IDLE_STATUS);
     readonly ownerId = new ObservableValue<string | null>(null);
     private engine: SyncEngine | null = null;
     private recording = false;
+    private isOpen = false;
     /** Lists rather than sets, because one screen can start watching an id before the last has stopped. */
     private readonly watched: Record<'sessions' | 'insights', string[]> = { sessions: [], insights: [] };
 
@@ -35,25 +46,29 @@ export class SyncService implements AccountData {
         deps.database.onChange((topics) => this.engine?.databaseChanged(topics));
     }
 
-    async open(profile: UserProfile, api: DataApi): Promise<void> {
+    async open(known: UserProfile, api: UserApi, onProfile: (profile: UserProfile) => Promise<void>): Promise<UserProfile> {
+        const { database, clock } = this.deps;
         const scope = this.engine?.scope;
-        if (scope?.api === api && scope.ownerId === profile.id) return this.updateProfile(scope, profile);
+        if (scope?.api === api && scope.ownerId === known.id) return scope.profile;
         this.stop();
-        this.engine = new SyncEngine(new SyncScope(profile, api, this.deps.database), {
+        const profile = await database.read((sql) => findProfile(sql, known));
+        this.engine = new SyncEngine(new SyncScope(profile, api, database, clock), {
             ...this.deps,
+            onProfile,
             watched: this.watched,
             isOnline: () => this.status.get().online,
+            isOpen: () => this.isOpen,
             isRecording: () => this.recording,
             report: (change) => this.report(change),
         });
         this.ownerId.set(profile.id);
         void this.refresh();
+        return profile;
     }
 
     async close(userId: string, keep: Keep): Promise<void> {
         if (this.ownerId.get() === userId) this.stop();
-        if (keep === 'everything') return;
-        await this.deps.database.write([], (sql) => (keep === 'nothing' ? dropAccount : dropSynced)(sql, userId));
+        await this.deps.database.write([], (sql) => LEAVE[keep](sql, userId));
     }
 
     async countUnsynced(userId: string): Promise<number> {
@@ -81,6 +96,18 @@ export class SyncService implements AccountData {
         if (reconnected) void this.refresh();
     }
 
+    /** While the app is on the screen it follows the server's changes as they happen. Coming back to it syncs at once. */
+    setForeground(isOpen: boolean): void {
+        this.isOpen = isOpen;
+        if (isOpen) void this.refresh();
+        else this.engine?.follower.letGo();
+    }
+
+    /** The true time, as far as the server has told it. */
+    now(): number {
+        return this.engine?.scope.time.now() ?? this.deps.clock.now();
+    }
+
     /** Raw chunks wait while a session is being recorded, since sending them would compete with the sensors for the thread. */
     setRecording(active: boolean): void {
         this.recording = active;
@@ -95,21 +122,33 @@ export class SyncService implements AccountData {
     async retry(): Promise<void> {
         const scope = this.engine?.scope;
         this.report({ failure: null });
-        await scope?.write(['sessions'], (sql) => clearFailures(sql, scope.ownerId)).catch(this.deps.onError);
+        await scope?.write(['sessions'], (sql) => retryRefused(sql, scope.ownerId)).catch(this.deps.onError);
         await this.refresh();
     }
 
     async addNote(sessionId: string, text: string): Promise<void> {
-        const createdAt = new Date(this.deps.clock.now()).toISOString();
+        const createdAt = toIso(this.deps.clock.now());
         await queueNote(this.current().scope, { id: this.deps.newId(), sessionId, text, createdAt });
     }
 
     async editSession(sessionId: string, edit: SessionEdit): Promise<void> {
-        await queueEdit(this.current().scope, sessionId, { ...edit, editId: this.deps.newId() });
+        await queueEdit(this.current().scope, sessionId, edit);
     }
 
     async deleteSession(sessionId: string): Promise<void> {
         await queueDelete(this.current().scope, sessionId);
+    }
+
+    /** Give only the fields that the user changed, so that those changed on another phone stand. */
+    async editProfile(edit: ProfileEdit): Promise<void> {
+        const { scope, review } = this.current();
+        await queueProfileEdit(scope, edit);
+        await review.idle();
+    }
+
+    async dismissNotice(id: number): Promise<void> {
+        const { ownerId, write } = this.current().scope;
+        await write(['notices'], (sql) => dismissNotice(sql, ownerId, id));
     }
 
     async markNotesRead(sessionId: string): Promise<void> {
@@ -129,10 +168,8 @@ export class SyncService implements AccountData {
         await revokeLink(this.current(), linkId);
     }
 
-    private async updateProfile(scope: SyncScope, profile: UserProfile): Promise<void> {
-        const renamed = profile.displayName !== scope.profile.displayName;
-        scope.profile = profile;
-        if (renamed) await scope.write(['sessions'], (sql) => renameAuthor(sql, profile)).catch(this.deps.onError);
+    async renewInviteCode(): Promise<void> {
+        await renewInviteCode(this.current());
     }
 
     private current(): SyncEngine {

@@ -21,16 +21,18 @@ export function onChanceToSync(sync: Pick<SyncService, 'status'>, task: () => vo
     onForeground(task);
 }
 
-/** Tells sync of the network, and syncs on coming to the foreground. The listeners last as long as the app. */
-export function startSyncTriggers(sync: Pick<SyncService, 'setOnline' | 'refresh'>): void {
+/** Tells sync of the network, and of whether the app is on the screen. The listeners last as long as the app. */
+export function startSyncTriggers(sync: Pick<SyncService, 'setOnline' | 'setForeground'>): void {
     const apply = (state: NetworkState) => sync.setOnline(isOnline(state));
     const check = () => getNetworkStateAsync().then(apply, () => sync.setOnline(true));
 
     addNetworkStateListener(apply);
-    onForeground(() => {
+    AppState.addEventListener('change', (state) => {
         // Android reports offline while the app is in the background, and may not say when that ends.
-        void check();
-        void sync.refresh();
+        if (state === 'active') void check();
+        // An "inactive" app on iOS is still on the screen, as under the control centre.
+        if (state !== 'inactive') sync.setForeground(state === 'active');
     });
     void check();
+    sync.setForeground(AppState.currentState !== 'background');
 }

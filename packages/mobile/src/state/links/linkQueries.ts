@@ -16,7 +16,7 @@ const linkQueries = localData.injectEndpoints({
             queryFn: () =>
                 asQueryResult(
                     sync.read([], (sql, ownerId) =>
-                        findRoster(sql, ownerId, { now: Date.now(), utcOffsetMin: moment().utcOffset() })
+                        findRoster(sql, ownerId, { now: sync.now(), utcOffsetMin: moment().utcOffset() })
                     )
                 ),
             providesTags: ['links', 'sessions'],

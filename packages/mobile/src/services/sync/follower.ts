@@ -1,0 +1,129 @@
+import { Mutex } from 'async-mutex';
+import { hasListed, markListed } from '../../db/pulled';
+import { unreachable } from '../api/apiError';
+import type { Clock } from '../clock';
+import type { RetryLoop } from '../retryLoop';
+import { Puller } from './pull';
+import type { SyncScope } from './syncScope';
+import type { SyncStatus } from './syncStatus';
+
+/** A held request that ends sooner than this, with no news, was not held. The phone then asks at intervals instead. */
+const SHORTEST_HOLD_MS = 2000;
+
+interface Host {
+    clock: Clock;
+    isOpen(): boolean;
+    loop(job: () => Promise<void>): RetryLoop;
+    /** Resolves when a pull would not cross a push. */
+    whenClear(): Promise<unknown>;
+    onNews(): void;
+    report(change: Partial<SyncStatus>): void;
+}
+
+/** Decides when to pull. It asks until the server has answered, and then, while the app is open, keeps one request held. */
+export class Follower {
+    readonly asking: RetryLoop;
+    private readonly holding: RetryLoop;
+    private readonly puller: Puller;
+    private readonly oneAtATime = new Mutex();
+    private hold: AbortController | null = null;
+    private isDue = false;
+    private contact: SyncStatus['contact'] = 'checking';
+    private hasListed = false;
+
+    constructor(
+        private readonly scope: SyncScope,
+        private readonly host: Host
+    ) {
+        this.puller = new Puller(scope, () => this.setContact('checking'));
+        this.asking = host.loop(() => this.ask());
+        this.holding = host.loop(() => this.wait());
+    }
+
+    /** Forgets any backoff. Resolves once the server has answered or failed to. */
+    askNow(): Promise<void> {
+        this.isDue = true;
+        this.setContact('checking');
+        return this.asking.restart().then(() => void this.holding.restart());
+    }
+
+    /** For a change that this phone made. A held request hears of it like any other. */
+    expectNews(): void {
+        if (!this.host.isOpen()) this.askSoon();
+    }
+
+    /** For when another request has shown that the last pull no longer holds. */
+    startAfresh(): void {
+        this.puller.startAfresh();
+        this.askSoon();
+    }
+
+    letGo(): void {
+        this.hold?.abort();
+    }
+
+    private askSoon(): void {
+        this.isDue = true;
+        this.asking.nudge();
+    }
+
+    private async ask(): Promise<void> {
+        if (!this.isDue) return;
+        this.letGo();
+        try {
+            await this.recallListing();
+            await this.oneAtATime.runExclusive(async () => {
+                await this.host.whenClear();
+                this.isDue = false;
+                await this.pull();
+            });
+        } catch (error) {
+            this.isDue = true;
+            this.setContact('lost');
+            this.host.report({ firstPull: this.hasListed ? 'done' : 'failed' });
+            throw error;
+        }
+        this.holding.nudge();
+    }
+
+    private async wait(): Promise<void> {
+        const { clock, isOpen, whenClear } = this.host;
+        if (!isOpen() || this.contact !== 'current') return;
+        const hold = (this.hold = new AbortController());
+        const startedAt = clock.monotonic();
+        const wasHeld = () => clock.monotonic() - startedAt >= SHORTEST_HOLD_MS;
+        try {
+            const hadNews = await this.oneAtATime.runExclusive(() => whenClear().then(() => this.pull(hold)));
+            if (!hadNews && !wasHeld()) throw unreachable();
+            void this.holding.run();
+        } catch (error) {
+            if (hold.signal.aborted) return;
+            // A proxy may only have cut a long request short, so a plain one decides whether the server is out of reach.
+            this.setContact('checking');
+            this.askSoon();
+            if (!wasHeld()) throw error;
+        }
+    }
+
+    private async pull(hold?: AbortController): Promise<boolean> {
+        const { ownerId, write, time } = this.scope;
+        const hadNews = await this.puller.pull(hold);
+        if (!this.hasListed) await write([], (sql) => markListed(sql, ownerId));
+        this.hasListed = true;
+        this.host.report({ firstPull: 'done', clockErrorMin: Math.round((this.host.clock.now() - time.now()) / 60_000) });
+        this.setContact('current');
+        if (hadNews) this.host.onNews();
+        return hadNews;
+    }
+
+    /** A phone that has listed before shows its sessions without waiting for the server. */
+    private async recallListing(): Promise<void> {
+        this.hasListed ||= await this.scope.read((sql) => hasListed(sql, this.scope.ownerId));
+        if (this.hasListed) this.host.report({ firstPull: 'done' });
+    }
+
+    private setContact(contact: SyncStatus['contact']): void {
+        this.contact = contact;
+        this.host.report({ contact });
+    }
+}
