@@ -26,7 +26,7 @@ interface Peak extends Point {
 }
 
 /** The strongest moment of a run, smoothed 1-2-1, which at 424 Hz halves 106 Hz. */
-function peakOf(values: Float32Array, from: number, to: number, scale: number, ms: number): Peak {
+function peakOf(values: Frame['values'], from: number, to: number, scale: number, ms: number): Peak {
     const smoothed = (at: number) => ((values[at - 6] + 2 * values[at - 3] + values[at]) * scale) / 4;
     let peak = { ms, x: 0, y: 0, z: 0, squared: 0 };
     for (let at = Math.max(from, LEAD_IN_VALUES); at < to; at += 3) {
@@ -50,7 +50,7 @@ export class Stream {
     /** The first frame waits for the second, which shows the rate. */
     private first: { frame: Frame; scale: number } | null = null;
     /** The end of the last frame: a lead-in, then values too few for a run. */
-    private carried = new Float32Array(0);
+    private carried: Frame['values'] = new Float32Array(0);
     private leadIn = 0;
     /** The latest run waits for the next, which shows whether it held a peak. */
     private waiting: Point | null = null;
@@ -83,7 +83,9 @@ export class Stream {
     private reduce({ stampMs, values: fresh }: Frame, scale: number): boolean {
         const periodMs = this.period.ms;
         const run = Math.max(1, Math.round(SAMPLE_INTERVAL_MS / periodMs));
-        const values = new Float32Array(this.carried.length + fresh.length);
+        // Whole numbers are kept whole, since without a JIT each sum of floats is an allocation.
+        const length = this.carried.length + fresh.length;
+        const values = fresh instanceof Int32Array ? new Int32Array(length) : new Float32Array(length);
         values.set(this.carried);
         values.set(fresh, this.carried.length);
         let at = this.leadIn;
