@@ -3,17 +3,17 @@ import type { Database, Sql } from './database';
 import { appendSamples, readSamples } from './recordingSamples';
 import type {
     ChunkEnd,
-    InterruptedRecording,
     RecordingChanges,
     RecordingDetails,
     RecordingProgress,
     RecordingStore,
+    StoredRecording,
 } from './recordingTypes';
 import { addRecorded } from './sessionWrites';
 
-type Recording = Omit<InterruptedRecording, 'lastChunks'>;
+type RecordingRows = Omit<StoredRecording, 'lastChunks'>;
 
-async function readRecording(sql: Sql, id: string): Promise<Recording | null> {
+async function readRecording(sql: Sql, id: string): Promise<RecordingRows | null> {
     const row = await sql.getFirstAsync<{ details: string; progress: string }>(
         'SELECT details, progress FROM recordings WHERE id = ?',
         [id]
@@ -27,8 +27,21 @@ async function readRecording(sql: Sql, id: string): Promise<Recording | null> {
     };
 }
 
-function toUpload({ details, progress, events }: Recording, endedAtMs: number): SessionUpload {
-    const { ownerId, playerName, ...fields } = details;
+async function readChunkEnds(sql: Sql, { id, ownerId }: RecordingDetails): Promise<ChunkEnd[]> {
+    const addresses = await sql.getAllAsync<Pick<ChunkEnd, 'sensorId' | 'seq'>>(
+        'SELECT sensor_id AS sensorId, max(seq) AS seq FROM chunks WHERE owner_id = ? AND session_id = ? GROUP BY sensor_id',
+        [ownerId, id]
+    );
+    const ends: ChunkEnd[] = [];
+    for (const address of addresses) {
+        const samples = await readSamples(sql, ownerId, { id, ...address });
+        ends.push({ ...address, count: samples.length, lastMs: samples[samples.length - 1].t });
+    }
+    return ends;
+}
+
+function toUpload({ details, progress, events }: RecordingRows, endedAtMs: number): SessionUpload {
+    const { ownerId, playerName, net, ...fields } = details;
     const lengthMs = Math.min(endedAtMs, LIMITS.sessionMs);
     return {
         ...fields,
@@ -38,7 +51,7 @@ function toUpload({ details, progress, events }: Recording, endedAtMs: number): 
         signalLoss: progress.sensors
             .map(({ sensorId, mount, lostSec }) => ({ sensorId, mount, lostSec: Math.round(lostSec) }))
             .filter((loss) => loss.lostSec > 0),
-        missedDeliveries: 0,
+        missedDeliveries: progress.addedBalls ?? 0,
         events,
     };
 }
@@ -90,6 +103,11 @@ export class SqliteRecordingStore implements RecordingStore {
             if (!recording) throw new Error('This recording is no longer on the phone.');
             await addRecorded(sql, recording.details.ownerId, toUpload(recording, endedAtMs), recording.details.playerName);
             await sql.runAsync('DELETE FROM recordings WHERE id = ?', [sessionId]);
+            await sql.runAsync(
+                `UPDATE recordings SET details = json_insert(details, '$.net.keptIds[#]', ?)
+                 WHERE owner_id = ? AND json_type(details, '$.net') = 'object'`,
+                [sessionId, recording.details.ownerId]
+            );
         });
     }
 
@@ -103,25 +121,17 @@ export class SqliteRecordingStore implements RecordingStore {
         });
     }
 
-    findInterrupted(ownerId: string): Promise<InterruptedRecording | null> {
+    findInterrupted(ownerId: string): Promise<StoredRecording[]> {
         return this.database.read(async (sql) => {
-            const row = await sql.getFirstAsync<{ id: string }>(
-                'SELECT id FROM recordings WHERE owner_id = ? ORDER BY rowid DESC',
-                [ownerId]
-            );
-            const recording = row && (await readRecording(sql, row.id));
-            if (!recording) return null;
-            const { id } = recording.details;
-            const addresses = await sql.getAllAsync<Pick<ChunkEnd, 'sensorId' | 'seq'>>(
-                'SELECT sensor_id AS sensorId, max(seq) AS seq FROM chunks WHERE owner_id = ? AND session_id = ? GROUP BY sensor_id',
-                [ownerId, id]
-            );
-            const lastChunks: ChunkEnd[] = [];
-            for (const address of addresses) {
-                const samples = await readSamples(sql, ownerId, { id, ...address });
-                lastChunks.push({ ...address, count: samples.length, lastMs: samples[samples.length - 1].t });
+            const rows = await sql.getAllAsync<{ id: string }>('SELECT id FROM recordings WHERE owner_id = ? ORDER BY rowid', [
+                ownerId,
+            ]);
+            const found: StoredRecording[] = [];
+            for (const { id } of rows) {
+                const recording = await readRecording(sql, id);
+                if (recording) found.push({ ...recording, lastChunks: await readChunkEnds(sql, recording.details) });
             }
-            return { ...recording, lastChunks };
+            return found;
         });
     }
 }

@@ -1,5 +1,12 @@
 import type { MotionEvent, Mount, SessionType, SignalLoss } from '@cricket/shared/contract';
 
+/** Several players recorded at once. */
+export interface Net {
+    startedAt: string;
+    /** The sessions of the players who have left. */
+    keptIds: readonly string[];
+}
+
 export interface RecordingDetails {
     id: string;
     /** The signed-in account, which is the coach when recording for a player. */
@@ -10,6 +17,7 @@ export interface RecordingDetails {
     label: string;
     startedAt: string;
     utcOffsetMin: number;
+    net?: Net;
 }
 
 export interface RecordingSensor extends SignalLoss {
@@ -24,11 +32,15 @@ export interface RecordingSensor extends SignalLoss {
 
 export interface RecordingProgress {
     status: 'recording' | 'paused';
-    /** Session time of the last stored sample. */
+    /** Session time of the last stored sample. With no sensor, the last time at which it was running. */
     lastSampleMs: number;
     /** Time spent recording, without pauses. */
     activeMs: number;
     sensors: RecordingSensor[];
+    /** In a net, the sensors that the player has now. */
+    deviceIds?: readonly string[];
+    /** Balls counted by hand. */
+    addedBalls?: number;
 }
 
 /** Samples to add to the end of a chunk, which is ten seconds of one sensor. */
@@ -54,7 +66,8 @@ export interface RecordingChanges {
     chunks: SampleRun[];
 }
 
-export interface InterruptedRecording {
+/** A recording as the database holds it until its End. */
+export interface StoredRecording {
     details: RecordingDetails;
     progress: RecordingProgress;
     events: MotionEvent[];
@@ -70,5 +83,6 @@ export interface RecordingStore {
     /** Works out the totals, ends the session `endedAtMs` after its start, and queues its upload. */
     complete(sessionId: string, endedAtMs: number): Promise<void>;
     discard(sessionId: string): Promise<void>;
-    findInterrupted(ownerId: string): Promise<InterruptedRecording | null>;
+    /** Oldest first. */
+    findInterrupted(ownerId: string): Promise<StoredRecording[]>;
 }

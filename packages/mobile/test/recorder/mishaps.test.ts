@@ -49,10 +49,10 @@ const MISHAPS: Record<string, (rig: Rig, wearable: Wearable, between: Between) =
         rig.recorder.setInBackground(false);
     },
     async pause(rig, _wearable, between) {
-        rig.recorder.pause();
+        rig.recording.setPaused(true);
         await rig.swing(2000);
         await rig.run(between(0, 3000));
-        rig.recorder.resume();
+        rig.recording.setPaused(false);
     },
     async kill(rig, _wearable, between) {
         await rig.run(between(0, 1000));

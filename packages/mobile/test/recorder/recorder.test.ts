@@ -43,7 +43,7 @@ describe('recording', () => {
 
     it('carries on when the screen that was watching goes away', async () => {
         const rig = await recordingRig();
-        const leave = rig.recorder.state.subscribe(() => {});
+        const leave = rig.recording.state.subscribe(() => {});
         await rig.swing();
         leave();
         await rig.swing();
@@ -52,10 +52,10 @@ describe('recording', () => {
 
     it('leaves a pause out of the count and the duration, and ignores the calendar', async () => {
         const rig = await recordingRig();
-        rig.recorder.pause();
+        rig.recording.setPaused(true);
         await rig.swing();
         rig.calendarMs -= HOUR_MS;
-        rig.recorder.resume();
+        rig.recording.setPaused(false);
         await rig.swing();
         const session = await keep(rig);
         expect(session).toMatchObject({ eventCount: 1, durationSec: 3 });
@@ -68,11 +68,11 @@ describe('recording', () => {
         rig.wearables[0].motion.swing({ peakDps: 1200, durationMs: 150 });
         while (rig.live.totals.eventCount < 2) await rig.run(10);
         const id = rig.live.correctable?.id ?? '';
-        rig.recorder.correct(id, 'setAside');
+        rig.recording.correct(id, 'setAside');
         await rig.run(2000);
         expect(rig.live).toMatchObject({ totals: { eventCount: 1 }, correctable: { id, status: 'setAside' } });
         expect(spoken(rig)).toEqual(['42']);
-        rig.recorder.correct(id, 'counted');
+        rig.recording.correct(id, 'counted');
         expect((await keep(rig)).eventCount).toBe(2);
     });
 
@@ -80,7 +80,7 @@ describe('recording', () => {
         const rig = await recordingRig();
         for (const [position, peakDps] of [900, 1900, 1500, 700, 1100, 1300].entries()) {
             await rig.swing(peakDps);
-            if (position % 2) rig.recorder.correct(rig.live.correctable?.id ?? '', 'setAside');
+            if (position % 2) rig.recording.correct(rig.live.correctable?.id ?? '', 'setAside');
         }
         const { totals, lastCounted } = rig.live;
         const session = await keep(rig);
@@ -110,7 +110,7 @@ describe('recording', () => {
         await rig.swing();
         await rig.recorder.discard();
         await rig.launch();
-        expect(rig.recorder.state.get().interrupted).toBeNull();
+        expect(rig.recorder.state.get().interrupted).toEqual([]);
         expect([await rig.sessions(), rig.storedSamples('bat')]).toEqual([[], []]);
     });
 
@@ -119,21 +119,21 @@ describe('recording', () => {
         await rig.recorder.setOwner(null);
         await rig.swing();
         await rig.recorder.setOwner('someone-else');
-        expect(rig.recorder.state.get()).toEqual({ live: null, interrupted: null, keptId: null });
+        expect(rig.recorder.state.get()).toEqual({ recordings: [], interrupted: [], keptIds: [], net: null });
         expect(await rig.sessions()).toMatchObject([{ playerId: OWNER, eventCount: 1 }]);
     });
 
     it('ends by itself at two hours, pauses included', async () => {
         const rig = await recordingRig();
         await rig.swing();
-        rig.recorder.pause();
+        rig.recording.setPaused(true);
         rig.skip(LIMITS.sessionMs - 6000);
-        rig.recorder.resume();
+        rig.recording.setPaused(false);
         await rig.swing();
         await rig.run(2000);
 
         const [session] = await rig.sessions();
-        expect(rig.recorder.state.get()).toMatchObject({ live: null, keptId: session.id });
+        expect(rig.recorder.state.get()).toMatchObject({ recordings: [], keptIds: [session.id] });
         expect(session).toMatchObject({ eventCount: 2, durationSec: 6 });
         expect(lengthOf(session)).toBe(LIMITS.sessionMs);
         expect(rig.storedSamples('bat').at(-1)?.t).toBe(LIMITS.sessionMs - 10);
@@ -156,7 +156,7 @@ describe('a lost sensor', () => {
 
     it('does not end a pause made by the user when it returns', async () => {
         const rig = await recordingRig();
-        rig.recorder.pause();
+        rig.recording.setPaused(true);
         rig.wearables[0].silent = true;
         await rig.run(4000);
         rig.wearables[0].silent = false;
@@ -240,7 +240,7 @@ describe('after the app is killed', () => {
         rig.wearables[0].motion.swing({ peakDps: 1200, durationMs: 150 });
         while (rig.live.totals.eventCount === 0) await rig.run(10);
         await rig.launch();
-        expect(rig.recorder.state.get().interrupted?.eventCount).toBe(1);
+        expect(rig.recorder.state.get().interrupted[0].count).toBe(1);
     });
 
     it('does not count a swing again when a sensor opens by repeating it', async () => {
@@ -289,7 +289,7 @@ describe('after the app is killed', () => {
         }
         await rig.run(990);
         await rig.launch(HOUR_MS);
-        expect(rig.recorder.state.get().interrupted).toMatchObject({ eventCount: 3, canResume: true });
+        expect(rig.recorder.state.get().interrupted).toMatchObject([{ count: 3, canResume: true }]);
 
         const session = await keep(rig);
         expect(session).toMatchObject({ eventCount: 3, syncState: 'local' });
@@ -323,9 +323,9 @@ describe('after the app is killed', () => {
     it('can only finish once two hours have passed', async () => {
         const rig = await recordingRig();
         await rig.launch(2 * HOUR_MS);
-        expect(rig.recorder.state.get().interrupted?.canResume).toBe(false);
+        expect(rig.recorder.state.get().interrupted[0].canResume).toBe(false);
         await rig.recorder.resumeInterrupted();
-        expect(rig.recorder.state.get().live).toBeNull();
+        expect(rig.recorder.state.get().recordings).toEqual([]);
         expect(await rig.sessions()).toHaveLength(1);
     });
 });

@@ -9,6 +9,7 @@ import { findEvents, listSessions } from '../../src/db/sessionReads';
 import type { Clock } from '../../src/services/clock';
 import { ObservableValue } from '../../src/services/observable';
 import { Recorder } from '../../src/services/recorder/recorder';
+import type { Recording } from '../../src/services/recorder/recording';
 import type { Cue, LiveSession } from '../../src/services/recorder/types';
 import type { SampleListener, Sensor } from '../../src/services/sensors/sensorFeed';
 import { asSql } from '../sync/sqlite';
@@ -59,10 +60,14 @@ export class Rig {
         this.wearables = mounts.map((mount, position) => new Wearable(`device-${position}`, mount, seed + position));
     }
 
+    get recording(): Recording {
+        const [first] = this.recorder.state.get().recordings;
+        if (!first) throw new Error('Nothing is being recorded');
+        return first;
+    }
+
     get live(): LiveSession {
-        const { live } = this.recorder.state.get();
-        if (!live) throw new Error('Nothing is being recorded');
-        return live;
+        return this.recording.state.get();
     }
 
     /** Opens the app. Whatever was running before dies without a chance to save. */

@@ -19,7 +19,7 @@ interface Turn extends World {
 type Action = (turn: Turn) => unknown;
 
 export async function finishInterrupted(app: RunningApp, userId: string): Promise<void> {
-    for (let left; (left = await app.recordings.findInterrupted(userId));) await app.recordings.complete(left.details.id, 20_000);
+    for (const left of await app.recordings.findInterrupted(userId)) await app.recordings.complete(left.details.id, 20_000);
 }
 
 async function record(turn: Turn): Promise<void> {

@@ -77,8 +77,8 @@ describe('a recording', () => {
         await store.changePlayer(details.id, 'p', 'Sample Bowler');
 
         const relaunched = launch(file);
-        expect(await relaunched.store.findInterrupted('b')).toBeNull();
-        expect(await relaunched.store.findInterrupted('a')).toEqual({
+        expect(await relaunched.store.findInterrupted('b')).toEqual([]);
+        expect((await relaunched.store.findInterrupted('a'))[0]).toEqual({
             details: { ...details, playerId: 'p', playerName: 'Sample Bowler' },
             progress,
             events: [{ ...event, peakSpeedKmh: 70 }],
@@ -118,7 +118,7 @@ describe('a recording', () => {
                 signalLoss: [{ sensorId: 'wrist', mount: 'wrist', lostSec: 4 }],
             },
         ]);
-        expect(await store.findInterrupted('a')).toBeNull();
+        expect(await store.findInterrupted('a')).toEqual([]);
     });
 
     test.each(['discarded', 'wiped with its account'])('leaves no row behind when %s', async (how) => {

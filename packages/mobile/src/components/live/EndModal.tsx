@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { Text } from 'react-native-paper';
-import type { RecordingDetails } from '../../db/recordingTypes';
-import { selectEventCount } from '../../state/recording/recordingSlice';
-import { useAppSelector } from '../../state/store';
+import { useLive } from '../../hooks/useRecording';
+import type { Recording } from '../../services/recorder/recording';
 import { ActionButton, FormModal } from '../common';
 import { PlayerChips } from '../players/PlayerChips';
 import { countOf } from '../history/sessionText';
 import type { EndController } from './useEndSession';
 
 /** A coach also gets a last chance here to change the player or discard, since afterwards the session is the player's. */
-export function EndModal({ details, ending }: { details: RecordingDetails; ending: EndController }) {
+export function EndModal({ recording, ending }: { recording: Recording; ending: EndController }) {
     const [choosing, setChoosing] = useState(false);
-    const count = countOf(details.type, useAppSelector(selectEventCount));
+    const { details, totals, addedBalls } = useLive(recording, (live) => live);
+    const count = countOf(details.type, totals.eventCount + addedBalls);
     const choose = (playerId: string) => {
         setChoosing(false);
         ending.changePlayer(playerId);

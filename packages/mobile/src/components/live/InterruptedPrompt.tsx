@@ -9,13 +9,13 @@ export function InterruptedPrompt() {
     const { interrupted, busy, failed, resume, finish, discard, putOff } = useInterruptedSession();
     if (!interrupted) return null;
 
-    const { details, eventCount, activeMs, canResume } = interrupted;
+    const { details, count, activeMs, canResume } = interrupted;
     const forAnother = details.playerId !== details.ownerId;
     return (
         <FormModal visible title="Unfinished session" onDismiss={() => failed && putOff()}>
             <Text variant="bodyLarge">
                 The app closed during {forAnother ? `${details.playerName}’s` : 'your'} {details.type} session of{' '}
-                {moment(details.startedAt).format('ddd D MMM, HH:mm')}. Saved so far: {countOf(details.type, eventCount)} in{' '}
+                {moment(details.startedAt).format('ddd D MMM, HH:mm')}. Saved so far: {countOf(details.type, count)} in{' '}
                 {clockText(activeMs)}.{canResume ? '' : ' It began more than two hours ago, so it cannot go on.'}
             </Text>
             {failed ? (
@@ -31,7 +31,7 @@ export function InterruptedPrompt() {
             <ActionButton kind={canResume ? 'tonal' : 'filled'} disabled={busy} onPress={finish}>
                 Finish
             </ActionButton>
-            {eventCount === 0 || forAnother ? (
+            {count === 0 || forAnother ? (
                 <ActionButton kind="danger" disabled={busy} onPress={discard}>
                     Discard
                 </ActionButton>

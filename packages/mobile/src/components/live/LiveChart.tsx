@@ -3,9 +3,10 @@ import { memo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, Text, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit';
 import Svg, { Line } from 'react-native-svg';
+import { useLive } from '../../hooks/useRecording';
+import type { Recording } from '../../services/recorder/recording';
+import type { Traces } from '../../services/recorder/traces';
 import type { LiveSensor } from '../../services/recorder/types';
-import { selectLive } from '../../state/recording/recordingSlice';
-import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
 import { MOUNT_LABELS } from '../devices/labels';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
@@ -33,11 +34,12 @@ const FRAME_CONFIG = {
 interface PlotProps {
     size: LayoutRectangle;
     ceilingDps: number;
+    traces: Traces;
     sensors: readonly LiveSensor[];
 }
 
 /** chart-kit takes several frames to draw 500 points, so it draws only the axis and the grid, once. */
-const PlotArea = memo(function PlotArea({ size, ceilingDps, sensors }: PlotProps) {
+const PlotArea = memo(function PlotArea({ size, ceilingDps, traces, sensors }: PlotProps) {
     const tileWidth = Math.floor((size.width - AXIS_WIDTH - MARGIN) / TILES_IN_WINDOW);
     const plot: Plot = { tileWidth, top: FRAME_TOP, height: size.height - FRAME_TOP - MARGIN, ceilingDps };
     if (tileWidth <= 0 || plot.height <= 0) return null;
@@ -63,16 +65,17 @@ const PlotArea = memo(function PlotArea({ size, ceilingDps, sensors }: PlotProps
                 <Svg width={width} height={threshold + 1} style={StyleSheet.absoluteFill}>
                     <Line x1={0} x2={width} y1={threshold} y2={threshold} stroke={scoreboard.dim} strokeDasharray="4 4" />
                 </Svg>
-                <LiveTraces plot={plot} sensors={sensors} />
+                <LiveTraces traces={traces} plot={plot} sensors={sensors} />
             </View>
         </View>
     );
 });
 
-export function LiveChart({ sensors }: { sensors: readonly LiveSensor[] }) {
+export function LiveChart({ recording }: { recording: Recording }) {
+    const sensors = useLive(recording, (live) => live.sensors);
     const [size, setSize] = useState<LayoutRectangle | null>(null);
-    const neededDps = useAppSelector((state) => {
-        const peakDps = Math.max(LEAST_CEILING_DPS, selectLive(state)?.lastCounted?.peakAngularSpeedDps ?? 0);
+    const neededDps = useLive(recording, ({ lastCounted }) => {
+        const peakDps = Math.max(LEAST_CEILING_DPS, lastCounted?.peakAngularSpeedDps ?? 0);
         return Math.ceil(peakDps / CEILING_STEP_DPS) * CEILING_STEP_DPS;
     });
     // The scale only ever grows, so that one swing can be compared with the next by eye.
@@ -103,7 +106,7 @@ export function LiveChart({ sensors }: { sensors: readonly LiveSensor[] }) {
                     ))}
             </View>
             <View style={styles.canvas} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-                {size ? <PlotArea size={size} ceilingDps={ceilingDps} sensors={sensors} /> : null}
+                {size ? <PlotArea traces={recording.traces} size={size} ceilingDps={ceilingDps} sensors={sensors} /> : null}
             </View>
         </View>
     );

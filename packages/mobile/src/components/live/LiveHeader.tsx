@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { StyleSheet, Text, View } from 'react-native';
 import { IconButton } from 'react-native-paper';
+import { useLiveFrame } from '../../hooks/useRecording';
 import { announcer } from '../../services/recorder/instance';
-import { type LiveFrame, selectMuted } from '../../state/recording/recordingSlice';
+import type { Recording } from '../../services/recorder/recording';
+import { selectMuted } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
@@ -11,19 +13,20 @@ import { Elapsed } from './Elapsed';
 import { STATUS_WORDS } from './liveText';
 
 /** There is nowhere to go back to once a sign-in has expired. */
-export function LiveHeader({ live: { details, status }, signedIn }: { live: LiveFrame; signedIn: boolean }) {
+export function LiveHeader({ recording, signedIn }: { recording: Recording; signedIn: boolean }) {
+    const { details, status } = useLiveFrame(recording);
     const muted = useAppSelector(selectMuted);
     const color = status === 'recording' ? scoreboard.bad : scoreboard.amber;
     const forAnother = details.playerId !== details.ownerId;
     return (
         <View style={styles.header}>
-            {signedIn ? (
+            {signedIn || details.net ? (
                 <IconButton
                     icon="chevron-down"
                     iconColor={scoreboard.chalk}
-                    accessibilityLabel="Back to the app"
+                    accessibilityLabel={details.net ? 'Back to the net' : 'Back to the app'}
                     style={styles.button}
-                    onPress={() => router.dismissTo('/')}
+                    onPress={() => router.dismissTo(details.net ? '/session/live' : '/')}
                 />
             ) : null}
             <View style={styles.titles}>
@@ -43,7 +46,7 @@ export function LiveHeader({ live: { details, status }, signedIn }: { live: Live
                 )}
             </View>
             <View style={styles.clock}>
-                <Elapsed testID="live-elapsed" style={styles.elapsed} />
+                <Elapsed of={recording} testID="live-elapsed" style={styles.elapsed} />
                 <Text
                     testID="live-status"
                     aria-live="polite"

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { useLive, useLiveFrame } from '../../hooks/useRecording';
 import { recorder } from '../../services/recorder/instance';
+import type { Recording } from '../../services/recorder/recording';
 import { sensors } from '../../services/sensors/instance';
-import { type LiveFrame, selectLive } from '../../state/recording/recordingSlice';
-import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
 import { toggledStatus } from '../summary/eventRules';
@@ -12,9 +12,9 @@ import { BoardButton } from './BoardButton';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
 import { useSessionSensors } from './useSessionSensors';
 
-function toggleLastEvent(): void {
-    const event = recorder.state.get().live?.correctable;
-    if (event) recorder.correct(event.id, toggledStatus(event));
+function toggleLastEvent(recording: Recording): void {
+    const event = recording.state.get().correctable;
+    if (event) recording.correct(event.id, toggledStatus(event));
 }
 
 function Alert({ color, text, children }: { color: string; text: string; children: ReactNode }) {
@@ -29,9 +29,10 @@ function Alert({ color, text, children }: { color: string; text: string; childre
 }
 
 /** One row under the chart: whatever most needs the user's attention, else the correction of the last event. */
-export function LiveMessage({ live, signedIn }: { live: LiveFrame; signedIn: boolean }) {
-    const lastEvent = useAppSelector((state) => selectLive(state)?.correctable?.status);
-    const unreachable = useSessionSensors(live.sensors).filter(({ status, retrying }) => status === 'lost' && !retrying);
+export function LiveMessage({ recording, signedIn }: { recording: Recording; signedIn: boolean }) {
+    const live = useLiveFrame(recording);
+    const lastEvent = useLive(recording, ({ correctable }) => correctable?.status);
+    const unreachable = useSessionSensors(recording).filter(({ status, retrying }) => status === 'lost' && !retrying);
     const { one, reject } = TYPE_WORDS[live.details.type];
     const reconnect = unreachable.length ? (
         <BoardButton
@@ -44,7 +45,7 @@ export function LiveMessage({ live, signedIn }: { live: LiveFrame; signedIn: boo
 
     if (live.saveFailed) {
         // Another failure leaves this showing.
-        const retry = () => void (live.status === 'stopped' ? recorder.keep().catch(() => {}) : recorder.save());
+        const retry = () => void (live.status === 'stopped' ? recorder.keep(recording.id).catch(() => {}) : recording.save());
         return (
             <Alert color={scoreboard.bad} text="Could not save. Free some storage and keep the app open.">
                 <BoardButton kind="quiet" icon="refresh" label="Retry" onPress={retry} />
@@ -68,7 +69,7 @@ export function LiveMessage({ live, signedIn }: { live: LiveFrame; signedIn: boo
                     kind="quiet"
                     icon={setAside ? 'redo' : 'undo'}
                     label={setAside ? `Count that ${one}` : reject}
-                    onPress={toggleLastEvent}
+                    onPress={() => toggleLastEvent(recording)}
                 />
             ) : (
                 reconnect === null && (

@@ -2,8 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { memo, useSyncExternalStore } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { recorder } from '../../services/recorder/instance';
-import { TRACE_WINDOW_MS } from '../../services/recorder/traces';
+import { TRACE_WINDOW_MS, type Traces } from '../../services/recorder/traces';
 import type { LiveSensor } from '../../services/recorder/types';
 import { scoreboard } from '../../styles/theme';
 import { chartLayers } from './chartLayers';
@@ -25,13 +24,14 @@ const never = () => () => {};
 
 interface Props {
     plot: Plot;
+    traces: Traces;
     sensors: readonly LiveSensor[];
 }
 
 /** `revision` is there to redraw it. The first sensor's line is drawn last, so that it lies on top. */
-const Tile = memo(function Tile({ plot, sensors, startMs }: Props & { startMs: number; revision: number }) {
+const Tile = memo(function Tile({ plot, traces, sensors, startMs }: Props & { startMs: number; revision: number }) {
     const lines = sensors.map(({ sensorId }, position) => {
-        const trace = recorder.traces.bySensor.get(sensorId);
+        const trace = traces.bySensor.get(sensorId);
         const path = trace && tracePath(trace, startMs, plot);
         return path && <Path key={sensorId} d={path} stroke={traceColour(position)} />;
     });
@@ -49,9 +49,8 @@ const Tile = memo(function Tile({ plot, sensors, startMs }: Props & { startMs: n
     );
 });
 
-/** Drawn straight from the recorder's ring buffer. An external store renders within the frame; state would wait for the next. */
-export function LiveTraces({ plot, sensors }: Props) {
-    const { traces } = recorder;
+/** Drawn straight from the recording's ring buffer. An external store renders within the frame; state would wait for the next. */
+export function LiveTraces({ plot, traces, sensors }: Props) {
     useSyncExternalStore(useIsFocused() ? everyFrame : never, () => traces.revision);
     const intoTileMs = traces.latestMs % TILE_MS;
     const firstMs = traces.latestMs - intoTileMs - TRACE_WINDOW_MS;
@@ -67,6 +66,7 @@ export function LiveTraces({ plot, sensors }: Props) {
                     <Tile
                         key={startMs}
                         plot={plot}
+                        traces={traces}
                         sensors={sensors}
                         startMs={startMs}
                         revision={traces.revisionUpTo(startMs + TILE_MS)}

@@ -2,8 +2,8 @@ import { router, usePathname } from 'expo-router';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { selectLive } from '../../state/recording/recordingSlice';
-import { useAppSelector } from '../../state/store';
+import { useLive, useRecorder } from '../../hooks/useRecording';
+import type { Recording } from '../../services/recorder/recording';
 import { fonts, scoreboard } from '../../styles/theme';
 import { countOf } from '../history/sessionText';
 import { Elapsed } from './Elapsed';
@@ -15,9 +15,13 @@ const PADDING = 14;
 /** Shown under every other screen while a session is running, and leads back to it. */
 export function RecordingBar() {
     const pathname = usePathname();
-    const live = useAppSelector((state) => (pathname === LIVE_PATH ? null : selectLive(state)));
+    const [first] = useRecorder().recordings;
+    return first && pathname !== LIVE_PATH ? <Bar of={first} pathname={pathname} /> : null;
+}
+
+function Bar({ of, pathname }: { of: Recording; pathname: string }) {
+    const live = useLive(of, (all) => all);
     const { bottom, left, right } = useSafeAreaInsets();
-    if (!live) return null;
 
     const recording = live.status === 'recording';
     const summary = `${live.saveFailed ? 'Could not save' : STATUS_WORDS[live.status]} · ${countOf(live.details.type, live.totals.eventCount)}`;
@@ -37,7 +41,7 @@ export function RecordingBar() {
                 color={recording || live.saveFailed ? scoreboard.bad : scoreboard.amber}
             />
             <Text style={styles.summary}>{summary}</Text>
-            <Elapsed style={styles.elapsed} />
+            <Elapsed of={of} style={styles.elapsed} />
             <Icon source="chevron-up" size={22} color={scoreboard.chalk} />
         </Pressable>
     );

@@ -1,10 +1,11 @@
-import type { SessionType, Units } from '@cricket/shared/contract';
+import type { Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { StyleSheet, Text, type TextProps, View } from 'react-native';
+import { useLive } from '../../hooks/useRecording';
 import { announcer } from '../../services/recorder/instance';
+import type { Recording } from '../../services/recorder/recording';
 import type { LiveSession } from '../../services/recorder/types';
 import { selectProfile } from '../../state/account/accountSlice';
-import { selectLive } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, scoreboard } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
@@ -21,21 +22,14 @@ const OneLine = (props: TextProps) => (
     <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
 );
 
-function useReading<T>(read: (live: LiveSession) => T): T | null {
-    return useAppSelector((state) => {
-        const live = selectLive(state);
-        return live && read(live);
-    });
-}
-
 /** Each reading follows the session by itself, so a swing redraws only the words that it changes. */
-function Words({ read, ...props }: TextProps & { read: Read }) {
-    return <OneLine {...props}>{useReading(read)}</OneLine>;
+function Words({ of, read, ...props }: TextProps & { of: Recording; read: Read }) {
+    return <OneLine {...props}>{useLive(of, read)}</OneLine>;
 }
 
 /** A long figure, such as "≥ 101.5", shrinks within the same line, so that nothing around it moves. */
-function Figure({ read, size, style, ...props }: TextProps & { read: Read; size: number }) {
-    const text = useReading(read) ?? '';
+function Figure({ of, read, size, style, ...props }: TextProps & { of: Recording; read: Read; size: number }) {
+    const text = useLive(of, read);
     const fontSize = size * Math.min(1, FULL_SIZE_CHARACTERS / text.length);
     return (
         <OneLine {...props} style={[boardStyles.figure, { fontSize, lineHeight: size * 1.15 }, style]}>
@@ -44,12 +38,13 @@ function Figure({ read, size, style, ...props }: TextProps & { read: Read; size:
     );
 }
 
-function Comparison({ units, style }: Pick<TextProps, 'style'> & { units: Units }) {
-    const above = useReading((live) => compareWithAverage(live, units).above);
-    return <Words read={(live) => compareWithAverage(live, units).text} style={[style, above && styles.above]} />;
+function Comparison({ of, units, style }: Pick<TextProps, 'style'> & { of: Recording; units: Units }) {
+    const above = useLive(of, (live) => compareWithAverage(live, units).above);
+    return <Words of={of} read={(live) => compareWithAverage(live, units).text} style={[style, above && styles.above]} />;
 }
 
 interface TileProps {
+    of: Recording;
     testID: string;
     value: Read;
     caption: Read;
@@ -57,24 +52,25 @@ interface TileProps {
     share?: number;
 }
 
-function Tile({ testID, value, caption, size, share = 1 }: TileProps) {
+function Tile({ of, testID, value, caption, size, share = 1 }: TileProps) {
     return (
         <View accessible style={[boardStyles.panel, styles.tile, { flex: share }]}>
-            <Figure testID={testID} read={value} size={size} />
-            <Words read={caption} style={[boardStyles.caption, size >= LARGE_TILE && styles.largeCaption]} />
+            <Figure of={of} testID={testID} read={value} size={size} />
+            <Words of={of} read={caption} style={[boardStyles.caption, size >= LARGE_TILE && styles.largeCaption]} />
         </View>
     );
 }
 
 interface Props {
-    type: SessionType;
+    recording: Recording;
     /** Nothing is being counted, which has to show from the far end of the net. */
     paused: boolean;
     speedSize: number;
     tileSize: number;
 }
 
-export function Scoreboard({ type, paused, speedSize, tileSize }: Props) {
+export function Scoreboard({ recording, paused, speedSize, tileSize }: Props) {
+    const { type } = recording.details;
     // The announcer still has the user's units if their sign-in expires mid-session.
     const units = useAppSelector((state) => selectProfile(state)?.units ?? announcer.units);
     const large = tileSize >= LARGE_TILE;
@@ -86,6 +82,7 @@ export function Scoreboard({ type, paused, speedSize, tileSize }: Props) {
                     {TYPE_WORDS[type].speed} · {UNIT_LABEL[units]}
                 </OneLine>
                 <Figure
+                    of={recording}
                     testID="live-speed"
                     allowFontScaling={false}
                     read={({ lastCounted }) => formatSpeed(lastCounted?.peakSpeedKmh ?? null, units, lastCounted?.clipped)}
@@ -95,11 +92,12 @@ export function Scoreboard({ type, paused, speedSize, tileSize }: Props) {
                 {paused ? (
                     <OneLine style={[comparisonStyle, styles.paused]}>Paused: {TYPE_WORDS[type].many} are not counted</OneLine>
                 ) : (
-                    <Comparison units={units} style={comparisonStyle} />
+                    <Comparison of={recording} units={units} style={comparisonStyle} />
                 )}
             </View>
             <View style={styles.tiles}>
                 <Tile
+                    of={recording}
                     testID="live-count"
                     size={tileSize}
                     share={1.2}
@@ -107,12 +105,14 @@ export function Scoreboard({ type, paused, speedSize, tileSize }: Props) {
                     caption={countCaption}
                 />
                 <Tile
+                    of={recording}
                     testID="live-angle"
                     size={tileSize}
                     value={({ lastCounted }) => formatAngle(lastCounted?.planeAngleDeg ?? null)}
                     caption={() => 'Swing plane'}
                 />
                 <Tile
+                    of={recording}
                     testID="live-best"
                     size={tileSize}
                     value={({ totals }) => formatSpeed(totals.bestPeakSpeedKmh, units, totals.bestClipped)}

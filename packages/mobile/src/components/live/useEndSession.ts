@@ -1,31 +1,32 @@
 import { useState } from 'react';
-import type { RecordingDetails } from '../../db/recordingTypes';
+import { useLive } from '../../hooks/useRecording';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { recorder } from '../../services/recorder/instance';
+import type { Recording } from '../../services/recorder/recording';
 import { useAttempt, useConfirm } from '../common';
 import { countOf, TYPE_WORDS } from '../history/sessionText';
-
-const totalsNow = () => recorder.state.get().live?.totals ?? { eventCount: 0, softCount: 0 };
 
 export type EndController = ReturnType<typeof useEndSession>;
 
 /** From the tap on End until the recording is kept or discarded. It goes on recording until End is confirmed. */
-export function useEndSession(details: RecordingDetails) {
+export function useEndSession(recording: Recording) {
+    const details = useLive(recording, (live) => live.details);
     const confirm = useConfirm();
     const discarding = useAttempt('recorder', { what: 'The session could not be discarded.' });
     const changing = useAttempt('recorder', { what: 'The player could not be changed.' });
     const [asking, setAsking] = useState(false);
     const forAnother = details.playerId !== details.ownerId;
     const { data: roster = [] } = useTodaysRoster({ skip: !forAnother });
-    const discardNow = () => discarding.attempt(() => recorder.discard());
+    const discardNow = () => discarding.attempt(() => recorder.discard(recording.id));
 
     const end = async () => {
         setAsking(false);
-        recorder.stop();
+        recording.stop();
         // Stopping closes a swing that was still open, so the count is read afresh.
-        const { eventCount, softCount } = totalsNow();
+        const { totals, addedBalls, sensors } = recording.state.get();
         const unwanted =
-            eventCount + softCount === 0 &&
+            sensors.length > 0 &&
+            totals.eventCount + totals.softCount + addedBalls === 0 &&
             (await confirm({
                 title: 'Discard or keep?',
                 message: `No ${TYPE_WORDS[details.type].many} were counted in this session.`,
@@ -34,14 +35,15 @@ export function useEndSession(details: RecordingDetails) {
                 destructive: true,
             }));
         // A failure to keep shows on the screen, with Retry.
-        await (unwanted ? discardNow() : recorder.keep().catch(() => {}));
+        await (unwanted ? discardNow() : recorder.keep(recording.id).catch(() => {}));
     };
 
     const discard = async () => {
         setAsking(false);
+        const { totals, addedBalls } = recording.state.get();
         const sure = await confirm({
             title: 'Discard this session?',
-            message: `${details.playerName} will not get it, and its ${countOf(details.type, totalsNow().eventCount)} cannot be recovered.`,
+            message: `${details.playerName} will not get it, and its ${countOf(details.type, totals.eventCount + addedBalls)} cannot be recovered.`,
             confirmLabel: 'Discard',
             destructive: true,
         });
@@ -50,7 +52,7 @@ export function useEndSession(details: RecordingDetails) {
 
     const changePlayer = (playerId: string) => {
         const player = roster.find(({ id }) => id === playerId);
-        if (player) void changing.attempt(() => recorder.changePlayer(player.id, player.displayName));
+        if (player) void changing.attempt(() => recorder.changePlayer(recording.id, player.id, player.displayName));
     };
 
     return { asking, forAnother, roster, ask: () => setAsking(true), cancel: () => setAsking(false), end, discard, changePlayer };

@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { useRecorder } from '../../hooks/useRecording';
 import { recorder } from '../../services/recorder/instance';
-import { selectInterrupted } from '../../state/recording/recordingSlice';
-import { useAppSelector } from '../../state/store';
 import { useAttempt, useConfirm } from '../common';
 
 const DISCARD_QUESTION = {
@@ -15,14 +14,17 @@ const DISCARD_QUESTION = {
 export function useInterruptedSession() {
     const confirm = useConfirm();
     const router = useRouter();
-    const interrupted = useAppSelector(selectInterrupted);
+    const [interrupted] = useRecorder().interrupted;
     const { attempt, busy, failure } = useAttempt('recorder', { inline: true });
     const [isPutOff, setPutOff] = useState(false);
 
-    const settle = (action: () => Promise<void>) => async () => {
+    const runThenLeave = (action: () => Promise<void>) => async () => {
         if (!(await attempt(action))) return;
-        const { live, keptId } = recorder.state.get();
-        if (live) router.navigate('/session/live');
+        const {
+            recordings,
+            keptIds: [keptId],
+        } = recorder.state.get();
+        if (recordings.length) router.navigate('/session/live');
         else if (keptId) router.push(`/session/${keptId}`);
     };
 
@@ -30,10 +32,10 @@ export function useInterruptedSession() {
         interrupted: isPutOff ? null : interrupted,
         busy,
         failed: failure !== null,
-        resume: settle(() => recorder.resumeInterrupted()),
-        finish: settle(() => recorder.keep()),
+        resume: runThenLeave(() => recorder.resumeInterrupted()),
+        finish: runThenLeave(() => recorder.keep()),
         discard: async () => {
-            if (await confirm(DISCARD_QUESTION)) await settle(() => recorder.discard())();
+            if (await confirm(DISCARD_QUESTION)) await runThenLeave(() => recorder.discard())();
         },
         /** Only after a failure, so that a full phone does not lock the user out of the app. */
         putOff: () => setPutOff(true),

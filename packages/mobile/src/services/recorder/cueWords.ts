@@ -6,6 +6,7 @@ import type { Cue } from './types';
 export function cueWords(cue: Cue, units: Units): string | null {
     switch (cue.kind) {
         case 'counted':
+        case 'added':
             return null;
         case 'measured': {
             const speed = speedIn(units, cue.event.peakSpeedKmh);

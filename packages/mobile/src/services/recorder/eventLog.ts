@@ -16,8 +16,8 @@ const isCorrectable = (event: MotionEvent) => event.detectedStatus !== 'setAside
 export class EventLog {
     /** Newest first. */
     private recent: Entry[];
-    private readonly settled = new Tally();
-    private lastSettledCounted: MotionEvent | null = null;
+    private readonly tally = new Tally();
+    private lastTalliedCounted: MotionEvent | null = null;
     private nextIndex: number;
     private readonly changed = new Set<Entry>();
 
@@ -27,7 +27,7 @@ export class EventLog {
     ) {
         this.recent = stored.map((event) => ({ key: null, event })).reverse();
         this.nextIndex = stored.length;
-        this.settle();
+        this.tallyFinalEvents();
     }
 
     /** Adds or revises an event. Returns null for one that falls outside the session's limits. */
@@ -51,7 +51,7 @@ export class EventLog {
         this.changed.add(entry);
         if (final) {
             entry.key = null;
-            this.settle();
+            this.tallyFinalEvents();
         }
         return { event, newlyCounted: event.status === 'counted' && before?.status !== 'counted' };
     }
@@ -67,8 +67,8 @@ export class EventLog {
     summary(): Pick<LiveSession, 'totals' | 'lastCounted' | 'correctable'> {
         const events = this.recent.map(({ event }) => event);
         return {
-            totals: this.settled.totalsWith(events),
-            lastCounted: events.reduce(laterCounted, this.lastSettledCounted),
+            totals: this.tally.totalsWith(events),
+            lastCounted: events.reduce(laterCounted, this.lastTalliedCounted),
             correctable: events.find(isCorrectable) ?? null,
         };
     }
@@ -80,12 +80,12 @@ export class EventLog {
     }
 
     /** Tallies and forgets every final event but the newest, which the user may yet correct. */
-    private settle(): void {
+    private tallyFinalEvents(): void {
         const newest = this.recent.find(({ key, event }) => key === null && isCorrectable(event));
         const canChange = (entry: Entry) => entry.key !== null || entry === newest;
         for (const { event } of this.recent.filter((entry) => !canChange(entry))) {
-            this.settled.add(event);
-            this.lastSettledCounted = laterCounted(this.lastSettledCounted, event);
+            this.tally.add(event);
+            this.lastTalliedCounted = laterCounted(this.lastTalliedCounted, event);
         }
         this.recent = this.recent.filter(canChange);
     }

@@ -1,189 +1,236 @@
-import { type EventStatus, LIMITS } from '@cricket/shared/contract';
+import { LIMITS } from '@cricket/shared/contract';
 import { sessionTotals } from '@cricket/shared/training';
 import { Mutex } from 'async-mutex';
-import type { InterruptedRecording } from '../../db/recordingTypes';
+import type { Net, RecordingDetails, StoredRecording } from '../../db/recordingTypes';
 import { Refusal } from '../failure';
 import { Emitter, ObservableValue } from '../observable';
-import { type RecorderOptions, RecordingRun } from './recordingRun';
-import { Traces } from './traces';
-import type { Cue, RecorderState, SessionRequest } from './types';
+import { type RecorderOptions, Recording } from './recording';
+import type { Cue, InterruptedSession, NetPlayer, SessionRequest } from './types';
 
-/** The phone's one recording. It lives outside React, so no screen's fate can end it, and it can carry on from the database. */
+/** More than this on one player are other people's. */
+export const SENSORS_A_PLAYER = 3;
+
+export interface RecorderState {
+    /** One player's, or one for each player in a net, in the order in which they joined. */
+    recordings: readonly Recording[];
+    /** What was running when the app was killed. */
+    interrupted: readonly InterruptedSession[];
+    /** The sessions that have been kept since the last start. */
+    keptIds: readonly string[];
+    /** The net that is running, or that was the last to run. */
+    net: Net | null;
+}
+
+/** Waits for all, so that one player's failure holds up nobody else, then throws the first failure. */
+async function allOrFirstFailure(tasks: Promise<void>[]): Promise<void> {
+    await Promise.allSettled(tasks);
+    await Promise.all(tasks);
+}
+
+/**
+ * The phone's recordings: one for each player, and each sensor in only one of them. It lives outside React, so no
+ * screen's fate can end them, and it can carry them on from the database.
+ */
 export class Recorder {
-    readonly state = new ObservableValue<RecorderState>({ live: null, interrupted: null, keptId: null });
-    readonly cues = new Emitter<Cue>();
-    readonly traces = new Traces();
+    readonly state = new ObservableValue<RecorderState>({ recordings: [], interrupted: [], keptIds: [], net: null });
+    readonly cues = new Emitter<Cue & { recording: Recording }>();
 
     /** Starting and ending wait on the database, so they take turns: a double tap cannot do either twice. */
     private readonly turns = new Mutex();
     private ownerId: string | null = null;
-    private run: RecordingRun | null = null;
-    private interrupted: InterruptedRecording | null = null;
-    private keptId: string | null = null;
+    private recordings: readonly Recording[] = [];
+    private interrupted: readonly StoredRecording[] = [];
+    private keptIds: readonly string[] = [];
+    private net: Net | null = null;
+    private inBackground = false;
 
     constructor(private readonly options: RecorderOptions) {}
 
-    get elapsedMs(): number {
-        return this.run?.recording.elapsedMs ?? 0;
-    }
-
-    /** Looks for a recording that this account left unfinished. A running one outlasts a sign-out, but not another's sign-in. */
+    /** Looks for recordings that this account left unfinished. Running ones outlast a sign-out, but not another's sign-in. */
     setOwner(ownerId: string | null): Promise<void> {
         return this.turns.runExclusive(async () => {
             if (ownerId === this.ownerId) return;
             this.ownerId = ownerId;
-            this.interrupted = null;
+            this.interrupted = [];
             try {
-                if (ownerId && this.run && this.run.recording.details.ownerId !== ownerId) await this.complete(this.run);
-                if (ownerId && !this.run) this.interrupted = await this.options.store.findInterrupted(ownerId);
+                if (ownerId && this.recordings.some(({ details }) => details.ownerId !== ownerId)) await this.complete();
+                if (ownerId && !this.recordings.length) this.interrupted = await this.options.store.findInterrupted(ownerId);
             } finally {
-                this.keptId = null;
+                if (!this.recordings.length) {
+                    this.net = this.interrupted[0]?.details.net ?? null;
+                    this.keptIds = this.net?.keptIds ?? [];
+                }
                 this.publish();
             }
         });
     }
 
-    /** Does nothing when a recording is already running. */
-    start({ type, label, playerId, playerName }: SessionRequest): Promise<void> {
+    /** Records one player, with every sensor that is connected now or later. Does nothing while anything is running. */
+    start(request: SessionRequest): Promise<void> {
         return this.turns.runExclusive(async () => {
-            const { feed, store, clock, newId } = this.options;
-            if (this.run) return;
-            if (!this.ownerId) throw new Refusal('Sign in to record a session.');
-            if (!feed.sensors.get().some(({ status }) => status === 'connected')) throw new Refusal('Connect a sensor first.');
-            await this.completeInterrupted();
-            const date = new Date(clock.now());
-            const fresh: InterruptedRecording = {
-                details: {
-                    id: newId(),
-                    ownerId: this.ownerId,
-                    playerId,
-                    playerName,
-                    type,
-                    label,
-                    startedAt: date.toISOString(),
-                    utcOffsetMin: 0 - date.getTimezoneOffset(),
-                },
-                progress: { status: 'recording', lastSampleMs: 0, activeMs: 0, sensors: [] },
-                events: [],
-                lastChunks: [],
-            };
-            await store.begin(fresh.details, fresh.progress);
-            this.launch(fresh, 0);
+            if (this.recordings.length) return;
+            const connected = this.options.feed.sensors.get().filter(({ status }) => status === 'connected').length;
+            if (connected === 0) throw new Refusal('Connect a sensor first.');
+            if (connected > SENSORS_A_PLAYER)
+                throw new Refusal(`One player wears up to ${SENSORS_A_PLAYER} sensors. Disconnect the others, or start nets.`);
+            await this.clearForStart(null);
+            await this.begin(request);
         });
     }
 
-    /** Carries on the interrupted recording, or finishes it if the time limit has passed meanwhile. */
+    /** Starts a net with these players, or lets them join the one that is running. Whoever is in it already stays as they are. */
+    addToNet(players: readonly NetPlayer[]): Promise<void> {
+        return this.turns.runExclusive(async () => {
+            if (this.recordings.length && !this.net) throw new Refusal('End the session that is running first.');
+            if (!this.recordings.length)
+                await this.clearForStart({ startedAt: new Date(this.options.clock.now()).toISOString(), keptIds: [] });
+            for (const { deviceIds, ...request } of players) {
+                if (this.recordings.some(({ details }) => details.playerId === request.playerId)) continue;
+                const recording = await this.begin(request);
+                for (const deviceId of deviceIds) this.giveSensor(deviceId, recording);
+            }
+        });
+    }
+
+    /** In a net, hands a sensor to one player, or to nobody. Whoever had it goes on without it. */
+    giveSensor(deviceId: string, to: Recording | null): void {
+        to?.checkRoomFor(deviceId);
+        for (const recording of this.recordings) if (recording !== to) recording.releaseSensor(deviceId);
+        to?.takeSensor(deviceId);
+    }
+
+    /** Carries on the interrupted recordings, and finishes any whose time limit has passed meanwhile. */
     resumeInterrupted(): Promise<void> {
         return this.turns.runExclusive(async () => {
-            if (!this.interrupted) return;
-            const fromMs = this.resumeTime(this.interrupted);
-            if (fromMs < LIMITS.sessionMs) this.launch(this.interrupted, fromMs);
-            else await this.completeInterrupted();
+            for (const stored of this.interrupted) {
+                const fromMs = this.resumeTime(stored);
+                if (fromMs < LIMITS.sessionMs) this.launch(stored, fromMs);
+            }
+            await allOrFirstFailure(this.interrupted.map((stored) => this.completeInterrupted(stored)));
         });
     }
 
-    pause(): void {
-        this.run?.recording.setPaused(true);
-    }
-
-    resume(): void {
-        this.run?.recording.setPaused(false);
-    }
-
-    correct(eventId: string, status: EventStatus): void {
-        this.run?.recording.correct(eventId, status);
-    }
-
-    changePlayer(playerId: string, playerName: string): Promise<void> {
+    /** For a running recording or an interrupted one. */
+    changePlayer(id: string, playerId: string, playerName: string): Promise<void> {
         return this.turns.runExclusive(async () => {
-            if (!this.run) return;
-            const { recording } = this.run;
-            await this.options.store.changePlayer(recording.details.id, playerId, playerName);
-            recording.details = { ...recording.details, playerId, playerName };
+            if ([...this.recordings, ...this.interrupted].some(({ details }) => details.playerId === playerId && details.id !== id))
+                throw new Refusal(`${playerName} is already being recorded.`);
+            await this.options.store.changePlayer(id, playerId, playerName);
+            this.recordings.find((recording) => recording.id === id)?.setPlayer(playerId, playerName);
+            this.interrupted = this.interrupted.map((stored) =>
+                stored.details.id === id ? { ...stored, details: { ...stored.details, playerId, playerName } } : stored
+            );
             this.publish();
         });
     }
 
-    /** Stops the clock and closes any open event, which settles the count. `keep` or `discard` must follow. */
-    stop(): void {
-        this.run?.recording.stop();
+    /** Ends one recording, running or interrupted, or else all, and queues the uploads. After a failure it can be called again. */
+    keep(id?: string): Promise<void> {
+        return this.turns.runExclusive(() => this.complete(id));
     }
 
-    /** Ends the running or the interrupted recording and queues its upload. After a failure it can be called again. */
-    keep(): Promise<void> {
-        return this.turns.runExclusive(() => (this.run ? this.complete(this.run) : this.completeInterrupted()));
-    }
-
-    discard(): Promise<void> {
+    /** Throws away one recording, running or interrupted, or else all. */
+    discard(id?: string): Promise<void> {
         return this.turns.runExclusive(async () => {
-            if (this.run) await this.run.discard();
-            else if (this.interrupted) await this.options.store.discard(this.interrupted.details.id);
-            else return;
-            this.close(null);
+            for (const recording of only(id, this.recordings)) {
+                await recording.discard();
+                this.remove(recording.details, false);
+            }
+            for (const { details } of only(id, this.interrupted)) {
+                await this.options.store.discard(details.id);
+                this.remove(details, false);
+            }
         });
-    }
-
-    /** Tries again after a failed write. */
-    async save(): Promise<void> {
-        await this.run?.save();
     }
 
     setInBackground(inBackground: boolean): void {
-        this.run?.setInBackground(inBackground);
+        this.inBackground = inBackground;
+        for (const recording of this.recordings) recording.setInBackground(inBackground);
     }
 
-    private launch(stored: InterruptedRecording, fromMs: number): void {
-        this.traces.clear();
-        this.run = new RecordingRun(stored, fromMs, this.options, {
-            traces: this.traces,
-            onChange: () => this.publish(),
-            onCue: (cue) => this.cues.emit(cue),
-            onTimeLimit: () => {
-                this.cues.emit({ kind: 'timeLimit' });
-                // A failure shows as `saveFailed`, and the user can try again.
-                this.keep().catch(() => {});
+    private async clearForStart(net: Net | null): Promise<void> {
+        await this.complete();
+        this.keptIds = [];
+        this.net = net;
+    }
+
+    private async begin(request: SessionRequest): Promise<Recording> {
+        const { store, clock, newId } = this.options;
+        if (!this.ownerId) throw new Refusal('Sign in to record a session.');
+        const date = new Date(clock.now());
+        const empty: StoredRecording = {
+            details: {
+                ...request,
+                id: newId(),
+                ownerId: this.ownerId,
+                startedAt: date.toISOString(),
+                utcOffsetMin: 0 - date.getTimezoneOffset(),
+                ...(this.net && { net: { ...this.net, keptIds: this.keptIds } }),
             },
+            progress: { status: 'recording', lastSampleMs: 0, activeMs: 0, sensors: [], ...(this.net && { deviceIds: [] }) },
+            events: [],
+            lastChunks: [],
+        };
+        await store.begin(empty.details, empty.progress);
+        return this.launch(empty, 0);
+    }
+
+    private launch(stored: StoredRecording, fromMs: number): Recording {
+        // A sensor that a kill left with two players stays with the first.
+        const held = this.recordings.flatMap((other) => other.state.get().deviceIds ?? []);
+        const progress = { ...stored.progress, deviceIds: stored.progress.deviceIds?.filter((id) => !held.includes(id)) };
+        const recording = new Recording({ ...stored, progress }, fromMs, this.options, (cue) => {
+            this.cues.emit({ ...cue, recording });
+            // A failure shows as `saveFailed`, and the user can try again.
+            if (cue.kind === 'timeLimit') this.keep(recording.id).catch(() => {});
         });
-        this.interrupted = this.keptId = null;
-        void this.run.save();
+        this.recordings = [...this.recordings, recording];
+        this.interrupted = this.interrupted.filter((other) => other !== stored);
         this.publish();
+        recording.run(this.inBackground);
+        return recording;
     }
 
-    private async complete(run: RecordingRun): Promise<void> {
-        await run.complete();
-        this.close(run.recording.details.id);
+    private complete(id?: string): Promise<void> {
+        return allOrFirstFailure([
+            ...only(id, this.recordings).map(async (recording) => {
+                await recording.complete();
+                this.remove(recording.details, true);
+            }),
+            ...only(id, this.interrupted).map((stored) => this.completeInterrupted(stored)),
+        ]);
     }
 
-    private async completeInterrupted(): Promise<void> {
-        if (!this.interrupted) return;
-        const { details, progress } = this.interrupted;
+    private async completeInterrupted({ details, progress }: StoredRecording): Promise<void> {
         await this.options.store.complete(details.id, progress.lastSampleMs);
-        this.close(details.id);
+        this.remove(details, true);
     }
 
-    private close(keptId: string | null): void {
-        this.run = this.interrupted = null;
-        this.keptId = keptId;
+    private remove({ id }: RecordingDetails, kept: boolean): void {
+        this.recordings = this.recordings.filter((recording) => recording.id !== id);
+        this.interrupted = this.interrupted.filter(({ details }) => details.id !== id);
+        if (kept) this.keptIds = [...this.keptIds, id];
         this.publish();
     }
 
     /** The time that the app was dead is a gap in the session. A calendar that was put back cannot rewind it. */
-    private resumeTime({ details, progress }: InterruptedRecording): number {
+    private resumeTime({ details, progress }: StoredRecording): number {
         const sinceStartMs = this.options.clock.now() - Date.parse(details.startedAt);
         return Math.max(sinceStartMs, progress.lastSampleMs + 1, progress.activeMs);
     }
 
     private publish(): void {
-        const { run, interrupted, keptId } = this;
-        this.state.set({
-            live: run && run.view(),
-            interrupted: interrupted && {
-                details: interrupted.details,
-                eventCount: sessionTotals(interrupted.events).eventCount,
-                activeMs: interrupted.progress.activeMs,
-                canResume: this.resumeTime(interrupted) < LIMITS.sessionMs,
-            },
-            keptId,
-        });
+        const { recordings, keptIds, net } = this;
+        const interrupted = this.interrupted.map((stored) => ({
+            details: stored.details,
+            count: sessionTotals(stored.events).eventCount + (stored.progress.addedBalls ?? 0),
+            activeMs: stored.progress.activeMs,
+            canResume: this.resumeTime(stored) < LIMITS.sessionMs,
+        }));
+        this.state.set({ recordings, interrupted, keptIds, net });
     }
+}
+
+function only<T extends { details: RecordingDetails }>(id: string | undefined, all: readonly T[]): T[] {
+    return all.filter(({ details }) => id === undefined || details.id === id);
 }

@@ -1,183 +1,219 @@
 import { type EventStatus, LIMITS } from '@cricket/shared/contract';
-import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
-import { angularSpeedDps, LOST_AFTER_MS, type Sample } from '@cricket/shared/sensor';
-import { WORKLOAD_RULE } from '@cricket/shared/training';
-import type { InterruptedRecording, RecordingChanges, RecordingDetails, RecordingProgress } from '../../db/recordingTypes';
-import type { Sensor } from '../sensors/sensorFeed';
-import { EventLog } from './eventLog';
-import { SampleLog } from './sampleLog';
-import { SensorRoster } from './sensorRoster';
-import type { Traces } from './traces';
-import type { Cue, LiveSession, LiveStatus } from './types';
+import type { Sample } from '@cricket/shared/sensor';
+import type { RecordingDetails, RecordingStore, StoredRecording } from '../../db/recordingTypes';
+import { type Clock, repeat } from '../clock';
+import { Refusal } from '../failure';
+import { ObservableValue, type Unsubscribe } from '../observable';
+import type { SensorFeed } from '../sensors/sensorFeed';
+import { SaveQueue } from './saveQueue';
+import { SessionClock } from './sessionClock';
+import { SessionLog } from './sessionLog';
+import { Traces } from './traces';
+import type { Cue, LiveSession } from './types';
 
-interface Surroundings {
-    /** Session time. */
-    now(): number;
+const TICK_MS = 100;
+/** A tick this late was held up, with samples perhaps queued behind it. */
+const HELD_UP_MS = 500;
+const SAVE_EVERY_MS = 1000;
+
+export interface RecorderOptions {
+    feed: SensorFeed;
+    store: RecordingStore;
+    /** Its monotonic time must be the one that stamps the samples' arrival. */
+    clock: Clock;
     newId(): string;
-    traces: Traces;
-    /** Something changed that the screen shows and the database should hold. */
-    onChange(): void;
-    onCue(cue: Cue): void;
+    /** Hears of the first in each run of failed writes. */
+    onError?(error: unknown): void;
 }
 
-/** One session while it runs: its clock, its pauses, and everything that the pipeline makes of its samples. It does no I/O. */
+/** One player's session while it runs. It feeds the session's log from its sensors, keeps its time and saves it as it goes. */
 export class Recording {
-    details: RecordingDetails;
+    readonly id: string;
+    readonly state: ObservableValue<LiveSession>;
+    readonly traces = new Traces();
 
-    private readonly pipeline: MotionPipeline;
-    private readonly events: EventLog;
-    private readonly samples: SampleLog;
-    private readonly roster: SensorRoster;
-    private userPaused = false;
-    private stoppedAtMs: number | null = null;
-    private lastSampleMs: number;
-    private activeMs: number;
-    private settledToMs: number;
-    private longSpellCalled: boolean;
+    private readonly log: SessionLog;
+    private readonly time: SessionClock;
+    private readonly saves: SaveQueue;
+    private subscriptions: Unsubscribe[] = [];
+    private saveFailed = false;
+    private tickedAtMs: number;
+    private savedAtMs: number;
 
-    /** Carries on from `stored` at the present session time. A new session is an empty one at 0. */
     constructor(
-        stored: InterruptedRecording,
-        private readonly around: Surroundings
+        stored: StoredRecording,
+        fromMs: number,
+        private readonly options: RecorderOptions,
+        private readonly onCue: (cue: Cue) => void
     ) {
-        this.details = stored.details;
-        const fromMs = around.now();
-        this.settledToMs = fromMs;
-        this.lastSampleMs = stored.progress.lastSampleMs;
-        this.activeMs = stored.progress.activeMs;
-        this.events = new EventLog(stored.events, around.newId);
-        this.samples = new SampleLog(stored.lastChunks);
-        this.longSpellCalled = this.isLongSpell();
-        this.pipeline = new MotionPipeline({
-            type: stored.details.type,
-            earlierEvents: stored.events.map((event) => ({ ...event, status: event.detectedStatus ?? event.status })),
-            onSample: (sensorId, sample) => this.takeSample(sensorId, sample),
-            onEvent: (event, final) => this.takeEvent(event, final),
+        const { store, clock, newId } = options;
+        this.id = stored.details.id;
+        this.time = new SessionClock(clock, fromMs);
+        this.tickedAtMs = this.savedAtMs = fromMs;
+        this.log = new SessionLog(stored, {
+            now: () => this.time.nowMs,
+            newId,
+            traces: this.traces,
+            onChange: () => this.changed(),
+            onCue,
         });
-        this.roster = new SensorRoster(stored.progress.sensors, fromMs, ({ sensorId, mount, counterOffset }) =>
-            this.pipeline.addSensor(sensorId, mount, this.samples.lastTimeOf(sensorId), counterOffset)
+        this.saves = new SaveQueue(
+            () => this.log.takeChanges(),
+            (changes) => store.save(this.id, changes)
         );
+        this.state = new ObservableValue(this.view());
     }
 
-    get status(): LiveStatus {
-        if (this.stoppedAtMs !== null) return 'stopped';
-        if (this.userPaused) return 'paused';
-        return this.sensorCount ? 'recording' : 'waiting';
+    get details(): RecordingDetails {
+        return this.log.details;
     }
 
-    /** Time since Start, pauses included. It stands still at the cap and once stopped. */
-    get timeMs(): number {
-        return this.stoppedAtMs ?? this.around.now();
-    }
-
-    /** Time spent recording. */
+    /** Time spent recording, without pauses. */
     get elapsedMs(): number {
-        return this.activeMs + this.activeSinceSettled(this.timeMs);
+        return this.log.elapsedMs;
     }
 
-    get sensorCount(): number {
-        return this.roster.presentCount;
-    }
-
-    push(deviceId: string, sample: Sample, atMs: number): void {
-        if (atMs - this.roster.lastHeardMs > LOST_AFTER_MS) this.settle();
-        const sensorId = this.roster.heard(deviceId, atMs);
-        if (sensorId !== undefined && this.stoppedAtMs === null) this.pipeline.push(sensorId, sample, atMs);
-    }
-
-    closeQuietEvents(): void {
-        if (this.stoppedAtMs === null) this.pipeline.tick(this.timeMs);
-    }
-
-    /** Returns whether the status or the list of sensors changed. */
-    setSensors(sensors: readonly Sensor[]): boolean {
-        if (this.stoppedAtMs !== null) return false;
-        this.settle();
-        const [status, list] = [this.status, this.roster.list];
-        const { lost, back } = this.roster.update(sensors, this.timeMs);
-        for (const mount of lost) this.around.onCue({ kind: 'sensorLost', mount, noneLeft: this.sensorCount === 0 });
-        for (const mount of back) this.around.onCue({ kind: 'sensorBack', mount });
-        return status !== this.status || list !== this.roster.list;
-    }
-
+    /** The user's pause, which a returning sensor does not end. */
     setPaused(paused: boolean): void {
-        if (this.stoppedAtMs !== null || paused === this.userPaused) return;
-        this.settle();
-        this.userPaused = paused;
-        if (paused) this.pipeline.pause();
-        else this.pipeline.resume();
-        this.around.onChange();
+        this.log.setPaused(paused);
     }
 
     correct(eventId: string, status: EventStatus): void {
-        this.events.correct(eventId, status);
-        this.around.onChange();
+        this.log.correct(eventId, status);
     }
 
+    /** Counts balls that no sensor saw. A negative number takes them back. */
+    addBalls(balls: number): void {
+        this.log.addBalls(balls);
+    }
+
+    /** Stops the clock and closes any open event, which makes the count final. The recorder's `keep` or `discard` must follow. */
     stop(): void {
-        if (this.stoppedAtMs !== null) return;
-        this.pipeline.finish();
-        this.settle();
-        this.stoppedAtMs = Math.max(Math.ceil(this.timeMs), this.lastSampleMs);
-        this.around.onChange();
+        this.log.stop();
     }
 
-    view(): Omit<LiveSession, 'saveFailed'> {
-        return { details: this.details, status: this.status, sensors: this.roster.list, ...this.events.summary() };
-    }
-
-    progress(): RecordingProgress {
-        this.settle();
-        return {
-            status: this.status === 'recording' ? 'recording' : 'paused',
-            lastSampleMs: this.lastSampleMs,
-            activeMs: Math.round(this.activeMs),
-            sensors: this.roster
-                .toStored()
-                .map((sensor) => ({ ...sensor, counterOffset: this.pipeline.counterOffsetOf(sensor.sensorId) })),
-        };
-    }
-
-    takeChanges(): RecordingChanges {
-        return { progress: this.progress(), events: this.events.takeChanged(), chunks: this.samples.takeUnsaved() };
-    }
-
-    /** Books the time since the last call under the present status. It must run before the status changes. */
-    private settle(): void {
-        if (this.stoppedAtMs !== null) return;
-        const nowMs = this.timeMs;
-        this.activeMs += this.activeSinceSettled(nowMs);
-        this.settledToMs = nowMs;
-        this.roster.countSilence(nowMs, this.userPaused);
-    }
-
-    /** The sensors' watchdog does not run in a suspended app, so a long silence is left out whatever the status says. */
-    private activeSinceSettled(nowMs: number): number {
-        if (this.status !== 'recording') return 0;
-        return Math.max(0, Math.min(nowMs, this.roster.lastHeardMs + LOST_AFTER_MS) - this.settledToMs);
-    }
-
-    private takeSample(sensorId: string, sample: Sample): void {
-        if (sample.t >= LIMITS.sessionMs) return;
-        this.samples.add(sensorId, sample);
-        this.around.traces.push(sensorId, sample.t, angularSpeedDps(sample));
-        if (sample.t > this.lastSampleMs) this.lastSampleMs = sample.t;
-    }
-
-    private takeEvent(detected: DetectedEvent, final: boolean): void {
-        const recorded = this.events.record(detected, final);
-        if (!recorded) return;
-        this.around.onChange();
-        if (recorded.newlyCounted) this.around.onCue({ kind: 'counted' });
-        if (!final || recorded.event.status !== 'counted') return;
-        this.around.onCue({ kind: 'measured', event: recorded.event });
-        if (!this.longSpellCalled && this.isLongSpell()) {
-            this.longSpellCalled = true;
-            this.around.onCue({ kind: 'longSpell', deliveries: WORKLOAD_RULE.sessionLimit });
+    /** Writes what is in memory now. A failure shows in the state, and the next write makes it good. */
+    async save(): Promise<void> {
+        try {
+            await this.saves.flush();
+            // Once stopped, only a successful `complete` ends the warning.
+            if (this.log.status !== 'stopped') this.setSaveFailed(false);
+        } catch (error) {
+            this.fail(error);
         }
     }
 
-    private isLongSpell(): boolean {
-        return this.details.type === 'bowling' && this.events.summary().totals.eventCount > WORKLOAD_RULE.sessionLimit;
+    // The rest is for the recorder, which keeps the rules that hold between recordings.
+
+    run(inBackground: boolean): void {
+        const { feed, clock } = this.options;
+        for (const deviceId of this.log.expectedDeviceIds) feed.expect(deviceId);
+        this.subscriptions = [
+            feed.onSample((deviceId, sample, arrivedAtMs) => this.receive(deviceId, sample, arrivedAtMs)),
+            feed.sensors.subscribe((sensors) => this.log.setSensors(sensors) && this.changed()),
+            repeat(clock, TICK_MS, () => this.tick()),
+        ];
+        this.time.setInBackground(inBackground);
+        this.log.setSensors(feed.sensors.get());
+        this.changed();
+    }
+
+    setPlayer(playerId: string, playerName: string): void {
+        this.log.details = { ...this.details, playerId, playerName };
+        this.state.set(this.view());
+    }
+
+    checkRoomFor(deviceId: string): void {
+        const { sensors } = this.state.get();
+        if (sensors.length >= LIMITS.sessionSensors && !sensors.some((sensor) => sensor.deviceId === deviceId))
+            throw new Refusal(`A session holds up to ${LIMITS.sessionSensors} sensors. End it, and add the player again.`);
+    }
+
+    takeSensor(deviceId: string): void {
+        const { deviceIds } = this.log;
+        if (deviceIds && !deviceIds.includes(deviceId)) this.setDeviceIds([...deviceIds, deviceId]);
+    }
+
+    releaseSensor(deviceId: string): void {
+        const { deviceIds } = this.log;
+        if (deviceIds?.includes(deviceId)) this.setDeviceIds(deviceIds.filter((id) => id !== deviceId));
+    }
+
+    /** An app in the background can be killed without notice, and its phone can sleep. */
+    setInBackground(inBackground: boolean): void {
+        this.time.setInBackground(inBackground);
+        this.tick();
+        if (inBackground) void this.save();
+    }
+
+    /** After a failure it can be called again. */
+    async complete(): Promise<void> {
+        this.detach();
+        try {
+            await this.saves.flush();
+            await this.options.store.complete(this.id, this.log.timeMs);
+        } catch (error) {
+            this.fail(error);
+            throw error;
+        }
+    }
+
+    async discard(): Promise<void> {
+        this.detach();
+        await this.saves.idle();
+        await this.options.store.discard(this.id);
+    }
+
+    private setDeviceIds(deviceIds: readonly string[]): void {
+        this.log.setDeviceIds(deviceIds, this.options.feed.sensors.get());
+    }
+
+    private view(): LiveSession {
+        return { ...this.log.view(), saveFailed: this.saveFailed };
+    }
+
+    private receive(deviceId: string, sample: Sample, arrivedAtMs: number): void {
+        const atMs = this.time.arrival(arrivedAtMs);
+        this.log.push(deviceId, sample, atMs);
+        // Android stops timers in the background, but not samples.
+        if (atMs - this.tickedAtMs > 2 * TICK_MS) this.tick();
+    }
+
+    private tick(): void {
+        const { log } = this;
+        if (log.status === 'stopped') return;
+        const nowMs = log.timeMs;
+        if (nowMs - this.tickedAtMs < HELD_UP_MS) log.closeQuietEvents();
+        this.tickedAtMs = nowMs;
+        if (nowMs - this.savedAtMs >= SAVE_EVERY_MS) {
+            this.savedAtMs = nowMs;
+            void this.save();
+        }
+        if (nowMs < LIMITS.sessionMs) return;
+        log.stop();
+        this.onCue({ kind: 'timeLimit' });
+    }
+
+    private changed(): void {
+        void this.save();
+        this.state.set(this.view());
+    }
+
+    private detach(): void {
+        this.log.stop();
+        for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
+    }
+
+    private fail(error: unknown): void {
+        if (this.saveFailed) return;
+        this.onCue({ kind: 'saveFailed' });
+        this.setSaveFailed(true);
+        this.options.onError?.(error);
+    }
+
+    private setSaveFailed(failed: boolean): void {
+        if (this.saveFailed === failed) return;
+        this.saveFailed = failed;
+        this.state.set(this.view());
     }
 }

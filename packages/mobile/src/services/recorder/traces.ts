@@ -52,10 +52,4 @@ export class Traces {
         this.bySensor.forEach(({ lastMs }) => (sum += Math.min(lastMs, endMs + 1)));
         return sum;
     }
-
-    clear(): void {
-        this.bySensor.clear();
-        this.latestMs = 0;
-        this.revision++;
-    }
 }

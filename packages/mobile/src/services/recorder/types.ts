@@ -3,6 +3,11 @@ import type { RecordingDetails } from '../../db/recordingTypes';
 
 export type SessionRequest = Pick<RecordingDetails, 'type' | 'label' | 'playerId' | 'playerName'>;
 
+export interface NetPlayer extends SessionRequest {
+    /** With none, the coach counts their balls by hand. */
+    deviceIds: readonly string[];
+}
+
 /** `waiting` is the pause for want of a sensor, which ends by itself. `stopped` has ended, but is not yet kept or discarded. */
 export type LiveStatus = 'recording' | 'paused' | 'waiting' | 'stopped';
 
@@ -15,7 +20,12 @@ export interface LiveSensor {
 export interface LiveSession {
     details: RecordingDetails;
     status: LiveStatus;
+    /** Every sensor that has taken part. */
     sensors: readonly LiveSensor[];
+    /** In a net, the sensors that the player has now. Otherwise null. */
+    deviceIds: readonly string[] | null;
+    /** Balls counted by hand, which `totals` leaves out. */
+    addedBalls: number;
     totals: SessionTotals;
     lastCounted: MotionEvent | null;
     /** The newest event that the detector took for a shot, soft or counted, which one tap sets aside or restores. */
@@ -25,21 +35,16 @@ export interface LiveSession {
 
 export interface InterruptedSession {
     details: RecordingDetails;
-    eventCount: number;
+    /** Counted events, and balls counted by hand. */
+    count: number;
     activeMs: number;
     canResume: boolean;
-}
-
-export interface RecorderState {
-    live: LiveSession | null;
-    interrupted: InterruptedSession | null;
-    /** The last recording, if it was kept. */
-    keptId: string | null;
 }
 
 /** What a player who cannot see the phone needs to be told. */
 export type Cue =
     | { kind: 'counted' }
+    | { kind: 'added' }
     | { kind: 'measured'; event: MotionEvent }
     | { kind: 'sensorLost'; mount: Mount; noneLeft: boolean }
     | { kind: 'sensorBack'; mount: Mount }

@@ -20,7 +20,7 @@ async function holdScreenOn(on: boolean): Promise<void> {
 async function followAccount(state: AccountState): Promise<void> {
     if (state.phase === 'ready') announcer.units = state.profile.units;
     await database.ready;
-    const recording = recorder.state.get().live !== null;
+    const recording = recorder.state.get().recordings.length > 0;
     // A sign-in that merely expired lets the recording run on to its End.
     const ending = recording && state.phase === 'signedOut' && state.reason !== 'expired';
     await Promise.all([
@@ -30,13 +30,13 @@ async function followAccount(state: AccountState): Promise<void> {
 }
 
 export function connectRecording(dispatch: Dispatch): void {
-    const { recorderChanged, mutedChanged } = recordingSlice.actions;
+    const { recordingChanged, mutedChanged } = recordingSlice.actions;
     let active = false;
 
-    recorder.state.subscribe((state) => {
-        dispatch(recorderChanged(state));
-        if (active === (state.live !== null)) return;
+    recorder.state.subscribe(({ recordings }) => {
+        if (active === recordings.length > 0) return;
         active = !active;
+        dispatch(recordingChanged(active));
         sync.setRecording(active);
         void holdScreenOn(active);
     });

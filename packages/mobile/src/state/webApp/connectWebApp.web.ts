@@ -11,7 +11,7 @@ import type { SavedBuild, WorkerRequest } from '../../services/webApp/workerMess
 /** A recording left by someone who never signs in again must not hold updates back for ever. */
 const ABANDONED_AFTER_MS = 7 * 24 * 3_600_000;
 
-const recorderIsBusy = () => Boolean(recorder.state.get().live ?? recorder.state.get().interrupted);
+const recorderIsBusy = () => Boolean(recorder.state.get().recordings.length ?? recorder.state.get().interrupted);
 
 async function mayUpdate(): Promise<boolean> {
     try {
@@ -50,7 +50,7 @@ function keepUpToDate(workers: ServiceWorkerContainer): void {
     }
 
     async function lookForUpdate(): Promise<void> {
-        if (document.hidden || recorder.state.get().live) return;
+        if (document.hidden || recorder.state.get().recordings.length) return;
         // Fails with no signal, and is tried again at the next chance.
         await workers
             .register('/sw.js')

@@ -1,0 +1,26 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { recorder } from '../services/recorder/instance';
+import type { RecorderState } from '../services/recorder/recorder';
+import type { Recording } from '../services/recorder/recording';
+import type { LiveSession } from '../services/recorder/types';
+import { useObserved } from './useObserved';
+
+/** Changes when a recording starts or ends, and never with a swing. */
+export const useRecorder = (): RecorderState => useObserved(recorder.state);
+
+/** One reading of a recording, which redraws its caller only when it changes. `read` must not make a new object. */
+export function useLive<T>(recording: Recording, read: (live: LiveSession) => T): T {
+    const subscribe = useCallback((onChange: () => void) => recording.state.subscribe(onChange), [recording]);
+    return useSyncExternalStore(subscribe, () => read(recording.state.get()));
+}
+
+/** The part of a live session that a swing leaves alone. */
+export type LiveFrame = Pick<LiveSession, 'details' | 'status' | 'sensors' | 'saveFailed'>;
+
+export function useLiveFrame(recording: Recording): LiveFrame {
+    const details = useLive(recording, (live) => live.details);
+    const status = useLive(recording, (live) => live.status);
+    const sensors = useLive(recording, (live) => live.sensors);
+    const saveFailed = useLive(recording, (live) => live.saveFailed);
+    return useMemo(() => ({ details, status, sensors, saveFailed }), [details, status, sensors, saveFailed]);
+}
