@@ -5,10 +5,10 @@ import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
 import { EmptyState, ReadFailure, Reading, Screen } from '../common';
-import { WorkloadCard } from '../home/WorkloadCard';
 import { InsightList } from '../insights/InsightList';
 import { PlayerIntro } from '../players/PlayerIntro';
 import { UnlinkButton } from '../players/UnlinkButton';
+import { WorkloadCard } from '../workload/WorkloadCard';
 import { SessionList } from './SessionList';
 
 /** A coach's view of one linked player. */
@@ -52,12 +52,11 @@ function LinkedPlayer({ player }: { player: RosterPlayer }) {
 /** Only a current risk is open at first, since more cards would bury the sessions. */
 function PlayerOverview({ player }: { player: RosterPlayer }) {
     const { training, risks, modelCards, failed, reload } = usePlayerInsights(player);
-    const trained = training && (training.workload.spells.length > 0 || training.shots.some(Boolean));
     return (
         <>
             <PlayerIntro player={player} />
             {failed && <ReadFailure onRetry={reload} />}
-            {trained && <WorkloadCard {...training} />}
+            {training && <WorkloadCard playerId={player.id} training={training} />}
             <InsightList cards={[...risks, ...modelCards]} atFirst={training?.workload.atRisk ? 1 : 0} />
         </>
     );

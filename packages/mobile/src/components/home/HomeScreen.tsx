@@ -1,68 +1,91 @@
+import type { UserProfile } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
+import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { fonts } from '../../styles/theme';
-import { ActionButton, Screen } from '../common';
+import { ActionButton, CardGrid, Loading, ReadFailure, Screen, Section } from '../common';
 import { RosterList } from '../players/RosterList';
-import { SyncNotices } from '../sync/SyncNotices';
-import { SyncPill } from '../sync/SyncPill';
-import { CoachInsight } from './CoachInsight';
+import { SquadCard } from '../players/SquadCard';
+import { WORKLOAD_TITLE, WorkloadCard } from '../workload/WorkloadCard';
+import { BestsCard } from './BestsCard';
+import { CoachInsight, DailyInsight } from './DailyInsight';
 import { LatestSessionCard } from './LatestSessionCard';
-import { PlayerDashboard } from './PlayerDashboard';
 import { usePreloadedHistory } from './usePreloadedHistory';
 
 export function HomeScreen() {
     const profile = useAppSelector(selectProfile);
-    const startRoute = useNextSessionRoute();
     usePreloadedHistory();
     if (!profile) return null;
-
     return (
         <Screen onRefresh={() => sync.refresh()}>
-            <View style={styles.greeting}>
-                <Text
-                    variant="headlineSmall"
-                    numberOfLines={2}
-                    style={styles.name}
-                >{`Hello, ${profile.displayName.split(' ')[0]}`}</Text>
-                <SyncPill />
-            </View>
-            <SyncNotices />
-            <ActionButton kind="filled" icon="play" onPress={() => router.navigate(startRoute)}>
-                Start session
-            </ActionButton>
-            <View style={styles.shortcuts}>
-                <View style={styles.shortcut}>
-                    <ActionButton kind="tonal" icon="bluetooth" onPress={() => router.navigate('/devices')}>
-                        Devices
-                    </ActionButton>
-                </View>
-                <View style={styles.shortcut}>
-                    <ActionButton kind="tonal" icon="history" onPress={() => router.navigate('/history')}>
-                        History
-                    </ActionButton>
-                </View>
-            </View>
-            <LatestSessionCard profile={profile} />
-            {profile.role === 'coach' ? (
-                <>
-                    <RosterList />
-                    <CoachInsight />
-                </>
-            ) : (
-                <PlayerDashboard profile={profile} />
-            )}
+            {profile.role === 'coach' ? <CoachHome profile={profile} /> : <PlayerHome profile={profile} />}
         </Screen>
     );
 }
 
+function PlayerHome({ profile }: { profile: UserProfile }) {
+    const insights = usePlayerInsights(profile);
+    const { training, failed, reload } = insights;
+    return (
+        <>
+            {failed ? (
+                <ReadFailure onRetry={reload} />
+            ) : training ? (
+                <WorkloadCard playerId={profile.id} training={training} />
+            ) : (
+                <Section title={WORKLOAD_TITLE}>
+                    <View style={styles.waiting}>
+                        <Loading label="Loading workload" />
+                    </View>
+                </Section>
+            )}
+            <Actions />
+            <CardGrid>
+                <LatestSessionCard profile={profile} />
+                <DailyInsight {...insights} whenEmpty="After a session, ask for its insights to see your strengths and what to work on." />
+            </CardGrid>
+            <BestsCard profile={profile} />
+        </>
+    );
+}
+
+function CoachHome({ profile }: { profile: UserProfile }) {
+    return (
+        <>
+            <SquadCard />
+            <Actions />
+            <RosterList />
+            <LatestSessionCard profile={profile} />
+            <CoachInsight />
+        </>
+    );
+}
+
+function Actions() {
+    const startRoute = useNextSessionRoute();
+    return (
+        <>
+            <ActionButton kind="filled" icon="play" onPress={() => router.navigate(startRoute)}>
+                Start session
+            </ActionButton>
+            <View style={styles.shortcuts}>
+                <ActionButton kind="tonal" icon="bluetooth" style={styles.shortcut} onPress={() => router.navigate('/devices')}>
+                    Devices
+                </ActionButton>
+                <ActionButton kind="tonal" icon="history" style={styles.shortcut} onPress={() => router.navigate('/history')}>
+                    History
+                </ActionButton>
+            </View>
+        </>
+    );
+}
+
 const styles = StyleSheet.create({
-    greeting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-    name: { flexGrow: 1, maxWidth: '100%', fontFamily: fonts.semibold },
+    // About the height of the figures, so that the buttons under them hardly move when they come.
+    waiting: { height: 220 },
     shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
     shortcut: { flex: 1, minWidth: 136 },
 });

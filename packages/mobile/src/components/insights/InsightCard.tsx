@@ -1,9 +1,11 @@
 import type { Insight, InsightKind } from '@cricket/shared/contract';
+import { wordedFor } from '@cricket/shared/training';
 import { router, useLocalSearchParams } from 'expo-router';
 import moment from 'moment';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { useReader } from '../../hooks/useWorkload';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useSessionsByIdQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
@@ -26,6 +28,7 @@ interface Props {
 export const InsightCard = memo(function InsightCard({ insight, caption }: Props) {
     const { tones } = useAppTheme();
     const units = useAppSelector(selectUnits);
+    const reader = useReader();
     const [open, setOpen] = useState(false);
     const { title, icon, tone } = KINDS[insight.kind];
     const count = insight.sessionIds.length;
@@ -43,7 +46,7 @@ export const InsightCard = memo(function InsightCard({ insight, caption }: Props
                     </Text>
                     <Caption>{caption ?? moment(insight.createdAt).format('D MMM')}</Caption>
                 </View>
-                <Text variant="bodyMedium">{insight.textIn?.[units] ?? insight.text}</Text>
+                <Text variant="bodyMedium">{wordedFor(reader, insight.textIn?.[units] ?? insight.text)}</Text>
                 {linked.length > 0 && (
                     <View style={styles.sources}>
                         {count > 1 && (

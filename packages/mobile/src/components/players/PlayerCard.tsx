@@ -1,11 +1,14 @@
-import type { RosterPlayer } from '@cricket/shared/contract';
+import type { LeftReason, RosterPlayer } from '@cricket/shared/contract';
+import { formatRatio, isJunior, limitsWereChanged } from '@cricket/shared/training';
 import { router } from 'expo-router';
 import moment from 'moment';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
-import { Hint, Initials, PressableCard, Tag } from '../common';
+import { Text } from 'react-native-paper';
+import { fonts, useAppTheme } from '../../styles/theme';
+import { Caption, Hint, PressableCard, Tag } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
+import { ballsText, FLAG_NAMES, leftText } from '../workload/loadText';
 
 const DAY_NAMES = {
     sameDay: '[today]',
@@ -20,34 +23,52 @@ const lastSessionText = ({ lastSessionAt, lastSessionType }: RosterPlayer): stri
         ? `${TYPE_WORDS[lastSessionType].name} · ${moment(lastSessionAt).calendar(null, DAY_NAMES)}`
         : 'No sessions yet';
 
+const LEFT_CAPTIONS: Partial<Record<LeftReason, string>> = { dayLimit: 'left today (limit)', ratio: 'left today (ratio)' };
+
 export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterPlayer }) {
-    const { displayName, atRisk, deliveriesLast7Days: balls } = player;
+    const { tones } = useAppTheme();
+    const { displayName, atRisk, flag, ratio, deliveriesLast7Days: balls, ballsLeftToday, leftReason } = player;
+    const bowls = player.primarySkill !== 'batting' || balls > 0;
+    const changed = bowls && limitsWereChanged(player, player.today);
+    const cause = flag === 'ratio' && ratio ? `${formatRatio(ratio)}× average` : flag && FLAG_NAMES[flag];
     return (
         <PressableCard testID="player-row" onPress={() => router.navigate(`/player/${player.id}`)}>
-            <Initials name={displayName} tone={atRisk ? 'error' : 'primary'} />
             <View style={styles.words}>
-                <Text variant="titleMedium">{displayName}</Text>
-                <Hint>{lastSessionText(player)}</Hint>
-                {atRisk || balls ? (
+                <View style={styles.top}>
+                    <View style={styles.name}>
+                        <Text variant="titleMedium">{displayName}</Text>
+                        <Hint>{[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}</Hint>
+                    </View>
+                    {bowls ? (
+                        <View style={styles.left}>
+                            <Text style={[styles.figure, !ballsLeftToday && { color: tones.warning.text, fontSize: 16 }]}>
+                                {leftText({ balls: ballsLeftToday, reason: leftReason })}
+                            </Text>
+                            <Caption>{ballsLeftToday ? (LEFT_CAPTIONS[leftReason] ?? 'left today') : 'none left today'}</Caption>
+                        </View>
+                    ) : null}
+                </View>
+                {atRisk || balls || changed ? (
                     <View style={styles.tags}>
                         {atRisk ? (
                             <Tag tone="error" icon="alert">
-                                Injury risk
+                                {cause ? `Injury risk: ${cause}` : 'Injury risk'}
                             </Tag>
                         ) : null}
-                        {balls ? <Tag>{`${balls} ${balls === 1 ? 'ball' : 'balls'} in 7 days`}</Tag> : null}
+                        {balls ? <Tag>{`${ballsText(balls)} in 7 days`}</Tag> : null}
+                        {changed ? <Tag tone="warning">Limits changed</Tag> : null}
                     </View>
                 ) : null}
-            </View>
-            <View style={styles.chevron}>
-                <Icon source="chevron-right" size={24} />
             </View>
         </PressableCard>
     );
 });
 
 const styles = StyleSheet.create({
-    words: { flex: 1 },
-    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 6 },
-    chevron: { marginHorizontal: -10 },
+    words: { flex: 1, gap: 8 },
+    top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
+    name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+    left: { alignItems: 'flex-end' },
+    figure: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
 });

@@ -21,7 +21,7 @@ export function PlayerIntro({ player }: { player: RosterPlayer }) {
     return (
         <Section>
             <PlayingStyle of={player} />
-            <Hint>Read-only, and worded as the player sees it. Open a session to add a note.</Hint>
+            <Hint>Open a session to add a note.</Hint>
             <ActionButton kind="tonal" icon="play" disabled={recording} onPress={record}>
                 Record for this player
             </ActionButton>

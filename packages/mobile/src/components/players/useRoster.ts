@@ -1,13 +1,13 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
+import { worstFirst } from '@cricket/shared/training';
 import { useMemo } from 'react';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 
-const atRiskFirst = (a: RosterPlayer, b: RosterPlayer) =>
-    Number(b.atRisk) - Number(a.atRisk) || a.displayName.localeCompare(b.displayName);
+const mostPressingFirst = (a: RosterPlayer, b: RosterPlayer) => worstFirst(a, b) || a.displayName.localeCompare(b.displayName);
 
-/** The coach's players, those at risk first. `roster` is undefined until they have been read. */
+/** The coach's players, worst first. `roster` is undefined until they have been read. */
 export function useRoster() {
     const { data, isError, refetch } = useTodaysRoster();
-    const roster = useMemo(() => data && [...data].sort(atRiskFirst), [data]);
+    const roster = useMemo(() => data && [...data].sort(mostPressingFirst), [data]);
     return { roster, failed: isError, reload: refetch };
 }

@@ -20,6 +20,7 @@ const SIGNED_IN_ROUTES = [
     'session/setup',
     'session/[id]',
     'player/[id]',
+    'workload/[id]',
     'profile',
     'edit-profile',
     'change-email',

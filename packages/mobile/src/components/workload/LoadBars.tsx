@@ -1,0 +1,127 @@
+import { BALLS_PER_OVER, oversText, type Plan, type PlanWeek, shortOvers, type Workload, WORKLOAD_RULE } from '@cricket/shared/training';
+import moment from 'moment';
+import { StyleSheet, View } from 'react-native';
+import { fonts, useAppTheme } from '../../styles/theme';
+import { Caption } from '../common';
+
+const PLOT_HEIGHT = 72;
+const TEXT_HEIGHT = 18;
+const AXIS_WIDTH = 34;
+const THINNEST_BAR = 2;
+
+interface Bar {
+    key: string;
+    label: string;
+    value: number;
+    /** Drawn as an outline. */
+    planned?: number | null;
+    isNow?: boolean;
+    isOver?: boolean;
+}
+
+interface Props {
+    bars: Bar[];
+    /** The line that gives the scale. It is always in view, so a light week looks light. */
+    mark: number;
+    unit: string;
+    format?: (value: number) => string;
+    spoken: string;
+    testID?: string;
+}
+
+function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }: Props) {
+    const { colors, chart } = useAppTheme();
+    const top = Math.max(mark, ...bars.flatMap(({ value, planned }) => [value, planned ?? 0]));
+    const heightOf = (value: number) => (value ? Math.max(THINNEST_BAR, (PLOT_HEIGHT * value) / top) : 0);
+    const small = (text: string, style?: object) => (
+        <Caption maxFontSizeMultiplier={1.15} style={[styles.text, style]}>
+            {text}
+        </Caption>
+    );
+
+    return (
+        <View testID={testID} accessible role="img" aria-label={spoken}>
+            <View style={[styles.plot, { borderColor: colors.outline }]}>
+                <View style={[styles.mark, { bottom: heightOf(mark), borderColor: colors.outlineVariant }]}>
+                    {small(format(mark), styles.markText)}
+                </View>
+                {bars.map(({ key, value, planned, isNow, isOver }) => {
+                    const fill = isOver ? colors.error : isNow ? colors.primary : chart.bar;
+                    const figure = value || planned;
+                    return (
+                        <View key={key} style={styles.column}>
+                            {figure ? small(format(figure), [{ backgroundColor: colors.surface }, value > 0 && styles.strong]) : null}
+                            <View style={[styles.slot, { height: heightOf(Math.max(value, planned ?? 0)) }]}>
+                                <View style={[styles.bar, { height: heightOf(value), backgroundColor: fill }]} />
+                                {planned ? (
+                                    <View style={[styles.bar, styles.outline, { height: heightOf(planned), borderColor: colors.outline }]} />
+                                ) : null}
+                            </View>
+                        </View>
+                    );
+                })}
+            </View>
+            <View style={styles.labels}>
+                {small(unit, styles.unit)}
+                {bars.map(({ key, label, isNow }) => (
+                    <View key={key} style={styles.column}>
+                        {small(label, isNow ? styles.strong : undefined)}
+                    </View>
+                ))}
+            </View>
+        </View>
+    );
+}
+
+/** The last 7 days: deliveries against the day's limit, or a batter's shots. */
+export function DayBars({ workload: { days, limits, breaches }, shots }: { workload: Workload; shots?: number[] }) {
+    const overOn = breaches.filter(({ flag }) => flag !== 'ratio').map(({ date }) => date);
+    const bars = days.map(({ date, deliveries }, index) => ({
+        key: date,
+        label: moment(date).format('dd'),
+        value: shots?.[index] ?? deliveries,
+        isNow: index === days.length - 1,
+        isOver: overOn.includes(date),
+    }));
+    const spoken = bars.map(({ key, value }) => `${moment(key).format('dddd')} ${value}`).join(', ');
+    return (
+        <Bars
+            bars={bars}
+            mark={!shots && limits.oversADay ? limits.oversADay * BALLS_PER_OVER : WORKLOAD_RULE.sessionLimit}
+            unit={shots ? 'shots' : 'balls'}
+            spoken={`${shots ? 'Shots' : 'Deliveries'} by day: ${spoken}`}
+        />
+    );
+}
+
+const spokenWeek = ({ date, bowled, planned }: PlanWeek) =>
+    `from ${moment(date).format('D MMMM')}, ${oversText(bowled)} bowled${planned === null ? '' : ` of ${shortOvers(planned)} planned`}`;
+
+/** Weeks bowled, inside the outlines of what was planned, against the target. */
+export function WeekBars({ plan, weeks, testID }: { plan: Plan; weeks: PlanWeek[]; testID?: string }) {
+    const now = weeks.indexOf(plan.thisWeek);
+    const bars = weeks.map(({ date, bowled, planned }, index) => ({
+        key: date,
+        label: index === now ? 'Now' : `${index < now ? '−' : '+'}${Math.abs(index - now)}`,
+        value: bowled,
+        planned,
+        isNow: index === now,
+    }));
+    return (
+        <Bars bars={bars} mark={plan.deliveries} unit="overs" format={shortOvers} testID={testID} spoken={`Weeks: ${weeks.map(spokenWeek).join('; ')}`} />
+    );
+}
+
+const styles = StyleSheet.create({
+    plot: { height: PLOT_HEIGHT + TEXT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 4, marginLeft: AXIS_WIDTH + 4, borderBottomWidth: 1 },
+    mark: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1 },
+    markText: { position: 'absolute', left: -AXIS_WIDTH - 4, top: -TEXT_HEIGHT / 2 },
+    column: { flex: 1, alignItems: 'center' },
+    slot: { width: '100%', maxWidth: 44 },
+    bar: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
+    outline: { borderWidth: 1, borderStyle: 'dashed' },
+    labels: { flexDirection: 'row', gap: 4, marginTop: 2 },
+    unit: { width: AXIS_WIDTH },
+    text: { fontSize: 11, lineHeight: TEXT_HEIGHT - 2, fontVariant: ['tabular-nums'] },
+    strong: { fontFamily: fonts.semibold },
+});

@@ -1,0 +1,58 @@
+import { wordedFor } from '@cricket/shared/training';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTodaysRoster } from '../../hooks/useTodaysRoster';
+import { type Player, usePlayer, useReader, useWorkload } from '../../hooks/useWorkload';
+import { Caption, EmptyState, ReadFailure, Reading, Screen, Section } from '../common';
+import { LeftToday } from './LeftToday';
+import { LimitsCard } from './LimitsCard';
+import { PlanCard } from './PlanCard';
+
+/** A bowler's plan and limits, for themselves or their coach. */
+export function WorkloadScreen() {
+    const player = usePlayer(useLocalSearchParams<{ id: string }>().id);
+    const isCoach = useReader() === 'coach';
+    const roster = useTodaysRoster({ skip: !isCoach });
+    return (
+        <Screen narrow title="Plan and limits">
+            {player ? (
+                <PlanAndLimits player={player} />
+            ) : roster.isLoading ? (
+                <Reading label="Loading player" />
+            ) : roster.isError ? (
+                <ReadFailure onRetry={roster.refetch} />
+            ) : (
+                <EmptyState
+                    icon="link-variant-off"
+                    title="Not linked"
+                    message="Only a player and their coaches can see this."
+                    action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
+                />
+            )}
+        </Screen>
+    );
+}
+
+function PlanAndLimits({ player }: { player: Player }) {
+    const { training, failed, reload } = useWorkload(player);
+    const reader = useReader();
+    if (failed) return <ReadFailure onRetry={reload} />;
+    if (!training) return <Reading label="Loading sessions" />;
+
+    const { workload, plan, complete } = training;
+    return (
+        <>
+            <Section title={reader === 'coach' ? player.displayName : undefined}>
+                {complete ? (
+                    <>
+                        <LeftToday workload={workload} />
+                        <Caption>This is a limit. It is no target, and no promise against injury.</Caption>
+                    </>
+                ) : (
+                    <Caption>{wordedFor(reader, 'The plan appears once your sessions have reached this phone.')}</Caption>
+                )}
+            </Section>
+            {complete ? <PlanCard player={player} workload={workload} plan={plan} /> : null}
+            <LimitsCard player={player} workload={workload} />
+        </>
+    );
+}
