@@ -70,6 +70,16 @@ async function newcomer({ page, audit, tap }) {
 async function playerReading({ page, server, audit, tap }) {
     await signIn(page, (await busySquad(server)).player.credentials);
     await audit('Home', text(page, 'Injury risk'));
+    await tap('Plan and limits');
+    await tap('Set a weekly target');
+    await field(page, 'Overs a week').fill('15');
+    await audit('Weekly target', dialog(page, 'Weekly target'));
+    await tap('Save target');
+    await audit('Plan and limits', page.getByTestId('plan-chart'));
+    await tap('Set limits');
+    await audit('Bowling limits', dialog(page, 'Bowling limits'));
+    await tap('Cancel');
+    await tap('Back');
     await openTab(page, 'Insights');
     await shown(page.getByRole('button', { name: /^Based on/ }))
         .last()

@@ -41,8 +41,8 @@ test('Players puts those at risk first, sums up the squad, and is searched witho
     await signInToPlayers(page, coach);
     await expect(playerRows(page)).toHaveText([
         /Sample C.*Injury risk.*66 balls in 7 days/,
-        /Sample Á.*No sessions yet/,
         /Sample B.*Bowling.*12 balls in 7 days/,
+        /Sample Á.*No sessions yet/,
     ]);
     await expect(playerRows(page).filter({ hasText: 'Injury risk' })).toHaveCount(1);
 

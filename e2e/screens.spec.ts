@@ -52,9 +52,13 @@ test('Home shows the latest session and the week, and puts a risk first with the
 });
 
 test("a batter's week is counted in shots", async ({ page, server }) => {
-    await playerWith(page, server.url, [battingSession(1, 5), battingSession(6, 3), battingSession(7, 9)]);
-    await openTab(page, 'Home');
-    await expect(text(page, '8 shots in 7 days')).toBeVisible();
+    const { api, read } = await playerWith(page, server.url, [battingSession(1, 5), battingSession(6, 3), battingSession(7, 9)]);
+    await api('/profile', { ...(await read('/profile')), primarySkill: 'batting' }, 'PUT');
+    await page.goto('/');
+    await expect(text(page, '8 shots')).toBeVisible();
+    await expect(page.getByTestId('workload')).toHaveAccessibleName(/^Shots by day/);
+    await expect(page.getByTestId('best-batting')).toContainText('56.5');
+    await expect(text(page, /left today|deliveries|^Plan$/i)).toHaveCount(0);
 });
 
 test('a session is listed and filtered by the day where it was played', async ({ page, server }) => {

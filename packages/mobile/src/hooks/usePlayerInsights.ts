@@ -8,7 +8,10 @@ export function usePlayerInsights(player: Player) {
     const { training, failed, reload } = useWorkload(player);
     const reader = useReader();
     const model = useInsightsQuery(player.id);
-    const risks = useMemo(() => (training ? riskInsights(player.id, training.workload, reader) : []), [player.id, training, reader]);
+    const risks = useMemo(
+        () => (training ? riskInsights(player.id, training.workload, reader) : []),
+        [player.id, training, reader]
+    );
 
     return {
         training,

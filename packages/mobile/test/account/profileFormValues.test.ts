@@ -36,3 +36,27 @@ test('changing the primary skill keeps the usual overs', () => {
     const bowler = { ...profile, usualWeeklyDeliveries: 75 };
     expect(toProfileInput({ ...toFormValues(bowler), primarySkill: 'batting' }, bowler).usualWeeklyDeliveries).toBe(75);
 });
+
+test.each(['3/2014', '03-2014', ' 2014-03 ', '032014', 'march 2014', 'Mar, 2014', '৩/২০১৪'])(
+    '%j is a month of birth',
+    (birthMonth) => {
+        const input = toProfileInput(profileFormSchema.validateSync({ ...typed(''), birthMonth }), profile);
+        expect([input.birthMonth, toFormValues(input).birthMonth]).toEqual(['2014-03', 'Mar 2014']);
+    }
+);
+
+test.each([
+    ['13/2014', /a month and a year/],
+    ['3/14', /a month and a year/],
+    ['2014', /a month and a year/],
+    ['3/2999', /future/],
+    ['3/1814', /before 1920/],
+])('a month of birth of %j is refused with its cause', (birthMonth, cause) => {
+    expect(() => profileFormSchema.validateSync({ ...typed(''), birthMonth })).toThrow(cause);
+});
+
+test('the form leaves limits and target alone', () => {
+    const bowler = { ...profile, weeklyTarget: { deliveries: 60, since: '2027-01-04' }, bowlingLimits: null };
+    const input = toProfileInput(profileFormSchema.validateSync(toFormValues(bowler)), bowler);
+    expect(Object.keys(input).filter((field) => /Target|Limits/.test(field))).toEqual([]);
+});

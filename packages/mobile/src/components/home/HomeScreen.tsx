@@ -45,7 +45,10 @@ function PlayerHome({ profile }: { profile: UserProfile }) {
             <Actions />
             <CardGrid>
                 <LatestSessionCard profile={profile} />
-                <DailyInsight {...insights} whenEmpty="After a session, ask for its insights to see your strengths and what to work on." />
+                <DailyInsight
+                    {...insights}
+                    whenEmpty="After a session, ask for its insights to see your strengths and what to work on."
+                />
             </CardGrid>
             <BestsCard profile={profile} />
         </>

@@ -37,7 +37,9 @@ export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterP
                 <View style={styles.top}>
                     <View style={styles.name}>
                         <Text variant="titleMedium">{displayName}</Text>
-                        <Hint>{[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}</Hint>
+                        <Hint>
+                            {[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}
+                        </Hint>
                     </View>
                     {bowls ? (
                         <View style={styles.left}>

@@ -15,6 +15,11 @@ const SKILL_OPTIONS = [
     { value: 'allround', label: 'All-round' },
 ];
 
+const STYLE_OPTIONS = [
+    { value: 'pace', label: 'Pace' },
+    { value: 'spin', label: 'Spin' },
+];
+
 export function ProfileFields({ control, choosesRole }: { control: Control<ProfileFormValues>; choosesRole?: boolean }) {
     const [role, primarySkill] = useWatch({ control, name: ['role', 'primarySkill'] });
     return (
@@ -42,12 +47,30 @@ export function ProfileFields({ control, choosesRole }: { control: Control<Profi
             <ChoiceField control={control} name="bowlingArm" label="Bowling arm" options={SIDE_OPTIONS} />
             <ChoiceField control={control} name="primarySkill" label="Primary skill" options={SKILL_OPTIONS} />
             {bowls({ role, primarySkill }) ? (
+                <>
+                    <ChoiceField control={control} name="bowlingStyle" label="Pace or spin" options={STYLE_OPTIONS} />
+                    <Field
+                        control={control}
+                        name="usualWeeklyOvers"
+                        label="Overs in a usual week"
+                        inputMode="decimal"
+                        hint="Optional. Over the last month, so 0 after a break. Your first weeks are compared with it."
+                    />
+                </>
+            ) : null}
+            {role === 'player' ? (
                 <Field
                     control={control}
-                    name="usualWeeklyOvers"
-                    label="Overs in a usual week"
-                    inputMode="decimal"
-                    hint="Optional. Your workload is compared with this until you have four weeks of sessions."
+                    name="birthMonth"
+                    label="Month of birth"
+                    placeholder="3/2014"
+                    keyboardType="numbers-and-punctuation"
+                    autoCorrect={false}
+                    hint={
+                        bowls({ role, primarySkill })
+                            ? 'Optional. It sets the limits for pace bowlers under 19. A linked coach sees only the age group.'
+                            : 'Optional. A linked coach sees only the age group.'
+                    }
                 />
             ) : null}
         </>

@@ -1,6 +1,7 @@
 import { LIMITS, plainNumber, type ProfileInput, profileSchema } from '@cricket/shared/contract';
 import { readOvers, shortOvers } from '@cricket/shared/training';
 import { type InferType, string } from 'yup';
+import { birthMonthText, readBirthMonth } from './birthMonth';
 
 const readUsualOvers = (overs: string) => (plainNumber(overs) ? readOvers(overs, LIMITS.usualWeeklyDeliveries) : null);
 
@@ -8,7 +9,13 @@ export const bowls = ({ role, primarySkill }: Pick<ProfileInput, 'role' | 'prima
     role === 'player' && primarySkill !== 'batting';
 
 /** The profile, with the usual week in overs, which is how bowlers count it. */
-export const profileFormSchema = profileSchema.omit(['usualWeeklyDeliveries']).shape({
+export const profileFormSchema = profileSchema.omit(['usualWeeklyDeliveries', 'bowlingLimits', 'weeklyTarget']).shape({
+    birthMonth: string()
+        .defined()
+        .test('month', (typed, { parent, createError }) => {
+            const message = parent.role === 'player' && readBirthMonth(typed).problem;
+            return message ? createError({ message }) : true;
+        }),
     usualWeeklyOvers: string()
         .trim()
         .defined()
@@ -21,13 +28,24 @@ export const profileFormSchema = profileSchema.omit(['usualWeeklyDeliveries']).s
 export type ProfileFormValues = InferType<typeof profileFormSchema>;
 
 export function toFormValues(profile: ProfileInput): ProfileFormValues {
-    const { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyDeliveries } = profile;
+    const {
+        role,
+        displayName,
+        battingHand,
+        bowlingArm,
+        primarySkill,
+        units,
+        usualWeeklyDeliveries,
+        bowlingStyle = 'pace',
+    } = profile;
     const usualWeeklyOvers = usualWeeklyDeliveries === null ? '' : shortOvers(usualWeeklyDeliveries);
-    return { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyOvers };
+    const birthMonth = birthMonthText(profile.birthMonth);
+    return { role, displayName, battingHand, bowlingArm, primarySkill, units, usualWeeklyOvers, bowlingStyle, birthMonth };
 }
 
 /** While the overs are hidden they stay as `saved` has them. */
 export function toProfileInput({ usualWeeklyOvers, ...profile }: ProfileFormValues, saved: ProfileInput): ProfileInput {
     const typed = readUsualOvers(usualWeeklyOvers)?.balls ?? null;
-    return { ...profile, usualWeeklyDeliveries: bowls(profile) ? typed : saved.usualWeeklyDeliveries };
+    const birthMonth = profile.role === 'player' ? readBirthMonth(profile.birthMonth).birthMonth : null;
+    return { ...profile, birthMonth, usualWeeklyDeliveries: bowls(profile) ? typed : saved.usualWeeklyDeliveries };
 }

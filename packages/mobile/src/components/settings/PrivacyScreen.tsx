@@ -3,9 +3,9 @@ import { Screen, Section } from '../common';
 
 const TOPICS = {
     'What is collected':
-        "Your email, your profile, and your sessions: the sensors' motion readings, the shots and deliveries found in them, and any notes. They are kept on your phone and on the server that runs this app. Your location is not collected.",
+        "Your email, your profile (with your month of birth, if you give it), and your sessions: the sensors' motion readings, the shots and deliveries found in them, and any notes. They are kept on your phone and on the server that runs this app. Your location is not collected.",
     'Who sees it':
-        'You, whoever runs the server, and any coach to whom you give your invite code. A coach never sees your email, and loses access when you revoke the link in Settings. Insights are worked out on the same server.',
+        'You, whoever runs the server, and any coach to whom you give your invite code. A coach never sees your email or month of birth, only your age group, and loses access when you revoke the link in Settings. Insights are worked out on the same server.',
     'Crash reports':
         'When the app fails, it may send a report to Firebase Crashlytics with your account id, the kind of phone and where in the app it failed. Reports hold no name, email or sensor readings.',
     'How to delete it':

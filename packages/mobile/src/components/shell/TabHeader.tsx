@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, useAppTheme } from '../../styles/theme';
+import { SyncPill } from '../sync/SyncPill';
 import { HEADER_HEIGHT, MAX_TEXT_SCALE } from './tabs';
 
 /** The navigator draws every tab's header several times in each move, so this one is drawn once and kept. */
@@ -14,6 +15,7 @@ export const TabHeader = memo(function TabHeader({ title, isCoach }: { title?: s
             <Text role="heading" aria-level={1} allowFontScaling={false} style={[styles.title, { color: header.text }]}>
                 {title}
             </Text>
+            <View style={styles.pill}>{title === 'Home' ? <SyncPill /> : null}</View>
             <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.role, { color: header.text, backgroundColor: header.tag }]}>
                 {isCoach ? 'Coach' : 'Player'}
             </Text>
@@ -22,7 +24,8 @@ export const TabHeader = memo(function TabHeader({ title, isCoach }: { title?: s
 });
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    pill: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
     title: { fontFamily: fonts.semibold, fontSize: 20 },
     role: { fontFamily: fonts.semibold, fontSize: 12, borderRadius: 6, paddingHorizontal: 8, paddingVertical: 4 },
 });

@@ -7,7 +7,17 @@ import { Caption, Hint } from '../common';
 import { leftReasonText, leftText } from './loadText';
 
 /** A card's leading figure, with its unit or meaning beside it. */
-export function Headline({ figure, color, size = 36, children }: { figure: string; color?: string; size?: number; children?: string }) {
+export function Headline({
+    figure,
+    color,
+    size = 36,
+    children,
+}: {
+    figure: string;
+    color?: string;
+    size?: number;
+    children?: string;
+}) {
     const { colors } = useAppTheme();
     return (
         <View style={styles.headline}>

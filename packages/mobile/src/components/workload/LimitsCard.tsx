@@ -81,7 +81,14 @@ function LimitsModal({ player, defaults, onClose }: { player: Player; defaults: 
         <FormModal visible title="Bowling limits" onDismiss={onClose}>
             <Hint>An empty field keeps the default. Linked coaches see any change.</Hint>
             {LIMIT_NAMES.map((name) => (
-                <Field key={name} control={form.control} name={name} label={LABELS[name]} inputMode="numeric" hint={`Default: ${defaults[name] ?? 'no limit'}`} />
+                <Field
+                    key={name}
+                    control={form.control}
+                    name={name}
+                    label={LABELS[name]}
+                    inputMode="numeric"
+                    hint={`Default: ${defaults[name] ?? 'no limit'}`}
+                />
             ))}
             <SubmitButton submission={submission}>Save limits</SubmitButton>
             <ActionButton kind="text" onPress={onClose}>

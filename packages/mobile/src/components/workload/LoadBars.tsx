@@ -1,4 +1,12 @@
-import { BALLS_PER_OVER, oversText, type Plan, type PlanWeek, shortOvers, type Workload, WORKLOAD_RULE } from '@cricket/shared/training';
+import {
+    BALLS_PER_OVER,
+    oversText,
+    type Plan,
+    type PlanWeek,
+    shortOvers,
+    type Workload,
+    WORKLOAD_RULE,
+} from '@cricket/shared/training';
 import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { fonts, useAppTheme } from '../../styles/theme';
@@ -50,11 +58,19 @@ function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }
                     const figure = value || planned;
                     return (
                         <View key={key} style={styles.column}>
-                            {figure ? small(format(figure), [{ backgroundColor: colors.surface }, value > 0 && styles.strong]) : null}
+                            {figure
+                                ? small(format(figure), [{ backgroundColor: colors.surface }, value > 0 && styles.strong])
+                                : null}
                             <View style={[styles.slot, { height: heightOf(Math.max(value, planned ?? 0)) }]}>
                                 <View style={[styles.bar, { height: heightOf(value), backgroundColor: fill }]} />
                                 {planned ? (
-                                    <View style={[styles.bar, styles.outline, { height: heightOf(planned), borderColor: colors.outline }]} />
+                                    <View
+                                        style={[
+                                            styles.bar,
+                                            styles.outline,
+                                            { height: heightOf(planned), borderColor: colors.outline },
+                                        ]}
+                                    />
                                 ) : null}
                             </View>
                         </View>
@@ -108,12 +124,26 @@ export function WeekBars({ plan, weeks, testID }: { plan: Plan; weeks: PlanWeek[
         isNow: index === now,
     }));
     return (
-        <Bars bars={bars} mark={plan.deliveries} unit="overs" format={shortOvers} testID={testID} spoken={`Weeks: ${weeks.map(spokenWeek).join('; ')}`} />
+        <Bars
+            bars={bars}
+            mark={plan.deliveries}
+            unit="overs"
+            format={shortOvers}
+            testID={testID}
+            spoken={`Weeks: ${weeks.map(spokenWeek).join('; ')}`}
+        />
     );
 }
 
 const styles = StyleSheet.create({
-    plot: { height: PLOT_HEIGHT + TEXT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 4, marginLeft: AXIS_WIDTH + 4, borderBottomWidth: 1 },
+    plot: {
+        height: PLOT_HEIGHT + TEXT_HEIGHT,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+        gap: 4,
+        marginLeft: AXIS_WIDTH + 4,
+        borderBottomWidth: 1,
+    },
     mark: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1 },
     markText: { position: 'absolute', left: -AXIS_WIDTH - 4, top: -TEXT_HEIGHT / 2 },
     column: { flex: 1, alignItems: 'center' },

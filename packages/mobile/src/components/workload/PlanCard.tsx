@@ -44,21 +44,34 @@ function Weeks({ plan, today, asked }: { plan: Plan; today: string; asked?: numb
     const last = ahead.at(-1);
     const from = (date: string) => moment(date).format('D MMM');
     const daysText = (days: Plan['thisWeek']['days']) =>
-        days.map(({ date, deliveries: balls }) => `${date === today ? 'Today' : moment(date).format('ddd')} ${amountText(balls)}`).join(' · ');
+        days
+            .map(({ date, deliveries: balls }) => `${date === today ? 'Today' : moment(date).format('ddd')} ${amountText(balls)}`)
+            .join(' · ');
 
     return (
         <>
             <Text variant="bodyMedium">
-                {last ? `${oversText(deliveries)} a week from ${from(last.date)}, in week ${ahead.length + 1} from now.` : `Holding ${oversText(deliveries)} a week.`}
+                {last
+                    ? `${oversText(deliveries)} a week from ${from(last.date)}, in week ${ahead.length + 1} from now.`
+                    : `Holding ${oversText(deliveries)} a week.`}
             </Text>
             {asked === deliveries ? null : <Notice>{`The limits now allow at most ${oversText(deliveries)} a week.`}</Notice>}
             <WeekBars plan={plan} weeks={[...past, thisWeek]} testID="plan-chart" />
-            <Caption>The last 8 weeks: bars are bowled, outlines planned. The weeks ahead follow from what is really bowled.</Caption>
+            <Caption>
+                The last 8 weeks: bars are bowled, outlines planned. The weeks ahead follow from what is really bowled.
+            </Caption>
             <View>
                 {[thisWeek, ...ahead].map((week) => (
-                    <View key={week.date} accessible testID="plan-week" style={[styles.week, { borderColor: colors.outlineVariant }]}>
+                    <View
+                        key={week.date}
+                        accessible
+                        testID="plan-week"
+                        style={[styles.week, { borderColor: colors.outlineVariant }]}
+                    >
                         <View style={styles.weekHeading}>
-                            <Text variant="titleSmall">{week === thisWeek ? `This week, from ${from(week.date)}` : `From ${from(week.date)}`}</Text>
+                            <Text variant="titleSmall">
+                                {week === thisWeek ? `This week, from ${from(week.date)}` : `From ${from(week.date)}`}
+                            </Text>
                             <Text variant="titleSmall">{`${week === thisWeek ? `${shortOvers(week.bowled)} of ` : ''}${oversText(week.planned)}`}</Text>
                         </View>
                         <Caption>{daysText(week.days) || (week.bowled ? 'No more this week' : 'Rest')}</Caption>

@@ -16,7 +16,9 @@ const PROGRESS = {
     over: { tone: 'warning', text: 'Over plan' },
 } as const;
 
-export const ProgressTag = ({ plan }: { plan: Plan }) => <Tag tone={PROGRESS[plan.progress].tone}>{PROGRESS[plan.progress].text}</Tag>;
+export const ProgressTag = ({ plan }: { plan: Plan }) => (
+    <Tag tone={PROGRESS[plan.progress].tone}>{PROGRESS[plan.progress].text}</Tag>
+);
 
 const HighLoadTag = () => (
     <Tag tone="error" icon="alert">
@@ -69,7 +71,13 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
                     {plan ? <Caption>{planText(plan, workload.today)}</Caption> : null}
                     {shotCount ? <Caption>{`${shotCount} ${shotWord} in ${WORKLOAD_RULE.acuteDays} days`}</Caption> : null}
                 </View>
-                <ActionButton kind="text" compact accessibilityLabel="Plan and limits" style={styles.more} onPress={() => router.navigate(`/workload/${playerId}`)}>
+                <ActionButton
+                    kind="text"
+                    compact
+                    accessibilityLabel="Plan and limits"
+                    style={styles.more}
+                    onPress={() => router.navigate(`/workload/${playerId}`)}
+                >
                     Plan
                 </ActionButton>
             </View>

@@ -1,5 +1,13 @@
 import type { LeftReason, LoadFlag } from '@cricket/shared/contract';
-import { type BallsLeft, BALLS_PER_OVER, daysText, formatRatio, oversText, type Workload, WORKLOAD_RULE } from '@cricket/shared/training';
+import {
+    type BallsLeft,
+    BALLS_PER_OVER,
+    daysText,
+    formatRatio,
+    oversText,
+    type Workload,
+    WORKLOAD_RULE,
+} from '@cricket/shared/training';
 
 const { acuteDays, chronicDays, sessionLimit } = WORKLOAD_RULE;
 
