@@ -70,10 +70,15 @@ export function judgeWeek(diary: Diary, today: number, usualWeeklyDeliveries: nu
 
 /** The days of bowling in the 7 that end with `day`, and in the run that does. `day` itself counts as one. */
 export function daysBowled(diary: Diary, day: number): { daysInSeven: number; daysInARow: number } {
-    const before = diary.filter((entry) => entry.day < day);
+    let daysInSeven = 1;
     let daysInARow = 1;
-    while (before[before.length - daysInARow]?.day === day - daysInARow) daysInARow++;
-    return { daysInSeven: 1 + before.filter((entry) => day - entry.day < acuteDays).length, daysInARow };
+    for (let index = diary.length - 1; index >= 0; index--) {
+        const daysBefore = day - diary[index].day;
+        if (daysBefore >= acuteDays && daysBefore > daysInARow) break;
+        if (daysBefore > 0 && daysBefore < acuteDays) daysInSeven++;
+        if (daysBefore === daysInARow) daysInARow++;
+    }
+    return { daysInSeven, daysInARow };
 }
 
 export interface BallsLeft {

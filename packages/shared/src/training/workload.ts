@@ -1,5 +1,5 @@
 import type { AgeGroup, BowlingLimits, LoadFlag, RosterLoad, Session } from '../contract';
-import { ageGroupOf, type Bowler, LIMIT_NAMES, limitsOf } from './ageLimits';
+import { ageGroupOf, type Bowler, limitsOf } from './ageLimits';
 import { dateOfDay, dayNumber } from './calendar';
 import {
     ballsBetween,
@@ -91,38 +91,36 @@ export function readBowling({ sessions, now, utcOffsetMin }: WorkloadInput): { t
 
 const overload = ({ amount, limit }: Breach) => amount / limit;
 
-const inBalls = (overs: number | null) => overs && overs * BALLS_PER_OVER;
+const inBalls = (overs: number | null) => (overs ?? Infinity) * BALLS_PER_OVER;
 
-/** Makes a list of the one breach, or an empty one when the limit holds. */
-function breachOf(flag: LoadFlag, amount: number, limit: number | null, spells: () => Spell[]): Breach[] {
-    if (limit === null || amount <= limit) return [];
-    const under = spells();
-    return [{ flag, date: dateOfDay(under[0].day), amount, limit, spells: under }];
-}
+const breachOf = (flag: LoadFlag, amount: number, limit: number, spells: Spell[]): Breach => ({
+    flag,
+    date: dateOfDay(spells[0].day),
+    amount,
+    limit,
+    spells,
+});
 
-const longSession = (spell: Spell) => breachOf('longSession', spell.deliveries, sessionLimit, () => [spell]);
+const spellsOver = (flag: LoadFlag, limit: number, spells: Spell[]): Breach[] =>
+    spells.filter(({ deliveries }) => deliveries > limit).map((spell) => breachOf(flag, spell.deliveries, limit, [spell]));
 
-function ageBreaches(spells: Spell[], diary: Diary, today: number, limits: BowlingLimits): Breach[] {
-    if (LIMIT_NAMES.every((name) => limits[name] === null)) return [];
-    const spellsOf = (last: number, days: number) => () => spells.filter(({ day }) => day <= last && last - day < days);
-    const week = diary.filter(({ day }) => today - day < acuteDays).reverse();
-    const runs = week.map(({ day }) => ({ day, ...daysBowled(diary, day) }));
-    // A run of days passes its limit again on each further day, and is one breach.
-    const worst = (breaches: Breach[]) => breaches.sort((a, b) => b.amount - a.amount).slice(0, 1);
-    return [
-        ...spells
-            .filter(({ day, typedIn }) => typedIn && today - day < acuteDays)
-            .flatMap((spell) => breachOf('oversASpell', spell.deliveries, inBalls(limits.oversASpell), () => [spell])),
-        ...week.flatMap(({ day, balls }) => breachOf('oversADay', balls, inBalls(limits.oversADay), spellsOf(day, 1))),
-        ...worst(
-            runs.flatMap(({ day, daysInSeven }) =>
-                breachOf('daysInSeven', daysInSeven, limits.daysInSeven, spellsOf(day, acuteDays))
-            )
-        ),
-        ...worst(
-            runs.flatMap(({ day, daysInARow }) => breachOf('daysInARow', daysInARow, limits.daysInARow, spellsOf(day, daysInARow)))
-        ),
-    ];
+function dayBreaches(spells: Spell[], diary: Diary, today: number, limits: BowlingLimits): Breach[] {
+    const spellsOf = (last: number, days: number) => spells.filter(({ day }) => day <= last && last - day < days);
+    const dayLimit = inBalls(limits.oversADay);
+    const heavyDays: Breach[] = [];
+    // A run of days passes its limit again on each further day, and is one breach: the longest.
+    const runs = new Map<LoadFlag, Breach>();
+    for (const { day, balls } of diary) {
+        if (today - day >= acuteDays) continue;
+        if (balls > dayLimit) heavyDays.unshift(breachOf('oversADay', balls, dayLimit, spellsOf(day, 1)));
+        const days = daysBowled(diary, day);
+        for (const flag of ['daysInSeven', 'daysInARow'] as const) {
+            const [amount, limit] = [days[flag], limits[flag] ?? Infinity];
+            if (amount <= limit || amount < (runs.get(flag)?.amount ?? 0)) continue;
+            runs.set(flag, breachOf(flag, amount, limit, spellsOf(day, flag === 'daysInSeven' ? acuteDays : amount)));
+        }
+    }
+    return [...heavyDays, ...runs.values()];
 }
 
 /** The one rule for the week's ratio, long sessions, age limits and what is left today. Phone and server both run it. */
@@ -131,20 +129,28 @@ export function assessWorkload(input: WorkloadInput): Workload {
     const { today, spells: all, diary } = readBowling(input);
     const date = dateOfDay(today);
     const limits = limitsOf(input, date);
-    const verdict = judgeWeek(diary, today, usualWeeklyDeliveries);
-    const { acute, chronic, recordedDays, building, ratioTooHigh } = verdict;
+    const { acute, chronic, recordedDays, building, ratioTooHigh } = judgeWeek(diary, today, usualWeeklyDeliveries);
     const spells = all.filter(({ day }) => today - day < chronicDays);
     const week = spells.filter(({ day }) => today - day < acuteDays);
 
     const breaches = [
         ...(ratioTooHigh ? [{ flag: 'ratio' as const, date, amount: acute / chronic, limit: ratioLimit, spells: week }] : []),
-        ...week.flatMap(longSession),
-        ...ageBreaches(spells, diary, today, limits),
+        ...spellsOver('longSession', sessionLimit, week),
+        ...spellsOver(
+            'oversASpell',
+            inBalls(limits.oversASpell),
+            week.filter(({ typedIn }) => typedIn)
+        ),
+        ...dayBreaches(spells, diary, today, limits),
     ].sort((a, b) => overload(b) - overload(a));
     const wholeAverage = usualWeeklyDeliveries !== null || recordedDays === chronicDays;
 
     return {
-        ...verdict,
+        acute,
+        chronic,
+        recordedDays,
+        building,
+        ratioTooHigh,
         today: date,
         days: Array.from({ length: acuteDays }, (_, index) => today - acuteDays + 1 + index).map((day) => ({
             date: dateOfDay(day),
@@ -157,7 +163,7 @@ export function assessWorkload(input: WorkloadInput): Workload {
         left: ballsLeft(diary, today, usualWeeklyDeliveries, limits, sessionLimit),
         atRisk: breaches.length > 0,
         breaches,
-        pastLongSessions: spells.slice(week.length).flatMap(longSession),
+        pastLongSessions: spellsOver('longSession', sessionLimit, spells.slice(week.length)),
         spells,
     };
 }
