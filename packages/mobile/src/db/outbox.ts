@@ -11,7 +11,7 @@ import { encodeChunk } from '@cricket/shared/sensor';
 import { LISTED, type Sql } from './database';
 import { readSamples } from './recordingSamples';
 
-/** Each kind of change, and what it carries. Its subject is a session, but for a profile's, which is the account. */
+/** Each kind of change, and what it carries. Its subject is a session, but for a profile's, which is the account or a coach's player. */
 interface Bodies {
     upload: SessionUpload;
     /** Stands for the session's rows in `chunks`. */
@@ -182,19 +182,19 @@ export async function removeChunk(sql: Sql, ownerId: string, chunk: QueuedChunk)
 }
 
 export interface QueueCounts {
-    /** Sessions with anything left to send, and the profile if it has. */
+    /** Sessions with anything left to send, and profiles that have. */
     pending: number;
     /** Those of them that the server refused, or no longer has. */
     failed: number;
-    profilePending: boolean;
+    profilesPending: number;
 }
 
 export async function countQueue(sql: Sql, ownerId: string): Promise<QueueCounts> {
     const counts = await sql.getFirstAsync<Record<keyof QueueCounts, number>>(
-        `SELECT count(DISTINCT o.subject_id) AS pending, total(o.kind = 'profile') AS profilePending,
+        `SELECT count(DISTINCT o.subject_id) AS pending, count(DISTINCT iif(o.kind = 'profile', o.subject_id, NULL)) AS profilesPending,
             count(DISTINCT iif(o.state = 'refused' OR s.state = 'missing', o.subject_id, NULL)) AS failed
          FROM outbox o LEFT JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.subject_id WHERE o.owner_id = ?`,
         [ownerId]
     );
-    return { pending: counts?.pending ?? 0, failed: counts?.failed ?? 0, profilePending: Boolean(counts?.profilePending) };
+    return { pending: counts?.pending ?? 0, failed: counts?.failed ?? 0, profilesPending: counts?.profilesPending ?? 0 };
 }

@@ -41,6 +41,10 @@ export async function savePeople(sql: Sql, ownerId: string, { links, roster, fet
     );
 }
 
+export async function acceptPlayer(sql: Sql, ownerId: string, player: RosterPlayer): Promise<void> {
+    await sql.runAsync('UPDATE players SET body = ? WHERE owner_id = ? AND id = ?', [JSON.stringify(player), ownerId, player.id]);
+}
+
 /** Takes a link, and its player on a coach's phone, off the lists. Returns whether they held it. */
 export async function removeLink(sql: Sql, ownerId: string, matches: (link: NamedLink) => boolean): Promise<boolean> {
     const { links, roster, fetchedMs } = await findPeople(sql, ownerId);

@@ -31,9 +31,9 @@ export async function acceptProfile(sql: Sql, profile: UserProfile): Promise<voi
         await renameNotes(sql, profile.id, (await findProfile(sql, profile)).displayName);
 }
 
-export async function editProfile(sql: Sql, ownerId: string, edit: ProfileEdit): Promise<void> {
-    await enqueue(sql, ownerId, { kind: 'profile', subjectId: ownerId, body: edit });
-    if (edit.displayName) await renameNotes(sql, ownerId, edit.displayName);
+export async function editProfile(sql: Sql, ownerId: string, edit: ProfileEdit, playerId = ownerId): Promise<void> {
+    await enqueue(sql, ownerId, { kind: 'profile', subjectId: playerId, body: edit });
+    if (playerId === ownerId && edit.displayName) await renameNotes(sql, ownerId, edit.displayName);
 }
 
 /** The next sign-in brings a newer copy. Queued edits stay. */

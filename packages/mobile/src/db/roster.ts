@@ -1,13 +1,22 @@
-import type { RosterPlayer } from '@cricket/shared/contract';
-import { assessWorkload, DAY_MS, dayNumber, localDay, WORKLOAD_RULE } from '@cricket/shared/training';
+import type { ProfileEdit, RosterLoad, RosterPlayer } from '@cricket/shared/contract';
+import { assessWorkload, dateOfDay, dayNumber, rosterLoad, type Workload, WORKLOAD_RULE } from '@cricket/shared/training';
 import type { Sql } from './database';
 import { findPeople } from './people';
+import { findCursors } from './pulled';
 import { listSessions } from './sessionReads';
 import type { LocalSession } from './sessionTypes';
 import { listTraining } from './trainingReads';
 
+export interface RosterRow extends RosterPlayer {
+    /** False until the phone has fetched this player's sessions. */
+    historyHeld: boolean;
+    /** False when the load is from an earlier day, and the phone lacks the sessions to work out today's. */
+    loadIsCurrent: boolean;
+}
+
 interface Today {
     now: number;
+    /** The phone's, for a player with no session to say where they are. */
     utcOffsetMin: number;
 }
 
@@ -15,29 +24,37 @@ interface Today {
 const isNewTo = (player: RosterPlayer, { stored, revision, lastNoteAt, corrections }: LocalSession): boolean =>
     !stored || (revision > player.revision && !lastNoteAt && !Object.keys(corrections).length);
 
-async function reassess(sql: Sql, ownerId: string, player: RosterPlayer, today: Today): Promise<RosterPlayer> {
-    const fromDay = localDay(new Date(today.now - WORKLOAD_RULE.chronicDays * DAY_MS).toISOString(), today.utcOffsetMin);
-    const held = await listTraining(sql, ownerId, player.id, fromDay);
-    const [newest] = await listSessions(sql, ownerId, { playerId: player.id, limit: 1 });
-    const holdsWholeHistory = await sql.getFirstAsync(
-        'SELECT 1 FROM cursors WHERE owner_id = ? AND player_id = ? AND revision = ?',
-        [ownerId, player.id, player.revision]
-    );
-    const sessions = holdsWholeHistory ? held : held.filter((session) => isNewTo(player, session));
-    const { acute, atRisk, breaches } = assessWorkload({ sessions, usualWeeklyDeliveries: player.usualWeeklyDeliveries, ...today });
-    const latest =
-        newest && newest.startedAt > (player.lastSessionAt ?? '')
-            ? { lastSessionAt: newest.startedAt, lastSessionType: newest.type }
-            : {};
-    if (holdsWholeHistory) return { ...player, ...latest, deliveriesLast7Days: acute, atRisk };
-
-    // The ratio needs the whole history, but a long spell speaks for itself.
-    const longSpell = breaches.some(({ flag }) => flag === 'longSession');
-    return { ...player, ...latest, deliveriesLast7Days: player.deliveriesLast7Days + acute, atRisk: player.atRisk || longSpell };
+/** The server's figures plus the sessions that they leave out. The ratio needs the whole history, but the other flags do not. */
+function addToLoad(server: RosterLoad, added: Workload): Partial<RosterLoad> {
+    const breaches = added.breaches.filter(({ flag }) => flag !== 'ratio');
+    const load = rosterLoad({ ...added, breaches, atRisk: breaches.length > 0 });
+    return {
+        deliveriesByDay: server.deliveriesByDay.map((balls, index) => balls + load.deliveriesByDay[index]),
+        deliveriesLast7Days: server.deliveriesLast7Days + added.acute,
+        ballsLeftToday: Math.max(0, server.ballsLeftToday - added.acute),
+        ...(load.overload > server.overload && { atRisk: true, flag: load.flag, overload: load.overload }),
+    };
 }
 
-/** The server's roster, brought up to date with the days that have passed and the sessions that this phone has recorded since. */
-export async function findRoster(sql: Sql, ownerId: string, today: Today): Promise<RosterPlayer[]> {
+async function reassess(sql: Sql, ownerId: string, row: RosterRow, holdsWholeHistory: boolean, today: Today): Promise<RosterRow> {
+    const [newest] = await listSessions(sql, ownerId, { playerId: row.id, limit: 1 });
+    const player =
+        newest && newest.startedAt >= (row.lastSessionAt ?? '')
+            ? { ...row, lastSessionAt: newest.startedAt, lastSessionType: newest.type, utcOffsetMin: newest.utcOffsetMin }
+            : row;
+    const utcOffsetMin = player.utcOffsetMin ?? today.utcOffsetMin;
+    const held = await listTraining(sql, ownerId, row.id, dateOfDay(dayNumber(today.now, utcOffsetMin) - WORKLOAD_RULE.chronicDays));
+    const sessions = holdsWholeHistory ? held : held.filter((session) => isNewTo(player, session));
+    const workload = assessWorkload({ ...player, sessions, now: today.now, utcOffsetMin });
+    if (holdsWholeHistory) return { ...player, ...rosterLoad(workload), loadIsCurrent: true };
+
+    // A row that was stored before the roster had a whole load gets the rest from no sessions.
+    const server = { ...rosterLoad(assessWorkload({ ...player, sessions: [], now: today.now, utcOffsetMin })), ...player };
+    return { ...server, ...addToLoad(server, workload) };
+}
+
+/** The server's roster, brought up to date with the days that have passed and what this phone has recorded or edited since. */
+export async function findRoster(sql: Sql, ownerId: string, today: Today): Promise<RosterRow[]> {
     const ahead = await sql.getAllAsync<{ id: string }>(
         `SELECT player_id AS id FROM outbox o JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.subject_id WHERE o.owner_id = ?
          UNION SELECT id FROM players p WHERE owner_id = ? AND EXISTS (
@@ -45,13 +62,21 @@ export async function findRoster(sql: Sql, ownerId: string, today: Today): Promi
         [ownerId, ownerId]
     );
     const aheadOfRoster = new Set(ahead.map(({ id }) => id));
-    const people = await findPeople(sql, ownerId);
-    const fetchedToday = dayNumber(people.fetchedMs, today.utcOffsetMin) === dayNumber(today.now, today.utcOffsetMin);
-    const roster: RosterPlayer[] = [];
-    for (const player of people.roster) {
-        // Time alone cannot change an empty week.
-        const outOfDate = aheadOfRoster.has(player.id) || (!fetchedToday && player.deliveriesLast7Days > 0);
-        roster.push(outOfDate ? await reassess(sql, ownerId, player, today) : player);
+    const queued = await sql.getAllAsync<{ id: string; body: string }>(
+        "SELECT subject_id AS id, body FROM outbox WHERE owner_id = ? AND kind = 'profile' ORDER BY position",
+        [ownerId]
+    );
+    const cursors = await findCursors(sql, ownerId);
+
+    const roster: RosterRow[] = [];
+    for (const pulled of (await findPeople(sql, ownerId)).roster) {
+        const edits = queued.filter(({ id }) => id === pulled.id).map(({ body }): ProfileEdit => JSON.parse(body));
+        const listedUpTo = cursors.get(pulled.id)?.revision ?? null;
+        const neverPlayed = pulled.lastSessionAt === null;
+        const loadIsCurrent = pulled.today === dateOfDay(dayNumber(today.now, pulled.utcOffsetMin ?? today.utcOffsetMin));
+        const row: RosterRow = Object.assign({ ...pulled, historyHeld: neverPlayed || listedUpTo !== null, loadIsCurrent }, ...edits);
+        const outOfDate = !loadIsCurrent || aheadOfRoster.has(row.id) || edits.length > 0;
+        roster.push(outOfDate ? await reassess(sql, ownerId, row, neverPlayed || listedUpTo === row.revision, today) : row);
     }
     return roster;
 }

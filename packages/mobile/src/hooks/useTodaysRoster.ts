@@ -1,4 +1,4 @@
 import { useRosterQuery } from '../state/links/linkQueries';
-import { useToday } from './useToday';
+import { useQuarterHour } from './useToday';
 
-export const useTodaysRoster = (options?: { skip: boolean }) => useRosterQuery(useToday(), options);
+export const useTodaysRoster = (options?: { skip: boolean }) => useRosterQuery(useQuarterHour(), options);

@@ -90,7 +90,7 @@ describe('a recording', () => {
         expect(await relaunched.database.read((sql) => countQueue(sql, 'a'))).toEqual({
             pending: 0,
             failed: 0,
-            profilePending: false,
+            profilesPending: 0,
         });
     });
 

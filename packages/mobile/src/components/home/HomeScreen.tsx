@@ -9,6 +9,7 @@ import { useAppSelector } from '../../state/store';
 import { ActionButton, CardGrid, Loading, ReadFailure, Screen, Section } from '../common';
 import { RosterList } from '../players/RosterList';
 import { SquadCard } from '../players/SquadCard';
+import { SyncNotices } from '../sync/SyncNotices';
 import { WORKLOAD_TITLE, WorkloadCard } from '../workload/WorkloadCard';
 import { BestsCard } from './BestsCard';
 import { CoachInsight, DailyInsight } from './DailyInsight';
@@ -21,6 +22,7 @@ export function HomeScreen() {
     if (!profile) return null;
     return (
         <Screen onRefresh={() => sync.refresh()}>
+            <SyncNotices />
             {profile.role === 'coach' ? <CoachHome profile={profile} /> : <PlayerHome profile={profile} />}
         </Screen>
     );

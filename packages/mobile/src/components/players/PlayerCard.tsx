@@ -5,6 +5,7 @@ import moment from 'moment';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import type { RosterRow } from '../../db/roster';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { Caption, Hint, PressableCard, Tag } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
@@ -25,7 +26,7 @@ const lastSessionText = ({ lastSessionAt, lastSessionType }: RosterPlayer): stri
 
 const LEFT_CAPTIONS: Partial<Record<LeftReason, string>> = { dayLimit: 'left today (limit)', ratio: 'left today (ratio)' };
 
-export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterPlayer }) {
+export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterRow }) {
     const { tones } = useAppTheme();
     const { displayName, atRisk, flag, ratio, deliveriesLast7Days: balls, ballsLeftToday, leftReason } = player;
     const bowls = player.primarySkill !== 'batting' || balls > 0;
@@ -41,7 +42,7 @@ export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterP
                             {[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}
                         </Hint>
                     </View>
-                    {bowls ? (
+                    {bowls && player.loadIsCurrent ? (
                         <View style={styles.left}>
                             <Text style={[styles.figure, !ballsLeftToday && { color: tones.warning.text, fontSize: 16 }]}>
                                 {leftText({ balls: ballsLeftToday, reason: leftReason })}

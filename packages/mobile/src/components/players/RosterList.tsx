@@ -1,6 +1,6 @@
-import type { RosterPlayer } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { Text } from 'react-native-paper';
+import type { RosterRow } from '../../db/roster';
 import { ActionButton, CardGrid } from '../common';
 import { PlayerCard } from './PlayerCard';
 import { WithRoster } from './WithRoster';
@@ -8,7 +8,7 @@ import { WithRoster } from './WithRoster';
 const SHOWN_ON_HOME = 6;
 
 /** Nobody at risk is cut, however many there are. */
-const onHome = (roster: RosterPlayer[]) => roster.filter(({ atRisk }, index) => atRisk || index < SHOWN_ON_HOME);
+const onHome = (roster: RosterRow[]) => roster.filter(({ atRisk }, index) => atRisk || index < SHOWN_ON_HOME);
 
 /** The top of the roster, for a coach's Home. */
 export function RosterList() {

@@ -1,6 +1,6 @@
-import type { RosterPlayer } from '@cricket/shared/contract';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { RosterRow } from '../../db/roster';
 import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
@@ -12,7 +12,7 @@ import { matchesSearch, PlayerSearch } from './PlayerSearch';
 const MARGIN = 16;
 const GAP = 12;
 
-export function SearchableRoster({ roster }: { roster: RosterPlayer[] }) {
+export function SearchableRoster({ roster }: { roster: RosterRow[] }) {
     const online = useAppSelector((state) => selectSync(state).online);
     const refresh = useRefresh(() => sync.refresh());
     const [search, setSearch] = useState('');

@@ -1,12 +1,12 @@
-import type { RosterPlayer } from '@cricket/shared/contract';
 import { type ReactNode, useState } from 'react';
+import type { RosterRow } from '../../db/roster';
 import { EmptyState, Loading, ReadFailure } from '../common';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { LinkPlayerModal } from './LinkPlayerModal';
 import { useRoster } from './useRoster';
 
 /** Shows `children` once there are players, and the loading, failed and empty states otherwise. */
-export function WithRoster({ children }: { children: (roster: RosterPlayer[], linkPlayer: () => void) => ReactNode }) {
+export function WithRoster({ children }: { children: (roster: RosterRow[], linkPlayer: () => void) => ReactNode }) {
     const { roster, failed, reload } = useRoster();
     const [linking, setLinking] = useState(false);
     const linkPlayer = () => setLinking(true);

@@ -9,7 +9,7 @@ import { unsyncedText } from './unsyncedText';
 
 export function LeaveButtons({ isCoach }: { isCoach: boolean }) {
     const recording = useAppSelector(selectIsRecording);
-    const { profilePending } = useAppSelector(selectSync);
+    const { profilesPending } = useAppSelector(selectSync);
     const confirm = useConfirm();
     const { busy, attempt } = useAttempt('account');
     const [deletion, setDeletion] = useState<{ unsynced: number } | null>(null);
@@ -17,11 +17,11 @@ export function LeaveButtons({ isCoach }: { isCoach: boolean }) {
     const signOut = async () => {
         const unsynced = await account.countUnsynced();
         const message = unsynced
-            ? `${unsyncedText(unsynced, profilePending)} That work stays here, hidden, and is sent when you next sign in on this phone.`
+            ? `${unsyncedText(unsynced, profilesPending)} That work stays here, hidden, and is sent when you next sign in on this phone.`
             : 'Your sessions are saved to your account, and come back when you sign in.';
         if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await account.signOut();
     };
-    const askToDelete = async () => setDeletion({ unsynced: (await account.countUnsynced()) - Number(profilePending) });
+    const askToDelete = async () => setDeletion({ unsynced: (await account.countUnsynced()) - profilesPending });
 
     return (
         <>

@@ -7,12 +7,12 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Player } from '../../hooks/useWorkload';
+import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
 import { SubmitButton } from '../auth/SubmitButton';
 import { ActionButton, Caption, Field, FormModal, Hint, Notice, Section, Tag, useSubmit } from '../common';
-import { editPlayer } from './editPlayer';
 import { limitsFormSchema, toEditedLimits, toLimitsForm } from './forms';
 
 const LABELS: Record<keyof BowlingLimits, string> = {
@@ -76,7 +76,7 @@ export function LimitsCard({ player, workload }: { player: Player; workload: Wor
 
 function LimitsModal({ player, defaults, onClose }: { player: Player; defaults: BowlingLimits; onClose: () => void }) {
     const form = useForm({ resolver: yupResolver(limitsFormSchema), defaultValues: toLimitsForm(player.bowlingLimits) });
-    const submission = useSubmit(form, (values) => editPlayer(player.id, { bowlingLimits: toEditedLimits(values) }).then(onClose));
+    const submission = useSubmit(form, (values) => sync.editProfile({ bowlingLimits: toEditedLimits(values) }, player.id).then(onClose));
     return (
         <FormModal visible title="Bowling limits" onDismiss={onClose}>
             <Hint>An empty field keeps the default. Linked coaches see any change.</Hint>

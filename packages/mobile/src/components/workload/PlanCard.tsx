@@ -7,10 +7,10 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Player } from '../../hooks/useWorkload';
+import { sync } from '../../services/sync/instance';
 import { useAppTheme } from '../../styles/theme';
 import { SubmitButton } from '../auth/SubmitButton';
 import { ActionButton, Caption, Field, FormModal, Hint, Notice, Section, useAttempt, useSubmit } from '../common';
-import { editPlayer } from './editPlayer';
 import { readTarget, targetFormSchema } from './forms';
 import { WeekBars } from './LoadBars';
 import { amountText } from './loadText';
@@ -91,7 +91,7 @@ function TargetModal({ player, workload: { limits, today }, onClose }: Props & {
         resolver: yupResolver(targetFormSchema(limits)),
         defaultValues: { overs: current ? shortOvers(current.deliveries) : '' },
     });
-    const save = (weeklyTarget: WeeklyTarget | null) => editPlayer(player.id, { weeklyTarget }).then(onClose);
+    const save = (weeklyTarget: WeeklyTarget | null) => sync.editProfile({ weeklyTarget }, player.id).then(onClose);
     const submission = useSubmit(form, async ({ overs }) => {
         const deliveries = readTarget(overs, limits).balls ?? 0;
         // Saving the same target again would start its weeks afresh.

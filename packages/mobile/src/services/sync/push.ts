@@ -14,6 +14,7 @@ import {
     takeBatch,
     takeUpload,
 } from '../../db/outbox';
+import { acceptPlayer } from '../../db/people';
 import { acceptProfile } from '../../db/profile';
 import { markMissing } from '../../db/pulled';
 import { dropNotes } from '../../db/removal';
@@ -181,7 +182,7 @@ export class Pusher {
             case 'delete':
                 return { id, kind: 'delete', sessionId };
             case 'profile':
-                return { id, kind: 'profile', edit: entry.body };
+                return { id, kind: 'profile', playerId: entry.subjectId, edit: entry.body };
         }
     }
 
@@ -189,17 +190,16 @@ export class Pusher {
         return this.scope.time.sentAtFor(entry, () => this.scope.pull({}));
     }
 
-    private async accept(sql: Sql, entry: Entry, { error, session, note, profile }: ChangeResult, pass: Pass): Promise<void> {
+    private async accept(sql: Sql, entry: Entry, { error, session, note, profile, player }: ChangeResult, pass: Pass): Promise<void> {
         const { ownerId } = this.scope;
         if (error) return this.heed(sql, entry, refusedWith(error), pass);
         await dequeue(sql, entry);
         if (session) await acceptReply(sql, ownerId, session);
         if (note) await acceptNote(sql, ownerId, note);
-        if (profile) {
-            await acceptProfile(sql, profile);
-            // A profile has no revision, so only a new pull can tell whether this copy or the last pull's is the newer.
-            this.listener.onOutOfDate();
-        }
+        if (profile) await acceptProfile(sql, profile);
+        if (player) await acceptPlayer(sql, ownerId, player);
+        // A profile has no revision, so only a new pull can tell whether this copy or the last pull's is the newer.
+        if (profile || player) this.listener.onOutOfDate();
     }
 
     /** For a request that failed as a whole. Throws unless the server answered it. */
@@ -218,7 +218,7 @@ export class Pusher {
         const { ownerId, sessionsPulled } = this.scope;
         const { kind, subjectId } = entry;
         const { code } = error;
-        await heedRefusal(sql, ownerId, error, { sessionId: subjectId });
+        await heedRefusal(sql, ownerId, error, kind === 'profile' ? { playerId: subjectId } : { sessionId: subjectId });
         if (['deleted', 'link_inactive', 'not_found', 'profile_missing'].includes(code)) this.listener.onOutOfDate();
         if (code === 'deleted') return;
 
@@ -228,7 +228,7 @@ export class Pusher {
             // If a pull came meanwhile, another phone may have sent the session again, so the change gets another try.
             if (sessionsPulled === pass.pulledBefore) await markMissing(sql, ownerId, subjectId);
         } else if (await markRefused(sql, entry, error.message)) {
-            this.listener.onRefused(`${kind === 'profile' ? 'Your profile' : 'A session'} didn't sync. ${error.message}`);
+            this.listener.onRefused(`${kind !== 'profile' ? 'A session' : subjectId === ownerId ? 'Your profile' : "A player's profile"} didn't sync. ${error.message}`);
         }
     }
 }

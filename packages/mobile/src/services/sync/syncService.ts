@@ -139,10 +139,10 @@ export class SyncService implements AccountData {
         await queueDelete(this.current().scope, sessionId);
     }
 
-    /** Give only the fields that the user changed, so that those changed on another phone stand. */
-    async editProfile(edit: ProfileEdit): Promise<void> {
+    /** Give only the fields that the user changed, so that those changed on another phone stand. A coach can name a player. */
+    async editProfile(edit: ProfileEdit, playerId?: string): Promise<void> {
         const { scope, review } = this.current();
-        await queueProfileEdit(scope, edit);
+        await queueProfileEdit(scope, edit, playerId);
         await review.idle();
     }
 

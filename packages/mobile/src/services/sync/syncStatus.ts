@@ -17,7 +17,7 @@ export const IDLE_STATUS: SyncStatus = {
     online: true,
     pending: 0,
     failed: 0,
-    profilePending: false,
+    profilesPending: 0,
     syncing: false,
     firstPull: 'waiting',
     contact: 'checking',

@@ -56,7 +56,7 @@ export function queueDelete(scope: SyncScope, id: string): Promise<void> {
     });
 }
 
-export function queueProfileEdit({ ownerId, write }: SyncScope, edit: ProfileEdit): Promise<void> {
+export function queueProfileEdit({ ownerId, write }: SyncScope, edit: ProfileEdit, playerId?: string): Promise<void> {
     const body = profileEditSchema.validateSync(edit, { stripUnknown: true });
-    return write(['sessions', 'queue'], (sql) => editProfile(sql, ownerId, body));
+    return write(['sessions', 'queue'], (sql) => editProfile(sql, ownerId, body, playerId));
 }

@@ -1,7 +1,7 @@
-import type { NamedLink, RosterPlayer } from '@cricket/shared/contract';
+import type { NamedLink } from '@cricket/shared/contract';
 import moment from 'moment';
 import { findPeople } from '../../db/people';
-import { findRoster } from '../../db/roster';
+import { findRoster, type RosterRow } from '../../db/roster';
 import { sync } from '../../services/sync/instance';
 import { asQueryResult, localData } from '../localData';
 
@@ -11,8 +11,8 @@ const linkQueries = localData.injectEndpoints({
             queryFn: () => asQueryResult(sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).links)),
             providesTags: ['links'],
         }),
-        /** Takes the day, so that the workloads move on at midnight. */
-        roster: build.query<RosterPlayer[], string>({
+        /** Takes the quarter of an hour, so that each workload moves on at that player's midnight. */
+        roster: build.query<RosterRow[], number>({
             queryFn: () =>
                 asQueryResult(
                     sync.read([], (sql, ownerId) =>
