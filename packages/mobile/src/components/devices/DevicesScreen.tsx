@@ -8,6 +8,7 @@ import { selectRadio, selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton, Choice, EmptyState, Hint, Loading, Notice, PressableCard, Screen } from '../common';
+import { LeftBeforeSession } from '../workload/LeftToday';
 import { TYPE_OPTIONS } from './labels';
 import { PlayerChoice } from './PlayerChoice';
 import { RadioExplainer } from './RadioExplainer';
@@ -100,6 +101,7 @@ function Footer({ draft }: { draft: DraftController }) {
         <>
             {draft.isCoach && !draft.recording ? <PlayerChoice draft={draft} oneLine /> : null}
             {draft.label && !draft.recording ? <Text numberOfLines={1}>Label: {draft.label}</Text> : null}
+            {draft.type === 'bowling' && !draft.recording ? <LeftBeforeSession playerId={draft.playerId} /> : null}
             {draft.recording ? null : (
                 <View style={styles.row}>
                     <View style={styles.fill}>

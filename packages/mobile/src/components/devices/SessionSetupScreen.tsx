@@ -7,6 +7,7 @@ import { Text } from 'react-native-paper';
 import { selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { ActionButton, Choice, Field, Notice, Screen, Section } from '../common';
+import { LeftBeforeSession } from '../workload/LeftToday';
 import { MOUNT_LABELS, TYPE_OPTIONS } from './labels';
 import { LowBatteryNotice } from './LowBatteryNotice';
 import { PlayerChoice } from './PlayerChoice';
@@ -43,6 +44,7 @@ export function SessionSetupScreen() {
                     options={TYPE_OPTIONS}
                     onChange={(type) => draft.change({ type })}
                 />
+                {draft.type === 'bowling' ? <LeftBeforeSession playerId={draft.playerId} /> : null}
                 <Field
                     control={control}
                     name="label"
