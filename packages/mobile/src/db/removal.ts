@@ -86,7 +86,8 @@ export async function dropUnlinked(sql: Sql, ownerId: string, { keepRecordings =
          AND subject_id NOT IN (SELECT id FROM players WHERE owner_id = outbox.owner_id)`,
         [ownerId]
     );
-    if (edits.changes) await addNotice(sql, ownerId, `Couldn't save your change to a player's target, because ${REASONS.unlinked}.`);
+    if (edits.changes)
+        await addNotice(sql, ownerId, `Couldn't save your change to a player's target, because ${REASONS.unlinked}.`);
     for (const table of ['cursors', 'insights']) {
         await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ? AND ${isUnlinked(table)}`, [ownerId]);
     }

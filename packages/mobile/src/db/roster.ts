@@ -43,7 +43,12 @@ async function reassess(sql: Sql, ownerId: string, row: RosterRow, holdsWholeHis
             ? { ...row, lastSessionAt: newest.startedAt, lastSessionType: newest.type, utcOffsetMin: newest.utcOffsetMin }
             : row;
     const utcOffsetMin = player.utcOffsetMin ?? today.utcOffsetMin;
-    const held = await listTraining(sql, ownerId, row.id, dateOfDay(dayNumber(today.now, utcOffsetMin) - WORKLOAD_RULE.chronicDays));
+    const held = await listTraining(
+        sql,
+        ownerId,
+        row.id,
+        dateOfDay(dayNumber(today.now, utcOffsetMin) - WORKLOAD_RULE.chronicDays)
+    );
     const sessions = holdsWholeHistory ? held : held.filter((session) => isNewTo(player, session));
     const workload = assessWorkload({ ...player, sessions, now: today.now, utcOffsetMin });
     if (holdsWholeHistory) return { ...player, ...rosterLoad(workload), loadIsCurrent: true };
@@ -74,7 +79,10 @@ export async function findRoster(sql: Sql, ownerId: string, today: Today): Promi
         const listedUpTo = cursors.get(pulled.id)?.revision ?? null;
         const neverPlayed = pulled.lastSessionAt === null;
         const loadIsCurrent = pulled.today === dateOfDay(dayNumber(today.now, pulled.utcOffsetMin ?? today.utcOffsetMin));
-        const row: RosterRow = Object.assign({ ...pulled, historyHeld: neverPlayed || listedUpTo !== null, loadIsCurrent }, ...edits);
+        const row: RosterRow = Object.assign(
+            { ...pulled, historyHeld: neverPlayed || listedUpTo !== null, loadIsCurrent },
+            ...edits
+        );
         const outOfDate = !loadIsCurrent || aheadOfRoster.has(row.id) || edits.length > 0;
         roster.push(outOfDate ? await reassess(sql, ownerId, row, neverPlayed || listedUpTo === row.revision, today) : row);
     }

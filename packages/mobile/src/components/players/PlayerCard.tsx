@@ -24,7 +24,7 @@ const lastSessionText = ({ lastSessionAt, lastSessionType }: RosterPlayer): stri
         ? `${TYPE_WORDS[lastSessionType].name} · ${moment(lastSessionAt).calendar(null, DAY_NAMES)}`
         : 'No sessions yet';
 
-const LEFT_CAPTIONS: Partial<Record<LeftReason, string>> = { dayLimit: 'left today (limit)', ratio: 'left today (ratio)' };
+const LEFT_CAPTIONS: Partial<Record<LeftReason, string>> = { dayLimit: 'by the day’s limit', ratio: 'by recent weeks' };
 
 export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterRow }) {
     const { tones } = useAppTheme();
@@ -47,7 +47,8 @@ export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterR
                             <Text style={[styles.figure, !ballsLeftToday && { color: tones.warning.text, fontSize: 16 }]}>
                                 {leftText({ balls: ballsLeftToday, reason: leftReason })}
                             </Text>
-                            <Caption>{ballsLeftToday ? (LEFT_CAPTIONS[leftReason] ?? 'left today') : 'none left today'}</Caption>
+                            <Caption>{ballsLeftToday ? 'left today' : 'none left today'}</Caption>
+                            {ballsLeftToday && LEFT_CAPTIONS[leftReason] ? <Caption>{LEFT_CAPTIONS[leftReason]}</Caption> : null}
                         </View>
                     ) : null}
                 </View>

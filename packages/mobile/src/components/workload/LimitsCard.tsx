@@ -4,7 +4,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Player } from '../../hooks/useWorkload';
 import { sync } from '../../services/sync/instance';
@@ -21,6 +21,8 @@ const LABELS: Record<keyof BowlingLimits, string> = {
     daysInSeven: 'Days in 7',
     daysInARow: 'Days in a row',
 };
+
+const FIELD_WIDTH = 132;
 
 const SOURCES =
     'The league’s own rules come first. The defaults take the stricter overs of the ECB’s fast bowling directives (as printed from 2012 to 2022) and Cricket Australia’s junior guidelines (2019/20). Neither is confirmed current. The spell limit is for spells that are typed in.';
@@ -75,21 +77,27 @@ export function LimitsCard({ player, workload }: { player: Player; workload: Wor
 }
 
 function LimitsModal({ player, defaults, onClose }: { player: Player; defaults: BowlingLimits; onClose: () => void }) {
+    const { fontScale } = useWindowDimensions();
     const form = useForm({ resolver: yupResolver(limitsFormSchema), defaultValues: toLimitsForm(player.bowlingLimits) });
-    const submission = useSubmit(form, (values) => sync.editProfile({ bowlingLimits: toEditedLimits(values) }, player.id).then(onClose));
+    const submission = useSubmit(form, (values) =>
+        sync.editProfile({ bowlingLimits: toEditedLimits(values) }, player.id).then(onClose)
+    );
     return (
         <FormModal visible title="Bowling limits" onDismiss={onClose}>
             <Hint>An empty field keeps the default. Linked coaches see any change.</Hint>
-            {LIMIT_NAMES.map((name) => (
-                <Field
-                    key={name}
-                    control={form.control}
-                    name={name}
-                    label={LABELS[name]}
-                    inputMode="numeric"
-                    hint={`Default: ${defaults[name] ?? 'no limit'}`}
-                />
-            ))}
+            <View style={styles.fields}>
+                {LIMIT_NAMES.map((name) => (
+                    <View key={name} style={{ flexGrow: 1, flexBasis: FIELD_WIDTH * fontScale }}>
+                        <Field
+                            control={form.control}
+                            name={name}
+                            label={LABELS[name]}
+                            inputMode="numeric"
+                            hint={`Default: ${defaults[name] ?? 'none'}`}
+                        />
+                    </View>
+                ))}
+            </View>
             <SubmitButton submission={submission}>Save limits</SubmitButton>
             <ActionButton kind="text" onPress={onClose}>
                 Cancel
@@ -100,5 +108,6 @@ function LimitsModal({ player, defaults, onClose }: { player: Player; defaults: 
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8, borderTopWidth: StyleSheet.hairlineWidth },
+    fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     label: { flex: 1 },
 });

@@ -55,13 +55,20 @@ function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }
                 </View>
                 {bars.map(({ key, value, planned, isNow, isOver }) => {
                     const fill = isOver ? colors.error : isNow ? colors.primary : chart.bar;
+                    const height = heightOf(Math.max(value, planned ?? 0));
+                    // The figure sits on what it counts, inside the outline if there is room.
+                    const figureAt = value && height - heightOf(value) > TEXT_HEIGHT ? heightOf(value) : height;
                     const figure = value || planned;
                     return (
                         <View key={key} style={styles.column}>
                             {figure
-                                ? small(format(figure), [{ backgroundColor: colors.surface }, value > 0 && styles.strong])
+                                ? small(format(figure), [
+                                      styles.figure,
+                                      { bottom: figureAt, backgroundColor: colors.surface },
+                                      value > 0 && styles.strong,
+                                  ])
                                 : null}
-                            <View style={[styles.slot, { height: heightOf(Math.max(value, planned ?? 0)) }]}>
+                            <View style={[styles.slot, { height }]}>
                                 <View style={[styles.bar, { height: heightOf(value), backgroundColor: fill }]} />
                                 {planned ? (
                                     <View
@@ -147,6 +154,7 @@ const styles = StyleSheet.create({
     mark: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1 },
     markText: { position: 'absolute', left: -AXIS_WIDTH - 4, top: -TEXT_HEIGHT / 2 },
     column: { flex: 1, alignItems: 'center' },
+    figure: { position: 'absolute' },
     slot: { width: '100%', maxWidth: 44 },
     bar: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
     outline: { borderWidth: 1, borderStyle: 'dashed' },

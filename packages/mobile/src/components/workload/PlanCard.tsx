@@ -52,7 +52,7 @@ function Weeks({ plan, today, asked }: { plan: Plan; today: string; asked?: numb
         <>
             <Text variant="bodyMedium">
                 {last
-                    ? `${oversText(deliveries)} a week from ${from(last.date)}, in week ${ahead.length + 1} from now.`
+                    ? `Reaches ${oversText(deliveries)} a week in the week of ${from(last.date)}.`
                     : `Holding ${oversText(deliveries)} a week.`}
             </Text>
             {asked === deliveries ? null : <Notice>{`The limits now allow at most ${oversText(deliveries)} a week.`}</Notice>}

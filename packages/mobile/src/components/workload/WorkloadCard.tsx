@@ -36,7 +36,8 @@ function weeksAround({ past, thisWeek, ahead }: Plan) {
 
 function planText({ deliveries, thisWeek, ahead }: Plan, today: string): string {
     const due = thisWeek.days.find((day) => day.date === today);
-    return `${ahead.length ? 'Building to' : 'Holding'} ${oversText(deliveries)} a week. ${due ? `Today: ${amountText(due.deliveries)}.` : 'None due today.'}`;
+    const aim = `${ahead.length ? 'Building to' : 'Holding'} ${oversText(deliveries)} a week`;
+    return `${aim}\n${due ? `Planned today: ${amountText(due.deliveries)}` : 'Nothing planned today'}`;
 }
 
 /** What a bowler has left today and their week, or a batter's week in shots. */
@@ -61,14 +62,15 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
             </Section>
         );
     }
+    const week = wordedFor(reader, weekText(workload));
     return (
         <Section title={WORKLOAD_TITLE} action={workload.atRisk ? <HighLoadTag /> : plan && <ProgressTag plan={plan} />}>
             <LeftToday workload={workload} />
             {plan ? <WeekBars plan={plan} weeks={weeksAround(plan)} /> : <DayBars workload={workload} />}
+            {plan ? <Caption>{week}</Caption> : null}
             <View style={styles.foot}>
                 <View style={styles.words}>
-                    <Caption>{wordedFor(reader, weekText(workload))}</Caption>
-                    {plan ? <Caption>{planText(plan, workload.today)}</Caption> : null}
+                    <Caption>{plan ? planText(plan, workload.today) : week}</Caption>
                     {shotCount ? <Caption>{`${shotCount} ${shotWord} in ${WORKLOAD_RULE.acuteDays} days`}</Caption> : null}
                 </View>
                 <ActionButton

@@ -45,7 +45,7 @@ function PlanAndLimits({ player }: { player: Player }) {
                 {complete ? (
                     <>
                         <LeftToday workload={workload} />
-                        <Caption>This is a limit. It is no target, and no promise against injury.</Caption>
+                        <Caption>A limit, not a target or a promise against injury.</Caption>
                     </>
                 ) : (
                     <Caption>{wordedFor(reader, 'The plan appears once your sessions have reached this phone.')}</Caption>

@@ -190,7 +190,12 @@ export class Pusher {
         return this.scope.time.sentAtFor(entry, () => this.scope.pull({}));
     }
 
-    private async accept(sql: Sql, entry: Entry, { error, session, note, profile, player }: ChangeResult, pass: Pass): Promise<void> {
+    private async accept(
+        sql: Sql,
+        entry: Entry,
+        { error, session, note, profile, player }: ChangeResult,
+        pass: Pass
+    ): Promise<void> {
         const { ownerId } = this.scope;
         if (error) return this.heed(sql, entry, refusedWith(error), pass);
         await dequeue(sql, entry);
@@ -228,7 +233,9 @@ export class Pusher {
             // If a pull came meanwhile, another phone may have sent the session again, so the change gets another try.
             if (sessionsPulled === pass.pulledBefore) await markMissing(sql, ownerId, subjectId);
         } else if (await markRefused(sql, entry, error.message)) {
-            this.listener.onRefused(`${kind !== 'profile' ? 'A session' : subjectId === ownerId ? 'Your profile' : "A player's profile"} didn't sync. ${error.message}`);
+            this.listener.onRefused(
+                `${kind !== 'profile' ? 'A session' : subjectId === ownerId ? 'Your profile' : "A player's profile"} didn't sync. ${error.message}`
+            );
         }
     }
 }
