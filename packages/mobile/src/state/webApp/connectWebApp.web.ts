@@ -11,7 +11,7 @@ import type { SavedBuild, WorkerRequest } from '../../services/webApp/workerMess
 /** A recording left by someone who never signs in again must not hold updates back for ever. */
 const ABANDONED_AFTER_MS = 7 * 24 * 3_600_000;
 
-const recorderIsBusy = () => Boolean(recorder.state.get().recordings.length ?? recorder.state.get().interrupted);
+const recorderIsBusy = () => recorder.state.get().recordings.length + recorder.state.get().interrupted.length > 0;
 
 async function mayUpdate(): Promise<boolean> {
     try {
