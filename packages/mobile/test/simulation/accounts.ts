@@ -21,6 +21,6 @@ export async function createAccount(server: TestServer, send: Send, role: Role) 
         const { accessToken } = await createAuthApi(send).signIn({ email, password: PASSWORD });
         return createUserApi((request) => send({ ...request, headers: { Authorization: `Bearer ${accessToken}` } }));
     }
-    const { inviteCode } = await (await signIn()).profile.save(profileFor(role));
-    return { userId, email, role, inviteCode, signIn };
+    const profile = await (await signIn()).profile.save(profileFor(role));
+    return { userId, email, role, profile, signIn };
 }

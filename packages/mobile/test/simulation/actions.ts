@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import type { ProfileEdit } from '@cricket/shared/contract';
 import { PASSWORD } from '../../../api/test/support/server';
 import type { LocalSession } from '../../src/db/sessionTypes';
 import { ApiError } from '../../src/services/api/apiError';
+import { standingOf } from '../../src/services/sync/syncStatus';
 import { chunk } from '../sync/chunks';
 import { detailsFor, progress, shot } from '../sync/recordings';
 import type { Handset, RunningApp } from './handset';
-import { keeperOf, playerFor, type Promised, type World } from './world';
+import { chunkPath, keeperOf, playerFor, type Promised, type World } from './world';
 
-export const TOKEN_LIFETIME_MS = 16 * 60_000;
+const HOUR_MS = 60 * 60_000;
 
 interface Turn extends World {
     handset: Handset;
@@ -23,12 +25,16 @@ export async function finishInterrupted(app: RunningApp, userId: string): Promis
 }
 
 async function record(turn: Turn): Promise<void> {
-    const { app, userId, ledger, dice } = turn;
+    const { app, userId, ledger, dice, handset } = turn;
     await finishInterrupted(app, userId);
     const playerId = playerFor(turn, userId);
-    const details = detailsFor(userId, { playerId });
+    const playedMs = Date.now() - HOUR_MS;
+    const details = detailsFor(userId, { playerId, startedAt: new Date(playedMs + handset.clockErrorMs).toISOString() });
     const promised: Promised = {
         playerId,
+        recordedOn: handset,
+        recordedBy: userId,
+        playedMs,
         events: [],
         chunks: [],
         statuses: new Map(),
@@ -79,16 +85,46 @@ const relabel = onSession('player', async ({ app, handset }, { id }, promised) =
     promised.labels.set(handset, label);
 });
 
-const addNote = onSession('anyone', async ({ app }, { id }, promised) => {
+const addNote = onSession('anyone', async ({ app }, { id, may }, promised) => {
+    // A coach's phone learns of the link from its first pull.
+    if (!may.comment) return assert.notEqual(app.sync.status.get().firstPull, 'done', 'a phone has forgotten a link');
     const text = randomUUID();
     await app.sync.addNote(id, text);
-    promised.notes.push(text);
+    promised.notes.push({ text, writtenMs: Date.now() });
 });
 
 const remove = onSession('player', async ({ app, handset }, { id }, promised) => {
     await app.sync.deleteSession(id);
     promised.deletedOn.add(handset);
 });
+
+const editProfile: Action = async ({ app, dice, handset, userId, profileEdits }) => {
+    const edit = dice.pick<ProfileEdit>([
+        { displayName: `Sample ${dice.roll(1000)}` },
+        { usualWeeklyDeliveries: dice.roll(200) },
+        { units: dice.pick(['kmh', 'mph'] as const), battingHand: dice.pick(['left', 'right'] as const) },
+    ]);
+    // The app can be killed after the edit is saved and before it says so. The edit may then stand, but need not.
+    const promised = { userId, handset, edit, isSure: false };
+    profileEdits.push(promised);
+    await app.sync.editProfile(edit);
+    promised.isSure = true;
+};
+
+/** Whenever the app says "Synced", the server has all that was recorded on this phone. */
+const refresh: Action = async (turn) => {
+    const { app, handset, userId, ledger, network, restored } = turn;
+    await app.sync.refresh();
+    if (restored || standingOf(app.sync.status.get()) !== 'synced' || (await app.recordings.findInterrupted(userId))) return;
+    for (const [id, { recordedOn, recordedBy, chunks, deletedOn }] of ledger) {
+        if (recordedOn !== handset || recordedBy !== userId || deletedOn.size) continue;
+        const unconfirmed = chunks.filter((one) => !network.confirmedChunks.has(chunkPath(id, one)));
+        assert.equal(unconfirmed.length, 0, 'a phone says "Synced" of a session that the server lacks');
+    }
+};
+
+/** Every access token stops working, as each does after 15 minutes. */
+const expireTokens: Action = ({ server }) => void (server.context.tokenKey = createSecretKey(randomBytes(32)));
 
 const WEIGHTED: [number, Action][] = [
     [4, record],
@@ -97,12 +133,14 @@ const WEIGHTED: [number, Action][] = [
     [4, addNote],
     [2, remove],
     [2, onSession('anyone', ({ app }, { id }) => app.openSessions([id]).then(() => app.sync.markNotesRead(id)))],
-    [4, ({ app }) => app.sync.refresh()],
+    [3, editProfile],
+    [4, refresh],
+    [1, ({ app }) => app.setForeground(!app.isOnScreen)],
     [2, ({ app }) => app.fireTimers()],
     [2, ({ app, restored }) => restored || app.account.signOut()],
     [1, ({ app }) => app.kill()],
     [1, ({ network }) => network.releaseLate()],
-    [1, ({ server }) => server.advanceClock(TOKEN_LIFETIME_MS)],
+    [1, expireTokens],
 ];
 const ACTIONS = WEIGHTED.flatMap(([weight, action]) => Array<Action>(weight).fill(action));
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { renewEpoch } from '../../../api/src/services/changeCounter.service';
-import type { World } from './world';
+import { chunksOnServer, type World } from './world';
 
 /** Parents first. Accounts and links are left alone, since one server serves many runs. */
 const TABLES = ['change_counters', 'deleted_sessions', 'sessions', 'session_events', 'applied_edits', 'sample_chunks', 'notes'];
@@ -19,6 +19,7 @@ export async function backUp(world: World): Promise<() => Promise<void>> {
     const { db } = world.server.context;
     const copies = new Map<string, string>();
     await world.network.whileDown(async () => {
+        await world.server.context.background.settled();
         for (const table of TABLES) {
             const { rows } = await sql<{
                 json: string;
@@ -28,6 +29,7 @@ export async function backUp(world: World): Promise<() => Promise<void>> {
     });
     return () =>
         world.network.whileDown(async () => {
+            await world.server.context.background.settled();
             for (const table of [...TABLES].reverse()) await sql`delete ${rowsOf(table, world)}`.execute(db);
             for (const [name, json] of copies) {
                 const table = sql.table(name);
@@ -36,5 +38,7 @@ export async function backUp(world: World): Promise<() => Promise<void>> {
                 );
             }
             await renewEpoch(db);
+            const kept = await chunksOnServer(world);
+            for (const path of world.network.confirmedChunks) if (!kept.has(path)) world.lostChunks.add(path);
         });
 }

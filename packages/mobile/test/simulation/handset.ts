@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { UserProfile } from '@cricket/shared/contract';
 import BetterSqlite from 'better-sqlite3';
 import { Database, type Sql } from '../../src/db/database';
 import { listOwners } from '../../src/db/owners';
@@ -27,7 +28,9 @@ export class Handset {
 
     constructor(
         readonly send: Send,
-        readonly random: () => number
+        readonly random: () => number,
+        /** How far ahead its clock is. */
+        readonly clockErrorMs: number
     ) {}
 
     /** The app, started again if it was killed. */
@@ -35,6 +38,7 @@ export class Handset {
         if (this.app?.alive) return this.app;
         this.app = new RunningApp(this);
         await this.app.account.restore();
+        this.app.setForeground(this.random() < 0.7);
         return this.app;
     }
 
@@ -47,12 +51,13 @@ export class Handset {
 /** One process of the app: its real services, cut off from storage and the network from the moment it is killed. */
 export class RunningApp {
     alive = true;
+    isOnScreen = false;
     /** The process dies instead of making this many more statements, storage calls or requests. */
     fuse = Infinity;
     readonly recordings: SqliteRecordingStore;
     readonly sync: SyncService;
     readonly account: AccountService;
-    private readonly timers = new Set<() => void>();
+    private readonly timers = new Map<() => void, number>();
     private announceDeath = () => {};
     private readonly death = new Promise<void>((resolve) => (this.announceDeath = resolve));
 
@@ -66,8 +71,9 @@ export class RunningApp {
         };
         const clock: Clock = {
             ...systemClock,
-            after: (_, task) => {
-                this.timers.add(task);
+            now: () => Date.now() + handset.clockErrorMs,
+            after: (ms, task) => {
+                this.timers.set(task, ms);
                 return () => void this.timers.delete(task);
             },
         };
@@ -87,9 +93,13 @@ export class RunningApp {
         });
     }
 
-    get userId(): string | null {
+    get profile(): UserProfile | null {
         const state = this.account.state.get();
-        return state.phase === 'ready' ? state.userId : null;
+        return state.phase === 'ready' ? state.profile : null;
+    }
+
+    get userId(): string | null {
+        return this.profile?.id ?? null;
     }
 
     kill(): void {
@@ -106,8 +116,14 @@ export class RunningApp {
         await Promise.race([work, this.death.then(nextTurn)]);
     }
 
-    fireTimers(): void {
-        for (const task of [...this.timers]) if (this.timers.delete(task)) task();
+    setForeground(isOnScreen: boolean): void {
+        this.isOnScreen = isOnScreen;
+        this.sync.setForeground(isOnScreen);
+    }
+
+    /** No timer fires by itself. */
+    fireTimers(upToMs = Infinity): void {
+        for (const [task, ms] of [...this.timers]) if (ms <= upToMs && this.timers.delete(task)) task();
     }
 
     list() {

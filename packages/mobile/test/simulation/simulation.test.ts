@@ -6,8 +6,8 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-test.each([1, 2, 3, 6])(
-    'through faults, sign-outs, kills and restores, nothing is lost, doubled, revived or leaked (seed %i)',
+test.each([1, 2, 3, 5, 6])(
+    'through faults, lies, wrong clocks, sign-outs, kills and restores, nothing is lost, doubled, revived, misdated or leaked (seed %i)',
     async (seed) => {
         const { sessions, faults } = await simulate(server, seed);
         expect(sessions).toBeGreaterThan(0);

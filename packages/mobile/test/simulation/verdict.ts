@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
-import type { CoachNote, SessionWithEvents } from '@cricket/shared/contract';
+import type { CoachNote, ProfileEdit, SessionWithEvents, UserProfile } from '@cricket/shared/contract';
 import { PASSWORD } from '../../../api/test/support/server';
 import type { Account } from './accounts';
 import { finishInterrupted } from './actions';
 import type { Handset, RunningApp } from './handset';
-import { keeperOf, playerFor, type World } from './world';
+import { chunkPath, chunksOnServer, keeperOf, playerFor, type World } from './world';
 
 const SETTLE_ROUNDS = 200;
 
@@ -12,6 +12,7 @@ const SETTLE_ROUNDS = 200;
 const plain = (value: unknown) => JSON.parse(JSON.stringify(value));
 const same = (actual: unknown, expected: unknown, what: string) =>
     assert.deepEqual({ [what]: plain(actual) }, { [what]: plain(expected) });
+const isNear = (time: string, ms: number) => Math.abs(Date.parse(time) - ms) < 5 * 60_000;
 const idsOf = (sessions: { id: string }[]) => sessions.map(({ id }) => id).sort();
 
 async function takeOver(app: RunningApp, { userId, email }: Account): Promise<void> {
@@ -46,9 +47,20 @@ async function settle(handset: Handset, user: Account): Promise<RunningApp> {
     assert.fail(`the queue never emptied: ${JSON.stringify(app.sync.status.get())}`);
 }
 
+/** Each field holds the last value from one of the phones that changed it, or is as it was. */
+function checkProfile({ profileEdits, handsets }: World, user: Account, profile: UserProfile): void {
+    for (const field of Object.keys(user.profile) as (keyof ProfileEdit)[]) {
+        const edits = profileEdits.filter(({ userId, edit }) => userId === user.userId && field in edit);
+        const lastSure = handsets.flatMap((one) => edits.findLast(({ handset, isSure }) => handset === one && isSure) ?? []);
+        const allowed = [...lastSure, ...edits.filter(({ isSure }) => !isSure)].map(({ edit }) => edit[field]);
+        if (lastSure.length === 0) allowed.push(user.profile[field]);
+        assert(allowed.includes(profile[field]), `a profile's ${field} was undone`);
+    }
+}
+
 /** Reads the user's sessions from the server, and holds them to what the apps promised. */
-async function checkServer(world: World, user: Account) {
-    const { server, ledger } = world;
+async function checkServer(world: World, user: Account, chunks: Map<string, Uint8Array>) {
+    const { ledger, lostChunks } = world;
     const playerId = playerFor(world, user.userId);
     const api = await user.signIn();
     const page = await api.sessions.list({ playerId });
@@ -65,31 +77,33 @@ async function checkServer(world: World, user: Account) {
         });
         same(session.events, events, 'events on the server');
         same(session.eventCount, events.filter(({ status }) => status === 'counted').length, 'count on the server');
-        same(notes.map(({ text }) => text).sort(), [...promised.notes].sort(), 'notes on the server');
+        same(notes.map(({ text }) => text).sort(), promised.notes.map(({ text }) => text).sort(), 'notes on the server');
+        assert(isNear(session.startedAt, promised.playedMs), `a session is dated ${session.startedAt}`);
+        for (const { text, writtenMs } of promised.notes) {
+            const { createdAt } = notes.find((note) => note.text === text) as CoachNote;
+            assert(isNear(createdAt, writtenMs), `a note is dated ${createdAt}`);
+        }
         if (promised.labels.size) assert([...promised.labels.values()].includes(session.label), 'an older label won');
 
-        const chunks = await server.context.db
-            .selectFrom('sampleChunks')
-            .selectAll()
-            .where('sessionId', '=', id)
-            .orderBy('seq')
-            .execute();
-        // A phone keeps no chunk that the server has confirmed, so a restore can lose those.
-        const owed = promised.chunks.filter(({ seq }) => !world.restored || chunks.some((chunk) => chunk.seq === seq));
-        same(
-            chunks.map(({ sensorId, seq, gzipped }) => [sensorId, seq, [...gzipped]]),
-            owed.map(({ sensorId, seq, bytes }) => [sensorId, seq, [...bytes]]),
-            'chunks on the server'
-        );
+        for (const chunk of promised.chunks) {
+            const path = chunkPath(id, chunk);
+            if (chunks.has(path) || !lostChunks.has(path))
+                same([...(chunks.get(path) ?? [])], [...chunk.bytes], 'a chunk on the server');
+        }
         stored.push({ session, notes });
     }
     for (const [id, promised] of ledger) {
         if (promised.playerId !== playerId) await assert.rejects(api.sessions.get(id), { code: 'not_found' });
     }
-    return stored;
+    const profile = await api.profile.get();
+    checkProfile(world, user, profile);
+    return { profile, stored };
 }
 
-async function checkPhone(app: RunningApp, stored: Awaited<ReturnType<typeof checkServer>>): Promise<void> {
+type OnServer = Awaited<ReturnType<typeof checkServer>>;
+
+async function checkPhone(app: RunningApp, { profile, stored }: OnServer): Promise<void> {
+    same(app.profile, profile, 'the profile on a phone');
     const ids = idsOf(stored.map(({ session }) => session));
     same(idsOf(await app.list()), ids, 'sessions on a phone');
     await app.openSessions(ids);
@@ -122,12 +136,13 @@ export async function healAndCheck(world: World): Promise<void> {
     await network.releaseLate();
     await network.quiet();
 
-    const stored = new Map<Account, Awaited<ReturnType<typeof checkServer>>>();
-    for (const user of users) stored.set(user, await checkServer(world, user));
+    await world.server.context.background.settled();
+    const [stored, chunks] = [new Map<Account, OnServer>(), await chunksOnServer(world)];
+    for (const user of users) stored.set(user, await checkServer(world, user, chunks));
     for (const [handset, resident] of residents) {
         // One phone then changes hands, which also shows what a new phone gets.
         for (const user of [resident, ...users.filter((other) => other !== resident && handset === handsets[0])]) {
-            await checkPhone(await settle(handset, user), stored.get(user) ?? []);
+            await checkPhone(await settle(handset, user), stored.get(user) as OnServer);
         }
         same(handset.errors.map(String), [], 'errors sent to the crash reporter');
     }

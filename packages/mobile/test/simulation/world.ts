@@ -1,4 +1,6 @@
-import type { EventStatus, MotionEvent } from '@cricket/shared/contract';
+import type { EventStatus, MotionEvent, ProfileEdit } from '@cricket/shared/contract';
+import { HttpError } from '../../../api/src/errors';
+import { readChunk } from '../../../api/src/services/chunk.service';
 import type { TestServer } from '../../../api/test/support/server';
 import type { TestChunk } from '../sync/chunks';
 import type { Account } from './accounts';
@@ -9,11 +11,15 @@ import type { FaultyNetwork } from './network';
 /** What the apps told their users was saved about one session. */
 export interface Promised {
     playerId: string;
+    recordedOn: Handset;
+    recordedBy: string;
+    /** By the true clock, as are the notes' times. */
+    playedMs: number;
     events: MotionEvent[];
     chunks: TestChunk[];
     /** By event id, the statuses it may end with: the last correction from each phone that made one. */
     statuses: Map<string, Map<Handset, EventStatus>>;
-    notes: string[];
+    notes: { text: string; writtenMs: number }[];
     /** Likewise, the labels it may end with. */
     labels: Map<Handset, string>;
     deletedOn: Set<Handset>;
@@ -27,6 +33,9 @@ export interface World {
     users: Account[];
     handsets: Handset[];
     ledger: Map<string, Promised>;
+    profileEdits: { userId: string; handset: Handset; edit: ProfileEdit; isSure: boolean }[];
+    /** The paths of chunks that a restore lost after the server had confirmed them. Phones keep no copy of those. */
+    lostChunks: Set<string>;
     /** The server goes back to a backup during this run. Nobody chooses to sign out, since that gives up the phone's copies. */
     restored: boolean;
 }
@@ -38,3 +47,20 @@ export function playerFor({ users }: World, userId: string): string {
 
 /** Whose phone it is, when phones do not change hands. */
 export const keeperOf = ({ users, handsets }: World, handset: Handset): Account => users[handsets.indexOf(handset) % users.length];
+
+export const chunkPath = (sessionId: string, { sensorId, seq }: { sensorId: string; seq: number }): string =>
+    `/sessions/${sessionId}/chunks/${sensorId}/${seq}`;
+
+/** By path. */
+export async function chunksOnServer({ server, ledger }: World): Promise<Map<string, Uint8Array>> {
+    const stored = new Map<string, Uint8Array>();
+    for (const [id, { playerId, chunks }] of ledger) {
+        for (const { sensorId, seq } of chunks) {
+            const bytes = await readChunk(server.context, playerId, { id, sensorId, seq }).catch((error: unknown) => {
+                if (!(error instanceof HttpError)) throw error;
+            });
+            if (bytes) stored.set(chunkPath(id, { sensorId, seq }), bytes);
+        }
+    }
+    return stored;
+}
