@@ -80,6 +80,26 @@ describe.each(['android', 'ios'] as const)('Bluetooth on %s', (os) => {
         expect(first().status).toBe('lost');
     });
 
+    it('lists only devices that a driver recognises', async () => {
+        const { hub, native } = await open();
+        native.add('witmotion').name = 'Headphones';
+        hub.scan();
+        await pass(500);
+        expect(hub.sensors.get()).toHaveLength(3);
+    });
+
+    it('names the problem of a sensor that lacks its service, and does not go on trying', async () => {
+        const { hub, native, connect } = await open();
+        const unreachable = jest.fn();
+        hub.unreachable.subscribe(unreachable);
+        const old = Object.assign(native.add('movesense'), { lacks: [DRIVERS.movesense.service] });
+        await connect(3);
+        hub.scan();
+        await pass(30_000);
+        expect(hub.sensors.get()[3]).toMatchObject({ status: 'available', problem: DRIVERS.movesense.withoutService });
+        expect([old.attempts, old.connected, unreachable.mock.calls]).toEqual([1, false, []]);
+    });
+
     it('goes on trying a sensor that was streaming before its problem', async () => {
         const { peripheral, first, connectFirst, dropLinks } = await open();
         await connectFirst();

@@ -1,3 +1,4 @@
+import { readCaptureKind, SENSOR_KINDS } from '@cricket/shared/sensor';
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { bleRig, mockRig, openHub, pass, type Rig, webRig } from './rigs';
 
@@ -28,6 +29,26 @@ describe.each(RIGS)('sensors over %s', (_name, makeRig) => {
     });
 
     afterEach(() => expect(rig.misuses).toEqual([]));
+
+    it.each(SENSOR_KINDS.filter((kind) => kind !== 'reference'))(
+        'sets up a %s from its factory state, and again when the link has dropped',
+        async (kind) => {
+            rig.add(kind);
+            await app.connect(3);
+            app.hub.scan();
+            const sensor = () => app.hub.sensors.get().find((listed) => listed.kind === kind)!;
+            for (let link = 0; link < 2; link++) {
+                await pass(2500);
+                expect(sensor()).toMatchObject({ status: 'connected', mount: 'bat', battery: expect.any(Number), problem: null });
+                const steps = await stepsOver(10_000);
+                expect(steps.filter((step) => step < 8 || step > 12)).toEqual([]);
+                expect(app.samples.length).toBeGreaterThan(960);
+                rig.dropLinks();
+            }
+            expect(app.hub.droppedFrames(sensor().id)).toBe(0);
+            expect(readCaptureKind(app.hub.capture(sensor().id)!.split('\n')[0])).toBe(kind);
+        }
+    );
 
     it('connects, reads battery and firmware, and streams a sample every 10 ms', async () => {
         await app.connectFirst();

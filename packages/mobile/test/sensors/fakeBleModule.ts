@@ -166,7 +166,8 @@ export class FakeBleModule {
             peripheral.abortAttempt = null;
         }
         peripheral.connected = true;
-        peripheral.twin.connect(Date.now(), this.os === 'ios' ? 185 : 23);
+        // iOS settles on the largest MTU by itself.
+        peripheral.twin.connect(Date.now(), this.os === 'ios' ? 247 : 23);
         return peripheral.native;
     }
 

@@ -136,12 +136,12 @@ export class FakeWebBluetooth {
     }
 
     /** Raises an event for each notification that is due. */
-    deliver(onSend?: (message: SensorMessage) => void): void {
+    deliver(onSend?: (message: SensorMessage, from: Peripheral) => void): void {
         for (const { peripheral, notifying } of this.devices.values()) {
             for (const message of peripheral.twin.advance(this.now())) {
                 const target = notifying.get(message.characteristic);
                 if (!target || !peripheral.audible) continue;
-                onSend?.(message);
+                onSend?.(message, peripheral);
                 Object.assign(target, { value: new DataView(message.bytes.buffer) });
                 target.dispatchEvent(new Event('characteristicvaluechanged'));
             }
