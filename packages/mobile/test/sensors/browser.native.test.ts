@@ -43,6 +43,12 @@ it('knows a renamed sensor by its service', async () => {
     expect(first()).toMatchObject({ status: 'connected', kind: 'witmotion' });
 });
 
+it('passes nothing on from a sensor that is still being set up', async () => {
+    const { samples, pick } = await load();
+    await pick(witmotion('a'));
+    expect(Math.max(...samples.slice(1).map(({ t }, index) => t - samples[index].t))).toBeLessThan(13);
+});
+
 it('gives a slow discovery time to finish when a lost sensor returns', async () => {
     const { bluetooth, first, pick, silence } = await load();
     await pick(witmotion('a'));

@@ -1,4 +1,4 @@
-import { MOUNTS, type Mount } from '@cricket/shared/contract';
+import { cleanText, MOUNTS, type Mount } from '@cricket/shared/contract';
 import { CHOOSER, recognise, type SensorKind } from '@cricket/shared/sensor';
 import { type Clock, repeat } from '../clock';
 import { Emitter, ObservableValue, type Observable, type Unsubscribe } from '../observable';
@@ -130,7 +130,7 @@ export class SensorHub implements SensorFeed {
 
     /** An empty name brings back the sensor's own. */
     rename(id: string, name: string): void {
-        this.known.get(id)?.rename([...name.trim()].slice(0, MAX_NAME_LENGTH).join('') || null);
+        this.known.get(id)?.rename([...cleanText(name)].slice(0, MAX_NAME_LENGTH).join('') || null);
     }
 
     setCheck(id: string, { passed, message }: Omit<SensorCheck, 'at'>): void {

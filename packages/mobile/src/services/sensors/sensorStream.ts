@@ -58,7 +58,6 @@ export class SensorStream {
     private ready: { gatt: Gatt; driver: SensorDriver } | null = null;
     private onReply = () => {};
     private firmwareRead = false;
-    private readingsWanted = false;
     private reading = false;
     private closed = false;
 
@@ -77,9 +76,8 @@ export class SensorStream {
         });
     }
 
-    /** Asks for battery, firmware and signal, once set-up is over. */
+    /** Asks for battery, firmware and signal. */
     async refreshReadings(): Promise<void> {
-        this.readingsWanted = true;
         if (!this.ready || this.reading) return;
         const { gatt, driver } = this.ready;
         this.reading = true;
@@ -93,6 +91,7 @@ export class SensorStream {
     /** The listener hears nothing more. */
     close(): void {
         this.closed = true;
+        this.ready = null;
         this.connection.close();
     }
 
@@ -117,14 +116,14 @@ export class SensorStream {
             await reply;
             if (command.restMs) await new Promise<void>((resolve) => this.clock.after(command.restMs, resolve));
         }
-        this.ready = { gatt, driver };
-        if (this.readingsWanted) void this.refreshReadings();
+        if (!this.closed) this.ready = { gatt, driver };
     }
 
     private decoding(driver: SensorDriver, log: StreamLog): (characteristic: string, bytes: Uint8Array) => void {
         let arrivedAtMs = 0;
         const decoder = driver.decoder({
-            onSample: (sample) => this.closed || this.listener.onSample(sample, arrivedAtMs),
+            // Until it is set up, a sensor may send at another rate, or send something else.
+            onSample: (sample) => this.ready && this.listener.onSample(sample, arrivedAtMs),
             onBattery: (battery) => this.closed || this.listener.onReadings({ battery }),
             onReply: () => this.onReply(),
             onDropped: () => log.droppedFrames++,
