@@ -73,7 +73,7 @@ test('a dropped link comes back by itself, and after a reload one tap brings the
     await expect(count).toHaveText('1');
     expect(sensor.choices).toBe(1);
 
-    await page.reload();
+    await sensor.reloadPage();
     await button(page, 'Resume').click();
     await button(page, 'Reconnect').click();
     await expect(button(page, 'Reconnect')).toBeHidden();

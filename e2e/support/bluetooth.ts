@@ -1,5 +1,6 @@
 import { DRIVERS } from '@cricket/shared/sensor';
 import { createTwin } from '@cricket/shared/simulation';
+import { expect } from '@playwright/test';
 
 const ADDRESS = '09:09:09:09:09:09';
 const CLIENT_CONFIGURATION = '00002902-0000-1000-8000-00805f9b34fb';
@@ -26,26 +27,32 @@ export async function attachSensor(page, kind, motion) {
     const answer = (method, parameters) => send(method, parameters).catch(() => {});
     const sensor = { name: twin.name, links: 0, setUps: 0, choices: 0 };
 
-    await send('enable', { state: 'powered-on', leSupported: true });
-    await send('simulatePreconnectedPeripheral', {
-        address: ADDRESS,
-        name: twin.name,
-        manufacturerData: [],
-        knownServiceUuids: twin.advertisedServices,
-    });
     const characteristics = new Map();
-    for (const service of twin.services) {
-        const { serviceId } = await send('addService', { address: ADDRESS, serviceUuid: service.uuid });
-        for (const { uuid, properties } of service.characteristics) {
-            const notifies = properties.includes('notify') || properties.includes('indicate');
-            const { characteristicId } = await send('addCharacteristic', {
-                serviceId,
-                characteristicUuid: uuid,
-                properties: Object.fromEntries([...properties, ...(notifies ? ['read'] : [])].map((name) => [name, true])),
-            });
-            if (notifies) await send('addDescriptor', { characteristicId, descriptorUuid: CLIENT_CONFIGURATION });
-            characteristics.set(characteristicId, { characteristicId, uuid, notifies, frames: [], awaited: false });
+
+    async function addServices() {
+        for (const service of twin.services) {
+            const { serviceId } = await send('addService', { address: ADDRESS, serviceUuid: service.uuid });
+            for (const { uuid, properties } of service.characteristics) {
+                const notifies = properties.includes('notify') || properties.includes('indicate');
+                const { characteristicId } = await send('addCharacteristic', {
+                    serviceId,
+                    characteristicUuid: uuid,
+                    properties: Object.fromEntries([...properties, ...(notifies ? ['read'] : [])].map((name) => [name, true])),
+                });
+                if (notifies) await send('addDescriptor', { characteristicId, descriptorUuid: CLIENT_CONFIGURATION });
+                characteristics.set(characteristicId, { characteristicId, uuid, notifies, frames: [], awaited: false });
+            }
         }
+    }
+
+    async function switchOn() {
+        await send('enable', { state: 'powered-on', leSupported: true });
+        await send('simulatePreconnectedPeripheral', {
+            address: ADDRESS,
+            name: twin.name,
+            manufacturerData: [],
+            knownServiceUuids: twin.advertisedServices,
+        });
     }
 
     const respond = ({ characteristicId }, type, done, bytes) =>
@@ -66,12 +73,13 @@ export async function attachSensor(page, kind, motion) {
     }
     const timer = setInterval(sendFrames, 5);
 
-    radio.on('BluetoothEmulation.gattOperationReceived', ({ type }) => {
+    radio.on('BluetoothEmulation.gattOperationReceived', async ({ type }) => {
         if (type === 'connection') {
             sensor.links++;
             twin.connect(performance.now());
+            if (!characteristics.size) await addServices();
         }
-        answer('simulateGATTOperationResponse', { address: ADDRESS, type, code: SUCCESS });
+        await answer('simulateGATTOperationResponse', { address: ADDRESS, type, code: SUCCESS });
     });
     radio.on('BluetoothEmulation.characteristicOperationReceived', ({ characteristicId, type, data }) => {
         const own = characteristics.get(characteristicId);
@@ -92,6 +100,7 @@ export async function attachSensor(page, kind, motion) {
         }
     });
 
+    await switchOn();
     await page.addInitScript(readForEver);
     const chooser = await page.context().newCDPSession(page);
     let answered;
@@ -104,7 +113,23 @@ export async function attachSensor(page, kind, motion) {
     await chooser.send('DeviceAccess.enable');
 
     return Object.assign(sensor, {
-        dropLink: () => send('simulateGATTDisconnection', { address: ADDRESS }),
+        /** The emulator deletes the services with the link, and a read that is still waiting would take the page's Bluetooth with it. */
+        async dropLink() {
+            twin.disconnect();
+            for (const own of [...characteristics.values()].filter(({ notifies }) => notifies)) {
+                await expect.poll(() => own.awaited).toBe(true);
+                await respond(own, 'read', false);
+            }
+            characteristics.clear();
+            await send('simulateGATTDisconnection', { address: ADDRESS });
+        },
+        /** The emulated radio does not outlast a page. */
+        async reloadPage() {
+            await page.reload();
+            characteristics.clear();
+            await send('disable');
+            await switchOn();
+        },
         async remove() {
             clearInterval(timer);
             await send('disable');
