@@ -1,11 +1,12 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useLive, useLiveFrame } from '../../hooks/useRecording';
 import { recorder } from '../../services/recorder/instance';
 import type { Recording } from '../../services/recorder/recording';
 import { sensors } from '../../services/sensors/instance';
 import { fonts, scoreboard } from '../../styles/theme';
+import { useToast } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { toggledStatus } from '../summary/eventRules';
 import { BoardButton } from './BoardButton';
@@ -34,6 +35,9 @@ export function LiveMessage({ recording, signedIn }: { recording: Recording; sig
     const lastEvent = useLive(recording, ({ correctable }) => correctable?.status);
     const unreachable = useSessionSensors(recording).filter(({ status, retrying }) => status === 'lost' && !retrying);
     const { one, reject } = TYPE_WORDS[live.details.type];
+    const { show } = useToast();
+    // In a browser Reconnect opens the chooser, which may refuse.
+    useFocusEffect(useCallback(() => sensors.notices.subscribe((message) => show({ tone: 'error', message })), [show]));
     const reconnect = unreachable.length ? (
         <BoardButton
             kind="quiet"
