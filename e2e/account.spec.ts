@@ -242,7 +242,7 @@ test('a new phone never says "No sessions yet" of an account that has some', asy
             }
         )
     );
-    await page.route('**/api/sessions?*', (route) => route.abort());
+    await page.route('**/api/sync/sessions', (route) => route.abort());
     await signIn(page, credentials);
     await expect(text(page, 'not on this phone yet')).toBeVisible();
     await expect(button(page, 'Not up to date')).toBeVisible();

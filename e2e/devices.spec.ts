@@ -179,7 +179,7 @@ test('a session set up with a label replays a CSV file, and refuses a broken one
 });
 
 test('a coach whose players have yet to reach the phone is not told to link one', async ({ page, server }) => {
-    await page.route(/\/api\/(sessions|links|players)/, (route) => route.abort());
+    await page.route('**/api/sync/*', (route) => route.abort());
     await signIn(page, (await createSquad(server.url, ['Sample Player'])).coach.credentials);
     await button(page, 'Devices').click();
     await expect(rows(page)).toHaveCount(3);

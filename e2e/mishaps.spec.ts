@@ -16,7 +16,7 @@ test('a second tab is told so, and leaves the first signed in, even one opened i
     const openSecondTab = async () => {
         const tab = await context.newPage();
         const requests = [];
-        tab.on('request', (request) => /\/api\/(auth|profile|sessions)/.test(request.url()) && requests.push(request.url()));
+        tab.on('request', (request) => /\/api\/(auth|profile|sync)/.test(request.url()) && requests.push(request.url()));
         await tab.goto('/');
         await expect(text(tab, 'The app is open in another tab')).toBeVisible();
         await tab.close();
@@ -30,7 +30,7 @@ test('a second tab is told so, and leaves the first signed in, even one opened i
     await expect(button(page, 'Synced')).toBeVisible();
 
     await openSecondTab();
-    const accepted = page.waitForResponse((reply) => reply.url().endsWith('/api/profile') && reply.ok());
+    const accepted = page.waitForResponse((reply) => reply.url().endsWith('/api/sync/pull') && reply.ok());
     await page.reload();
     await accepted;
     await expect(button(page, 'Synced')).toBeVisible();
@@ -49,7 +49,7 @@ test('saving the profile keeps what another phone changed while the form was ope
     await expect(field(page, 'Overs in a usual week')).toHaveValue('10');
     await button(page, 'Save profile').click();
     await expect(text(page, 'Profile saved')).toBeVisible();
-    expect(await stored()).toMatchObject({ displayName: 'Sample Renamed', units: 'mph', usualWeeklyDeliveries: 60 });
+    await expect.poll(stored).toMatchObject({ displayName: 'Sample Renamed', units: 'mph', usualWeeklyDeliveries: 60 });
     await button(page, 'Back').click();
     await expect(button(page, 'Change password')).toBeVisible();
 });
@@ -57,7 +57,7 @@ test('saving the profile keeps what another phone changed while the form was ope
 test('with the server down, nothing claims to be synced, and a new phone does not deny a coach', async ({ page, server }) => {
     const [player] = (await createSquad(server.url, ['Sample Player'])).players;
     await player.api('/sessions', bowlingSession(1, 6));
-    const cutOff = () => page.route(/\/api\/(sessions|links)/, (route) => route.abort());
+    const cutOff = () => page.route('**/api/sync/*', (route) => route.abort());
     await cutOff();
     await signIn(page, player.credentials);
     await openTab(page, 'Settings');

@@ -76,7 +76,7 @@ test('an insight leads to its session, except from that session’s own Summary'
 });
 
 test('Insights does not claim that there are none while the server has not answered', async ({ page, server }) => {
-    await page.route('**/api/sessions?*', (route) => route.abort());
+    await page.route('**/api/sync/sessions', (route) => route.abort());
     await signIn(page, (await createAccount(server.url, 'player', 'Sample Player')).credentials);
     await expect(button(page, 'Devices')).toBeVisible();
     await page.goto('/insights');

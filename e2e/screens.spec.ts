@@ -118,7 +118,7 @@ test('a Summary gives totals, the best delivery and charts, and all of it follow
 
 test('a screen that throws shows a way back', async ({ page, server }) => {
     // A reply that the Summary cannot draw.
-    await page.route(/\/api\/sessions(\?|\/[\w-]+$|$)/, async (route) => {
+    await page.route(/\/api\/(sync\/sessions|sessions\/[\w-]+)$/, async (route) => {
         const response = await route.fetch();
         await route.fulfill({ response, body: (await response.text()).replaceAll('"signalLoss":[]', '"signalLoss":7') });
     });

@@ -130,8 +130,8 @@ async function take<K extends Kind>(sql: Sql, ownerId: string, skippedIds: strin
 }
 
 /** The oldest upload, marked as sent. */
-export const takeUpload = async (sql: Sql, ownerId: string, skippedIds: string[]): Promise<Queued<'upload'> | undefined> =>
-    (await take<'upload'>(sql, ownerId, skippedIds, "o.kind = 'upload'", 1))[0];
+export const takeUpload = async (sql: Sql, ownerId: string, skippedIds: string[]): Promise<Queued<'upload'> | null> =>
+    (await take<'upload'>(sql, ownerId, skippedIds, "o.kind = 'upload'", 1))[0] ?? null;
 
 /** The oldest small changes, marked as sent. */
 export const takeBatch = (sql: Sql, ownerId: string, skippedIds: string[], limit: number): Promise<Queued<SmallKind>[]> =>

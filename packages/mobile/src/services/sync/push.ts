@@ -56,7 +56,7 @@ type Entry = Pick<Queued, 'kind' | 'position' | 'subjectId'>;
 export class Pusher {
     /** Resolves when the small changes in flight have been answered. A pull before that would have to be made again. */
     batchAnswered: Promise<unknown> = Promise.resolve();
-    private readonly turns = { changes: new Turns(), chunks: new Turns() };
+    private readonly turns = { uploads: new Turns(), chunks: new Turns() };
     private batchSize: number = LIMITS.pushedChanges;
 
     constructor(
@@ -66,13 +66,12 @@ export class Pusher {
 
     async sendChanges(): Promise<void> {
         const pass: Pass = { stuck: new Map(), pulledBefore: 0 };
-        const sendNext = async (unanswered: string[]) => {
-            const skipped = [...unanswered, ...pass.stuck.keys()];
-            const batch = this.sendBatch(skipped, pass);
+        const sendNext = async () => {
+            const batch = this.sendBatch(pass);
             this.batchAnswered = batch.catch(() => undefined);
-            return (await batch) || (await this.sendUpload(skipped, pass)) || null;
+            return (await batch) || this.sendUpload(pass);
         };
-        while (await this.turns.changes.next(sendNext));
+        while (await sendNext());
         this.batchSize = LIMITS.pushedChanges;
         if (pass.stuck.size) throw [...pass.stuck.values()][0];
     }
@@ -127,9 +126,11 @@ export class Pusher {
     }
 
     /** Returns false if there was none to send. */
-    private async sendUpload(skipped: string[], pass: Pass): Promise<boolean> {
+    private async sendUpload(pass: Pass): Promise<boolean> {
         const { ownerId, write, requests } = this.scope;
-        const entry = await write([], (sql) => takeUpload(sql, ownerId, skipped));
+        const entry = await this.turns.uploads.next((skipped) =>
+            write([], (sql) => takeUpload(sql, ownerId, [...skipped, ...pass.stuck.keys()]))
+        );
         if (!entry) return false;
         try {
             const sentAt = await this.sentAtFor(entry);
@@ -144,15 +145,16 @@ export class Pusher {
             });
             this.listener.onSent('changes');
         } catch (error) {
+            if (hasCode(error, 'unreachable')) this.turns.uploads.sendToBack(entry.subjectId);
             await this.failed([entry], error, pass);
         }
         return true;
     }
 
     /** Returns false if there was nothing to send. */
-    private async sendBatch(skipped: string[], pass: Pass): Promise<boolean> {
+    private async sendBatch(pass: Pass): Promise<boolean> {
         const { ownerId, write, requests } = this.scope;
-        const entries = await write([], (sql) => takeBatch(sql, ownerId, skipped, this.batchSize));
+        const entries = await write([], (sql) => takeBatch(sql, ownerId, [...pass.stuck.keys()], this.batchSize));
         if (!entries.length) return false;
         try {
             const changes: Change[] = [];
@@ -167,6 +169,9 @@ export class Pusher {
         } catch (error) {
             // The request was refused whole, perhaps for its size. Halving it finds the change that is to blame, if one is.
             if (isRefusal(error) && entries.length > 1) this.batchSize = Math.ceil(entries.length / 2);
+            // The uploads still get their turn, in case the cause is the request itself.
+            else if (hasCode(error, 'unreachable') && !error.details.retryAfterMs)
+                for (const { subjectId } of entries) pass.stuck.set(subjectId, error);
             else await this.failed(entries, error, pass);
         }
         return true;
@@ -209,11 +214,7 @@ export class Pusher {
 
     /** For a request that failed as a whole. Throws unless the server answered it. */
     private async failed(entries: Entry[], error: unknown, pass: Pass): Promise<void> {
-        if (!isAnswer(error)) {
-            const sharesTurns = entries.filter(({ kind }) => kind !== 'samples');
-            if (hasCode(error, 'unreachable')) for (const { subjectId } of sharesTurns) this.turns.changes.sendToBack(subjectId);
-            throw error;
-        }
+        if (!isAnswer(error)) throw error;
         await this.scope.write(TOPICS, async (sql) => {
             for (const entry of entries) await this.heed(sql, entry, error, pass);
         });

@@ -1,0 +1,281 @@
+// Everything that an account owns goes through one queue and one pull: phones against the real API.
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
+import { startTestServer, type TestServer } from '../../../api/test/support/server';
+import { anUpload } from '../../../api/test/support/uploads';
+import { findPeople } from '../../src/db/people';
+import { findRoster } from '../../src/db/roster';
+import { ApiError } from '../../src/services/api/apiError';
+import { type Clock, systemClock } from '../../src/services/clock';
+import { standingOf } from '../../src/services/sync/syncStatus';
+import { LIST, NO_TIMERS, noReply, OFFLINE, Phone, PULL, PUSH, refusing, signUp, until, type User, WORKING } from './phone';
+
+const DAY_MS = 86_400_000;
+
+let server: TestServer;
+let batter: User;
+let phone: Phone;
+const phones: Phone[] = [];
+
+async function phoneOf(user: User, clock?: Clock) {
+    const added = await new Phone(clock).signIn(user);
+    phones.push(added);
+    await added.settle();
+    return added;
+}
+
+const standing = ({ sync }: Phone) => standingOf(sync.status.get());
+
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+    batter = await signUp(server.url, 'player', 'Sample Batter');
+    phone = await phoneOf(batter);
+});
+afterEach(async () => {
+    for (const used of phones.splice(0)) {
+        await used.sync.close(used.ownerId, 'everything');
+        expect(used.errors).toEqual([]);
+    }
+});
+
+describe('the profile', () => {
+    test('keeps the fields that each of two phones changed', async () => {
+        const other = await phoneOf(batter);
+        other.network = OFFLINE;
+        await phone.sync.editProfile({ displayName: 'Sample Renamed', units: 'mph' });
+        await phone.settle();
+        await other.sync.editProfile({ battingHand: 'left' });
+        await other.settle();
+        await phone.settle();
+        for (const profile of [phone.profile, other.profile, await batter.api.profile.get()]) {
+            expect(profile).toMatchObject({ displayName: 'Sample Renamed', units: 'mph', battingHand: 'left' });
+        }
+    });
+
+    test('shows a change as waiting, keeps it through a pull and a sign-out, and sends it at the next sign-in', async () => {
+        phone.network = refusing(/push/, noReply());
+        await phone.sync.editProfile({ units: 'mph' });
+        await batter.api.profile.save({ ...batter.profile, bowlingArm: 'left' });
+        await phone.sync.refresh();
+        expect([standing(phone), phone.profile]).toMatchObject(['waiting', { units: 'mph', bowlingArm: 'left' }]);
+
+        await phone.sync.close(phone.ownerId, 'unsynced');
+        await phone.signIn(batter);
+        expect(phone.profile.units).toBe('mph');
+        await phone.settle();
+        expect([standing(phone), await batter.api.profile.get()]).toMatchObject(['synced', { units: 'mph', bowlingArm: 'left' }]);
+    });
+
+    test('goes back to a server that has lost it', async () => {
+        await phone.sync.editProfile({ units: 'mph' });
+        await phone.settle();
+        await server.context.db.deleteFrom('profiles').where('userId', '=', phone.ownerId).execute();
+        await phone.settle();
+        expect(await batter.api.profile.get()).toMatchObject({ displayName: 'Sample Batter', units: 'mph' });
+    });
+});
+
+describe('corrections', () => {
+    test('merge while they wait, so that 300 take three requests', async () => {
+        const { id, events } = await phone.record();
+        await phone.settle();
+        phone.network = OFFLINE;
+        for (let count = 1; count <= 300; count++) {
+            await phone.sync.editSession(id, {
+                missedDeliveries: count,
+                eventStatus: { [events[count % 3].id]: count % 2 ? 'setAside' : 'counted' },
+            });
+        }
+        // The first was tried, so it may have arrived and stays as it is.
+        expect(phone.file.prepare('SELECT count(*) FROM outbox').pluck().get()).toBe(2);
+        phone.network = WORKING;
+        phone.routes.length = 0;
+        await phone.sync.refresh();
+        expect(phone.routes).toEqual([PUSH, PULL, LIST]);
+        expect(await batter.api.sessions.get(id)).toMatchObject({ missedDeliveries: 300, eventCount: 2 });
+        expect(await phone.list()).toMatchObject([{ missedDeliveries: 300, eventCount: 2, syncState: 'synced' }]);
+    });
+
+    test('get through a proxy that refuses a long request', async () => {
+        const { id } = await phone.record();
+        await phone.settle();
+        phone.network = OFFLINE;
+        for (let count = 0; count < 5; count++) await phone.sync.addNote(id, `Note ${count}`);
+        const tooLarge = new ApiError('too_large', 'Too large.', { status: 413 });
+        phone.network = (_, deliver, { data }) => (data?.changes?.length > 2 ? Promise.reject(tooLarge) : deliver());
+        await phone.sync.refresh();
+        expect([(await batter.api.notes.list(id)).length, standing(phone)]).toEqual([5, 'synced']);
+    });
+
+    test('stay queued when the reply is about other changes', async () => {
+        const { id } = await phone.record();
+        await phone.settle();
+        phone.network = (route, deliver) => (route === PUSH ? Promise.resolve({ data: { results: [{ id }] } }) : deliver());
+        await phone.sync.editSession(id, { label: 'Match day' });
+        await phone.sync.refresh();
+        expect(await phone.list()).toMatchObject([{ label: 'Match day', syncState: 'syncing' }]);
+    });
+});
+
+describe('an open phone', () => {
+    test('follows a session, a note and the profile with no tap and no timer', async () => {
+        phone.sync.setForeground(true);
+        const upload = anUpload();
+        await batter.api.sessions.upload(upload);
+        await until(async () => (await phone.list()).length);
+        phone.sync.watch('sessions', upload.id);
+        const other = await phoneOf(batter);
+        await other.sync.addNote(upload.id, 'Head still');
+        await until(async () => (await phone.detail(upload.id))?.notes.length);
+        await other.sync.editProfile({ units: 'mph' });
+        await until(() => phone.profile.units === 'mph' && standing(phone) === 'synced');
+    });
+
+    test('asks at intervals behind a proxy that will not hold a request, and says so when nothing answers', async () => {
+        const waits: number[] = [];
+        const open = await phoneOf(batter, { ...systemClock, after: (ms, task) => (waits.push(ms), systemClock.after(20, task)) });
+        open.network = (_, deliver, { data }) => (data?.waitSec ? Promise.reject(noReply()) : deliver());
+        open.sync.setForeground(true);
+        await until(() => waits.some((ms) => ms > 4000));
+        await batter.api.sessions.upload(anUpload());
+        await until(async () => (await open.list()).length && standing(open) === 'synced');
+        open.network = OFFLINE;
+        await until(() => standing(open) === 'outOfTouch');
+    });
+});
+
+test('a tap gives up an upload that hangs, and sends it again', async () => {
+    let laterMs = 0;
+    const tapped = await phoneOf(batter, { ...NO_TIMERS, monotonic: () => performance.now() + laterMs });
+    tapped.network = () => new Promise(() => {});
+    await tapped.record();
+    await until(() => tapped.routes.includes('POST /sessions'));
+    tapped.network = WORKING;
+    laterMs = 2000;
+    await tapped.sync.retry();
+    expect(await tapped.list()).toMatchObject([{ stored: true }]);
+});
+
+describe('a wrong clock', () => {
+    const WRONG = { 2001: Date.UTC(2001, 0) - Date.now(), 'next year': 365 * DAY_MS, yesterday: -DAY_MS, right: 0 };
+
+    test.each([
+        [2001, 2001],
+        [2001, 'right'],
+        ['yesterday', 'yesterday'],
+        ['yesterday', 'right'],
+        ['next year', 'next year'],
+        ['next year', 'right'],
+        ['right', 2001],
+        ['right', 'next year'],
+    ] as const)(
+        'that says %s when a session ends and %s when it is sent leaves it and its note at their true times',
+        async (then, later) => {
+            let errorMs = 0;
+            const clock = { ...NO_TIMERS, now: () => Date.now() + errorMs };
+            const wrong = await phoneOf(batter, clock);
+            wrong.network = OFFLINE;
+            errorMs = WRONG[then];
+            const playedAt = Date.now() - 3_600_000;
+            const { id } = await wrong.record({ startedAt: new Date(playedAt + errorMs).toISOString() });
+            await wrong.sync.addNote(id, 'Head still');
+            await wrong.sync.refresh();
+
+            errorMs = WRONG[later];
+            await wrong.settle();
+            const { session, notes } = (await wrong.openSession(id))!;
+            expect(Math.abs(Date.parse(session.startedAt) - playedAt)).toBeLessThan(60_000);
+            expect(Math.abs(Date.parse(notes[0].createdAt) - Date.now())).toBeLessThan(60_000);
+            expect(Math.abs(wrong.sync.now() - Date.now())).toBeLessThan(60_000);
+        }
+    );
+
+    test('is not suspected of a note that waited two days on a sleeping phone', async () => {
+        let agoMs = 2 * DAY_MS;
+        const asleep = new Phone({ ...NO_TIMERS, now: () => Date.now() - agoMs });
+        asleep.network = OFFLINE;
+        phones.push(await asleep.signIn(batter));
+        const { id } = await asleep.record({ startedAt: new Date(Date.now() - 3 * DAY_MS).toISOString() });
+        await asleep.sync.addNote(id, 'Head still');
+        await asleep.sync.refresh();
+        const { session, notes } = (await asleep.detail(id))!;
+
+        agoMs = 0;
+        await asleep.settle();
+        expect(await batter.api.sessions.get(id)).toMatchObject({ startedAt: session.startedAt });
+        expect(await batter.api.notes.list(id)).toMatchObject([{ createdAt: notes[0].createdAt }]);
+    });
+});
+
+describe('a coach', () => {
+    let coach: Phone;
+    const forBatter = () => ({ playerId: batter.profile.id, type: 'bowling' as const });
+    const revoke = async () => batter.api.links.revoke((await batter.api.links.list())[0].id);
+
+    beforeEach(async () => {
+        const user = await signUp(server.url, 'coach', 'Sample Coach');
+        await user.api.links.create(batter.profile.inviteCode!);
+        coach = await phoneOf(user);
+    });
+
+    test.each(['cards', 'an upload'])('who is refused %s loses the player at once, though no pull gets through', async (what) => {
+        const { id } = await phone.record();
+        await phone.settle();
+        await coach.settle();
+        await revoke();
+        coach.network = refusing(/sync/, noReply());
+        if (what === 'cards') coach.sync.watch('insights', batter.profile.id);
+        else await coach.record(forBatter());
+        await until(async () => !(await coach.detail(id)));
+        expect(await coach.sync.read(null, findPeople)).toMatchObject({ links: [], roster: [] });
+    });
+
+    test.each([
+        ['you are no longer linked to that player', 'own', revoke],
+        ['you are no longer linked to that player', 'coached', revoke],
+        ['the session was deleted', 'own', (id: string) => batter.api.sessions.remove(id)],
+    ])('is shown a note that was not sent because %s (%s session)', async (reason, whose, end) => {
+        const { id } = await (whose === 'own' ? phone.record() : coach.record(forBatter()));
+        await phone.settle();
+        await coach.settle();
+        coach.network = OFFLINE;
+        await coach.sync.addNote(id, 'High elbow');
+        await end(id);
+        coach.network = WORKING;
+        await until(() => coach.sync.refresh().then(async () => !(await coach.detail(id))));
+        expect(await coach.notices()).toEqual([`Couldn't send your note, because ${reason}: “High elbow”`]);
+        expect(await coach.sync.countUnsynced(coach.ownerId)).toBe(0);
+    });
+
+    test('counts a spell in the roster when the signal goes just after its upload', async () => {
+        await coach.record(forBatter());
+        await coach.settle();
+        coach.network = refusing(/sync/, noReply());
+        await coach.record(forBatter());
+        await until(async () => (await coach.list())[0].syncState === 'synced' && !coach.sync.status.get().pending);
+        const roster = await coach.sync.read([], (sql, id) => findRoster(sql, id, { now: Date.now(), utcOffsetMin: 0 }));
+        expect(roster).toMatchObject([{ deliveriesLast7Days: 6 }]);
+    });
+
+    test('keeps nothing of a player who deleted their account, and is told of the recording that went with it', async () => {
+        coach.network = OFFLINE;
+        await coach.record(forBatter());
+        await revoke();
+        await coach.settle();
+        expect(await coach.list()).toMatchObject([{ stored: false, syncState: 'failed' }]);
+
+        await batter.api.account.remove();
+        await coach.settle();
+        expect([await coach.list(), standing(coach)]).toEqual([[], 'synced']);
+        expect(await coach.notices()).toEqual([expect.stringContaining('A player deleted their account')]);
+    });
+});
+
+test('a phone that is told 410 drops the session at once, though no pull gets through', async () => {
+    const { id } = await phone.record();
+    await phone.settle();
+    await batter.api.sessions.remove(id);
+    phone.network = refusing(/sync/, noReply());
+    await expect(phone.sync.requestInsights(id)).rejects.toMatchObject({ code: 'deleted' });
+    expect(await phone.list()).toEqual([]);
+});
