@@ -32,7 +32,7 @@ const config: ExpoConfig = {
         ),
         googleServicesFile: firebaseFiles?.android,
     },
-    web: { output: 'single', favicon: './assets/icon.png' },
+    web: { output: 'single' },
     extra: { crashReports: firebaseFiles !== null },
     plugins: [
         // With lazy routes, a screen not yet visited is blank offline.

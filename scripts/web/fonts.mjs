@@ -18,7 +18,7 @@ const codeUnder = (folder) =>
 
 function woff2(file, text) {
     const font = readFileSync(file);
-    const options = { targetFormat: 'woff2', keepFeatures: FEATURES, noHinting: true, keepAllGlyphs: !text };
+    const options = { targetFormat: 'woff2', keepFeatures: FEATURES, noHinting: true, notdefOutline: true, keepAllGlyphs: !text };
     return cached([font, JSON.stringify([text, options])], () => subsetFont(font, text, options));
 }
 

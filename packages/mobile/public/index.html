@@ -6,6 +6,7 @@
         <meta name="theme-color" content="#0B1F3A" />
         <title>Cricket Sensor</title>
         <link rel="manifest" href="/manifest.json" />
+        <link rel="icon" href="/icon-192.png" />
         <link rel="apple-touch-icon" href="/icon-192.png" />
         <style>
             html,
