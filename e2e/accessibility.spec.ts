@@ -27,10 +27,9 @@ const smallTargets = (page) =>
 /** A coach and a player with a risk, the model's cards and a note, so that each kind of card is drawn. */
 async function busySquad(server) {
     const { coach, players } = await createSquad(server.url, ['Sample Player', 'Sample Newcomer']);
-    const sessions = [9, 7, 5, 3, 2].map((daysAgo) => bowlingSession(daysAgo, 6));
+    const sessions = [9, 7, 5, 3, 2].map((daysAgo) => bowlingSession(daysAgo, 6, 57 - daysAgo));
     const latest = { ...bowlingSession(1, 6), missedDeliveries: 60 };
     for (const session of [...sessions, latest]) await players[0].api('/sessions', session);
-    await players[0].api(`/sessions/${latest.id}/insights`, {});
     await coach.api(`/sessions/${latest.id}/notes`, { id: crypto.randomUUID(), text: 'Sample note' });
     return { coach, player: players[0] };
 }

@@ -64,11 +64,11 @@ test('an email is typed once across Sign up, Sign in and Reset password', async 
 
 test('an insight leads to its session, except from that session’s own Summary', async ({ page, server }) => {
     const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
-    const session = bowlingSession(1, 6);
+    const session = bowlingSession(1, 8);
+    session.events[3].peakSpeedKmh = 80;
     await api('/sessions', session);
-    await api(`/sessions/${session.id}/insights`, {});
     await signIn(page, credentials);
-    const card = shown(page.getByTestId('insight-strength'));
+    const card = shown(page.getByTestId('insight-improvement'));
     await card.getByRole('button', { name: /^Bowling session/ }).click();
     await expect(button(page, 'Get insights')).toBeVisible();
     await expect(card).toBeVisible();

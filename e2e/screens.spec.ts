@@ -30,7 +30,7 @@ test('every screen of a new player says what to do next', async ({ page, server 
 });
 
 test('Home shows the latest session and the week, and puts a risk first with the server down', async ({ page, server }) => {
-    const spells = [bowlingSession(2, 12), { ...bowlingSession(1, 60), label: 'Long spell' }];
+    const spells = [bowlingSession(2, 12, 50), { ...bowlingSession(1, 60), label: 'Long spell' }];
     const { api } = await playerWith(page, server.url, spells);
     await sessionRows(page).first().click();
     await button(page, 'Get insights').click();
@@ -95,25 +95,25 @@ test('long lists scroll to their ends, and a reused row corrects its own deliver
 test('a Summary gives totals, the best delivery and charts, and all of it follows the units', async ({ page, context, server }) => {
     const session = bowlingSession(1, 3);
     session.events[1].peakSpeedKmh = 80.5;
-    await playerWith(page, server.url, [session]);
-    await sessionRows(page).click();
+    await playerWith(page, server.url, [bowlingSession(3, 3), session]);
+    await sessionRows(page).first().click();
     await expect(text(page, 'Best delivery: 80.5 km/h at 00:02, plane 80°')).toBeVisible();
     await expect(eventRows(page).filter({ hasText: 'Best' })).toContainText('80.5');
     await radio(page, 'Swing plane').click();
     await expect(text(page, 'From 0° flat to 90° upright, delivery by delivery')).toBeVisible();
     await expect(page.getByTestId('event-chart')).toBeVisible();
     await button(page, 'Get insights').click();
-    await expect(insightCards(page)).toContainText('averaged 64.5 km/h over 3 deliveries');
+    await expect(insightCards(page)).toContainText('fastest delivery, 80.5 km/h');
 
     await button(page, 'Back').click();
     await context.setOffline(true);
     await openTab(page, 'Settings');
     await radio(page, 'mph').click();
     await openTab(page, 'History');
-    await expect(sessionRows(page)).toContainText('40.1avg mph');
-    await sessionRows(page).click();
+    await expect(sessionRows(page).first()).toContainText('40.1avg mph');
+    await sessionRows(page).first().click();
     await expect(text(page, 'Best delivery: 50.0 mph')).toBeVisible();
-    await expect(insightCards(page).last()).toContainText('averaged 40.1 mph');
+    await expect(insightCards(page).last()).toContainText('fastest delivery, 50.0 mph');
 });
 
 test('a screen that throws shows a way back', async ({ page, server }) => {
@@ -214,15 +214,26 @@ test('filters are remembered, and the trend keeps to one type', async ({ page, s
     await expect(text(page, 'Last 12 bowling sessions')).toBeVisible();
 });
 
-test('insights are asked for on the Summary and lead back to it', async ({ page, server }) => {
-    await playerWith(page, server.url, [{ ...bowlingSession(1, 24), label: 'Tuesday nets' }]);
+test('Get insights says why a first session has no cards', async ({ page, server }) => {
+    await playerWith(page, server.url, [bowlingSession(1, 6)]);
     await sessionRows(page).click();
     await button(page, 'Get insights').click();
+    await expect(text(page, 'too little to judge a trend')).toBeVisible();
+    await expect(insightCards(page)).toHaveCount(0);
+});
+
+test('insights arrive by themselves, with their evidence, and lead back to their session', async ({ page, server }) => {
+    const earlier = [50, 51.5, 52, 54].map((kmh, week) => bowlingSession(29 - 7 * week, 24, kmh));
+    await playerWith(page, server.url, [...earlier, { ...bowlingSession(1, 24), label: 'Tuesday nets' }]);
+    await sessionRows(page).first().click();
     const cards = shown(page.getByTestId(/^insight-(strength|improvement)/));
-    await expect(cards.first()).toBeVisible();
+    await expect(cards.first()).toContainText('arm speed has risen');
+    await expect(cards.first().getByRole('img', { name: /Average arm speed.*50\.0 km\/h.*56\.5 km\/h/ })).toBeVisible();
 
     await button(page, 'Back').click();
     await openTab(page, 'Insights');
+    await expect(cards).toHaveCount(2);
+    await cards.last().getByRole('button', { name: 'Based on 5 sessions' }).click();
     await cards
         .last()
         .getByRole('button', { name: /Tuesday nets/ })

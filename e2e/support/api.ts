@@ -38,7 +38,7 @@ export async function createSquad(url, names) {
     return { coach, players };
 }
 
-export function bowlingSession(daysAgo, deliveries) {
+export function bowlingSession(daysAgo, deliveries, peakSpeedKmh = 56.5) {
     const start = Date.now() - daysAgo * 86_400_000;
     const delivery = (_, index) => ({
         id: randomUUID(),
@@ -47,7 +47,7 @@ export function bowlingSession(daysAgo, deliveries) {
         peakAtMs: index * 2000 + 75,
         durationMs: 150,
         peakAngularSpeedDps: 1200,
-        peakSpeedKmh: 56.5,
+        peakSpeedKmh,
         planeAngleDeg: 80,
         sensorId: 'wrist',
         mount: 'wrist',

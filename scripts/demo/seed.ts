@@ -87,7 +87,6 @@ export async function seed(url: string): Promise<void> {
             const endedAt = new Date(Date.now() - daysAgo * DAY_MS);
             latest = await call<Session>('POST', '/sessions', simulateSession({ ...plan, typicalDps }, endedAt, daysAgo));
         }
-        await call('POST', `/sessions/${latest?.id}/insights`);
         await coach.call('POST', `/sessions/${latest?.id}/notes`, {
             id: crypto.randomUUID(),
             text: 'Sample note: good rhythm today.',

@@ -239,7 +239,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
         'POST /sessions/{id}/insights': {
             id: 'requestInsights',
             summary: "Ask the model about a session, replacing that session's cards",
-            replies: { 200: ['At most three cards', insights] },
+            replies: { 200: ['At most three cards', contract.sessionInsightsSchema] },
             errors: ['not_found', 'deleted'],
         },
         'GET /insights': {

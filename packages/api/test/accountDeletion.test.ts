@@ -4,7 +4,7 @@ import { requestDeletion } from '../src/services/accountDeletion.service';
 import { startHousekeeping } from '../src/services/housekeeping';
 import { issueResetCode } from '../src/services/passwordReset.service';
 import { PASSWORD, startTestServer, type TestServer, type TestUser } from './support/server';
-import { aChunk, anUpload } from './support/uploads';
+import { aChunk, anUpload, eventsAt, UNEVEN_SPEEDS } from './support/uploads';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -71,7 +71,10 @@ test('no table holds anything of a deleted coach or player but the finished requ
     const coach = await server.createUser('coach', { displayName: 'Leaving Coach' });
     const player = await server.createUser('player', { displayName: 'Leaving Player' });
     await link(coach, player);
-    const [kept, deleted] = [anUpload({ playerId: player.userId }), anUpload({ playerId: player.userId })];
+    const [kept, deleted] = [
+        anUpload({ playerId: player.userId, events: eventsAt(UNEVEN_SPEEDS) }),
+        anUpload({ playerId: player.userId }),
+    ];
     for (const upload of [kept, deleted]) await coach.http.post('/api/sessions').send(upload).expect(201);
     await player.http.delete(`/api/sessions/${deleted.id}`).expect(204);
     const path = `/api/sessions/${kept.id}`;

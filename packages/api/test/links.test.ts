@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eraseTrainingData } from '../src/services/erase.service';
 import { listPlayers } from '../src/services/roster.service';
 import { type Member, useClub } from './support/club';
-import { aChunk, eventsAt } from './support/uploads';
+import { aChunk, eventsAt, UNEVEN_SPEEDS } from './support/uploads';
 
 const club = useClub();
 let coach: Member;
@@ -90,7 +90,10 @@ describe('erasing', () => {
 
     beforeEach(async () => {
         await club.link(coach, player);
-        ids = [(await coach.record({ playerId: player.id }, 1)).id, (await player.record({}, 2)).id];
+        ids = [
+            (await coach.record({ playerId: player.id }, 1)).id,
+            (await player.record({ events: eventsAt(UNEVEN_SPEEDS) }, 2)).id,
+        ];
         await coach.post(`/sessions/${ids[1]}/notes`, { id: randomUUID(), text: 'Elbow up' }).expect(201);
     });
 

@@ -49,7 +49,7 @@ describe('session text', () => {
 });
 
 describe('the insight of the day', () => {
-    const card = (id: string, sessionId: string) => ({ id, sessionIds: [sessionId] }) as Insight;
+    const card = (id: string, sessionId: string) => ({ id, sessionIds: [sessionId], superseded: sessionId === 'old' }) as Insight;
     const cards = [card('a', 'new'), card('b', 'new'), card('c', 'old')];
 
     it('is a current risk when there is one', () => {
@@ -59,6 +59,10 @@ describe('the insight of the day', () => {
     it('otherwise rotates through the newest cards', () => {
         const days = ['2027-01-06', '2027-01-07', '2027-01-08'];
         expect(days.map((day) => insightOfTheDay([], cards, day)?.id)).toEqual(['a', 'b', 'a']);
+    });
+
+    it('is never a card that a later session has overtaken', () => {
+        expect(insightOfTheDay([], [card('c', 'old')], '2027-01-06')).toBeUndefined();
     });
 
     it('is absent without cards', () => {

@@ -8,7 +8,7 @@ import { pathId } from './pathId';
 
 export const insightController = (context: Context) => ({
     async request(req: Request, res: Response) {
-        res.json({ items: await requestInsights(context, callerOf(res).userId, pathId(req)) });
+        res.json(await requestInsights(context, callerOf(res).userId, pathId(req)));
     },
 
     async list(req: Request, res: Response) {

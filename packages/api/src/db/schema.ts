@@ -1,6 +1,7 @@
 import type {
     CoachLink,
     Corrections,
+    Insight,
     InsightKind,
     MotionEvent,
     Mount,
@@ -43,6 +44,7 @@ export interface InsightRow {
     textKmh: string;
     textMph: string;
     sessionIds: string[];
+    evidence: NonNullable<Insight['evidence']> | null;
     createdAt: Date;
 }
 
@@ -51,7 +53,7 @@ export interface Tables extends AccountTables {
     changeCounters: { playerId: string; revision: Generated<number> };
     coachLinks: LinkRow;
     sessions: SessionRow;
-    sessionEvents: { sessionId: string; events: MotionEvent[] };
+    sessionEvents: { sessionId: string; events: MotionEvent[]; aggregate: object | null; aggregateRevision: number | null };
     appliedEdits: { sessionId: string; editId: string };
     appliedProfileEdits: { userId: string; editId: string };
     serverClock: { confirmedAt: Date | null };

@@ -1,106 +1,159 @@
 import { randomUUID } from 'node:crypto';
-import type { Insight, Units } from '@cricket/shared/contract';
+import type { Insight, SessionInsights, Units } from '@cricket/shared/contract';
+import { localDay, shortDate } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
-import { type InsightRow, jsonb, type SessionRow, type Tables } from '../db/schema';
+import { jsonb, type SessionRow, type Tables } from '../db/schema';
 import { requirePlayerAccess, writeToSession } from './access.service';
 import { raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
-import { aggregate } from './model/aggregate';
+import { type Aggregate, aggregate } from './model/aggregate';
 import { findingsFor, MODEL } from './model/findings';
-import { wordFinding } from './model/wording';
+import { evidenceOf, whyNoCards, wordFinding } from './model/wording';
+import { readEventsJson } from './sessionSummary.service';
 
 const LISTED_CARDS = 90;
-
-const toInsight = (row: InsightRow, units: Units): Insight => ({
-    id: row.id,
-    playerId: row.playerId,
-    kind: row.kind,
-    text: units === 'mph' ? row.textMph : row.textKmh,
-    textIn: { kmh: row.textKmh, mph: row.textMph },
-    sessionIds: row.sessionIds,
-    createdAt: row.createdAt.toISOString(),
-    source: 'model',
-});
 
 async function unitsOf(db: Kysely<Tables>, userId: string): Promise<Units> {
     const profile = await db.selectFrom('profiles').select('units').where('userId', '=', userId).executeTakeFirst();
     return profile?.units ?? 'kmh';
 }
 
-async function buildCards(db: Kysely<Tables>, asked: SessionRow, createdAt: Date): Promise<InsightRow[]> {
-    if (asked.eventCount === 0) return [];
-    const recent = await db
+/** Newest session first, so that a card about last month never outranks this week's, whenever it was asked for. */
+async function readCards(db: Kysely<Tables>, readerId: string, playerId: string, sessionId?: string): Promise<Insight[]> {
+    const units = await unitsOf(db, readerId);
+    const rows = await db
+        .selectFrom('sessions')
+        .innerJoin('insights', 'insights.askedSessionId', 'sessions.id')
+        .selectAll('insights')
+        .select(['sessions.startedAt', 'sessions.utcOffsetMin'])
+        .select((eb) =>
+            eb
+                .exists(
+                    eb
+                        .selectFrom('sessions as later')
+                        .whereRef('later.playerId', '=', 'sessions.playerId')
+                        .whereRef('later.type', '=', 'sessions.type')
+                        .whereRef('later.startedAt', '>', 'sessions.startedAt')
+                        .where('later.eventCount', '>', 0)
+                )
+                .as('superseded')
+        )
+        .where('sessions.playerId', '=', playerId)
+        .$if(sessionId !== undefined, (query) => query.where('sessions.id', '=', sessionId ?? ''))
+        .orderBy('sessions.startedAt', 'desc')
+        .orderBy('sessions.id', 'desc')
+        .orderBy('rank')
+        .limit(LISTED_CARDS)
+        .execute();
+    return rows.map((row) => ({
+        id: row.id,
+        playerId,
+        kind: row.kind,
+        text: units === 'mph' ? row.textMph : row.textKmh,
+        textIn: { kmh: row.textKmh, mph: row.textMph },
+        sessionIds: row.sessionIds,
+        createdAt: row.createdAt.toISOString(),
+        playedOn: localDay(row.startedAt.toISOString(), row.utcOffsetMin),
+        superseded: Boolean(row.superseded),
+        evidence: row.evidence ?? undefined,
+        source: 'model',
+    }));
+}
+
+async function storeAggregate(trx: Kysely<Tables>, sessionId: string, revision: number): Promise<Aggregate | null> {
+    const figures = aggregate(JSON.parse(await readEventsJson(trx, sessionId)));
+    await trx
+        .updateTable('sessionEvents')
+        .set({ aggregate: jsonb(figures), aggregateRevision: revision })
+        .where('sessionId', '=', sessionId)
+        .execute();
+    return figures;
+}
+
+/** The last sessions of the same type up to this one, newest first. The ids and days stay here: the model gets the keys alone. */
+async function recentSessions(trx: Kysely<Tables>, asked: Pick<SessionRow, 'id' | 'playerId' | 'type' | 'startedAt'>) {
+    const rows = await trx
         .selectFrom('sessions')
         .innerJoin('sessionEvents', 'sessionEvents.sessionId', 'sessions.id')
-        .select(['id', 'type', 'events'])
+        .select(['id', 'startedAt', 'utcOffsetMin', 'revision', 'aggregate', 'aggregateRevision'])
         .where('playerId', '=', asked.playerId)
+        .where('type', '=', asked.type)
         .where('eventCount', '>', 0)
         .where((eb) => eb(eb.refTuple('startedAt', 'id'), '<=', eb.tuple(asked.startedAt, asked.id)))
         .orderBy('startedAt', 'desc')
         .orderBy('id', 'desc')
         .limit(MODEL.sessions)
         .execute();
-    // The ids stay on this side: the model is given the aggregates alone.
-    const idOf = new Map(
-        recent.flatMap(({ id, type, events }) => {
-            const figures = aggregate(type, events);
-            return figures ? [[figures, id] as const] : [];
-        })
-    );
-    return findingsFor([...idOf.keys()]).map((finding, rank) => {
-        const { kind, text } = wordFinding(finding, 'kmh');
+    const recent = new Map<Aggregate, { id: string; day: string }>();
+    for (const { id, startedAt, utcOffsetMin, revision, ...kept } of rows) {
+        const figures =
+            kept.aggregateRevision === revision ? (kept.aggregate as Aggregate) : await storeAggregate(trx, id, revision);
+        const day = localDay(startedAt.toISOString(), utcOffsetMin);
+        if (figures) recent.set(figures, { id, day: `${shortDate(day)} ${day.slice(0, 4)}` });
+    }
+    return recent;
+}
+
+/** Adds the cards of a session that has none, under its player's lock. Returns the reason if it supports none. */
+export async function buildInsights(trx: Kysely<Tables>, sessionId: string, createdAt: Date): Promise<string | undefined> {
+    const asked = await trx
+        .selectFrom('sessions')
+        .select(['id', 'playerId', 'type', 'startedAt', 'eventCount'])
+        .where('id', '=', sessionId)
+        .executeTakeFirstOrThrow();
+    const { type, playerId } = asked;
+    if (asked.eventCount === 0) return whyNoCards([], type);
+    const recent = await recentSessions(trx, asked);
+    const findings = findingsFor([...recent.keys()]);
+    if (findings.length === 0) return whyNoCards([...recent.keys()], type);
+
+    const dayOf = (figures: Aggregate) => recent.get(figures)?.day ?? '';
+    const cards = findings.map((finding, rank) => {
+        const { kind, text } = wordFinding(finding, { type, dayOf, units: 'kmh' });
         return {
             id: randomUUID(),
-            playerId: asked.playerId,
-            askedSessionId: asked.id,
+            playerId,
+            askedSessionId: sessionId,
             rank,
             kind,
             textKmh: text,
-            textMph: wordFinding(finding, 'mph').text,
-            sessionIds: finding.basis.flatMap((figures) => idOf.get(figures) ?? []),
+            textMph: wordFinding(finding, { type, dayOf, units: 'mph' }).text,
+            sessionIds: jsonb(finding.basis.flatMap((figures) => recent.get(figures)?.id ?? [])),
+            evidence: jsonb(evidenceOf(finding, type)),
             createdAt,
         };
     });
+    await trx.insertInto('insights').values(cards).execute();
 }
 
-/** Replaces the cards of that session. */
-export function requestInsights({ db, now }: Context, callerId: string, sessionId: string): Promise<Insight[]> {
-    return writeToSession(db, callerId, sessionId, 'comment', async (trx, session) => {
-        const cards = await buildCards(trx, session, now());
-        await trx.deleteFrom('insights').where('askedSessionId', '=', sessionId).execute();
-        if (cards.length) {
-            await trx
-                .insertInto('insights')
-                .values(cards.map((card) => ({ ...card, sessionIds: jsonb(card.sessionIds) })))
-                .execute();
-        }
+async function replaceInsights(trx: Kysely<Tables>, sessionId: string, now: Date): Promise<string | undefined> {
+    await trx.deleteFrom('insights').where('askedSessionId', '=', sessionId).execute();
+    return buildInsights(trx, sessionId, now);
+}
+
+/** Call once a session has been corrected, moved or deleted: the cards that rested on it are no longer true. */
+export async function rebuildInsightsAround(trx: Kysely<Tables>, session: SessionRow, now: Date): Promise<void> {
+    const dropped = await trx
+        .deleteFrom('insights')
+        .where('playerId', '=', session.playerId)
+        .where('sessionIds', '@>', jsonb([session.id]))
+        .returning('askedSessionId')
+        .execute();
+    const ids = [session.id, ...dropped.map(({ askedSessionId }) => askedSessionId)];
+    for (const { id } of await trx.selectFrom('sessions').select('id').where('id', 'in', ids).execute())
+        await replaceInsights(trx, id, now);
+}
+
+export function requestInsights({ db, now }: Context, callerId: string, sessionId: string): Promise<SessionInsights> {
+    return writeToSession(db, callerId, sessionId, 'comment', async (trx, { playerId }) => {
+        const message = await replaceInsights(trx, sessionId, now());
         // So that other phones fetch the cards.
-        await raiseCounter(trx, session.playerId);
-        const units = await unitsOf(trx, callerId);
-        return cards.map((card) => toInsight(card, units));
+        await raiseCounter(trx, playerId);
+        return { items: await readCards(trx, callerId, playerId, sessionId), message };
     });
 }
 
 export async function listInsights({ db }: Context, callerId: string, playerId = callerId): Promise<Insight[]> {
     await requirePlayerAccess(db, callerId, playerId, 'read');
-    const units = await unitsOf(db, callerId);
-    const rows = await db
-        .selectFrom('insights')
-        .selectAll()
-        .where('playerId', '=', playerId)
-        .orderBy('createdAt', 'desc')
-        .orderBy('askedSessionId')
-        .orderBy('rank')
-        .limit(LISTED_CARDS)
-        .execute();
-    return rows.map((row) => toInsight(row, units));
-}
-
-/** A card's figures stop being true when a session under it is corrected or deleted. */
-export async function dropInsightsBuiltOn(trx: Kysely<Tables>, session: SessionRow): Promise<void> {
-    await trx
-        .deleteFrom('insights')
-        .where('playerId', '=', session.playerId)
-        .where('sessionIds', '@>', jsonb([session.id]))
-        .execute();
+    return readCards(db, callerId, playerId);
 }

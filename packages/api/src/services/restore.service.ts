@@ -40,7 +40,7 @@ async function reapply(trx: Kysely<Tables>, entry: LogEntry): Promise<void> {
         case 'session': {
             const user = await trx.selectFrom('users').select('id').where('id', '=', entry.userId).executeTakeFirst();
             const { playerId = entry.userId } = (await findSession(trx, entry.sessionId)) ?? {};
-            if (user?.id === playerId) await removeSession(trx, playerId, entry.sessionId);
+            if (user?.id === playerId) await removeSession(trx, playerId, entry.sessionId, new Date());
             return;
         }
         case 'password':

@@ -14,7 +14,7 @@ import { HttpError } from '../errors';
 import { requireReadable, sessionFor, writeToSession } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
-import { dropInsightsBuiltOn } from './insight.service';
+import { rebuildInsightsAround } from './insight.service';
 import { readUpTo } from './note.service';
 import { logRevocation } from './revocation.service';
 import { readEventsJson, readSummary } from './sessionSummary.service';
@@ -54,7 +54,6 @@ async function correctEvents(
             .set({ events: jsonb(events) })
             .where('sessionId', '=', session.id)
             .execute();
-        await dropInsightsBuiltOn(trx, session);
     }
     return sessionTotals(events);
 }
@@ -82,18 +81,19 @@ export function editSession({ db, now }: Context, callerId: string, id: string, 
                 })
                 .where('id', '=', id)
                 .execute();
+            if (totals) await rebuildInsightsAround(trx, session, now());
         }
         return readSummary(trx, id);
     });
 }
 
 /** The id is remembered even when nothing is stored under it, because its upload may still be on the way. False for a repeat. */
-export async function removeSession(trx: Kysely<Tables>, playerId: string, id: string): Promise<boolean> {
+export async function removeSession(trx: Kysely<Tables>, playerId: string, id: string, now: Date): Promise<boolean> {
     await lockPlayer(trx, playerId);
     const session = await sessionFor(trx, playerId, id, 'change');
     if (session) {
-        await dropInsightsBuiltOn(trx, session);
         await trx.deleteFrom('sessions').where('id', '=', id).execute();
+        await rebuildInsightsAround(trx, session, now);
     }
     const revision = await raiseCounter(trx, playerId);
     const marker = await trx
@@ -107,7 +107,7 @@ export async function removeSession(trx: Kysely<Tables>, playerId: string, id: s
 
 export async function deleteSession(context: Context, callerId: string, id: string): Promise<void> {
     await context.db.transaction().execute(async (trx) => {
-        if (await removeSession(trx, callerId, id)) {
+        if (await removeSession(trx, callerId, id, context.now())) {
             await logRevocation(context, trx, { kind: 'session', userId: callerId, sessionId: id });
         }
     });

@@ -6,6 +6,7 @@ import { fieldError, HttpError } from '../errors';
 import { findSession, isDeletedFor, requirePlayerAccess, sessionDeleted, standingOf } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
+import { buildInsights } from './insight.service';
 import { readSummary } from './sessionSummary.service';
 
 export interface UploadResult {
@@ -53,7 +54,7 @@ async function recorderOf(trx: Kysely<Tables>, callerId: string, { recordedBy }:
     return link?.coachId ?? callerId;
 }
 
-export async function uploadSession({ db, clocks }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
+export async function uploadSession({ db, clocks, now }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
     const { id, events, playerId = callerId } = upload;
     const times = await trueTimes(clocks, upload);
     if (new Set(events.map((event) => event.id)).size < events.length)
@@ -94,6 +95,7 @@ export async function uploadSession({ db, clocks }: Context, callerId: string, u
             .insertInto('sessionEvents')
             .values({ sessionId: id, events: jsonb(events) })
             .execute();
+        await buildInsights(trx, id, now());
         return { created: true, session: await readSummary(trx, id) };
     });
 }

@@ -19,6 +19,9 @@ export const eventsAt = (speeds: number[]): MotionEvent[] =>
         status: 'counted',
     }));
 
+/** One shot far faster than the rest, which gives even a first session a card. */
+export const UNEVEN_SPEEDS = [50, 50, 50, 70, 50, 50, 50, 50];
+
 export function anUpload(more: Partial<SessionUpload> = {}, daysAgo = 1): SessionUpload {
     const start = Date.now() - daysAgo * DAY_MS;
     return {

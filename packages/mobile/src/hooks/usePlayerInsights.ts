@@ -1,7 +1,15 @@
+import type { Insight } from '@cricket/shared/contract';
 import { riskInsights } from '@cricket/shared/training';
 import { useMemo } from 'react';
 import { useInsightsQuery } from '../state/sessions/sessionQueries';
 import { type Player, useReader, useWorkload } from './useWorkload';
+
+/** The cards come newest first. An older one on the same subject stays on its own session's Summary. */
+const newestOfEachFinding = (cards: Insight[]) =>
+    cards.filter(
+        ({ superseded, evidence }, index) =>
+            !superseded || !evidence || !cards.slice(0, index).some((newer) => newer.evidence?.title === evidence.title)
+    );
 
 /** A player's workload, the rule's cards about it, and the model's cards. */
 export function usePlayerInsights(player: Player) {
@@ -16,7 +24,7 @@ export function usePlayerInsights(player: Player) {
     return {
         training,
         risks,
-        modelCards: (model.data ?? []).filter((card) => card.source === 'model'),
+        modelCards: newestOfEachFinding(model.data ?? []),
         loading: !training || model.isLoading,
         failed: failed || model.isError,
         reload: () => [reload, model.refetch].forEach((refetch) => refetch()),

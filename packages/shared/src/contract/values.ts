@@ -6,6 +6,7 @@ export const MOUNTS = ['bat', 'wrist', 'forearm'] as const;
 export const SESSION_TYPES = ['batting', 'bowling'] as const;
 export const EVENT_STATUSES = ['counted', 'setAside', 'soft'] as const;
 export const SET_ASIDE_REASONS = ['running', 'knocks', 'noSwing'] as const;
+export const MEASURES = ['speedKmh', 'backliftDeg', 'downswingMs', 'arcDeg', 'planeDeg', 'followThroughDeg'] as const;
 export const INSIGHT_KINDS = ['strength', 'improvement', 'injury_risk'] as const;
 
 export type Role = (typeof ROLES)[number];
@@ -16,6 +17,7 @@ export type Mount = (typeof MOUNTS)[number];
 export type SessionType = (typeof SESSION_TYPES)[number];
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 export type SetAsideReason = (typeof SET_ASIDE_REASONS)[number];
+export type Measure = (typeof MEASURES)[number];
 export type InsightKind = (typeof INSIGHT_KINDS)[number];
 
 export const LIMITS = {

@@ -19,3 +19,8 @@ export const localDay = (startedAt: string, utcOffsetMin: number): string =>
 
 /** The day number of a YYYY-MM-DD. */
 export const dayOfDate = (date: string): number => Date.parse(date) / DAY_MS;
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** A YYYY-MM-DD as "9 Jan". */
+export const shortDate = (date: string): string => `${Number(date.slice(8))} ${MONTHS[Number(date.slice(5, 7)) - 1]}`;

@@ -1,3 +1,4 @@
+import { shortDate } from './calendar';
 import type { Insight } from '../contract';
 import { WORKLOAD_RULE } from './dayRules';
 import { oversText } from './units';
@@ -7,8 +8,6 @@ const { acuteDays, chronicDays, ratioLimit } = WORKLOAD_RULE;
 
 /** Who is reading: the player that it is about, or their coach. */
 export type Reader = 'player' | 'coach';
-
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 const ADVICE: Record<Reader, string> = {
     player: 'This is not a diagnosis. Consider a lighter few days, and a word with your coach or a physio.',
@@ -28,8 +27,6 @@ export function formatRatio(ratio: number): string {
 }
 
 export const daysText = (days: number): string => `${days} ${days === 1 ? 'day' : 'days'}`;
-
-const shortDate = (date: string) => `${Number(date.slice(8))} ${MONTHS[Number(date.slice(5, 7)) - 1]}`;
 
 function basisText({ recordedDays, usualWeeklyDeliveries: usual }: Workload): string {
     if (recordedDays === chronicDays) return `That average rests on ${chronicDays} days of records.`;

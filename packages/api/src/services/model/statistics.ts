@@ -1,11 +1,5 @@
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-
-const mean = (values: number[]): number => sum(values) / values.length;
-
-export function median(values: number[]): number {
-    const sorted = values.toSorted((a, b) => a - b);
-    return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
-}
+import jStat from 'jstat';
+import { mean, sampleCorrelation, sampleStandardDeviation } from 'simple-statistics';
 
 export interface Spread {
     count: number;
@@ -14,42 +8,22 @@ export interface Spread {
     sd: number;
 }
 
-export function spreadOf(values: number[]): Spread | null {
-    if (!values.length) return null;
-    const centre = mean(values);
-    const squares = sum(values.map((value) => (value - centre) ** 2));
-    return { count: values.length, mean: centre, sd: Math.sqrt(squares / Math.max(1, values.length - 1)) };
+export const spreadOf = (values: number[]): Spread | null =>
+    values.length
+        ? { count: values.length, mean: mean(values), sd: values.length > 1 ? sampleStandardDeviation(values) : 0 }
+        : null;
+
+/** How often noise alone gives an effect this large, either way, by Student's t. */
+export function chanceOf(effect: number, standardError: number, degrees: number): number {
+    if (effect === 0) return 1;
+    return standardError > 0 ? 2 * jStat.studentt.cdf(-Math.abs(effect / standardError), degrees) : 0;
 }
 
-/** The two-sided tail of Student's t, by the finite series that holds for whole degrees of freedom. */
-export function studentTail(t: number, degrees: number): number {
-    const angle = Math.atan(Math.abs(t) / Math.sqrt(degrees));
-    const odd = degrees % 2;
-    let term = Math.cos(angle) ** odd;
-    let series = 0;
-    for (let power = odd; power < degrees; power += 2) {
-        series += term;
-        term *= (Math.cos(angle) ** 2 * (power + 1)) / (power + 2);
-    }
-    return 1 - (odd ? (2 / Math.PI) * (angle + Math.sin(angle) * series) : Math.sin(angle) * series);
-}
-
-const chanceOf = (effect: number, standardError: number, degrees: number) =>
-    effect === 0 ? 1 : studentTail(effect / standardError, degrees);
-
-/** A least-squares line through three or more evenly spaced values, and how often noise alone gives one as steep. */
-export function fitLine(values: number[]): { from: number; to: number; chance: number } {
-    const middle = (values.length - 1) / 2;
-    const centre = mean(values);
-    const leverage = sum(values.map((_, index) => (index - middle) ** 2));
-    const slope = sum(values.map((value, index) => (index - middle) * (value - centre))) / leverage;
-    const residual = sum(values.map((value, index) => (value - centre - slope * (index - middle)) ** 2));
+/** Which way evenly spaced values lean, and how often noise alone leans as far. */
+export function leanOf(values: number[]): { sign: number; chance: number } {
+    const r = sampleCorrelation([...values.keys()], values) || 0;
     const degrees = values.length - 2;
-    return {
-        from: centre - slope * middle,
-        to: centre + slope * middle,
-        chance: chanceOf(slope, Math.sqrt(residual / degrees / leverage), degrees),
-    };
+    return { sign: Math.sign(r), chance: chanceOf(r, Math.sqrt((1 - r * r) / degrees), degrees) };
 }
 
 /** How often noise alone puts the means of two groups of the same size this far apart. */
@@ -57,5 +31,5 @@ export const chanceOfGap = (a: Spread, b: Spread): number =>
     chanceOf(a.mean - b.mean, Math.sqrt((a.sd ** 2 + b.sd ** 2) / a.count), 2 * a.count - 2);
 
 /** How often noise alone puts one more value this far from the mean of those before it. */
-export const chanceOfNext = (value: number, earlier: Spread): number =>
-    chanceOf(value - earlier.mean, earlier.sd * Math.sqrt(1 + 1 / earlier.count), earlier.count - 1);
+export const chanceOfNext = (value: number, earlier: number[]): number =>
+    chanceOf(value - mean(earlier), sampleStandardDeviation(earlier) * Math.sqrt(1 + 1 / earlier.length), earlier.length - 1);

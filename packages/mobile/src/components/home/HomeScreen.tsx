@@ -47,10 +47,7 @@ function PlayerHome({ profile }: { profile: UserProfile }) {
             <Actions />
             <CardGrid>
                 <LatestSessionCard profile={profile} />
-                <DailyInsight
-                    {...insights}
-                    whenEmpty="After a session, ask for its insights to see your strengths and what to work on."
-                />
+                <DailyInsight {...insights} whenEmpty="A card appears here when your latest session stands out from your others." />
             </CardGrid>
             <BestsCard profile={profile} />
         </>

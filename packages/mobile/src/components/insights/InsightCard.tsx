@@ -12,6 +12,7 @@ import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
 import { Caption, Section } from '../common';
 import { titleOf, whenText } from '../history/sessionText';
+import { EvidenceChart } from './EvidenceChart';
 
 const KINDS = {
     strength: { title: 'Strength', icon: 'star-outline', tone: 'success' },
@@ -44,9 +45,10 @@ export const InsightCard = memo(function InsightCard({ insight, caption }: Props
                     <Text variant="titleSmall" role="heading" style={[styles.title, { color: tones[tone].text }]}>
                         {title}
                     </Text>
-                    <Caption>{caption ?? moment(insight.createdAt).format('D MMM')}</Caption>
+                    <Caption>{caption ?? moment(insight.playedOn ?? insight.createdAt).format('D MMM')}</Caption>
                 </View>
                 <Text variant="bodyMedium">{wordedFor(reader, insight.textIn?.[units] ?? insight.text)}</Text>
+                {insight.evidence && <EvidenceChart evidence={insight.evidence} units={units} />}
                 {linked.length > 0 && (
                     <View style={styles.sources}>
                         {count > 1 && (

@@ -24,7 +24,7 @@ function Insights({ profile }: { profile: UserProfile }) {
             <EmptyState
                 icon="lightbulb-outline"
                 title="No insights yet"
-                message="Open a session and ask for its insights. Warnings about bowling workload appear here by themselves."
+                message="Cards appear here when a session stands out from your others, or your bowling load is high. A trend takes 5 sessions."
                 action={{ label: 'Choose a session', onPress: () => router.navigate('/history') }}
             />
         </AfterFirstPull>

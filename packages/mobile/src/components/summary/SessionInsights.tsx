@@ -18,12 +18,12 @@ function whyUnavailable(session: LocalSession, online: boolean): string | null {
 export function SessionInsights({ session, canAsk }: { session: LocalSession; canAsk: boolean }) {
     const online = useAppSelector((state) => selectSync(state).online);
     const { attempt, busy, failure } = useAttempt('sync', { what: 'The insights could not be fetched.', inline: true });
-    const [nothingFound, setNothingFound] = useState(false);
+    const [whyNone, setWhyNone] = useState<string>();
     const { data = [] } = useInsightsQuery(session.playerId);
     const cards = data.filter((card) => card.source === 'model' && card.sessionIds[0] === session.id);
     const reason = whyUnavailable(session, online);
 
-    const ask = () => attempt(async () => setNothingFound((await sync.requestInsights(session.id)).length === 0));
+    const ask = () => attempt(async () => setWhyNone((await sync.requestInsights(session.id)).message));
 
     return (
         <>
@@ -34,7 +34,7 @@ export function SessionInsights({ session, canAsk }: { session: LocalSession; ca
             )}
             {canAsk && reason && <Caption>{reason}</Caption>}
             {failure && <Notice tone="error">{failure.message}</Notice>}
-            {nothingFound && <Notice tone="info">Nothing stands out yet. Ask again after a few more sessions.</Notice>}
+            {whyNone && !cards.length && <Notice tone="info">{whyNone}</Notice>}
             {cards.map((card) => (
                 <InsightCard key={card.id} insight={card} />
             ))}

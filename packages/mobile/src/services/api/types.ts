@@ -21,6 +21,7 @@ import type {
     RosterPlayer,
     Session,
     SessionEdit,
+    SessionInsights,
     SessionListQuery,
     SessionPage,
     SessionUpload,
@@ -74,7 +75,7 @@ export interface UserApi {
         add(sessionId: string, note: NoteInput): Promise<CoachNote>;
     };
     insights: {
-        generate(sessionId: string): Promise<Insight[]>;
+        generate(sessionId: string): Promise<SessionInsights>;
         list(playerId?: string): Promise<Insight[]>;
     };
     sync: {

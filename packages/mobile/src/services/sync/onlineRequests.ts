@@ -1,5 +1,5 @@
 // What a user asks of the server directly. These need the network, and reject without it.
-import type { Insight } from '@cricket/shared/contract';
+import type { SessionInsights } from '@cricket/shared/contract';
 import { TOPICS } from '../../db/database';
 import { saveInsights } from '../../db/insights';
 import { removeLink, savePeople } from '../../db/people';
@@ -11,7 +11,7 @@ import { heedRefusal } from './refusals';
 import type { SyncEngine } from './syncEngine';
 import { isRefusal } from './syncScope';
 
-export async function requestInsights({ scope, changes, follower }: SyncEngine, sessionId: string): Promise<Insight[]> {
+export async function requestInsights({ scope, changes, follower }: SyncEngine, sessionId: string): Promise<SessionInsights> {
     const { ownerId, api, read, write } = scope;
     // The model should see the session's corrections too.
     await changes.run();

@@ -1,4 +1,4 @@
-import type { Insight, ProfileEdit, SessionEdit, UserProfile } from '@cricket/shared/contract';
+import type { SessionInsights, ProfileEdit, SessionEdit, UserProfile } from '@cricket/shared/contract';
 import type { Database, Sql } from '../../db/database';
 import { markNotesRead } from '../../db/notes';
 import { dismissNotice } from '../../db/notices';
@@ -156,7 +156,7 @@ export class SyncService implements AccountData {
         await write(['sessions', 'queue'], (sql) => markNotesRead(sql, ownerId, sessionId));
     }
 
-    async requestInsights(sessionId: string): Promise<Insight[]> {
+    async requestInsights(sessionId: string): Promise<SessionInsights> {
         return requestInsights(this.current(), sessionId);
     }
 

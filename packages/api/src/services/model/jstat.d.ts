@@ -1,0 +1,4 @@
+declare module 'jstat' {
+    const jStat: { studentt: { cdf(t: number, degrees: number): number } };
+    export default jStat;
+}
