@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { decodeChunk, parseRecording } from '@cricket/shared/sensor';
+import { fileInMemory, readRecording } from '@cricket/shared/recordings';
+import { decodeChunk } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
 import { apiAs } from './support/api';
 import { button, endSession, expect, openTab, shown, signIn, signUp, startSession, test } from './support/fixtures';
@@ -24,7 +25,7 @@ test('a replayed recording is counted, survives a server restart, and is stored 
     newPhone,
     server,
 }) => {
-    const sent = parseRecording(csv);
+    const sent = [...(await readRecording([fileInMemory('recording.csv', Buffer.from(csv))])).samples];
     test.setTimeout(120_000 + sent.length * 10);
     const credentials = await signUp(page);
     await startSession(page);

@@ -5,12 +5,11 @@ import { analyseFile } from './analyseFile';
 import { formatTable } from './table';
 
 const USAGE = `Usage: npm run analyse -- --type ${SESSION_TYPES.join('|')} --mount ${MOUNTS.join('|')} [--json] FILE…
-Each FILE is a CSV recording in raw counts, with the columns t_ms, ax, ay, az, gx, gy and gz,
-or a sensor's capture, as Devices saves it.`;
+Each FILE is a CSV in raw counts (t_ms, ax, ay, az, gx, gy, gz), another tool's export as a file, a folder
+or a zip (see docs/import.md), or a sensor's capture, as Devices saves it.`;
 
 const FILE_ERRORS: Record<string, string> = {
     ENOENT: 'there is no such file',
-    EISDIR: 'this is a folder, not a file',
     EACCES: 'permission to read it was denied',
 };
 
@@ -47,9 +46,9 @@ async function main(): Promise<number> {
     for (const file of files) {
         try {
             // npm runs scripts from the project's root, not from where the command was typed.
-            const { events, droppedFrames } = await analyseFile(resolve(process.env.INIT_CWD ?? '.', file), type, mount);
-            console.log(values.json ? JSON.stringify({ file, events }) : formatTable(file, events));
-            if (droppedFrames) console.error(`${file}: frames that made no sense and were dropped: ${droppedFrames}`);
+            const { events, samples, warnings } = await analyseFile(resolve(process.env.INIT_CWD ?? '.', file), type, mount);
+            console.log(values.json ? JSON.stringify({ file, events, samples }) : formatTable(file, events));
+            for (const warning of warnings) console.error(`${file}: warning: ${warning}`);
         } catch (error) {
             console.error(`${file}: ${causeOf(error)}`);
             exitCode = 1;

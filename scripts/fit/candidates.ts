@@ -10,7 +10,8 @@ import {
     MovementFinder,
     withLeadOut,
 } from '@cricket/shared/motion';
-import { parseRecording, type Sample } from '@cricket/shared/sensor';
+import type { Sample } from '@cricket/shared/sensor';
+import { readRecordingAt } from '../support/recordingFiles';
 
 const SAME_STROKE_MS = 250;
 
@@ -40,13 +41,13 @@ export interface LabelledSet {
 
 const strongerFirst = (a: Movement, b: Movement) => +(b.triggeredAt !== null) - +(a.triggeredAt !== null) || b.peakDps - a.peakDps;
 
-function readSet(folder: string, name: string): LabelledSet {
+async function readSet(folder: string, name: string): Promise<LabelledSet> {
     const labels: Labels = JSON.parse(readFileSync(join(folder, 'truth.json'), 'utf8'));
     const credits = labels.sources?.map(({ credit }) => credit) ?? [];
     const set: LabelledSet = { name, types: labels.sessionTypes, credits, minutes: 0, swings: [], candidates: [] };
     for (const [file, strokesAtMs] of Object.entries(labels.strokesAtMs)) {
         if (!strokesAtMs) continue;
-        const samples = parseRecording(readFileSync(join(folder, file), 'utf8'));
+        const samples = [...(await readRecordingAt(join(folder, file))).samples];
         const finder = new MovementFinder();
         const movements = [...samples.map((sample) => finder.push(sample)), finder.close()].filter((found) => found !== null);
         const isWithin = (ms: number, atMs: number) => (movement: Movement) =>
@@ -67,8 +68,8 @@ function readSet(folder: string, name: string): LabelledSet {
 }
 
 /** Each folder under `root` that has a `truth.json` with stroke times. */
-export const readSets = (root: string): LabelledSet[] =>
-    readdirSync(root)
-        .filter((name) => existsSync(join(root, name, 'truth.json')))
-        .map((name) => readSet(join(root, name), name))
-        .filter(({ candidates }) => candidates.length > 0);
+export async function readSets(root: string): Promise<LabelledSet[]> {
+    const names = readdirSync(root).filter((name) => existsSync(join(root, name, 'truth.json')));
+    const sets = await Promise.all(names.map((name) => readSet(join(root, name), name)));
+    return sets.filter(({ candidates }) => candidates.length > 0);
+}

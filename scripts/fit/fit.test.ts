@@ -7,7 +7,7 @@ import { simulate } from '../../packages/shared/test/support/rig';
 import { readSets } from './candidates';
 import { fitModel } from './regression';
 
-test('a fit to two simulated players tells the strokes of a third from their running and fidgeting', () => {
+test('a fit to two simulated players tells the strokes of a third from their running and fidgeting', async () => {
     const root = mkdtempSync(join(tmpdir(), 'cricket-fit-'));
     for (const seed of [1, 2, 3]) {
         const strokes = [
@@ -21,7 +21,7 @@ test('a fit to two simulated players tells the strokes of a third from their run
         const labels = { sessionTypes: ['batting'], strokesAtMs: { 'nets.csv': [4120, 8520] } };
         writeFileSync(join(root, `${seed}/truth.json`), JSON.stringify(labels));
     }
-    const [first, second, third] = readSets(root);
+    const [first, second, third] = await readSets(root);
     rmSync(root, { recursive: true });
 
     const model = fitModel([...first.candidates, ...third.candidates]);

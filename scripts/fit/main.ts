@@ -35,7 +35,7 @@ if (positionals.length !== 1) {
     console.error('Usage: npm run fit -- [--write] FOLDER');
     process.exit(2);
 }
-const sets = readSets(resolve(process.env.INIT_CWD ?? '.', positionals[0]));
+const sets = await readSets(resolve(process.env.INIT_CWD ?? '.', positionals[0]));
 const fitTo = (among: LabelledSet[]) => fitModel(among.flatMap(({ candidates }) => candidates));
 // Sets from one source may hold the same people.
 const isRelated = (a: LabelledSet, b: LabelledSet) => a === b || a.credits.some((credit) => b.credits.includes(credit));

@@ -1,11 +1,12 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { eventSchema } from '@cricket/shared/contract';
 import { DRIVERS, SENSOR_KINDS, writeCapture } from '@cricket/shared/sensor';
 import { captureTwin, createTwin, SimulatedMotion } from '@cricket/shared/simulation';
+import { EXPORTS, simulatedNets } from '../../../packages/shared/test/support/exports';
 
 const MAIN = fileURLToPath(new URL('../main.ts', import.meta.url));
 const BATTING = ['--type', 'batting', '--mount', 'wrist'];
@@ -43,6 +44,19 @@ test('names what it refuses, and still prints the table for the rest', () => {
     expect(status).toBe(1);
     expect(stderr).toMatch(/bad.csv: line 302: ax is 0.5.*\n.*absent.csv: there is no such file/);
     expect(stdout).toMatch(/good.csv: 1 counted[^]*56\.5/);
+});
+
+test("reads a folder of another tool's files, and warns of what it left out", () => {
+    const files = EXPORTS.android([...simulatedNets(3)]);
+    mkdirSync(join(folder, 'phone'));
+    for (const [name, text] of Object.entries(files)) save(`phone/${name}`, name === 'Gyroscope.csv' ? text.slice(0, -30) : text);
+    const { status, stdout, stderr } = analyse(...BATTING, '--json', join(folder, 'phone'));
+    expect(status).toBe(0);
+    expect(stderr).toMatch(/warning: in Gyroscope.csv, 1 row was left out/);
+    expect(JSON.parse(stdout)).toMatchObject({
+        events: Array(3).fill({ status: 'counted' }),
+        samples: { durationMs: 9980, rateHz: 100, peakDps: expect.closeTo(1330, -1.5), medianG: expect.closeTo(1, 1) },
+    });
 });
 
 test('explains its options', () => {

@@ -2,8 +2,6 @@ export * from './capture';
 export * from './chunk';
 export * from './drivers';
 export * from './packet';
-export * from './parseRecording';
-export * from './recordingRows';
 export * from './sample';
 export * from './sensorCheck';
 export * from './sensorClock';

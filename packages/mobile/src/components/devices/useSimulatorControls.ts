@@ -1,6 +1,7 @@
-import { DRIVERS, parseRecording } from '@cricket/shared/sensor';
+import { DRIVERS } from '@cricket/shared/sensor';
 import { useObserved } from '../../hooks/useObserved';
-import { chooseRecording } from '../../services/sensors/mock/chooseRecording';
+import { chooseFiles } from '../../services/import/chooseFiles';
+import { readFiles } from '../../services/import/readFiles';
 import type { MockTransport } from '../../services/sensors/mock/mockTransport';
 import { selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
@@ -26,8 +27,8 @@ export function useSimulatorControls(mock: MockTransport): { caption: string; ma
 
     const replay = async () => {
         try {
-            const text = await chooseRecording?.();
-            if (typeof text === 'string') mock.replay(parseRecording(text));
+            const files = await chooseFiles('files');
+            if (files.length) mock.replay([...(await readFiles(files)).samples]);
         } catch (error) {
             toast.show({ tone: 'error', message: `That file cannot be replayed: ${error instanceof Error ? error.message : ''}` });
         }
@@ -53,7 +54,7 @@ export function useSimulatorControls(mock: MockTransport): { caption: string; ma
             radio === 'denied'
                 ? { label: 'Permission granted', icon: 'shield-check-outline', run: () => mock.setRadio('ready') }
                 : { label: 'Permission denied', icon: 'shield-lock-outline', run: () => mock.setRadio('denied') },
-            ...(chooseRecording ? [replayControl] : []),
+            replayControl,
             ...KINDS_ON_SALE.filter((kind) => !twins.includes(kind)).map((kind) => ({
                 label: `Add ${DRIVERS[kind].maker}`,
                 icon: 'plus',
