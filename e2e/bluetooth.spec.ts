@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { parseRecording } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
+import { readRecordingAt } from '../scripts/support/recordingFiles';
 import { attachSensor } from './support/bluetooth';
 import { button, endSession, expect, openTab, sessionRows, shown, signIn, signUp, test as base } from './support/fixtures';
 
@@ -45,7 +44,7 @@ async function addSensor(page, sensor, mount) {
 test('a WitMotion is chosen, set up and counted, and its session reaches a second phone', async ({ page, newPhone, sensor }) => {
     // REPLAY_CSV and REPLAY_SHOTS run the same journey on a recording of your own, at 100 Hz.
     const shots = Number(process.env.REPLAY_SHOTS ?? 3);
-    const recording = process.env.REPLAY_CSV ? parseRecording(readFileSync(process.env.REPLAY_CSV, 'utf8')) : swings(shots);
+    const recording = process.env.REPLAY_CSV ? [...(await readRecordingAt(process.env.REPLAY_CSV)).samples] : swings(shots);
     test.setTimeout(120_000 + recording.length * 11);
     const credentials = await signUp(page);
     await addSensor(page, sensor, 'Wrist');
