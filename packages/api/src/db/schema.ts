@@ -5,6 +5,7 @@ import type {
     InsightKind,
     MotionEvent,
     Mount,
+    SessionSource,
     SessionTotals,
     SessionType,
     SignalLoss,
@@ -18,6 +19,7 @@ export interface SessionRow extends SessionTotals {
     recordedBy: string | null;
     revision: number;
     type: SessionType;
+    source: SessionSource;
     label: string;
     startedAt: Date;
     endedAt: Date;

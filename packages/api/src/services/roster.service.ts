@@ -8,7 +8,7 @@ import type { Context } from './context';
 const WINDOW_MS = (WORKLOAD_RULE.chronicDays + 2) * DAY_MS;
 
 const BOWLING = sql`
-    SELECT id, type, started_at AS "startedAt", utc_offset_min AS "utcOffsetMin",
+    SELECT id, type, source, started_at AS "startedAt", utc_offset_min AS "utcOffsetMin",
         event_count AS "eventCount", missed_deliveries AS "missedDeliveries"
     FROM sessions WHERE player_id = link.player_id AND type = 'bowling' AND event_count + missed_deliveries > 0`;
 

@@ -54,11 +54,16 @@ async function recorderOf(trx: Kysely<Tables>, callerId: string, { recordedBy }:
     return link?.coachId ?? callerId;
 }
 
+const isSpell = ({ type, events, sensorMounts, missedDeliveries }: SessionUpload) =>
+    type === 'bowling' && events.length === 0 && sensorMounts.length === 0 && missedDeliveries > 0;
+
 export async function uploadSession({ db, clocks, now }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
     const { id, events, playerId = callerId } = upload;
     const times = await trueTimes(clocks, upload);
     if (new Set(events.map((event) => event.id)).size < events.length)
         throw fieldError('invalid', 'events', 'Each event needs its own id');
+    if (upload.source === 'manual' && !isSpell(upload))
+        throw fieldError('invalid', 'source', 'A manual session is bowling, with missedDeliveries and no events or mounts');
 
     return db.transaction().execute(async (trx) => {
         // A stranger takes no lock, and the player they name may not exist.
@@ -77,6 +82,7 @@ export async function uploadSession({ db, clocks, now }: Context, callerId: stri
                 recordedBy: await recorderOf(trx, callerId, upload),
                 revision: await raiseCounter(trx, playerId),
                 type: upload.type,
+                source: upload.source ?? 'sensor',
                 label: upload.label,
                 ...times,
                 utcOffsetMin: upload.utcOffsetMin,

@@ -1,6 +1,6 @@
 import { boolean, type InferType, mixed, number, object, string } from 'yup';
 import { about, choice, id, listUpTo, text, textUpTo, timestamp, UUID, wholeNumber } from './fields';
-import { EVENT_STATUSES, type EventStatus, LIMITS, MOUNTS, SESSION_TYPES, SET_ASIDE_REASONS } from './values';
+import { EVENT_STATUSES, type EventStatus, LIMITS, MOUNTS, SESSION_SOURCES, SESSION_TYPES, SET_ASIDE_REASONS } from './values';
 
 const sessionTime = () => wholeNumber(0, LIMITS.sessionMs);
 const sinceStart = () => sessionTime().meta(about("In ms from the session's start"));
@@ -70,6 +70,13 @@ export const uploadSchema = object({
         .optional()
         .meta(about("Heeded only from a player who sends their coach's recording again after a restore")),
     type: choice(SESSION_TYPES),
+    source: choice(SESSION_SOURCES)
+        .optional()
+        .meta(
+            about(
+                'Absent means sensor. A manual session is one spell: bowling, no events, no mounts, and its balls in missedDeliveries'
+            )
+        ),
     label: label.default(''),
     startedAt: timestamp(),
     endedAt: timestamp().test('after-start', 'endedAt must not be before startedAt', (endedAt, { parent }) => {

@@ -16,9 +16,10 @@ import { BALLS_PER_OVER } from './units';
 
 const { acuteDays, chronicDays, ratioLimit, sessionLimit } = WORKLOAD_RULE;
 
-export type WorkloadSession = Pick<Session, 'id' | 'type' | 'startedAt' | 'utcOffsetMin' | 'eventCount' | 'missedDeliveries'> & {
-    source?: string;
-};
+export type WorkloadSession = Pick<
+    Session,
+    'id' | 'type' | 'source' | 'startedAt' | 'utcOffsetMin' | 'eventCount' | 'missedDeliveries'
+>;
 
 export interface WorkloadInput extends Bowler {
     /** In any order. Must hold the last 28 days and, if there is one, the latest earlier session with deliveries. */
