@@ -157,7 +157,7 @@ test('a note written offline is kept, and reaches the server later', async ({ pa
 
 test('corrections change the totals, the workload and the server', async ({ page, server }) => {
     const session = bowlingSession(1, 4);
-    session.events[3].status = 'setAside';
+    Object.assign(session.events[3], { status: 'setAside', setAsideReason: 'running' });
     const { read } = await playerWith(page, server.url, [session]);
     await sessionRows(page).click();
 
