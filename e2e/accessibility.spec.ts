@@ -183,7 +183,7 @@ const WALKS = [
         walk: newcomer,
         routes: ['/welcome', '/privacy', '/sign-in', '/reset', '/sign-up', '/profile-setup', '/', '/history'],
     },
-    { who: 'a player reading', walk: playerReading, routes: ['/', '/insights', '/history', '/session/[id]'] },
+    { who: 'a player reading', walk: playerReading, routes: ['/', '/insights', '/history', '/session/[id]', '/workload/[id]'] },
     {
         who: 'a player in Settings',
         walk: playerSettings,
