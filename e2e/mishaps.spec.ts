@@ -67,7 +67,7 @@ test('with the server down, nothing claims to be synced, and a new phone does no
     await expect(text(page, 'any sessions you have')).toBeVisible();
     await expect(text(page, 'No deliveries yet')).toBeHidden();
     await page.unrouteAll();
-    await expect(page.getByTestId('best-bowling')).toContainText('56.5');
+    await expect(shown(page.getByTestId('best-bowling'))).toContainText('56.5');
 
     await button(page, 'Back').click();
     await openTab(page, 'Home');

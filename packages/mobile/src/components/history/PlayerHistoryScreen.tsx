@@ -1,11 +1,12 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
-import { EmptyState, ReadFailure, Reading, Screen } from '../common';
+import { EmptyState, ReadFailure, Screen } from '../common';
 import { InsightList } from '../insights/InsightList';
+import { MissingPlayer } from '../players/MissingPlayer';
 import { PlayerIntro } from '../players/PlayerIntro';
 import { UnlinkButton } from '../players/UnlinkButton';
 import { WorkloadCard } from '../workload/WorkloadCard';
@@ -20,16 +21,7 @@ export function PlayerHistoryScreen() {
 
     return (
         <Screen title="Player">
-            {roster.isLoading && <Reading label="Loading player" />}
-            {roster.isError && <ReadFailure onRetry={roster.refetch} />}
-            {roster.isSuccess && (
-                <EmptyState
-                    icon="link-variant-off"
-                    title="Not linked"
-                    message="Ask this player for their invite code to see their sessions."
-                    action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
-                />
-            )}
+            <MissingPlayer />
         </Screen>
     );
 }

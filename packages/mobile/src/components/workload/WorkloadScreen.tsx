@@ -1,8 +1,8 @@
 import { wordedFor } from '@cricket/shared/training';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useTodaysRoster } from '../../hooks/useTodaysRoster';
+import { useLocalSearchParams } from 'expo-router';
 import { type Player, usePlayer, useReader, useWorkload } from '../../hooks/useWorkload';
-import { Caption, EmptyState, ReadFailure, Reading, Screen, Section } from '../common';
+import { Caption, ReadFailure, Reading, Screen, Section } from '../common';
+import { MissingPlayer } from '../players/MissingPlayer';
 import { LeftToday } from './LeftToday';
 import { LimitsCard } from './LimitsCard';
 import { PlanCard } from './PlanCard';
@@ -10,24 +10,9 @@ import { PlanCard } from './PlanCard';
 /** A bowler's plan and limits, for themselves or their coach. */
 export function WorkloadScreen() {
     const player = usePlayer(useLocalSearchParams<{ id: string }>().id);
-    const isCoach = useReader() === 'coach';
-    const roster = useTodaysRoster({ skip: !isCoach });
     return (
         <Screen narrow title="Plan and limits">
-            {player ? (
-                <PlanAndLimits player={player} />
-            ) : roster.isLoading ? (
-                <Reading label="Loading player" />
-            ) : roster.isError ? (
-                <ReadFailure onRetry={roster.refetch} />
-            ) : (
-                <EmptyState
-                    icon="link-variant-off"
-                    title="Not linked"
-                    message="Only a player and their coaches can see this."
-                    action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
-                />
-            )}
+            {player ? <PlanAndLimits player={player} /> : <MissingPlayer />}
         </Screen>
     );
 }
