@@ -1,5 +1,5 @@
 import { bowlingSession, createAccount, createSquad } from './support/api';
-import { button, expect, field, openTab, playerRows, signIn, test, text } from './support/fixtures';
+import { button, expect, field, openTab, playerRows, shown, signIn, test, text } from './support/fixtures';
 
 const newPlayer = (server) => createAccount(server.url, 'player', 'Sample Player');
 
