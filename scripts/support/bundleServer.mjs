@@ -11,8 +11,9 @@ export async function bundleServer(outDir, external) {
     rmSync(outDir, { recursive: true, force: true });
     cpSync(join(source, 'migrations'), join(outDir, 'migrations'), { recursive: true });
     await build({
-        entryPoints: [join(source, 'cli/main.ts')],
-        outdir: join(outDir, 'cli'),
+        entryPoints: { 'cli/main': join(source, 'cli/main.ts'), 'db/embeddedThread': join(source, 'db/embeddedWorker.ts') },
+        outdir: outDir,
+        chunkNames: 'cli/[name]-[hash]',
         outExtension: { '.js': '.mjs' },
         bundle: true,
         // Keeps each database driver in a file that is loaded only when it is used.

@@ -7,6 +7,7 @@ import { jest } from '@jest/globals';
 import { sql } from 'kysely';
 import { loadConfig } from '../src/config/settings';
 import { databaseIn } from '../src/db/dataFolder';
+import { startEngine } from '../src/db/embeddedEngine';
 import { migrate, type RunScript } from '../src/db/migrate';
 import { openDatabase } from '../src/db/open';
 import { createLogger } from '../src/logger';
@@ -24,17 +25,33 @@ beforeEach(() => void (dir = fs.mkdtempSync(join(tmpdir(), 'cricket-db-'))));
 afterEach(() => fs.rmSync(dir, { recursive: true }));
 
 test('the embedded database flushes every commit to disk', async () => {
-    const { db, close } = await openDatabase({ kind: 'folder', dir }, createLogger('silent'));
+    const pglite = await startEngine(dir);
+    await pglite.exec('create table rows (id int)');
     const fsync = jest.spyOn(fs, 'fsyncSync');
     try {
-        for (let i = 0; i < 20; i++)
-            await db
-                .insertInto('serverSecrets')
-                .values({ name: `row ${i}`, value: '' })
-                .execute();
+        for (let i = 0; i < 20; i++) await pglite.query('insert into rows values ($1)', [i]);
         expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);
     } finally {
         fsync.mockRestore();
+        await pglite.close();
+    }
+});
+
+test('the embedded database works on a thread of its own, and commits whole transactions only', async () => {
+    const { db, close } = await openDatabase({ kind: 'folder', dir }, createLogger('silent'));
+    const add = (trx: typeof db) => trx.insertInto('serverSecrets').values({ name: 'once', value: '' }).execute();
+    try {
+        let turns = 0;
+        const counting = setInterval(() => turns++, 1);
+        await sql`select count(*) from generate_series(1, 1000000)`.execute(db).finally(() => clearInterval(counting));
+        expect(turns).toBeGreaterThan(5);
+
+        const twice = db.transaction().execute((trx) => add(trx).then(() => add(trx)));
+        await expect(twice).rejects.toMatchObject({ code: '23505' });
+        const failureIgnored = db.transaction().execute((trx) => add(trx).then(() => add(trx).catch(() => null)));
+        await expect(failureIgnored).rejects.toThrow();
+        expect(await db.selectFrom('serverSecrets').selectAll().execute()).toEqual([]);
+    } finally {
         await close();
     }
 });
