@@ -1,10 +1,10 @@
 import { chunkAddressSchema, ERROR_STATUS, errorBodySchema, type ErrorCode } from '@cricket/shared/contract';
 import type { AnyObjectSchema } from 'yup';
-import { type Content, GZIP, type Operation, OPERATIONS } from './operations';
+import { type Content, type Operation, OPERATIONS } from './operations';
 import { type Direction, NAMED_SHAPES, shapeOf } from './shapes';
 
 const contentOf = (content: Content, direction: Direction) =>
-    content === GZIP ? { [GZIP]: {} } : { 'application/json': { schema: shapeOf(content, direction) } };
+    typeof content === 'string' ? { [content]: {} } : { 'application/json': { schema: shapeOf(content, direction) } };
 
 function parametersOf(schema: AnyObjectSchema, place: 'path' | 'query') {
     const { properties = {}, required = [] } = shapeOf(schema, 'request');

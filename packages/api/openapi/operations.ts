@@ -1,9 +1,10 @@
 import * as contract from '@cricket/shared/contract';
 import type { AnyObjectSchema } from 'yup';
 
-export const GZIP = 'application/gzip';
+const GZIP = 'application/gzip';
+const BUNDLE = 'application/octet-stream';
 
-export type Content = AnyObjectSchema | typeof GZIP;
+export type Content = AnyObjectSchema | typeof GZIP | typeof BUNDLE;
 
 export interface Operation {
     id: string;
@@ -191,6 +192,13 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             summary: "As its player or recorder, store ten seconds of one sensor's samples",
             body: GZIP,
             replies: { 204: ['Stored, also when repeated'] },
+            errors: ['forbidden', 'not_found', 'chunk_differs', 'deleted'],
+        },
+        'POST /sessions/{id}/chunks': {
+            id: 'uploadChunks',
+            summary: 'As its player or recorder, store a bundle of chunks: all of them or none',
+            body: BUNDLE,
+            replies: { 204: ['Stored, also when some are repeats'] },
             errors: ['forbidden', 'not_found', 'chunk_differs', 'deleted'],
         },
         'GET /sessions/{id}/chunks/{sensorId}/{seq}': {

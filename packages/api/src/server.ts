@@ -4,6 +4,7 @@ import https from 'node:https';
 import { type AddressInfo, isIPv6, type Socket } from 'node:net';
 import { createApp } from './app';
 import { createRevocationLog } from './db/revocationLog';
+import { prepareStore } from './db/samples/open';
 import { codeOf, OperatorError } from './errors';
 import type { Context } from './services/context';
 import { startHousekeeping } from './services/housekeeping';
@@ -37,6 +38,7 @@ async function drain(server: http.Server, sockets: Set<Socket>): Promise<void> {
 export async function startServer(context: Context): Promise<RunningServer> {
     const { host, port, tls, database, dataDir } = context.config;
     if (database.kind !== 'memory') await createRevocationLog(dataDir);
+    await prepareStore(context.db, context.config.samples, dataDir);
     const stopping = new AbortController();
     const app = createApp(context, stopping.signal);
     const server = tls ? https.createServer(tls, app) : http.createServer(app);

@@ -34,6 +34,7 @@ const ANSWERS: Record<string, number[]> = {
     'PATCH /sessions/{id}':                        [401, 401, 404, 404, 404, 404, 403, 200],
     'DELETE /sessions/{id}':                       [401, 401, 204, 204, 204, 204, 403, 204],
     'POST /sessions/{id}/chunks/{sensorId}/{seq}': [401, 401, 404, 404, 404, 204, 403, 204],
+    'POST /sessions/{id}/chunks':                  [401, 401, 404, 404, 404, 204, 403, 204],
     'GET /sessions/{id}/chunks/{sensorId}/{seq}':  [401, 401, 404, 404, 404, 404, 200, 200],
     'GET /sessions/{id}/notes':                    [401, 401, 404, 404, 404, 404, 200, 200],
     'POST /sessions/{id}/notes':                   [401, 401, 404, 404, 404, 404, 201, 201],

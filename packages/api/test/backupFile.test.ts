@@ -7,7 +7,7 @@ import { PGlite } from '@electric-sql/pglite';
 import { create, extract } from 'tar';
 import { databaseIn } from '../src/db/dataFolder';
 import { failure, POSIX, type Server, useCli } from './support/cli';
-import { anUpload } from './support/uploads';
+import { hasItsSamples, recordWithSamples } from './support/uploads';
 
 const SLOW_MS = 180_000;
 const cli = useCli();
@@ -45,7 +45,7 @@ beforeAll(async () => {
     const server = await cli.serve(settings);
     const player = await server.join('player');
     ({ email, userId } = player);
-    const upload = async () => stored.push((await player.http.post('/api/sessions').send(anUpload()).expect(201)).body.id);
+    const upload = async () => stored.push((await recordWithSamples(player.http)).id);
 
     await upload();
     let done = false;
@@ -67,6 +67,15 @@ test('a backup is private, replaces no file and leaves nothing half written', as
     expect(fs.readdirSync(dirname(unwritten)).filter((name) => join(dirname(unwritten), name).startsWith(unwritten))).toEqual([]);
 });
 
+test('a backup that the running server cannot make says why', async () => {
+    const copy = cli.onEmbedded();
+    fs.cpSync(settings.DATA_DIR, copy.DATA_DIR, { recursive: true });
+    const loop = join(databaseIn(copy.DATA_DIR), 'loop');
+    await cli.serve(copy);
+    fs.symlinkSync(loop, loop);
+    expect(await cli.run(['backup', cli.newPath()], copy)).toMatchObject(failure(`(ELOOP at ${loop})`));
+}, SLOW_MS);
+
 test('with PostgreSQL, both commands point to its own tools', async () => {
     const DATABASE_URL = 'postgres://unused.invalid/club';
     expect(await cli.run(['backup', cli.newPath()], { DATABASE_URL })).toMatchObject(failure('pg_dump'));
@@ -78,7 +87,11 @@ test(
     async () => {
         const elsewhere = cli.onEmbedded();
         expect(await cli.succeed(['restore', whileServing], elsewhere)).toContain('Nothing is recorded in');
-        const ids = await sessionsOn(await cli.serve(elsewhere));
+        const server = await cli.serve(elsewhere);
+        const ids = await sessionsOn(server);
+        const http = await server.signIn(email);
+        // The last may have been caught between its upload and its samples.
+        for (const id of stored.slice(0, Math.max(1, ids.length - 1))) expect(await hasItsSamples(http, { id })).toBe(true);
         expect(ids.length).toBeGreaterThan(0);
         expect(ids.length).toBeLessThan(stored.length);
         expect(ids).toEqual(stored.slice(0, ids.length).sort());
@@ -115,7 +128,7 @@ test(
         expect(await cli.run(['restore', whileServing], settings)).toMatchObject(failure('Stop it first'));
         expect(await sessionsOn(server)).toEqual([...stored].sort());
         await server.stop('SIGTERM');
-        if (POSIX) expect(fs.readdirSync(settings.DATA_DIR)).toEqual(['postgres', 'revocations.log']);
+        if (POSIX) expect(fs.readdirSync(settings.DATA_DIR)).toEqual(['postgres', 'revocations.log', 'samples']);
     },
     SLOW_MS
 );

@@ -1,9 +1,15 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { LIMITS } from '@cricket/shared/contract';
+import { bundleChunks } from '@cricket/shared/sensor';
+import { DAY_MS } from '@cricket/shared/training';
+import { listChunks, sampleBytesOf, streamChunks } from '../src/services/samples.service';
+import { startSampleErasure } from '../src/services/sampleUpkeep.service';
 import { type Member, useClub } from './support/club';
-import { aChunk } from './support/uploads';
+import { keysIn, STORES } from './support/stores';
+import { aBundle, aChunk } from './support/uploads';
 
-const club = useClub();
+describe.each(STORES)('chunks in the $name', ({ location }) => {
+const club = useClub(location);
 let player: Member;
 let id: string;
 let path: string;
@@ -16,7 +22,7 @@ beforeEach(async () => {
 
 const read = async (address: string): Promise<Buffer> =>
     (await player.get(`${path}/${address}`).responseType('blob').expect(200)).body;
-const stored = () => club.context.db.selectFrom('sampleChunks').select('seq').where('sessionId', '=', id).execute();
+const stored = () => listChunks(club.context.db, id);
 const upTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 
 /** Still samples, the first at `start` and the rest `step` ms apart. */
@@ -92,4 +98,76 @@ it.each<[string, number, Buffer, number]>([
 ])('are refused when one %s', async (_, seq, bytes, status) => {
     await player.sendChunk(`${path}/bat/${seq}`, bytes).expect(status);
     expect(await stored()).toEqual([]);
+});
+
+describe('in a bundle', () => {
+    async function streamed(range?: object): Promise<string[]> {
+        const seen = [];
+        for await (const { sensorId, seq, gzipped } of streamChunks(club.context, id, range)) {
+            expect(Buffer.from(gzipped)).toEqual(aChunk(1, seq));
+            seen.push(`${sensorId}/${seq}`);
+        }
+        return seen;
+    }
+
+    it('may come in any order, with gaps and with repeats, and are listed and streamed in order', async () => {
+        await player.sendChunk(`${path}/bat/2`, aChunk(1, 2)).expect(204);
+        const bundle = Buffer.concat([aBundle([5, 0], 'wrist'), aBundle([7, 3, 1, 2, 0])]);
+        for (let times = 0; times < 2; times++) await player.sendBundle(path, bundle).expect(204);
+        await player.sendBundle(path, aBundle([3, 4])).expect(204);
+
+        expect(await stored()).toEqual([{ sensorId: 'bat', seqs: [0, 1, 2, 3, 4, 7] }, { sensorId: 'wrist', seqs: [0, 5] }]);
+        expect((await streamed()).join(' ')).toBe('bat/0 bat/1 bat/2 bat/3 bat/4 bat/7 wrist/0 wrist/5');
+        expect(await streamed({ sensorId: 'bat', from: 1, to: 3 })).toEqual(['bat/1', 'bat/2', 'bat/3']);
+        expect(await read('bat/1')).toEqual(aChunk(1, 1));
+        expect(await sampleBytesOf(club.context.db, player.id)).toBeGreaterThan(8 * 30);
+    });
+
+    it('are each stored once when bundles overlap and race', async () => {
+        const starts = [0, 10, 20, 30, 5, 15, 25];
+        await Promise.all(starts.map((start) => player.sendBundle(path, aBundle(upTo(100).map((n) => start + n))).expect(204)));
+        expect(await stored()).toEqual([{ sensorId: 'bat', seqs: upTo(130) }]);
+        expect(await streamed()).toHaveLength(130);
+    });
+
+    it.each<[string, Buffer, number]>([
+        ['differs from what is stored', aBundle([0], 'bat', 2), 409],
+        ['is there twice', aBundle([1]), 400],
+        ['is cut short', aBundle([2]).subarray(0, -1), 400],
+        ['has half a header', Buffer.from([3, 0]), 400],
+        ['names a path as its sensor', aBundle([2], '../bat'), 400],
+        ['is past the last seq', aBundle([720]), 400],
+        ['is not gzip', Buffer.from(bundleChunks([{ sensorId: 'bat', seq: 2, gzipped: Buffer.from('plain') }])), 400],
+        ['is from a ninth sensor', Buffer.concat(upTo(8).map((sensor) => aBundle([0], `arm-${sensor}`))), 400],
+        ['is one too many', aBundle(upTo(LIMITS.bundledChunks), 'wrist'), 413],
+    ])('are all refused when one %s', async (_, rest, status) => {
+        await player.sendBundle(path, aBundle([0])).expect(204);
+        await player.sendBundle(path, Buffer.concat([aBundle([1]), rest])).expect(status);
+        expect(await streamed()).toEqual(['bat/0']);
+    });
+});
+
+it('go with their session and with their account, as does a pack that was still on its way', async () => {
+    const { packs, background, db } = club.context;
+    const leaver = await club.join('player');
+    const [theirs, kept] = [await leaver.record(), await player.record()];
+    await leaver.sendBundle(`/sessions/${theirs.id}/chunks`, aBundle([0, 1, 5])).expect(204);
+    for (const session of [id, kept.id]) await player.sendBundle(`/sessions/${session}/chunks`, aBundle([0, 1, 5])).expect(204);
+    const [late] = await keysIn(packs, id);
+    const left = async () => {
+        await background.settled();
+        const held = async (session: string) => (await keysIn(packs, session)).length + (await listChunks(db, session)).length;
+        return Promise.all([id, theirs.id, kept.id].map(async (session) => (await held(session)) > 0));
+    };
+
+    await player.delete(`/sessions/${id}`).expect(204);
+    await leaver.delete('/account').expect(202);
+    expect(await left()).toEqual([false, false, true]);
+
+    await packs?.put(late, aBundle([0, 1]));
+    club.advanceClock(DAY_MS);
+    startSampleErasure(club.context);
+    expect(await left()).toEqual([false, false, true]);
+    expect(await db.selectFrom('sampleErasures').selectAll().execute()).toEqual([]);
+});
 });

@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS, type SessionPage, type SessionUpload } from '@cricket/shared/contract';
-import { encodeChunk } from '@cricket/shared/sensor';
+import { bundleChunks, encodeChunk } from '@cricket/shared/sensor';
 import type supertest from 'supertest';
 import { loadConfig } from '../src/config/settings';
-import { openDatabase } from '../src/db/open';
-import { createLogger } from '../src/logger';
+import { openContext } from '../src/services/context';
+import { streamChunks } from '../src/services/samples.service';
 import { type Server, type Settings, useCli } from './support/cli';
 import { TEST_DATABASE_URL } from './support/database';
 import { anUpload, eventsAt } from './support/uploads';
 
 const KILLS = 20;
 const UPLOADERS = 4;
-const CHUNKS = 3;
+const CHUNKS = 5;
+const BUNDLED = [2, 3, 4];
 const SLOW_MS = 600_000;
 
 const cli = useCli();
@@ -32,9 +33,14 @@ const chunkAt = (seq: number) =>
 const requestsOf = ({ http }: Server, { upload, noteId }: Job): (() => supertest.Test)[] => [
     () => http.post('/api/sessions').send(upload),
     ...Array.from(
-        { length: CHUNKS },
+        { length: CHUNKS - BUNDLED.length },
         (_, seq) => () => http.post(`/api/sessions/${upload.id}/chunks/bat/${seq}`).type('application/gzip').send(chunkAt(seq))
     ),
+    () =>
+        http
+            .post(`/api/sessions/${upload.id}/chunks`)
+            .type('application/octet-stream')
+            .send(Buffer.from(bundleChunks(BUNDLED.map((seq) => ({ sensorId: 'bat', seq, gzipped: chunkAt(seq) }))))),
     () => http.post(`/api/sessions/${upload.id}/notes`).send({ id: noteId, text: 'Head still' }),
 ];
 
@@ -102,10 +108,17 @@ async function expectAllStored(server: Server, settings: Settings, token: string
     await server.stop('SIGTERM');
 
     // Read directly, which also shows any chunk that should not be there.
-    const database = await openDatabase(loadConfig(settings).database, createLogger('silent'));
-    const chunks = await database.db.selectFrom('sampleChunks').selectAll().execute().finally(database.close);
+    const context = await openContext(loadConfig(settings));
     const hex = (bytes: Uint8Array) => Buffer.from(bytes).toString('hex');
-    expect(chunks.map(({ sessionId, seq, gzipped }) => `${sessionId} ${seq} ${hex(gzipped)}`).sort()).toEqual(
+    const chunks: string[] = [];
+    try {
+        for (const { sessionId } of await context.db.selectFrom('sampleRuns').select('sessionId').distinct().execute()) {
+            for await (const { seq, gzipped } of streamChunks(context, sessionId)) chunks.push(`${sessionId} ${seq} ${hex(gzipped)}`);
+        }
+    } finally {
+        await context.close();
+    }
+    expect(chunks.sort()).toEqual(
         jobs.flatMap(({ upload }) => Array.from({ length: CHUNKS }, (_, seq) => `${upload.id} ${seq} ${hex(chunkAt(seq))}`)).sort()
     );
 }

@@ -1,10 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { appendFileSync, readFileSync } from 'node:fs';
+import { appendFileSync, cpSync, readFileSync, rmSync } from 'node:fs';
+import { loadConfig } from '../src/config/settings';
 import { revocationLogIn } from '../src/db/revocationLog';
+import { packStoreAt } from '../src/db/samples/open';
 import { type Server, type Settings, useCli } from './support/cli';
 import { TEST_DATABASE_URL } from './support/database';
 import { PASSWORD } from './support/server';
-import { anUpload } from './support/uploads';
+import { HAS_S3, keysIn } from './support/stores';
+import { anUpload, hasItsSamples, recordWithSamples } from './support/uploads';
 
 const SLOW_MS = 180_000;
 const NEW_PASSWORD = 'late cut for four';
@@ -39,7 +42,8 @@ const postgres = {
     backUp: async ({ DATABASE_URL }: Settings, file: string) =>
         execFileSync('pg_dump', ['--format=custom', '-f', file, DATABASE_URL]),
     async restore(old: Settings, file: string) {
-        const settings = await cli.onPostgres();
+        const { DATABASE_URL, DATA_DIR } = await cli.onPostgres();
+        const settings = { ...old, DATABASE_URL, DATA_DIR };
         execFileSync('pg_restore', ['--single-transaction', '--dbname', settings.DATABASE_URL, file]);
         return { settings, report: await cli.succeed(['mark-restored', revocationLogIn(old.DATA_DIR)], settings) };
     },
@@ -59,7 +63,7 @@ test(
         await revoke(player.http, await link(coach.http, player.http));
         const remade = await link(coach.http, player.http);
         await link(coach.http, leaver.http);
-        const [kept, deleted, leavers] = [await upload(player.http), await upload(player.http), await upload(leaver.http)];
+        const [kept, deleted, leavers] = await Promise.all([player, player, leaver].map(({ http }) => recordWithSamples(http)));
         const ended = await link(formerCoach.http, player.http);
         const [usedCode, unusedCode] = [
             await cli.succeed(['reset-code', resetter.email], settings),
@@ -72,7 +76,7 @@ test(
         await player.http.delete(`/api/sessions/${deleted.id}`).expect(204);
         // A crash in the middle of a line costs only that line.
         appendFileSync(revocationLogIn(settings.DATA_DIR), '\n{"id":"5d1');
-        const [lost, shortLived] = [await upload(player.http), await upload(player.http)];
+        const [lost, shortLived] = [await recordWithSamples(player.http), await recordWithSamples(player.http)];
         await player.http.delete(`/api/sessions/${shortLived.id}`).expect(204);
         const leaversPhone = (await before.trySignIn(leaver.email).expect(200)).body;
         await leaver.http.delete('/api/account').expect(202);
@@ -109,6 +113,71 @@ test(
         expect((await playerNow.get('/api/sessions')).body.items).toMatchObject([{ id: kept.id }]);
         for (const session of [deleted, shortLived]) await playerNow.post('/api/sessions').send(session).expect(410);
         await upload(playerNow, lost);
+
+        // Samples that PostgreSQL holds itself go back in time with it.
+        const { samples, dataDir } = loadConfig(restored.settings);
+        expect(await hasItsSamples(playerNow, kept)).toBe(true);
+        expect(await hasItsSamples(playerNow, lost)).toBe(HAS_S3 || !TEST_DATABASE_URL);
+        for (const { id } of [deleted, leavers]) expect(await keysIn(packStoreAt(samples, dataDir), id)).toEqual([]);
+    },
+    SLOW_MS
+);
+
+/** Each takes a copy behind the server's back, and gives the way to put it back. */
+async function copyOf(settings: Settings): Promise<() => Promise<Settings>> {
+    const copy = cli.newPath();
+    if (TEST_DATABASE_URL) {
+        await postgres.backUp(settings, copy);
+        return async () => {
+            const { DATABASE_URL } = await cli.onPostgres();
+            execFileSync('pg_restore', ['--single-transaction', '--dbname', DATABASE_URL, copy]);
+            return { ...settings, DATABASE_URL };
+        };
+    }
+    cpSync(settings.DATA_DIR, copy, { recursive: true });
+    return async () => {
+        rmSync(settings.DATA_DIR, { recursive: true });
+        cpSync(copy, settings.DATA_DIR, { recursive: true });
+        return settings;
+    };
+}
+
+test(
+    'a copy that is put back unannounced is noticed, also once a coach has uploaded, and nobody is signed out',
+    async () => {
+        const settings = await (TEST_DATABASE_URL ? postgres : embedded).create();
+        const first = await cli.serve(settings);
+        const [player, coach] = [await first.join('player'), await first.join('coach')];
+        await link(coach.http, player.http);
+        await upload(player.http);
+        const list = (server: Server, cursor?: string) => server.as(player).get('/api/sessions').query({ cursor });
+        const refresh = (server: Server, refreshToken: string) => server.http.post('/api/auth/refresh').send({ refreshToken });
+        const counter = async (server: Server) => (await server.as(player).post('/api/sync/pull').send({})).body.account.revision;
+        const early = (await list(first)).body.cursor;
+        await first.stop('SIGTERM');
+        const putBack = await copyOf(settings);
+
+        // A restart alone expires nothing.
+        const second = await cli.serve(settings);
+        await upload(second.as(player));
+        const late = (await list(second, early).expect(200)).body.cursor;
+        const lostCounter = await counter(second);
+        const tokens = [player.refreshToken];
+        for (let i = 0; i < 3; i++) tokens.push((await refresh(second, tokens[i]).expect(200)).body.refreshToken);
+        await second.stop('SIGKILL');
+
+        const third = await cli.serve(await putBack());
+        for (let i = 0; i < 2; i++) {
+            await upload(third.as(coach), anUpload({ playerId: player.userId }));
+            expect((await list(third, late).expect(409)).body.error.code).toBe('cursor_expired');
+            if (!TEST_DATABASE_URL) expect(await counter(third)).not.toBe(lostCounter);
+        }
+        expect((await list(third, early).expect(200)).body.items).toHaveLength(2);
+
+        await refresh(third, tokens[3].replace('.3.', '.4.')).expect(401);
+        const renewed = (await refresh(third, tokens[3]).expect(200)).body;
+        await refresh(third, tokens[1]).expect(401);
+        await third.as(renewed).get('/api/profile').expect(200);
     },
     SLOW_MS
 );

@@ -1,50 +1,28 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import supertest from 'supertest';
 import { loadConfig } from '../src/config/settings';
-import { databaseIn } from '../src/db/dataFolder';
-import { migrate, type RunScript } from '../src/db/migrate';
 import { createLogger } from '../src/logger';
 import { startServer } from '../src/server';
 import { openContext } from '../src/services/context';
 import { createPostgresDatabase, TEST_DATABASE_URL } from './support/database';
+import { email, refreshTokens, replies, rows, writeReleasedDatabase, writeReleasedFolder } from './support/released';
 import { PASSWORD } from './support/server';
 import { aChunk } from './support/uploads';
-
-// Written by version 1.0.0: every row of a small club, its phones' refresh tokens, and that server's replies to the player.
-const { rows, replies, refreshTokens, email } = JSON.parse(
-    fs.readFileSync(new URL('support/database-1.0.0.json', import.meta.url), 'utf8')
-);
 
 const undo: (() => unknown)[] = [];
 afterAll(async () => {
     for (const step of undo.reverse()) await step();
 });
 
-async function writeReleasedDatabase(run: RunScript, dir: string): Promise<void> {
-    const [source, released] = [fileURLToPath(new URL('../src/migrations', import.meta.url)), join(dir, 'migrations')];
-    fs.cpSync(source, released, { recursive: true, filter: (path) => path === source || /00[1-5]_\w+\.sql$/.test(path) });
-    await migrate(run, released);
-    await run('delete from database_epoch');
-    for (const [table, held] of Object.entries(rows)) {
-        await run(
-            `insert into ${table} select * from jsonb_populate_recordset(null::${table}, $rows$${JSON.stringify(held)}$rows$)`
-        );
-    }
-}
-
 /** Gives the settings for a server on it. */
 async function createReleasedDatabase(): Promise<Record<string, string>> {
     const DATA_DIR = fs.mkdtempSync(join(tmpdir(), 'cricket-upgrade-'));
     undo.push(() => fs.rmSync(DATA_DIR, { recursive: true }));
     if (!TEST_DATABASE_URL) {
-        const pglite = await PGlite.create(databaseIn(DATA_DIR));
-        await writeReleasedDatabase(async (script) => (await pglite.exec(script)).at(-1)?.rows ?? [], DATA_DIR);
-        await pglite.close();
+        await writeReleasedFolder(DATA_DIR);
         return { DATA_DIR };
     }
     const { url, drop } = await createPostgresDatabase();

@@ -13,8 +13,10 @@ import { serve } from './serve';
 const SETTINGS_HELP = `
 Settings come from the environment, or a .env file in the working directory:
   HOST, PORT             Where to listen (127.0.0.1, 3000)
-  DATA_DIR               The embedded database and the revocation log (./data)
+  DATA_DIR               The embedded database, its samples and the revocation log (./data)
+  BACKUP_DIR             Nightly backups of the embedded database (DATA_DIR/backups)
   DATABASE_URL           Use PostgreSQL instead of the embedded database
+  S3_URL                 Keep raw samples in this bucket
   TLS_CERT, TLS_KEY      Serve HTTPS
   TRUST_PROXY            Addresses of the proxies that serve HTTPS for you
   SMTP_URL, MAIL_FROM    Mail password reset codes
@@ -45,12 +47,12 @@ program
     .action((email: string) => printResetCode(settings(), email));
 program
     .command('backup')
-    .description('copy the embedded database to a new file, even while the server runs')
+    .description('copy the embedded database and its samples to a new file, even while the server runs')
     .argument('<file>')
     .action((file: string) => backup(settings(), file));
 program
     .command('restore')
-    .description('replace the embedded database with a backup')
+    .description('replace the embedded database with a backup, or with a DAY.nightly in BACKUP_DIR')
     .argument('<file>')
     .argument(...OTHER_LOGS)
     .action((file: string, logs: string[]) => restore(settings(), file, logs));

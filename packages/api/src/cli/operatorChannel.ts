@@ -3,10 +3,12 @@ import { once } from 'node:events';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { resetRequestSchema } from '@cricket/shared/contract';
 import express from 'express';
 import type { Config } from '../config/settings';
-import { writeArchive } from '../db/backupArchive';
+import { archiveOf } from '../db/backup/archive';
+import { causeOf } from '../db/backup/manifest';
 import { OperatorError } from '../errors';
 import { errorHandler, notFound } from '../middleware/errorHandler';
 import { parse } from '../middleware/validation';
@@ -28,13 +30,19 @@ const addressFile = (dataDir: string) => join(dataDir, 'operator.json');
 
 export async function openOperatorChannel(context: Context, dataDir: string): Promise<() => Promise<void>> {
     const key = randomBytes(32).toString('base64url');
+    let backupFault = '';
     const server = express()
         .use((req, res, next) => (digest(req.headers.authorization ?? '') === digest(key) ? next() : notFound(req, res, next)))
         .post('/hello', (_req, res) => void res.send(digest(key)))
         .post('/reset-code', express.json(), async (req, res) => {
             res.json(await issueResetCode(context, parse(resetRequestSchema, req.body).email));
         })
-        .post('/backup', (_req, res) => writeArchive(context.db, dataDir, res))
+        .post('/backup', async (_req, res) => {
+            res.flushHeaders();
+            await pipeline(archiveOf(context), res).catch((error: unknown) => (backupFault = causeOf(error)));
+        })
+        // A reply that has begun can only be cut off.
+        .post('/backup-fault', (_req, res) => void res.send(backupFault))
         .use(errorHandler(context.log))
         .listen(0, HOST);
     await once(server, 'listening');
@@ -73,7 +81,11 @@ export async function findRunningServer({ database }: Config): Promise<ServerJob
             try {
                 yield* body ?? [];
             } catch {
-                throw new OperatorError('The server stopped before the backup was complete.');
+                const fault = await ask('/backup-fault').then(
+                    (reply) => reply.text(),
+                    () => ''
+                );
+                throw new OperatorError(`The backup failed: ${fault || 'the server stopped before it was complete'}.`);
             }
         },
     };

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { type InferType, number, object, string, ValidationError } from 'yup';
 import type { DatabaseLocation } from '../db/open';
+import type { SampleLocation } from '../db/samples/open';
 import { codeOf, OperatorError } from '../errors';
 import { isLoopback } from './loopback';
 
@@ -14,6 +15,8 @@ export interface Config {
     database: DatabaseLocation;
     /** Holds the revocation log, whichever database is in use. */
     dataDir: string;
+    samples: SampleLocation;
+    backupDir: string;
     webDir: string;
     simulator: boolean;
     mail: { smtpUrl: string; from: string } | null;
@@ -33,6 +36,9 @@ const url = (...schemes: string[]) =>
         `\${path} must be a URL that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}, with any # / or ? in its password percent-encoded`,
         (value) => value === undefined || (URL.canParse(value) && schemes.some((scheme) => value.startsWith(`${scheme}://`)))
     );
+// Taken as written, these would put a new, empty database in a folder that nobody meant.
+const folder = () => string().matches(/^(?![~$%])\P{Cc}+$/u, '${path} must be a path written out, with no ~, variable or line break');
+const s3Key = () => string().when('S3_URL', ([bucket], key) => (bucket ? key.required('${path} must be set with S3_URL') : key));
 const list = (value = '') => value.split(/[\s,]+/).filter(Boolean);
 
 function isProxyList(value?: string): boolean {
@@ -49,11 +55,14 @@ function isProxyList(value?: string): boolean {
 const settingsSchema = object({
     HOST: string().default('127.0.0.1'),
     PORT: number().typeError(PORT_RULE).integer(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
-    // Taken as written, these would put a new, empty database in a folder that nobody meant.
-    DATA_DIR: string()
-        .matches(/^(?![~$%])\P{Cc}+$/u, '${path} must be a path written out, with no ~, variable or line break')
-        .default('data'),
+    DATA_DIR: folder().default('data'),
+    BACKUP_DIR: folder(),
     DATABASE_URL: url('postgres', 'postgresql').optional(),
+    S3_URL: url('https', 'http').matches(/^[^?#@]*$/, "${path} must be the bucket's address alone"),
+    S3_PREFIX: string().matches(/^([\w-]+\/)+$/, '${path} must be letters, digits and dashes that end in /').default('samples/'),
+    S3_REGION: string().default('us-east-1'),
+    S3_ACCESS_KEY: s3Key(),
+    S3_SECRET_KEY: s3Key(),
     WEB_DIR: string().test(
         'built',
         "${path} must be a folder with the web app's index.html",
@@ -103,6 +112,11 @@ function readTls(settings: Settings): Config['tls'] {
     return { cert, key };
 }
 
+function sampleLocation({ DATABASE_URL, S3_URL, S3_PREFIX, S3_REGION, S3_ACCESS_KEY = '', S3_SECRET_KEY = '' }: Settings): SampleLocation {
+    if (!S3_URL) return { kind: DATABASE_URL ? 'database' : 'folder' };
+    return { kind: 's3', url: S3_URL, prefix: S3_PREFIX, region: S3_REGION, accessKeyId: S3_ACCESS_KEY, secretAccessKey: S3_SECRET_KEY };
+}
+
 export function loadConfig(env: Environment): Config {
     const settings = readSettings(env);
     const dataDir = resolve(settings.DATA_DIR);
@@ -111,6 +125,8 @@ export function loadConfig(env: Environment): Config {
         port: settings.PORT,
         database: settings.DATABASE_URL ? { kind: 'postgres', url: settings.DATABASE_URL } : { kind: 'folder', dir: dataDir },
         dataDir,
+        samples: sampleLocation(settings),
+        backupDir: resolve(settings.BACKUP_DIR ?? join(dataDir, 'backups')),
         webDir: resolve(settings.WEB_DIR ?? fileURLToPath(new URL('../../../mobile/dist', import.meta.url))),
         simulator: settings.SIMULATOR === '1',
         mail: settings.SMTP_URL ? { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM } : null,

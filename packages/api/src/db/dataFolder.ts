@@ -1,6 +1,7 @@
 import { existsSync, statSync } from 'node:fs';
 import { chmod, mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY_MS } from '@cricket/shared/training';
 import { codeOf, OperatorError } from '../errors';
 import { flushTree, renameDurably } from './durableFiles';
 import { lockFolder } from './folderLock';
@@ -10,6 +11,8 @@ export const DATABASE_FOLDER = 'postgres';
 export const databaseIn = (dataDir: string): string => join(dataDir, DATABASE_FOLDER);
 const incomingIn = (dataDir: string) => `${databaseIn(dataDir)}.incoming`;
 const SCRATCH_PREFIX = `${DATABASE_FOLDER}.scratch-`;
+const REPLACED = /^postgres\.replaced-(\d{4})(\d\d)(\d\d)T/;
+export const REPLACED_KEPT_DAYS = 14;
 
 export const unwritableDataDir = (error: unknown) => new OperatorError(`DATA_DIR must be a writable folder (${codeOf(error)})`);
 
@@ -59,4 +62,13 @@ export async function installDatabase(dataDir: string, source: string): Promise<
     if (kept) await renameDurably(database, kept);
     await renameDurably(incoming, database);
     return kept;
+}
+
+/** Deletions do not reach a database that a restore has replaced. */
+export async function removeReplacedDatabases(dataDir: string, now: Date): Promise<void> {
+    for (const name of await readdir(dataDir)) {
+        const day = REPLACED.exec(name)?.slice(1).join('-');
+        if (!day || now.getTime() - Date.parse(day) < (REPLACED_KEPT_DAYS + 1) * DAY_MS) continue;
+        await rm(join(dataDir, name), { recursive: true, force: true });
+    }
 }

@@ -50,9 +50,19 @@ export interface InsightRow {
     createdAt: Date;
 }
 
+interface PackRow {
+    sessionId: string;
+    sensorId: string;
+    seq: number;
+    count: number;
+    digest: string;
+    bytes: number;
+}
+
 export interface Tables extends AccountTables {
     databaseEpoch: { epoch: string };
-    changeCounters: { playerId: string; revision: Generated<number> };
+    changeCounters: { playerId: string; revision: Generated<number>; run: Generated<string> };
+    endedRuns: { playerId: string; run: string; lastRevision: number };
     coachLinks: LinkRow;
     sessions: SessionRow;
     sessionEvents: { sessionId: string; events: MotionEvent[]; aggregate: object | null; aggregateRevision: number | null };
@@ -61,6 +71,10 @@ export interface Tables extends AccountTables {
     serverClock: { confirmedAt: Date | null };
     deletedSessions: { sessionId: string; playerId: string; recordedBy: string | null; revision: number };
     sampleChunks: { sessionId: string; sensorId: string; seq: number; digest: string; gzipped: Uint8Array };
+    samplePacks: PackRow;
+    sampleRuns: Omit<PackRow, 'digest'> & { digest: string | null };
+    sampleErasures: { sessionId: string; reason: 'deleted' | 'stragglers' | 'unclaimed'; dueAt: Date };
+    sampleStore: { isS3: boolean };
     notes: { id: string; sessionId: string; authorId: string; revision: number; text: string; createdAt: Date; receivedAt: Date };
     insights: InsightRow;
 }

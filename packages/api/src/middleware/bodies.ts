@@ -6,6 +6,7 @@ export const smallBody = json({ limit: '16kb' });
 export const cursorsBody = json({ limit: '64kb' });
 export const sessionBody = json({ limit: LIMITS.sessionBytes });
 export const chunkBody = raw({ type: 'application/gzip', limit: LIMITS.chunkBytes, inflate: false });
+export const bundleBody = raw({ type: 'application/octet-stream', limit: LIMITS.bundleBytes, inflate: false });
 
 // Each piece of output is a trip to another thread and back.
 const chunkSize = 64 * 1024;

@@ -64,6 +64,12 @@ export async function requireReadable(db: Db, callerId: string, id: string): Pro
     return session;
 }
 
+export async function requireWritable(db: Db, callerId: string, id: string, action: Exclude<Action, 'read'>): Promise<SessionRow> {
+    const session = await sessionFor(db, callerId, id, action);
+    if (session) return session;
+    throw (await isDeletedFor(db, callerId, id)) ? sessionDeleted() : noSuchSession();
+}
+
 /** Runs a write in one transaction. Access is checked under the player's lock, so it cannot cross a delete or a revoke. */
 export function writeToSession<T>(
     db: Db,

@@ -4,6 +4,7 @@ import type { Tables } from '../db/schema';
 import type { Context } from './context';
 import { eraseTrainingData } from './erase.service';
 import { logRevocation } from './revocation.service';
+import { startSampleErasure } from './sampleUpkeep.service';
 
 /** Ends the account's sign-ins and links and frees its email. Gives the hashes of the refresh tokens that were good. */
 export async function closeAccount(trx: Kysely<Tables>, userId: string, requestedAt: Date): Promise<string[]> {
@@ -65,6 +66,7 @@ export function startDeletionSweep(context: Context): void {
             .execute();
         for (const { userId } of pending) {
             await erase(context, userId).catch((error: unknown) => context.log.error({ error }, 'erasing an account failed'));
+            startSampleErasure(context);
         }
     });
 }

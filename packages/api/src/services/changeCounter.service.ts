@@ -25,12 +25,25 @@ export async function raiseCounter(trx: Kysely<Tables>, playerId: string, by = 1
     return revision;
 }
 
-export function readCounter(db: Kysely<Tables>, playerId: string): Promise<{ epoch: string; revision: number }> {
+/** A counter's value, and the run of the database in which it got there. */
+export interface Reading {
+    revision: number;
+    run: string;
+}
+
+export function readCounter(db: Kysely<Tables>, playerId: string): Promise<Reading & { epoch: string }> {
     return db
         .selectFrom('databaseEpoch')
         .leftJoin('changeCounters', (join) => join.on('changeCounters.playerId', '=', playerId))
-        .select((eb) => ['epoch', eb.fn.coalesce('revision', eb.lit(0)).as('revision')])
+        .select((eb) => ['epoch', eb.fn.coalesce('revision', eb.lit(0)).as('revision'), eb.fn.coalesce('run', eb.val('')).as('run')])
         .executeTakeFirstOrThrow();
+}
+
+/** False if the counter never read so in this database, which has then been put back to an earlier copy. */
+export async function onceRead(db: Kysely<Tables>, playerId: string, then: Reading, now: Reading): Promise<boolean> {
+    if (then.revision === 0 || then.run === now.run) return then.revision <= now.revision;
+    const run = db.selectFrom('endedRuns').select('lastRevision').where('playerId', '=', playerId).where('run', '=', then.run);
+    return then.revision <= ((await run.executeTakeFirst())?.lastRevision ?? 0);
 }
 
 /** Call after a restore from backup: every phone then lists again and resends what the server lost. */

@@ -1,18 +1,25 @@
 import { type ChunkAddress, LIMITS } from '@cricket/shared/contract';
+import type { BundledChunk } from '@cricket/shared/sensor';
+import { Semaphore } from 'async-mutex';
 import { CompiledQuery, type Kysely } from 'kysely';
 import { batched } from '../db/batched';
+import { inOrder, type Pack, putChunks } from '../db/samples/packs';
 import type { Tables } from '../db/schema';
 import { HttpError } from '../errors';
-import { requireReadable, UPLOADERS_SQL, writeToSession } from './access.service';
+import { requireReadable, requireWritable, UPLOADERS_SQL, writeToSession } from './access.service';
 import { checkChunk } from './chunkCheck';
 import type { Context } from './context';
+import { covers, findRuns, type Run, streamChunks } from './samples.service';
+
+/** The rest wait their turn outside the database and the disk, so that other requests do not queue behind them. */
+const UPLOADS_AT_ONCE = { embedded: 4, postgres: 8 };
 
 type ChunkRow = Tables['sampleChunks'];
 type SentChunk = ChunkRow & { callerId: string };
 
 /**
- * Nearly every chunk is a new one, from a sensor that its session already has. Those that arrive together are committed
- * by one statement, which tells for each whether it was such a chunk.
+ * Nearly every lone chunk is a new one, from a sensor that its session already has. Where the database holds the samples,
+ * those that arrive together are committed by one statement, which tells for each whether it was such a chunk.
  *
  * It needs no player's lock, since no link bears on who may upload. The lock on the session keeps it from crossing a
  * delete, and the order keeps two of these statements from waiting for each other.
@@ -31,7 +38,7 @@ const APPEND_CHUNKS = `
 const keyOf = ({ sessionId, sensorId, seq }: Omit<ChunkRow, 'gzipped'>) => `${sessionId}/${sensorId}/${seq}`;
 
 async function appendChunks(db: Kysely<Tables>, chunks: readonly SentChunk[]): Promise<boolean[]> {
-    // A second chunk for one address must not be taken for the first, so it is left to `placeChunk`.
+    // A second chunk for one address must not be taken for the first, so it is left to `placeChunks`.
     const firsts = [...new Map(chunks.toReversed().map((chunk) => [keyOf(chunk), chunk])).values()];
     let end = 0;
     const layout = firsts.map(({ gzipped: { length }, ...chunk }) => ({ ...chunk, start: (end += length) - length, length }));
@@ -41,41 +48,78 @@ async function appendChunks(db: Kysely<Tables>, chunks: readonly SentChunk[]): P
     return chunks.map((chunk) => firsts.includes(chunk) && appended.has(keyOf(chunk)));
 }
 
-/** For a sensor's first chunk, a repeat and every refusal. */
-function placeChunk(db: Kysely<Tables>, { callerId, ...row }: SentChunk): Promise<void> {
-    const { sessionId, sensorId, seq, digest } = row;
-    return writeToSession(db, callerId, sessionId, 'sendSamples', async (trx) => {
-        const chunks = trx.selectFrom('sampleChunks').where('sessionId', '=', sessionId);
-        const otherSensors = await chunks.select('sensorId').distinct().where('sensorId', '!=', sensorId).execute();
-        if (otherSensors.length >= LIMITS.sessionSensors)
-            throw new HttpError('invalid', `A session has at most ${LIMITS.sessionSensors} sensors`);
-        await trx
-            .insertInto('sampleChunks')
-            .values(row)
-            .onConflict((conflict) => conflict.doNothing())
-            .execute();
-        const stored = await chunks.select('digest').where('sensorId', '=', sensorId).where('seq', '=', seq).executeTakeFirst();
-        if (stored?.digest !== digest) throw new HttpError('chunk_differs', 'Different samples are already stored for that chunk');
-    });
+const chunkDiffers = () => new HttpError('chunk_differs', 'Different samples are already stored for that chunk');
+
+/** Another request has stored one of the chunks first. */
+class Overtaken extends Error {}
+
+function requireRoomForSensors(runs: Run[], chunks: ChunkRow[]): void {
+    if (new Set([...runs, ...chunks].map(({ sensorId }) => sensorId)).size > LIMITS.sessionSensors)
+        throw new HttpError('invalid', `A session has at most ${LIMITS.sessionSensors} sensors`);
 }
 
-/** The function that it gives resolves only once the chunk is committed. */
-export function chunkStore({ db }: Context): (callerId: string, address: ChunkAddress, gzipped: Buffer) => Promise<void> {
+/** Leaves out the chunks that are stored already, and refuses any that differs from what is. */
+async function withoutRepeats(context: Context, sessionId: string, chunks: ChunkRow[]): Promise<ChunkRow[]> {
+    const runs = await findRuns(context.db, sessionId);
+    requireRoomForSensors(runs, chunks);
+    const repeats = chunks.filter((chunk) => runs.some((run) => covers(run, chunk)));
+    for (const sensorId of new Set(repeats.map((chunk) => chunk.sensorId))) {
+        const digests = new Map(repeats.filter((chunk) => chunk.sensorId === sensorId).map(({ seq, digest }) => [seq, digest]));
+        const range = { sensorId, from: Math.min(...digests.keys()), to: Math.max(...digests.keys()) };
+        for await (const { seq, gzipped } of streamChunks(context, sessionId, range)) {
+            if (digests.has(seq) && digests.get(seq) !== checkChunk(gzipped, seq)) throw chunkDiffers();
+        }
+    }
+    return chunks.filter((chunk) => !repeats.includes(chunk));
+}
+
+async function record(trx: Kysely<Tables>, sessionId: string, chunks: ChunkRow[], packs: Pack[] | null): Promise<void> {
+    const runs = await findRuns(trx, sessionId);
+    requireRoomForSensors(runs, chunks);
+    if (chunks.some((chunk) => runs.some((run) => covers(run, chunk)))) throw new Overtaken();
+    if (packs) return void (await trx.insertInto('samplePacks').values(packs).execute());
+    // `appendChunks` does not wait for the player's lock.
+    const insert = trx.insertInto('sampleChunks').values(chunks);
+    const { numInsertedOrUpdatedRows } = await insert.onConflict((conflict) => conflict.doNothing()).executeTakeFirstOrThrow();
+    if (Number(numInsertedOrUpdatedRows) < chunks.length) throw new Overtaken();
+}
+
+/** Packs are durable before the database hears of them, and no lock is held while they are written. */
+async function placeChunks(context: Context, callerId: string, sessionId: string, chunks: ChunkRow[]): Promise<void> {
+    const { db, packs: store } = context;
+    await requireWritable(db, callerId, sessionId, 'sendSamples');
+    const fresh = await withoutRepeats(context, sessionId, chunks);
+    if (fresh.length === 0) return;
+    try {
+        const packs = store && (await putChunks(store, sessionId, fresh));
+        await writeToSession(db, callerId, sessionId, 'sendSamples', (trx) => record(trx, sessionId, fresh, packs));
+    } catch (error) {
+        if (error instanceof Overtaken) return placeChunks(context, callerId, sessionId, fresh);
+        // A delete takes the session's folder from under a write.
+        await requireWritable(db, callerId, sessionId, 'sendSamples');
+        throw error;
+    }
+}
+
+function checked(sessionId: string, chunks: BundledChunk[]): ChunkRow[] {
+    const rows = chunks.map((chunk) => ({ ...chunk, sessionId, digest: checkChunk(chunk.gzipped, chunk.seq) }));
+    if (new Set(rows.map(keyOf)).size < rows.length) throw new HttpError('invalid', 'A bundle holds each chunk once');
+    return rows.sort(inOrder);
+}
+
+/** The function that it gives stores all of the chunks or none, and resolves only once they are durable. */
+export function chunkStore(context: Context): (callerId: string, sessionId: string, chunks: BundledChunk[]) => Promise<void> {
+    const { db, packs, config } = context;
     const append = batched((chunks: readonly SentChunk[]) => appendChunks(db, chunks));
-    return async (callerId, { id, sensorId, seq }, gzipped) => {
-        const chunk = { callerId, sessionId: id, sensorId, seq, digest: checkChunk(gzipped, seq), gzipped };
-        if (!(await append(chunk))) await placeChunk(db, chunk);
+    const turns = new Semaphore(UPLOADS_AT_ONCE[config.database.kind === 'postgres' ? 'postgres' : 'embedded']);
+    return async (callerId, sessionId, chunks) => {
+        if (!packs && chunks.length === 1 && (await append({ ...checked(sessionId, chunks)[0], callerId }))) return;
+        await turns.runExclusive(() => placeChunks(context, callerId, sessionId, checked(sessionId, chunks)));
     };
 }
 
-export async function readChunk({ db }: Context, callerId: string, { id, sensorId, seq }: ChunkAddress): Promise<Buffer> {
-    await requireReadable(db, callerId, id);
-    const { gzipped } = await db
-        .selectFrom('sampleChunks')
-        .select('gzipped')
-        .where('sessionId', '=', id)
-        .where('sensorId', '=', sensorId)
-        .where('seq', '=', seq)
-        .executeTakeFirstOrThrow(() => new HttpError('not_found', 'There is no such chunk'));
-    return Buffer.from(gzipped);
+export async function readChunk(context: Context, callerId: string, { id, sensorId, seq }: ChunkAddress): Promise<Buffer> {
+    await requireReadable(context.db, callerId, id);
+    for await (const { gzipped } of streamChunks(context, id, { sensorId, from: seq, to: seq })) return Buffer.from(gzipped);
+    throw new HttpError('not_found', 'There is no such chunk');
 }

@@ -16,10 +16,11 @@ function unzip(gzipped: Uint8Array): Buffer {
 }
 
 /** Refuses a chunk that would not decode, and gives the digest of its samples. */
-export function checkChunk(gzipped: Buffer, seq: number): string {
+export function checkChunk(gzipped: Uint8Array, seq: number): string {
+    if (gzipped.length > LIMITS.chunkBytes) throw new HttpError('too_large', 'That chunk is too large');
     const bytes = unzip(gzipped);
     // A gzip stream ends with its length. zlib would also read on into a second stream, which `decodeChunk` does not.
-    if (gzipped.readUInt32LE(gzipped.length - 4) !== bytes.length)
+    if (Buffer.from(gzipped.subarray(-4)).readUInt32LE() !== bytes.length)
         throw new HttpError('invalid', 'A chunk must be one gzip stream');
     let times: number[];
     try {

@@ -3,6 +3,8 @@ import type { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from '../config/settings';
 import { openDatabase } from '../db/open';
+import { packStoreAt } from '../db/samples/open';
+import type { PackStore } from '../db/samples/packs';
 import type { Tables } from '../db/schema';
 import { createLogger } from '../logger';
 import { BackgroundWork } from './backgroundWork';
@@ -11,6 +13,8 @@ import { ClockJudge } from './clockJudge';
 
 export interface Context {
     db: Kysely<Tables>;
+    /** Null where the database holds the samples. */
+    packs: PackStore | null;
     config: Config;
     now(): Date;
     log: Logger;
@@ -43,6 +47,7 @@ export async function openContext(config: Config, overrides: ContextOverrides = 
     const background = new BackgroundWork(log);
     return {
         db: database.db,
+        packs: packStoreAt(config.samples, config.dataDir),
         config,
         now,
         log,

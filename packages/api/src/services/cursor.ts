@@ -1,5 +1,5 @@
 import { idField } from '@cricket/shared/contract';
-import { type InferType, number, object } from 'yup';
+import { type InferType, number, object, string } from 'yup';
 import { HttpError } from '../errors';
 
 const LAST_MS = Date.UTC(9999, 0);
@@ -9,6 +9,8 @@ const cursorSchema = object({
     playerId: idField(),
     /** Changes resume after this revision. */
     revision: number().integer().min(0).required(),
+    /** The player's counter when the cursor was made. Absent if it had not moved since 1.0.0, or ever. */
+    seen: object({ revision: number().integer().min(0).required(), run: string().matches(/^\w*$/).defined() }).default(undefined).optional(),
     /** The last session sent, while the first listing is still under way. */
     before: object({ startedAt: number().integer().min(0).max(LAST_MS).required(), id: idField() })
         .nullable()

@@ -1,29 +1,51 @@
+import { removeReplacedDatabases } from '../db/dataFolder';
 import { checkpoint, vacuum } from '../db/upkeep';
 import { startDeletionSweep } from './accountDeletion.service';
 import type { Context } from './context';
+import { backUpIfDue } from './nightlyBackup.service';
+import { moveSamples, startSampleErasure, takeStock } from './sampleUpkeep.service';
 import { pruneRetiredTokens } from './signIn.service';
 import { pruneThrottles } from './throttle.service';
 
 const INTERVAL_MS = 30_000;
-const VACUUM_INTERVAL_MS = 60 * 60_000;
+const BACKUP_CHECK_MS = 10 * 60_000;
+const HOUR_MS = 60 * 60_000;
 
 /** Runs now, for whatever a restart interrupted, and then until the returned function is called. */
 export function startHousekeeping(context: Context): () => void {
-    const { db, config, background } = context;
-    const run = () => {
+    const { db, config, background, now } = context;
+    const stopping = new AbortController();
+    const timers: NodeJS.Timeout[] = [];
+    const every = (ms: number, job: () => void) => void timers.push(setInterval(job, ms));
+    function nowAndEvery(ms: number, job: () => void): void {
+        job();
+        every(ms, job);
+    }
+    /** These go through all the samples, so they take turns. */
+    const longJob = (name: string, job: (context: Context, stopping: AbortSignal) => Promise<void>) => () =>
+        background.run(name, async () => stopping.signal.aborted || job(context, stopping.signal), 'long job');
+
+    nowAndEvery(INTERVAL_MS, () => {
         startDeletionSweep(context);
+        startSampleErasure(context);
         background.run('pruning', async () => {
             await pruneThrottles(context);
             await pruneRetiredTokens(context);
         });
-    };
-    run();
-    const timers = [setInterval(run, INTERVAL_MS)];
-    if (config.database.kind === 'folder') {
-        timers.push(
-            setInterval(() => background.run('checkpoint', () => checkpoint(db)), INTERVAL_MS),
-            setInterval(() => background.run('vacuum', () => vacuum(db)), VACUUM_INTERVAL_MS)
-        );
+    });
+    nowAndEvery(HOUR_MS, longJob('moving samples', moveSamples));
+    if (config.database.kind !== 'memory') {
+        nowAndEvery(HOUR_MS, () => background.run('removing old databases', () => removeReplacedDatabases(config.dataDir, now())));
     }
-    return () => timers.forEach(clearInterval);
+    if (config.database.kind === 'folder') {
+        // The database may have been put back from a copy. A store that PostgreSQL uses is too large to list at every start.
+        longJob('taking stock of samples', takeStock)();
+        every(INTERVAL_MS, () => background.run('checkpoint', () => checkpoint(db)));
+        every(HOUR_MS, () => background.run('vacuum', () => vacuum(db)));
+        every(BACKUP_CHECK_MS, longJob('nightly backup', backUpIfDue));
+    }
+    return () => {
+        timers.forEach(clearInterval);
+        stopping.abort();
+    };
 }

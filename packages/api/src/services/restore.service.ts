@@ -6,6 +6,7 @@ import { closeAccount, startDeletionSweep } from './accountDeletion.service';
 import { renewEpoch } from './changeCounter.service';
 import type { Context } from './context';
 import { renewInviteCode } from './inviteCode.service';
+import { renewUnclaimed, startSampleErasure, takeStock } from './sampleUpkeep.service';
 import { removeSession } from './session.service';
 
 /** How many entries of each kind were newer than the backup. */
@@ -69,7 +70,10 @@ export async function reconcileRestored(context: Context, log: LogEntry[]): Prom
         await dropOldSecrets(trx);
         await renewEpoch(trx);
     });
+    await renewUnclaimed(context);
+    await takeStock(context);
     startDeletionSweep(context);
+    startSampleErasure(context);
     await context.background.settled();
     return reapplied;
 }

@@ -17,6 +17,7 @@ import type { Context } from './context';
 import { rebuildInsightsAround } from './insight.service';
 import { readUpTo } from './note.service';
 import { logRevocation } from './revocation.service';
+import { startSampleErasure } from './sampleUpkeep.service';
 import { readEventsJson, readSummary } from './sessionSummary.service';
 
 /** A `SessionWithEvents` as JSON. The events go out as the database wrote them, which spares parsing thousands. */
@@ -111,4 +112,5 @@ export async function deleteSession(context: Context, callerId: string, id: stri
             await logRevocation(context, trx, { kind: 'session', userId: callerId, sessionId: id });
         }
     });
+    startSampleErasure(context);
 }

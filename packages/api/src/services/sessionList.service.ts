@@ -3,7 +3,7 @@ import type { Kysely } from 'kysely';
 import type { Tables } from '../db/schema';
 import { HttpError } from '../errors';
 import { requirePlayerAccess } from './access.service';
-import { readCounter } from './changeCounter.service';
+import { onceRead, readCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { type Cursor, decodeCursor, encodeCursor } from './cursor';
 import { selectSummaries, toSession } from './sessionSummary.service';
@@ -66,15 +66,17 @@ export async function listSessions(
     { playerId = callerId, cursor: cursorText, limit }: { playerId?: string; cursor?: string; limit: number }
 ): Promise<SessionPage> {
     await requirePlayerAccess(db, callerId, playerId, 'read');
-    const { epoch, revision } = await readCounter(db, playerId);
-    if (!cursorText) return historyPage(db, { epoch, playerId, revision, before: null }, revision, limit);
+    const { epoch, ...counter } = await readCounter(db, playerId);
+    const { revision } = counter;
+    const seen = counter.run ? counter : undefined;
+    if (!cursorText) return historyPage(db, { epoch, playerId, revision, seen, before: null }, revision, limit);
 
     const cursor = decodeCursor(cursorText, playerId);
-    // A cursor ahead of the counter also means a restore, made without renewing the epoch.
-    if (cursor.epoch !== epoch || cursor.revision > revision) {
+    const isOfThisHistory = cursor.revision <= revision && (await onceRead(db, playerId, cursor.seen ?? { ...cursor, run: '' }, counter));
+    if (cursor.epoch !== epoch || !isOfThisHistory) {
         throw new HttpError('cursor_expired', 'The server was restored from a backup. List again from the start');
     }
-    return (cursor.before ? historyPage : changePage)(db, cursor, revision, limit);
+    return (cursor.before ? historyPage : changePage)(db, { ...cursor, seen }, revision, limit);
 }
 
 /** A page for each player in turn, until `limit` sessions are in. A refusal is that player's alone. */

@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import type { Role, Tokens } from '@cricket/shared/contract';
 import jwt from 'jsonwebtoken';
 import { sql, type Transaction } from 'kysely';
@@ -21,12 +21,20 @@ const RETIRED_TOKEN_KEPT_MS = 30 * 24 * 60 * 60 * 1000;
 
 const nowSec = (context: Context) => Math.floor(context.now().getTime() / 1000);
 
-async function issueTokens(context: Context, trx: Transaction<Tables>, caller: Caller, parentHash: string | null): Promise<Tokens> {
+const seal = ({ tokenKey }: Context, body: string) => `${body}.${createHmac('sha256', tokenKey).update(`refresh ${body}`).digest('base64url')}`;
+
+interface Parent {
+    hash: string;
+    generation: number;
+}
+
+async function issueTokens(context: Context, trx: Transaction<Tables>, caller: Caller, parent?: Parent): Promise<Tokens> {
     const { userId, role, signInId } = caller;
-    const refreshToken = randomBytes(32).toString('base64url');
+    const generation = parent ? parent.generation + 1 : 0;
+    const refreshToken = seal(context, [signInId, generation, randomBytes(32).toString('base64url')].join('.'));
     await trx
         .insertInto('refreshTokens')
-        .values({ hash: digest(refreshToken), signInId, parentHash })
+        .values({ hash: digest(refreshToken), signInId, parentHash: parent?.hash ?? null, generation })
         .execute();
     const accessToken = jwt.sign({ sid: signInId, iat: nowSec(context) }, context.tokenKey, {
         subject: userId,
@@ -39,7 +47,7 @@ async function issueTokens(context: Context, trx: Transaction<Tables>, caller: C
 export async function startSignIn(context: Context, trx: Transaction<Tables>, user: { id: string; role: Role }): Promise<Tokens> {
     const signInId = randomUUID();
     await trx.insertInto('signIns').values({ id: signInId, userId: user.id, createdAt: context.now() }).execute();
-    return issueTokens(context, trx, { userId: user.id, role: user.role, signInId }, null);
+    return issueTokens(context, trx, { userId: user.id, role: user.role, signInId });
 }
 
 const callers = (db: Context['db']) =>
@@ -82,7 +90,7 @@ export function callerLookup(context: Context): (accessToken: string) => Promise
 async function rotate(context: Context, trx: Transaction<Tables>, hash: string): Promise<Tokens | undefined> {
     const caller = await callers(trx).where('signIns.id', '=', signInOfToken(trx, hash)).forUpdate('signIns').executeTakeFirst();
     // Read under the lock: the exchange that held it may have retired this token.
-    const token = await trx.selectFrom('refreshTokens').select('retiredAt').where('hash', '=', hash).executeTakeFirst();
+    const token = await trx.selectFrom('refreshTokens').select(['retiredAt', 'generation']).where('hash', '=', hash).executeTakeFirst();
     if (!caller || !token) return undefined;
 
     if (token.retiredAt) {
@@ -102,12 +110,32 @@ async function rotate(context: Context, trx: Transaction<Tables>, hash: string):
         .where('hash', '!=', hash)
         .where('parentHash', 'is distinct from', hash)
         .execute();
-    return issueTokens(context, trx, caller, hash);
+    return issueTokens(context, trx, caller, { hash, generation: token.generation });
+}
+
+/**
+ * A database that is put back from a copy lacks the tokens issued since. This takes back one that the server sealed, if its
+ * sign-in still stands and has no later token. A retired token always has a later one.
+ */
+async function readmit(context: Context, trx: Transaction<Tables>, refreshToken: string): Promise<void> {
+    const [signInId, generation, random] = refreshToken.split('.');
+    if (digest(seal(context, [signInId, generation, random].join('.'))) !== digest(refreshToken)) return;
+    const signIn = await trx.selectFrom('signIns').select('id').where('id', '=', signInId).forUpdate().executeTakeFirst();
+    const tokens = trx.selectFrom('refreshTokens').select('hash').where('signInId', '=', signInId);
+    if (!signIn || (await tokens.where('generation', '>', Number(generation)).limit(1).executeTakeFirst())) return;
+    await trx
+        .insertInto('refreshTokens')
+        .values({ hash: digest(refreshToken), signInId, generation: Number(generation) })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
 }
 
 export async function refreshSignIn(context: Context, refreshToken: string): Promise<Tokens> {
     const hash = digest(refreshToken);
-    const tokens = await context.db.transaction().execute((trx) => rotate(context, trx, hash));
+    const tokens = await context.db.transaction().execute(async (trx) => {
+        await readmit(context, trx, refreshToken);
+        return rotate(context, trx, hash);
+    });
     if (tokens) return tokens;
 
     const deleted = await context.db.selectFrom('deletedAccountTokens').select('hash').where('hash', '=', hash).executeTakeFirst();
@@ -116,11 +144,11 @@ export async function refreshSignIn(context: Context, refreshToken: string): Pro
         : new HttpError('signed_out', 'You have been signed out. Sign in again.');
 }
 
-export async function endSignIn({ db }: Context, refreshToken: string): Promise<void> {
-    await db
-        .deleteFrom('signIns')
-        .where('id', '=', signInOfToken(db, digest(refreshToken)))
-        .execute();
+export async function endSignIn(context: Context, refreshToken: string): Promise<void> {
+    await context.db.transaction().execute(async (trx) => {
+        await readmit(context, trx, refreshToken);
+        await trx.deleteFrom('signIns').where('id', '=', signInOfToken(trx, digest(refreshToken))).execute();
+    });
 }
 
 export async function pruneRetiredTokens({ db, now }: Context): Promise<void> {

@@ -9,6 +9,7 @@ import { bundleServer } from '../../../../scripts/support/bundleServer.mjs';
 import { root } from '../../../../scripts/support/run.mjs';
 import { createPostgresDatabase } from './database';
 import { newEmail, PASSWORD, profileFor } from './server';
+import { s3Settings } from './stores';
 
 /** Windows has no file modes, and ends a process at once whatever the signal. */
 export const POSIX = process.platform !== 'win32';
@@ -70,11 +71,11 @@ export function useCli() {
 
     return {
         newPath,
-        onEmbedded: () => ({ DATA_DIR: newPath() }),
+        onEmbedded: () => ({ DATA_DIR: newPath(), ...s3Settings() }),
         async onPostgres(options?: string) {
             const database = await createPostgresDatabase(options);
             databases.push(database);
-            return { DATABASE_URL: database.url, DATA_DIR: newPath() };
+            return { DATABASE_URL: database.url, DATA_DIR: newPath(), ...s3Settings() };
         },
         run: (args: string[], settings: Settings = {}) => start(args, settings).ended,
         /** Gives what it printed. */
@@ -93,7 +94,7 @@ export function useCli() {
                 void ended.then(({ stderr }) => reject(new Error(stderr)));
             });
             const signal = (name: NodeJS.Signals) => child.kill(name);
-            return { ...clientOf(url), url, ended, signal, stop: (name: NodeJS.Signals) => (signal(name), ended) };
+            return { ...clientOf(url), url, output, ended, signal, stop: (name: NodeJS.Signals) => (signal(name), ended) };
         },
     };
 }

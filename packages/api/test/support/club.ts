@@ -1,4 +1,5 @@
 import type { ProfileInput, Role, SessionUpload } from '@cricket/shared/contract';
+import type { SampleLocation } from '../../src/db/samples/open';
 import { startTestServer, type TestServer } from './server';
 import { anUpload } from './uploads';
 
@@ -8,6 +9,7 @@ const clientOver = (http: TestServer['http']) => ({
     patch: (path: string, body: object) => http.patch(`/api${path}`).send(body),
     delete: (path: string) => http.delete(`/api${path}`),
     sendChunk: (path: string, bytes: Buffer) => http.post(`/api${path}`).type('application/gzip').send(bytes),
+    sendBundle: (path: string, bytes: Buffer) => http.post(`/api${path}`).type('application/octet-stream').send(bytes),
 });
 
 type Client = ReturnType<typeof clientOver>;
@@ -19,10 +21,10 @@ export interface Member extends Client {
 }
 
 /** One server for the test file, with shorthand for players and coaches on it. */
-export function useClub() {
+export function useClub(samples?: () => SampleLocation) {
     let server: TestServer;
     beforeAll(async () => {
-        server = await startTestServer();
+        server = await startTestServer({}, samples?.());
     }, 60_000);
     afterAll(() => server.close());
 
@@ -30,6 +32,7 @@ export function useClub() {
         get context() {
             return server.context;
         },
+        advanceClock: (ms: number) => server.advanceClock(ms),
         async join(role: Role, details?: Partial<ProfileInput>): Promise<Member> {
             const { userId, http } = await server.createUser(role, details);
             const client = clientOver(http);

@@ -6,7 +6,7 @@ import { issueResetCode } from '../../src/services/passwordReset.service';
 import { hashPassword } from '../../src/services/passwords';
 import { startSignIn } from '../../src/services/signIn.service';
 import { newEmail, PASSWORD, profileFor, type TestServer } from './server';
-import { aChunk, anUpload } from './uploads';
+import { aBundle, aChunk, anUpload } from './uploads';
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;
 export type Person = Scene['player'];
@@ -99,6 +99,11 @@ const REQUESTS: Record<string, (scene: Scene, caller: Person) => Request> = {
         params: { id: upload.id, sensorId: 'bat', seq: 1 },
         body: aChunk(1, 1),
         type: 'application/gzip',
+    }),
+    'POST /sessions/{id}/chunks': ({ upload }) => ({
+        params: { id: upload.id },
+        body: aBundle([1, 2]),
+        type: 'application/octet-stream',
     }),
     'GET /sessions/{id}/chunks/{sensorId}/{seq}': ({ upload }) => ({ params: { id: upload.id, sensorId: 'bat', seq: 0 } }),
     'GET /sessions/{id}/notes': session,

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { ProfileInput, Role, Tokens, UserProfile } from '@cricket/shared/contract';
 import supertest from 'supertest';
 import { loadConfig } from '../../src/config/settings';
+import type { SampleLocation } from '../../src/db/samples/open';
 import { createLogger } from '../../src/logger';
 import { startServer } from '../../src/server';
 import { openContext } from '../../src/services/context';
@@ -30,11 +31,12 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 
 /** The real server on a loopback port: PGlite in memory, or a fresh PostgreSQL database when TEST_DATABASE_URL is set. */
-export async function startTestServer(settings: Record<string, string> = {}) {
+export async function startTestServer(settings: Record<string, string> = {}, samples: SampleLocation = { kind: 'database' }) {
     const postgres = TEST_DATABASE_URL ? await createPostgresDatabase() : null;
     const DATA_DIR = mkdtempSync(join(tmpdir(), 'cricket-api-'));
     const config = loadConfig({ PORT: '0', DATA_DIR, ...settings });
     config.database = postgres ? { kind: 'postgres', url: postgres.url } : { kind: 'memory' };
+    config.samples = samples;
 
     let clockOffsetMs = 0;
     const logLines: string[] = [];

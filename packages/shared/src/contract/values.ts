@@ -41,6 +41,8 @@ export const LIMITS = {
     chunkMs: 10_000,
     chunkSamples: 2000,
     chunkBytes: 64 * 1024,
+    bundledChunks: 120,
+    bundleBytes: 4 * 1024 * 1024,
     defaultPageSize: 200,
     maxPageSize: 500,
     pushedChanges: 500,

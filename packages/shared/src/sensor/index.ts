@@ -1,5 +1,6 @@
 export * from './capture';
 export * from './chunk';
+export * from './chunkBundle';
 export * from './drivers';
 export * from './packet';
 export * from './sample';
