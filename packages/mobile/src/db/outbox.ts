@@ -168,16 +168,15 @@ export async function hasChunks(sql: Sql, ownerId: string, sessionId: string): P
     return (await sql.getFirstAsync('SELECT 1 FROM chunks WHERE owner_id = ? AND session_id = ?', [ownerId, sessionId])) !== null;
 }
 
-/** The `samples` entry leaves with the last chunk. Returns whether this was it. */
-export async function removeChunk(sql: Sql, ownerId: string, chunk: QueuedChunk): Promise<boolean> {
-    await sql.runAsync('DELETE FROM chunks WHERE owner_id = ? AND session_id = ? AND sensor_id = ? AND seq = ?', [
-        ownerId,
-        chunk.id,
-        chunk.sensorId,
-        chunk.seq,
-    ]);
-    if (await hasChunks(sql, ownerId, chunk.id)) return false;
-    await dequeue(sql, chunk);
+/** Takes chunks of one session. Its `samples` entry leaves with the last. Returns whether that was among them. */
+export async function removeChunks(sql: Sql, ownerId: string, chunks: QueuedChunk[]): Promise<boolean> {
+    const [entry] = chunks;
+    await sql.runAsync(
+        `DELETE FROM chunks WHERE owner_id = ? AND session_id = ? AND (sensor_id, seq) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+        [ownerId, entry.id, JSON.stringify(chunks.map(({ sensorId, seq }) => [sensorId, seq]))]
+    );
+    if (await hasChunks(sql, ownerId, entry.id)) return false;
+    await dequeue(sql, entry);
     return true;
 }
 

@@ -36,12 +36,12 @@ function answer({ status, headers = {}, body = '', error = null }) {
 
 test('a chunk reaches the native side as its own bytes, with a type and a timeout', async () => {
     const sent = answer({ status: 204 });
-    await api.sessions.uploadChunk({ id: 'abc', sensorId: 'bat', seq: 3 }, Uint8Array.of(1, 0, 255, 139, 5).subarray(1, 4));
+    await api.sessions.uploadChunks('abc', [{ sensorId: 'bat', seq: 3, gzipped: Uint8Array.of(1, 0, 255, 139, 5).subarray(1, 4) }]);
     expect(sent).toMatchObject({
         method: 'POST',
-        url: 'https://club.example/api/sessions/abc/chunks/bat/3',
-        headers: { 'content-type': 'application/gzip' },
-        data: { base64: 'AP+L' },
+        url: 'https://club.example/api/sessions/abc/chunks',
+        headers: { 'content-type': 'application/octet-stream' },
+        data: { base64: 'AwMAAwAAAGJhdAD/iw==' },
         timeout: 60_000,
     });
 });

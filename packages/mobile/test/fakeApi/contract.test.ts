@@ -114,15 +114,15 @@ describe.each<[string, Backend]>([
         const { sessions, notes } = (await join('player')).api;
         const body = upload();
         const note = { id: randomUUID(), text: 'Follow through' };
-        const address = { id: body.id, sensorId: 'bat', seq: 0 };
+        const address = { sensorId: 'bat', seq: 0 };
         for (let round = 0; round < 2; round++) {
             await sessions.upload(body);
             await notes.add(body.id, note);
-            await sessions.uploadChunk(address, chunk('bat', 0).bytes);
+            await sessions.uploadChunks(body.id, [{ ...address, gzipped: chunk('bat', 0).bytes }]);
         }
         expect((await sessions.list({})).items).toMatchObject([{ eventCount: 2, bestPeakSpeedKmh: 60 }]);
         expect(await notes.list(body.id)).toMatchObject([note]);
-        await refused(sessions.uploadChunk(address, chunk('bat', 0, 5).bytes), 'chunk_differs', 409);
+        await refused(sessions.uploadChunks(body.id, [{ ...address, gzipped: chunk('bat', 0, 5).bytes }]), 'chunk_differs', 409);
     });
 
     test('lists newest first, and a delete wins', async () => {

@@ -89,12 +89,14 @@ export class FakeTraining {
                 this.sessions.delete(id);
                 this.deleted.set(id, playerId);
             },
-            uploadChunk: async ({ id, sensorId, seq }, gzipped) => {
+            uploadChunks: async (id, chunks) => {
                 if (this.sessions.get(id)?.recordedBy !== caller && this.toWrite(caller, id).playerId !== caller)
                     refuse('forbidden');
+for (const { sensorId, seq, gzipped } of chunks) {
                 const [key, samples] = [`${id}/${sensorId}/${seq}`, JSON.stringify(decodeChunk(gzipped))];
                 if ((this.chunks.get(key) ?? samples) !== samples) refuse('chunk_differs');
                 this.chunks.set(key, samples);
+}
             },
         };
     }

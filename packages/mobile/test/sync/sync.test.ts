@@ -1,4 +1,5 @@
 import { assessWorkload } from '@cricket/shared/training';
+import { unbundleChunks } from '@cricket/shared/sensor';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { listInsights } from '../../src/db/insights';
 import { findPeople } from '../../src/db/people';
@@ -141,27 +142,37 @@ describe('uploading', () => {
         patchy.network = (route, deliver) =>
             route.includes('chunks') && ++sent % 10 === 0 ? Promise.reject(noReply()) : deliver();
 
-        await patchy.record({}, manyChunks(100));
+        await patchy.record({}, manyChunks(720).concat(...['wrist', 'arm', 'hip'].map((sensor) => manyChunks(720).map((one) => ({ ...one, sensorId: sensor })))));
         await until(async () => (await patchy.list())[0].syncState === 'synced');
         expect(waits.length).toBeGreaterThan(3);
         expect(Math.max(...waits)).toBeLessThanOrEqual(1000);
         expect(toasts).toEqual([]);
     });
 
-    test('a slow chunk holds up no other, and neither does a session whose chunks make the server fail', async () => {
+    test('a slow bundle holds up no other, and neither does a session whose chunks make the server fail', async () => {
         phone.network = OFFLINE;
         const bad = await phone.record();
-        const good = await phone.record({}, manyChunks(70));
-        let arrived = 0;
+        const good = await phone.record({}, manyChunks(300));
+        let [sent, arrived] = [0, 0];
         phone.network = async (route, deliver) => {
             if (route.includes(`${bad.id}/chunks`)) throw new ApiError('internal', 'Oops', { status: 500 });
-            if (route.endsWith('/bat/0')) await until(() => arrived === 69);
+            if (route.includes('chunks') && ++sent === 1) await until(() => arrived === 4);
             return deliver().finally(() => (arrived += Number(route.includes('chunks'))));
         };
         await phone.sync.refresh();
         await phone.sync.refresh();
         await until(async () => (await phone.detail(good.id))?.session.syncState === 'synced');
         expect((await phone.detail(bad.id))?.session.syncState).toBe('syncing');
+    });
+
+    test.each([
+        ['a weak signal times out', noReply()],
+        ['a proxy refuses', new ApiError('too_large', 'Too large', { status: 413 })],
+    ])('samples get through when %s all but the smallest bundles', async (_, error) => {
+        phone.network = (route, deliver, { data }) =>
+            route.includes('chunks') && [...unbundleChunks(new Uint8Array(data))].length > 2 ? Promise.reject(error) : deliver();
+        await phone.record({}, manyChunks(30));
+        await until(() => phone.sync.refresh().then(async () => (await phone.list())[0].syncState === 'synced'));
     });
 
     test('raw chunks wait for a recording to end', async () => {

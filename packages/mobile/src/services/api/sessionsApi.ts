@@ -1,4 +1,5 @@
 import type { Session } from '@cricket/shared/contract';
+import { bundleChunks } from '@cricket/shared/sensor';
 import { bodyOf, type Send } from './http';
 import type { UserApi } from './types';
 
@@ -16,13 +17,12 @@ export const createSessionsApi = (send: Send): UserApi['sessions'] => ({
     get: (sessionId) => bodyOf(send({ url: pathOf(sessionId), timeout: BULK_TIMEOUT_MS })),
     edit: (sessionId, data) => bodyOf(send({ method: 'PATCH', url: pathOf(sessionId), data })),
     remove: async (sessionId) => void (await send({ method: 'DELETE', url: pathOf(sessionId) })),
-    async uploadChunk({ id, sensorId, seq }, gzipped) {
+    async uploadChunks(sessionId, chunks) {
         await send({
             method: 'POST',
-            url: `${pathOf(id)}/chunks/${sensorId}/${seq}`,
-            // Copied, because axios sends the whole buffer behind a view.
-            data: new Uint8Array(gzipped).buffer,
-            headers: { 'Content-Type': 'application/gzip' },
+            url: `${pathOf(sessionId)}/chunks`,
+            data: bundleChunks(chunks).buffer,
+            headers: { 'Content-Type': 'application/octet-stream' },
             timeout: BULK_TIMEOUT_MS,
         });
     },

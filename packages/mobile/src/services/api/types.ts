@@ -2,7 +2,6 @@ import type {
     Account,
     Change,
     ChangeResult,
-    ChunkAddress,
     CoachLink,
     CoachNote,
     DeletionRequest,
@@ -31,6 +30,7 @@ import type {
     Tokens,
     UserProfile,
 } from '@cricket/shared/contract';
+import type { BundledChunk } from '@cricket/shared/sensor';
 
 /** The routes that need no sign-in. Every call rejects with an `ApiError`. */
 export interface AuthApi {
@@ -68,7 +68,7 @@ export interface UserApi {
         get(sessionId: string): Promise<SessionWithEvents>;
         edit(sessionId: string, edit: SessionEdit): Promise<Session>;
         remove(sessionId: string): Promise<void>;
-        uploadChunk(address: ChunkAddress, gzipped: Uint8Array): Promise<void>;
+        uploadChunks(sessionId: string, chunks: BundledChunk[]): Promise<void>;
     };
     notes: {
         list(sessionId: string): Promise<CoachNote[]>;

@@ -1,5 +1,5 @@
 import { type Change, type ChangeResult, LIMITS } from '@cricket/shared/contract';
-import { Semaphore } from 'async-mutex';
+import type { BundledChunk } from '@cricket/shared/sensor';
 import { type Sql, TOPICS } from '../../db/database';
 import { acceptNote } from '../../db/notes';
 import {
@@ -8,7 +8,7 @@ import {
     type Queued,
     type QueuedChunk,
     readChunk,
-    removeChunk,
+    removeChunks,
     sendableChunks,
     type SmallKind,
     takeBatch,
@@ -25,11 +25,10 @@ import { heedRefusal } from './refusals';
 import { isRefusal, type SyncScope } from './syncScope';
 import { Turns } from './turns';
 
-/**
- * Android sends five requests to a host at once, and browsers six. The spare chunks are gzipped and waiting when a
- * connection frees, yet few enough that any other request gets its turn within one round trip.
- */
-const PARALLEL_CHUNKS = 8;
+/** Android sends five requests to a host at once. This leaves one for the held pull, and one for any other. */
+const PARALLEL_BUNDLES = 3;
+/** Ten minutes of a sensor, about 400 KB. */
+const CHUNKS_PER_BUNDLE = 60;
 const CHUNKS_PER_READ = 1000;
 
 /** The server answered, but not with a success. Anything else says nothing about the change, and is simply tried again. */
@@ -58,6 +57,8 @@ export class Pusher {
     batchAnswered: Promise<unknown> = Promise.resolve();
     private readonly turns = { uploads: new Turns(), chunks: new Turns() };
     private batchSize: number = LIMITS.pushedChanges;
+    /** Shrinks when a bundle does not get through, so that a weak signal still makes headway. */
+    private bundleSize = CHUNKS_PER_BUNDLE;
 
     constructor(
         private readonly scope: SyncScope,
@@ -78,7 +79,6 @@ export class Pusher {
 
     async sendChunks(isPaused: () => boolean): Promise<void> {
         const { ownerId, read, write } = this.scope;
-        const slots = new Semaphore(PARALLEL_CHUNKS);
         const pass: Pass = { stuck: new Map(), pulledBefore: 0 };
         while (!isPaused()) {
             const waiting = await this.turns.chunks.next(async (skipped) => {
@@ -92,20 +92,30 @@ export class Pusher {
             const failures = new Map<string, { position: number; error: unknown }>();
             let anySent = false;
             let cutOff = false;
-            const attempt = async (chunk: QueuedChunk) => {
-                if (cutOff || failures.has(chunk.id) || isPaused()) return;
+            const attempt = async (bundle: QueuedChunk[]) => {
+                const [{ id, position }] = bundle;
+                if (failures.has(id)) return;
                 try {
-                    await this.sendChunk(chunk);
+                    await this.sendBundle(bundle);
                     anySent = true;
+                    this.bundleSize = Math.min(CHUNKS_PER_BUNDLE, this.bundleSize * 2);
                     this.listener.onSent('chunks');
                 } catch (error) {
-                    if (hasCode(error, 'unreachable')) this.turns.chunks.sendToBack(chunk.id);
-                    failures.set(chunk.id, { position: chunk.position, error });
+                    if (hasCode(error, 'unreachable', 'too_large')) this.bundleSize = Math.ceil(bundle.length / 4);
+                    if (hasCode(error, 'too_large') && bundle.length > 1) return;
+                    if (hasCode(error, 'unreachable')) this.turns.chunks.sendToBack(id);
+                    failures.set(id, { position, error });
                     cutOff ||= !isAnswer(error);
                 }
             };
-            await Promise.all(waiting.map((chunk) => slots.runExclusive(() => attempt(chunk))));
-            // The screens read again once, rather than after every chunk.
+            const sendInTurn = async () => {
+                while (waiting.length && !cutOff && !isPaused()) {
+                    const { length } = waiting.slice(0, this.bundleSize).filter(({ id }) => id === waiting[0].id);
+                    await attempt(waiting.splice(0, length));
+                }
+            };
+            await Promise.all(Array.from({ length: PARALLEL_BUNDLES }, sendInTurn));
+            // The screens read again once, rather than after every bundle.
             if (anySent) await write(['sessions', 'queue'], async () => undefined);
             for (const [subjectId, { position, error }] of failures) {
                 await this.failed([{ kind: 'samples', position, subjectId }], error, pass);
@@ -114,14 +124,19 @@ export class Pusher {
         if (pass.stuck.size) throw [...pass.stuck.values()][0];
     }
 
-    private async sendChunk(chunk: QueuedChunk): Promise<void> {
+    private async sendBundle(bundle: QueuedChunk[]): Promise<void> {
         const { ownerId, read, write, requests } = this.scope;
-        const bytes = await read((sql) => readChunk(sql, ownerId, chunk));
-        if (bytes) await requests.make((api) => api.sessions.uploadChunk(chunk, bytes));
+        const [{ id }] = bundle;
+        const chunks: BundledChunk[] = [];
+        for (const chunk of bundle) {
+            const gzipped = await read((sql) => readChunk(sql, ownerId, chunk));
+            if (gzipped) chunks.push({ sensorId: chunk.sensorId, seq: chunk.seq, gzipped });
+        }
+        if (chunks.length) await requests.make((api) => api.sessions.uploadChunks(id, chunks));
         await write([], async (sql) => {
-            const wasLast = await removeChunk(sql, ownerId, chunk);
+            const wasLast = await removeChunks(sql, ownerId, bundle);
             // A coach whose link has ended kept the recording only for its samples.
-            if (wasLast && !(await findSession(sql, ownerId, chunk.id))?.may.comment) this.listener.onOutOfDate();
+            if (wasLast && !(await findSession(sql, ownerId, id))?.may.comment) this.listener.onOutOfDate();
         });
     }
 
