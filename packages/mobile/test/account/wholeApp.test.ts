@@ -1,7 +1,7 @@
 // The account service, axios, sync and SQLite together, against the real API.
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { issueResetCode } from '../../../api/src/services/passwordReset.service';
-import { newEmail, PASSWORD, startTestServer, type TestServer, type TestUser } from '../../../api/test/support/server';
+import { newEmail, PASSWORD, profileFor, startTestServer, type TestServer, type TestUser } from '../../../api/test/support/server';
 import { createSend } from '../../src/services/api/http';
 import { TOKEN_LIFETIME_MS } from '../simulation/actions';
 import { Handset, type RunningApp } from '../simulation/handset';
@@ -41,6 +41,39 @@ test('a forced sign-out keeps an unsynced session, which uploads once at the nex
     await app.account.signIn({ email: user.email, password: 'late cut 22' });
     await synced();
     expect([uploads, await storedFor(user)]).toEqual([1, [{ id }]]);
+});
+
+test('an account that a restore lost signs up again, and brings along what its phone holds when asked', async () => {
+    const sent = await record(app.recordings, user.userId);
+    await app.sync.editSession(sent.id, { label: 'Match day' });
+    await app.sync.addNote(sent.id, 'Head still');
+    await synced();
+    network = OFFLINE;
+    const unsent = await record(app.recordings, user.userId);
+    await server.context.db.deleteFrom('users').where('id', '=', user.userId).execute();
+    network = WORKING;
+    await until(() => app.sync.refresh().then(() => app.account.state.get().phase === 'signedOut'));
+
+    await signIn(await server.createUser());
+    expect(app.account.kept.namesakes.get()).toEqual([]);
+    await expect(app.account.bringAlong(user.userId)).rejects.toThrow('not this account’s');
+    await app.account.signOut();
+
+    await app.account.signUp({ email: user.email.toUpperCase(), password: PASSWORD, role: 'player' });
+    await app.account.saveProfile(profileFor('player'));
+    await synced();
+    expect([app.account.kept.namesakes.get(), await app.list()]).toEqual([[user.userId], []]);
+
+    await app.account.bringAlong(user.userId);
+    await app.sync.refresh();
+    await synced();
+    const http = server.as((await server.http.post('/api/auth/signin').send({ email: user.email, password: PASSWORD })).body);
+    expect((await http.get(`/api/sessions/${sent.id}`)).body).toMatchObject({ label: 'Match day', events: sent.events });
+    expect((await http.get(`/api/sessions/${sent.id}/notes`)).body.items).toMatchObject([{ text: 'Head still', authorId: app.userId }]);
+    await http.get(`/api/sessions/${unsent.id}/chunks/wrist/0`).expect(200);
+    expect(await app.list()).toMatchObject(Array(2).fill({ syncState: 'synced', playerId: app.userId }));
+    await app.account.signOut();
+    expect(app.account.kept.leftovers.get()).toEqual([]);
 });
 
 test('a refresh that only times out signs nobody out', async () => {

@@ -57,12 +57,13 @@ async function keepSamples(dataDir: string, backupDir: string, stopping?: AbortS
     const [live, copies] = [folderStore(samplesIn(dataDir)), folderStore(samplesIn(backupDir))];
     const kept = new Set<string>();
     for await (const { key } of copies.list()) kept.add(key);
+    const unflushed = new Set<string>();
     async function copy(key: string): Promise<boolean> {
         const to = join(samplesIn(backupDir), key);
         await mkdir(dirname(to), { recursive: true, mode: 0o700 });
         try {
             await link(join(samplesIn(dataDir), key), to);
-            await Promise.all([dirname(to), dirname(dirname(to)), samplesIn(backupDir)].map(flushFolder));
+            for (const folder of [dirname(to), dirname(dirname(to)), samplesIn(backupDir)]) unflushed.add(folder);
             return true;
         } catch {
             const content = await live.get(key);
@@ -75,6 +76,7 @@ async function keepSamples(dataDir: string, backupDir: string, stopping?: AbortS
         stopping?.throwIfAborted();
         if (kept.has(key) || (await copy(key))) keys.push(key);
     }
+    for (const folder of unflushed) await flushFolder(folder);
     return keys;
 }
 

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../state/store';
 import { ActionButton, CardGrid, Loading, ReadFailure, Screen, Section } from '../common';
 import { RosterList } from '../players/RosterList';
 import { SquadCard } from '../players/SquadCard';
+import { EarlierAccount } from '../sync/EarlierAccount';
 import { SyncNotices } from '../sync/SyncNotices';
 import { WORKLOAD_TITLE, WorkloadCard } from '../workload/WorkloadCard';
 import { BestsCard } from './BestsCard';
@@ -23,6 +24,7 @@ export function HomeScreen() {
     return (
         <Screen onRefresh={() => sync.refresh()}>
             <SyncNotices />
+            <EarlierAccount />
             {profile.role === 'coach' ? <CoachHome profile={profile} /> : <PlayerHome profile={profile} />}
         </Screen>
     );

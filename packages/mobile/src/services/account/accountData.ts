@@ -12,6 +12,8 @@ export interface AccountData {
      */
     open(known: UserProfile, api: UserApi, onProfile: (profile: UserProfile) => Promise<void>): Promise<UserProfile>;
     editProfile(edit: ProfileEdit): Promise<void>;
+    /** Makes what the phone holds of another account the open account's, and sends it. */
+    takeOver(earlierId: string): Promise<void>;
     /** Stops syncing and hides the data. Safe to call when nothing is open. */
     close(userId: string, keep: Keep): Promise<void>;
     /** How many sessions still have something waiting to be sent, counting the profile as one. */

@@ -115,6 +115,16 @@ export class AccountService {
         });
     }
 
+    /** Gives the signed-in account what the phone holds of one of `kept.namesakes`. */
+    bringAlong(earlierId: string): Promise<void> {
+        return this.storage.runExclusive(async () => {
+            const { saved } = this.signedIn();
+            if (!(await this.kept.findNamesakes(saved)).includes(earlierId)) throw new Refusal('That data is not this account’s.');
+            await this.deps.data.takeOver(earlierId);
+            await this.kept.findNamesakes(saved);
+        });
+    }
+
     async signUp(details: SignUp): Promise<void> {
         const { email, password } = details;
         const { server, auth } = this.destination();
@@ -237,6 +247,7 @@ export class AccountService {
     private async reopen(saved: SavedAccount): Promise<void> {
         const signedIn = this.begin(saved);
         await this.update(signedIn, (same) => same);
+        await this.kept.findNamesakes(saved).catch(this.deps.onError);
         if (!saved.unsentUnits) return;
         await this.deps.data
             .editProfile({ units: saved.unsentUnits })
@@ -299,6 +310,7 @@ export class AccountService {
                     // Cleared first, so that a kill in between never pairs these tokens with another account.
                     await this.storedAccount.clear();
                     await this.storedTokens.write(pair);
+                    await this.kept.findNamesakes(account);
                 });
                 const profile = await loadProfile(signedIn.api);
                 await this.update(signedIn, (saved) => ({ ...saved, profile }));

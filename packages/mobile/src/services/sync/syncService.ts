@@ -1,10 +1,11 @@
 import type { SessionInsights, ProfileEdit, SessionEdit, UserProfile } from '@cricket/shared/contract';
-import type { Database, Sql } from '../../db/database';
+import { type Database, type Sql, TOPICS } from '../../db/database';
 import { markNotesRead } from '../../db/notes';
 import { dismissNotice } from '../../db/notices';
 import { countQueue, retryRefused } from '../../db/outbox';
 import { findProfile, forgetProfile } from '../../db/profile';
 import { dropAccount, dropSynced } from '../../db/removal';
+import { takeOver } from '../../db/takeOver';
 import type { AccountData, Keep } from '../account/accountData';
 import { signInEnded } from '../api/apiError';
 import type { UserApi } from '../api/types';
@@ -69,6 +70,14 @@ export class SyncService implements AccountData {
     async close(userId: string, keep: Keep): Promise<void> {
         if (this.ownerId.get() === userId) this.stop();
         await this.deps.database.write([], (sql) => LEAVE[keep](sql, userId));
+    }
+
+    async takeOver(earlierId: string): Promise<void> {
+        const { scope, follower } = this.current();
+        await scope.write(TOPICS, async (sql) => {
+            await takeOver(sql, scope.ownerId, earlierId);
+            follower.startAfresh();
+        });
     }
 
     async countUnsynced(userId: string): Promise<number> {
