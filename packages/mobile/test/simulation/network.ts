@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { RECEIPT_HEADER, receiptFor, TAG_HEADER } from '@cricket/shared/contract';
+import { unbundleChunks } from '@cricket/shared/sensor';
 import axios, { type AxiosResponse, type InternalAxiosRequestConfig as Request } from 'axios';
 import { createSend, type Send } from '../../src/services/api/http';
 import type { Dice } from './dice';
@@ -55,7 +56,10 @@ export class FaultyNetwork {
         const send = createSend(serverUrl, { proxy: false, maxRedirects: 0, adapter: (request) => this.carry(request) });
         this.send = async <T>(request: Parameters<Send>[0]) => {
             const reply = await send<T>(request);
-            if (request.url?.includes('/chunks/') && this.genuine.has(reply)) this.confirmedChunks.add(request.url);
+            if (request.url?.endsWith('/chunks') && this.genuine.has(reply)) {
+                for (const { sensorId, seq } of unbundleChunks(new Uint8Array(request.data)))
+                    this.confirmedChunks.add(`${request.url}/${sensorId}/${seq}`);
+            }
             return reply;
         };
     }

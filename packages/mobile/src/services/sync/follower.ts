@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { hasListed, markListed } from '../../db/pulled';
 import { unreachable } from '../api/apiError';
-import { type Clock, repeat } from '../clock';
+import type { Clock } from '../clock';
 import type { RetryLoop } from '../retryLoop';
 import { Puller } from './pull';
 import type { SyncScope } from './syncScope';
@@ -9,8 +9,6 @@ import type { SyncStatus } from './syncStatus';
 
 /** A held request that ends sooner than this, with no news, was not held. The phone then asks at intervals instead. */
 const SHORTEST_HOLD_MS = 2000;
-/** Short enough that a change still shows within 3 s. */
-const ASKING_INTERVAL_MS = 1500;
 
 interface Host {
     clock: Clock;
@@ -30,7 +28,6 @@ export class Follower {
     private readonly oneAtATime = new Mutex();
     private hold: AbortController | null = null;
     private isDue = false;
-    private isMakingRoom = false;
     private contact: SyncStatus['contact'] = 'checking';
     private hasListed = false;
 
@@ -59,19 +56,6 @@ export class Follower {
     startAfresh(): void {
         this.puller.startAfresh();
         this.askSoon();
-    }
-
-    /** A held request takes one of the five connections that Android allows. While long work needs them, the phone asks at intervals. */
-    async makeRoomFor(work: Promise<void>): Promise<void> {
-        const stopAsking = repeat(this.host.clock, ASKING_INTERVAL_MS, () => {
-            this.isMakingRoom = true;
-            if (this.host.isOpen()) this.askSoon();
-        });
-        await work.finally(() => {
-            stopAsking();
-            if (this.isMakingRoom) this.holding.nudge();
-            this.isMakingRoom = false;
-        });
     }
 
     letGo(): void {
@@ -104,7 +88,7 @@ export class Follower {
 
     private async wait(): Promise<void> {
         const { clock, isOpen, whenClear } = this.host;
-        if (!isOpen() || this.isMakingRoom || this.contact !== 'current') return;
+        if (!isOpen() || this.contact !== 'current') return;
         const hold = (this.hold = new AbortController());
         const startedAt = clock.monotonic();
         const wasHeld = () => clock.monotonic() - startedAt >= SHORTEST_HOLD_MS;

@@ -62,7 +62,7 @@ export class SyncEngine {
             report: (change) => this.report(change),
         });
         this.changes = this.sendingLoop(() => pusher.sendChanges());
-        this.chunks = this.sendingLoop(() => this.follower.makeRoomFor(pusher.sendChunks(host.isRecording)));
+        this.chunks = this.sendingLoop(() => pusher.sendChunks(host.isRecording));
         this.details = this.loop(() => this.fetchShown(host.watched.sessions, fetchDetail));
         this.insights = this.loop(() => this.fetchShown(host.watched.insights, fetchInsights));
         this.review = this.loop(() => this.reviewQueue());
