@@ -3,9 +3,10 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from '@jest/g
 import { issueResetCode } from '../../../api/src/services/passwordReset.service';
 import { newEmail, PASSWORD, profileFor, startTestServer, type TestServer, type TestUser } from '../../../api/test/support/server';
 import { createSend } from '../../src/services/api/http';
-import { TOKEN_LIFETIME_MS } from '../simulation/actions';
 import { Handset, type RunningApp } from '../simulation/handset';
 import { type Network, noReply, OFFLINE, record, routeOf, until, WORKING } from '../sync/phone';
+
+const TOKEN_LIFETIME_MS = 16 * 60_000;
 
 let server: TestServer;
 let user: TestUser;
