@@ -67,14 +67,18 @@ test('a backup is private, replaces no file and leaves nothing half written', as
     expect(fs.readdirSync(dirname(unwritten)).filter((name) => join(dirname(unwritten), name).startsWith(unwritten))).toEqual([]);
 });
 
-test('a backup that the running server cannot make says why', async () => {
-    const copy = cli.onEmbedded();
-    fs.cpSync(settings.DATA_DIR, copy.DATA_DIR, { recursive: true });
-    const loop = join(databaseIn(copy.DATA_DIR), 'loop');
-    await cli.serve(copy);
-    fs.symlinkSync(loop, loop);
-    expect(await cli.run(['backup', cli.newPath()], copy)).toMatchObject(failure(`(ELOOP at ${loop})`));
-}, SLOW_MS);
+test(
+    'a backup that the running server cannot make says why',
+    async () => {
+        const copy = cli.onEmbedded();
+        fs.cpSync(settings.DATA_DIR, copy.DATA_DIR, { recursive: true });
+        const loop = join(databaseIn(copy.DATA_DIR), 'loop');
+        await cli.serve(copy);
+        fs.symlinkSync(loop, loop);
+        expect(await cli.run(['backup', cli.newPath()], copy)).toMatchObject(failure(`(ELOOP at ${loop})`));
+    },
+    SLOW_MS
+);
 
 test('with PostgreSQL, both commands point to its own tools', async () => {
     const DATABASE_URL = 'postgres://unused.invalid/club';

@@ -113,7 +113,8 @@ async function expectAllStored(server: Server, settings: Settings, token: string
     const chunks: string[] = [];
     try {
         for (const { sessionId } of await context.db.selectFrom('sampleRuns').select('sessionId').distinct().execute()) {
-            for await (const { seq, gzipped } of streamChunks(context, sessionId)) chunks.push(`${sessionId} ${seq} ${hex(gzipped)}`);
+            for await (const { seq, gzipped } of streamChunks(context, sessionId))
+                chunks.push(`${sessionId} ${seq} ${hex(gzipped)}`);
         }
     } finally {
         await context.close();

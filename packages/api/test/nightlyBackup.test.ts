@@ -53,67 +53,83 @@ beforeAll(async () => {
     await supertest(server.url).post('/api/auth/signup').send({ email, password: PASSWORD, role: 'player' }).expect(201);
 }, SLOW_MS);
 
-test('one is made with nothing set, and only one a night', async () => {
-    jest.useFakeTimers({ doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate', 'setTimeout'] });
-    const stop = startHousekeeping(context);
-    jest.advanceTimersByTime(20 * 60_000);
-    await context.background.settled();
-    stop();
-    jest.useRealTimers();
-    expect(await listDays(join(context.config.dataDir, 'backups'))).toHaveLength(1);
-}, SLOW_MS);
+test(
+    'one is made with nothing set, and only one a night',
+    async () => {
+        jest.useFakeTimers({
+            doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate', 'setTimeout'],
+        });
+        const stop = startHousekeeping(context);
+        jest.advanceTimersByTime(20 * 60_000);
+        await context.background.settled();
+        stop();
+        jest.useRealTimers();
+        expect(await listDays(join(context.config.dataDir, 'backups'))).toHaveLength(1);
+    },
+    SLOW_MS
+);
 
-test('one made during writes adds little, and restores on a new machine without what was deleted since', async () => {
-    const firstNight = blockBytes();
-    const [kept, deleted] = [await recordWithSamples(await signIn()), await recordWithSamples(await signIn())];
-    // Money that moves between rows, so that a copy torn between two moments would not add up.
-    await sql`create table pots as select n as id, 0 as held from generate_series(0, 19999) n`.execute(context.db);
-    await sql`create index on pots (id)`.execute(context.db);
-    let isDone = false;
-    const backingUp = night().finally(() => (isDone = true));
-    let moves = 0;
-    for (; !isDone; moves++) {
-        const [from, to] = [(moves * 7919) % 10000, 10000 + ((moves * 104729) % 10000)];
-        await sql`update pots set held = held + case id when ${from} then -1 else 1 end where id in (${from}, ${to})`.execute(context.db);
-    }
-    const file = await backingUp;
-    expect(moves).toBeGreaterThan(5);
-    expect(blockBytes() - firstNight).toBeLessThan(firstNight / 2);
+test(
+    'one made during writes adds little, and restores on a new machine without what was deleted since',
+    async () => {
+        const firstNight = blockBytes();
+        const [kept, deleted] = [await recordWithSamples(await signIn()), await recordWithSamples(await signIn())];
+        // Money that moves between rows, so that a copy torn between two moments would not add up.
+        await sql`create table pots as select n as id, 0 as held from generate_series(0, 19999) n`.execute(context.db);
+        await sql`create index on pots (id)`.execute(context.db);
+        let isDone = false;
+        const backingUp = night().finally(() => (isDone = true));
+        let moves = 0;
+        for (; !isDone; moves++) {
+            const [from, to] = [(moves * 7919) % 10000, 10000 + ((moves * 104729) % 10000)];
+            await sql`update pots set held = held + case id when ${from} then -1 else 1 end where id in (${from}, ${to})`.execute(
+                context.db
+            );
+        }
+        const file = await backingUp;
+        expect(moves).toBeGreaterThan(5);
+        expect(blockBytes() - firstNight).toBeLessThan(firstNight / 2);
 
-    await (await signIn()).delete(`/api/sessions/${deleted.id}`).expect(204);
-    await context.background.settled();
-    await night();
-    const elsewhere = { DATA_DIR: cli.newPath() };
-    expect(await cli.succeed(['restore', file], elsewhere)).toContain('deleted sessions 1');
-    const restored = await cli.serve(elsewhere);
-    const http = await restored.signIn(email);
-    expect((await http.get('/api/sessions')).body.items).toMatchObject([{ id: kept.id }]);
-    expect(await hasItsSamples(http, kept)).toBe(true);
-    expect(await keysIn(folderStore(samplesIn(elsewhere.DATA_DIR)), deleted.id)).toEqual([]);
-    await restored.stop('SIGTERM');
+        await (await signIn()).delete(`/api/sessions/${deleted.id}`).expect(204);
+        await context.background.settled();
+        await night();
+        const elsewhere = { DATA_DIR: cli.newPath() };
+        expect(await cli.succeed(['restore', file], elsewhere)).toContain('deleted sessions 1');
+        const restored = await cli.serve(elsewhere);
+        const http = await restored.signIn(email);
+        expect((await http.get('/api/sessions')).body.items).toMatchObject([{ id: kept.id }]);
+        expect(await hasItsSamples(http, kept)).toBe(true);
+        expect(await keysIn(folderStore(samplesIn(elsewhere.DATA_DIR)), deleted.id)).toEqual([]);
+        await restored.stop('SIGTERM');
 
-    const copy = await openContext(loadConfig(elsewhere));
-    const { rows } = await sql`select count(*) as pots, sum(held) as held from pots`.execute(copy.db).finally(copy.close);
-    expect(rows).toEqual([{ pots: 20000, held: 0 }]);
+        const copy = await openContext(loadConfig(elsewhere));
+        const { rows } = await sql`select count(*) as pots, sum(held) as held from pots`.execute(copy.db).finally(copy.close);
+        expect(rows).toEqual([{ pots: 20000, held: 0 }]);
 
-    const alone = `${cli.newPath()}.nightly`;
-    fs.copyFileSync(file, alone);
-    expect(await cli.run(['restore', alone], elsewhere)).toMatchObject(failure('needs the rest of its folder'));
-}, SLOW_MS);
+        const alone = `${cli.newPath()}.nightly`;
+        fs.copyFileSync(file, alone);
+        expect(await cli.run(['restore', alone], elsewhere)).toMatchObject(failure('needs the rest of its folder'));
+    },
+    SLOW_MS
+);
 
-test('they go after 30 days, and deleted samples with them', async () => {
-    const http = await signIn();
-    const [kept, deleted] = [await recordWithSamples(http), await recordWithSamples(http)];
-    const lastWithIt = await night();
-    await (await signIn()).delete(`/api/sessions/${deleted.id}`).expect(204);
-    await context.background.settled();
+test(
+    'they go after 30 days, and deleted samples with them',
+    async () => {
+        const http = await signIn();
+        const [kept, deleted] = [await recordWithSamples(http), await recordWithSamples(http)];
+        const lastWithIt = await night();
+        await (await signIn()).delete(`/api/sessions/${deleted.id}`).expect(204);
+        await context.background.settled();
 
-    await night(29);
-    expect([fs.existsSync(lastWithIt), (await backedUp(deleted.id)).length]).toEqual([true, 1]);
-    await night();
-    expect([fs.existsSync(lastWithIt), (await backedUp(deleted.id)).length]).toEqual([false, 0]);
-    expect([(await listDays(backupDir)).length, (await backedUp(kept.id)).length]).toEqual([2, 1]);
-}, SLOW_MS);
+        await night(29);
+        expect([fs.existsSync(lastWithIt), (await backedUp(deleted.id)).length]).toEqual([true, 1]);
+        await night();
+        expect([fs.existsSync(lastWithIt), (await backedUp(deleted.id)).length]).toEqual([false, 0]);
+        expect([(await listDays(backupDir)).length, (await backedUp(kept.id)).length]).toEqual([2, 1]);
+    },
+    SLOW_MS
+);
 
 test('a failure is recorded with its cause, beside the last success', async () => {
     const { dataDir } = context.config;
@@ -143,6 +159,7 @@ test('samples that the database has lost wait 30 days for their session', async 
 test('a database that a restore replaced goes after two weeks', async () => {
     const replaced = join(context.config.dataDir, 'postgres.replaced-20270301T101500000Z');
     fs.mkdirSync(replaced);
-    const isKeptOn = (day: string) => removeReplacedDatabases(context.config.dataDir, new Date(day)).then(() => fs.existsSync(replaced));
+    const isKeptOn = (day: string) =>
+        removeReplacedDatabases(context.config.dataDir, new Date(day)).then(() => fs.existsSync(replaced));
     expect([await isKeptOn('2027-03-15'), await isKeptOn('2027-03-16')]).toEqual([true, false]);
 });

@@ -113,7 +113,8 @@ test(
     async () => {
         const store = packStoreAt(loadConfig(s3Settings()).samples, '');
         const keys = Array.from({ length: 1010 }, (_, n) => `${sessionId.slice(0, 2)}/${sessionId}/s${n}.0.1.${'0'.repeat(20)}`);
-        for (let at = 0; at < keys.length; at += 10) await Promise.all(keys.slice(at, at + 10).map((key) => store.put(key, aChunk())));
+        for (let at = 0; at < keys.length; at += 10)
+            await Promise.all(keys.slice(at, at + 10).map((key) => store.put(key, aChunk())));
         expect((await keysIn(store)).sort()).toEqual(keys.sort());
     },
     SLOW_MS

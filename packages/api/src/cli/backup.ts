@@ -22,7 +22,9 @@ export async function backup(config: Config, file: string): Promise<void> {
     if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose a new name.`);
 
     await write(config, file).catch((error: unknown) => {
-        throw error instanceof OperatorError ? error : new OperatorError(`Could not write the backup to ${file}: ${causeOf(error)}.`);
+        throw error instanceof OperatorError
+            ? error
+            : new OperatorError(`Could not write the backup to ${file}: ${causeOf(error)}.`);
     });
     console.log(`Backed up to ${file}. It holds personal data, so keep it private.`);
 }

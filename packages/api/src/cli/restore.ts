@@ -38,7 +38,8 @@ async function restoreSamples({ packs: store }: Context, { samples, packs }: Unp
     if (!packs) for await (const { key } of backedUp.list()) keys.push(key);
     let lost = 0;
     for (const key of keys) {
-        const isWhole = (content?: Buffer | null): content is Buffer => !!content && digestOf(content) === packAt({ key, bytes: 0 }).digest;
+        const isWhole = (content?: Buffer | null): content is Buffer =>
+            !!content && digestOf(content) === packAt({ key, bytes: 0 }).digest;
         if (isWhole(await store?.get(key))) continue;
         const content = await backedUp.get(key);
         if (isWhole(content)) await store?.put(key, content);
@@ -78,7 +79,9 @@ export async function restore(config: Config, file: string, otherLogs: string[])
             return reconcileRestored(context, log);
         }).catch((error: unknown) => {
             if (error instanceof UnreadableDatabaseError) throw new OperatorError(`The database in ${file} does not open.`);
-            throw error instanceof OperatorError ? error : new OperatorError(`Could not restore ${file} (${codeOf(error) ?? 'damaged'}).`);
+            throw error instanceof OperatorError
+                ? error
+                : new OperatorError(`Could not restore ${file} (${codeOf(error) ?? 'damaged'}).`);
         });
         await adoptRevocations(config.dataDir, log);
         const replaced = await installDatabase(config.dataDir, databaseIn(dir));
@@ -86,7 +89,8 @@ export async function restore(config: Config, file: string, otherLogs: string[])
         console.log(`Restored the backup of ${unpacked.takenAt.toISOString()}.`);
         report(config, log, reapplied);
         if (lostPacks > 0) console.log(`Files of raw samples that are missing or damaged: ${lostPacks}. Their sessions are whole.`);
-        if (replaced) console.log(`The previous database is in ${replaced}. The server removes it after ${REPLACED_KEPT_DAYS} days.`);
+        if (replaced)
+            console.log(`The previous database is in ${replaced}. The server removes it after ${REPLACED_KEPT_DAYS} days.`);
     }).finally(release);
 }
 

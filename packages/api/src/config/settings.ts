@@ -37,7 +37,8 @@ const url = (...schemes: string[]) =>
         (value) => value === undefined || (URL.canParse(value) && schemes.some((scheme) => value.startsWith(`${scheme}://`)))
     );
 // Taken as written, these would put a new, empty database in a folder that nobody meant.
-const folder = () => string().matches(/^(?![~$%])\P{Cc}+$/u, '${path} must be a path written out, with no ~, variable or line break');
+const folder = () =>
+    string().matches(/^(?![~$%])\P{Cc}+$/u, '${path} must be a path written out, with no ~, variable or line break');
 const s3Key = () => string().when('S3_URL', ([bucket], key) => (bucket ? key.required('${path} must be set with S3_URL') : key));
 const list = (value = '') => value.split(/[\s,]+/).filter(Boolean);
 
@@ -59,7 +60,9 @@ const settingsSchema = object({
     BACKUP_DIR: folder(),
     DATABASE_URL: url('postgres', 'postgresql').optional(),
     S3_URL: url('https', 'http').matches(/^[^?#@]*$/, "${path} must be the bucket's address alone"),
-    S3_PREFIX: string().matches(/^([\w-]+\/)+$/, '${path} must be letters, digits and dashes that end in /').default('samples/'),
+    S3_PREFIX: string()
+        .matches(/^([\w-]+\/)+$/, '${path} must be letters, digits and dashes that end in /')
+        .default('samples/'),
     S3_REGION: string().default('us-east-1'),
     S3_ACCESS_KEY: s3Key(),
     S3_SECRET_KEY: s3Key(),
@@ -112,9 +115,23 @@ function readTls(settings: Settings): Config['tls'] {
     return { cert, key };
 }
 
-function sampleLocation({ DATABASE_URL, S3_URL, S3_PREFIX, S3_REGION, S3_ACCESS_KEY = '', S3_SECRET_KEY = '' }: Settings): SampleLocation {
+function sampleLocation({
+    DATABASE_URL,
+    S3_URL,
+    S3_PREFIX,
+    S3_REGION,
+    S3_ACCESS_KEY = '',
+    S3_SECRET_KEY = '',
+}: Settings): SampleLocation {
     if (!S3_URL) return { kind: DATABASE_URL ? 'database' : 'folder' };
-    return { kind: 's3', url: S3_URL, prefix: S3_PREFIX, region: S3_REGION, accessKeyId: S3_ACCESS_KEY, secretAccessKey: S3_SECRET_KEY };
+    return {
+        kind: 's3',
+        url: S3_URL,
+        prefix: S3_PREFIX,
+        region: S3_REGION,
+        accessKeyId: S3_ACCESS_KEY,
+        secretAccessKey: S3_SECRET_KEY,
+    };
 }
 
 export function loadConfig(env: Environment): Config {

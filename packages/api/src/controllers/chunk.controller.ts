@@ -19,7 +19,8 @@ function readBundle(body: unknown): BundledChunk[] {
         throw new HttpError('invalid', (error as Error).message);
     }
     for (const { sensorId, seq } of chunks) parse(placeSchema, { sensorId, seq });
-    if (chunks.length > LIMITS.bundledChunks) throw new HttpError('too_large', `Send at most ${LIMITS.bundledChunks} chunks at once`);
+    if (chunks.length > LIMITS.bundledChunks)
+        throw new HttpError('too_large', `Send at most ${LIMITS.bundledChunks} chunks at once`);
     return chunks;
 }
 

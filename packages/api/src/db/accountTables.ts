@@ -28,7 +28,13 @@ export interface AccountTables {
         createdAt: Generated<Date>;
     };
     signIns: { id: string; userId: string; createdAt: Date };
-    refreshTokens: { hash: string; signInId: string; parentHash: string | null; generation: Generated<number>; retiredAt: Date | null };
+    refreshTokens: {
+        hash: string;
+        signInId: string;
+        parentHash: string | null;
+        generation: Generated<number>;
+        retiredAt: Date | null;
+    };
     deletedAccountTokens: { hash: string };
     resetCodes: { userId: string; hash: string; wrongTries: number; expiresAt: Date };
     deletionRequests: { userId: string; requestedAt: Date; status: DeletionRequest['status'] };

@@ -35,7 +35,11 @@ export function readCounter(db: Kysely<Tables>, playerId: string): Promise<Readi
     return db
         .selectFrom('databaseEpoch')
         .leftJoin('changeCounters', (join) => join.on('changeCounters.playerId', '=', playerId))
-        .select((eb) => ['epoch', eb.fn.coalesce('revision', eb.lit(0)).as('revision'), eb.fn.coalesce('run', eb.val('')).as('run')])
+        .select((eb) => [
+            'epoch',
+            eb.fn.coalesce('revision', eb.lit(0)).as('revision'),
+            eb.fn.coalesce('run', eb.val('')).as('run'),
+        ])
         .executeTakeFirstOrThrow();
 }
 

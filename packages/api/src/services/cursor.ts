@@ -10,7 +10,9 @@ const cursorSchema = object({
     /** Changes resume after this revision. */
     revision: number().integer().min(0).required(),
     /** The player's counter when the cursor was made. Absent if it had not moved since 1.0.0, or ever. */
-    seen: object({ revision: number().integer().min(0).required(), run: string().matches(/^\w*$/).defined() }).default(undefined).optional(),
+    seen: object({ revision: number().integer().min(0).required(), run: string().matches(/^\w*$/).defined() })
+        .default(undefined)
+        .optional(),
     /** The last session sent, while the first listing is still under way. */
     before: object({ startedAt: number().integer().min(0).max(LAST_MS).required(), id: idField() })
         .nullable()

@@ -38,7 +38,11 @@ export async function backUpIfDue(context: Context, stopping?: AbortSignal): Pro
     const { dataDir, backupDir } = context.config;
     const at = context.now();
     const day = dayOf(at.getTime());
-    const outcome: LastBackup = { at: at.toISOString(), problem: null, lastGoodAt: (await readLastBackup(dataDir))?.lastGoodAt ?? null };
+    const outcome: LastBackup = {
+        at: at.toISOString(),
+        problem: null,
+        lastGoodAt: (await readLastBackup(dataDir))?.lastGoodAt ?? null,
+    };
     try {
         if ((await listDays(backupDir)).includes(day)) return;
         await writeNightly(context, nightlyFile(backupDir, day), at, stopping);

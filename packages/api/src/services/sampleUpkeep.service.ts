@@ -95,7 +95,11 @@ async function adopt({ db, now }: Context, sessionId: string, found: Pack[]): Pr
     await db.transaction().execute(async (trx) => {
         const owner = await playerOf(trx, sessionId);
         if (owner) await lockPlayer(trx, owner);
-        const erasure = await trx.selectFrom('sampleErasures').select('reason').where('sessionId', '=', sessionId).executeTakeFirst();
+        const erasure = await trx
+            .selectFrom('sampleErasures')
+            .select('reason')
+            .where('sessionId', '=', sessionId)
+            .executeTakeFirst();
         if (erasure && erasure.reason !== 'unclaimed') return;
         if (!(await playerOf(trx, sessionId)) && !erasure) {
             const dueAt = new Date(now().getTime() + UNCLAIMED_KEPT_MS);
@@ -117,7 +121,11 @@ export async function takeStock(context: Context, stopping?: AbortSignal): Promi
     const listed = new Map<string, Pack[]>();
     async function compare(): Promise<void> {
         if (listed.size === 0) return;
-        const rows = await db.selectFrom('samplePacks').selectAll().where('sessionId', 'in', [...listed.keys()]).execute();
+        const rows = await db
+            .selectFrom('samplePacks')
+            .selectAll()
+            .where('sessionId', 'in', [...listed.keys()])
+            .execute();
         const known = new Set(rows.map(keyOf));
         for (const [sessionId, found] of listed) {
             if (!found.every((pack) => known.has(keyOf(pack)))) await adopt(context, sessionId, found);

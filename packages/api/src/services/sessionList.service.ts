@@ -72,7 +72,8 @@ export async function listSessions(
     if (!cursorText) return historyPage(db, { epoch, playerId, revision, seen, before: null }, revision, limit);
 
     const cursor = decodeCursor(cursorText, playerId);
-    const isOfThisHistory = cursor.revision <= revision && (await onceRead(db, playerId, cursor.seen ?? { ...cursor, run: '' }, counter));
+    const isOfThisHistory =
+        cursor.revision <= revision && (await onceRead(db, playerId, cursor.seen ?? { ...cursor, run: '' }, counter));
     if (cursor.epoch !== epoch || !isOfThisHistory) {
         throw new HttpError('cursor_expired', 'The server was restored from a backup. List again from the start');
     }

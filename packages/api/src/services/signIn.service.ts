@@ -21,7 +21,8 @@ const RETIRED_TOKEN_KEPT_MS = 30 * 24 * 60 * 60 * 1000;
 
 const nowSec = (context: Context) => Math.floor(context.now().getTime() / 1000);
 
-const seal = ({ tokenKey }: Context, body: string) => `${body}.${createHmac('sha256', tokenKey).update(`refresh ${body}`).digest('base64url')}`;
+const seal = ({ tokenKey }: Context, body: string) =>
+    `${body}.${createHmac('sha256', tokenKey).update(`refresh ${body}`).digest('base64url')}`;
 
 interface Parent {
     hash: string;
@@ -90,7 +91,11 @@ export function callerLookup(context: Context): (accessToken: string) => Promise
 async function rotate(context: Context, trx: Transaction<Tables>, hash: string): Promise<Tokens | undefined> {
     const caller = await callers(trx).where('signIns.id', '=', signInOfToken(trx, hash)).forUpdate('signIns').executeTakeFirst();
     // Read under the lock: the exchange that held it may have retired this token.
-    const token = await trx.selectFrom('refreshTokens').select(['retiredAt', 'generation']).where('hash', '=', hash).executeTakeFirst();
+    const token = await trx
+        .selectFrom('refreshTokens')
+        .select(['retiredAt', 'generation'])
+        .where('hash', '=', hash)
+        .executeTakeFirst();
     if (!caller || !token) return undefined;
 
     if (token.retiredAt) {
@@ -147,7 +152,10 @@ export async function refreshSignIn(context: Context, refreshToken: string): Pro
 export async function endSignIn(context: Context, refreshToken: string): Promise<void> {
     await context.db.transaction().execute(async (trx) => {
         await readmit(context, trx, refreshToken);
-        await trx.deleteFrom('signIns').where('id', '=', signInOfToken(trx, digest(refreshToken))).execute();
+        await trx
+            .deleteFrom('signIns')
+            .where('id', '=', signInOfToken(trx, digest(refreshToken)))
+            .execute();
     });
 }
 

@@ -8,7 +8,12 @@ const { TEST_S3_URL, TEST_S3_ACCESS_KEY = '', TEST_S3_SECRET_KEY = '' } = proces
 /** A new, empty place in the bucket at TEST_S3_URL. Without one, no settings, so the default store is used. */
 export const s3Settings = (): Record<string, string> =>
     TEST_S3_URL
-        ? { S3_URL: TEST_S3_URL, S3_PREFIX: `${randomUUID()}/`, S3_ACCESS_KEY: TEST_S3_ACCESS_KEY, S3_SECRET_KEY: TEST_S3_SECRET_KEY }
+        ? {
+              S3_URL: TEST_S3_URL,
+              S3_PREFIX: `${randomUUID()}/`,
+              S3_ACCESS_KEY: TEST_S3_ACCESS_KEY,
+              S3_SECRET_KEY: TEST_S3_SECRET_KEY,
+          }
         : {};
 
 export const HAS_S3 = Boolean(TEST_S3_URL);

@@ -52,11 +52,17 @@ type Http = ReturnType<typeof supertest.agent>;
 /** Stores a session with chunks 0 to 2. */
 export async function recordWithSamples(http: Http, upload = anUpload()): Promise<SessionUpload> {
     await http.post('/api/sessions').send(upload).expect(201);
-    await http.post(`/api/sessions/${upload.id}/chunks`).type('application/octet-stream').send(aBundle([0, 1, 2])).expect(204);
+    await http
+        .post(`/api/sessions/${upload.id}/chunks`)
+        .type('application/octet-stream')
+        .send(aBundle([0, 1, 2]))
+        .expect(204);
     return upload;
 }
 
 export async function hasItsSamples(http: Http, { id }: { id: string }): Promise<boolean> {
-    const replies = await Promise.all([0, 1, 2].map((seq) => http.get(`/api/sessions/${id}/chunks/bat/${seq}`).responseType('blob')));
+    const replies = await Promise.all(
+        [0, 1, 2].map((seq) => http.get(`/api/sessions/${id}/chunks/bat/${seq}`).responseType('blob'))
+    );
     return replies.every(({ body }, seq) => aChunk(1, seq).equals(body));
 }

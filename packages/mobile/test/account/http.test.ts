@@ -24,7 +24,9 @@ test('a chunk is sent as exactly its own bytes', async () => {
         received = [request.url, request.headers['content-type'], [...(await buffer(request))]];
         response.writeHead(204, signed(request, 204)).end();
     };
-    await apiWith().sessions.uploadChunks('abc', [{ sensorId: 'bat', seq: 3, gzipped: Uint8Array.of(1, 2, 3, 4, 5).subarray(1, 3) }]);
+    await apiWith().sessions.uploadChunks('abc', [
+        { sensorId: 'bat', seq: 3, gzipped: Uint8Array.of(1, 2, 3, 4, 5).subarray(1, 3) },
+    ]);
     expect(received).toEqual(['/api/sessions/abc/chunks', 'application/octet-stream', [3, 3, 0, 2, 0, 0, 0, 98, 97, 116, 2, 3]]);
 });
 

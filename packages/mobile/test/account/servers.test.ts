@@ -137,7 +137,9 @@ describe('what the phone keeps belongs to one server:', () => {
         await expect(rig.account.signIn(CREDENTIALS)).rejects.toThrow('data from club.example');
         await settle();
         expect([rig.state.phase, rig.api, rig.signOuts.at(-1)]).toEqual(['signedOut', undefined, `${OTHER} refresh-2`]);
-        expect(rig.account.kept.leftovers.get()).toEqual([{ userId: 'batter', server: CLUB, emailHint: 'b•••@example.com', emailDigest: expect.stringMatching(/^[\da-f]{64}$/) }]);
+        expect(rig.account.kept.leftovers.get()).toEqual([
+            { userId: 'batter', server: CLUB, emailHint: 'b•••@example.com', emailDigest: expect.stringMatching(/^[\da-f]{64}$/) },
+        ]);
 
         await rig.account.removeLeftovers('batter');
         await rig.account.signIn(CREDENTIALS);

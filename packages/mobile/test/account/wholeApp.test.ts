@@ -70,7 +70,9 @@ test('an account that a restore lost signs up again, and brings along what its p
     await synced();
     const http = server.as((await server.http.post('/api/auth/signin').send({ email: user.email, password: PASSWORD })).body);
     expect((await http.get(`/api/sessions/${sent.id}`)).body).toMatchObject({ label: 'Match day', events: sent.events });
-    expect((await http.get(`/api/sessions/${sent.id}/notes`)).body.items).toMatchObject([{ text: 'Head still', authorId: app.userId }]);
+    expect((await http.get(`/api/sessions/${sent.id}/notes`)).body.items).toMatchObject([
+        { text: 'Head still', authorId: app.userId },
+    ]);
     await http.get(`/api/sessions/${unsent.id}/chunks/wrist/0`).expect(200);
     expect(await app.list()).toMatchObject(Array(2).fill({ syncState: 'synced', playerId: app.userId }));
     await app.account.signOut();

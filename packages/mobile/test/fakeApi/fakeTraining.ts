@@ -92,11 +92,11 @@ export class FakeTraining {
             uploadChunks: async (id, chunks) => {
                 if (this.sessions.get(id)?.recordedBy !== caller && this.toWrite(caller, id).playerId !== caller)
                     refuse('forbidden');
-for (const { sensorId, seq, gzipped } of chunks) {
-                const [key, samples] = [`${id}/${sensorId}/${seq}`, JSON.stringify(decodeChunk(gzipped))];
-                if ((this.chunks.get(key) ?? samples) !== samples) refuse('chunk_differs');
-                this.chunks.set(key, samples);
-}
+                for (const { sensorId, seq, gzipped } of chunks) {
+                    const [key, samples] = [`${id}/${sensorId}/${seq}`, JSON.stringify(decodeChunk(gzipped))];
+                    if ((this.chunks.get(key) ?? samples) !== samples) refuse('chunk_differs');
+                    this.chunks.set(key, samples);
+                }
             },
         };
     }

@@ -142,7 +142,12 @@ describe('uploading', () => {
         patchy.network = (route, deliver) =>
             route.includes('chunks') && ++sent % 10 === 0 ? Promise.reject(noReply()) : deliver();
 
-        await patchy.record({}, manyChunks(720).concat(...['wrist', 'arm', 'hip'].map((sensor) => manyChunks(720).map((one) => ({ ...one, sensorId: sensor })))));
+        await patchy.record(
+            {},
+            manyChunks(720).concat(
+                ...['wrist', 'arm', 'hip'].map((sensor) => manyChunks(720).map((one) => ({ ...one, sensorId: sensor })))
+            )
+        );
         await until(async () => (await patchy.list())[0].syncState === 'synced');
         expect(waits.length).toBeGreaterThan(3);
         expect(Math.max(...waits)).toBeLessThanOrEqual(1000);

@@ -29,7 +29,12 @@ export function s3Store({ url, prefix, ...signing }: S3Settings): PackStore {
 
     /** Null if there is no such key. */
     async function request(method: string, path: string, body?: Uint8Array): Promise<Buffer | null> {
-        const init = { method, body: body as Uint8Array<ArrayBuffer>, redirect: 'manual', signal: AbortSignal.timeout(TIMEOUT_MS) } as const;
+        const init = {
+            method,
+            body: body as Uint8Array<ArrayBuffer>,
+            redirect: 'manual',
+            signal: AbortSignal.timeout(TIMEOUT_MS),
+        } as const;
         const reply = await client.fetch(`${bucket}/${path}`, init).catch((error: Error) => {
             throw new S3Error(codeOf(error.cause) ?? 'no answer');
         });
@@ -44,7 +49,10 @@ export function s3Store({ url, prefix, ...signing }: S3Settings): PackStore {
         put: async (key, content) => void (await request('PUT', prefix + key, content)),
         get: (key) => request('GET', prefix + key),
         async *list(sessionId) {
-            const query = new URLSearchParams({ 'list-type': '2', prefix: sessionId ? `${prefix}${folderOf(sessionId)}/` : prefix });
+            const query = new URLSearchParams({
+                'list-type': '2',
+                prefix: sessionId ? `${prefix}${folderOf(sessionId)}/` : prefix,
+            });
             for (;;) {
                 const page = String(await request('GET', `?${query}`));
                 if (!page.includes('<ListBucketResult')) throw new S3Error('not a bucket');
