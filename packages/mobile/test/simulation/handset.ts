@@ -30,7 +30,7 @@ export class Handset {
         readonly send: Send,
         readonly random: () => number,
         /** How far ahead its clock is. */
-        readonly clockErrorMs: number
+        readonly clockErrorMs = 0
     ) {}
 
     /** The app, started again if it was killed. */
