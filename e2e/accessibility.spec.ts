@@ -1,4 +1,6 @@
 import { bowlingSession, createSquad, newCredentials } from './support/api';
+import { EXPORTS, simulatedNets } from '../packages/shared/test/support/exports';
+import { chooseFiles } from './support/files';
 import { APP_ROUTES, auditor } from './support/audit';
 import {
     button,
@@ -159,6 +161,11 @@ async function coachRecording({ page, server, audit, tap }) {
     await text(page, 'Which sensor?').click();
     await audit('Which sensor?', text(page, 'Our pick'));
     await tap('Back');
+    await text(page, 'Import a recording').click();
+    await audit('Import a recording', button(page, 'Choose files'));
+    await chooseFiles(page, EXPORTS.plain([...simulatedNets(1)]));
+    await audit('A recording that was read', field(page, 'Date'));
+    await tap('Back');
     await tap('Edit');
     await shown(page.getByRole('radio', { name: 'Sample Player' })).click();
     await audit('Session setup', button(page, 'Continue'));
@@ -197,7 +204,7 @@ const WALKS = [
     {
         who: 'a coach recording',
         walk: coachRecording,
-        routes: ['/devices', '/which-sensor', '/session/setup', '/session/live', '/', '/session/[id]'],
+        routes: ['/devices', '/which-sensor', '/import', '/session/setup', '/session/live', '/', '/session/[id]'],
     },
 ];
 

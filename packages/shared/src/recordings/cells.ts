@@ -1,4 +1,4 @@
-const BLANK = /^([+-]?(nan|inf|infinity)|null|none|n\/?a|#n\/a|-)?$/i;
+const BLANK = /^([+-]?(nan|inf|infinity)|null|none|n\/?a|#[a-z/0]+[!?]?|-)?$/i;
 const DECIMAL_COMMA = /^\s*[+−-]?\d*,\d+(e[+-]?\d+)?\s*$/i;
 const CLOCK = /(?:^|[\sT])(?:(\d\d?):)?(\d\d?):(\d\d?)(?:[.,:](\d+))?(?![\d:])/;
 const DATE = /^\s*(\d{4})[-/](\d\d?)[-/](\d\d?)[\sT]/;

@@ -6,9 +6,9 @@ export type Quantity = 'time' | 'rotation' | 'acceleration';
 const UNITS: [Quantity, size: number, spellings: string][] = [
     ['time', 1000, 's sec secs second seconds'],
     ['time', 1, 'ms msec millis milliseconds'],
-    ['time', 1e-3, 'us µs μs usec micros microseconds'],
+    ['time', 1e-3, 'us μs usec micros microseconds'],
     ['time', 1e-6, 'ns nanos nanoseconds'],
-    ['rotation', COUNTS_PER_DPS, 'deg/s deg/sec degs degree/s degrees/s degrees/sec degrees/second °/s º/s °/sec dps'],
+    ['rotation', COUNTS_PER_DPS, 'deg/s deg/sec degs degree/s degrees/s degrees/sec degrees/second °/s o/s °/sec dps'],
     ['rotation', COUNTS_PER_DPS / 1000, 'mdps'],
     ['rotation', (COUNTS_PER_DPS * 180) / Math.PI, 'rad/s rad/sec rads rads-1 radians/s radians/sec radians/second'],
     ['acceleration', COUNTS_PER_G, 'g'],
@@ -23,9 +23,9 @@ const BY_SPELLING = new Map(
 /** A degree sign saved in a Windows code page arrives as U+FFFD. */
 export const spellUnit = (text: string): string =>
     text
+        .normalize('NFKC')
         .toLowerCase()
         .replace(/[\s^_*·()[\]]/g, '')
-        .replace('²', '2')
         .replace(/\ufffd+/, '°');
 
 export const quantityOf = (unit: string): Quantity | undefined => BY_SPELLING.get(unit)?.quantity;
@@ -59,7 +59,7 @@ function splitUnit(header: string): [name: string, unit: string] {
 }
 
 export function readColumn(cell: string, position: number): Column {
-    const header = cell.replace(/"/g, '').trim().slice(0, MOST_HEADER_CHARACTERS);
+    const header = cell.replace(/"/g, '').trim().slice(0, MOST_HEADER_CHARACTERS).normalize('NFKC');
     const [words, unit] = splitUnit(header);
     const name = words.toLowerCase().replace(/axis|[^a-z0-9]/g, '');
     const [, before, last, first, after] = /^(.*)([xyz])$|^([xyz])(.*)$/.exec(name) ?? [];

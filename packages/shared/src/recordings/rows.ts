@@ -12,19 +12,25 @@ const MOST_LEFT_OUT = 100;
 /** Far past any sensor, and within a 32-bit float. */
 const MOST_VALUE = 1e12;
 
+/** The first of them, in a tie. */
+function commonest<T>(values: T[]): T | undefined {
+    const counts = values.map((value) => values.filter((other) => other === value).length);
+    return values[counts.indexOf(Math.max(...counts))];
+}
+
 /** Reads a file's text into one track for each of its instruments. It throws with the line and the cause rather than misread. */
 export class RowReader {
     readonly tracks: Track[];
     private readonly axes: Column[];
     private readonly inCounts: boolean;
     private readonly deviceColumn: number;
+    private readonly device: string | undefined;
     private readonly row: Float64Array;
     private pending = '';
     private line = 0;
     private kept = 0;
     private lastWidth = 0;
     private lastTime = NaN;
-    private device: string | undefined;
     private readonly left = { incomplete: 0, repeated: 0, otherDevice: 0, firstCause: '' };
 
     constructor(
@@ -36,6 +42,7 @@ export class RowReader {
         this.row = new Float64Array(this.axes.length);
         this.inCounts = layout.format === RAW_COUNTS;
         this.deviceColumn = layout.columns.findIndex(({ name }) => layout.format.device?.test(name));
+        this.device = commonest(layout.probe.map((cells) => cells[this.deviceColumn]?.trim()));
     }
 
     push(text: string, isLast: boolean): void {
@@ -52,7 +59,7 @@ export class RowReader {
         return [
             incomplete ? `${rows(incomplete)} left out (${incomplete > 1 ? 'the first on ' : ''}${firstCause})` : '',
             repeated ? `${rows(repeated)} left out for repeating the row before` : '',
-            otherDevice ? `${rows(otherDevice)} left out for coming from another sensor than the first row's` : '',
+            otherDevice ? `${rows(otherDevice)} left out for coming from another sensor` : '',
         ].filter(Boolean);
     }
 
@@ -113,8 +120,7 @@ export class RowReader {
         if (cells.length > width && cells.slice(width).some((cell) => cell.trim()))
             throw this.refusal(`the row has ${cells.length} values but the header has ${width}`);
         if (this.inCounts) this.checkCounts(cells);
-        if (this.deviceColumn >= 0 && cells[this.deviceColumn] !== (this.device ??= cells[this.deviceColumn]))
-            return void this.left.otherDevice++;
+        if (this.deviceColumn >= 0 && cells[this.deviceColumn]?.trim() !== this.device) return void this.left.otherDevice++;
         if (isRepeat) return void this.left.repeated++;
         this.kept++;
         this.lastWidth = cells.length;

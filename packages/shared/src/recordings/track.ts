@@ -4,6 +4,7 @@ import { RECORDING_LIMITS, RecordingError } from './limits';
 
 /** Rows that come in bunches can be this far apart with nothing lost. */
 const BUNCH_MS = 500;
+const STRAY_MS = 60_000;
 const COARSEST_TIME_MS = 1000;
 const MOST_BACKWARD_SHARE = 0.1;
 const MOST_SHARED_TIMES = 0.01;
@@ -41,12 +42,12 @@ export class Track {
         return this.times[row + 1] - this.times[row];
     }
 
-    /** Drops the rows that `keep` turns down, and returns how many. It is given the time of the last row kept. */
-    filter(keep: (t: number, lastKept: number) => boolean): number {
+    /** Drops the rows that `keep` turns down, and returns how many. The last row has no `next`, and is given NaN. */
+    filter(keep: (t: number, lastKept: number, next: number) => boolean): number {
         const { times, values, length } = this;
         this.length = 0;
         for (let row = 0; row < length; row++) {
-            if (keep(times[row], this.length ? times[this.length - 1] : -Infinity))
+            if (keep(times[row], this.length ? times[this.length - 1] : -Infinity, row + 1 < length ? times[row + 1] : NaN))
                 this.push(times[row], values[3 * row], values[3 * row + 1], values[3 * row + 2]);
         }
         return length - this.length;
@@ -90,7 +91,9 @@ function spaceEvenly({ times, length }: Track, tickMs: number): void {
 /** Makes the times increase, and returns the number of rows that had to go. Bunched or coarse times are spread evenly. */
 export function mendTimes(track: Track, areArrivals: boolean): number {
     const rows = track.length;
-    const backward = track.filter((t, last) => t >= last);
+    // One row far ahead of both its neighbours, such as a row of totals, must not cost all that follow it.
+    const isStray = (t: number, last: number, next: number) => last > -Infinity && t - last > STRAY_MS && !(next >= t);
+    const backward = track.filter((t, last, next) => t >= last && !isStray(t, last, next));
     if (backward > Math.max(1, MOST_BACKWARD_SHARE * rows))
         throw new RecordingError('the times go backwards. A file must hold one recording from one sensor, oldest row first');
     if (track.times[track.length - 1] - track.times[0] > RECORDING_LIMITS.hours * 3_600_000)

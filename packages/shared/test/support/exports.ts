@@ -17,15 +17,22 @@ const dps = ({ gx, gy, gz }) => [gx, gy, gz].map((count) => count / COUNTS_PER_D
 const radians = (sample) => dps(sample).map((value) => (value * Math.PI) / 180);
 const g = ({ ax, ay, az }) => [ax, ay, az].map((count) => count / COUNTS_PER_G);
 const times = (factor, values) => values.map((value) => value * factor);
-const GRAVITY = [0.28, 0.576, 0.768];
+const GRAVITY = [2, 3, 6].map((part) => part / 7);
 const linear = (sample) => g(sample).map((value, axis) => value - GRAVITY[axis]);
 const epochNs = ({ t }) => `${STARTED_AT_MS + t}000000`;
 const xyz = (name) => ['X', 'Y', 'Z'].map((axis) => name.replace('?', axis));
 const table = (header, samples, row) => `${[header.flat(), ...samples.map((sample) => row(sample).flat())].join('\n')}\n`;
 
-export const WRIST_HEADER = ['time', 'seconds_elapsed', ...['rotationRate?', 'gravity?', 'acceleration?'].flatMap(xyz)];
-export const wristRow = (sample) =>
-    [epochNs(sample), 0.17 + sample.t / 1000, radians(sample), times(-1, GRAVITY), times(-1, linear(sample))].flat();
+const WRIST_HEADER = ['time', 'seconds_elapsed', ...['rotationRate?', 'gravity?', 'acceleration?'].flatMap(xyz)];
+const wristRow = (sample) => [
+    epochNs(sample),
+    0.17 + sample.t / 1000,
+    radians(sample),
+    times(-1, GRAVITY),
+    times(-1, linear(sample)),
+];
+const ORIENTATION = ['quaternionW', ...xyz('quaternion?'), 'pitch', 'roll', 'yaw'];
+const orientation = ({ t }) => ORIENTATION.map((_, column) => Math.sin(t + column));
 
 function sensorLoggerPhone(samples, sign) {
     const file = (values, rows = samples) =>
@@ -47,6 +54,9 @@ export const EXPORTS: Record<string, (samples: Sample[]) => Record<string, strin
         'nets.csv': table(['t_ms,ax,ay,az,gx,gy,gz'], samples, ({ t, ax, ay, az, gx, gy, gz }) => [t, ax, ay, az, gx, gy, gz]),
     }),
     watch: (samples) => ({ 'WristMotion.csv': table(WRIST_HEADER, samples, wristRow) }),
+    watchWithOrientation: (samples) => ({
+        'WristMotion.csv': table([WRIST_HEADER, ORIENTATION], samples, (sample) => [...wristRow(sample), orientation(sample)]),
+    }),
     android: (samples) => sensorLoggerPhone(samples, 1),
     iphone: (samples) => sensorLoggerPhone(samples, -1),
     phyphox: (samples) => {

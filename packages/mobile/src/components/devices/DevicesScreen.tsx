@@ -20,6 +20,10 @@ import { useSessionDraft, type DraftController } from './useSessionDraft';
 
 const WHAT_TO_TRY = 'Check that the sensor is charged, switched on and close by, and that no other phone is connected to it.';
 const ADD_A_SENSOR = { label: 'Add a sensor', onPress: () => void hub.choose() };
+const LINKS = [
+    { route: '/which-sensor', title: 'Which sensor?', hint: 'What to buy, and where to strap it' },
+    { route: '/import', title: 'Import a recording', hint: 'From a watch or a phone that logs motion' },
+] as const;
 
 export function DevicesScreen() {
     const { colors } = useAppTheme();
@@ -33,15 +37,17 @@ export function DevicesScreen() {
         <Screen title="Devices" footer={problem ? undefined : <Footer draft={draft} />}>
             {problem ? <RadioExplainer problem={problem} /> : <SensorList sensors={sensors} {...scan} />}
             {scan.focused ? <SimulatorPanel /> : null}
-            <View>
-                <PressableCard onPress={() => router.navigate('/which-sensor')}>
-                    <View style={styles.fill}>
-                        <Text variant="titleMedium">Which sensor?</Text>
-                        <Hint>What to buy, and where to strap it</Hint>
-                    </View>
-                    <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />
-                </PressableCard>
-            </View>
+            {LINKS.map(({ route, title, hint }) => (
+                <View key={route}>
+                    <PressableCard onPress={() => router.navigate(route)}>
+                        <View style={styles.fill}>
+                            <Text variant="titleMedium">{title}</Text>
+                            <Hint>{hint}</Hint>
+                        </View>
+                        <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />
+                    </PressableCard>
+                </View>
+            ))}
         </Screen>
     );
 }

@@ -17,6 +17,7 @@ const SIGNED_IN_ROUTES = [
     '(tabs)',
     'devices',
     'which-sensor',
+    'import',
     'session/setup',
     'session/[id]',
     'player/[id]',
