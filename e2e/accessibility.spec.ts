@@ -81,6 +81,12 @@ async function playerReading({ page, server, audit, tap }) {
     await audit('Bowling limits', dialog(page, 'Bowling limits'));
     await tap('Cancel');
     await tap('Back');
+    await tap('Add overs');
+    await field(page, 'Sample Player, spell 1').fill('7.8');
+    await tap('Save overs');
+    await audit('Add overs, refused', text(page, 'An over has 6 balls'));
+    await tap('Back');
+    await tap('Leave');
     await openTab(page, 'Insights');
     await shown(page.getByRole('button', { name: /^Based on/ }))
         .last()
@@ -93,6 +99,9 @@ async function playerReading({ page, server, audit, tap }) {
     await audit('Summary', page.getByTestId('note'));
     await tap('Add note');
     await audit('New note', dialog(page, 'New note'));
+    await tap('Cancel');
+    await tap('Edit session');
+    await audit('Edit session', dialog(page, 'Edit session'));
     await tap('Cancel');
     await tap('Delete session');
     await audit('Delete session', dialog(page, /delete/i));
@@ -132,6 +141,8 @@ async function coachReading({ page, server, audit, tap }) {
     await audit('A player', text(page, 'Weekly workload'));
     await sessionRows(page).first().click();
     await audit('A player’s Summary', page.getByTestId('note'));
+    await page.goto('/overs/match');
+    await audit('Match overs', field(page, 'Sample Newcomer, spell 1'));
     await page.setViewportSize({ width: 1180, height: 820 });
     await page.goto('/settings');
     await audit('Settings, on a tablet', button(page, 'Sign out'));
@@ -190,7 +201,11 @@ const WALKS = [
         walk: newcomer,
         routes: ['/welcome', '/privacy', '/sign-in', '/reset', '/sign-up', '/profile-setup', '/', '/history'],
     },
-    { who: 'a player reading', walk: playerReading, routes: ['/', '/insights', '/history', '/session/[id]', '/workload/[id]'] },
+    {
+        who: 'a player reading',
+        walk: playerReading,
+        routes: ['/', '/overs/[id]', '/insights', '/history', '/session/[id]', '/workload/[id]'],
+    },
     {
         who: 'a player in Settings',
         walk: playerSettings,
@@ -199,7 +214,7 @@ const WALKS = [
     {
         who: 'a coach reading',
         walk: coachReading,
-        routes: ['/', '/players', '/player/[id]', '/session/[id]', '/settings', '/profile'],
+        routes: ['/', '/players', '/player/[id]', '/session/[id]', '/overs/match', '/settings', '/profile'],
     },
     {
         who: 'a coach recording',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Insight, SessionInsights, Units } from '@cricket/shared/contract';
+import type { Insight, SessionInsights, SessionType, Units } from '@cricket/shared/contract';
 import { localDay, shortDate } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
@@ -60,8 +60,15 @@ async function readCards(db: Kysely<Tables>, readerId: string, playerId: string,
     }));
 }
 
-async function storeAggregate(trx: Kysely<Tables>, sessionId: string, revision: number): Promise<Aggregate | null> {
+async function storeAggregate(
+    trx: Kysely<Tables>,
+    sessionId: string,
+    revision: number,
+    type: SessionType
+): Promise<Aggregate | null> {
     const figures = aggregate(JSON.parse(await readEventsJson(trx, sessionId)));
+    // Deliveries that were first saved as shots were measured for one.
+    if (figures && type === 'bowling') figures.measures.backliftDeg = null;
     await trx
         .updateTable('sessionEvents')
         .set({ aggregate: jsonb(figures), aggregateRevision: revision })
@@ -87,7 +94,9 @@ async function recentSessions(trx: Kysely<Tables>, asked: Pick<SessionRow, 'id' 
     const recent = new Map<Aggregate, { id: string; day: string }>();
     for (const { id, startedAt, utcOffsetMin, revision, ...kept } of rows) {
         const figures =
-            kept.aggregateRevision === revision ? (kept.aggregate as Aggregate) : await storeAggregate(trx, id, revision);
+            kept.aggregateRevision === revision
+                ? (kept.aggregate as Aggregate)
+                : await storeAggregate(trx, id, revision, asked.type);
         const day = localDay(startedAt.toISOString(), utcOffsetMin);
         if (figures) recent.set(figures, { id, day: `${shortDate(day)} ${day.slice(0, 4)}` });
     }

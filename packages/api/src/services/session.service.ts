@@ -2,6 +2,7 @@ import {
     applyCorrections,
     type EventStatus,
     type MotionEvent,
+    movedEnd,
     type Session,
     type SessionEdit,
     type SessionTotals,
@@ -10,7 +11,7 @@ import {
 import { sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
-import { HttpError } from '../errors';
+import { fieldError, HttpError } from '../errors';
 import { requireReadable, sessionFor, writeToSession } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
@@ -65,10 +66,25 @@ async function readMark(trx: Kysely<Tables>, { id, notesReadAt }: SessionRow, ed
     return new Date(Math.max(notesReadAt?.getTime() ?? 0, await readUpTo(trx, id, new Date(edit.notesReadAt), now)));
 }
 
-export function editSession({ db, now }: Context, callerId: string, id: string, edit: SessionEdit): Promise<Session> {
+/** As in an upload, a start in the future comes of a wrong clock, and is moved to now. */
+async function withPossibleStart({ clocks }: Context, edit: SessionEdit): Promise<SessionEdit> {
+    if (!edit.startedAt) return edit;
+    const start = Date.parse(edit.startedAt);
+    return { ...edit, startedAt: new Date(start + (await clocks.shiftFor(start, start, undefined))).toISOString() };
+}
+
+export async function editSession(context: Context, callerId: string, id: string, sent: SessionEdit): Promise<Session> {
+    const { db, now } = context;
+    const edit = await withPossibleStart(context, sent);
     return writeToSession(db, callerId, id, 'change', async (trx, session) => {
+        if (session.source === 'manual' && (edit.type === 'batting' || edit.missedDeliveries === 0))
+            throw fieldError(
+                'invalid',
+                edit.type === 'batting' ? 'type' : 'missedDeliveries',
+                'A manual session stays a spell of bowling'
+            );
         if (!edit.editId || (await isFirstUse(trx, id, edit.editId))) {
-            const { eventStatus, corrections, ...fields } = applyCorrections(session.corrections, edit, now().getTime());
+            const { eventStatus, corrections, startedAt, ...fields } = applyCorrections(session.corrections, edit, now().getTime());
             const totals = eventStatus && (await correctEvents(trx, session, eventStatus));
             const revision = await raiseCounter(trx, session.playerId);
             await trx
@@ -76,13 +92,14 @@ export function editSession({ db, now }: Context, callerId: string, id: string, 
                 .set({
                     ...totals,
                     ...fields,
+                    ...(startedAt && { startedAt: new Date(startedAt), endedAt: movedEnd(session, startedAt) }),
                     corrections: jsonb(corrections),
                     notesReadAt: await readMark(trx, session, edit, now()),
                     revision,
                 })
                 .where('id', '=', id)
                 .execute();
-            if (totals) await rebuildInsightsAround(trx, session, now());
+            if (totals || fields.type || startedAt) await rebuildInsightsAround(trx, session, now());
         }
         return readSummary(trx, id);
     });

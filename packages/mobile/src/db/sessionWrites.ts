@@ -2,6 +2,7 @@ import {
     type CoachNote,
     mergeEdits,
     type MotionEvent,
+    movedEnd,
     type Session,
     type SessionEdit,
     type SessionUpload,
@@ -42,8 +43,10 @@ async function upsert(sql: Sql, ownerId: string, sessions: NamedSession[], state
          FROM json_each(?)
          WHERE NOT EXISTS (SELECT 1 FROM deleted_sessions d WHERE d.owner_id = ? AND d.id = value ->> '$.session.id')
          ON CONFLICT (owner_id, id) DO UPDATE SET
-            recorded_by = excluded.recorded_by, type = excluded.type, revision = excluded.revision,
-            started_ms = excluded.started_ms, local_day = excluded.local_day, summary = excluded.summary,
+            recorded_by = excluded.recorded_by, revision = excluded.revision, summary = excluded.summary,
+            type = coalesce(edited ->> '$.type', excluded.type),
+            started_ms = iif(edited ->> '$.startedAt' IS NULL, excluded.started_ms, started_ms),
+            local_day = iif(edited ->> '$.startedAt' IS NULL, excluded.local_day, local_day),
             notes_read_at = max(coalesce(notes_read_at, ''), coalesce(excluded.notes_read_at, ''))
          WHERE excluded.revision >= sessions.revision OR sessions.state <> 'stored'`,
         [ownerId, stateIfNew, JSON.stringify(rows), ownerId]
@@ -70,8 +73,23 @@ async function showEdits(sql: Sql, ownerId: string, id: string): Promise<void> {
             id,
         ]);
     }
-    const edited = edits.length ? JSON.stringify({ ...fields, ...(events && sessionTotals(events)) }) : null;
-    await sql.runAsync('UPDATE sessions SET edited = ? WHERE owner_id = ? AND id = ?', [edited, ownerId, id]);
+    const row = await sql.getFirstAsync<{ summary: string }>('SELECT summary FROM sessions WHERE owner_id = ? AND id = ?', [
+        ownerId,
+        id,
+    ]);
+    if (!row) return;
+    const stored: Session = JSON.parse(row.summary);
+    const endedAt = fields.startedAt && movedEnd(stored, fields.startedAt).toISOString();
+    const edited = edits.length ? JSON.stringify({ ...fields, endedAt, ...(events && sessionTotals(events)) }) : null;
+    const { type = stored.type, startedAt = stored.startedAt } = fields;
+    await sql.runAsync('UPDATE sessions SET edited = ?, type = ?, started_ms = ?, local_day = ? WHERE owner_id = ? AND id = ?', [
+        edited,
+        type,
+        Date.parse(startedAt),
+        localDay(startedAt, stored.utcOffsetMin),
+        ownerId,
+        id,
+    ]);
 }
 
 export async function addRecorded(sql: Sql, ownerId: string, upload: SessionUpload, playerName: string): Promise<void> {
@@ -99,7 +117,7 @@ export async function addRecorded(sql: Sql, ownerId: string, upload: SessionUplo
 export async function editSession(sql: Sql, ownerId: string, id: string, edit: SessionEdit): Promise<void> {
     await enqueue(sql, ownerId, { kind: 'edit', subjectId: id, body: edit });
     await showEdits(sql, ownerId, id);
-    if (edit.eventStatus) await dropInsightsBuiltOn(sql, ownerId, [id]);
+    if (edit.eventStatus || edit.type || edit.startedAt) await dropInsightsBuiltOn(sql, ownerId, [id]);
 }
 
 /** The server has these sessions, so no upload of them is needed, whichever phone's arrived. */

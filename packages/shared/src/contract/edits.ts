@@ -1,3 +1,4 @@
+import { UUID } from './fields';
 import type { Corrections } from './sessionReplies';
 import type { MotionEvent, SessionEdit } from './sessions';
 
@@ -17,11 +18,18 @@ export function mergeEdits(older: SessionEdit, newer: SessionEdit): SessionEdit 
     return { ...older, ...given, ...(eventStatus && { eventStatus }) };
 }
 
-type Values = Pick<SessionEdit, 'label' | 'missedDeliveries' | 'eventStatus'>;
+/** A session's end, once its start has been moved to `newStart`. */
+export const movedEnd = ({ startedAt, endedAt }: Record<'startedAt' | 'endedAt', string | Date>, newStart: string): Date =>
+    new Date(Date.parse(newStart) + +new Date(endedAt) - +new Date(startedAt));
+
+const FIELDS = ['type', 'startedAt', 'label', 'missedDeliveries'] as const;
+
+type Values = Pick<SessionEdit, (typeof FIELDS)[number] | 'eventStatus'>;
 
 function toValues(entries: [string, unknown][]): Values {
-    const { label, missedDeliveries, ...eventStatus } = Object.fromEntries(entries);
-    return { label, missedDeliveries, eventStatus: Object.keys(eventStatus).length ? eventStatus : undefined } as Values;
+    const byEvent = entries.filter(([key]) => UUID.test(key));
+    const fields = Object.fromEntries(entries.filter(([key]) => !UUID.test(key)));
+    return byEvent.length ? ({ ...fields, eventStatus: Object.fromEntries(byEvent) } as Values) : fields;
 }
 
 /**
@@ -29,11 +37,11 @@ function toValues(entries: [string, unknown][]): Values {
  * A new edit always takes effect. One that carries `madeAt` is being sent again, and gives way to anything made since.
  */
 export function applyCorrections(before: Corrections, edit: SessionEdit, now: number): Values & { corrections: Corrections } {
-    const { label, missedDeliveries, eventStatus = {}, madeAt } = edit;
+    const { eventStatus = {}, madeAt } = edit;
     const byEvent = Object.entries(eventStatus).map(([id, status]) => [id.toLowerCase(), status] as const);
     const corrections = { ...before };
     const applied: [string, unknown][] = [];
-    for (const [field, value] of [['label', label], ['missedDeliveries', missedDeliveries], ...byEvent] as const) {
+    for (const [field, value] of [...FIELDS.map((name) => [name, edit[name]] as const), ...byEvent]) {
         const previous = Date.parse(before[field]?.at) || 0;
         const at = madeAt ? Math.min(Date.parse(madeAt), now) : Math.max(now, previous + 1);
         if (value === undefined || !(at > previous)) continue;

@@ -3,7 +3,7 @@ import { about, choice, count, id, timestamp } from './fields';
 import { noteSchema, uploadSchema } from './sessions';
 import { MOUNTS } from './values';
 
-/** The latest correction of `label`, of `missedDeliveries` and of each event's status, by the event's id. */
+/** The latest correction of each field that an edit can set, and of each event's status, by the event's id. */
 export type Corrections = Record<string, { value: string | number; at: string }>;
 
 const overCounted = () => number().nullable().defined().meta(about('Over the counted events, and null when there are none'));
@@ -41,7 +41,7 @@ export const sessionSchema = uploadSchema
         corrections: mixed<Corrections>()
             .required()
             .meta(
-                about("The latest correction of label, of missedDeliveries and of each event's status, by the event's id", {
+                about("The latest correction of each field that an edit can set, and of each event's status, by the event's id", {
                     type: 'object',
                     additionalProperties: {
                         type: 'object',

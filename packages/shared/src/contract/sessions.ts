@@ -102,6 +102,8 @@ const isStatusByEventId = (value: unknown): value is Record<string, EventStatus>
 
 export const sessionEditSchema = object({
     editId: id().optional().meta(about('An edit with an id is applied once')),
+    type: choice(SESSION_TYPES).optional().meta(about('Each event keeps its status, so a soft shot never counts as a delivery')),
+    startedAt: optionalTime('The end moves with it'),
     label: label.optional(),
     missedDeliveries: missedDeliveries.optional(),
     eventStatus: mixed(isStatusByEventId)

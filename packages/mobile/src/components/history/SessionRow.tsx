@@ -7,7 +7,7 @@ import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { Caption, useLargeText } from '../common';
-import { countText, durationText, titleOf, whenText } from './sessionText';
+import { countText, isTypedIn, lengthText, titleOf, whenText } from './sessionText';
 import { NewNoteBadge, SyncBadge } from './SyncBadge';
 
 export const SessionRow = memo(function SessionRow({ session, withPlayer }: { session: LocalSession; withPlayer?: boolean }) {
@@ -17,8 +17,8 @@ export const SessionRow = memo(function SessionRow({ session, withPlayer }: { se
     const ink = { color: colors.onSurface };
     const lines = [
         whenText(session),
-        `${countText(session)} · ${durationText(session.durationSec)}`,
-        !withPlayer && session.recordedByName && `Recorded by ${session.recordedByName}`,
+        `${countText(session)} · ${lengthText(session)}`,
+        !withPlayer && session.recordedByName && `${isTypedIn(session) ? 'Added' : 'Recorded'} by ${session.recordedByName}`,
     ];
     return (
         <Pressable
@@ -41,10 +41,12 @@ export const SessionRow = memo(function SessionRow({ session, withPlayer }: { se
                 </View>
                 <Caption>{lines.filter(Boolean).join('\n')}</Caption>
             </View>
-            <View style={stacked ? styles.columns : styles.result}>
-                <Text style={[styles.speed, ink]}>{formatSpeed(session.avgPeakSpeedKmh, units, session.clippedCount > 0)}</Text>
-                <Caption>{`avg ${UNIT_LABEL[units]}`}</Caption>
-            </View>
+            {!isTypedIn(session) && (
+                <View style={stacked ? styles.columns : styles.result}>
+                    <Text style={[styles.speed, ink]}>{formatSpeed(session.avgPeakSpeedKmh, units, session.clippedCount > 0)}</Text>
+                    <Caption>{`avg ${UNIT_LABEL[units]}`}</Caption>
+                </View>
+            )}
         </Pressable>
     );
 });

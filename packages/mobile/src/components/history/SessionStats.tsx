@@ -1,12 +1,20 @@
 import type { Session } from '@cricket/shared/contract';
-import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
+import { formatAngle, formatSpeed, shortOvers, UNIT_LABEL } from '@cricket/shared/training';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { Stat, StatRow } from '../common';
-import { TYPE_WORDS } from './sessionText';
+import { isTypedIn, TYPE_WORDS } from './sessionText';
 
 export function SessionStats({ session, withPlane }: { session: Session; withPlane?: boolean }) {
     const units = useAppSelector(selectUnits);
+    if (isTypedIn(session)) {
+        return (
+            <StatRow>
+                <Stat value={shortOvers(session.missedDeliveries)} label="Overs" />
+                <Stat value={String(session.missedDeliveries)} label="Deliveries" />
+            </StatRow>
+        );
+    }
     return (
         <StatRow>
             <Stat value={String(session.eventCount)} label={TYPE_WORDS[session.type].heading} />

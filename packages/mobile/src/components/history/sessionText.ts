@@ -1,4 +1,5 @@
 import type { Session, SessionType } from '@cricket/shared/contract';
+import { oversText } from '@cricket/shared/training';
 import moment from 'moment';
 
 export const TYPE_WORDS = {
@@ -18,25 +19,33 @@ type Dated = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
 /** The clock where the session was played, whatever zone the reader is in. */
 export const playedAt = ({ startedAt, utcOffsetMin }: Dated) => moment.utc(Date.parse(startedAt) + utcOffsetMin * 60_000);
 
-export function whenText(session: Dated): string {
+/** A spell with no sensor. It has a day and a number of balls, and no time, length or speed. */
+export const isTypedIn = ({ source }: Pick<Session, 'source'>): boolean => source === 'manual';
+
+export function whenText(session: Dated & Pick<Session, 'source'>): string {
     const start = playedAt(session);
-    return start.format(start.year() === moment().year() ? 'ddd D MMM, HH:mm' : 'D MMM YYYY, HH:mm');
+    return start.format(`${start.year() === moment().year() ? 'ddd D MMM' : 'D MMM YYYY'}${isTypedIn(session) ? '' : ', HH:mm'}`);
 }
 
 export const durationText = (seconds: number): string =>
     seconds < 60 ? `${seconds}\u00a0s` : `${Math.round(seconds / 60)}\u00a0min`;
 
-export const titleOf = ({ label, type }: Pick<Session, 'label' | 'type'>): string => label || `${TYPE_WORDS[type].name} session`;
+export const lengthText = (session: Pick<Session, 'source' | 'durationSec'>): string =>
+    isTypedIn(session) ? 'Typed in' : durationText(session.durationSec);
+
+export const titleOf = (session: Pick<Session, 'label' | 'type' | 'source'>): string =>
+    session.label || `${TYPE_WORDS[session.type].name} ${isTypedIn(session) ? 'spell' : 'session'}`;
 
 export const noun = (type: SessionType, count: number): string => TYPE_WORDS[type][count === 1 ? 'one' : 'many'];
 
 export const countOf = (type: SessionType, count: number): string => `${count} ${noun(type, count)}`;
 
-/** "24 shots + 9 soft", or "40 deliveries + 2 missed". */
-export function countText(session: Pick<Session, 'type' | 'eventCount' | 'softCount' | 'missedDeliveries'>): string {
+/** "24 shots + 9 soft", "40 deliveries + 2 missed", or "4.2 overs". */
+export function countText(session: Pick<Session, 'type' | 'source' | 'eventCount' | 'softCount' | 'missedDeliveries'>): string {
+    if (isTypedIn(session)) return oversText(session.missedDeliveries);
     return [
         countOf(session.type, session.eventCount),
-        session.softCount && `${session.softCount} soft`,
+        session.type === 'batting' && session.softCount && `${session.softCount} soft`,
         session.missedDeliveries && `${session.missedDeliveries} missed`,
     ]
         .filter(Boolean)

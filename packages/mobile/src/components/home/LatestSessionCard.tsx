@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSessionsQuery } from '../../state/sessions/sessionQueries';
 import { Caption, ReadFailure, Reading, Section, Tag } from '../common';
 import { SessionStats } from '../history/SessionStats';
-import { durationText, TYPE_WORDS, whenText } from '../history/sessionText';
+import { lengthText, TYPE_WORDS, whenText } from '../history/sessionText';
 import { NewNoteBadge, SyncBadge } from '../history/SyncBadge';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 
@@ -32,7 +32,7 @@ export function LatestSessionCard({ profile }: { profile: UserProfile }) {
         );
     }
 
-    const details = [isCoach && session.playerName, session.label, whenText(session), durationText(session.durationSec)];
+    const details = [isCoach && session.playerName, session.label, whenText(session), lengthText(session)];
     return (
         <Pressable
             testID="latest-session"

@@ -22,6 +22,8 @@ const SIGNED_IN_ROUTES = [
     'session/[id]',
     'player/[id]',
     'workload/[id]',
+    'overs/[id]',
+    'overs/match',
     'profile',
     'edit-profile',
     'change-email',

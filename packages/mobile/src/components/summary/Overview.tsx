@@ -3,7 +3,7 @@ import { formatAngle, formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared
 import type { LocalSession } from '../../db/sessionTypes';
 import { Caption, Notice, Section } from '../common';
 import { SessionStats } from '../history/SessionStats';
-import { clockText, countText, durationText, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
+import { clockText, countText, durationText, isTypedIn, lengthText, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
 import { SyncBadge } from '../history/SyncBadge';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 
 export function Overview({ session, best, units, isOwn }: Props) {
     const { name, one } = TYPE_WORDS[session.type];
-    const details = [!isOwn && session.playerName, session.label && name, whenText(session), durationText(session.durationSec)];
+    const details = [!isOwn && session.playerName, session.label && name, whenText(session), lengthText(session)];
     const deliveries = session.eventCount + session.missedDeliveries;
     const losses = session.signalLoss.filter((loss) => loss.lostSec > 0);
 
@@ -24,17 +24,26 @@ export function Overview({ session, best, units, isOwn }: Props) {
             <Section title={titleOf(session)} action={<SyncBadge session={session} />}>
                 <Caption>{details.filter(Boolean).join(' · ')}</Caption>
                 <SessionStats session={session} withPlane />
-                {session.type === 'bowling' && deliveries > 0 && (
+                {isTypedIn(session) && <Caption>Counts towards workload, and stays out of speeds and trends.</Caption>}
+                {session.type === 'bowling' && deliveries > 0 && !isTypedIn(session) && (
                     <Caption>{`${countText(session)} · ${oversText(deliveries)}`}</Caption>
                 )}
-                {session.softCount > 0 && <Caption>{`${countText(session)}. Soft shots stay out of the averages.`}</Caption>}
+                {session.softCount > 0 && (
+                    <Caption>
+                        {session.type === 'batting'
+                            ? `${countText(session)}. Soft shots stay out of the averages.`
+                            : 'Swings marked Soft are not counted as deliveries.'}
+                    </Caption>
+                )}
                 {best && (
                     <Caption>
                         {`Best ${one}: ${formatSpeed(best.peakSpeedKmh, units, best.clipped)} ${UNIT_LABEL[units]} at ${clockText(best.t)}, plane ${formatAngle(best.planeAngleDeg)}`}
                     </Caption>
                 )}
                 {session.clippedCount > 0 && <Caption>≥ marks a swing faster than the sensor can measure.</Caption>}
-                {isOwn && !!session.recordedByName && <Caption>{`Recorded by ${session.recordedByName}`}</Caption>}
+                {isOwn && !!session.recordedByName && (
+                    <Caption>{`${isTypedIn(session) ? 'Added' : 'Recorded'} by ${session.recordedByName}`}</Caption>
+                )}
             </Section>
             {losses.map(({ sensorId, mount, lostSec }) => (
                 <Notice key={sensorId} tone="warning">

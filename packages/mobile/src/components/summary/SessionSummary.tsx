@@ -7,7 +7,7 @@ import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
 import { LongList, Notice } from '../common';
-import { TYPE_WORDS } from '../history/sessionText';
+import { isTypedIn, TYPE_WORDS } from '../history/sessionText';
 import { EventChart } from './EventChart';
 import { EventListHeading } from './EventListHeading';
 import { EVENT_ROW_HEIGHT, EventRow } from './EventRow';
@@ -39,6 +39,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
     const painted = useAfterFirstPaint();
     const { type, may } = session;
     const { units } = viewer;
+    const measured = !isTypedIn(session);
 
     const lastEvent = events?.at(-1);
     const renderRow = useCallback(
@@ -57,10 +58,10 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
 
     const belowTheFold = (
         <>
-            {may.comment && !undelivered && <SessionInsights session={session} canAsk={may.change} />}
+            {measured && may.comment && !undelivered && <SessionInsights session={session} canAsk={may.change} />}
             {may.comment && !undelivered && <Notes sessionId={session.id} notes={notes} viewerId={viewer.id} />}
-            {setMissed && <MissedDeliveries count={session.missedDeliveries} onChange={setMissed} />}
-            {events && <EventListHeading type={type} events={events} units={units} correctable={may.change} />}
+            {measured && setMissed && <MissedDeliveries count={session.missedDeliveries} onChange={setMissed} />}
+            {measured && events && <EventListHeading type={type} events={events} units={units} correctable={may.change} />}
         </>
     );
 
@@ -72,7 +73,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
                     {session.failure ?? 'The server refused this session.'}
                 </Notice>
             )}
-            {events ? (
+            {!measured ? null : events ? (
                 <EventChart type={type} events={events} units={units} />
             ) : (
                 <Notice tone="info" action={online ? { label: 'Reload', onPress: onReload } : undefined}>

@@ -4,7 +4,8 @@ import { selectProfile } from '../../state/account/accountSlice';
 import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { ActionButton, EmptyState, ReadFailure, Reading, Screen } from '../common';
-import { DeleteButton } from './DeleteButton';
+import { isTypedIn } from '../history/sessionText';
+import { SessionActions } from './SessionActions';
 import { SessionSummary } from './SessionSummary';
 
 export function SummaryScreen() {
@@ -33,10 +34,11 @@ export function SummaryScreen() {
         <Screen
             title="Summary"
             scroll={false}
-            action={session && <DeleteButton session={session} />}
+            action={session && <SessionActions session={session} />}
             footer={
                 session?.recordedBy === profile.id &&
-                session.playerId !== profile.id && (
+                session.playerId !== profile.id &&
+                !isTypedIn(session) && (
                     <ActionButton kind="filled" icon="account-arrow-right" onPress={() => router.replace(nextRoute)}>
                         Next player
                     </ActionButton>

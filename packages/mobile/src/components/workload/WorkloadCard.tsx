@@ -44,11 +44,17 @@ function planText({ deliveries, thisWeek, ahead }: Plan, today: string): string 
 export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: { playerId: string; training: Training }) {
     const reader = useReader();
     const { workload, plan, shots, bowls, complete } = training;
+    const addOvers = (
+        <ActionButton kind="text" compact onPress={() => router.navigate(`/overs/${playerId}`)}>
+            Add overs
+        </ActionButton>
+    );
 
     if (!complete) {
         return (
             <Section title={WORKLOAD_TITLE} action={workload.atRisk && <HighLoadTag />}>
                 <Caption>{wordedFor(reader, 'This appears once your sessions have reached this phone.')}</Caption>
+                <View style={styles.links}>{addOvers}</View>
             </Section>
         );
     }
@@ -59,6 +65,7 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
             <Section title={WORKLOAD_TITLE}>
                 <Headline figure={`${shotCount} ${shotWord}`}>{`in ${WORKLOAD_RULE.acuteDays} days`}</Headline>
                 <DayBars workload={workload} shots={shots} />
+                <View style={styles.links}>{addOvers}</View>
             </Section>
         );
     }
@@ -73,22 +80,24 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
                     <Caption>{plan ? planText(plan, workload.today) : week}</Caption>
                     {shotCount ? <Caption>{`${shotCount} ${shotWord} in ${WORKLOAD_RULE.acuteDays} days`}</Caption> : null}
                 </View>
-                <ActionButton
-                    kind="text"
-                    compact
-                    accessibilityLabel="Plan and limits"
-                    style={styles.more}
-                    onPress={() => router.navigate(`/workload/${playerId}`)}
-                >
-                    Plan
-                </ActionButton>
+                <View style={styles.links}>
+                    <ActionButton
+                        kind="text"
+                        compact
+                        accessibilityLabel="Plan and limits"
+                        onPress={() => router.navigate(`/workload/${playerId}`)}
+                    >
+                        Plan
+                    </ActionButton>
+                    {addOvers}
+                </View>
             </View>
         </Section>
     );
 });
 
 const styles = StyleSheet.create({
-    foot: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    words: { flex: 1 },
-    more: { marginVertical: -8, marginRight: -8 },
+    foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+    links: { flexDirection: 'row', justifyContent: 'flex-end', marginVertical: -8, marginRight: -8 },
 });

@@ -148,7 +148,8 @@ export class Pusher {
         );
         if (!entry) return false;
         try {
-            const sentAt = await this.sentAtFor(entry);
+            // Only a live recording is dated by this phone's clock.
+            const sentAt = (entry.body.source ?? 'sensor') === 'sensor' ? await this.sentAtFor(entry) : undefined;
             const session = await requests.make((api) => api.sessions.upload({ ...entry.body, sentAt }));
             if (session && session.id !== entry.subjectId) throw unreachable();
             await write(['sessions', 'queue', 'notices'], async (sql) => {

@@ -16,7 +16,7 @@ import { toIso } from './phoneTime';
 import { SyncEngine } from './syncEngine';
 import { SyncScope } from './syncScope';
 import { IDLE_STATUS, type SyncStatus } from './syncStatus';
-import { queueDelete, queueEdit, queueNote, queueProfileEdit } from './userChanges';
+import { queueDelete, queueEdit, queueNote, queueOvers, queueProfileEdit, type TypedOvers } from './userChanges';
 
 const LEAVE: Record<Keep, (sql: Sql, ownerId: string) => Promise<void>> = {
     everything: forgetProfile,
@@ -138,6 +138,10 @@ export class SyncService implements AccountData {
     async addNote(sessionId: string, text: string): Promise<void> {
         const createdAt = toIso(this.deps.clock.now());
         await queueNote(this.current().scope, { id: this.deps.newId(), sessionId, text, createdAt });
+    }
+
+    async addOvers(overs: TypedOvers): Promise<void> {
+        await queueOvers(this.current().scope, overs, this.deps.newId);
     }
 
     async editSession(sessionId: string, edit: SessionEdit): Promise<void> {

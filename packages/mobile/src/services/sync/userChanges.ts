@@ -6,15 +6,18 @@ import {
     profileEditSchema,
     type SessionEdit,
     sessionEditSchema,
+    uploadSchema,
 } from '@cricket/shared/contract';
+import { DAY_MS } from '@cricket/shared/training';
 import type { Sql, Topic } from '../../db/database';
 import { addNote } from '../../db/notes';
 import { editProfile } from '../../db/profile';
 import { deleteEverywhere, dropSessions } from '../../db/removal';
 import { findSession } from '../../db/sessionReads';
 import type { LocalSession } from '../../db/sessionTypes';
-import { editSession } from '../../db/sessionWrites';
+import { addRecorded, editSession } from '../../db/sessionWrites';
 import { Refusal } from '../failure';
+import { toIso } from './phoneTime';
 import type { SyncScope } from './syncScope';
 
 function change(
@@ -53,6 +56,46 @@ export function queueDelete(scope: SyncScope, id: string): Promise<void> {
         if (session.may.change) return deleteEverywhere(sql, scope.ownerId, id);
         if (session.stored) throw new Refusal('Only the player can delete this session.');
         await dropSessions(sql, scope.ownerId, [id]);
+    });
+}
+
+/** A day's bowling with no sensor. */
+export interface TypedOvers {
+    /** As YYYY-MM-DD, at `utcOffsetMin`. */
+    day: string;
+    utcOffsetMin: number;
+    label: string;
+    /** With the balls of each spell, in order. */
+    bowlers: { id: string; displayName: string; spells: number[] }[];
+}
+
+/** Each spell becomes a session. It has no time of day, so it is put at noon, or now if that is still to come. */
+export function queueOvers({ ownerId, write, time }: SyncScope, overs: TypedOvers, newId: () => string): Promise<void> {
+    const { day, utcOffsetMin, label, bowlers } = overs;
+    const midnight = Date.parse(day) - utcOffsetMin * 60_000;
+    if (midnight > time.now()) throw new Refusal('That day is in the future.');
+    const start = Math.min(midnight + DAY_MS / 2, time.now());
+    return write(['sessions', 'queue'], async (sql) => {
+        for (const { id: playerId, displayName, spells } of bowlers) {
+            for (const [index, missedDeliveries] of spells.entries()) {
+                const startedAt = toIso(start + index);
+                const spell = uploadSchema.validateSync({
+                    id: newId(),
+                    playerId,
+                    type: 'bowling',
+                    source: 'manual',
+                    label,
+                    startedAt,
+                    endedAt: startedAt,
+                    utcOffsetMin,
+                    durationSec: 0,
+                    sensorMounts: [],
+                    missedDeliveries,
+                    events: [],
+                });
+                await addRecorded(sql, ownerId, spell, displayName);
+            }
+        }
     });
 }
 

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
 import { IconTarget, useAttempt, useConfirm, useToast } from '../common';
 import { isUndelivered } from '../history/SyncBadge';
+import { EditSessionModal } from './EditSessionModal';
 
 const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace('/history'));
 
 /** For the player, or for a coach whose recording never reached them. */
-export function DeleteButton({ session }: { session: LocalSession }) {
+function DeleteButton({ session }: { session: LocalSession }) {
     const confirm = useConfirm();
     const { show } = useToast();
     const { attempt } = useAttempt('sync', { what: 'The session could not be deleted.' });
@@ -27,3 +30,16 @@ export function DeleteButton({ session }: { session: LocalSession }) {
 
     return <IconTarget icon="delete-outline" label="Delete session" onPress={remove} />;
 }
+
+export function SessionActions({ session }: { session: LocalSession }) {
+    const [editing, setEditing] = useState(false);
+    return (
+        <View style={styles.actions}>
+            {session.may.change && <IconTarget icon="pencil-outline" label="Edit session" onPress={() => setEditing(true)} />}
+            <DeleteButton session={session} />
+            {editing && <EditSessionModal session={session} onClose={() => setEditing(false)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

@@ -1,0 +1,1 @@
+export { OversScreen as default } from '../../src/components/overs/OversScreen';
