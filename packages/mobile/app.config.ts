@@ -5,11 +5,9 @@ const NAVY = '#0B1F3A';
 const APP_ID = process.env.APP_ID ?? 'app.cricketsensor.analytics';
 
 // Firebase's plugins stop a build that lacks its files, and crash reports are optional.
-const firebasePlugins: ExpoConfig['plugins'] = [
-    '@react-native-firebase/app',
-    '@react-native-firebase/crashlytics',
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
+const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
+const androidPermissions = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
     name: 'Cricket Sensor',
@@ -22,14 +20,23 @@ const config: ExpoConfig = {
         bundleIdentifier: APP_ID,
         supportsTablet: true,
         googleServicesFile: firebaseFiles?.ios,
-        infoPlist: { NSLocalNetworkUsageDescription: 'Your club’s server may be on this network.' },
+        infoPlist: {
+            NSLocalNetworkUsageDescription: 'Your club’s server may be on this network.',
+            // For speech on a locked phone. Bluetooth's mode comes from its plugin.
+            UIBackgroundModes: ['audio'],
+        },
     },
     android: {
         package: APP_ID,
         adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: NAVY },
-        blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-            (name) => `android.permission.${name}`
+        permissions: androidPermissions(
+            'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+            // From Android 14 that service crashes the app unless it holds this or Bluetooth's permission, which users can withdraw.
+            'CHANGE_NETWORK_STATE',
+            'POST_NOTIFICATIONS',
+            'WAKE_LOCK'
         ),
+        blockedPermissions: androidPermissions('READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'),
         googleServicesFile: firebaseFiles?.android,
     },
     web: { output: 'single' },
@@ -40,7 +47,10 @@ const config: ExpoConfig = {
         ['expo-splash-screen', { image: './assets/emblem.png', imageWidth: 220, backgroundColor: NAVY }],
         ['expo-secure-store', { faceIDPermission: false }],
         'expo-sqlite',
-        './withLastingActivity',
+        // Built with Xcode 27, an app without scenes crashes at launch.
+        ['expo-build-properties', { ios: { enableSceneSupport: true, ...(firebaseFiles && { useFrameworks: 'dynamic' }) } }],
+        './plugins/withRecordingService',
+        './plugins/withConnectTimeout',
         [
             'react-native-ble-plx',
             {

@@ -1,5 +1,6 @@
 import { readCaptureKind, SENSOR_KINDS } from '@cricket/shared/sensor';
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { absenceOf } from '../../src/services/sensors/absence';
 import { bleRig, mockRig, openHub, pass, type Rig, webRig } from './rigs';
 
 const SCANNING = [
@@ -125,6 +126,41 @@ describe.each(RIGS)('sensors over %s', (_name, makeRig) => {
         app.hub.connect(app.first().id);
         await pass(1000);
         expect(app.first().status).toBe('connected');
+    });
+
+    it('goes on trying during a recording, more slowly, and stops when it ends', async () => {
+        await app.connectFirst();
+        app.hub.follow({ visible: true, recording: true });
+        rig.silence(300_000);
+        await pass(70_000);
+        expect(app.first()).toMatchObject({ status: 'lost', retrying: false });
+        const connect = jest.spyOn(rig.transport, 'connect');
+        await pass(200_000);
+        expect(connect.mock.calls.length).toBeLessThanOrEqual(25);
+        await pass(40_000);
+        expect(app.first().status).toBe('connected');
+
+        rig.silence(100_000);
+        await pass(70_000);
+        app.hub.follow({ visible: true, recording: false });
+        await pass(60_000);
+        expect(app.first().status).toBe('lost');
+    });
+
+    it('says why a sensor is away', async () => {
+        const absence = () => absenceOf(app.first(), app.hub.radio.get());
+        await app.connectFirst();
+        expect(absence()).toBeNull();
+        rig.silence(4000);
+        await pass(3500);
+        expect(absence()).toBe('noSignal');
+        rig.setPowered(false);
+        await pass(100);
+        expect(absence()).toBe('bluetoothOff');
+        rig.setPowered(true);
+        await pass(2000);
+        app.hub.disconnect(app.first().id);
+        expect(absence()).toBe('disconnected');
     });
 
     it('treats Bluetooth going off as a lost sensor, and recovers when it comes on', async () => {

@@ -1,8 +1,9 @@
 import type { SensorKind } from '@cricket/shared/sensor';
+import type { MotionSource } from '@cricket/shared/simulation';
 import { fromByteArray, toByteArray } from 'base64-js';
+import type { FakeSystem, Os } from './fakeSystem';
 import { Peripheral, wait } from './peripheral';
 
-export type Os = 'android' | 'ios';
 type Listener = (payload: unknown) => void;
 
 const CODES = {
@@ -48,7 +49,8 @@ export class FakeBleModule {
     /** Calls that a real phone would punish. */
     readonly misuses: string[] = [];
     created = false;
-    permitted = true;
+    /** Links that iOS kept up when it ended the app. */
+    restored: BlePeripheral[] = [];
     locationOn = true;
     scanning = false;
 
@@ -57,14 +59,17 @@ export class FakeBleModule {
     /** Android tries one device at a time, while the timeouts of those that wait are already running. */
     private readonly attempting = new Set<BlePeripheral>();
 
-    constructor(private readonly os: Os) {
+    private readonly os: Os;
+
+    constructor(private readonly system: FakeSystem) {
+        this.os = system.os;
         setInterval(() => this.advertise(), 100);
         // Packets come three at a time, as they do at a 30 ms connection interval.
         setInterval(() => this.stream(), 30);
     }
 
-    add(kind: SensorKind): BlePeripheral {
-        const peripheral = new BlePeripheral(`device-${this.peripherals.length}`, kind);
+    add(kind: SensorKind, motion?: MotionSource): BlePeripheral {
+        const peripheral = new BlePeripheral(`device-${this.peripherals.length}`, kind, motion);
         this.peripherals.push(peripheral);
         return peripheral;
     }
@@ -78,12 +83,15 @@ export class FakeBleModule {
     setPowered(powered: boolean): void {
         this.powered = powered;
         this.scanning = false;
-        if (!powered) this.peripherals.forEach((peripheral) => this.dropLink(peripheral));
+        for (const peripheral of powered ? [] : this.peripherals) {
+            peripheral.abortAttempt?.(failure(CODES.off));
+            this.dropLink(peripheral);
+        }
         this.emit(this.StateChangeEvent, this.adapterState());
     }
 
     setPermitted(permitted: boolean): void {
-        this.permitted = permitted;
+        this.system.permitted = permitted;
         if (this.os === 'ios') this.emit(this.StateChangeEvent, this.adapterState());
     }
 
@@ -108,6 +116,9 @@ export class FakeBleModule {
     createClient(restoreIdentifier: string | null): void {
         this.created = true;
         this.refuseNull('createClient', restoreIdentifier);
+        const connectedPeripherals = this.restored.map(({ native }) => native);
+        if (this.os === 'ios')
+            setTimeout(() => this.emit(this.RestoreStateEvent, connectedPeripherals.length ? { connectedPeripherals } : null));
     }
 
     async state() {
@@ -138,6 +149,11 @@ export class FakeBleModule {
     async connectToDevice(id: string, options: { timeout?: number } | null) {
         this.refuseNull('connectToDevice', options);
         const peripheral = this.find(id);
+        if (!this.system.holdsBluetooth) {
+            // Android's library throws a SecurityException when such an attempt ends.
+            if (this.os === 'android') this.misuses.push('connected without the permission');
+            throw failure(SCAN_CODES.unauthorized);
+        }
         if (!this.powered) throw failure(CODES.off);
         if (peripheral.connected || peripheral.abortAttempt) {
             this.misuses.push('overlapping attempts to connect');
@@ -166,6 +182,7 @@ export class FakeBleModule {
             peripheral.abortAttempt = null;
         }
         peripheral.connected = true;
+        this.system.wake();
         // iOS settles on the largest MTU by itself.
         peripheral.twin.connect(Date.now(), this.os === 'ios' ? 247 : 23);
         return peripheral.native;
@@ -240,14 +257,14 @@ export class FakeBleModule {
 
     private scanRefusal(): number | null {
         if (!this.powered) return CODES.off;
-        if (!this.permitted) return SCAN_CODES.unauthorized;
+        if (!this.system.holdsBluetooth) return SCAN_CODES.unauthorized;
         if (this.os === 'ios') return null;
         if (!this.locationOn) return SCAN_CODES.locationOff;
         return this.scanStarts.length > 5 ? SCAN_CODES.throttled : null;
     }
 
     private adapterState(): string {
-        if (this.os === 'ios' && !this.permitted) return 'Unauthorized';
+        if (this.os === 'ios' && !this.system.permitted) return 'Unauthorized';
         return this.powered ? 'PoweredOn' : 'PoweredOff';
     }
 
@@ -270,7 +287,7 @@ export class FakeBleModule {
     }
 
     private emit(event: string, payload: unknown): void {
-        for (const listener of [...(this.listeners.get(event) ?? [])]) listener(payload);
+        this.system.deliver(() => [...(this.listeners.get(event) ?? [])].forEach((listener) => listener(payload)));
     }
 
     private refuseNull(method: string, ...values: unknown[]): void {

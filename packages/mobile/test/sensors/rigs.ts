@@ -8,13 +8,16 @@ import { SensorHub } from '../../src/services/sensors/sensorHub';
 import { SensorMemory } from '../../src/services/sensors/sensorMemory';
 import type { SensorTransport } from '../../src/services/sensors/transport';
 import { WebTransport } from '../../src/services/sensors/web/webTransport';
-import { FakeBleModule, type Os } from './fakeBleModule';
+import { FakeBleModule } from './fakeBleModule';
+import { FakeSystem, type Os } from './fakeSystem';
 import { FakeWebBluetooth } from './fakeWebBluetooth';
 import { Peripheral } from './peripheral';
 
 /** A transport, and the things that can happen to it. */
 export interface Rig {
     transport: SensorTransport;
+    /** The app's, where its timers can stop. */
+    clock?: Clock;
     setPowered(on: boolean): void;
     silence(ms: number): void;
     dropLinks(): void;
@@ -51,30 +54,14 @@ export function mockRig() {
 
 /** The library's real JavaScript, loaded afresh over a fake phone. */
 export function bleRig(os: Os, version = 34) {
-    const native = new FakeBleModule(os);
-    const asked: string[] = [];
-    let held = false;
+    const system = new FakeSystem(os, version);
+    const native = new FakeBleModule(system);
     jest.resetModules();
-    jest.doMock('react-native', () => ({
-        Platform: { OS: os, Version: version },
-        NativeModules: { BlePlx: native },
-        NativeEventEmitter: class {
-            addListener = native.addListener.bind(native);
-        },
-        PermissionsAndroid: {
-            PERMISSIONS: { BLUETOOTH_SCAN: 'scan', BLUETOOTH_CONNECT: 'connect', ACCESS_FINE_LOCATION: 'location' },
-            RESULTS: { GRANTED: 'granted' },
-            check: async () => held && native.permitted,
-            requestMultiple: async (permissions: string[]) => {
-                asked.push(...permissions);
-                held = true;
-                return Object.fromEntries(permissions.map((name) => [name, native.permitted ? 'granted' : 'never_ask_again']));
-            },
-        },
-    }));
+    jest.doMock('react-native', () => system.reactNative({ BlePlx: native }));
     const { BleTransport } = jest.requireActual<typeof Ble>('../../src/services/sensors/ble/bleTransport');
     return {
-        transport: new BleTransport(clock),
+        transport: new BleTransport(system.clock),
+        clock: system.clock,
         setPowered: (on: boolean) => native.setPowered(on),
         setPermitted: (permitted: boolean) => native.setPermitted(permitted),
         silence: (ms: number) => silence(native.peripherals, ms),
@@ -83,7 +70,8 @@ export function bleRig(os: Os, version = 34) {
         battery: TWIN_BATTERY_PERCENT,
         misuses: native.misuses,
         native,
-        asked,
+        system,
+        asked: system.asked,
     };
 }
 
@@ -114,15 +102,20 @@ function silence(peripherals: Peripheral[], ms: number): void {
 }
 
 /** A signed-in hub over the transport, with everything that it passes on. */
-export async function openHub({ transport, pick }: Pick<Rig, 'transport' | 'pick'>, stored = new Map<string, string>()) {
+export async function openHub(
+    { transport, pick, ...rig }: Pick<Rig, 'transport' | 'pick' | 'clock'>,
+    stored = new Map<string, string>()
+) {
     const memory = new SensorMemory({
         getItem: async (key) => stored.get(key) ?? null,
         setItem: async (key, value) => void stored.set(key, value),
         removeItem: async (key) => void stored.delete(key),
     });
-    const hub = new SensorHub(transport, memory, clock);
+    const hub = new SensorHub(transport, memory, rig.clock ?? clock);
     const samples: (Sample & { status?: string })[] = [];
-    hub.onSample((id, sample) => samples.push({ ...sample, status: hub.sensors.get().find((sensor) => sensor.id === id)?.status }));
+    const stopCollecting = hub.onSample((id, sample) =>
+        samples.push({ ...sample, status: hub.sensors.get().find((sensor) => sensor.id === id)?.status })
+    );
     await hub.switchAccount('batter');
 
     const first = () => hub.sensors.get()[0];
@@ -137,5 +130,5 @@ export async function openHub({ transport, pick }: Pick<Rig, 'transport' | 'pick
         await pass(1000);
         stopScan();
     };
-    return { hub, samples, stored, first, connect, connectFirst: () => connect(0) };
+    return { hub, samples, stopCollecting, stored, first, connect, connectFirst: () => connect(0) };
 }

@@ -2,6 +2,7 @@ import { angularSpeedDps } from '@cricket/shared/sensor';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useAppVisible } from '../../hooks/useOnScreen';
 import { sensors } from '../../services/sensors/instance';
 import { useAppTheme } from '../../styles/theme';
 
@@ -14,9 +15,10 @@ const DECAY = 0.85;
 export function MotionMeter({ sensorId, active }: { sensorId: string; active: boolean }) {
     const { colors } = useAppTheme();
     const [percent, setPercent] = useState(0);
+    const running = useAppVisible() && active;
 
     useEffect(() => {
-        if (!active) return;
+        if (!running) return;
         let peakDps = 0;
         const unsubscribe = sensors.onSample((id, sample) => {
             if (id === sensorId) peakDps = Math.max(peakDps, angularSpeedDps(sample));
@@ -29,7 +31,7 @@ export function MotionMeter({ sensorId, active }: { sensorId: string; active: bo
             unsubscribe();
             clearInterval(timer);
         };
-    }, [sensorId, active]);
+    }, [sensorId, running]);
 
     const shown = active ? percent : 0;
     return (

@@ -1,7 +1,7 @@
-import { useIsFocused } from 'expo-router';
 import { memo, useSyncExternalStore } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useOnScreen } from '../../hooks/useOnScreen';
 import { TRACE_WINDOW_MS, type Traces } from '../../services/recorder/traces';
 import type { LiveSensor } from '../../services/recorder/types';
 import { scoreboard } from '../../styles/theme';
@@ -51,7 +51,7 @@ const Tile = memo(function Tile({ plot, traces, sensors, startMs }: Props & { st
 
 /** Drawn straight from the recording's ring buffer. An external store renders within the frame; state would wait for the next. */
 export function LiveTraces({ plot, traces, sensors }: Props) {
-    useSyncExternalStore(useIsFocused() ? everyFrame : never, () => traces.revision);
+    useSyncExternalStore(useOnScreen() ? everyFrame : never, () => traces.revision);
     const intoTileMs = traces.latestMs % TILE_MS;
     const firstMs = traces.latestMs - intoTileMs - TRACE_WINDOW_MS;
     const translateX = PixelRatio.roundToNearestPixel((-plot.tileWidth * intoTileMs) / TILE_MS);

@@ -1,14 +1,12 @@
 import type { Units } from '@cricket/shared/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Haptics from 'expo-haptics';
-import * as Speech from 'expo-speech';
 import { ObservableValue } from '../observable';
+import { voice } from '../voice';
 import { cueWords } from './cueWords';
 import type { Cue } from './types';
 
 const MUTED_KEY = 'live.muted';
-/** The app's own audio session would obey an iPhone's silent switch. The system's one does not, and lowers any music. */
-const VOICE: Speech.SpeechOptions = { language: 'en', useApplicationAudioSession: false };
 
 /** A phone with no voice, no vibrator or no room for a preference must still record. */
 async function attempt(action: () => unknown): Promise<void> {
@@ -30,13 +28,13 @@ export class Announcer {
 
     setMuted(muted: boolean): void {
         this.muted.set(muted);
-        if (muted) void attempt(() => Speech.stop());
+        if (muted) void attempt(() => voice.stop());
         void attempt(() => AsyncStorage.setItem(MUTED_KEY, String(muted)));
     }
 
     announce(cue: Cue): void {
         if (cue.kind === 'counted') void attempt(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium));
         const words = cueWords(cue, this.units);
-        if (words && !this.muted.get()) void attempt(() => Speech.speak(words, VOICE));
+        if (words && !this.muted.get()) void attempt(() => voice.speak(words));
     }
 }

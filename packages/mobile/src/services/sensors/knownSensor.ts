@@ -115,9 +115,15 @@ export class KnownSensor implements StreamSource {
     }
 
     disconnect(): void {
-        this.autoConnect = this.requested = false;
-        this.link.disconnect();
+        this.autoConnect = false;
+        this.rest();
         this.watcher.onMemoryChange();
+    }
+
+    /** Disconnects until the app next reconnects its sensors. */
+    rest(): void {
+        this.requested = false;
+        this.link.disconnect();
     }
 
     hear(advertisement: Advertisement): void {

@@ -21,7 +21,7 @@ export interface Sensor {
     advertisedName: string;
     mount: Mount;
     status: SensorStatus;
-    /** A lost sensor that the app is still trying to reach. Once false, the user is offered Reconnect. */
+    /** A lost sensor in its first minute of retries. After it the user is offered Reconnect, and only a recording goes on trying. */
     retrying: boolean;
     /** It has been connected, named or given a mount, and stays listed when out of range. */
     remembered: boolean;

@@ -28,6 +28,9 @@ export class SensorHub implements SensorFeed {
     private readonly sampleListeners = new Set<SampleListener>();
     private userId: string | null = null;
     private choosing = false;
+    private use = { visible: true, recording: false };
+    private readonly scans = new Set<{ asked: boolean }>();
+    private stopScan: Unsubscribe | null = null;
     private loading = Promise.resolve();
 
     constructor(
@@ -66,21 +69,29 @@ export class SensorHub implements SensorFeed {
     scan(): Unsubscribe {
         for (const sensor of this.known.values()) sensor.tried = false;
         this.dropStrangers();
-        let stops: (Unsubscribe | undefined)[] | null = [];
+        const scan = { asked: false };
+        this.scans.add(scan);
         void this.loading.then(async () => {
             await this.transport.checkRadio({ ask: true });
-            stops?.push(
-                this.transport.scan?.((advertisement) => this.found(advertisement)),
-                repeat(this.clock, REFRESH_EVERY_MS, () => {
-                    this.dropStrangers();
-                    this.known.forEach((sensor) => sensor.refreshSignal());
-                })
-            );
+            scan.asked = true;
+            this.refreshScan();
         });
         return () => {
-            stops?.forEach((stop) => stop?.());
-            stops = null;
+            this.scans.delete(scan);
+            this.refreshScan();
         };
+    }
+
+    /** Off the screen nothing scans, and sensors that no recording needs are let go, at once because timers stop there. */
+    follow(use: { visible: boolean; recording: boolean }): void {
+        const returned = use.visible && !this.use.visible;
+        this.use = use;
+        for (const sensor of this.known.values()) {
+            sensor.link.setRecording(use.recording);
+            if (this.isIdle && this.transport.restsWhenIdle?.(sensor.address)) sensor.rest();
+        }
+        this.refreshScan();
+        if (returned) void this.wake();
     }
 
     /** Opens the browser's chooser, which needs a tap, and connects the pick. `sought` is the sensor whose Connect was tapped. */
@@ -118,6 +129,8 @@ export class SensorHub implements SensorFeed {
 
     expect(id: string): void {
         this.ifRoomFor(id)?.link.expect();
+        // So that a refusal can be named, where nothing has looked since launch.
+        if (this.radio.get() === 'unknown') void this.transport.checkRadio({ ask: false });
     }
 
     disconnect(id: string): void {
@@ -170,7 +183,29 @@ export class SensorHub implements SensorFeed {
         this.connectRemembered();
     }
 
+    private get isIdle(): boolean {
+        return !this.use.visible && !this.use.recording;
+    }
+
+    private refreshScan(): void {
+        if (!this.use.visible || ![...this.scans].some(({ asked }) => asked)) {
+            this.stopScan?.();
+            this.stopScan = null;
+        } else if (!this.stopScan) {
+            const stopListening = this.transport.scan?.((advertisement) => this.found(advertisement));
+            const stopRefreshing = repeat(this.clock, REFRESH_EVERY_MS, () => {
+                this.dropStrangers();
+                this.known.forEach((sensor) => sensor.refreshSignal());
+            });
+            this.stopScan = () => {
+                stopListening?.();
+                stopRefreshing();
+            };
+        }
+    }
+
     private connectRemembered(): void {
+        if (this.isIdle) return;
         // Only scanning needs Location.
         if (this.radio.get() !== 'ready' && this.radio.get() !== 'locationOff') return;
         for (const id of this.known.keys()) this.ifRoomFor(id)?.reconnect();
@@ -232,6 +267,7 @@ export class SensorHub implements SensorFeed {
             onMemoryChange: () => this.save(),
             onUnreachable: (view) => this.unreachable.emit(view),
         });
+        sensor.link.setRecording(this.use.recording);
         this.known.set(details.id, sensor);
         return sensor;
     }

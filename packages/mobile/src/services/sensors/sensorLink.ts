@@ -5,6 +5,9 @@ import type { Readings, SensorStream, StreamListener } from './sensorStream';
 
 const RETRY_EVERY_MS = 5000;
 const RETRY_FOR_MS = 60_000;
+// iOS lets an app that a sensor has woken run for about 10 s, and the next attempt must begin within them.
+const SLOW_RETRY_EVERY_MS = 8000;
+const LONGEST_ATTEMPT_MS = 30_000;
 const FIRST_ATTEMPTS = 3;
 const FIRST_ATTEMPT_MS = 8000;
 // From an open link to its first sample. A browser's discovery and a sensor's set-up can outlast the period of retries.
@@ -31,10 +34,13 @@ export interface Route {
 /** Keeps one sensor streaming. Samples decide its status, since a link can stay up and say nothing. */
 export class SensorLink {
     private status: SensorStatus = 'available';
+    private retrying = false;
+    private recording = false;
     private stream: SensorStream | null = null;
     private cancelTimer = () => {};
     private attemptsLeft = 0;
     private lastSampleAt = 0;
+    private connectingUntil = 0;
     private settingUpUntil = 0;
     private lastReadAt = 0;
 
@@ -64,6 +70,13 @@ export class SensorLink {
         this.retryForAMinute();
     }
 
+    /** During a recording, a lost sensor is tried for as long as it takes. */
+    setRecording(recording: boolean): void {
+        if (recording === this.recording) return;
+        this.recording = recording;
+        if (this.status === 'lost' && !this.retrying) this.waitForReconnect();
+    }
+
     disconnect(): void {
         this.cancelTimer();
         this.close();
@@ -89,7 +102,7 @@ export class SensorLink {
         if (!this.route.usable()) return this.waitForReconnect();
         const deadline = this.clock.monotonic() + RETRY_FOR_MS;
         const retry = () => {
-            if (this.clock.monotonic() >= this.settingUpUntil) this.open();
+            this.tryAgain();
             // The last attempt is left to finish: a sample from it still brings the sensor back.
             if (this.clock.monotonic() < deadline) this.schedule(RETRY_EVERY_MS, retry);
             else this.waitForReconnect();
@@ -99,15 +112,28 @@ export class SensorLink {
     }
 
     private waitForReconnect(): void {
-        this.cancelTimer();
+        const retry = () => {
+            if (this.recording && this.route.usable()) this.tryAgain();
+            else if (this.clock.monotonic() >= this.settingUpUntil) return this.close();
+            this.schedule(SLOW_RETRY_EVERY_MS, retry);
+        };
+        this.schedule(SLOW_RETRY_EVERY_MS, retry);
         this.report('lost', false);
+    }
+
+    /** A recording spares an attempt that is still waiting. It holds a place in Android's queue, and it wakes an app that iOS has suspended. */
+    private tryAgain(): void {
+        const busyUntil = Math.max(this.settingUpUntil, this.recording ? this.connectingUntil : 0);
+        if (this.clock.monotonic() >= busyUntil) this.open();
     }
 
     private open(): void {
         this.close();
         const openedAt = this.clock.monotonic();
+        this.connectingUntil = openedAt + LONGEST_ATTEMPT_MS;
         this.stream = this.route.open({
             onOpen: () => {
+                this.connectingUntil = 0;
                 this.settingUpUntil = this.clock.monotonic() + SET_UP_MS;
                 if (this.status === 'connecting') this.schedule(SET_UP_MS, () => this.attemptFirstConnection());
             },
@@ -132,7 +158,7 @@ export class SensorLink {
     private close(): void {
         this.stream?.close();
         this.stream = null;
-        this.settingUpUntil = 0;
+        this.connectingUntil = this.settingUpUntil = 0;
     }
 
     private receive(sample: Sample, arrivedAtMs: number): void {
@@ -168,6 +194,7 @@ export class SensorLink {
 
     private report(status: SensorStatus, retrying = false): void {
         this.status = status;
+        this.retrying = retrying;
         this.listener.onStatus(status, retrying);
     }
 }

@@ -69,6 +69,8 @@ export interface SensorTransport {
     /** Reports every device's advertisements, repeats included, whenever the radio allows. One scan runs at a time. */
     scan?(onFound: (advertisement: Advertisement) => void): Unsubscribe;
     readonly chooser?: Chooser;
+    /** Whether to drop this link while the app is off the screen and not recording. A browser might need its chooser to make it again. */
+    restsWhenIdle?(address: string): boolean;
     /** Connects with or without a scan. */
     connect(address: string, listener: ConnectionListener): Connection;
 }

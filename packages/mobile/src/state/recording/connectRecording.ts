@@ -1,9 +1,10 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
 import { database } from '../../db/instance';
 import type { AccountState } from '../../services/account/accountState';
 import { account } from '../../services/account/instance';
+import { startFollowingApp } from '../../services/background/instance';
+import { appVisible } from '../../services/background/visibility';
 import { crashReporter } from '../../services/crash/instance';
 import { announcer, recorder } from '../../services/recorder/instance';
 import { sync } from '../../services/sync/instance';
@@ -48,9 +49,7 @@ export function connectRecording(dispatch: Dispatch): void {
         (state) => void followAccount(state).catch((error: unknown) => crashReporter.record('recorder', error))
     );
 
-    AppState.addEventListener('change', (appState) => {
-        recorder.setInBackground(appState !== 'active');
-        // A browser drops its wake lock in the background.
-        if (appState === 'active' && active) void holdScreenOn(true);
-    });
+    startFollowingApp();
+    // A browser drops its wake lock in the background.
+    appVisible.subscribe((visible) => visible && active && void holdScreenOn(true));
 }

@@ -1,5 +1,4 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
 import { account } from '../../services/account/instance';
 import { sensors } from '../../services/sensors/instance';
 import { draftCleared } from '../sessionDraft/sessionDraftSlice';
@@ -11,10 +10,6 @@ export function connectSensors(dispatch: Dispatch): void {
     dispatch(radioChanged(sensors.radio.get()));
     sensors.radio.subscribe((radio) => dispatch(radioChanged(radio)));
     sensors.sensors.subscribe((list) => dispatch(sensorsChanged(list)));
-
-    AppState.addEventListener('change', (state) => {
-        if (state === 'active') void sensors.wake();
-    });
 
     account.state.subscribe((state) => {
         if (state.phase === 'ready') {

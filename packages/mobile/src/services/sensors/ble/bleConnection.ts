@@ -1,11 +1,14 @@
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import { ConnectionPriority, type BleManager, type Subscription } from 'react-native-ble-plx';
 import type { Clock } from '../../clock';
 import type { Characteristic, Connection, ConnectionListener, Gatt } from '../transport';
 import type { AttemptQueue } from './attemptQueue';
+import { hasBluetoothPermission } from './permissions';
 
-// Left alone, iOS waits for ever and Android for 30 s. This is under the period of retries.
-const CONNECT_TIMEOUT_MS = 4500;
+// Android would wait for 30 s, and this is under the period of retries. iOS is left to wait, since the pending
+// connection is what wakes a suspended app when its sensor returns.
+const CONNECT_OPTIONS = Platform.OS === 'android' ? { timeout: 4500 } : {};
 // The library does not say when notifications are on, and the reply to a command written before then would be lost.
 const SUBSCRIBE_MS = 100;
 
@@ -86,8 +89,10 @@ export class BleConnection implements Connection, Gatt {
 
     private async open(): Promise<void> {
         const { id } = this;
-        this.connecting = this.link.connectToDevice(id, { timeout: CONNECT_TIMEOUT_MS });
-        await this.connecting.finally(this.attempts?.join(() => this.fail()));
+        // From Android 12, ending an attempt that was made without the permission crashes the app.
+        if (!(await hasBluetoothPermission(false))) return this.fail();
+        const attempt = () => (this.connecting = this.link.connectToDevice(id, CONNECT_OPTIONS));
+        await (this.attempts?.run(attempt, () => this.fail()) ?? attempt());
 
         // Only now, since failed attempts and the previous link's cancel raise the same event.
         this.subscriptions.push(this.link.onDeviceDisconnected(id, () => this.fail()));

@@ -20,9 +20,12 @@ const RADIO_STATES: Record<State, RadioState> = {
 /** Bluetooth over react-native-ble-plx. */
 export class BleTransport implements SensorTransport {
     readonly radio = new ObservableValue<RadioState>('unknown');
+    readonly restsWhenIdle = () => true;
 
     private native: { manager: BleManager; scanner: BleScanner } | null = null;
-    private readonly connections = new Map<string, BleConnection>();
+    private readonly connections = new Map<string, Pick<BleConnection, 'close' | 'released'>>();
+    /** Links that iOS kept up when it ended the app. Nothing listens to them, and their sensors are still streaming. */
+    private leftOver: string[] = [];
     private readonly attempts: AttemptQueue | null;
     private adapter: RadioState = 'unknown';
     private permitted = false;
@@ -69,7 +72,10 @@ export class BleTransport implements SensorTransport {
     private start() {
         if (this.native) return this.native;
         // The identifier is there because iOS release builds have crashed on null arguments.
-        const manager = new BleManager({ restoreStateIdentifier: 'cricket-sensors', restoreStateFunction: () => {} });
+        const manager = new BleManager({
+            restoreStateIdentifier: 'cricket-sensors',
+            restoreStateFunction: (state) => (this.leftOver = state?.connectedPeripherals.map(({ id }) => id) ?? []),
+        });
         const scanner = new BleScanner(manager, this.clock, (off) => {
             this.locationOff = off;
             this.refresh();
@@ -77,6 +83,10 @@ export class BleTransport implements SensorTransport {
         this.native = { manager, scanner };
         manager.onStateChange((state) => {
             this.adapter = RADIO_STATES[state];
+            for (const id of state === State.PoweredOn ? this.leftOver.splice(0) : []) {
+                if (!this.connections.has(id))
+                    this.connections.set(id, { close() {}, released: manager.cancelDeviceConnection(id).catch(() => {}) });
+            }
             this.refresh();
         }, true);
         return this.native;

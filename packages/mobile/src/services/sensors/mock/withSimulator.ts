@@ -24,6 +24,7 @@ export function withSimulator(real: SensorTransport, mock: MockTransport): Senso
             choose: (filter) => chooser.choose(filter),
             holds: (address) => mock.owns(address) || chooser.holds(address),
         },
+        restsWhenIdle: (address) => !mock.owns(address) && (real.restsWhenIdle?.(address) ?? false),
         connect: (address, listener) => (mock.owns(address) ? mock : real).connect(address, listener),
     };
 }
