@@ -38,7 +38,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             open: true,
             body: contract.signUpSchema,
             replies: { 201: ['Signed in', tokensSchema] },
-            errors: ['email_taken', 'too_often'],
+            errors: ['email_taken', 'wrong_code', 'too_often'],
         },
         'POST /auth/signin': {
             id: 'signIn',
@@ -141,13 +141,42 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             summary: "End a link from either side, which changes the player's code",
             body: contract.linkChangeSchema,
             replies: { 200: ['The ended link, also when repeated', coachLinkSchema] },
-            errors: ['not_found'],
+            errors: ['not_found', 'forbidden'],
         },
         'GET /players': {
             id: 'listPlayers',
             summary: "List a coach's players",
             replies: { 200: ['By name', itemsOf(contract.rosterPlayerSchema)] },
             errors: ['forbidden'],
+        },
+        'POST /players': {
+            id: 'addPlayer',
+            summary: 'As a coach, add a player who has no account',
+            body: contract.newPlayerSchema,
+            replies: {
+                200: ['They were already added', contract.rosterPlayerSchema],
+                201: ['The player', contract.rosterPlayerSchema],
+            },
+            errors: ['forbidden', 'profile_missing', 'id_taken', 'deleted'],
+        },
+        'PATCH /players/{id}': {
+            id: 'editPlayer',
+            summary: "Change fields of a managed player's profile",
+            body: contract.profileEditSchema,
+            replies: { 200: ['The player', contract.rosterPlayerSchema] },
+            errors: ['forbidden', 'link_inactive'],
+        },
+        'DELETE /players/{id}': {
+            id: 'deletePlayer',
+            summary: 'Delete a managed player and their data',
+            replies: { 204: ['Access has ended, and the data is being removed. Also when repeated'] },
+            errors: ['forbidden', 'link_inactive'],
+        },
+        'POST /players/{id}/handover': {
+            id: 'handOverPlayer',
+            summary: 'Get a code with which a managed player signs up',
+            replies: { 200: ['The code, which ends any earlier one', contract.handoverSchema] },
+            errors: ['forbidden', 'link_inactive'],
         },
     },
     Sessions: {

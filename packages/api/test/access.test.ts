@@ -28,6 +28,10 @@ const ANSWERS: Record<string, number[]> = {
     'GET /links':                                  [401, 401, 200, 200, 200, 200, 200, 200],
     'PATCH /links/{id}':                           [401, 401, 404, 404, 404, 404, 200, 200],
     'GET /players':                                [401, 401, 403, 200, 200, 200, 200, 403],
+    'POST /players':                               [401, 401, 403, 201, 201, 201, 201, 403],
+    'PATCH /players/{id}':                         [401, 401, 403, 403, 403, 403, 200, 403],
+    'DELETE /players/{id}':                        [401, 401, 403, 403, 403, 403, 204, 403],
+    'POST /players/{id}/handover':                 [401, 401, 403, 403, 403, 403, 200, 403],
     'POST /sessions':                              [401, 401, 403, 403, 403, 403, 201, 201],
     'GET /sessions':                               [401, 401, 403, 403, 403, 403, 200, 200],
     'GET /sessions/{id}':                          [401, 401, 404, 404, 404, 404, 200, 200],
@@ -106,8 +110,37 @@ it.each<[string, string, (scene: Scene) => Request, number[]]>([
         ({ upload }) => ({ params: { id: upload.id, sensorId: 'wrist', seq: 0 }, body: aChunk(), type: 'application/gzip' }),
         [401, 401, 404, 404, 404, 204, 403, 204],
     ],
+    ...['PATCH /players/{id}', 'DELETE /players/{id}', 'POST /players/{id}/handover'].map(
+        (route): [string, string, (scene: Scene) => Request, number[]] => [
+            `${route} of a player with an account`,
+            route,
+            ({ player }) => ({ params: { id: player.userId }, body: { weeklyTarget: null } }),
+            [401, 401, 403, 403, 403, 403, 403, 403],
+        ]
+    ),
     ['an unknown code', 'POST /links', () => ({ body: { inviteCode: '000000' } }), [401, 401, 403, 404, 404, 404, 404, 403]],
 ])('%s', (_, route, requestOf, expected) => expectAnswers(route, expected, requestOf));
+
+it("gives a managed player's data to the coach who added them, with a player's rights, and to nobody else", async () => {
+    const scene = await setScene(server);
+    const upload = anUpload({ playerId: scene.junior.id });
+    await send(scene.activeCoach, 'POST /sessions', { body: upload }).expect(201);
+    await scene.activeCoach.http
+        .post(`/api/sessions/${upload.id}/chunks/bat/0`)
+        .type('application/gzip')
+        .send(aChunk())
+        .expect(204);
+    const aboutJunior = { ...scene, upload, player: { ...scene.player, userId: scene.junior.id } };
+    const [stranger, owner] = [CALLERS.indexOf('unlinkedCoach'), CALLERS.indexOf('player')];
+    const routes = Object.keys(ANSWERS).filter((route) => / \/(sessions|insights)/.test(route) && !route.startsWith('DELETE'));
+    for (const route of [...routes, 'DELETE /sessions/{id}']) {
+        for (const name of ['player', 'unlinkedCoach', 'activeCoach'] as const) {
+            const { status } = await send(scene[name], route, requestFor(route, aboutJunior, scene[name]));
+            expect([route, name, status]).toEqual([route, name, ANSWERS[route][name === 'activeCoach' ? owner : stranger]]);
+        }
+    }
+    await send(scene.activeCoach, 'POST /sessions', { body: upload }).expect(410);
+});
 
 it('tells a revoked recorder nothing but that their upload is stored', async () => {
     const { revokedRecorder, upload } = await setScene(server);

@@ -5,7 +5,8 @@ import { revocationLogIn } from '../src/db/revocationLog';
 import { packStoreAt } from '../src/db/samples/open';
 import { type Server, type Settings, useCli } from './support/cli';
 import { TEST_DATABASE_URL } from './support/database';
-import { PASSWORD } from './support/server';
+import { aPlayer } from './support/scene';
+import { newEmail, PASSWORD } from './support/server';
 import { HAS_S3, keysIn } from './support/stores';
 import { anUpload, hasItsSamples, recordWithSamples } from './support/uploads';
 
@@ -24,6 +25,11 @@ const upload = async (player: Http, session = anUpload()) => (
     await player.post('/api/sessions').send(session).expect(201),
     session
 );
+const add = async (coach: Http, player = aPlayer()) => (await coach.post('/api/players').send(player).expect(201), player);
+const handoverCode = async (coach: Http, { id }: { id: string }): Promise<string> =>
+    (await coach.post(`/api/players/${id}/handover`).expect(200)).body.code;
+const takeOver = ({ http }: Server, handoverCode: string, email = newEmail()) =>
+    http.post('/api/auth/signup').send({ email, password: PASSWORD, role: 'player', handoverCode });
 const changePassword = (user: Http) =>
     user.post('/api/account/password').send({ currentPassword: PASSWORD, password: NEW_PASSWORD }).expect(204);
 const confirmReset = ({ http }: Server, email: string, code: string) =>
@@ -70,7 +76,19 @@ test(
             await cli.succeed(['reset-code', coach.email], settings),
         ];
         const { cursor } = (await player.http.get('/api/sessions').expect(200)).body;
+        const manager = await before.join('coach');
+        const [stays, dropped, handed] = [await add(manager.http), await add(manager.http), await add(manager.http)];
+        const [handedSession, staleCode] = [
+            await upload(manager.http, anUpload({ playerId: handed.id })),
+            await handoverCode(manager.http, stays),
+        ];
         await operator.backUp(settings, file);
+
+        const [droppedLate, handedLate] = [await add(manager.http), await add(manager.http)];
+        const handedEmail = newEmail();
+        for (const { id } of [dropped, droppedLate]) await manager.http.delete(`/api/players/${id}`).expect(204);
+        await takeOver(before, await handoverCode(manager.http, handed), handedEmail).expect(201);
+        await takeOver(before, await handoverCode(manager.http, handedLate)).expect(201);
 
         await revoke(player.http, ended);
         await player.http.delete(`/api/sessions/${deleted.id}`).expect(204);
@@ -107,6 +125,15 @@ test(
         const coachNow = await after.signIn(coach.email);
         expect((await coachNow.get('/api/players')).body.items).toMatchObject([{ id: player.userId, linkId: remade.id }]);
         await coachNow.get(`/api/sessions/${leavers.id}`).expect(404);
+
+        const managerNow = await after.signIn(manager.email);
+        const squad = (await managerNow.get('/api/players')).body.items.map(({ id, managed }) => [id, managed]);
+        expect(Object.fromEntries(squad)).toEqual({ [stays.id]: true, [handed.id]: false });
+        for (const gone of [dropped, droppedLate]) await managerNow.post('/api/players').send(gone).expect(410);
+        await managerNow.post('/api/players').send(handedLate).expect(409);
+        await takeOver(after, staleCode).expect(400);
+        await confirmReset(after, handedEmail, await cli.succeed(['reset-code', handedEmail], restored.settings)).expect(204);
+        await (await after.signIn(handedEmail, NEW_PASSWORD)).get(`/api/sessions/${handedSession.id}`).expect(200);
 
         const playerNow = await after.signIn(player.email, NEW_PASSWORD);
         await playerNow.get('/api/sessions').query({ cursor }).expect(409);

@@ -1,10 +1,15 @@
-import { linkChangeSchema, linkRequestSchema } from '@cricket/shared/contract';
+import { randomUUID } from 'node:crypto';
+import { linkChangeSchema, linkRequestSchema, newPlayerSchema, profileEditSchema } from '@cricket/shared/contract';
 import type { Request, Response } from 'express';
 import { HttpError } from '../errors';
 import { callerOf } from '../middleware/auth';
 import { parse } from '../middleware/validation';
+import { requireManager } from '../services/access.service';
 import type { Context } from '../services/context';
+import { issueHandoverCode } from '../services/handover.service';
 import { linkByCode, listLinks, revokeLink } from '../services/link.service';
+import { addPlayer, deletePlayer } from '../services/managedPlayer.service';
+import { editProfile } from '../services/profile.service';
 import { listPlayers } from '../services/roster.service';
 import { pathId } from './pathId';
 
@@ -28,8 +33,32 @@ export const linkController = (context: Context) => ({
         parse(linkChangeSchema, req.body);
         res.json(await revokeLink(context, callerOf(res).userId, pathId(req)));
     },
+});
 
-    async players(_req: Request, res: Response) {
+export const playerController = (context: Context) => ({
+    async list(_req: Request, res: Response) {
         res.json({ items: await listPlayers(context, coachOf(res)) });
+    },
+
+    async add(req: Request, res: Response) {
+        const [coachId, player] = [coachOf(res), parse(newPlayerSchema, req.body)];
+        const created = await addPlayer(context, coachId, player);
+        res.status(created ? 201 : 200).json((await listPlayers(context, coachId, player.id))[0]);
+    },
+
+    async edit(req: Request, res: Response) {
+        const [coachId, playerId, edit] = [coachOf(res), pathId(req), parse(profileEditSchema, req.body)];
+        await requireManager(context.db, coachId, playerId);
+        await editProfile(context, coachId, playerId, randomUUID(), edit);
+        res.json((await listPlayers(context, coachId, playerId))[0]);
+    },
+
+    async remove(req: Request, res: Response) {
+        await deletePlayer(context, coachOf(res), pathId(req));
+        res.status(204).end();
+    },
+
+    async handOver(req: Request, res: Response) {
+        res.json(await issueHandoverCode(context, coachOf(res), pathId(req)));
     },
 });

@@ -37,6 +37,8 @@ export interface AccountTables {
     };
     deletedAccountTokens: { hash: string };
     resetCodes: { userId: string; hash: string; wrongTries: number; expiresAt: Date };
+    handoverCodes: { playerId: string; hash: string; expiresAt: Date };
+    awaitedEmails: { userId: string; hash: string };
     deletionRequests: { userId: string; requestedAt: Date; status: DeletionRequest['status'] };
     appliedRevocations: { id: string };
     throttles: { key: string; count: number; resetsAt: Date };

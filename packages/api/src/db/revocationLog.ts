@@ -15,6 +15,9 @@ const DETAILS = {
     link: object({ linkId: idField() }),
     session: object({ userId: idField(), sessionId: idField() }),
     password: object({ userId: idField() }),
+    /** A managed player, deleted by their coach. */
+    player: object({ userId: idField(), coachId: idField() }),
+    handover: object({ userId: idField(), emailHash: string().required() }),
 };
 
 type Kind = keyof typeof DETAILS;

@@ -63,7 +63,7 @@ export interface Tables extends AccountTables {
     databaseEpoch: { epoch: string };
     changeCounters: { playerId: string; revision: Generated<number>; run: Generated<string> };
     endedRuns: { playerId: string; run: string; lastRevision: number };
-    coachLinks: LinkRow;
+    coachLinks: LinkRow & { manages: Generated<boolean> };
     sessions: SessionRow;
     sessionEvents: { sessionId: string; events: MotionEvent[]; aggregate: object | null; aggregateRevision: number | null };
     appliedEdits: { sessionId: string; editId: string };

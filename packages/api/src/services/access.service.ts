@@ -16,17 +16,23 @@ export async function standingOf(db: Db, userId: string, playerId: string): Prom
     if (userId === playerId) return { userId, playerId };
     const link = await db
         .selectFrom('coachLinks')
-        .select('id')
+        .select('manages')
         .where('coachId', '=', userId)
         .where('playerId', '=', playerId)
         .where('status', '=', 'active')
         .executeTakeFirst();
-    return { userId, playerId, link: link && 'coaches' };
+    return { userId, playerId, link: link && (link.manages ? 'manages' : 'coaches') };
 }
 
 export async function requirePlayerAccess(db: Db, callerId: string, playerId: string, action: Action): Promise<void> {
     if (!can(action, await standingOf(db, callerId, playerId)))
         throw new HttpError('link_inactive', 'You are not linked to that player');
+}
+
+export async function requireManager(db: Db, callerId: string, playerId: string): Promise<void> {
+    await requirePlayerAccess(db, callerId, playerId, 'read');
+    if (!can('manage', await standingOf(db, callerId, playerId)))
+        throw new HttpError('forbidden', 'That player has an account of their own');
 }
 
 export const findSession = (db: Db, id: string): Promise<SessionRow | undefined> =>

@@ -5,6 +5,7 @@ import type { Tables } from '../db/schema';
 import { codeOf, fieldError, HttpError, notSignedIn } from '../errors';
 import { accountThrottles } from './accountThrottles';
 import type { Context } from './context';
+import { emailHashOf, redeemHandoverCode } from './handover.service';
 import { sendMail } from './mail.service';
 import { hashPassword, passwordMatches } from './passwords';
 import { logRevocation } from './revocation.service';
@@ -17,9 +18,25 @@ const emailTaken = () => fieldError('email_taken', 'email', 'An account with thi
 const wrongCredentials = () => new HttpError('wrong_credentials', 'Wrong email or password.');
 const wrongPassword = () => fieldError('wrong_password', 'currentPassword', 'That is not your current password');
 
-export async function signUp(context: Context, { email, password, role }: SignUp, address: string): Promise<Tokens> {
+const refuseTakenEmail = (error: unknown) => Promise.reject(codeOf(error) === UNIQUE_VIOLATION ? emailTaken() : error);
+
+function takeOverPlayer(context: Context, code: string, email: string, passwordHash: string): Promise<Tokens> {
+    return context.db.transaction().execute(async (trx) => {
+        // Before the code, so that the repeat of a sign-up whose reply was lost is told that the account exists.
+        if (await trx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) throw emailTaken();
+        const id = await redeemHandoverCode(trx, code, context.now());
+        await trx.updateTable('users').set({ email, passwordHash }).where('id', '=', id).execute().catch(refuseTakenEmail);
+        const tokens = await startSignIn(context, trx, { id, role: 'player' });
+        await logRevocation(context, trx, { kind: 'handover', userId: id, emailHash: emailHashOf(id, email) });
+        return tokens;
+    });
+}
+
+export async function signUp(context: Context, { email, password, role, handoverCode }: SignUp, address: string): Promise<Tokens> {
+    if (handoverCode && role !== 'player') throw fieldError('invalid', 'role', "A hand-over code makes a player's account");
     await spend(context, accountThrottles.signUps(address));
     const passwordHash = await hashPassword(password);
+    if (handoverCode) return takeOverPlayer(context, handoverCode, email, passwordHash);
     return context.db.transaction().execute(async (trx) => {
         const user = await trx
             .insertInto('users')
@@ -113,9 +130,7 @@ export async function changeEmail(context: Context, userId: string, { email, cur
 
     await spend(context, accountThrottles.emailChanges(userId));
     await context.db.transaction().execute(async (trx) => {
-        await updateChecked(trx, checked, { email }).catch((error: unknown) =>
-            Promise.reject(codeOf(error) === UNIQUE_VIOLATION ? emailTaken() : error)
-        );
+        await updateChecked(trx, checked, { email }).catch(refuseTakenEmail);
     });
     const { mail } = context.config;
     if (mail) {

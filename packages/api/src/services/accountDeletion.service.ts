@@ -6,14 +6,19 @@ import { eraseTrainingData } from './erase.service';
 import { logRevocation } from './revocation.service';
 import { startSampleErasure } from './sampleUpkeep.service';
 
-/** Ends the account's sign-ins and links and frees its email. Gives the hashes of the refresh tokens that were good. */
+/**
+ * Ends the account's sign-ins and links, frees its email, and closes the players that it manages.
+ * Gives the hashes of the refresh tokens that were good.
+ */
 export async function closeAccount(trx: Kysely<Tables>, userId: string, requestedAt: Date): Promise<string[]> {
     await trx.updateTable('users').set({ email: null, passwordHash: null }).where('id', '=', userId).execute();
-    await trx
+    const links = await trx
         .updateTable('coachLinks')
         .set({ status: 'revoked' })
         .where((eb) => eb.or([eb('coachId', '=', userId), eb('playerId', '=', userId)]))
+        .returning(['playerId', 'manages'])
         .execute();
+    for (const { playerId, manages } of links) if (manages && playerId !== userId) await closeAccount(trx, playerId, requestedAt);
     // After the links, as in `revokeLink`, or the two could wait for each other.
     await trx.updateTable('profiles').set({ inviteCode: null }).where('userId', '=', userId).execute();
 

@@ -9,7 +9,13 @@ import { holderOf, renewInviteCode } from './inviteCode.service';
 import { logRevocation } from './revocation.service';
 import { limitWrongGuesses } from './throttle.service';
 
-const toLink = <T extends LinkRow>(row: T) => ({ ...row, createdAt: row.createdAt.toISOString() });
+const toLink = ({ id, coachId, playerId, status, createdAt }: LinkRow): CoachLink => ({
+    id,
+    coachId,
+    playerId,
+    status,
+    createdAt: createdAt.toISOString(),
+});
 
 const unknownCode = () => new HttpError('unknown_code', 'No player has that code. Check it with them and try again.');
 
@@ -63,7 +69,7 @@ export async function listLinks({ db }: Context, userId: string): Promise<NamedL
         .where('status', '=', 'active')
         .orderBy('coachLinks.createdAt')
         .execute();
-    return rows.map(toLink);
+    return rows.map((row) => ({ ...toLink(row), displayName: row.displayName }));
 }
 
 /** Also changes the player's code, or the coach could type it again. */
@@ -72,6 +78,7 @@ export function revokeLink(context: Context, userId: string, id: string): Promis
         const link = await linksOf(trx, userId)
             .where('id', '=', id)
             .executeTakeFirstOrThrow(() => new HttpError('not_found', 'There is no such link'));
+        if (link.manages) throw new HttpError('forbidden', 'Nobody else could reach this player. Hand them over or delete them.');
         await lockPlayer(trx, link.playerId);
         const ended = await trx
             .updateTable('coachLinks')

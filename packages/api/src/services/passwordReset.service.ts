@@ -5,6 +5,7 @@ import { fieldError } from '../errors';
 import { accountThrottles } from './accountThrottles';
 import { digest, randomCode } from './codes';
 import type { Context } from './context';
+import { returnAwaitedEmail } from './handover.service';
 import { sendMail } from './mail.service';
 import { hashPassword } from './passwords';
 import { logRevocation } from './revocation.service';
@@ -15,6 +16,7 @@ const MAX_WRONG_TRIES = 5;
 
 /** Replaces any earlier code. Null when the address has no account. */
 export async function issueResetCode({ db, now }: Context, email: string): Promise<string | null> {
+    await returnAwaitedEmail(db, email);
     const user = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
     if (!user) return null;
 

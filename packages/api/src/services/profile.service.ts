@@ -9,7 +9,7 @@ import { coachedBy, reviseSessionsNaming } from './naming.service';
 import type { Caller } from './signIn.service';
 
 /** A field that is left out stays as it is. */
-const toColumns = <Fields extends ProfileEdit>({ bowlingLimits, weeklyTarget, ...plain }: Fields) => ({
+export const toColumns = <Fields extends ProfileEdit>({ bowlingLimits, weeklyTarget, ...plain }: Fields) => ({
     ...plain,
     bowlingLimits: bowlingLimits && jsonb(bowlingLimits),
     weeklyTarget: weeklyTarget && jsonb(weeklyTarget),

@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Change, ChangeResult } from '@cricket/shared/contract';
 import { HttpError, serverFault } from '../errors';
 import type { Context } from './context';
+import { addPlayer, deletePlayer } from './managedPlayer.service';
 import { addNote } from './note.service';
 import { editProfile, readProfile } from './profile.service';
 import { listPlayers } from './roster.service';
@@ -31,7 +32,18 @@ async function apply(context: Context, callerId: string, change: Change): Promis
             if (playerId !== callerId) return { player: (await listPlayers(context, callerId, playerId))[0] };
             return { profile: await readProfile(context.db, callerId) };
         }
+        case 'addPlayer':
+            await addPlayer(context, callerId, change.player);
+            return { player: (await listPlayers(context, callerId, change.player.id))[0] };
+        case 'deletePlayer':
+            await deletePlayer(context, callerId, change.playerId);
+            return {};
     }
+}
+
+function subjectOf(change: Change, callerId: string): string {
+    if ('sessionId' in change) return change.sessionId;
+    return change.kind === 'addPlayer' ? change.player.id : (change.playerId ?? callerId);
 }
 
 /** Each change commits by itself, in order. After a fault, later changes to the same thing wait, so that a retry keeps the order. */
@@ -42,7 +54,7 @@ export async function pushChanges(context: Context, callerId: string, changes: S
         let subject = '';
         try {
             const change = read();
-            subject = change.kind === 'profile' ? (change.playerId ?? callerId) : change.sessionId;
+            subject = subjectOf(change, callerId);
             if (stuck.has(subject)) throw serverFault();
             results.push({ id, ...(await apply(context, callerId, change)) });
         } catch (error) {

@@ -5,7 +5,9 @@ import { findSession } from './access.service';
 import { closeAccount, startDeletionSweep } from './accountDeletion.service';
 import { renewEpoch } from './changeCounter.service';
 import type { Context } from './context';
+import { handOverAgain } from './handover.service';
 import { renewInviteCode } from './inviteCode.service';
+import { deletePlayerAgain } from './managedPlayer.service';
 import { renewUnclaimed, startSampleErasure, takeStock } from './sampleUpkeep.service';
 import { removeSession } from './session.service';
 
@@ -44,6 +46,10 @@ async function reapply(trx: Kysely<Tables>, entry: LogEntry): Promise<void> {
             if (user?.id === playerId) await removeSession(trx, playerId, entry.sessionId, new Date());
             return;
         }
+        case 'player':
+            return deletePlayerAgain(trx, entry.coachId, entry.userId, new Date(entry.at));
+        case 'handover':
+            return handOverAgain(trx, entry.userId, entry.emailHash);
         case 'password':
             // The log does not hold the new one, and the old one may have been changed because someone else knows it.
             await trx.updateTable('users').set({ passwordHash: null }).where('id', '=', entry.userId).execute();
@@ -54,15 +60,18 @@ async function reapply(trx: Kysely<Tables>, entry: LogEntry): Promise<void> {
 async function dropOldSecrets(trx: Kysely<Tables>): Promise<void> {
     await trx.deleteFrom('signIns').execute();
     await trx.deleteFrom('resetCodes').execute();
+    await trx.deleteFrom('handoverCodes').execute();
     const players = await trx.selectFrom('profiles').select('userId').where('inviteCode', 'is not', null).execute();
     for (const { userId } of players) await renewInviteCode(trx, userId);
 }
 
 /** Makes a database that has come from a backup safe to serve, and has phones send what it lacks. */
 export async function reconcileRestored(context: Context, log: LogEntry[]): Promise<Reapplied> {
-    const reapplied: Reapplied = { account: 0, link: 0, session: 0, password: 0 };
+    const reapplied: Reapplied = { account: 0, link: 0, session: 0, password: 0, player: 0, handover: 0 };
+    // Logs of several machines come in any order, and a deleted coach must not take with them a player that they had handed over.
+    const handoversFirst = [...log].sort((a, b) => Number(b.kind === 'handover') - Number(a.kind === 'handover'));
     await context.db.transaction().execute(async (trx) => {
-        for (const entry of log) {
+        for (const entry of handoversFirst) {
             if (!(await isNewTo(trx, entry))) continue;
             await reapply(trx, entry);
             reapplied[entry.kind]++;

@@ -44,6 +44,7 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date, playerId?
         .select([
             'link.playerId as id',
             'link.id as linkId',
+            'link.manages as managed',
             'profiles.displayName',
             'profiles.battingHand',
             'profiles.bowlingArm',
@@ -64,12 +65,13 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date, playerId?
         .execute();
 }
 
-/** One query, however large the squad. The month of birth stays here: a coach gets the age group. */
+/** One query, however large the squad. A linked player's month of birth stays here: their coach gets the age group. */
 export async function listPlayers(context: Context, coachId: string, onlyPlayerId?: string): Promise<RosterPlayer[]> {
     const now = context.now().getTime();
     const players = await readPlayers(context.db, coachId, new Date(now - WINDOW_MS), onlyPlayerId);
     return players.map(({ birthMonth, bowling, ...player }) => ({
         ...player,
+        ...(player.managed && { birthMonth }),
         ...rosterLoad(assessWorkload({ ...player, birthMonth, sessions: bowling, now, utcOffsetMin: player.utcOffsetMin ?? 0 })),
         revision: player.revision ?? 0,
         lastSessionAt: player.lastSessionAt?.toISOString() ?? null,

@@ -125,8 +125,12 @@ export async function removeSession(trx: Kysely<Tables>, playerId: string, id: s
 
 export async function deleteSession(context: Context, callerId: string, id: string): Promise<void> {
     await context.db.transaction().execute(async (trx) => {
-        if (await removeSession(trx, callerId, id, context.now())) {
-            await logRevocation(context, trx, { kind: 'session', userId: callerId, sessionId: id });
+        const stored = await sessionFor(trx, callerId, id, 'change');
+        // Checked again under the player's lock, so that a coach's delete cannot cross a hand-over.
+        if (stored) await lockPlayer(trx, stored.playerId);
+        const userId = (stored && (await sessionFor(trx, callerId, id, 'change')))?.playerId ?? callerId;
+        if (await removeSession(trx, userId, id, context.now())) {
+            await logRevocation(context, trx, { kind: 'session', userId, sessionId: id });
         }
     });
     startSampleErasure(context);

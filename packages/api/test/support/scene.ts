@@ -8,6 +8,16 @@ import { startSignIn } from '../../src/services/signIn.service';
 import { newEmail, PASSWORD, profileFor, type TestServer } from './server';
 import { aBundle, aChunk, anUpload } from './uploads';
 
+export const aPlayer = (fields = {}) => ({
+    id: randomUUID(),
+    displayName: 'Sample Junior',
+    battingHand: 'right',
+    bowlingArm: 'left',
+    primarySkill: 'bowling',
+    consent: true,
+    ...fields,
+});
+
 export type Scene = Awaited<ReturnType<typeof setScene>>;
 export type Person = Scene['player'];
 
@@ -32,7 +42,10 @@ async function addPerson(server: TestServer, role: Role) {
     return { ...tokens, email: user.email, inviteCode, http };
 }
 
-/** A player with one session, which a coach recorded before being revoked, and everyone who might ask about it. */
+/**
+ * A player with one session, which a coach recorded before being revoked, and everyone who might ask about it.
+ * The active coach also manages a junior.
+ */
 export async function setScene(server: TestServer) {
     const add = (role: Role) => addPerson(server, role);
     const [player, otherPlayer] = [await add('player'), await add('player')];
@@ -54,6 +67,9 @@ export async function setScene(server: TestServer) {
     await deletedCoach.http.delete('/api/account').expect(202);
     await server.context.background.settled();
 
+    const junior = aPlayer();
+    await activeCoach.http.post('/api/players').send(junior).expect(201);
+
     const nobody = { ...player, email: newEmail(), refreshToken: 'none', http: server.http };
     const resetCode = await issueResetCode(server.context, player.email);
     return {
@@ -66,6 +82,7 @@ export async function setScene(server: TestServer) {
         deletedCoach,
         nobody,
         linkId,
+        junior,
         upload,
         resetCode,
     };
@@ -73,6 +90,7 @@ export async function setScene(server: TestServer) {
 
 const session = ({ upload }: Scene): Request => ({ params: { id: upload.id } });
 const ofPlayer = ({ player }: Scene): Request => ({ query: { playerId: player.userId } });
+const junior = ({ junior: { id } }: Scene): Request => ({ params: { id } });
 const ownToken = (_: Scene, { refreshToken }: Person): Request => ({ body: { refreshToken } });
 
 /** A well-formed request for each route that takes any input, about the scene's player wherever it can name anyone. */
@@ -88,6 +106,10 @@ const REQUESTS: Record<string, (scene: Scene, caller: Person) => Request> = {
     'PUT /profile': ({ player }, { role }) => ({ body: { ...profileFor(role, { units: 'mph' }), id: player.userId } }),
     'POST /links': ({ player }) => ({ body: { inviteCode: player.inviteCode } }),
     'PATCH /links/{id}': ({ linkId }) => ({ params: { id: linkId }, body: { status: 'revoked' } }),
+    'POST /players': () => ({ body: aPlayer() }),
+    'PATCH /players/{id}': (scene) => ({ ...junior(scene), body: { displayName: 'Sample Edited' } }),
+    'DELETE /players/{id}': junior,
+    'POST /players/{id}/handover': junior,
     'POST /sessions': ({ player }) => ({
         body: anUpload({ playerId: player.userId, signalLoss: [{ sensorId: 'bat', mount: 'bat', lostSec: 4 }] }),
     }),

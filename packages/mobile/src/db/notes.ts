@@ -38,7 +38,7 @@ export async function markNotesRead(sql: Sql, ownerId: string, id: string): Prom
          WHERE s.owner_id = ? AND s.id = ? AND notes_up_to > coalesce(notes_read_at, '')`,
         [ownerId, id]
     );
-    if (!unread || !(await findSession(sql, ownerId, id))?.may.change) return;
+    if (!unread || (await findSession(sql, ownerId, id))?.playerId !== ownerId) return;
     await sql.runAsync('UPDATE sessions SET notes_read_at = ? WHERE owner_id = ? AND id = ?', [unread.notesReadAt, ownerId, id]);
     await enqueue(sql, ownerId, { kind: 'edit', subjectId: id, body: unread });
 }

@@ -2,6 +2,7 @@
 import {
     type ChunkAddress,
     mergeEdits,
+    type NewPlayer,
     type NoteInput,
     type ProfileEdit,
     type SessionEdit,
@@ -11,7 +12,7 @@ import { encodeChunk } from '@cricket/shared/sensor';
 import { LISTED, type Sql } from './database';
 import { readSamples } from './recordingSamples';
 
-/** Each kind of change, and what it carries. Its subject is a session, but for a profile's, which is the account or a coach's player. */
+/** Each kind of change, and what it carries. Its subject is a session, but for those of `ABOUT_A_PLAYER`. */
 interface Bodies {
     upload: SessionUpload;
     /** Stands for the session's rows in `chunks`. */
@@ -20,9 +21,14 @@ interface Bodies {
     note: Pick<NoteInput, 'text' | 'createdAt'>;
     delete: null;
     profile: ProfileEdit;
+    addPlayer: NewPlayer;
+    deletePlayer: null;
 }
 
 export type Kind = keyof Bodies;
+
+/** The kinds whose subject is the account or a coach's player. */
+export const ABOUT_A_PLAYER: Kind[] = ['profile', 'addPlayer', 'deletePlayer'];
 
 type Entry<K extends Kind> = { kind: K; subjectId: string; body: Bodies[K] };
 
@@ -112,10 +118,15 @@ export async function stampNew(sql: Sql, ownerId: string, nowMs: number): Promis
     return stamped.changes > 0;
 }
 
-/** The entries `o` that can be sent now, but for those of the subjects that the second parameter lists. */
+/**
+ * The entries `o` that can be sent now, but for those of the subjects that the second parameter lists.
+ * All that concerns a player whom the server may lack waits until they are added.
+ */
 const SENDABLE = `outbox o LEFT JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.subject_id
     WHERE o.owner_id = ? AND o.subject_id NOT IN ${LISTED}
     AND (o.kind = 'upload' OR s.state IS NULL OR s.state IN ('stored', 'doubted'))
+    AND (o.kind = 'addPlayer' OR NOT EXISTS (SELECT 1 FROM outbox
+        WHERE owner_id = o.owner_id AND subject_id = coalesce(s.player_id, o.subject_id) AND kind = 'addPlayer'))
     AND NOT EXISTS (SELECT 1 FROM outbox
         WHERE owner_id = o.owner_id AND subject_id = o.subject_id AND kind = o.kind AND position <= o.position AND state = 'refused')`;
 
@@ -190,10 +201,10 @@ export interface QueueCounts {
 
 export async function countQueue(sql: Sql, ownerId: string): Promise<QueueCounts> {
     const counts = await sql.getFirstAsync<Record<keyof QueueCounts, number>>(
-        `SELECT count(DISTINCT o.subject_id) AS pending, count(DISTINCT iif(o.kind = 'profile', o.subject_id, NULL)) AS profilesPending,
+        `SELECT count(DISTINCT o.subject_id) AS pending, count(DISTINCT iif(o.kind IN ${LISTED}, o.subject_id, NULL)) AS profilesPending,
             count(DISTINCT iif(o.state = 'refused' OR s.state = 'missing', o.subject_id, NULL)) AS failed
          FROM outbox o LEFT JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.subject_id WHERE o.owner_id = ?`,
-        [ownerId]
+        [JSON.stringify(ABOUT_A_PLAYER), ownerId]
     );
     return { pending: counts?.pending ?? 0, failed: counts?.failed ?? 0, profilesPending: counts?.profilesPending ?? 0 };
 }

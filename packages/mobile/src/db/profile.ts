@@ -1,6 +1,7 @@
 import type { ProfileEdit, UserProfile } from '@cricket/shared/contract';
 import type { Sql } from './database';
 import { enqueue, queuedFor } from './outbox';
+import { renameSessionsOf } from './people';
 
 async function findPulled(sql: Sql, ownerId: string): Promise<UserProfile | null> {
     const row = await sql.getFirstAsync<{ profile: string | null }>('SELECT profile FROM accounts WHERE owner_id = ?', [ownerId]);
@@ -33,7 +34,9 @@ export async function acceptProfile(sql: Sql, profile: UserProfile): Promise<voi
 
 export async function editProfile(sql: Sql, ownerId: string, edit: ProfileEdit, playerId = ownerId): Promise<void> {
     await enqueue(sql, ownerId, { kind: 'profile', subjectId: playerId, body: edit });
-    if (playerId === ownerId && edit.displayName) await renameNotes(sql, ownerId, edit.displayName);
+    if (!edit.displayName) return;
+    if (playerId === ownerId) await renameNotes(sql, ownerId, edit.displayName);
+    else await renameSessionsOf(sql, ownerId, playerId, edit.displayName);
 }
 
 /** The next sign-in brings a newer copy. Queued edits stay. */

@@ -11,6 +11,7 @@ const REASONS = {
     deleted: 'the session was deleted',
     unlinked: 'you are no longer linked to that player',
     accountDeleted: 'that player deleted their account',
+    playerDeleted: 'that player was deleted on another phone',
 };
 
 type Reason = keyof typeof REASONS;
@@ -93,20 +94,33 @@ export async function dropUnlinked(sql: Sql, ownerId: string, { keepRecordings =
     }
 }
 
+export async function sessionIdsOf(sql: Sql, ownerId: string, playerIds: string[]): Promise<string[]> {
+    return idsOf(
+        await sql.getAllAsync(`SELECT id FROM sessions WHERE owner_id = ? AND player_id IN ${LISTED}`, [
+            ownerId,
+            JSON.stringify(playerIds),
+        ])
+    );
+}
+
 /** Nothing of a player who has deleted their account stays, not even a recording that never reached them. */
 export async function dropDeletedPlayers(sql: Sql, ownerId: string, playerIds: string[]): Promise<void> {
     if (!playerIds.length) return;
+    const wasManaged = await sql.getFirstAsync(
+        `SELECT 1 FROM players WHERE owner_id = ? AND id IN ${LISTED} AND link = 'manages'`,
+        [ownerId, JSON.stringify(playerIds)]
+    );
     const undelivered = (await listUnconfirmed(sql, ownerId, playerIds)).filter(({ state }) => state === 'unsent').length;
     if (undelivered) {
         const what =
             undelivered === 1 ? 'the session that you recorded for them was' : `${undelivered} sessions that you recorded were`;
-        await addNotice(sql, ownerId, `A player deleted their account, so ${what} not delivered, and removed from this phone.`);
+        await addNotice(
+            sql,
+            ownerId,
+            `A player ${wasManaged ? 'was deleted on another phone' : 'deleted their account'}, so ${what} not delivered, and removed from this phone.`
+        );
     }
-    const sessions = await sql.getAllAsync<{ id: string }>(
-        `SELECT id FROM sessions WHERE owner_id = ? AND player_id IN ${LISTED}`,
-        [ownerId, JSON.stringify(playerIds)]
-    );
-    await dropSessions(sql, ownerId, idsOf(sessions), 'accountDeleted');
+    await dropSessions(sql, ownerId, await sessionIdsOf(sql, ownerId, playerIds), wasManaged ? 'playerDeleted' : 'accountDeleted');
 }
 
 /** Removes what the server can give back at the next sign-in, when the rest is sent, even if it was once refused. */
@@ -114,7 +128,12 @@ export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
     await sql.runAsync(`DELETE FROM sessions AS s WHERE owner_id = ? AND state = 'stored' AND NOT ${IS_QUEUED}`, [ownerId]);
     await sql.runAsync(`DELETE FROM deleted_sessions AS s WHERE owner_id = ? AND NOT ${IS_QUEUED}`, [ownerId]);
     await retryRefused(sql, ownerId);
-    for (const table of ['cursors', 'insights', 'players', 'accounts', 'notices']) {
+    await sql.runAsync(
+        `DELETE FROM players AS p WHERE owner_id = ?
+         AND NOT EXISTS (SELECT 1 FROM outbox WHERE owner_id = p.owner_id AND subject_id = p.id AND kind = 'addPlayer')`,
+        [ownerId]
+    );
+    for (const table of ['cursors', 'insights', 'accounts', 'notices']) {
         await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
     }
 }

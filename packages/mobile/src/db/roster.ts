@@ -38,10 +38,17 @@ function addToLoad(server: RosterLoad, added: Workload): Partial<RosterLoad> {
 
 async function reassess(sql: Sql, ownerId: string, row: RosterRow, holdsWholeHistory: boolean, today: Today): Promise<RosterRow> {
     const [newest] = await listSessions(sql, ownerId, { playerId: row.id, limit: 1 });
-    const player =
-        newest && newest.startedAt >= (row.lastSessionAt ?? '')
-            ? { ...row, lastSessionAt: newest.startedAt, lastSessionType: newest.type, utcOffsetMin: newest.utcOffsetMin }
-            : row;
+    const { startedAt = null, type = null, utcOffsetMin: lastOffsetMin = null } = newest ?? {};
+    const player = {
+        ...row,
+        // A month of birth that has been cleared takes its age group with it.
+        ...(row.managed && { ageGroup: null }),
+        ...((holdsWholeHistory || (startedAt && startedAt >= (row.lastSessionAt ?? ''))) && {
+            lastSessionAt: startedAt,
+            lastSessionType: type,
+            utcOffsetMin: lastOffsetMin,
+        }),
+    };
     const utcOffsetMin = player.utcOffsetMin ?? today.utcOffsetMin;
     const held = await listTraining(
         sql,
@@ -55,16 +62,18 @@ async function reassess(sql: Sql, ownerId: string, row: RosterRow, holdsWholeHis
 
     // A row that was stored before the roster had a whole load gets the rest from no sessions.
     const server = { ...rosterLoad(assessWorkload({ ...player, sessions: [], now: today.now, utcOffsetMin })), ...player };
-    return { ...server, ...addToLoad(server, workload) };
+    return { ...server, ...addToLoad(server, workload), ageGroup: workload.ageGroup };
 }
 
 /** The server's roster, brought up to date with the days that have passed and what this phone has recorded or edited since. */
 export async function findRoster(sql: Sql, ownerId: string, today: Today): Promise<RosterRow[]> {
     const ahead = await sql.getAllAsync<{ id: string }>(
         `SELECT player_id AS id FROM outbox o JOIN sessions s ON s.owner_id = o.owner_id AND s.id = o.subject_id WHERE o.owner_id = ?
+         UNION SELECT id FROM players p WHERE owner_id = ? AND link = 'manages'
+            AND EXISTS (SELECT 1 FROM outbox WHERE owner_id = p.owner_id AND kind = 'delete')
          UNION SELECT id FROM players p WHERE owner_id = ? AND EXISTS (
             SELECT 1 FROM sessions WHERE owner_id = p.owner_id AND player_id = p.id AND revision > p.body ->> '$.revision')`,
-        [ownerId, ownerId]
+        [ownerId, ownerId, ownerId]
     );
     const aheadOfRoster = new Set(ahead.map(({ id }) => id));
     const queued = await sql.getAllAsync<{ id: string; body: string }>(

@@ -48,8 +48,7 @@ function toSession(row: SessionRow, ownerId: string): LocalSession {
         stored: row.state !== 'unsent',
         failure: row.state === 'missing' ? MISSING : row.refusal,
         playerName: row.player_name,
-        // The read mark is saved as an edit of the session.
-        hasUnreadNote: may.change && (session.lastCoachNoteAt ?? '') > (row.notes_read_at ?? ''),
+        hasUnreadNote: session.playerId === ownerId && (session.lastCoachNoteAt ?? '') > (row.notes_read_at ?? ''),
         may,
     };
 }

@@ -61,7 +61,7 @@ async function putEvents(sql: Sql, ownerId: string, session: Session, events: Mo
 }
 
 /** Lays the queued edits over the server's copy and over the events, so that no pull undoes them. */
-async function showEdits(sql: Sql, ownerId: string, id: string): Promise<void> {
+export async function showEdits(sql: Sql, ownerId: string, id: string): Promise<void> {
     const edits = await queuedFor(sql, ownerId, 'edit', id);
     const { eventStatus, notesReadAt, ...fields } = edits.reduce(mergeEdits, {});
     const held = eventStatus && (await findEvents(sql, ownerId, id));

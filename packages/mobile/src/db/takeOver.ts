@@ -11,6 +11,7 @@ const HELD: Record<string, string[]> = {
     chunks: [],
     outbox: ['body'],
     deleted_sessions: [],
+    players: [],
 };
 
 /** Those that the account played or recorded. */

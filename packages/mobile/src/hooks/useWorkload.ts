@@ -29,6 +29,7 @@ export type Player = Bowler &
         utcOffsetMin?: number | null;
         /** False while a coach's phone has yet to fetch this player's sessions. */
         historyHeld?: boolean;
+        managed?: boolean;
     };
 
 export interface Training {

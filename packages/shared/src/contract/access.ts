@@ -16,6 +16,8 @@ const ALLOWED = {
     editProfile: ['player', 'manages'],
     /** The weekly target alone. */
     setTarget: ['player', 'manages', 'coaches'],
+    /** Delete the player, or hand them over to an account of their own. */
+    manage: ['manages'],
     /** A recorder may finish sending a stored session after their link has ended. */
     sendSamples: ['player', 'manages', 'recorder'],
 } satisfies Record<string, Relation[]>;

@@ -42,7 +42,15 @@ export const typedCode = () =>
         )
     );
 
-export const signUpSchema = object({ email: newEmail, password: newPassword, role: choice(ROLES) });
+export const signUpSchema = object({
+    email: newEmail,
+    password: newPassword,
+    role: choice(ROLES),
+    handoverCode: typedCode()
+        .length(LIMITS.handoverCodeLength, `A hand-over code has ${LIMITS.handoverCodeLength} letters and digits`)
+        .optional()
+        .meta(about('Makes the account that of the player whom a coach is handing over')),
+});
 export const signInSchema = object({ email, password: existingPassword });
 export const refreshSchema = object({ refreshToken: text().required().max(512) });
 export const resetRequestSchema = object({ email });

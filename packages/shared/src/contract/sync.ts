@@ -2,7 +2,7 @@ import { array, type InferType, number, object, string } from 'yup';
 import { profileSchema, userProfileSchema } from './account';
 import { refusalSchema } from './errors';
 import { about, choice, count, id, listUpTo, text, wholeNumber } from './fields';
-import { namedLinkSchema, rosterPlayerSchema } from './links';
+import { namedLinkSchema, newPlayerSchema, rosterPlayerSchema } from './links';
 import { coachNoteSchema, sessionPageSchema, sessionSchema } from './sessionReplies';
 import { noteSchema, sentAt, sessionEditSchema, sessionListSchema } from './sessions';
 import { LIMITS } from './values';
@@ -61,6 +61,8 @@ export const CHANGE_SCHEMAS = {
     note: changeOf('note').shape({ sessionId: id(), note: noteSchema.omit(['id']).default(undefined).required() }),
     delete: changeOf('delete').shape({ sessionId: id() }),
     profile: changeOf('profile').shape({ playerId: id().optional(), edit: profileEditSchema.default(undefined).required() }),
+    addPlayer: changeOf('addPlayer').shape({ player: newPlayerSchema.default(undefined).required() }),
+    deletePlayer: changeOf('deletePlayer').shape({ playerId: id() }),
 };
 
 export type ChangeKind = keyof typeof CHANGE_SCHEMAS;
@@ -82,7 +84,7 @@ export const pushReplySchema = object({
             session: sessionSchema.default(undefined).optional().meta(about('After an edit or a note')),
             note: coachNoteSchema.default(undefined).optional(),
             profile: userProfileSchema.default(undefined).optional(),
-            player: rosterPlayerSchema.default(undefined).optional().meta(about("After a coach's edit of a player's profile")),
+            player: rosterPlayerSchema.default(undefined).optional().meta(about('After a coach adds or edits a player')),
             error: refusalSchema.default(undefined).optional().meta(about('Present if the change was not made')),
         })
     ).required(),

@@ -41,13 +41,22 @@ export function LimitsCard({ player, workload }: { player: Player; workload: Wor
     const defaults = defaultLimits(player, today);
     const held = LIMIT_NAMES.filter((name) => limits[name] !== null);
     const isOwn = userId === player.id;
-    const editable = can('editProfile', { userId, playerId: player.id, link: isOwn ? null : 'coaches' });
+    const editable = can('editProfile', {
+        userId,
+        playerId: player.id,
+        link: isOwn ? null : player.managed ? 'manages' : 'coaches',
+    });
 
     return (
         <Section title="Limits" action={limitsWereChanged(player, today) && <Tag tone="warning">Limits changed</Tag>}>
-            {isOwn && !ageGroup && player.bowlingStyle !== 'spin' ? (
-                <Notice action={{ label: 'Add it', onPress: () => router.navigate('/edit-profile') }}>
-                    Under 19? Age limits need your month of birth.
+            {editable && !ageGroup && player.bowlingStyle !== 'spin' ? (
+                <Notice
+                    action={{
+                        label: 'Add it',
+                        onPress: () => router.navigate(isOwn ? '/edit-profile' : `/edit-player/${player.id}`),
+                    }}
+                >
+                    {`Under 19? Age limits need ${isOwn ? 'your' : 'their'} month of birth.`}
                 </Notice>
             ) : (
                 <Hint>{groupText(player, workload)}</Hint>

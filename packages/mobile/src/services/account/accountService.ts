@@ -128,7 +128,9 @@ export class AccountService {
     async signUp(details: SignUp): Promise<void> {
         const { email, password } = details;
         const { server, auth } = this.destination();
-        const signingUp = auth.signUp(details).then((tokens) => this.enter(server, email, tokens, async () => null));
+        // A player who is handed over has a profile already.
+        const profileOf = details.handoverCode ? fetchProfile : async () => null;
+        const signingUp = auth.signUp(details).then((tokens) => this.enter(server, email, tokens, profileOf));
         await this.lostReplies.send('email_taken', signingUp, (taken) =>
             this.signIn({ email, password }).catch((error: unknown) => {
                 throw hasCode(error, 'wrong_credentials') ? taken : error;

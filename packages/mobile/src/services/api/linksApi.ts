@@ -10,4 +10,5 @@ export const createLinksApi = (send: Send): UserApi['links'] => ({
     list: () => itemsOf(send({ url: '/links' })),
     revoke: (linkId) => bodyOf(send({ method: 'PATCH', url: `/links/${linkId}`, data: { status: 'revoked' } })),
     players: () => itemsOf(send({ url: '/players' })),
+    handOver: (playerId) => bodyOf(send({ method: 'POST', url: `/players/${playerId}/handover` })),
 });

@@ -6,6 +6,7 @@ import type {
     CoachNote,
     DeletionRequest,
     EmailChange,
+    Handover,
     Insight,
     Listing,
     ListingsRequest,
@@ -60,6 +61,7 @@ export interface UserApi {
         list(): Promise<NamedLink[]>;
         revoke(linkId: string): Promise<CoachLink>;
         players(): Promise<RosterPlayer[]>;
+        handOver(playerId: string): Promise<Handover>;
     };
     sessions: {
         /** Null when the session is stored but its recorder may no longer read it. */

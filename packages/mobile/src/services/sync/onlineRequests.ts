@@ -63,3 +63,9 @@ export async function renewInviteCode({ scope, follower, review }: SyncEngine): 
     await scope.write([], (sql) => acceptProfile(sql, profile));
     await review.run();
 }
+
+/** What is queued goes first: the server may not know the player yet, and takes no corrections once they have signed up. */
+export async function requestHandover({ scope, changes }: SyncEngine, playerId: string): Promise<string> {
+    await changes.restart();
+    return (await scope.api.links.handOver(playerId)).code;
+}

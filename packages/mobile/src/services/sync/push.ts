@@ -3,6 +3,7 @@ import type { BundledChunk } from '@cricket/shared/sensor';
 import { type Sql, TOPICS } from '../../db/database';
 import { acceptNote } from '../../db/notes';
 import {
+    ABOUT_A_PLAYER,
     dequeue,
     markRefused,
     type Queued,
@@ -21,7 +22,7 @@ import { dropNotes } from '../../db/removal';
 import { findSession } from '../../db/sessionReads';
 import { acceptReply, confirmSessions } from '../../db/sessionWrites';
 import { type ApiError, hasCode, refusedWith, unreachable } from '../api/apiError';
-import { heedRefusal } from './refusals';
+import { heedManagedRefusal, heedRefusal } from './refusals';
 import { isRefusal, type SyncScope } from './syncScope';
 import { Turns } from './turns';
 
@@ -204,6 +205,10 @@ export class Pusher {
                 return { id, kind: 'delete', sessionId };
             case 'profile':
                 return { id, kind: 'profile', playerId: entry.subjectId, edit: entry.body };
+            case 'addPlayer':
+                return { id, kind: 'addPlayer', player: entry.body };
+            case 'deletePlayer':
+                return { id, kind: 'deletePlayer', playerId: entry.subjectId };
         }
     }
 
@@ -225,7 +230,7 @@ export class Pusher {
         if (profile) await acceptProfile(sql, profile);
         if (player) await acceptPlayer(sql, ownerId, player);
         // A profile has no revision, so only a new pull can tell whether this copy or the last pull's is the newer.
-        if (profile || player) this.listener.onOutOfDate();
+        if (profile || player || entry.kind === 'deletePlayer') this.listener.onOutOfDate();
     }
 
     /** For a request that failed as a whole. Throws unless the server answered it. */
@@ -240,18 +245,20 @@ export class Pusher {
         const { ownerId, sessionsPulled } = this.scope;
         const { kind, subjectId } = entry;
         const { code } = error;
-        await heedRefusal(sql, ownerId, error, kind === 'profile' ? { playerId: subjectId } : { sessionId: subjectId });
+        if (await heedManagedRefusal(sql, ownerId, error, entry)) return this.listener.onOutOfDate();
+        const isAboutPlayer = ABOUT_A_PLAYER.includes(kind);
+        await heedRefusal(sql, ownerId, error, isAboutPlayer ? { playerId: subjectId } : { sessionId: subjectId });
         if (['deleted', 'link_inactive', 'not_found', 'profile_missing'].includes(code)) this.listener.onOutOfDate();
         if (code === 'deleted') return;
 
         // A deleted session has no row to show a refusal on, and must not come back. The pull puts back a missing profile.
         if (error.isTransient || kind === 'delete' || code === 'profile_missing') pass.stuck.set(subjectId, error);
-        else if (code === 'not_found' && kind !== 'upload' && kind !== 'profile') {
+        else if (code === 'not_found' && kind !== 'upload' && !isAboutPlayer) {
             // If a pull came meanwhile, another phone may have sent the session again, so the change gets another try.
             if (sessionsPulled === pass.pulledBefore) await markMissing(sql, ownerId, subjectId);
         } else if (await markRefused(sql, entry, error.message)) {
             this.listener.onRefused(
-                `${kind !== 'profile' ? 'A session' : subjectId === ownerId ? 'Your profile' : "A player's profile"} didn't sync. ${error.message}`
+                `${!isAboutPlayer ? 'A session' : subjectId === ownerId ? 'Your profile' : "A player's profile"} didn't sync. ${error.message}`
             );
         }
     }

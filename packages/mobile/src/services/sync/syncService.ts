@@ -1,4 +1,4 @@
-import type { SessionInsights, ProfileEdit, SessionEdit, UserProfile } from '@cricket/shared/contract';
+import type { NewPlayer, SessionInsights, ProfileEdit, SessionEdit, UserProfile } from '@cricket/shared/contract';
 import { type Database, type Sql, TOPICS } from '../../db/database';
 import { markNotesRead } from '../../db/notes';
 import { dismissNotice } from '../../db/notices';
@@ -11,12 +11,21 @@ import { signInEnded } from '../api/apiError';
 import type { UserApi } from '../api/types';
 import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
-import { type LinkOutcome, linkPlayer, renewInviteCode, requestInsights, revokeLink } from './onlineRequests';
+import { type LinkOutcome, linkPlayer, renewInviteCode, requestHandover, requestInsights, revokeLink } from './onlineRequests';
 import { toIso } from './phoneTime';
 import { SyncEngine } from './syncEngine';
 import { SyncScope } from './syncScope';
 import { IDLE_STATUS, type SyncStatus } from './syncStatus';
-import { queueDelete, queueEdit, queueNote, queueOvers, queueProfileEdit, type TypedOvers } from './userChanges';
+import {
+    queueDelete,
+    queueEdit,
+    queueNote,
+    queueOvers,
+    queuePlayerDelete,
+    queuePlayers,
+    queueProfileEdit,
+    type TypedOvers,
+} from './userChanges';
 
 const LEAVE: Record<Keep, (sql: Sql, ownerId: string) => Promise<void>> = {
     everything: forgetProfile,
@@ -157,6 +166,21 @@ export class SyncService implements AccountData {
         const { scope, review } = this.current();
         await queueProfileEdit(scope, edit, playerId);
         await review.idle();
+    }
+
+    /** Adds players who have no account, once the coach has confirmed that they or their parents agreed. Gives their ids. */
+    async addPlayers(profiles: Omit<NewPlayer, 'id' | 'consent'>[]): Promise<string[]> {
+        const players = profiles.map((profile) => ({ ...profile, id: this.deps.newId(), consent: true }));
+        await queuePlayers(this.current().scope, players);
+        return players.map(({ id }) => id);
+    }
+
+    async deletePlayer(playerId: string): Promise<void> {
+        await queuePlayerDelete(this.current().scope, playerId);
+    }
+
+    async requestHandover(playerId: string): Promise<string> {
+        return requestHandover(this.current(), playerId);
     }
 
     async dismissNotice(id: number): Promise<void> {

@@ -1,6 +1,9 @@
 // What a user changes. Each is saved on the phone and queued in one transaction, so none needs the network.
 import {
     type CoachNote,
+    LIMITS,
+    type NewPlayer,
+    newPlayerSchema,
     noteSchema,
     type ProfileEdit,
     profileEditSchema,
@@ -9,8 +12,10 @@ import {
     uploadSchema,
 } from '@cricket/shared/contract';
 import { DAY_MS } from '@cricket/shared/training';
-import type { Sql, Topic } from '../../db/database';
+import { type Sql, type Topic, TOPICS } from '../../db/database';
+import { addPlayer, deletePlayer } from '../../db/managedPlayers';
 import { addNote } from '../../db/notes';
+import { findPeople } from '../../db/people';
 import { editProfile } from '../../db/profile';
 import { deleteEverywhere, dropSessions } from '../../db/removal';
 import { findSession } from '../../db/sessionReads';
@@ -102,4 +107,23 @@ export function queueOvers({ ownerId, write, time }: SyncScope, overs: TypedOver
 export function queueProfileEdit({ ownerId, write }: SyncScope, edit: ProfileEdit, playerId?: string): Promise<void> {
     const body = profileEditSchema.validateSync(edit, { stripUnknown: true });
     return write(['sessions', 'queue'], (sql) => editProfile(sql, ownerId, body, playerId));
+}
+
+/** All of them or none. */
+export function queuePlayers({ ownerId, write, time }: SyncScope, players: NewPlayer[]): Promise<void> {
+    const checked = players.map((player) => newPlayerSchema.validateSync(player, { stripUnknown: true }));
+    return write(['links', 'queue'], async (sql) => {
+        const held = (await findPeople(sql, ownerId)).roster.filter(({ managed }) => managed).length;
+        if (held + checked.length > LIMITS.managedPlayers)
+            throw new Refusal(`You can keep up to ${LIMITS.managedPlayers} players without accounts, and have ${held}.`);
+        for (const player of checked) await addPlayer(sql, ownerId, player, time.now());
+    });
+}
+
+export function queuePlayerDelete({ ownerId, write }: SyncScope, playerId: string): Promise<void> {
+    return write(TOPICS, async (sql) => {
+        const player = (await findPeople(sql, ownerId)).roster.find(({ id }) => id === playerId);
+        if (player && !player.managed) throw new Refusal('That player has an account of their own.');
+        await deletePlayer(sql, ownerId, playerId);
+    });
 }
