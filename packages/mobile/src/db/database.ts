@@ -20,6 +20,9 @@ export const LISTED = '(SELECT value FROM json_each(?))';
 
 export class NewerDataError extends Error {}
 
+/** SQLite's own words for it, and a browser's name. */
+export const isStorageFull = (error: unknown): boolean => /database or disk is full|QuotaExceededError/.test(String(error));
+
 /** A browser lends the database's file to one tab at a time. Its worker passes the error on as text. */
 export const isHeldByAnotherTab = (error: unknown): boolean => String(error).includes('NoModificationAllowedError');
 

@@ -27,6 +27,16 @@ export async function appendSamples(sql: Sql, sessionId: string, runs: readonly 
     }
 }
 
+/** Makes room out of the unfinished recordings. Returns how many chunks it deleted. */
+export async function dropOldestSamples(sql: Sql, chunks: number): Promise<number> {
+    const { changes } = await sql.runAsync(
+        `DELETE FROM chunks WHERE rowid IN (
+            SELECT c.rowid FROM recordings r JOIN chunks c ON c.owner_id = r.owner_id AND c.session_id = r.id ORDER BY c.seq LIMIT ?)`,
+        [chunks]
+    );
+    return changes;
+}
+
 /** None if the chunk is no longer on the phone. */
 export async function readSamples(sql: Sql, ownerId: string, { id, sensorId, seq }: ChunkAddress): Promise<Sample[]> {
     const row = await sql.getFirstAsync<{ raw: Uint8Array | null }>(

@@ -1,17 +1,23 @@
 import { LIMITS, type MotionEvent, type SessionUpload } from '@cricket/shared/contract';
-import type { Database, Sql } from './database';
-import { appendSamples, readSamples } from './recordingSamples';
+import { type Database, isStorageFull, type Sql, type Topic } from './database';
+import { addNotice } from './notices';
+import { appendSamples, dropOldestSamples, readSamples } from './recordingSamples';
 import type {
-    ChunkEnd,
     RecordingChanges,
     RecordingDetails,
+    RecordingFiles,
+    RecordingNote,
     RecordingProgress,
     RecordingStore,
     StoredRecording,
 } from './recordingTypes';
 import { addRecorded } from './sessionWrites';
 
-type RecordingRows = Omit<StoredRecording, 'lastChunks'>;
+const FIRST_CHUNKS_DROPPED = 4;
+
+type RecordingRows = Omit<StoredRecording, 'lastSamples'>;
+
+const anyIsRunning = async (sql: Sql) => (await sql.getFirstAsync('SELECT 1 FROM recordings', [])) !== null;
 
 async function readRecording(sql: Sql, id: string): Promise<RecordingRows | null> {
     const row = await sql.getFirstAsync<{ details: string; progress: string }>(
@@ -27,17 +33,26 @@ async function readRecording(sql: Sql, id: string): Promise<RecordingRows | null
     };
 }
 
-async function readChunkEnds(sql: Sql, { id, ownerId }: RecordingDetails): Promise<ChunkEnd[]> {
-    const addresses = await sql.getAllAsync<Pick<ChunkEnd, 'sensorId' | 'seq'>>(
+async function readLastSamples(sql: Sql, { id, ownerId }: RecordingDetails): Promise<StoredRecording['lastSamples']> {
+    const ends = await sql.getAllAsync<{ sensorId: string; seq: number }>(
         'SELECT sensor_id AS sensorId, max(seq) AS seq FROM chunks WHERE owner_id = ? AND session_id = ? GROUP BY sensor_id',
         [ownerId, id]
     );
-    const ends: ChunkEnd[] = [];
-    for (const address of addresses) {
-        const samples = await readSamples(sql, ownerId, { id, ...address });
-        ends.push({ ...address, count: samples.length, lastMs: samples[samples.length - 1].t });
+    const lastSamples: StoredRecording['lastSamples'] = {};
+    for (const { sensorId, seq } of ends) {
+        const read = (chunk: number) => readSamples(sql, ownerId, { id, sensorId, seq: chunk });
+        lastSamples[sensorId] = [...(await read(seq - 1)), ...(await read(seq))];
     }
-    return ends;
+    return lastSamples;
+}
+
+/** The files only back the database up, so a recording goes on without them. Gives null after a failure. */
+function unlessItFails<T>(action: () => T): T | null {
+    try {
+        return action();
+    } catch {
+        return null;
+    }
 }
 
 function toUpload({ details, progress, events }: RecordingRows, endedAtMs: number): SessionUpload {
@@ -57,10 +72,18 @@ function toUpload({ details, progress, events }: RecordingRows, endedAtMs: numbe
 }
 
 export class SqliteRecordingStore implements RecordingStore {
-    constructor(private readonly database: Database) {}
+    /** The storage has been full since the running recordings began, so no more samples are stored. */
+    private full = false;
 
-    begin(details: RecordingDetails, progress: RecordingProgress): Promise<void> {
-        return this.database.write([], async (sql) => {
+    constructor(
+        private readonly database: Database,
+        private readonly files?: RecordingFiles
+    ) {}
+
+    async begin(details: RecordingDetails, progress: RecordingProgress): Promise<void> {
+        // A phone that has no room for the reserve has none for samples.
+        if (!(await this.database.read(anyIsRunning))) this.full = unlessItFails(() => this.files?.holdReserve()) === null;
+        await this.writeMakingRoom([], async (sql) => {
             await sql.runAsync('INSERT INTO recordings (id, owner_id, details, progress) VALUES (?, ?, ?, ?)', [
                 details.id,
                 details.ownerId,
@@ -70,8 +93,8 @@ export class SqliteRecordingStore implements RecordingStore {
         });
     }
 
-    save(sessionId: string, { progress, events, chunks }: RecordingChanges): Promise<void> {
-        return this.database.write([], async (sql) => {
+    async save(sessionId: string, { progress, events, chunks }: RecordingChanges): Promise<{ samplesGivenUp: boolean }> {
+        await this.writeMakingRoom([], async (sql) => {
             const { changes } = await sql.runAsync('UPDATE recordings SET progress = ? WHERE id = ?', [
                 JSON.stringify(progress),
                 sessionId,
@@ -84,12 +107,19 @@ export class SqliteRecordingStore implements RecordingStore {
                     JSON.stringify(event),
                 ]);
             }
-            await appendSamples(sql, sessionId, chunks);
+            if (!this.full) await appendSamples(sql, sessionId, chunks);
         });
+        return { samplesGivenUp: this.full };
+    }
+
+    note(sessionId: string, unsaved: RecordingNote | null): void {
+        unlessItFails(() =>
+            unsaved ? this.files?.writeNote(sessionId, JSON.stringify(unsaved)) : this.files?.removeNote(sessionId)
+        );
     }
 
     changePlayer(sessionId: string, playerId: string, playerName: string): Promise<void> {
-        return this.database.write([], async (sql) => {
+        return this.writeMakingRoom([], async (sql) => {
             await sql.runAsync(
                 "UPDATE recordings SET details = json_set(details, '$.playerId', ?, '$.playerName', ?) WHERE id = ?",
                 [playerId, playerName, sessionId]
@@ -97,8 +127,8 @@ export class SqliteRecordingStore implements RecordingStore {
         });
     }
 
-    complete(sessionId: string, endedAtMs: number): Promise<void> {
-        return this.database.write(['sessions', 'queue'], async (sql) => {
+    async complete(sessionId: string, endedAtMs: number): Promise<void> {
+        await this.writeMakingRoom(['sessions', 'queue'], async (sql) => {
             const recording = await readRecording(sql, sessionId);
             if (!recording) throw new Error('This recording is no longer on the phone.');
             await addRecorded(sql, recording.details.ownerId, toUpload(recording, endedAtMs), recording.details.playerName);
@@ -108,30 +138,64 @@ export class SqliteRecordingStore implements RecordingStore {
                  WHERE owner_id = ? AND json_type(details, '$.net') = 'object'`,
                 [sessionId, recording.details.ownerId]
             );
+            if ((recording.progress.samplesGivenUp || this.full) && recording.progress.sensors.length > 0) {
+                const { ownerId, playerName } = recording.details;
+                const message = `The phone was full, so some raw motion of ${playerName}’s session was not kept. Its counts and speeds are whole.`;
+                await addNotice(sql, ownerId, message);
+            }
         });
+        await this.tidyUp(sessionId);
     }
 
-    discard(sessionId: string): Promise<void> {
-        return this.database.write([], async (sql) => {
+    async discard(sessionId: string): Promise<void> {
+        await this.writeMakingRoom([], async (sql) => {
             await sql.runAsync(
                 'DELETE FROM chunks WHERE (owner_id, session_id) IN (SELECT owner_id, id FROM recordings WHERE id = ?)',
                 [sessionId]
             );
             await sql.runAsync('DELETE FROM recordings WHERE id = ?', [sessionId]);
         });
+        await this.tidyUp(sessionId);
     }
 
-    findInterrupted(ownerId: string): Promise<StoredRecording[]> {
-        return this.database.read(async (sql) => {
-            const rows = await sql.getAllAsync<{ id: string }>('SELECT id FROM recordings WHERE owner_id = ? ORDER BY rowid', [
-                ownerId,
-            ]);
-            const found: StoredRecording[] = [];
-            for (const { id } of rows) {
+    async findInterrupted(ownerId: string): Promise<StoredRecording[]> {
+        const rows = await this.database.read((sql) =>
+            sql.getAllAsync<{ id: string }>('SELECT id FROM recordings WHERE owner_id = ? ORDER BY rowid', [ownerId])
+        );
+        const found: StoredRecording[] = [];
+        for (const { id } of rows) {
+            await this.takeInNote(id);
+            await this.database.read(async (sql) => {
                 const recording = await readRecording(sql, id);
-                if (recording) found.push({ ...recording, lastChunks: await readChunkEnds(sql, recording.details) });
+                if (recording) found.push({ ...recording, lastSamples: await readLastSamples(sql, recording.details) });
+            });
+        }
+        return found;
+    }
+
+    private async takeInNote(sessionId: string): Promise<void> {
+        // A note that a kill cut short held nothing that had been shown.
+        const note = unlessItFails((): RecordingNote | null => JSON.parse(this.files?.readNote(sessionId) ?? 'null'));
+        if (note) await this.save(sessionId, { ...note, chunks: [] });
+        this.note(sessionId, null);
+    }
+
+    /** While the storage is full, tries again: first with the reserve, then with more and more stored samples deleted. */
+    private async writeMakingRoom(topics: readonly Topic[], work: (sql: Sql) => Promise<void>): Promise<void> {
+        for (let chunks = 0; ; chunks = 2 * chunks || FIRST_CHUNKS_DROPPED) {
+            try {
+                return await this.database.write(topics, work);
+            } catch (error) {
+                if (!isStorageFull(error)) throw error;
+                this.full = true;
+                if (chunks === 0) unlessItFails(() => this.files?.releaseReserve());
+                else if (!(await this.database.write([], (sql) => dropOldestSamples(sql, chunks)))) throw error;
             }
-            return found;
-        });
+        }
+    }
+
+    private async tidyUp(sessionId: string): Promise<void> {
+        this.note(sessionId, null);
+        if (!(await this.database.read(anyIsRunning))) unlessItFails(() => this.files?.releaseReserve());
     }
 }

@@ -1,4 +1,5 @@
 import type { MotionEvent, Mount, SessionType, SignalLoss } from '@cricket/shared/contract';
+import type { Sample } from '@cricket/shared/sensor';
 
 /** Several players recorded at once. */
 export interface Net {
@@ -41,6 +42,7 @@ export interface RecordingProgress {
     deviceIds?: readonly string[];
     /** Balls counted by hand. */
     addedBalls?: number;
+    samplesGivenUp?: boolean;
 }
 
 /** Samples to add to the end of a chunk, which is ten seconds of one sensor. */
@@ -48,14 +50,6 @@ export interface SampleRun {
     sensorId: string;
     seq: number;
     raw: Uint8Array;
-}
-
-/** How far a sensor's last chunk has got. */
-export interface ChunkEnd {
-    sensorId: string;
-    seq: number;
-    count: number;
-    lastMs: number;
 }
 
 export interface RecordingChanges {
@@ -71,14 +65,29 @@ export interface StoredRecording {
     details: RecordingDetails;
     progress: RecordingProgress;
     events: MotionEvent[];
-    /** Each sensor's last chunk, which a resumed recording may have to extend. */
-    lastChunks: ChunkEnd[];
+    /** By sensor, its last two chunks, which a resumed recording may have to extend and must not take in again. */
+    lastSamples: Record<string, Sample[]>;
 }
 
-/** Where the recorder keeps a session until it ends. Each call is one transaction. */
+export type RecordingNote = Omit<RecordingChanges, 'chunks'>;
+
+/** Storage beside the database. Every call has finished when it returns. */
+export interface RecordingFiles {
+    readNote(sessionId: string): string | null;
+    writeNote(sessionId: string, text: string): void;
+    removeNote(sessionId: string): void;
+    /** Takes up some room, to be given to the database when the phone is full. */
+    holdReserve(): void;
+    releaseReserve(): void;
+}
+
+/** Where the recorder keeps a session until it ends. Each write is one transaction. */
 export interface RecordingStore {
     begin(details: RecordingDetails, progress: RecordingProgress): Promise<void>;
-    save(sessionId: string, changes: RecordingChanges): Promise<void>;
+    /** When the storage is full it drops raw samples, these and stored ones, to keep the rest. */
+    save(sessionId: string, changes: RecordingChanges): Promise<{ samplesGivenUp: boolean }>;
+    /** Notes down at once what is yet to be saved, for `findInterrupted` to take in. Null says that all of it is saved. */
+    note(sessionId: string, unsaved: RecordingNote | null): void;
     changePlayer(sessionId: string, playerId: string, playerName: string): Promise<void>;
     /** Works out the totals, ends the session `endedAtMs` after its start, and queues its upload. */
     complete(sessionId: string, endedAtMs: number): Promise<void>;

@@ -1,3 +1,4 @@
+import { isStorageFull } from '../db/database';
 import { ApiError } from './api/apiError';
 
 /** The app declined to do something, for a reason that the message tells the user. It is not a fault. */
@@ -11,9 +12,6 @@ export interface Failure {
     /** Nobody meant it to happen, so it goes in a crash report. */
     isFault: boolean;
 }
-
-/** SQLite's own words for it, and a browser's name. */
-const isStorageFull = (error: unknown): boolean => /database or disk is full|QuotaExceededError/.test(String(error));
 
 /** What to tell the user. A cause is named only when the error shows it. `what` is a sentence that says what failed. */
 export function describeFailure(error: unknown, what = 'Something went wrong on this phone.'): Failure {

@@ -235,23 +235,62 @@ describe('in the background', () => {
 });
 
 describe('after the app is killed', () => {
-    it('has a swing that was counted a moment before', async () => {
+    it('has a swing that was shown, although its write never reached the database', async () => {
         const rig = await recordingRig();
         rig.wearables[0].motion.swing({ peakDps: 1200, durationMs: 150 });
+        rig.stopWrites();
         while (rig.live.totals.eventCount === 0) await rig.run(10);
         await rig.launch();
         expect(rig.recorder.state.get().interrupted[0].count).toBe(1);
+        const session = await keep(rig);
+        expect(lengthOf(session)).toBeGreaterThan(session.events[0].t);
+        expect(rig.notes.size).toBe(0);
     });
 
-    it('does not count a swing again when a sensor opens by repeating it', async () => {
+    it('opens when the kill cut a note short', async () => {
         const rig = await recordingRig();
         await rig.swing();
-        await rig.launch(5000);
-        await rig.recorder.resumeInterrupted();
-        for (const packet of rig.wearables[0].recent) rig.deliver(rig.wearables[0], packet);
-        await rig.run(2000);
+        rig.notes.set(rig.recording.id, '{"progress":{"sta');
+        await rig.launch();
         expect((await keep(rig)).eventCount).toBe(1);
-        expect(rig.storedSamples('bat')).toHaveLength(500);
+    });
+
+    describe.each([
+        ['an old counter', 5_000_000],
+        ['a counter that has just begun', 0],
+    ])('with %s', (_name, counter) => {
+        async function killedAfterSwing(deadMs: number) {
+            const rig = new Rig();
+            rig.wearables[0].counter = counter;
+            await rig.launch();
+            await rig.start();
+            await rig.run(1000);
+            await rig.swing();
+            await rig.launch(deadMs);
+            await rig.recorder.resumeInterrupted();
+            return rig;
+        }
+
+        it.each([
+            [5000, 0],
+            [60_000, 0],
+            [60_000, 50],
+        ])('does not count a swing again that is repeated %i ms later, after %i ms of new packets', async (deadMs, newMs) => {
+            const rig = await killedAfterSwing(deadMs);
+            const repeats = [...rig.wearables[0].recent];
+            await rig.run(newMs);
+            for (const packet of repeats) rig.deliver(rig.wearables[0], packet);
+            await rig.run(2000);
+            expect((await keep(rig)).eventCount).toBe(1);
+            expect(rig.storedSamples('bat')).toHaveLength(500 + newMs / 10);
+        });
+
+        it('counts a new swing from a sensor that restarted meanwhile', async () => {
+            const rig = await killedAfterSwing(5000);
+            rig.wearables[0].counter = 900;
+            await rig.swing(1500);
+            expect((await keep(rig)).eventCount).toBe(2);
+        });
     });
 
     it('does not count a swing again when a second sensor had yet to deliver it', async () => {
@@ -354,5 +393,42 @@ describe('when the database refuses writes', () => {
         await rig.run(5000);
         rig.file.pragma('query_only = OFF');
         expect(await keep(rig)).toMatchObject({ eventCount: 1, durationSec: 3 });
+    });
+});
+
+describe('when the storage is full', () => {
+    it.each([0, 10])('gives up raw samples, says so, and keeps every swing and the End (%i pages left)', async (freePages) => {
+        const rig = await recordingRig();
+        await rig.run(120_000);
+        rig.fillDisk(freePages);
+        for (let swings = 0; swings < 90; swings++) await rig.swing();
+        expect(rig.live).toMatchObject({ samplesGivenUp: true, saveFailed: false });
+        expect(rig.reserveHeld).toBe(false);
+        expect(rig.cues.filter(({ kind }) => kind === 'samplesGivenUp')).toHaveLength(1);
+        expect(rig.file.prepare('SELECT count(*) FROM recording_events').pluck().get()).toBe(90);
+
+        expect((await keep(rig)).events).toHaveLength(90);
+        expect(rig.file.prepare('SELECT message FROM notices').pluck().all()).toEqual([expect.stringMatching(/was full/)]);
+    });
+
+    it('makes room for End out of the samples', async () => {
+        const rig = await recordingRig(['bat', 'wrist']);
+        for (let swings = 0; swings < 40; swings++) await rig.swing();
+        rig.fillDisk();
+        expect((await keep(rig)).events).toHaveLength(40);
+        expect(rig.storedSamples('bat').length).toBeGreaterThan(0);
+    });
+
+    it('keeps samples again in the next session', async () => {
+        const rig = await recordingRig();
+        await rig.run(30_000);
+        rig.fillDisk();
+        await rig.run(10_000);
+        expect(rig.live.samplesGivenUp).toBe(true);
+        await rig.recorder.discard();
+        rig.fillDisk(1000);
+        await rig.start();
+        await rig.run(2000);
+        expect([rig.live.samplesGivenUp, rig.reserveHeld, rig.storedSamples('bat').length]).toEqual([false, true, 200]);
     });
 });

@@ -16,6 +16,8 @@ import { asSql } from '../sync/sqlite';
 
 export const OWNER = '7b0c1f0e-5d55-4a52-9d0c-0d6f5b1c2a01';
 
+export const playerIdOf = (letter: string) => `7b0c1f0e-5d55-4a52-9d0c-0d6f5b1c2b${letter.charCodeAt(0).toString(16)}`;
+
 const STEP_MS = 10;
 const LOST_AFTER_MS = 3000;
 
@@ -45,6 +47,9 @@ export class Rig {
     readonly wearables: Wearable[];
     readonly cues: Cue[] = [];
     readonly errors: unknown[] = [];
+    /** Files beside the database, which outlive the app. */
+    readonly notes = new Map<string, string>();
+    reserveHeld = false;
     recorder!: Recorder;
     calendarMs = Date.parse('2027-01-04T17:00:00Z');
 
@@ -52,6 +57,7 @@ export class Rig {
     timersStopped = false;
 
     private nowMs = 0;
+    private kill = () => {};
     private timers = new Set<{ dueMs: number; task: () => void }>();
     private listeners = new Set<SampleListener>();
     private sensors = new ObservableValue<readonly Sensor[]>([]);
@@ -68,6 +74,16 @@ export class Rig {
 
     get live(): LiveSession {
         return this.recording.state.get();
+    }
+
+    /** Leaves the disk this many more pages of 4 kB. */
+    fillDisk(freePages = 0): void {
+        this.file.pragma(`max_page_count = ${Number(this.file.pragma('page_count', { simple: true })) + freePages}`);
+    }
+
+    /** From now on no write reaches the database, as in the last moments before a kill. */
+    stopWrites(): void {
+        this.kill();
     }
 
     /** Opens the app. Whatever was running before dies without a chance to save. */
@@ -113,7 +129,14 @@ export class Rig {
             for (const wearable of this.wearables)
                 if (wearable.id === id && wearable.silent) this.change(wearable, { status: 'lost' });
         };
-        const store = new SqliteRecordingStore(this.database);
+        const store = new SqliteRecordingStore(this.database, {
+            readNote: (id) => this.notes.get(id) ?? null,
+            writeNote: (id, text) => void this.notes.set(id, text),
+            removeNote: (id) => void this.notes.delete(id),
+            holdReserve: () => void (this.reserveHeld = true),
+            releaseReserve: () => void (this.reserveHeld = false),
+        });
+        this.kill = () => void (store.save = () => new Promise(() => {}));
         this.recorder = new Recorder({
             feed: { sensors: this.sensors, onSample, expect },
             store,
@@ -127,6 +150,25 @@ export class Rig {
 
     start(type: SessionType = 'batting'): Promise<void> {
         return this.recorder.start({ type, label: 'Nets', playerId: OWNER, playerName: 'Sample Player' });
+    }
+
+    /** Starts a net, or joins it. Each player is given the wearables at these positions. */
+    async addToNet(players: Record<string, number[]>, type: SessionType = 'bowling'): Promise<void> {
+        await this.recorder.addToNet(
+            Object.entries(players).map(([playerName, positions]) => ({
+                type,
+                label: 'Nets',
+                playerId: playerIdOf(playerName),
+                playerName,
+                deviceIds: positions.map((position) => this.wearables[position].id),
+            }))
+        );
+    }
+
+    recordingOf(playerName: string): Recording {
+        const found = this.recorder.state.get().recordings.find(({ details }) => details.playerName === playerName);
+        if (!found) throw new Error(`${playerName} is not being recorded`);
+        return found;
     }
 
     async run(ms: number): Promise<void> {
@@ -157,8 +199,8 @@ export class Rig {
     }
 
     /** Every wearable feels the same swing. Takes two seconds, by when its figures are final. */
-    async swing(peakDps = 1200): Promise<void> {
-        for (const { motion } of this.wearables) motion.swing({ peakDps, durationMs: 150 });
+    async swing(peakDps = 1200, wearables = this.wearables): Promise<void> {
+        for (const { motion } of wearables) motion.swing({ peakDps, durationMs: 150 });
         await this.run(2000);
     }
 
@@ -202,8 +244,9 @@ export class Rig {
         });
     }
 
-    storedSamples(sensorId: string): Sample[] {
-        const chunks = this.file.prepare('SELECT raw FROM chunks WHERE sensor_id = ? ORDER BY seq').pluck().all(sensorId);
+    storedSamples(sensorId: string, sessionId = '%'): Sample[] {
+        const query = 'SELECT raw FROM chunks WHERE sensor_id = ? AND session_id LIKE ? ORDER BY seq';
+        const chunks = this.file.prepare(query).pluck().all(sensorId, sessionId);
         return (chunks as Uint8Array[]).flatMap((raw) =>
             Array.from({ length: raw.length / FIELD_BYTES }, (_, n) => readFields(raw, n * FIELD_BYTES))
         );

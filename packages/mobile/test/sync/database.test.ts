@@ -77,15 +77,13 @@ describe('a recording', () => {
         await store.changePlayer(details.id, 'p', 'Sample Bowler');
 
         const relaunched = launch(file);
+        const endingAt = (t: number) => expect.arrayContaining([expect.objectContaining({ t: 0 }), expect.objectContaining({ t })]);
         expect(await relaunched.store.findInterrupted('b')).toEqual([]);
         expect((await relaunched.store.findInterrupted('a'))[0]).toEqual({
             details: { ...details, playerId: 'p', playerName: 'Sample Bowler' },
             progress,
             events: [{ ...event, peakSpeedKmh: 70 }],
-            lastChunks: [
-                { sensorId: 'bat', seq: 1, count: 5, lastMs: 10_040 },
-                { sensorId: 'wrist', seq: 1, count: 9, lastMs: 10_080 },
-            ],
+            lastSamples: { bat: endingAt(10_040), wrist: endingAt(10_080) },
         });
         expect(await relaunched.database.read((sql) => countQueue(sql, 'a'))).toEqual({
             pending: 0,

@@ -38,6 +38,7 @@ export class MovementDetector {
     private readonly finder = new MovementFinder();
     private upAtPeak: Vector | null = null;
     private readonly waiting: Candidate[] = [];
+    private countedWhileOpen: Candidate | null = null;
     private lastT = -Infinity;
     private lastStrokeMs = -Infinity;
 
@@ -64,21 +65,18 @@ export class MovementDetector {
             this.history = this.history.slice(indexAt(this.history, sample.t - HISTORY_MS));
     }
 
-    /** The sensor is lost. A movement that has yet to count or to peak stays open, since the rest may still arrive. */
-    finishIfMeasured(): void {
-        const { open } = this.finder;
-        const isMeasured = open && open.peak.t < this.lastT && this.lastT - (open.triggeredAt ?? this.lastT) >= MIN_EVENT_MS;
-        if (isMeasured) this.consider(this.finder.close());
-        this.judgeWaiting();
+    /** The sensor is lost. A plain stroke that has passed its peak counts now, but stays open, since the rest may still arrive. */
+    countOpenStroke(): void {
+        const { open: movement } = this.finder;
+        if (!movement || this.countedWhileOpen?.movement === movement) return;
+        if (movement.peak.t === this.lastT || this.lastT - (movement.triggeredAt ?? this.lastT) < MIN_EVENT_MS) return;
+        this.countedWhileOpen = this.candidateOf(movement);
+        this.countIfPlain(this.countedWhileOpen);
     }
 
     /** Ends any open movement at the last sample, and judges what waits by the samples so far. */
     finish(): void {
         this.consider(this.finder.close());
-        this.judgeWaiting();
-    }
-
-    private judgeWaiting(): void {
         for (const candidate of this.waiting.splice(0)) this.judge(candidate);
     }
 
@@ -88,10 +86,20 @@ export class MovementDetector {
         // A follow-through would only join its stroke's event, and waiting to judge it would hold that event's figures up.
         const followsStroke = this.waiting.some(({ counted }) => counted);
         if (movement.triggeredAt === null && (type !== 'batting' || followsStroke)) return;
-        const features = describeMovement(this.history, movement, this.lastStrokeMs);
-        const candidate: Candidate = { movement, upAtPeak: this.upAtPeak, features, counted: null };
+        const candidate = this.candidateOf(movement);
         this.waiting.push(candidate);
-        if (movement.triggeredAt === null || !isPlainStroke(features, type)) return;
+        if (this.countedWhileOpen?.movement === movement) candidate.counted = this.countedWhileOpen.counted;
+        this.countIfPlain(candidate);
+    }
+
+    private candidateOf(movement: Movement): Candidate {
+        const features = describeMovement(this.history, movement, this.lastStrokeMs);
+        return { movement, upAtPeak: this.upAtPeak, features, counted: null };
+    }
+
+    private countIfPlain(candidate: Candidate): void {
+        const { movement, features, counted } = candidate;
+        if (counted || movement.triggeredAt === null || !isPlainStroke(features, this.source.type)) return;
         candidate.counted = this.sightingOf(candidate, 'counted');
         this.listener.add(candidate.counted);
     }

@@ -1,6 +1,6 @@
 import type { Mount, SessionType } from '../contract';
 import { LOST_AFTER_MS, type Sample } from '../sensor/sample';
-import { MAX_BACKLOG_MS, SensorClock } from '../sensor/sensorClock';
+import { MAX_BACKLOG_MS, SensorClock, type StoredClock } from '../sensor/sensorClock';
 import { MovementDetector } from './detector';
 import { EventMerger } from './eventMerger';
 import type { DetectedEvent, Sighting } from './types';
@@ -32,8 +32,8 @@ export class MotionPipeline {
         this.merger = new EventMerger(options.type, (event, final) => options.onEvent(event, final), options.earlierEvents);
     }
 
-    /** Adding a sensor again changes nothing. The last two carry a resumed session's clock on. */
-    addSensor(sensorId: string, mount: Mount, lastStoredMs?: number, counterOffset?: number): void {
+    /** Adding a sensor again changes nothing. `stored` carries a resumed session's clock on. */
+    addSensor(sensorId: string, mount: Mount, stored?: StoredClock): void {
         if (this.channels.has(sensorId)) return;
         const vertical = new VerticalTracker();
         const detector = new MovementDetector({ sensorId, mount, type: this.options.type, vertical }, this.merger);
@@ -43,7 +43,7 @@ export class MotionPipeline {
             this.options.onSample?.(sensorId, sample);
             detector.push(sample);
         };
-        this.channels.set(sensorId, { clock: new SensorClock(take, lastStoredMs, counterOffset), detector, heardAt: -Infinity });
+        this.channels.set(sensorId, { clock: new SensorClock(take, stored), detector, heardAt: -Infinity });
     }
 
     counterOffsetOf(sensorId: string): number | undefined {
@@ -56,7 +56,7 @@ export class MotionPipeline {
         if (!channel) return;
         channel.heardAt = arrivedAtSessionMs ?? 0;
         channel.clock.push(sample, arrivedAtSessionMs);
-        if (this.merger.hasOpenEvents) this.settle(channel.heardAt);
+        if (this.merger.hasOpenEvents) this.finaliseEvents(channel.heardAt);
     }
 
     /** Closes open events. Samples still feed the clocks and vertical, but emit nothing. */
@@ -70,23 +70,24 @@ export class MotionPipeline {
         this.paused = false;
     }
 
-    /** Call a few times a second, so that events become final when a sensor is lost. Until then its samples may only be late. */
+    /** Call a few times a second, so that a swing is counted, and in the end made final, when its sensor is lost. */
     tick(nowSessionMs: number): void {
         for (const { detector, heardAt } of this.channels.values()) {
             if (nowSessionMs - heardAt > MAX_BACKLOG_MS) detector.finish();
-            else if (nowSessionMs - heardAt > LOST_AFTER_MS) detector.finishIfMeasured();
+            else if (nowSessionMs - heardAt > LOST_AFTER_MS) detector.countOpenStroke();
         }
-        this.settle(nowSessionMs);
+        this.finaliseEvents(nowSessionMs);
     }
 
     finish(): void {
         this.pause();
     }
 
-    private settle(now: number): void {
+    /** A silent sensor holds an event open for as long as its backlog could still arrive and change it. */
+    private finaliseEvents(now: number): void {
         let settledUntil = Infinity;
         for (const { detector, heardAt } of this.channels.values()) {
-            if (now - heardAt <= LOST_AFTER_MS) settledUntil = Math.min(settledUntil, detector.settledUntil);
+            if (now - heardAt <= MAX_BACKLOG_MS) settledUntil = Math.min(settledUntil, detector.settledUntil);
         }
         this.merger.settle(settledUntil);
     }

@@ -18,6 +18,12 @@ const CALM_DPS = 100;
 const MAX_LEAD_MS = 300;
 const LEAD_REPAID_SHARE = 0.8;
 
+/** Where a resumed session left a sensor: its last stored samples, in session time, and the `counterOffset` that it had. */
+export interface StoredClock {
+    samples: readonly Sample[];
+    counterOffset?: number;
+}
+
 interface Received {
     sample: Sample;
     arrivedAt: number | null;
@@ -32,6 +38,8 @@ export class SensorClock {
     private last: Received | null = null;
     private unconfirmed: Received | null = null;
     private readonly recent = new Array<Sample | undefined>(REMEMBERED);
+    private readonly storedToMs: number;
+    private time: number;
     private accepted = 0;
     private windowStart = 0;
     private leastDelay = Infinity;
@@ -39,23 +47,24 @@ export class SensorClock {
     private sinceSlew = 0;
     private ahead = false;
 
-    /** A resumed session passes the time of its last stored sample, and the `counterOffset` that it had. */
     constructor(
         private readonly onSample: (sample: Sample) => void,
-        private time = -1,
-        private readonly storedOffset?: number
-    ) {}
+        private readonly stored: StoredClock = { samples: [] }
+    ) {
+        this.time = this.storedToMs = stored.samples.at(-1)?.t ?? -1;
+    }
 
     /** The counter less session time. */
     get counterOffset(): number | undefined {
-        return this.last ? this.last.sample.t - this.time : this.storedOffset;
+        return this.last ? this.last.sample.t - this.time : this.stored.counterOffset;
     }
 
     /** `arrivedAt` is in session time, or null for a recording, which has only the counter to go by. */
     push(sample: Sample, arrivedAt: number | null): void {
         const received = { sample, arrivedAt };
         const { last, unconfirmed } = this;
-        if (!last) return this.begin(received, arrivedAt ?? 0);
+        if (this.wasStored(received)) return;
+        if (!last) return this.begin(received);
 
         const step = stepBetween(last, received);
         const jump = unconfirmed && this.confirms(unconfirmed, received) ? unconfirmed : null;
@@ -72,15 +81,31 @@ export class SensorClock {
         this.push(sample, arrivedAt);
     }
 
-    /** After a kill, a sensor may open with packets from before it. Those that are stored already are dropped. */
-    private begin(first: Received, arrivedAt: number): void {
-        const { storedOffset, time } = this;
-        // A counter this young would look the same had it restarted.
-        if (storedOffset === undefined || (time + storedOffset) >>> 0 <= MAX_BACKLOG_MS) return this.anchor(first, arrivedAt);
-        const byCounter = (first.sample.t - storedOffset) | 0;
+    /** After a kill, a sensor may open with packets from before it. Those that are not stored yet go where the counter puts them. */
+    private begin(first: Received): void {
+        const arrivedAt = first.arrivedAt ?? 0;
+        const byCounter = this.byStoredCounter(first.sample);
         const lateMs = arrivedAt - byCounter;
-        if (lateMs <= MAX_LEAD_MS || lateMs > MAX_BACKLOG_MS) this.anchor(first, arrivedAt);
-        else if (byCounter > time) this.anchor(first, byCounter);
+        const followsStored = byCounter - this.storedToMs <= MAX_DISAGREEMENT_MS;
+        const isBacklog = byCounter > this.storedToMs && lateMs > MAX_LEAD_MS && (lateMs <= MAX_BACKLOG_MS || followsStored);
+        this.anchor(first, isBacklog ? byCounter : arrivedAt);
+    }
+
+    /** Its session time if the counter has run on since before the kill. NaN in a session that was not resumed. */
+    private byStoredCounter({ t }: Sample): number {
+        const { counterOffset } = this.stored;
+        return counterOffset === undefined ? NaN : (t - counterOffset) | 0;
+    }
+
+    private wasStored({ sample, arrivedAt }: Received): boolean {
+        const byCounter = this.byStoredCounter(sample);
+        const isNear = byCounter >= this.storedToMs - MAX_BACKLOG_MS && byCounter <= this.storedToMs + MAX_DISAGREEMENT_MS;
+        if (!isNear) return false;
+        const couldBeRestart = sample.t <= (arrivedAt ?? 0) - this.storedToMs + MAX_BACKLOG_MS;
+        if (!couldBeRestart) return byCounter <= Math.max(this.storedToMs, this.time - MAX_DISAGREEMENT_MS);
+        // Only the readings tell a young counter's repeats from a restart.
+        const isSame = (seen: Sample) => AXES.every((axis) => seen[axis] === sample[axis]);
+        return this.stored.samples.some((seen) => Math.abs(seen.t - byCounter) <= MAX_DISAGREEMENT_MS && isSame(seen));
     }
 
     private isRepeat(last: Received, received: Received): boolean {

@@ -76,12 +76,14 @@ describe('reporting', () => {
         ]);
     });
 
-    test('an event becomes final when its sensor is lost', () => {
+    test('a swing counts when its sensor is lost, and is final once no backlog can change it', () => {
         const rig = new Rig().send(steady(900, 150));
         rig.pipeline.tick(3000);
         expect(rig.reports).toEqual([]);
         rig.pipeline.tick(3200);
-        expect(rig.reports.at(-1)).toMatchObject({ final: true, event: { durationMs: 140 } });
+        expect(rig.reports).toMatchObject([{ final: false, event: { status: 'counted', durationMs: 140 } }]);
+        rig.pipeline.tick(12_200);
+        expect(rig.reports.at(-1)).toMatchObject({ final: true, event: { key: 0, durationMs: 140 } });
     });
 
     test('a swing that is cut off while speeding up counts once no backlog can complete it', () => {
@@ -103,10 +105,15 @@ describe('reporting', () => {
         }
     });
 
-    test('a stall after the gather does not leave the event with its speed', () => {
-        const rig = new Rig().send([...steady(700, 100), ...rest(100)]);
-        rig.pipeline.tick(2500);
-        rig.send([...steady(1200, 150), ...rest(100)], { counter: 200, at: 2500, spacing: 0 });
+    test.each([
+        ['after the gather', 2500, 100],
+        ['after the gather', 3500, 100],
+        ['between two peaks', 3500, 0],
+        ['between two peaks', 9000, 0],
+    ])('a stall %s until %i ms does not leave the event with the first speed', (_where, untilMs, restMs) => {
+        const rig = new Rig().send([...steady(700, 100), ...rest(restMs)]);
+        rig.pipeline.tick(untilMs);
+        rig.send([...steady(1200, 150), ...rest(100)], { counter: 100 + restMs, at: untilMs, spacing: 0 });
         expect(rig.finish()).toMatchObject([{ peakAngularSpeedDps: 1200 }]);
     });
 

@@ -7,7 +7,9 @@ const swing = [...steady(1200, 150), ...rest(10)];
 
 function place(stamps: [counter: number, arrivedAt: number | null][], lastStored?: number): number[] {
     const times: number[] = [];
-    const clock = new SensorClock(({ t }) => times.push(t), lastStored);
+    const clock = new SensorClock(({ t }) => times.push(t), {
+        samples: lastStored === undefined ? [] : [{ t: lastStored, ax: 0, ay: 0, az: 0, gx: 0, gy: 0, gz: 0 }],
+    });
     stamps.forEach(([t, arrivedAt]) => clock.push({ ...STILL, t }, arrivedAt));
     return times;
 }

@@ -20,6 +20,8 @@ export function cueWords(cue: Cue, units: Units): string | null {
             return `That is more than ${cue.deliveries} deliveries. Think about a rest.`;
         case 'timeLimit':
             return 'Two hours are up. The session has ended.';
+        case 'samplesGivenUp':
+            return 'The phone is full. Counts and speeds are still saved.';
         case 'saveFailed':
             return 'The session is not being saved. Check the phone.';
     }

@@ -4,11 +4,10 @@ import { Mutex } from 'async-mutex';
 import type { Net, RecordingDetails, StoredRecording } from '../../db/recordingTypes';
 import { Refusal } from '../failure';
 import { Emitter, ObservableValue } from '../observable';
-import { type RecorderOptions, Recording } from './recording';
+import { type RecorderOptions, Recording, SENSORS_A_PLAYER } from './recording';
 import type { Cue, InterruptedSession, NetPlayer, SessionRequest } from './types';
 
-/** More than this on one player are other people's. */
-export const SENSORS_A_PLAYER = 3;
+export const PLAYERS_A_NET = 12;
 
 export interface RecorderState {
     /** One player's, or one for each player in a net, in the order in which they joined. */
@@ -86,6 +85,7 @@ export class Recorder {
                 await this.clearForStart({ startedAt: new Date(this.options.clock.now()).toISOString(), keptIds: [] });
             for (const { deviceIds, ...request } of players) {
                 if (this.recordings.some(({ details }) => details.playerId === request.playerId)) continue;
+                if (this.recordings.length >= PLAYERS_A_NET) throw new Refusal(`A net holds up to ${PLAYERS_A_NET} players.`);
                 const recording = await this.begin(request);
                 for (const deviceId of deviceIds) this.giveSensor(deviceId, recording);
             }
@@ -169,7 +169,7 @@ export class Recorder {
             },
             progress: { status: 'recording', lastSampleMs: 0, activeMs: 0, sensors: [], ...(this.net && { deviceIds: [] }) },
             events: [],
-            lastChunks: [],
+            lastSamples: {},
         };
         await store.begin(empty.details, empty.progress);
         return this.launch(empty, 0);
@@ -194,16 +194,19 @@ export class Recorder {
     private complete(id?: string): Promise<void> {
         return allOrFirstFailure([
             ...only(id, this.recordings).map(async (recording) => {
-                await recording.complete();
-                this.remove(recording.details, true);
+                const kept = !isEmpty(recording.state.get());
+                await (kept ? recording.complete() : recording.discard());
+                this.remove(recording.details, kept);
             }),
             ...only(id, this.interrupted).map((stored) => this.completeInterrupted(stored)),
         ]);
     }
 
     private async completeInterrupted({ details, progress }: StoredRecording): Promise<void> {
-        await this.options.store.complete(details.id, progress.lastSampleMs);
-        this.remove(details, true);
+        const { store } = this.options;
+        const kept = !details.net || !isEmpty(progress);
+        await (kept ? store.complete(details.id, progress.lastSampleMs) : store.discard(details.id));
+        this.remove(details, kept);
     }
 
     private remove({ id }: RecordingDetails, kept: boolean): void {
@@ -230,6 +233,9 @@ export class Recorder {
         this.state.set({ recordings, interrupted, keptIds, net });
     }
 }
+
+/** A player who never had a sensor, nor a ball counted by hand, gets no session. */
+const isEmpty = ({ sensors, addedBalls }: { sensors: readonly unknown[]; addedBalls?: number }) => !sensors.length && !addedBalls;
 
 function only<T extends { details: RecordingDetails }>(id: string | undefined, all: readonly T[]): T[] {
     return all.filter(({ details }) => id === undefined || details.id === id);

@@ -11,6 +11,8 @@ import { SessionLog } from './sessionLog';
 import { Traces } from './traces';
 import type { Cue, LiveSession } from './types';
 
+export const SENSORS_A_PLAYER = 3;
+
 const TICK_MS = 100;
 /** A tick this late was held up, with samples perhaps queued behind it. */
 const HELD_UP_MS = 500;
@@ -58,8 +60,10 @@ export class Recording {
             onCue,
         });
         this.saves = new SaveQueue(
+            this.id,
+            store,
             () => this.log.takeChanges(),
-            (changes) => store.save(this.id, changes)
+            () => this.log.noteSamplesGivenUp()
         );
         this.state = new ObservableValue(this.view());
     }
@@ -124,7 +128,9 @@ export class Recording {
     }
 
     checkRoomFor(deviceId: string): void {
-        const { sensors } = this.state.get();
+        const { sensors, deviceIds } = this.state.get();
+        if (deviceIds && deviceIds.length >= SENSORS_A_PLAYER && !deviceIds.includes(deviceId))
+            throw new Refusal(`One player wears up to ${SENSORS_A_PLAYER} sensors.`);
         if (sensors.length >= LIMITS.sessionSensors && !sensors.some((sensor) => sensor.deviceId === deviceId))
             throw new Refusal(`A session holds up to ${LIMITS.sessionSensors} sensors. End it, and add the player again.`);
     }
@@ -195,6 +201,8 @@ export class Recording {
     }
 
     private changed(): void {
+        // First, so that whatever the user has seen outlives a kill.
+        this.saves.note();
         void this.save();
         this.state.set(this.view());
     }

@@ -1,33 +1,41 @@
 import { LIMITS } from '@cricket/shared/contract';
 import type { Sample } from '@cricket/shared/sensor';
 import { toRaw } from '../../db/recordingSamples';
-import type { ChunkEnd, SampleRun } from '../../db/recordingTypes';
+import type { SampleRun, StoredRecording } from '../../db/recordingTypes';
 
-interface OpenChunk extends ChunkEnd {
+interface OpenChunk {
+    sensorId: string;
+    seq: number;
+    count: number;
     unsaved: Sample[];
 }
+
+const seqOf = ({ t }: Sample) => Math.floor(t / LIMITS.chunkMs);
 
 /** Files samples into ten-second chunks, and holds only those that have not been handed over for saving. */
 export class SampleLog {
     private readonly open = new Map<string, OpenChunk>();
     private readonly changed: OpenChunk[] = [];
 
-    constructor(stored: readonly ChunkEnd[]) {
-        for (const end of stored) this.open.set(end.sensorId, { ...end, unsaved: [] });
-    }
-
-    lastTimeOf(sensorId: string): number | undefined {
-        return this.open.get(sensorId)?.lastMs;
+    constructor(lastSamples: StoredRecording['lastSamples']) {
+        for (const [sensorId, samples] of Object.entries(lastSamples)) {
+            const seq = seqOf(samples[samples.length - 1]);
+            this.open.set(sensorId, {
+                sensorId,
+                seq,
+                count: samples.filter((sample) => seqOf(sample) === seq).length,
+                unsaved: [],
+            });
+        }
     }
 
     add(sensorId: string, sample: Sample): void {
-        const seq = Math.floor(sample.t / LIMITS.chunkMs);
+        const seq = seqOf(sample);
         let chunk = this.open.get(sensorId);
-        if (chunk?.seq !== seq) this.open.set(sensorId, (chunk = { sensorId, seq, count: 0, lastMs: 0, unsaved: [] }));
+        if (chunk?.seq !== seq) this.open.set(sensorId, (chunk = { sensorId, seq, count: 0, unsaved: [] }));
         // The server refuses a fuller chunk, which only a sensor far above its rate could produce.
         if (chunk.count >= LIMITS.chunkSamples) return;
         chunk.count++;
-        chunk.lastMs = sample.t;
         if (chunk.unsaved.push(sample) === 1) this.changed.push(chunk);
     }
 

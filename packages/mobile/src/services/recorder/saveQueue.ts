@@ -1,34 +1,58 @@
 import type { MotionEvent } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
-import type { RecordingChanges, SampleRun } from '../../db/recordingTypes';
+import type { RecordingChanges, RecordingProgress, RecordingStore, SampleRun } from '../../db/recordingTypes';
 
 /** Writes a recording's changes one transaction at a time. What a failed write held goes out again with the next. */
 export class SaveQueue {
     private readonly mutex = new Mutex();
     private readonly events = new Map<string, MotionEvent>();
-    private chunks: SampleRun[] = [];
+    private readonly chunks: SampleRun[] = [];
     private next: Promise<void> | null = null;
+    private noted: 'nothing' | 'beforeThisWrite' | 'sinceThisWrite' = 'nothing';
 
     constructor(
+        private readonly sessionId: string,
+        private readonly store: RecordingStore,
         private readonly takeChanges: () => RecordingChanges,
-        private readonly write: (changes: RecordingChanges) => Promise<void>
+        private readonly onSamplesGivenUp: () => void
     ) {}
+
+    /** Makes all but the samples safe from a kill before it returns, which a transaction cannot. */
+    note(): void {
+        const progress = this.collect();
+        this.store.note(this.sessionId, { progress, events: [...this.events.values()] });
+        this.noted = 'sinceThisWrite';
+    }
 
     /** Resolves once everything up to now is stored. Calls that pile up behind a slow write share one transaction. */
     flush(): Promise<void> {
-        this.next ??= this.mutex.runExclusive(async () => {
+        this.next ??= this.mutex.runExclusive(() => {
             this.next = null;
-            const { progress, events, chunks } = this.takeChanges();
-            for (const event of events) this.events.set(event.id, event);
-            this.chunks.push(...chunks);
-            await this.write({ progress, events: [...this.events.values()], chunks: this.chunks });
-            this.events.clear();
-            this.chunks = [];
+            if (this.noted !== 'nothing') this.noted = 'beforeThisWrite';
+            return this.write();
         });
         return this.next;
     }
 
     idle(): Promise<void> {
         return this.mutex.runExclusive(() => {});
+    }
+
+    private async write(): Promise<void> {
+        const changes = { progress: this.collect(), events: [...this.events.values()], chunks: [...this.chunks] };
+        const { samplesGivenUp } = await this.store.save(this.sessionId, changes);
+        this.chunks.splice(0, changes.chunks.length);
+        for (const event of changes.events) if (this.events.get(event.id) === event) this.events.delete(event.id);
+        if (samplesGivenUp) this.onSamplesGivenUp();
+        if (this.noted !== 'beforeThisWrite') return;
+        this.store.note(this.sessionId, null);
+        this.noted = 'nothing';
+    }
+
+    private collect(): RecordingProgress {
+        const { progress, events, chunks } = this.takeChanges();
+        for (const event of events) this.events.set(event.id, event);
+        this.chunks.push(...chunks);
+        return progress;
     }
 }

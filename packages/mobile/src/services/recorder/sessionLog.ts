@@ -36,6 +36,7 @@ export class SessionLog {
     private activeMs: number;
     private bookedToMs: number;
     private addedBalls: number;
+    private samplesGivenUp: boolean;
     private longSpellCalled: boolean;
 
     /** Carries on from `stored` at the present session time. A new session is an empty one at 0. */
@@ -46,12 +47,13 @@ export class SessionLog {
         this.details = stored.details;
         this.deviceIds = stored.progress.deviceIds ?? null;
         this.addedBalls = stored.progress.addedBalls ?? 0;
+        this.samplesGivenUp = stored.progress.samplesGivenUp ?? false;
         const fromMs = around.now();
         this.bookedToMs = fromMs;
         this.lastSampleMs = stored.progress.lastSampleMs;
         this.activeMs = stored.progress.activeMs;
         this.events = new EventLog(stored.events, around.newId);
-        this.samples = new SampleLog(stored.lastChunks);
+        this.samples = new SampleLog(stored.lastSamples);
         this.longSpellCalled = this.isLongSpell();
         this.pipeline = new MotionPipeline({
             type: stored.details.type,
@@ -60,7 +62,7 @@ export class SessionLog {
             onEvent: (event, final) => this.takeEvent(event, final),
         });
         this.roster = new SensorRoster(stored.progress.sensors, fromMs, ({ sensorId, mount, counterOffset }) =>
-            this.pipeline.addSensor(sensorId, mount, this.samples.lastTimeOf(sensorId), counterOffset)
+            this.pipeline.addSensor(sensorId, mount, { counterOffset, samples: stored.lastSamples[sensorId] ?? [] })
         );
     }
 
@@ -133,6 +135,13 @@ export class SessionLog {
         this.callLongSpell();
     }
 
+    noteSamplesGivenUp(): void {
+        if (this.samplesGivenUp) return;
+        this.samplesGivenUp = true;
+        this.around.onChange();
+        this.around.onCue({ kind: 'samplesGivenUp' });
+    }
+
     setPaused(paused: boolean): void {
         if (this.stoppedAtMs !== null || paused === this.userPaused) return;
         this.bookTime();
@@ -156,8 +165,8 @@ export class SessionLog {
     }
 
     view(): Omit<LiveSession, 'saveFailed'> {
-        const { details, status, deviceIds, addedBalls } = this;
-        return { details, status, deviceIds, addedBalls, sensors: this.roster.list, ...this.events.summary() };
+        const { details, status, deviceIds, addedBalls, samplesGivenUp } = this;
+        return { details, status, deviceIds, addedBalls, samplesGivenUp, sensors: this.roster.list, ...this.events.summary() };
     }
 
     progress(): RecordingProgress {
@@ -167,10 +176,14 @@ export class SessionLog {
             lastSampleMs: this.lastSampleMs,
             activeMs: Math.round(this.activeMs),
             addedBalls: this.addedBalls,
+            samplesGivenUp: this.samplesGivenUp,
             deviceIds: this.deviceIds ?? undefined,
             sensors: this.roster
                 .toStored()
-                .map((sensor) => ({ ...sensor, counterOffset: this.pipeline.counterOffsetOf(sensor.sensorId) })),
+                // One that was taken off has no packets to repeat, and may restart before it is back.
+                .map((sensor) =>
+                    sensor.away ? sensor : { ...sensor, counterOffset: this.pipeline.counterOffsetOf(sensor.sensorId) }
+                ),
         };
     }
 

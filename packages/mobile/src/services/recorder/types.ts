@@ -30,6 +30,8 @@ export interface LiveSession {
     lastCounted: MotionEvent | null;
     /** The newest event that the detector took for a shot, soft or counted, which one tap sets aside or restores. */
     correctable: MotionEvent | null;
+    /** The storage was full, so raw samples were dropped to keep the events. */
+    samplesGivenUp: boolean;
     saveFailed: boolean;
 }
 
@@ -50,4 +52,5 @@ export type Cue =
     | { kind: 'sensorBack'; mount: Mount }
     | { kind: 'longSpell'; deliveries: number }
     | { kind: 'timeLimit' }
+    | { kind: 'samplesGivenUp' }
     | { kind: 'saveFailed' };
