@@ -4,10 +4,12 @@ import { chooseFiles } from './support/files';
 import { APP_ROUTES, auditor } from './support/audit';
 import {
     button,
+    choosePlayer,
     connectSensor,
     expect,
     field,
     openTab,
+    playerOption,
     playerRows,
     sessionRows,
     shown,
@@ -159,7 +161,7 @@ async function coachRecording({ page, server, audit, tap }) {
     await audit('Bluetooth off', button(page, 'Settings'));
     await page.reload();
     await connectSensor(page);
-    await audit('Devices', shown(page.getByRole('radio', { name: 'Sample Player' })));
+    await audit('Devices', button(page, 'Choose player'));
     await tap('Check sensor');
     await audit('Check sensor', text(page, 'Now turn it over'));
     await tap('Cancel');
@@ -178,14 +180,16 @@ async function coachRecording({ page, server, audit, tap }) {
     await audit('A recording that was read', field(page, 'Date'));
     await tap('Back');
     await tap('Edit');
-    await shown(page.getByRole('radio', { name: 'Sample Player' })).click();
+    await choosePlayer(page, 'Sample Player');
     await audit('Session setup', button(page, 'Continue'));
     await tap('Continue');
     await swing(page, 1);
     await audit('Live', page.getByTestId('live-speed'));
     await tap('End');
-    await tap('Change player');
     await audit('End', dialog(page, 'End this session?'));
+    await tap('Change player');
+    await audit('Change player', dialog(page, 'Change player'));
+    await tap('Cancel');
     await tap('Cancel');
     await tap('Back to the app');
     await audit('Home, while recording', page.getByTestId('recording-bar'));
@@ -193,6 +197,24 @@ async function coachRecording({ page, server, audit, tap }) {
     await audit('Unfinished session', dialog(page, 'Unfinished session'));
     await tap('Finish');
     await audit('Summary, with Next player', button(page, 'Next player'));
+
+    await page.goto('/nets');
+    await tap('Choose players');
+    await playerOption(page, 'Sample Player').click();
+    await tap('Done');
+    await audit('Nets', page.getByTestId('net-place'));
+    await tap('Start nets');
+    await tap('+1 ball for Sample Player');
+    await audit('Live, a net', page.getByTestId('net-tile'));
+    await tap('Options for Sample Player');
+    await audit('A player’s options', button(page, 'Leave the net'));
+    await tap('Done');
+    await page.getByTestId('tile-speed').click();
+    await audit('A player’s board', button(page, 'Back to the net'));
+    await tap('Back to the net');
+    await tap('End nets');
+    await tap('End all sessions');
+    await audit('Nets summary', page.getByTestId('net-result'));
 }
 
 const WALKS = [

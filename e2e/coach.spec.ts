@@ -1,11 +1,13 @@
 import { apiAs, bowlingSession, createAccount, createSquad } from './support/api';
 import {
     button,
+    choosePlayer,
     connectSensor,
     endSession,
     expect,
     field,
     openTab,
+    playerOption,
     playerRows,
     sessionRows,
     shown,
@@ -142,35 +144,60 @@ test('a player’s page starts a recording for them, and the next one asks again
     await signInToPlayers(page, coach);
     await playerRows(page).filter({ hasText: NAMES[1] }).click();
     await button(page, 'Record for this player').click();
+    await button(page, 'Back').click();
+    await button(page, 'Back').click();
+    await openTab(page, 'Home');
+    await button(page, 'Devices').click();
+    await expect(button(page, 'Choose player')).toBeVisible();
     await connectSensor(page);
-    await button(page, 'Start session').click();
+    await button(page, 'Back').click();
+
+    await openTab(page, 'Players');
+    await playerRows(page).filter({ hasText: NAMES[1] }).click();
+    await button(page, 'Record for this player').click();
+    await shown(page.getByRole('radio', { name: 'Batting' })).click();
+    await field(page, 'Label (optional)').fill('Tuesday nets');
+    await button(page, 'Continue').click();
     await swing(page, 1);
     await expect(text(page, NAMES[1])).toBeVisible();
     await endSession(page);
     await button(page, 'Next player').click();
-    await expect(shown(page.getByRole('radio', { name: NAMES[1] }))).not.toBeChecked();
+    await expect(button(page, 'Choose player')).toBeVisible();
+    await expect(shown(page.getByRole('radio', { name: 'Batting' }))).toBeChecked();
+    await expect(field(page, 'Label (optional)')).toHaveValue('Tuesday nets');
     await expect(button(page, 'Continue')).toBeDisabled();
 });
 
-test('choosing whom to record shows whole names and who is at risk, and moves nothing', async ({ page, server }) => {
+test('the list of players shows whole names and who is at risk, tells namesakes apart, and keeps its button', async ({
+    page,
+    server,
+}) => {
     const twins = ['Sample Twin With A Very Long Name, Elder', 'Sample Twin With A Very Long Name, Other'];
-    const { coach, players } = await createSquad(server.url, [...NAMES, ...twins]);
+    const others = Array.from({ length: 9 }, (_, n) => `Sample Junior ${n + 1}`);
+    const { coach, players } = await createSquad(server.url, [...NAMES, NAMES[0], ...twins, ...others]);
     await players[0].api('/sessions', bowlingSession(1, 66));
     await page.setViewportSize({ width: 360, height: 640 });
     await signIn(page, coach.credentials);
     await button(page, 'Devices').click();
-    await button(page, 'Edit').click();
-    await expect(button(page, 'Continue')).toBeVisible();
-    const chips = shown(page.getByRole('radio', { name: /^Sample/ }));
-    await expect(chips.filter({ hasText: 'Injury risk' })).toHaveText([/Sample One/]);
+    await connectSensor(page);
+    await choosePlayer(page, NAMES[1]);
+    await button(page, 'Start session').click();
+    await swing(page, 1);
+    await page.reload();
+    await button(page, 'Change player').click();
+
+    const options = page.getByRole('dialog').getByRole('radio');
+    await expect(options).toHaveCount(15);
+    await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+    await expect(options.filter({ hasText: 'Injury risk' })).toHaveText([/Sample One/]);
     const isCut = (name) => name.scrollWidth > name.clientWidth || name.getBoundingClientRect().right > innerWidth;
     for (const twin of twins) expect(await text(page, twin).evaluate(isCut)).toBe(false);
+    await page.getByRole('searchbox').fill('one');
+    await expect(options).toHaveText([/Sample One \(last played/, /Sample One \(no sessions yet\)/]);
 
-    const places = () => chips.evaluateAll((all) => all.map((chip) => [chip.offsetLeft, chip.offsetTop, chip.offsetWidth]));
-    const before = await places();
-    await chips.first().click();
-    await expect(chips.first()).toBeChecked();
-    expect(await places()).toEqual(before);
+    await page.getByRole('searchbox').fill('');
+    await playerOption(page, others[8]).click();
+    await expect(text(page, /Sample Junior 9’s bowling session/)).toBeVisible();
 });
 
 test('a coach records a squad offline, and a player who revoked meanwhile gets nothing', async ({
@@ -198,7 +225,7 @@ test('a coach records a squad offline, and a player who revoked meanwhile gets n
     await button(coach, 'Devices').click();
     await connectSensor(coach);
     for (const name of NAMES) {
-        await shown(coach.getByRole('radio', { name })).click();
+        await choosePlayer(coach, name);
         await button(coach, name === NAMES[0] ? 'Start session' : 'Continue').click();
         await expect(coach.getByTestId('live-count')).toHaveText('0');
         await swing(coach, 1);

@@ -3,6 +3,7 @@ import { apiAs, createSquad } from './support/api';
 import {
     button,
     confirm,
+    choosePlayer,
     connectSensor,
     endSession,
     expect,
@@ -186,7 +187,7 @@ test('a coach whose players have yet to reach the phone is not told to link one'
     await expect(text(page, 'any players you have')).toBeVisible();
     await expect(text(page, 'Link a player first')).toBeHidden();
     await page.unrouteAll();
-    await expect(shown(page.getByRole('radio', { name: 'Sample Player' }))).toBeVisible();
+    await expect(button(page, 'Choose player')).toBeVisible();
 });
 
 test('a coach picks the player for every session', async ({ page, newPhone, server }) => {
@@ -196,15 +197,15 @@ test('a coach picks the player for every session', async ({ page, newPhone, serv
     await coach('/links', { inviteCode });
     await page.goto('/devices');
     await connectSensor(page);
-    const choice = shown(page.getByRole('radio', { name: 'Sample Player' }));
-    await expect(choice).not.toBeChecked();
+    const choice = button(page, 'Choose player');
+    await expect(choice).toBeVisible();
     await expect(button(page, 'Start session')).toBeDisabled();
-    await choice.click();
+    await choosePlayer(page, 'Sample Player');
     await button(page, 'Start session').click();
     await expect(page.getByTestId('live-count')).toHaveText('0');
     await swing(page, 1);
     await endSession(page);
     await button(page, 'Back').click();
     await button(page, 'Devices').click();
-    await expect(choice).not.toBeChecked();
+    await expect(choice).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { apiAs, createSquad } from './support/api';
 import { auditor } from './support/audit';
 import {
     button,
+    choosePlayer,
     connectSensor,
     endSession,
     expect,
@@ -190,7 +191,7 @@ test('a coach can give the session to another player before ending it', async ({
     await signIn(coach, credentials);
     await button(coach, 'Devices').click();
     await connectSensor(coach);
-    await coach.getByRole('radio', { name: 'Sample Batter' }).click();
+    await choosePlayer(coach, 'Sample Batter');
     await button(coach, 'Start session').click();
     await expect(lines(coach)).toHaveCount(1);
     await swing(coach, 1);

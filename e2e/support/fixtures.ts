@@ -69,6 +69,19 @@ export async function connectSensor(page, index = 0, mount = 'Bat') {
     return row;
 }
 
+/** A row of the list from which players are chosen. Its label goes on after the name. */
+export const playerOption = (page, name) =>
+    page
+        .getByRole('dialog')
+        .locator('[aria-checked]')
+        .filter({ has: page.getByText(name, { exact: true }) });
+
+/** On Devices or Session setup, as a coach. */
+export async function choosePlayer(page, name) {
+    await button(page, 'Choose player').click();
+    await playerOption(page, name).click();
+}
+
 /** From Home to a Live screen that is recording. */
 export async function startSession(page) {
     await button(page, 'Devices').click();

@@ -14,6 +14,18 @@ export function useLive<T>(recording: Recording, read: (live: LiveSession) => T)
     return useSyncExternalStore(subscribe, () => read(recording.state.get()));
 }
 
+/** One reading of several recordings together. */
+export function useLiveAll<T>(recordings: readonly Recording[], read: (all: LiveSession[]) => T): T {
+    const subscribe = useCallback(
+        (onChange: () => void) => {
+            const subscriptions = recordings.map(({ state }) => state.subscribe(onChange));
+            return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+        },
+        [recordings]
+    );
+    return useSyncExternalStore(subscribe, () => read(recordings.map(({ state }) => state.get())));
+}
+
 /** The part of a live session that a swing leaves alone. */
 export type LiveFrame = Pick<LiveSession, 'details' | 'status' | 'sensors' | 'saveFailed'>;
 

@@ -9,12 +9,20 @@ interface Props {
     /** A question has rounder corners than a form. */
     kind?: 'form' | 'question';
     onDismiss: () => void;
+    /** With a footer, it and the title and header stay in place while the rest scrolls. */
+    footer?: ReactNode;
+    header?: ReactNode;
     children: ReactNode;
 }
 
-function OpenModal({ title, kind = 'form', onDismiss, children }: Props) {
+function OpenModal({ title, kind = 'form', onDismiss, header, footer, children }: Props) {
     const { colors } = useAppTheme();
     useCoverScreens();
+    const heading = (
+        <Text variant="titleLarge" role="heading" maxFontSizeMultiplier={1.5}>
+            {title}
+        </Text>
+    );
     return (
         <Portal>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -25,17 +33,32 @@ function OpenModal({ title, kind = 'form', onDismiss, children }: Props) {
                         onDismiss={onDismiss}
                         contentContainerStyle={[styles.modal, styles[kind], { backgroundColor: colors.surface }]}
                     >
-                        <ScrollView
-                            role="dialog"
-                            aria-label={title}
-                            keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={styles.content}
-                        >
-                            <Text variant="titleLarge" role="heading" maxFontSizeMultiplier={1.5}>
-                                {title}
-                            </Text>
-                            {children}
-                        </ScrollView>
+                        {footer ? (
+                            <View role="dialog" aria-label={title} style={styles.pinned}>
+                                <View style={[styles.content, styles.head]}>
+                                    {heading}
+                                    {header}
+                                </View>
+                                <ScrollView
+                                    tabIndex={0}
+                                    keyboardShouldPersistTaps="handled"
+                                    contentContainerStyle={[styles.content, styles.body]}
+                                >
+                                    {children}
+                                </ScrollView>
+                                <View style={[styles.content, styles.foot]}>{footer}</View>
+                            </View>
+                        ) : (
+                            <ScrollView
+                                role="dialog"
+                                aria-label={title}
+                                keyboardShouldPersistTaps="handled"
+                                contentContainerStyle={styles.content}
+                            >
+                                {heading}
+                                {children}
+                            </ScrollView>
+                        )}
                     </Modal>
                 </View>
             </KeyboardAvoidingView>
@@ -51,4 +74,8 @@ const styles = StyleSheet.create({
     form: { borderRadius: 12 },
     question: { borderRadius: 28, padding: 4 },
     content: { padding: 20, gap: 12 },
+    pinned: { flexShrink: 1 },
+    head: { paddingBottom: 8 },
+    body: { paddingVertical: 4 },
+    foot: { paddingTop: 12, gap: 8 },
 });

@@ -15,6 +15,7 @@ export * from './IconTarget';
 export * from './Initials';
 export * from './LongList';
 export * from './Notice';
+export * from './OptionRow';
 export * from './PressableCard';
 export * from './ReadFailure';
 export * from './Reading';

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { sensors as hub } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
-import { MAX_SENSORS } from '../../services/sensors/sensorHub';
 import { selectRadio, selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
@@ -75,7 +74,7 @@ function SensorList({ sensors, focused, overdue }: ListProps) {
     if (sensors.length === 0) return <NoSensors overdue={overdue} />;
 
     const inUse = sensors.filter(({ status }) => status !== 'available').length;
-    const full = inUse >= MAX_SENSORS;
+    const full = inUse >= hub.mostInUse;
     const noneInRange = hub.canScan && inUse === 0 && sensors.every(({ rssi }) => rssi === null);
     const idleHint = hub.canScan ? 'Looking for sensors. Pick one to start.' : 'Switch your sensor on, then tap Connect.';
     return (
@@ -95,7 +94,7 @@ function SensorList({ sensors, focused, overdue }: ListProps) {
                 </ActionButton>
             ) : null}
             {full && (hub.canChoose || sensors.length > inUse) ? (
-                <Notice tone="info">Up to {MAX_SENSORS} sensors record together.</Notice>
+                <Notice tone="info">Up to {hub.mostInUse} sensors record together.</Notice>
             ) : null}
             {overdue && noneInRange ? <Notice tone="info">None of your sensors is in range. {WHAT_TO_TRY}</Notice> : null}
         </>
@@ -105,7 +104,7 @@ function SensorList({ sensors, focused, overdue }: ListProps) {
 function Footer({ draft }: { draft: DraftController }) {
     return (
         <>
-            {draft.isCoach && !draft.recording ? <PlayerChoice draft={draft} oneLine /> : null}
+            {draft.isCoach && !draft.recording ? <PlayerChoice draft={draft} /> : null}
             {draft.label && !draft.recording ? <Text numberOfLines={1}>Label: {draft.label}</Text> : null}
             {draft.type === 'bowling' && !draft.recording ? <LeftBeforeSession playerId={draft.playerId} /> : null}
             {draft.recording ? null : (

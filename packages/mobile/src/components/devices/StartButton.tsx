@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { ActionButton } from '../common';
 import type { DraftController } from './useSessionDraft';
 
-/** A phone makes one recording at a time, so during one this leads back to it. */
+/** While a session or a net is running, this leads back to it. */
 export function StartButton({ draft, label, onPress }: { draft: DraftController; label: string; onPress: () => void }) {
     if (draft.recording && !draft.starting) {
         return (

@@ -31,7 +31,8 @@ export function useSessionDraft() {
             await recorder.start({ type, label: cleanText(label), playerId: player.id, playerName: player.displayName });
             // Live takes this screen's place, unless it is already underneath.
             router.dismissTo('/session/live');
-            dispatch(draftCleared());
+            // A coach's type and label carry on to the next player.
+            dispatch(isCoach ? draftChanged({ type, label }) : draftCleared());
         });
     };
 

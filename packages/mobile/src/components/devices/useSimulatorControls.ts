@@ -20,6 +20,7 @@ export function useSimulatorControls(mock: MockTransport): { caption: string; ma
     const radio = useObserved(mock.radio);
     const { steadyPlay, replaying } = useObserved(mock.activity);
     const twins = useObserved(mock.twins);
+    const sparesOn = useObserved(mock.sparesOn);
     const streaming = useAppSelector((state) =>
         selectSensors(state).some(({ id, status }) => status === 'connected' && mock.owns(id))
     );
@@ -55,6 +56,7 @@ export function useSimulatorControls(mock: MockTransport): { caption: string; ma
                 ? { label: 'Permission granted', icon: 'shield-check-outline', run: () => mock.setRadio('ready') }
                 : { label: 'Permission denied', icon: 'shield-lock-outline', run: () => mock.setRadio('denied') },
             replayControl,
+            ...(sparesOn ? [] : [{ label: 'Add three more sensors', icon: 'plus', run: () => mock.sparesOn.set(true) }]),
             ...KINDS_ON_SALE.filter((kind) => !twins.includes(kind)).map((kind) => ({
                 label: `Add ${DRIVERS[kind].maker}`,
                 icon: 'plus',

@@ -1,30 +1,38 @@
 import { router, usePathname } from 'expo-router';
+import { useMemo } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLive, useRecorder } from '../../hooks/useRecording';
-import type { Recording } from '../../services/recorder/recording';
+import { useLiveAll, useRecorder } from '../../hooks/useRecording';
+import type { RecorderState } from '../../services/recorder/recorder';
 import { fonts, scoreboard } from '../../styles/theme';
 import { countOf } from '../history/sessionText';
+import { netClock } from '../nets/netLayout';
 import { Elapsed } from './Elapsed';
+import { BOARD_PATH, LIVE_PATH } from './liveRoutes';
 import { STATUS_WORDS } from './liveText';
 
-const LIVE_PATH = '/session/live';
 const PADDING = 14;
 
-/** Shown under every other screen while a session is running, and leads back to it. */
+/** Shown under every other screen while a session or a net is running, and leads back to it. */
 export function RecordingBar() {
     const pathname = usePathname();
-    const [first] = useRecorder().recordings;
-    return first && pathname !== LIVE_PATH ? <Bar of={first} pathname={pathname} /> : null;
+    const { recordings, net } = useRecorder();
+    const hidden = recordings.length === 0 || pathname === LIVE_PATH || pathname === BOARD_PATH;
+    return hidden ? null : <Bar recordings={recordings} net={net} pathname={pathname} />;
 }
 
-function Bar({ of, pathname }: { of: Recording; pathname: string }) {
-    const live = useLive(of, (all) => all);
+function Bar({ recordings, net, pathname }: Pick<RecorderState, 'recordings' | 'net'> & { pathname: string }) {
     const { bottom, left, right } = useSafeAreaInsets();
+    const saveFailed = useLiveAll(recordings, (all) => all.some((live) => live.saveFailed));
+    const status = useLiveAll(recordings, (all) => (all.find((live) => live.status === 'recording') ?? all[0]).status);
+    const count = useLiveAll(recordings, ([{ details, totals }, ...others]) =>
+        net ? `${others.length + 1} in the net` : countOf(details.type, totals.eventCount)
+    );
+    const clock = useMemo(() => (net ? netClock(net) : recordings[0]), [net, recordings]);
 
-    const recording = live.status === 'recording';
-    const summary = `${live.saveFailed ? 'Could not save' : STATUS_WORDS[live.status]} · ${countOf(live.details.type, live.totals.eventCount)}`;
+    const recording = status === 'recording';
+    const summary = `${saveFailed ? 'Could not save' : STATUS_WORDS[status]} · ${count}`;
     const clearance = { paddingBottom: PADDING + bottom, paddingLeft: PADDING + left, paddingRight: PADDING + right };
     return (
         <Pressable
@@ -36,12 +44,12 @@ function Bar({ of, pathname }: { of: Recording; pathname: string }) {
             style={({ pressed }) => [styles.bar, clearance, pressed && styles.pressed]}
         >
             <Icon
-                source={live.saveFailed ? 'alert' : recording ? 'record' : 'pause'}
+                source={saveFailed ? 'alert' : recording ? 'record' : 'pause'}
                 size={20}
-                color={recording || live.saveFailed ? scoreboard.bad : scoreboard.amber}
+                color={recording || saveFailed ? scoreboard.bad : scoreboard.amber}
             />
             <Text style={styles.summary}>{summary}</Text>
-            <Elapsed of={of} style={styles.elapsed} />
+            <Elapsed of={clock} style={styles.elapsed} />
             <Icon source="chevron-up" size={22} color={scoreboard.chalk} />
         </Pressable>
     );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useLive } from '../../hooks/useRecording';
-import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { recorder } from '../../services/recorder/instance';
 import type { Recording } from '../../services/recorder/recording';
 import { useAttempt, useConfirm } from '../common';
@@ -13,10 +12,8 @@ export function useEndSession(recording: Recording) {
     const details = useLive(recording, (live) => live.details);
     const confirm = useConfirm();
     const discarding = useAttempt('recorder', { what: 'The session could not be discarded.' });
-    const changing = useAttempt('recorder', { what: 'The player could not be changed.' });
     const [asking, setAsking] = useState(false);
     const forAnother = details.playerId !== details.ownerId;
-    const { data: roster = [] } = useTodaysRoster({ skip: !forAnother });
     const discardNow = () => discarding.attempt(() => recorder.discard(recording.id));
 
     const end = async () => {
@@ -50,10 +47,5 @@ export function useEndSession(recording: Recording) {
         if (sure) await discardNow();
     };
 
-    const changePlayer = (playerId: string) => {
-        const player = roster.find(({ id }) => id === playerId);
-        if (player) void changing.attempt(() => recorder.changePlayer(recording.id, player.id, player.displayName));
-    };
-
-    return { asking, forAnother, roster, ask: () => setAsking(true), cancel: () => setAsking(false), end, discard, changePlayer };
+    return { asking, forAnother, ask: () => setAsking(true), cancel: () => setAsking(false), end, discard };
 }

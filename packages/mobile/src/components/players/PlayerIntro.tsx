@@ -14,7 +14,7 @@ export function PlayerIntro({ player }: { player: RosterPlayer }) {
     const nextRoute = useNextSessionRoute();
 
     const record = () => {
-        dispatch(draftChanged({ playerId: player.id }));
+        dispatch(draftChanged({ playerId: player.id, type: null }));
         router.navigate(nextRoute);
     };
 

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { sync } from '../../services/sync/instance';
 import { shadows } from '../../styles/theme';
 import { ActionButton, Screen } from '../common';
@@ -14,9 +15,14 @@ export function PlayersScreen() {
                 {(roster, linkPlayer) => (
                     <>
                         <SearchableRoster roster={roster} />
-                        <ActionButton icon="link-plus" onPress={linkPlayer} style={styles.link}>
-                            Link player
-                        </ActionButton>
+                        <View style={styles.floating}>
+                            <ActionButton kind="tonal" icon="link-plus" onPress={linkPlayer} style={styles.raised}>
+                                Link player
+                            </ActionButton>
+                            <ActionButton icon="play" onPress={() => router.navigate('/nets')} style={styles.raised}>
+                                Start nets
+                            </ActionButton>
+                        </View>
                     </>
                 )}
             </WithRoster>
@@ -24,4 +30,17 @@ export function PlayersScreen() {
     );
 }
 
-const styles = StyleSheet.create({ link: { position: 'absolute', right: 16, bottom: 16, boxShadow: shadows.raised } });
+const styles = StyleSheet.create({
+    floating: {
+        position: 'absolute',
+        left: 16,
+        right: 16,
+        bottom: 16,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        gap: 8,
+        pointerEvents: 'box-none',
+    },
+    raised: { boxShadow: shadows.raised },
+});

@@ -7,6 +7,7 @@ import { selectAccount } from '../../state/account/accountSlice';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { Loading } from '../common';
+import { DraftExpiry } from '../devices/DraftExpiry';
 import { InterruptedPrompt } from '../live/InterruptedPrompt';
 import { RecordingBar } from '../live/RecordingBar';
 import { SyncToasts } from '../sync/SyncToasts';
@@ -18,6 +19,8 @@ const SIGNED_IN_ROUTES = [
     'devices',
     'which-sensor',
     'import',
+    'nets/index',
+    'nets/summary',
     'session/setup',
     'session/[id]',
     'player/[id]',
@@ -65,9 +68,11 @@ export function RootNavigator() {
                     {/* A recording goes on to its End even if the server ends the sign-in. */}
                     <Stack.Protected guard={phase === 'ready' || recording}>
                         <Stack.Screen name="session/live" options={{ gestureEnabled: false }} />
+                        <Stack.Screen name="nets/board" />
                     </Stack.Protected>
                 </Stack>
             </SafeAreaProvider>
+            <DraftExpiry />
             <RecordingBar />
             <InterruptedPrompt />
             <SyncToasts />

@@ -2,7 +2,7 @@ import { useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAppTheme } from '../../styles/theme';
 
-const DARK_TOPPED = ['(tabs)', '(auth)', 'profile-setup', 'live'];
+const DARK_TOPPED = ['(tabs)', '(auth)', 'profile-setup', 'live', 'board'];
 
 /** It follows the route by itself, so that a move does not redraw the navigator around it. */
 export function RouteStatusBar() {

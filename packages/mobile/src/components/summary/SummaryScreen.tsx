@@ -2,7 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
-import { useAppSelector } from '../../state/store';
+import { draftChanged } from '../../state/sessionDraft/sessionDraftSlice';
+import { useAppDispatch, useAppSelector } from '../../state/store';
 import { ActionButton, EmptyState, ReadFailure, Reading, Screen } from '../common';
 import { isTypedIn } from '../history/sessionText';
 import { SessionActions } from './SessionActions';
@@ -12,6 +13,7 @@ export function SummaryScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
     const profile = useAppSelector(selectProfile);
     const { currentData: detail, isError, isFetching, refetch } = useSessionDetailQuery(id);
+    const dispatch = useAppDispatch();
     const nextRoute = useNextSessionRoute();
     if (!profile) return null;
 
@@ -39,7 +41,14 @@ export function SummaryScreen() {
                 session?.recordedBy === profile.id &&
                 session.playerId !== profile.id &&
                 !isTypedIn(session) && (
-                    <ActionButton kind="filled" icon="account-arrow-right" onPress={() => router.replace(nextRoute)}>
+                    <ActionButton
+                        kind="filled"
+                        icon="account-arrow-right"
+                        onPress={() => {
+                            dispatch(draftChanged({ type: session.type, label: session.label }));
+                            router.replace(nextRoute);
+                        }}
+                    >
                         Next player
                     </ActionButton>
                 )

@@ -7,7 +7,8 @@ import type { SampleListener, Sensor, SensorCheck, SensorFeed } from './sensorFe
 import type { RememberedSensor, SensorMemory } from './sensorMemory';
 import type { Advertisement, RadioState, SensorTransport } from './transport';
 
-export const MAX_SENSORS = 3;
+/** How many can be in use at once. A coach shares theirs out among a net. */
+export const MAX_SENSORS = { player: 3, coach: 6 } as const;
 export const MAX_NAME_LENGTH = 30;
 const REFRESH_EVERY_MS = 2000;
 const UNNAMED = 'Sensor';
@@ -21,6 +22,7 @@ export class SensorHub implements SensorFeed {
     readonly unreachable = new Emitter<Sensor>();
     /** Why a visit to the chooser came to nothing, in a sentence for the user. */
     readonly notices = new Emitter<string>();
+    mostInUse: number = MAX_SENSORS.player;
     readonly canScan: boolean;
     readonly canChoose: boolean;
 
@@ -110,7 +112,7 @@ export class SensorHub implements SensorFeed {
             this.at(pick.address) ?? this.returning(pick, sought) ?? this.meet(pick, recognise(pick.name, []) ?? 'reference');
         sensor.chosenAs(pick.address);
         if (this.ifRoomFor(sensor.view.id)) sensor.connect();
-        else this.notices.emit(`Up to ${MAX_SENSORS} sensors record together. Disconnect one first.`);
+        else this.notices.emit(`Up to ${this.mostInUse} sensors record together. Disconnect one first.`);
     }
 
     /** For a return to the foreground, when the user may have been to Settings or switched a sensor on. */
@@ -213,7 +215,7 @@ export class SensorHub implements SensorFeed {
 
     private ifRoomFor(id: string): KnownSensor | undefined {
         const others = this.sensors.get().filter((sensor) => sensor.id !== id && sensor.status !== 'available');
-        return others.length < MAX_SENSORS ? this.known.get(id) : undefined;
+        return others.length < this.mostInUse ? this.known.get(id) : undefined;
     }
 
     private at(address: string): KnownSensor | undefined {

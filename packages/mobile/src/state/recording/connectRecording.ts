@@ -7,6 +7,7 @@ import { startFollowingApp } from '../../services/background/instance';
 import { appVisible } from '../../services/background/visibility';
 import { crashReporter } from '../../services/crash/instance';
 import { announcer, recorder } from '../../services/recorder/instance';
+import { simulator } from '../../services/sensors/instance';
 import { sync } from '../../services/sync/instance';
 import { recordingSlice } from './recordingSlice';
 
@@ -41,6 +42,13 @@ export function connectRecording(dispatch: Dispatch): void {
         sync.setRecording(active);
         void holdScreenOn(active);
     });
+    if (simulator) {
+        simulator.wearers = () =>
+            recorder.state
+                .get()
+                .recordings.map(({ state }) => state.get().deviceIds ?? [])
+                .filter((ids) => ids.length > 0);
+    }
     recorder.cues.subscribe((cue) => announcer.announce(cue));
     announcer.muted.subscribe((muted) => dispatch(mutedChanged(muted)));
     void announcer.restore();

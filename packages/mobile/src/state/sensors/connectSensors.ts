@@ -1,6 +1,7 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import { account } from '../../services/account/instance';
 import { sensors } from '../../services/sensors/instance';
+import { MAX_SENSORS } from '../../services/sensors/sensorHub';
 import { draftCleared } from '../sessionDraft/sessionDraftSlice';
 import { sensorsSlice } from './sensorsSlice';
 
@@ -13,6 +14,7 @@ export function connectSensors(dispatch: Dispatch): void {
 
     account.state.subscribe((state) => {
         if (state.phase === 'ready') {
+            sensors.mostInUse = MAX_SENSORS[state.profile.role];
             void sensors.switchAccount(state.userId);
         } else if (state.phase === 'signedOut') {
             dispatch(draftCleared());

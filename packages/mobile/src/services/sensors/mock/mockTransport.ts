@@ -15,6 +15,12 @@ const TWINS = SENSOR_KINDS.filter((kind) => kind !== 'reference').map((kind): Mo
     mount: 'bat',
     rssi: -58,
 }));
+/** With the first three, enough for a whole net. */
+const SPARES: MockDevice[] = [
+    { kind: 'reference', address: 'mock-b3d1', name: 'Mock sensor B3D1', mount: 'wrist', battery: 92, rssi: -60 },
+    { kind: 'reference', address: 'mock-c85e', name: 'Mock sensor C85E', mount: 'wrist', battery: 73, rssi: -63 },
+    { kind: 'reference', address: 'mock-e6f7', name: 'Mock sensor E6F7', mount: 'wrist', battery: 66, rssi: -70 },
+];
 const FIRST_ADVERTISEMENT_MS = 100;
 const ADVERTISE_EVERY_MS = 1000;
 const CONNECT_MS = 300;
@@ -34,14 +40,18 @@ export class MockTransport implements SensorTransport {
     readonly activity = new ObservableValue<SimulatorActivity>({ steadyPlay: false, replaying: false });
     /** The twins that have been switched on. */
     readonly twins = new ObservableValue<readonly SensorKind[]>([]);
+    readonly sparesOn = new ObservableValue(false);
+    /** In a net, the ids of each player's sensors. The players then swing in turn. */
+    wearers: () => readonly (readonly string[])[] = () => [];
 
     private readonly sensors: MockSensor[];
     private ticking = false;
     private nextStrokeAt = 0;
     private strokes = 0;
+    private turn = 0;
 
     constructor(private readonly clock: Clock) {
-        this.sensors = [...DEVICES, ...TWINS].map((device, index) => new MockSensor(device, index + 1, clock));
+        this.sensors = [...DEVICES, ...TWINS, ...SPARES].map((device, index) => new MockSensor(device, index + 1, clock));
     }
 
     owns(address: string): boolean {
@@ -54,7 +64,12 @@ export class MockTransport implements SensorTransport {
         const advertise = () => {
             cancel = this.clock.after(ADVERTISE_EVERY_MS, advertise);
             for (const sensor of this.sensors) {
-                if (this.isOn(sensor.device.kind) && !sensor.listener && this.inReach(sensor)) onFound(sensor.advertisement);
+                if (
+                    (SPARES.includes(sensor.device) ? this.sparesOn.get() : this.isOn(sensor.device.kind)) &&
+                    !sensor.listener &&
+                    this.inReach(sensor)
+                )
+                    onFound(sensor.advertisement);
             }
         };
         let cancel = this.clock.after(FIRST_ADVERTISEMENT_MS, advertise);
@@ -84,7 +99,7 @@ export class MockTransport implements SensorTransport {
     }
 
     swing(peakDps = 1200, durationMs = 150): void {
-        this.connected().forEach(({ motion }, index) => {
+        this.ofNextPlayer().forEach(({ motion }, index) => {
             motion.swing({ peakDps: peakDps * FURTHER_SENSOR_SHARE ** index, durationMs });
         });
     }
@@ -103,9 +118,9 @@ export class MockTransport implements SensorTransport {
         this.activity.set({ ...this.activity.get(), steadyPlay });
     }
 
-    /** The connected sensors go silent with their links still up. */
+    /** The connected sensors, or in a net the next player's, go silent with their links still up. */
     dropOut(ms = DROP_OUT_MS): void {
-        for (const sensor of this.connected()) sensor.silentUntil = this.clock.monotonic() + ms;
+        for (const sensor of this.ofNextPlayer()) sensor.silentUntil = this.clock.monotonic() + ms;
     }
 
     setRadio(state: RadioState): void {
@@ -130,7 +145,7 @@ export class MockTransport implements SensorTransport {
 
         const activity = this.activity.get();
         if (activity.steadyPlay && now >= this.nextStrokeAt) {
-            this.nextStrokeAt = now + STEADY_PLAY_EVERY_MS;
+            this.nextStrokeAt = now + STEADY_PLAY_EVERY_MS / Math.max(1, this.wearers().length);
             // An uneven step through the sine gives varied speeds that are the same on every run.
             this.swing(1200 + 220 * Math.sin(2.4 * this.strokes++));
         }
@@ -145,6 +160,13 @@ export class MockTransport implements SensorTransport {
 
     private connected(): MockSensor[] {
         return this.sensors.filter((sensor) => sensor.listener);
+    }
+
+    private ofNextPlayer(): MockSensor[] {
+        const wearers = this.wearers();
+        if (wearers.length === 0) return this.connected();
+        const worn = wearers[this.turn++ % wearers.length];
+        return this.connected().filter(({ device }) => worn.includes(device.address));
     }
 
     private inReach(sensor: MockSensor): boolean {

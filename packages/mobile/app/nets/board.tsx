@@ -1,0 +1,1 @@
+export { PlayerBoardScreen as default } from '../../src/components/live/LiveScreen';

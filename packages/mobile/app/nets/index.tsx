@@ -1,0 +1,1 @@
+export { NetSetupScreen as default } from '../../src/components/nets/NetSetupScreen';

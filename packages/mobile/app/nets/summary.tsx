@@ -1,0 +1,1 @@
+export { NetSummaryScreen as default } from '../../src/components/nets/NetSummaryScreen';

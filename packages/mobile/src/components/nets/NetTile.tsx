@@ -1,0 +1,201 @@
+import type { Units } from '@cricket/shared/contract';
+import { formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Pressable, StyleSheet, Text, type TextProps, View } from 'react-native';
+import type { RosterRow } from '../../db/roster';
+import { useLive } from '../../hooks/useRecording';
+import type { Recording } from '../../services/recorder/recording';
+import type { LiveSession } from '../../services/recorder/types';
+import type { Sensor } from '../../services/sensors/sensorFeed';
+import { fonts, scoreboard } from '../../styles/theme';
+import { DecorativeIcon, quickTaps } from '../common';
+import { isLowBattery, MOUNT_LABELS, STATUS_LABELS } from '../devices/labels';
+import { countOf } from '../history/sessionText';
+import { boardStyles, MAX_TEXT_SCALE } from '../live/boardStyles';
+import { BOARD_PATH } from '../live/liveRoutes';
+import { useSessionSensors } from '../live/useSessionSensors';
+import { leftText } from '../workload/loadText';
+
+const FULL_SIZE_CHARACTERS = 5;
+
+interface Props {
+    recording: Recording;
+    name: string;
+    /** Their row of the roster, which knows what is left today. */
+    player: RosterRow | undefined;
+    units: Units;
+    /** A card has its speed under the name, and a row has it beside. */
+    shape: 'card' | 'row';
+    speedSize: number;
+    onOptions: (recording: Recording) => void;
+}
+
+const countIn = ({ totals, addedBalls }: LiveSession) => totals.eventCount + addedBalls;
+
+const Line = (props: TextProps) => <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
+
+/** Each reading follows the session by itself, so a swing redraws only the words that it changes. */
+function Reading({ of, read, ...props }: TextProps & { of: Recording; read: (live: LiveSession) => string }) {
+    return <Line {...props}>{useLive(of, read)}</Line>;
+}
+
+function Speed({ of, units, size, style }: Pick<TextProps, 'style'> & { of: Recording; units: Units; size: number }) {
+    const text = useLive(of, ({ lastCounted }) => formatSpeed(lastCounted?.peakSpeedKmh ?? null, units, lastCounted?.clipped));
+    const fontSize = size * Math.min(1, FULL_SIZE_CHARACTERS / text.length);
+    return (
+        <Line
+            testID="tile-speed"
+            allowFontScaling={false}
+            style={[boardStyles.figure, { fontSize, lineHeight: size * 1.15 }, style]}
+        >
+            {text}
+        </Line>
+    );
+}
+
+/** The sensor that most needs attention speaks for the player's others. */
+function sensorLine(sensors: Sensor[]): { words: string; color: string } {
+    if (sensors.length === 0) return { words: 'No sensor', color: scoreboard.dim };
+    const down = sensors.find(({ status }) => status !== 'connected');
+    if (down) {
+        const state = down.status === 'available' ? 'disconnected' : STATUS_LABELS[down.status].toLowerCase();
+        return { words: `${MOUNT_LABELS[down.mount]} ${state}`, color: scoreboard.bad };
+    }
+    const words = sensors
+        .map(({ mount, battery }) => `${MOUNT_LABELS[mount]}${battery === null ? '' : ` ${battery}%`}`)
+        .join(' · ');
+    return { words, color: sensors.some(({ battery }) => isLowBattery(battery)) ? scoreboard.amber : scoreboard.dim };
+}
+
+function SensorStatus({ of, style }: Pick<TextProps, 'style'> & { of: Recording }) {
+    const { words, color } = sensorLine(useSessionSensors(of));
+    const paused = useLive(of, ({ status }) => status === 'paused');
+    return (
+        <Line testID="tile-sensor" style={[style, { color: paused ? scoreboard.amber : color }]}>
+            {paused ? 'Paused' : words}
+        </Line>
+    );
+}
+
+/** One player in a net. Tapping it opens their full board. */
+export const NetTile = memo(function NetTile({ recording, name, player, units, shape, speedSize, onOptions }: Props) {
+    const { type } = recording.details;
+    const card = shape === 'card';
+    const left = type === 'bowling' && player?.loadIsCurrent ? { balls: player.ballsLeftToday, reason: player.leftReason } : null;
+    const atLimit = useLive(recording, (live) => left !== null && countIn(live) >= left.balls);
+    const counting = useLive(recording, ({ status }) => status === 'recording');
+
+    const readCount = (live: LiveSession) => (type === 'bowling' ? oversText(countIn(live)) : countOf(type, countIn(live)));
+    const readLeft = (live: LiveSession) => {
+        const { bestPeakSpeedKmh: best, bestClipped } = live.totals;
+        if (!left) return best === null ? '' : `best ${formatSpeed(best, units, bestClipped)}`;
+        const balls = left.balls - countIn(live);
+        return balls > 0 ? `${balls} left today` : leftText({ ...left, balls: 0 });
+    };
+
+    const small = card ? styles.cardWords : styles.rowWords;
+    const heading = <Line style={[styles.name, card && styles.cardName]}>{name}</Line>;
+    const speed = (
+        <Speed of={recording} units={units} size={speedSize} style={{ color: counting ? scoreboard.amber : scoreboard.dim }} />
+    );
+    const count = <Reading testID="tile-count" of={recording} read={readCount} style={[small, styles.strong]} />;
+    const remaining = (
+        <Reading testID="tile-left" of={recording} read={readLeft} style={[small, styles.strong, atLimit && styles.limit]} />
+    );
+    const sensor = <SensorStatus of={recording} style={small} />;
+
+    return (
+        <View testID="net-tile" style={[boardStyles.panel, styles.tile, atLimit && styles.limitEdge]}>
+            <Pressable
+                role="button"
+                accessibilityHint={`Opens their board. Speeds are in ${UNIT_LABEL[units]}.`}
+                onPress={() => router.navigate(`${BOARD_PATH}?id=${recording.id}`)}
+                style={({ pressed }) => [card ? styles.card : styles.row, pressed && boardStyles.pressed]}
+            >
+                {card ? (
+                    <>
+                        <View>
+                            {heading}
+                            {sensor}
+                        </View>
+                        {speed}
+                        <View>
+                            {count}
+                            {remaining}
+                        </View>
+                    </>
+                ) : (
+                    <>
+                        <View style={styles.fill}>
+                            {heading}
+                            {remaining}
+                            {sensor}
+                        </View>
+                        <View style={styles.figures}>
+                            {speed}
+                            {count}
+                        </View>
+                    </>
+                )}
+            </Pressable>
+            <View style={card ? styles.cardButtons : styles.rowButtons}>
+                {type === 'bowling' ? (
+                    <Pressable
+                        {...quickTaps}
+                        role="button"
+                        aria-label={`+1 ball for ${name}`}
+                        onPress={() => recording.addBalls(1)}
+                        style={({ pressed }) => [
+                            styles.button,
+                            styles.plus,
+                            card && styles.cardPlus,
+                            pressed && boardStyles.pressed,
+                        ]}
+                    >
+                        <Line selectable={false} style={styles.plusLabel}>
+                            +1
+                        </Line>
+                    </Pressable>
+                ) : (
+                    <View style={styles.button} />
+                )}
+                <Pressable
+                    role="button"
+                    aria-label={`Options for ${name}`}
+                    onPress={() => onOptions(recording)}
+                    style={({ pressed }) => [styles.button, pressed && boardStyles.pressed]}
+                >
+                    <DecorativeIcon name="dots-vertical" size={24} color={scoreboard.chalk} />
+                </Pressable>
+            </View>
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    tile: { flex: 1, flexDirection: 'row' },
+    limitEdge: { borderColor: scoreboard.bad },
+    card: { flex: 1, justifyContent: 'space-between', padding: 14, paddingRight: 0 },
+    row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 10, paddingRight: 8, paddingVertical: 3 },
+    fill: { flex: 1 },
+    figures: { alignItems: 'flex-end' },
+    name: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },
+    cardName: { fontSize: 22, lineHeight: 28 },
+    rowWords: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 17 },
+    cardWords: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24, minHeight: 24 },
+    strong: { color: scoreboard.chalk, fontFamily: fonts.semibold },
+    limit: { color: scoreboard.bad },
+    rowButtons: { flexDirection: 'row', alignItems: 'center' },
+    cardButtons: {
+        flexDirection: 'column-reverse',
+        alignItems: 'flex-end',
+        justifyContent: 'space-between',
+        padding: 10,
+        paddingLeft: 0,
+    },
+    button: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center' },
+    plus: { borderRadius: 20, backgroundColor: scoreboard.border },
+    cardPlus: { width: 64, height: 64 },
+    plusLabel: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 18 },
+});
