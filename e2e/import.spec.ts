@@ -1,8 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { decodeChunk } from '@cricket/shared/sensor';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { EXPORTS, simulatedNets } from '../packages/shared/test/support/exports';
 import { apiAs } from './support/api';
+import { downloadFrom } from './support/download';
 import { chooseFiles } from './support/files';
 import { button, expect, field, openTab, sessionRows, shown, signIn, signUp, test, text } from './support/fixtures';
 
@@ -16,7 +18,7 @@ async function openImport(page) {
     await text(page, 'Import a recording').click();
 }
 
-test("a watch's export becomes a session that reaches a second phone, which does not import it twice", async ({
+test("a watch's export becomes a session that reaches a second phone and an export, and is not imported twice", async ({
     page,
     newPhone,
     server,
@@ -48,6 +50,15 @@ test("a watch's export becomes a session that reaches a second phone, which does
     const chunk = async (seq) =>
         decodeChunk(new Uint8Array(await (await api(`/sessions/${id}/chunks/wrist/${seq}`)).arrayBuffer()));
     await expect(async () => expect([...(await chunk(0)), ...(await chunk(1))]).toEqual(NETS)).toPass();
+
+    await openTab(second, 'Settings');
+    await button(second, 'Export my data').click();
+    const exported = testInfo.outputPath('wrist.csv');
+    writeFileSync(exported, unzipSync(await downloadFrom(button(second, 'Export')))[`samples/${id}/wrist.csv`]);
+    const options = ['--json', '--type', 'batting', '--mount', 'wrist', exported];
+    const analysed = JSON.parse(execFileSync('npm', ['run', '--silent', 'analyse', '--', ...options], { encoding: 'utf8' }));
+    const swingsOf = ({ events }) => events.map(({ peakAtMs, peakSpeedKmh, technique }) => ({ peakAtMs, peakSpeedKmh, technique }));
+    expect(swingsOf(analysed)).toEqual(swingsOf(await (await api(`/sessions/${id}`)).json()));
 
     const folder = testInfo.outputPath('unzipped');
     mkdirSync(folder, { recursive: true });

@@ -3,8 +3,9 @@ import type { AnyObjectSchema } from 'yup';
 
 const GZIP = 'application/gzip';
 const BUNDLE = 'application/octet-stream';
+const ZIP = 'application/zip';
 
-export type Content = AnyObjectSchema | typeof GZIP | typeof BUNDLE;
+export type Content = AnyObjectSchema | typeof GZIP | typeof BUNDLE | typeof ZIP;
 
 export interface Operation {
     id: string;
@@ -83,6 +84,13 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             id: 'getAccount',
             summary: "Read the caller's email",
             replies: { 200: ['The account', contract.accountSchema] },
+        },
+        'GET /account/export': {
+            id: 'exportAccount',
+            summary: "Download all of the caller's data, or all of a managed player's",
+            query: contract.exportQuerySchema,
+            replies: { 200: ['profile.json, sessions.csv, events.csv, notes.csv and samples/SESSION/SENSOR.csv', ZIP] },
+            errors: ['link_inactive', 'forbidden'],
         },
         'POST /account/email': {
             id: 'changeEmail',

@@ -18,6 +18,7 @@ const ANSWERS: Record<string, number[]> = {
     'POST /auth/reset':                            [202, 202, 202, 202, 202, 202, 202, 202],
     'POST /auth/reset/confirm':                    [400, 400, 400, 400, 400, 400, 400, 204],
     'GET /account':                                [401, 401, 200, 200, 200, 200, 200, 200],
+    'GET /account/export':                         [401, 401, 403, 403, 403, 403, 403, 200],
     'POST /account/email':                         [401, 401, 200, 200, 200, 200, 200, 200],
     'POST /account/password':                      [401, 401, 204, 204, 204, 204, 204, 204],
     'DELETE /account':                             [401, 401, 202, 202, 202, 202, 202, 202],

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 import { accountController } from '../controllers/account.controller';
 import { authController } from '../controllers/auth.controller';
+import { exportController } from '../controllers/export.controller';
 import { smallBody } from '../middleware/bodies';
 import type { Context } from '../services/context';
 
@@ -17,6 +18,7 @@ export function addAuthRoutes(api: Router, context: Context): void {
 export function addAccountRoutes(api: Router, context: Context): void {
     const account = accountController(context);
     api.get('/account', account.readAccount)
+        .get('/account/export', exportController(context))
         .post('/account/email', smallBody, account.changeEmail)
         .post('/account/password', smallBody, account.changePassword)
         .delete('/account', smallBody, account.deleteAccount)

@@ -113,6 +113,7 @@ const REQUESTS: Record<string, (scene: Scene, caller: Person) => Request> = {
     'POST /sessions': ({ player }) => ({
         body: anUpload({ playerId: player.userId, signalLoss: [{ sensorId: 'bat', mount: 'bat', lostSec: 4 }] }),
     }),
+    'GET /account/export': ofPlayer,
     'GET /sessions': ofPlayer,
     'GET /sessions/{id}': session,
     'PATCH /sessions/{id}': (scene) => ({ ...session(scene), body: { label: 'Edited' } }),

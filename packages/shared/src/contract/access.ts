@@ -14,6 +14,8 @@ const ALLOWED = {
     change: ['player', 'manages'],
     /** Any of the profile, bowling limits included. */
     editProfile: ['player', 'manages'],
+    /** Take all of it out, the month of birth included. */
+    export: ['player', 'manages'],
     /** The weekly target alone. */
     setTarget: ['player', 'manages', 'coaches'],
     /** Delete the player, or hand them over to an account of their own. */

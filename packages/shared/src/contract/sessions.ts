@@ -119,6 +119,8 @@ export const sessionListSchema = object({
     limit: wholeNumber(1, LIMITS.maxPageSize).default(LIMITS.defaultPageSize),
 });
 
+export const exportQuerySchema = object({ playerId });
+
 export const chunkAddressSchema = object({
     id: id(),
     sensorId: sensorKey,

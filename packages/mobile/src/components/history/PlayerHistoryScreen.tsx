@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
-import { EmptyState, ReadFailure, Screen } from '../common';
+import { EmptyState, ReadFailure, Screen, Section } from '../common';
+import { ExportRow, ReportRow } from '../export/ExportRows';
 import { InsightList } from '../insights/InsightList';
 import { MissingPlayer } from '../players/MissingPlayer';
 import { PlayerIntro } from '../players/PlayerIntro';
@@ -49,6 +50,10 @@ function PlayerOverview({ player }: { player: RosterPlayer }) {
             <PlayerIntro player={player} />
             {failed && <ReadFailure onRetry={reload} />}
             {training && <WorkloadCard playerId={player.id} training={training} />}
+            <Section>
+                <ReportRow player={player} />
+                {player.managed && <ExportRow title="Export their data" playerId={player.id} />}
+            </Section>
             <InsightList cards={[...risks, ...modelCards]} atFirst={training?.workload.atRisk ? 1 : 0} />
         </>
     );

@@ -12,6 +12,7 @@ import { sync } from '../../services/sync/instance';
 import { selectEmail, selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { Choice, PressableCard, Screen, Section, useAttempt } from '../common';
+import { ExportRows } from '../export/ExportRows';
 import { Identity } from '../profile/Identity';
 import { CoachesCard } from './CoachesCard';
 import { InviteCodeCard } from './InviteCodeCard';
@@ -54,6 +55,9 @@ export function SettingsScreen() {
                     options={UNIT_OPTIONS}
                     onChange={(units) => attempt(() => sync.editProfile({ units }))}
                 />
+            </Section>
+            <Section title="Your data">
+                <ExportRows player={profile.role === 'player' ? profile : null} />
             </Section>
             <Section title="Account">
                 <View>

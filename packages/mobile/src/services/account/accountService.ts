@@ -14,7 +14,7 @@ import { ApiError, hasCode, signInEnded } from '../api/apiError';
 import { createAuthApi } from '../api/authApi';
 import type { Send } from '../api/http';
 import { findServer, type ServerSettings } from '../api/serverAddress';
-import type { UserApi } from '../api/types';
+import type { Download, UserApi } from '../api/types';
 import { createUserApi } from '../api/userApi';
 import type { Clock } from '../clock';
 import { Refusal } from '../failure';
@@ -159,6 +159,10 @@ export class AccountService {
     async changeEmail(change: EmailChange): Promise<void> {
         const signedIn = this.signedIn();
         await this.takeEmail(signedIn, await signedIn.api.account.changeEmail(change));
+    }
+
+    exportData(download: Download): Promise<ReadableStream<Uint8Array>> {
+        return this.signedIn().api.account.export(download);
     }
 
     /** Takes up an email that was changed on another phone, and learns of a deletion. Resolves to whether the server answered. */

@@ -32,6 +32,10 @@ import type {
     UserProfile,
 } from '@cricket/shared/contract';
 import type { BundledChunk } from '@cricket/shared/sensor';
+import type { AxiosRequestConfig } from 'axios';
+
+/** Its adapter must give the body as a stream. */
+export type Download = Pick<AxiosRequestConfig, 'params' | 'adapter' | 'signal'>;
 
 /** The routes that need no sign-in. Every call rejects with an `ApiError`. */
 export interface AuthApi {
@@ -49,6 +53,7 @@ export interface UserApi {
         get(): Promise<Account>;
         changeEmail(change: EmailChange): Promise<Account>;
         changePassword(change: PasswordChange): Promise<void>;
+        export(download: Download): Promise<ReadableStream<Uint8Array>>;
         remove(): Promise<DeletionRequest>;
     };
     profile: {

@@ -1,5 +1,4 @@
 import type { Insight } from '@cricket/shared/contract';
-import type { WorkloadSession } from '@cricket/shared/training';
 import { listInsights } from '../../db/insights';
 import { findDetail, findSessions, listSessions } from '../../db/sessionReads';
 import { listTraining, listTrend } from '../../db/trainingReads';
@@ -44,7 +43,7 @@ const sessionQueries = localData.injectEndpoints({
             queryFn: (selection) => asQueryResult(sync.read([], (sql, ownerId) => listTrend(sql, ownerId, selection))),
             providesTags: ['sessions'],
         }),
-        training: build.query<WorkloadSession[], { playerId: string; fromDay: string }>({
+        training: build.query<LocalSession[], { playerId: string; fromDay: string }>({
             queryFn: ({ playerId, fromDay }) =>
                 asQueryResult(sync.read([], (sql, ownerId) => listTraining(sql, ownerId, playerId, fromDay))),
             providesTags: ['sessions'],

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { LIMITS } from '@cricket/shared/contract';
+import { encodeChunk } from '@cricket/shared/sensor';
+import { unzipSync } from 'fflate';
+import { sql } from 'kysely';
+import Papa from 'papaparse';
+import { detect, simulate } from '../../shared/test/support/rig';
+import { issueResetCode } from '../src/services/passwordReset.service';
+import { startTestServer, type TestServer, type TestUser } from './support/server';
+import { aChunk, anUpload, eventsAt, UNEVEN_SPEEDS } from './support/uploads';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+async function exportOf({ http }: TestUser, query = {}): Promise<Record<string, string>> {
+    const { body } = await http
+        .get('/api/account/export')
+        .query(query)
+        .parse((reply, done) => buffer(reply).then((bytes) => done(null, bytes)))
+        .expect(200)
+        .expect('Content-Disposition', /attachment/);
+    return Object.fromEntries(Object.entries(unzipSync(body)).map(([name, bytes]) => [name, Buffer.from(bytes).toString()]));
+}
+
+const rowsOf = (csv: string) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
+const sendChunk = ({ http }: TestUser, id: string, seq: number, bytes: Uint8Array) =>
+    http.post(`/api/sessions/${id}/chunks/wrist/${seq}`).type('application/gzip').send(Buffer.from(bytes)).expect(204);
+
+async function coachedPlayer() {
+    const [player, coach] = [await server.createUser(), await server.createUser('coach')];
+    await coach.http.post('/api/links').send({ inviteCode: player.profile.inviteCode }).expect(201);
+    return { player, coach };
+}
+
+test('every table is in the export, or is known to hold nothing of the person worth having', async () => {
+    const { player, coach } = await coachedPlayer();
+    const upload = anUpload({ events: eventsAt(UNEVEN_SPEEDS), label: 'Tuesday nets' });
+    await player.http.post('/api/sessions').send(upload).expect(201);
+    await sendChunk(player, upload.id, 0, aChunk(1234));
+    await coach.http.post(`/api/sessions/${upload.id}/notes`).send({ id: randomUUID(), text: 'Elbow up' }).expect(201);
+    await issueResetCode(server.context, player.email);
+
+    const samples = [`samples/${upload.id}/wrist.csv`, '20,0,0,2048,0,0,1234'];
+    const exported = {
+        users: ['profile.json', player.email],
+        profiles: ['profile.json', player.profile.inviteCode],
+        coach_links: ['profile.json', coach.profile.displayName],
+        sign_ins: ['profile.json', '"signIns": [\n'],
+        insights: ['profile.json', 'fastest shot'],
+        sessions: ['sessions.csv', 'Tuesday nets'],
+        session_events: ['events.csv', upload.events[7].id],
+        notes: ['notes.csv', 'Elbow up'],
+        sample_chunks: samples,
+        sample_packs: samples,
+    };
+    const secrets = ['refresh_tokens', 'reset_codes', 'handover_codes', 'server_secrets', 'deleted_account_tokens'];
+    const bookkeeping = [
+        'applied_edits',
+        'applied_profile_edits',
+        'applied_revocations',
+        'awaited_emails',
+        'change_counters',
+        'database_epoch',
+        'deleted_sessions',
+        'deletion_requests',
+        'ended_runs',
+        'migrations',
+        'sample_erasures',
+        'sample_store',
+        'server_clock',
+        'throttles',
+    ];
+    const { rows } = await sql`select tablename from pg_tables where schemaname = current_schema()`.execute(server.context.db);
+    expect(rows.map(({ tablename }) => tablename).sort()).toEqual([...Object.keys(exported), ...secrets, ...bookkeeping].sort());
+
+    const files = await exportOf(player);
+    for (const [file, trace] of Object.values(exported)) expect(files[file]).toContain(trace);
+    expect(Object.values(files).join()).not.toMatch(/hash|\$2[aby]\$/i);
+    expect(Object.values(files).join()).not.toContain(coach.email);
+});
+
+test("a coach's export holds their notes, and nothing of a linked player's training", async () => {
+    const { player, coach } = await coachedPlayer();
+    const upload = anUpload({ playerId: player.userId });
+    await coach.http.post('/api/sessions').send(upload).expect(201);
+    await coach.http.post(`/api/sessions/${upload.id}/notes`).send({ id: randomUUID(), text: 'Head still' }).expect(201);
+    await player.http.post(`/api/sessions/${upload.id}/notes`).send({ id: randomUUID(), text: 'My back hurts' }).expect(201);
+
+    const files = await exportOf(coach);
+    expect(rowsOf(files['notes.csv'])).toMatchObject([{ text: 'Head still' }]);
+    expect([rowsOf(files['sessions.csv']), rowsOf(files['events.csv'])]).toEqual([[], []]);
+});
+
+test("a coach gets a managed player's data", async () => {
+    const coach = await server.createUser('coach');
+    const junior = {
+        id: randomUUID(),
+        displayName: 'Sample Junior',
+        battingHand: 'left',
+        bowlingArm: 'left',
+        primarySkill: 'bowling',
+    };
+    await coach.http
+        .post('/api/players')
+        .send({ ...junior, birthMonth: '2015-04', consent: true })
+        .expect(201);
+    const upload = anUpload({ playerId: junior.id });
+    await coach.http.post('/api/sessions').send(upload).expect(201);
+
+    const files = await exportOf(coach, { playerId: junior.id });
+    expect(JSON.parse(files['profile.json'])).toMatchObject({ ...junior, birthMonth: '2015-04', email: null });
+    expect(rowsOf(files['sessions.csv'])).toMatchObject([{ id: upload.id, recordedBy: coach.profile.displayName }]);
+});
+
+test("users' text stays text in a spreadsheet, in any script", async () => {
+    const player = await server.createUser();
+    const upload = anUpload({ label: '=1+1', utcOffsetMin: -300 });
+    await player.http.post('/api/sessions').send(upload).expect(201);
+    const texts = ['@SUM(A1)\nsecond line', '-2 overs, "tired"', 'কনুই উঁচু'];
+    for (const text of texts)
+        await player.http.post(`/api/sessions/${upload.id}/notes`).send({ id: randomUUID(), text }).expect(201);
+
+    const files = await exportOf(player);
+    expect(files['notes.csv'][0]).toBe('\ufeff');
+    expect(rowsOf(files['sessions.csv'])).toMatchObject([{ label: "'=1+1", utcOffsetMin: '-300' }]);
+    expect(
+        rowsOf(files['notes.csv'])
+            .map(({ text }) => text)
+            .sort()
+    ).toEqual([`'${texts[1]}`, `'${texts[0]}`, texts[2]]);
+});
+
+test('its samples are those that were sent, and so give the same swings', async () => {
+    const player = await server.createUser();
+    const readings = simulate([4000, { peakDps: 1300, durationMs: 200 }, 5700, { peakDps: 900, durationMs: 200 }, 12_000]);
+    const samples = readings.map((reading, index) => ({ t: 10 * index, ...reading }));
+    const upload = anUpload();
+    await player.http.post('/api/sessions').send(upload).expect(201);
+    for (const seq of [2, 0, 1])
+        await sendChunk(player, upload.id, seq, encodeChunk(samples.filter(({ t }) => Math.floor(t / LIMITS.chunkMs) === seq)));
+
+    const csv = (await exportOf(player))[`samples/${upload.id}/wrist.csv`];
+    const read = Papa.parse(csv, { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
+    expect(read.map(({ t_ms: t, ...reading }) => ({ t, ...reading }))).toEqual(samples);
+    expect(detect(read)).toHaveLength(2);
+});
