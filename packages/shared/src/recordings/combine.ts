@@ -1,6 +1,7 @@
 // Puts instruments that ran at their own rates onto one clock, at the 100 Hz that the detector expects.
 import { END_THRESHOLD_DPS } from '../motion/thresholds';
 import { angularSpeedDps, COUNTS_PER_DPS, MAX_GAP_MS, SAMPLE_INTERVAL_MS, toCount } from '../sensor/sample';
+import type { Progress } from './files';
 import { SampleList, SampleSummary } from './samples';
 import type { Track } from './track';
 
@@ -71,12 +72,7 @@ function keepPeaks(samples: SampleList, { track, scale }: Source, originMs: numb
 }
 
 /** Acceleration is the sum of `accelerations`. With `keepRows` each gyroscope row is a sample, and nothing is resampled. */
-export async function combine(
-    gyroscope: Source,
-    accelerations: Source[],
-    keepRows: boolean,
-    onStep: (share: number) => void | Promise<void>
-): Promise<Combined> {
+export async function combine(gyroscope: Source, accelerations: Source[], keepRows: boolean, onStep: Progress): Promise<Combined> {
     const { times, length } = gyroscope.track;
     const turn = new Cursor(gyroscope);
     const pulls = accelerations.map((source) => new Cursor(source));

@@ -1,5 +1,4 @@
-import { type AsyncFlateStreamHandler, Inflate, Unzip, type UnzipFile } from 'fflate';
-import { RECORDING_LIMITS, RecordingError, tooLarge } from './limits';
+import { RecordingError } from './limits';
 
 export interface RecordingFile {
     /** With its folders, if it was found in any. */
@@ -17,96 +16,36 @@ export const fileInMemory = (name: string, bytes: Uint8Array): RecordingFile => 
 /** Takes the next of a file's bytes, and returns whether it wants more. */
 export type Sink = (bytes: Uint8Array, isLast: boolean) => boolean;
 
-/** `position` tells apart files of one name, and is the same on every walk. */
-type Visitor = (name: string, position: number) => Sink | null;
+/** Called every few ms with the share that is done. The work waits for it, and stops if it throws. */
+export type Progress = (share: number) => void | Promise<void>;
 
-const READ_BYTES = 1024 * 1024;
-const PLAIN_STEP_BYTES = 64 * 1024;
-/** Deflate can grow a thousandfold, so this bounds what one step unpacks. */
-const ZIP_STEP_BYTES = 16 * 1024;
-const [STORED, DEFLATED] = [0, 8];
-
-const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] <= 7;
-const isHidden = (name: string) => /(^|\/)(\.[^./]|__MACOSX\/)|\/$/.test(name);
-const damagedZip = (cause?: unknown) =>
-    new RecordingError('the zip is damaged, cut short or locked with a password. Export it again, or unzip it first', { cause });
-
-function zipSink(open: (name: string) => Sink | null): Sink {
-    let sink: Sink | null = null;
-    let unpacked = 0;
-    const unzip = new Unzip((entry: UnzipFile) => {
-        sink = isHidden(entry.name) ? null : open(entry.name);
-        if (sink && (entry.originalSize ?? 0) + unpacked > RECORDING_LIMITS.bytes && entry.originalSize !== 0xffffffff)
-            throw tooLarge('unzipped, it');
-        if (entry.compression !== STORED && entry.compression !== DEFLATED)
-            throw new RecordingError('the zip is packed in a way that is not read. Unzip it first');
-        entry.ondata = (_error, bytes, isLast) => {
-            if ((unpacked += bytes.length) > RECORDING_LIMITS.bytes) throw tooLarge('unzipped, it');
-            if (!sink?.(bytes, isLast) || isLast) sink = null;
-        };
-        // An entry that is never started is held in memory, so each is started, and its decoder skips what nobody wants.
-        entry.start();
-    });
-    for (const compression of [STORED, DEFLATED]) {
-        unzip.register(
-            class {
-                static compression = compression;
-                ondata!: AsyncFlateStreamHandler;
-                private readonly give = (bytes: Uint8Array, isLast: boolean) =>
-                    this.ondata(null, bytes as Uint8Array<ArrayBuffer>, isLast);
-                private readonly next = compression === DEFLATED ? new Inflate(this.give) : { push: this.give };
-
-                push(bytes: Uint8Array, isLast: boolean) {
-                    if (sink) this.next.push(bytes, isLast);
-                }
-            }
-        );
-    }
-    return (bytes, isLast) => {
-        try {
-            unzip.push(bytes, isLast);
-        } catch (error) {
-            throw error instanceof RecordingError ? error : damagedZip(error);
-        }
-        if (isLast && sink) throw damagedZip();
-        return true;
-    };
+/** A file that was chosen, or one inside a zip. */
+export interface Entry {
+    name: string;
+    /** When unzipped. */
+    size: number;
+    isZipped: boolean;
+    stream(sink: Sink, onProgress: Progress): Promise<void>;
 }
 
-/** Streams each file, and each file in a zip, to the sink that `visit` gives for it. `onStep` is told the share that is done. */
-export async function walkFiles(
-    files: readonly RecordingFile[],
-    visit: Visitor,
-    onStep: (share: number) => void | Promise<void>
-): Promise<void> {
-    let position = 0;
-    const open = (name: string) => {
-        if (position >= RECORDING_LIMITS.files)
-            throw new RecordingError(`there are over ${RECORDING_LIMITS.files} files. Choose those of one recording`);
-        return visit(name, position++);
-    };
-    const total = files.reduce((sum, { size }) => sum + size, 0);
-    let done = 0;
-    for (const file of files) {
-        const zipped = isZip(await file.read(0, 4));
-        const sink = zipped ? zipSink(open) : open(file.name);
-        if (sink && file.size > RECORDING_LIMITS.bytes) throw tooLarge('the file');
-        const step = zipped ? ZIP_STEP_BYTES : PLAIN_STEP_BYTES;
-        let [offset, wanted] = [0, sink !== null];
-        while (sink && wanted) {
-            const bytes = await file.read(offset, READ_BYTES);
-            if (bytes.length === 0) {
-                sink(bytes, true);
-                break;
-            }
-            for (let at = 0; wanted && at < bytes.length; at += step) {
-                wanted = sink(bytes.subarray(at, at + step), false);
-                await onStep(Math.min(1, (done + offset + at) / total));
-            }
-            offset += bytes.length;
+const FIRST_READ_BYTES = 64 * 1024;
+const READ_BYTES = 1024 * 1024;
+/** Deflate can grow a thousandfold, so this also bounds what one step unzips. */
+const STEP_BYTES = 32 * 1024;
+
+/** Gives `sink` the file's bytes from `start`, for `size` of them or for as long as it wants them. */
+export async function streamRange(file: RecordingFile, start: number, size: number, sink: Sink, onProgress: Progress) {
+    for (let done = 0; done < size;) {
+        const bytes = await file.read(start + done, Math.min(done ? READ_BYTES : FIRST_READ_BYTES, size - done));
+        if (bytes.length === 0) break;
+        for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+            const wanted = sink(bytes.subarray(at, at + STEP_BYTES), false);
+            await onProgress((done + at) / size);
+            if (!wanted) return;
         }
-        done += file.size;
+        done += bytes.length;
     }
+    sink(new Uint8Array(), true);
 }
 
 /** A sink that passes on text, with every line end as \n. */

@@ -2,19 +2,19 @@
 import Papa from 'papaparse';
 import { type CellReader, clockReader, isClock, numberReaderFor, readCount, readInstant } from './cells';
 import { type Column, type Quantity, quantityOf, readColumn, sizeOf, spellUnit } from './columns';
+import type { Entry } from './files';
 import { type Format, FORMATS, type InstrumentRule, NOT_READ, RAW_COUNTS, type Role } from './formats';
-import { excerpt, RecordingError } from './limits';
+import { excerpt, RECORDING_LIMITS, RecordingError } from './limits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_LINES = 50;
 const PROBED_ROWS = 300;
-const MOST_COLUMNS = 2000;
 /** A time after 2001, in ms, is counted from 1970. */
 const EPOCH_RANGE = [1e12, 4e12];
 
 export interface Head {
+    entry: Entry;
     name: string;
-    position: number;
     text: string;
 }
 
@@ -94,7 +94,7 @@ export function findLayout(head: Head, neighbours: string[]): Layout | null {
         if (!/[xyz]/i.test(line)) continue;
         for (const delimiter of DELIMITERS) {
             const cells = cellsOf(line, delimiter);
-            if (cells.length < 3 || cells.length > MOST_COLUMNS) continue;
+            if (cells.length < 3 || cells.length > RECORDING_LIMITS.columns) continue;
             const below = splitRows(lines.slice(index + 1).join('\n'), delimiter).data;
             const probe = below.filter((row) => row.some((cell) => cell.trim()));
             const columns = withUnits(cells.map(readColumn), probe[0]);

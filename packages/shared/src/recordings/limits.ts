@@ -1,10 +1,12 @@
 /** Two hours at 400 Hz is 2.9 million rows, and 2 GB in the widest format. */
 export const RECORDING_LIMITS = {
-    /** For each file, and for all that a zip unpacks to. */
+    /** For the files of motion together, unzipped. */
     bytes: 3e9,
     /** For each file. */
     rows: 4_000_000,
     rowCharacters: 1024 * 1024,
+    /** A spreadsheet's full width. */
+    columns: 16_384,
     files: 1000,
     hours: 24,
     leastRateHz: 45,
@@ -15,9 +17,6 @@ export const RECORDING_LIMITS = {
 export class RecordingError extends Error {
     override readonly name = 'RecordingError';
 }
-
-export const tooLarge = (what: string) =>
-    new RecordingError(`${what} is over the limit of ${RECORDING_LIMITS.bytes / 1e9} GB. Export a shorter recording`);
 
 const MOST_QUOTED = 60;
 

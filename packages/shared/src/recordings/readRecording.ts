@@ -1,6 +1,7 @@
 import { readPointNumber } from './cells';
 import { combine } from './combine';
-import { type RecordingFile, textSink, walkFiles } from './files';
+import { listEntries, streamEntries } from './entries';
+import { type Entry, type Progress, type RecordingFile, type Sink, textSink } from './files';
 import { FORMATS, RAW_COUNTS, type Role } from './formats';
 import { checkColumns, factsIn, findLayout, findTime, type Head, type Layout, whyUnread } from './layout';
 import { excerpt, RecordingError } from './limits';
@@ -24,20 +25,15 @@ export interface Recording {
     warnings: string[];
 }
 
-/** Called every few ms with the share that is done. The reader waits for it, and stops if it throws. */
-export type Progress = (share: number) => void | Promise<void>;
-
 const folderOf = ({ name }: Head) => name.slice(0, name.lastIndexOf('/') + 1);
 const has = (role: Role) => (layout: Layout) => layout.instruments.some((instrument) => instrument.role === role);
 
-async function readHeads(files: readonly RecordingFile[], onStep: Progress): Promise<Head[]> {
-    const heads: Head[] = [];
-    const visit = (name: string, position: number) => {
-        const head = { name, position, text: '' };
-        heads.push(head);
-        return textSink((text) => (head.text = (head.text + text).slice(0, HEAD_CHARACTERS)).length < HEAD_CHARACTERS);
-    };
-    await walkFiles(files, visit, onStep);
+async function readHeads(entries: Entry[], onProgress: Progress): Promise<Head[]> {
+    const heads = entries.map((entry) => ({ entry, name: entry.name, text: '' }));
+    for (const [index, head] of heads.entries()) {
+        const sink = textSink((text) => (head.text = (head.text + text).slice(0, HEAD_CHARACTERS)).length < HEAD_CHARACTERS);
+        await head.entry.stream(sink, () => onProgress(index / heads.length));
+    }
     return heads;
 }
 
@@ -85,7 +81,7 @@ function factsBeside(heads: Head[], main: Head) {
 /** Reads one recording from a file, the files of a folder, or a zip. Throws a `RecordingError` for one that cannot be used. */
 export async function readRecording(files: readonly RecordingFile[], onProgress: Progress = () => {}): Promise<Recording> {
     const stage = (from: number, to: number) => (share: number) => onProgress(from + share * (to - from));
-    const heads = await readHeads(files, stage(0, HEADS_READ));
+    const heads = await readHeads(await listEntries(files), stage(0, HEADS_READ));
     const names = heads.map(({ name }) => name);
     const found = heads.flatMap((head) => findLayout(head, names) ?? []);
     if (found.length === 0) throw whyUnread(heads);
@@ -105,11 +101,14 @@ export async function readRecording(files: readonly RecordingFile[], onProgress:
             return { layout, time, rows: new RowReader(layout, time) };
         })
     );
-    const visit = (_name: string, position: number) => {
-        const table = tables.find(({ layout }) => layout.head.position === position);
-        return table ? textSink((text, isLast) => (within(table.layout, () => table.rows.push(text, isLast)), true)) : null;
-    };
-    await walkFiles(files, visit, stage(HEADS_READ, ROWS_READ));
+    const sinks = tables.map(({ layout, rows }): [Entry, Sink] => [
+        layout.head.entry,
+        textSink((text, isLast) => {
+            within(layout, () => rows.push(text, isLast));
+            return true;
+        }),
+    ]);
+    await streamEntries(sinks, stage(HEADS_READ, ROWS_READ));
 
     const [{ layout: main, time }] = tables;
     const { format } = main;

@@ -104,6 +104,7 @@ export class RowReader {
     private readRow(cells: string[]): void {
         if (++this.line > RECORDING_LIMITS.rows)
             throw new RecordingError(`there are over ${RECORDING_LIMITS.rows / 1e6} million rows. Export a shorter recording`);
+        if (cells.length > RECORDING_LIMITS.columns) throw this.refusal(`the row has over ${RECORDING_LIMITS.columns} cells`);
         const { axes, row, tracks, layout } = this;
         const t = this.time.read(cells[this.time.column.position] ?? '');
         let [isWhole, isRepeat] = [Math.abs(t) <= Number.MAX_SAFE_INTEGER, t === this.lastTime];

@@ -78,11 +78,11 @@ test.each([
     expect(errorOf(samples)).toBe(0);
 });
 
-test('reads a zip that was written as a stream', async () => {
+test('reads a zip that was written as a stream, and holds what looks like the end of an entry', async () => {
     const parts: Uint8Array[] = [];
     const writer = new Zip((_error, bytes) => parts.push(bytes));
-    for (const [name, text] of Object.entries(ANDROID)) {
-        const entry = new ZipDeflate(name);
+    for (const [name, text] of Object.entries({ 'Sound.caf': 'PK\x07\x08 PK\x03\x04'.repeat(9), ...ANDROID })) {
+        const entry = new ZipDeflate(name, { level: name.endsWith('.csv') ? 6 : 0 });
         writer.add(entry);
         entry.push(strToU8(text), true);
     }
@@ -151,6 +151,7 @@ test.each([
     ['a word for a number', `Title\n${TWO_ROWS}\n20,1,2,x,4,5,6\n`, /line 6: az is "x"/],
     ['a huge cell', `${TWO_ROWS}20,1,2,${'x'.repeat(900_000)},4,5,6\n`, /^line 4: az is "x{60}…", which is not a reading$/],
     ['a huge row', `${TWO_ROWS}${','.repeat(30e6)}\n`, /line 4: the row is over the limit/],
+    ['a row too wide', `${TWO_ROWS}${','.repeat(20_000)}\n`, /line 4: the row has over 16384 cells/],
     ['an open quote', `${COUNTS}"7000,1,2,3,4,5,6\n7010,1,2,3,4,5,6\n`, /line 702: a quote is never closed/],
     ['fractional counts', `${TWO_ROWS}20,0.02,0,1,4,5,6`, /line 4: ax is 0.02, but raw counts/],
     ['counts out of range', `${TWO_ROWS}20,0,0,40000,4,5,6`, /line 4: az is 40000/],
@@ -189,10 +190,13 @@ test.each([
 
 test('refuses a file or a zip past the limit before reading it', async () => {
     const huge = { ...fileInMemory('nets.csv', strToU8(PLAIN)), size: RECORDING_LIMITS.bytes + 1 };
-    await expect(readRecording([huge])).rejects.toThrow(/file is over the limit of 3 GB/);
-    const zipped = zip({ 'nets.csv': PLAIN });
-    new DataView(zipped.buffer).setUint32(22, RECORDING_LIMITS.bytes + 1, true);
-    await expect(read({ 'nets.zip': zipped })).rejects.toThrow(/unzipped, it is over the limit/);
+    await expect(readRecording([huge])).rejects.toThrow(/recording is over the limit of 3 GB/);
+    const zipped = zip({ 'nets.csv': WATCH });
+    const claim = (size) => new DataView(zipped.buffer).setUint32(Buffer.from(zipped).lastIndexOf('PK\x01\x02') + 24, size, true);
+    claim(RECORDING_LIMITS.bytes + 1);
+    await expect(read({ 'nets.zip': zipped })).rejects.toThrow(/unzipped, the recording is over the limit/);
+    claim(WATCH.length - 1);
+    await expect(read({ 'nets.zip': zipped })).rejects.toThrow(/damaged/);
 });
 
 test('reports rising progress, and stops when that throws', async () => {
