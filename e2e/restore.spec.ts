@@ -1,29 +1,40 @@
 import { apiAs } from './support/api';
-import { button, endSession, expect, field, openTab, shown, signUp, startSession, swing, test, text } from './support/fixtures';
+import { auditor } from './support/audit';
+import { button, confirm, endSession, expect, field, shown, signUp, startSession, swing, test, text } from './support/fixtures';
 
-test('after a restore from an older backup, the phone sends again what the server lacks', async ({ page, server }, testInfo) => {
-    const credentials = await signUp(page);
-    const backup = testInfo.outputPath('club.backup');
+test('an account newer than the backup signs up again, and brings its session and samples along', async ({ page, server }, info) => {
+    test.slow();
+    const backup = info.outputPath('club.tar.gz');
     await server.run('backup', backup);
-
+    const credentials = await signUp(page);
     await startSession(page);
     await swing(page, 1);
+    const samplesStored = page.waitForResponse((reply) => reply.url().endsWith('/chunks') && reply.ok());
     await endSession(page);
-    const sessionsOnServer = async () => (await (await (await apiAs(server.url, credentials))('/sessions')).json()).items;
-    await expect.poll(sessionsOnServer).toHaveLength(1);
-    const [{ id }] = await sessionsOnServer();
+    await samplesStored;
 
-    await page.context().setOffline(true);
     await server.restart(() => server.run('restore', backup));
-    expect(await sessionsOnServer()).toEqual([]);
-    await page.context().setOffline(false);
-
-    await expect(text(page, 'You were signed out')).toBeVisible();
+    await page.goto('/');
+    await button(page, 'Create account').click();
     await field(page, 'Email').fill(credentials.email);
     await field(page, 'Password').fill(credentials.password);
-    await button(page, 'Sign in').click();
-    await expect.poll(sessionsOnServer).toMatchObject([{ id, eventCount: 1 }]);
-    await openTab(page, 'History');
-    await expect(shown(page.getByTestId('session-row'))).toHaveCount(1);
-    await expect(shown(page.getByTestId('session-row'))).not.toContainText('not synced');
+    await shown(page.getByRole('radio', { name: 'Player' })).click();
+    await button(page, 'Create account').click();
+    await field(page, 'Display name').fill('Sample Player');
+    await button(page, 'Save profile').click();
+
+    const offer = text(page, 'This phone holds 1 session from an earlier account');
+    await auditor(page).audit('Home with an earlier account', offer);
+    await page.screenshot({ path: '/tmp/store/a.png' });
+    const api = await apiAs(server.url, credentials);
+    const sessions = async () => (await (await api('/sessions')).json()).items;
+    expect(await sessions()).toEqual([]);
+
+    await button(page, 'Review').click();
+    await expect(text(page, 'Bring 1 session along?')).toBeVisible();
+    await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/store/b.png' });
+    await confirm(page);
+    await expect(offer).toHaveCount(0);
+    await expect.poll(sessions).toMatchObject([{ eventCount: 1 }]);
+    expect((await api(`/sessions/${(await sessions())[0].id}/chunks/bat/0`)).ok).toBe(true);
 });

@@ -12,7 +12,7 @@ import { acceptSessions } from './sessionWrites';
 export interface ListedPlayer {
     id: string;
     displayName: string;
-    /** The player's change counter, as the latest snapshot gave it. */
+    /** The player's change counter, as the latest snapshot or page gave it. */
     revision: number;
 }
 
@@ -28,6 +28,33 @@ export async function findCursors(sql: Sql, ownerId: string): Promise<Map<string
         ownerId,
     ]);
     return new Map(rows.map((row) => [row.playerId, row]));
+}
+
+export interface Confirmed {
+    id: string;
+    playerId: string;
+    revision: number;
+}
+
+/** The sessions that the server has confirmed at a revision which no listing has reached. The next one must bring them. */
+export function listAheadOfCursors(sql: Sql, ownerId: string): Promise<Confirmed[]> {
+    return sql.getAllAsync<Confirmed>(
+        `SELECT s.id, s.player_id AS playerId, s.revision FROM cursors c CROSS JOIN sessions s INDEXED BY sessions_by_revision
+         ON s.owner_id = c.owner_id AND s.player_id = c.player_id AND s.revision > c.revision
+         WHERE c.owner_id = ? AND s.state = 'stored'`,
+        [ownerId]
+    );
+}
+
+/** Lists again the players of those of these sessions that the phone still holds at that revision. Returns whether it did. */
+export async function restartListingsOf(sql: Sql, ownerId: string, unlisted: Confirmed[]): Promise<boolean> {
+    const players = await sql.getAllAsync<{ id: string }>(
+        `SELECT DISTINCT s.player_id AS id FROM json_each(?) CROSS JOIN sessions s
+         ON s.owner_id = ? AND s.id = value ->> '$.id' AND s.revision = value ->> '$.revision' JOIN cursors USING (owner_id, player_id)`,
+        [JSON.stringify(unlisted), ownerId]
+    );
+    for (const { id } of players) await restartListing(sql, ownerId, id);
+    return players.length > 0;
 }
 
 /** Whether the phone has once had all of the account's sessions. Until then, an empty list means nothing. */

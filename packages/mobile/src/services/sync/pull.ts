@@ -1,6 +1,6 @@
 import { type AccountSnapshot, HOLD_SEC, LIMITS } from '@cricket/shared/contract';
 import { TOPICS } from '../../db/database';
-import { acceptPages, acceptSnapshot, findCursors, type ListedPlayer, restartListing } from '../../db/pulled';
+import { acceptPages, acceptSnapshot, findCursors, listAheadOfCursors, type ListedPlayer, restartListing, restartListingsOf } from '../../db/pulled';
 import { dropDeletedPlayers } from '../../db/removal';
 import { listUnconfirmed } from '../../db/sessionStates';
 import { refusedWith, unreachable } from '../api/apiError';
@@ -32,6 +32,8 @@ export class Puller {
         const { ownerId, read, write, time } = this.scope;
         const unconfirmed = await read((sql) => listUnconfirmed(sql, ownerId));
         const others = new Set(unconfirmed.map(({ playerId }) => playerId).filter((id) => id !== ownerId));
+        const expected = await read((sql) => listAheadOfCursors(sql, ownerId));
+        const listed = new Map<string, number>();
         const { generation } = this;
         const isCurrent = () => generation === this.generation;
         const request = { version: this.version, waitSec: hold && HOLD_SEC, playerIds: [...others].slice(0, LIMITS.listedPlayers) };
@@ -45,8 +47,11 @@ export class Puller {
                 if (account) await acceptSnapshot(sql, ownerId, account, time.now());
             });
             if (account?.profile === null) await this.putBackProfile();
-            if (account) await this.listSessions(account, isCurrent);
+            if (account) await this.listSessions(account, isCurrent, listed);
         }
+        // No cursor can show that the server has lost what it confirmed after the last listing.
+        const unlisted = expected.filter(({ id, revision }) => (listed.get(id) ?? 0) < revision);
+        if (unlisted.length && isCurrent() && (await write(TOPICS, (sql) => restartListingsOf(sql, ownerId, unlisted)))) this.startAfresh();
         if (!isCurrent()) return this.pull();
         this.version = version;
         return hasNews;
@@ -58,12 +63,13 @@ export class Puller {
         this.startAfresh();
     }
 
-    private async listSessions({ revision, roster }: AccountSnapshot, isCurrent: () => boolean): Promise<void> {
+    /** Puts the revision of each session that it is given in `listed`. */
+    private async listSessions({ revision, roster }: AccountSnapshot, isCurrent: () => boolean, listed: Map<string, number>): Promise<void> {
         const { ownerId, profile, read, write, requests } = this.scope;
         const saved = await read((sql) => findCursors(sql, ownerId));
         const everyone: ListedPlayer[] = [{ id: ownerId, displayName: profile.displayName, revision }, ...roster];
         const behind = everyone.filter((player) => saved.get(player.id)?.revision !== player.revision);
-        const due = new Map(behind.map((player) => [player.id, { player, cursor: saved.get(player.id)?.cursor }]));
+        const due = new Map(behind.map((player) => [player.id, { player: { ...player }, cursor: saved.get(player.id)?.cursor }]));
 
         for (let limit = saved.size ? LIMITS.maxPageSize : FIRST_PAGE_SIZE; due.size && isCurrent(); limit = LIMITS.maxPageSize) {
             const asked = [...due.values()].slice(0, LIMITS.listedPlayers);
@@ -76,6 +82,11 @@ export class Puller {
             const pages = listings.flatMap(({ page }, index) => (page ? [{ player: asked[index].player, page }] : []));
             for (const { player, page } of pages) {
                 this.scope.sessionsPulled += page.items.length;
+                for (const session of page.items) {
+                    listed.set(session.id, session.revision);
+                    // The listing can be newer than the snapshot.
+                    player.revision = Math.max(player.revision, session.revision);
+                }
                 if (page.hasMore) due.set(player.id, { player, cursor: page.cursor });
                 else due.delete(player.id);
             }
