@@ -15,7 +15,7 @@ test('an account newer than the backup signs up again, and brings its session an
 
     await server.restart(() => server.run('restore', backup));
     await page.goto('/');
-    await button(page, 'Create account').click();
+    await button(page, 'New here? Sign up').click();
     await field(page, 'Email').fill(credentials.email);
     await field(page, 'Password').fill(credentials.password);
     await shown(page.getByRole('radio', { name: 'Player' })).click();
@@ -25,14 +25,12 @@ test('an account newer than the backup signs up again, and brings its session an
 
     const offer = text(page, 'This phone holds 1 session from an earlier account');
     await auditor(page).audit('Home with an earlier account', offer);
-    await page.screenshot({ path: '/tmp/store/a.png' });
     const api = await apiAs(server.url, credentials);
     const sessions = async () => (await (await api('/sessions')).json()).items;
     expect(await sessions()).toEqual([]);
 
     await button(page, 'Review').click();
     await expect(text(page, 'Bring 1 session along?')).toBeVisible();
-    await page.waitForTimeout(500); await page.screenshot({ path: '/tmp/store/b.png' });
     await confirm(page);
     await expect(offer).toHaveCount(0);
     await expect.poll(sessions).toMatchObject([{ eventCount: 1 }]);
