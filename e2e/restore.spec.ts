@@ -2,7 +2,10 @@ import { apiAs } from './support/api';
 import { auditor } from './support/audit';
 import { button, confirm, endSession, expect, field, shown, signUp, startSession, swing, test, text } from './support/fixtures';
 
-test('an account newer than the backup signs up again, and brings its session and samples along', async ({ page, server }, info) => {
+test('an account newer than the backup signs up again, and brings its session and samples along', async ({
+    page,
+    server,
+}, info) => {
     test.slow();
     const backup = info.outputPath('club.tar.gz');
     await server.run('backup', backup);

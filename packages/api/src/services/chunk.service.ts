@@ -112,9 +112,34 @@ export function chunkStore(context: Context): (callerId: string, sessionId: stri
     const { db, packs, config } = context;
     const append = batched((chunks: readonly SentChunk[]) => appendChunks(db, chunks));
     const turns = new Semaphore(UPLOADS_AT_ONCE[config.database.kind === 'postgres' ? 'postgres' : 'embedded']);
+    const place = (callerId: string, sessionId: string, chunks: BundledChunk[]) =>
+        turns.runExclusive(() => placeChunks(context, callerId, sessionId, checked(sessionId, chunks)));
+    const waiting = new Map<string, { chunks: BundledChunk[]; placed: Promise<void> }>();
+
+    /** A sender's lone chunks that wait for a turn together share it, and so a pack and a commit. */
+    async function placeLone(callerId: string, sessionId: string, chunk: BundledChunk): Promise<void> {
+        const key = `${callerId} ${sessionId}`;
+        let group = waiting.get(key);
+        if (!group || group.chunks.length === LIMITS.bundledChunks) {
+            const chunks: BundledChunk[] = [];
+            const placed = turns.runExclusive(() => {
+                if (waiting.get(key)?.chunks === chunks) waiting.delete(key);
+                return placeChunks(context, callerId, sessionId, checked(sessionId, chunks));
+            });
+            waiting.set(key, (group = { chunks, placed }));
+        }
+        const { chunks, placed } = group;
+        chunks.push(chunk);
+        // A refusal may be another chunk's.
+        await placed.catch((error: unknown) =>
+            error instanceof HttpError && chunks.length > 1 ? place(callerId, sessionId, [chunk]) : Promise.reject(error)
+        );
+    }
+
     return async (callerId, sessionId, chunks) => {
-        if (!packs && chunks.length === 1 && (await append({ ...checked(sessionId, chunks)[0], callerId }))) return;
-        await turns.runExclusive(() => placeChunks(context, callerId, sessionId, checked(sessionId, chunks)));
+        if (chunks.length > 1) return place(callerId, sessionId, chunks);
+        if (packs || !(await append({ ...checked(sessionId, chunks)[0], callerId })))
+            await placeLone(callerId, sessionId, chunks[0]);
     };
 }
 

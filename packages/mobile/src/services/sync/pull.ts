@@ -1,6 +1,14 @@
 import { type AccountSnapshot, HOLD_SEC, LIMITS } from '@cricket/shared/contract';
 import { TOPICS } from '../../db/database';
-import { acceptPages, acceptSnapshot, findCursors, listAheadOfCursors, type ListedPlayer, restartListing, restartListingsOf } from '../../db/pulled';
+import {
+    acceptPages,
+    acceptSnapshot,
+    findCursors,
+    listAheadOfCursors,
+    type ListedPlayer,
+    restartListing,
+    restartListingsOf,
+} from '../../db/pulled';
 import { dropDeletedPlayers } from '../../db/removal';
 import { listUnconfirmed } from '../../db/sessionStates';
 import { refusedWith, unreachable } from '../api/apiError';
@@ -51,7 +59,8 @@ export class Puller {
         }
         // No cursor can show that the server has lost what it confirmed after the last listing.
         const unlisted = expected.filter(({ id, revision }) => (listed.get(id) ?? 0) < revision);
-        if (unlisted.length && isCurrent() && (await write(TOPICS, (sql) => restartListingsOf(sql, ownerId, unlisted)))) this.startAfresh();
+        if (unlisted.length && isCurrent() && (await write(TOPICS, (sql) => restartListingsOf(sql, ownerId, unlisted))))
+            this.startAfresh();
         if (!isCurrent()) return this.pull();
         this.version = version;
         return hasNews;
@@ -64,7 +73,11 @@ export class Puller {
     }
 
     /** Puts the revision of each session that it is given in `listed`. */
-    private async listSessions({ revision, roster }: AccountSnapshot, isCurrent: () => boolean, listed: Map<string, number>): Promise<void> {
+    private async listSessions(
+        { revision, roster }: AccountSnapshot,
+        isCurrent: () => boolean,
+        listed: Map<string, number>
+    ): Promise<void> {
         const { ownerId, profile, read, write, requests } = this.scope;
         const saved = await read((sql) => findCursors(sql, ownerId));
         const everyone: ListedPlayer[] = [{ id: ownerId, displayName: profile.displayName, revision }, ...roster];
