@@ -48,11 +48,15 @@ async function restoreSamples({ packs: store }: Context, { samples, packs }: Unp
     return lost;
 }
 
-function report({ dataDir }: Config, log: LogEntry[], { account, link, session, password, player, handover }: Reapplied): void {
+function report(
+    { dataDir }: Config,
+    log: LogEntry[],
+    { account, link, session, note, password, player, handover }: Reapplied
+): void {
     console.log(
         log.length > 0
             ? `Carried over since the backup: deleted accounts ${account}, revoked links ${link}, deleted sessions ${session}, ` +
-                  `changed passwords ${password} and handed-over players ${handover} (each needs a reset code), deleted managed players ${player}.`
+                  `changed passwords ${password} and handed-over players ${handover} (each needs a reset code), deleted managed players ${player}, removed notes ${note}.`
             : `Nothing is recorded in ${revocationLogIn(dataDir)}. If the server kept its log elsewhere, run mark-restored ` +
                   'with that file before serving, or what was deleted or revoked since the backup comes back.'
     );

@@ -1,9 +1,10 @@
 import { noteSchema, sessionEditSchema, sessionListSchema } from '@cricket/shared/contract';
 import type { Request, Response } from 'express';
+import { HttpError } from '../errors';
 import { callerOf } from '../middleware/auth';
 import { parse, parseUpload } from '../middleware/validation';
 import type { Context } from '../services/context';
-import { addNote, listNotes } from '../services/note.service';
+import { listNotes, saveNote } from '../services/note.service';
 import { deleteSession, editSession, getSessionJson } from '../services/session.service';
 import { listSessions } from '../services/sessionList.service';
 import { uploadSession } from '../services/upload.service';
@@ -39,7 +40,8 @@ export const sessionController = (context: Context) => ({
     },
 
     async addNote(req: Request, res: Response) {
-        const { created, note } = await addNote(context, callerOf(res).userId, pathId(req), parse(noteSchema, req.body));
+        const { created, note } = await saveNote(context, callerOf(res).userId, pathId(req), parse(noteSchema, req.body));
+        if (!note) throw new HttpError('deleted', 'That note was removed');
         res.status(created ? 201 : 200).json(note);
     },
 });

@@ -12,6 +12,7 @@ import { flushFolder } from './durableFiles';
 const DETAILS = {
     /** By the token hashes the account's other phones learn to wipe their copies. */
     account: object({ userId: idField(), tokenHashes: array(string().required()).required() }),
+    note: object({ sessionId: idField(), noteId: idField() }),
     link: object({ linkId: idField() }),
     session: object({ userId: idField(), sessionId: idField() }),
     password: object({ userId: idField() }),

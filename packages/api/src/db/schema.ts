@@ -75,7 +75,19 @@ export interface Tables extends AccountTables {
     sampleRuns: Omit<PackRow, 'digest'> & { digest: string | null };
     sampleErasures: { sessionId: string; reason: 'deleted' | 'stragglers' | 'unclaimed'; dueAt: Date };
     sampleStore: { isS3: boolean };
-    notes: { id: string; sessionId: string; authorId: string; revision: number; text: string; createdAt: Date; receivedAt: Date };
+    notes: {
+        id: string;
+        sessionId: string;
+        authorId: string;
+        revision: number;
+        text: string;
+        eventId: string | null;
+        createdAt: Date;
+        editedAt: Date | null;
+        receivedAt: Date;
+    };
+    removedNotes: { sessionId: string; noteId: string };
+    coachReadMarks: { sessionId: string; coachId: string; readAt: Date };
     insights: InsightRow;
 }
 

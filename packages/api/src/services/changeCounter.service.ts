@@ -54,3 +54,14 @@ export async function onceRead(db: Kysely<Tables>, playerId: string, then: Readi
 export async function renewEpoch(db: Kysely<Tables>): Promise<void> {
     await db.updateTable('databaseEpoch').set({ epoch: randomUUID() }).execute();
 }
+
+/** Whether this edit of a session, or of one of its notes, has not been applied before. */
+export async function isFirstUse(trx: Kysely<Tables>, sessionId: string, editId: string): Promise<boolean> {
+    const inserted = await trx
+        .insertInto('appliedEdits')
+        .values({ sessionId, editId })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('editId')
+        .executeTakeFirst();
+    return inserted !== undefined;
+}

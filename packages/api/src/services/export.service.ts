@@ -123,7 +123,7 @@ async function* eventsCsv({ db }: Context, ids: string[]) {
 
 /** Those on the person's own sessions, and those that they wrote on others'. */
 async function* notesCsv({ db }: Context, userId: string) {
-    yield csvHeader(['id', 'sessionId', 'author', 'createdAt', 'text']);
+    yield csvHeader(['id', 'sessionId', 'author', 'createdAt', 'text', 'eventId']);
     const notes = db
         .selectFrom('notes')
         .innerJoin('sessions', 'sessions.id', 'notes.sessionId')
@@ -136,7 +136,9 @@ async function* notesCsv({ db }: Context, userId: string) {
     const ids = (await notes.clearSelect().select('notes.id').execute()).map(({ id }) => id);
     for (const batch of inBatches(ids)) {
         const rows = await notes.where('notes.id', 'in', batch).execute();
-        yield csvRows(rows.map((note) => [note.id, note.sessionId, note.displayName, cellOf(note.createdAt), note.text]));
+        yield csvRows(
+            rows.map((note) => [note.id, note.sessionId, note.displayName, cellOf(note.createdAt), note.text, note.eventId])
+        );
     }
 }
 

@@ -3,7 +3,7 @@ import type { Change, ChangeResult } from '@cricket/shared/contract';
 import { HttpError, serverFault } from '../errors';
 import type { Context } from './context';
 import { addPlayer, deletePlayer } from './managedPlayer.service';
-import { addNote } from './note.service';
+import { markNotesRead, removeNote, saveNote } from './note.service';
 import { editProfile, readProfile } from './profile.service';
 import { listPlayers } from './roster.service';
 import { deleteSession, editSession } from './session.service';
@@ -19,9 +19,17 @@ async function apply(context: Context, callerId: string, change: Change): Promis
         case 'edit':
             return { session: await editSession(context, callerId, change.sessionId, { ...change.edit, editId: change.id }) };
         case 'note': {
-            const { note, session } = await addNote(context, callerId, change.sessionId, { ...change.note, id: change.id });
+            const { note, session } = await saveNote(context, callerId, change.sessionId, { ...change.note, id: change.id });
             return { note, session };
         }
+        case 'editNote': {
+            const { note, session } = await saveNote(context, callerId, change.sessionId, change.note, change.id);
+            return { note, session };
+        }
+        case 'removeNote':
+            return { session: await removeNote(context, callerId, change.sessionId, change.noteId) };
+        case 'readNotes':
+            return { session: await markNotesRead(context, callerId, change.sessionId, change.upTo) };
         case 'delete':
             await deleteSession(context, callerId, change.sessionId);
             return {};

@@ -8,6 +8,7 @@ import type { Context } from './context';
 import { handOverAgain } from './handover.service';
 import { renewInviteCode } from './inviteCode.service';
 import { deletePlayerAgain } from './managedPlayer.service';
+import { eraseNote } from './note.service';
 import { renewUnclaimed, startSampleErasure, takeStock } from './sampleUpkeep.service';
 import { removeSession } from './session.service';
 
@@ -36,6 +37,9 @@ async function reapply(trx: Kysely<Tables>, entry: LogEntry): Promise<void> {
                     .onConflict((conflict) => conflict.doNothing())
                     .execute();
             }
+            return;
+        case 'note':
+            await eraseNote(trx, entry.sessionId, entry.noteId);
             return;
         case 'link':
             await trx.updateTable('coachLinks').set({ status: 'revoked' }).where('id', '=', entry.linkId).execute();
@@ -67,7 +71,7 @@ async function dropOldSecrets(trx: Kysely<Tables>): Promise<void> {
 
 /** Makes a database that has come from a backup safe to serve, and has phones send what it lacks. */
 export async function reconcileRestored(context: Context, log: LogEntry[]): Promise<Reapplied> {
-    const reapplied: Reapplied = { account: 0, link: 0, session: 0, password: 0, player: 0, handover: 0 };
+    const reapplied: Reapplied = { account: 0, link: 0, session: 0, note: 0, password: 0, player: 0, handover: 0 };
     // Logs of several machines come in any order, and a deleted coach must not take with them a player that they had handed over.
     const handoversFirst = [...log].sort((a, b) => Number(b.kind === 'handover') - Number(a.kind === 'handover'));
     await context.db.transaction().execute(async (trx) => {

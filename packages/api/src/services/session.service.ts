@@ -13,7 +13,7 @@ import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
 import { fieldError, HttpError } from '../errors';
 import { requireReadable, sessionFor, writeToSession } from './access.service';
-import { lockPlayer, raiseCounter } from './changeCounter.service';
+import { isFirstUse, lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { rebuildInsightsAround } from './insight.service';
 import { readUpTo } from './note.service';
@@ -27,16 +27,6 @@ export async function getSessionJson({ db }: Context, callerId: string, id: stri
     // The summary is read first: if an edit lands in between, the older revision makes the phone fetch again.
     const summary = JSON.stringify(await readSummary(db, id));
     return `${summary.slice(0, -1)},"events":${await readEventsJson(db, id)}}`;
-}
-
-async function isFirstUse(trx: Kysely<Tables>, sessionId: string, editId: string): Promise<boolean> {
-    const inserted = await trx
-        .insertInto('appliedEdits')
-        .values({ sessionId, editId })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('editId')
-        .executeTakeFirst();
-    return inserted !== undefined;
 }
 
 async function correctEvents(

@@ -1,5 +1,5 @@
 import type { Session } from '@cricket/shared/contract';
-import type { InferResult, Kysely } from 'kysely';
+import { type InferResult, type Kysely, sql } from 'kysely';
 import type { Tables } from '../db/schema';
 import { noSuchSession } from './access.service';
 
@@ -15,6 +15,15 @@ export const selectSummaries = (db: Kysely<Tables>) =>
             return [
                 newestNote.as('lastNoteAt'),
                 newestNote.whereRef('notes.authorId', '!=', 'sessions.playerId').as('lastCoachNoteAt'),
+                newestNote.whereRef('notes.authorId', '=', 'sessions.playerId').as('lastPlayerNoteAt'),
+                sql<[string, string][] | null>`(
+                    SELECT json_agg(json_build_array(coach_id, read_at)) FROM coach_read_marks WHERE session_id = sessions.id
+                )`.as('coachesReadAt'),
+                sql<
+                    string[] | null
+                >`(SELECT json_agg(note_id ORDER BY note_id) FROM removed_notes WHERE session_id = sessions.id)`.as(
+                    'removedNoteIds'
+                ),
                 eb
                     .selectFrom('profiles')
                     .select('profiles.displayName')
@@ -33,6 +42,11 @@ export const toSession = (row: InferResult<ReturnType<typeof selectSummaries>>[n
     notesReadAt: row.notesReadAt?.toISOString() ?? null,
     lastNoteAt: row.lastNoteAt?.toISOString() ?? null,
     lastCoachNoteAt: row.lastCoachNoteAt?.toISOString() ?? null,
+    lastPlayerNoteAt: row.lastPlayerNoteAt?.toISOString(),
+    coachesReadAt: row.coachesReadAt
+        ? Object.fromEntries(row.coachesReadAt.map(([id, at]) => [id, new Date(at).toISOString()]))
+        : undefined,
+    removedNoteIds: row.removedNoteIds ?? undefined,
 });
 
 export async function readSummary(db: Kysely<Tables>, id: string): Promise<Session> {

@@ -193,4 +193,22 @@ export const MIGRATIONS: readonly string[] = [
         owner_id TEXT NOT NULL,
         message TEXT NOT NULL
     )`,
+    `
+    -- A player is told of their coaches' notes, and a coach of the player's.
+    ALTER TABLE sessions ADD COLUMN has_unread_note INTEGER AS (
+        coalesce(summary ->> iif(player_id = owner_id, '$.lastCoachNoteAt', '$.lastPlayerNoteAt'), '') > coalesce(notes_read_at, ''));
+    CREATE INDEX sessions_unread ON sessions (owner_id, started_ms) WHERE has_unread_note;
+    -- On a coach's phone these were the player's marks.
+    UPDATE sessions SET notes_read_at = NULL WHERE player_id <> owner_id AND notes_read_at IS NOT NULL;
+    UPDATE session_details AS d SET notes_up_to = NULL
+    WHERE EXISTS (SELECT 1 FROM sessions WHERE owner_id = d.owner_id AND id = d.session_id AND player_id <> owner_id);
+
+    -- Pairs of sessions that look like one, and that the user has chosen to keep.
+    CREATE TABLE kept_overlaps (
+        owner_id TEXT NOT NULL,
+        first_id TEXT NOT NULL,
+        second_id TEXT NOT NULL,
+        PRIMARY KEY (owner_id, first_id, second_id),
+        FOREIGN KEY (owner_id, first_id) REFERENCES sessions ON DELETE CASCADE
+    )`,
 ];

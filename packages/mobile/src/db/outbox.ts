@@ -18,7 +18,11 @@ interface Bodies {
     /** Stands for the session's rows in `chunks`. */
     samples: null;
     edit: SessionEdit;
-    note: Pick<NoteInput, 'text' | 'createdAt'>;
+    /** The entry's id is the note's. */
+    note: Omit<NoteInput, 'id' | 'sentAt'>;
+    editNote: Omit<NoteInput, 'editedAt' | 'sentAt'>;
+    removeNote: { noteId: string };
+    readNotes: { upTo: string };
     delete: null;
     profile: ProfileEdit;
     addPlayer: NewPlayer;
@@ -42,6 +46,7 @@ export type SmallKind = Exclude<Kind, 'upload' | 'samples'>;
 /** The kinds that join the change waiting before them. */
 const MERGE: { [K in Kind]?: (older: Bodies[K], newer: Bodies[K]) => Bodies[K] } = {
     edit: mergeEdits,
+    readNotes: (_, newer) => newer,
     profile: (older, newer) => ({ ...older, ...newer }),
 };
 

@@ -1,5 +1,6 @@
 import { LISTED, type Sql } from './database';
 import { dropInsightsBuiltOn } from './insights';
+import { WORDS_OF_NOTE } from './notes';
 import { addNotice } from './notices';
 import { enqueue, retryRefused } from './outbox';
 import { resendSession } from './resend';
@@ -30,16 +31,19 @@ const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 /** The user is shown the words of each note that had not been delivered. */
 export async function dropNotes(sql: Sql, ownerId: string, sessionIds: string[], reason?: Reason): Promise<void> {
     const params = [ownerId, JSON.stringify(sessionIds)];
-    const queued = `outbox WHERE owner_id = ? AND subject_id IN ${LISTED} AND kind = 'note'`;
     if (reason) {
         const unsent = await sql.getAllAsync<{ text: string }>(
-            `SELECT body ->> '$.text' AS text FROM ${queued} AND NOT is_resend ORDER BY position`,
+            `SELECT body ->> '$.text' AS text FROM notes n WHERE owner_id = ? AND session_id IN ${LISTED}
+             AND EXISTS (SELECT 1 FROM outbox o WHERE ${WORDS_OF_NOTE} AND NOT is_resend) ORDER BY rowid`,
             params
         );
         for (const { text } of unsent)
             await addNotice(sql, ownerId, `Couldn't send your note, because ${REASONS[reason]}: “${text}”`);
     }
-    await sql.runAsync(`DELETE FROM ${queued}`, params);
+    await sql.runAsync(
+        `DELETE FROM outbox WHERE owner_id = ? AND subject_id IN ${LISTED} AND kind IN ('note', 'editNote', 'removeNote', 'readNotes')`,
+        params
+    );
     await sql.runAsync(`DELETE FROM notes WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
 }
 

@@ -14,7 +14,7 @@ export async function doubt(sql: Sql, ownerId: string, selection: Selection): Pr
     );
     await sql.runAsync(
         `INSERT INTO outbox (owner_id, id, kind, subject_id, body, is_resend)
-         SELECT s.owner_id, n.id, 'note', s.id, json_object('text', n.body ->> '$.text', 'createdAt', n.body ->> '$.createdAt'), 1
+         SELECT s.owner_id, n.id, 'note', s.id, json_remove(n.body, '$.id', '$.sessionId', '$.authorId', '$.displayName'), 1
          FROM sessions s JOIN notes n ON n.owner_id = s.owner_id AND n.session_id = s.id
          WHERE ${condition} AND n.body ->> '$.authorId' = s.owner_id
          AND NOT EXISTS (SELECT 1 FROM outbox WHERE owner_id = s.owner_id AND subject_id = s.id AND id = n.id)

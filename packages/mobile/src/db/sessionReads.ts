@@ -8,7 +8,7 @@ interface SessionRow {
     edited: string | null;
     player_name: string;
     state: SessionState;
-    notes_read_at: string | null;
+    has_unread_note: number;
     queued: number;
     refusal: string | null;
     link: Link | null;
@@ -21,7 +21,7 @@ const ITS_CHANGES = 'outbox WHERE owner_id = s.owner_id AND subject_id = s.id';
 /** Whether the session `s` has anything left to send. */
 export const IS_QUEUED = `EXISTS (SELECT 1 FROM ${ITS_CHANGES})`;
 
-const COLUMNS = `summary, edited, player_name, state, notes_read_at, ${IS_QUEUED} AS queued,
+const COLUMNS = `summary, edited, player_name, state, has_unread_note, ${IS_QUEUED} AS queued,
     (SELECT max(refusal) FROM ${ITS_CHANGES}) AS refusal,
     (SELECT link FROM players WHERE owner_id = s.owner_id AND id = s.player_id) AS link`;
 const SELECT = `SELECT ${COLUMNS} FROM sessions s`;
@@ -31,6 +31,12 @@ const HAVING = {
     speeds: `${corrected('eventCount')} > 0`,
     deliveries: `${corrected('eventCount')} + ${corrected('missedDeliveries')} > 0`,
 };
+
+/** When the latest note for this reader arrived, and up to when they have read. The column `has_unread_note` compares the same two. */
+export const noteTimesFor = (readerId: string, session: Session) =>
+    readerId === session.playerId
+        ? { latest: session.lastCoachNoteAt, read: session.notesReadAt }
+        : { latest: session.lastPlayerNoteAt ?? null, read: session.coachesReadAt?.[readerId] ?? null };
 
 function syncStateOf({ state, refusal, queued }: SessionRow): SyncState {
     if (refusal !== null || state === 'missing') return 'failed';
@@ -48,7 +54,7 @@ function toSession(row: SessionRow, ownerId: string): LocalSession {
         stored: row.state !== 'unsent',
         failure: row.state === 'missing' ? MISSING : row.refusal,
         playerName: row.player_name,
-        hasUnreadNote: session.playerId === ownerId && (session.lastCoachNoteAt ?? '') > (row.notes_read_at ?? ''),
+        hasUnreadNote: may.comment && Boolean(row.has_unread_note),
         may,
     };
 }
@@ -69,6 +75,15 @@ export async function listSessions(sql: Sql, ownerId: string, filter: SessionFil
     const where = [...conditions.map(([clause]) => clause), ...(filter.having ? [HAVING[filter.having]] : [])].join(' AND ');
     const rows = await sql.getAllAsync<SessionRow>(`${SELECT} WHERE ${where} ORDER BY started_ms DESC LIMIT ? OFFSET ?`, params);
     return rows.map((row) => toSession(row, ownerId));
+}
+
+/** Those with a note that the account has not read, latest note first. */
+export async function listUnread(sql: Sql, ownerId: string): Promise<LocalSession[]> {
+    const rows = await sql.getAllAsync<SessionRow>(
+        `${SELECT} INDEXED BY sessions_unread WHERE owner_id = ? AND has_unread_note ORDER BY summary ->> '$.lastNoteAt' DESC`,
+        [ownerId]
+    );
+    return rows.map((row) => toSession(row, ownerId)).filter(({ hasUnreadNote }) => hasUnreadNote);
 }
 
 /** In no particular order, and without those that the phone does not have. */
@@ -95,15 +110,19 @@ export async function findEvents(sql: Sql, ownerId: string, id: string): Promise
 
 export async function findDetail(sql: Sql, ownerId: string, id: string): Promise<SessionDetail | null> {
     // One statement, since each waits its turn behind the drawing of the screen that asked.
-    const row = await sql.getFirstAsync<SessionRow & { events: string | null; notes: string }>(
+    const row = await sql.getFirstAsync<SessionRow & { events: string | null; notes: string; notes_up_to: string | null }>(
         `SELECT ${COLUMNS},
             (SELECT events FROM session_details WHERE owner_id = s.owner_id AND session_id = s.id) AS events,
+            (SELECT notes_up_to FROM session_details WHERE owner_id = s.owner_id AND session_id = s.id) AS notes_up_to,
             (SELECT json_group_array(json(body) ORDER BY json_extract(body, '$.createdAt'), rowid)
              FROM notes WHERE owner_id = s.owner_id AND session_id = s.id) AS notes
          FROM sessions s WHERE owner_id = ? AND id = ?`,
         [ownerId, id]
     );
-    return row && { session: toSession(row, ownerId), events: JSON.parse(row.events ?? 'null'), notes: JSON.parse(row.notes) };
+    if (!row) return null;
+    const session = toSession(row, ownerId);
+    const notesAreCurrent = (row.notes_up_to ?? '') >= (noteTimesFor(ownerId, session).latest ?? '');
+    return { session, events: JSON.parse(row.events ?? 'null'), notes: JSON.parse(row.notes), notesAreCurrent };
 }
 
 /** Whether the server has events or notes of this session that the phone lacks. */

@@ -33,4 +33,6 @@ export interface SessionDetail {
     /** Null until they have been downloaded. */
     events: MotionEvent[] | null;
     notes: CoachNote[];
+    /** False while the server has a note for this account that the phone has not fetched. */
+    notesAreCurrent: boolean;
 }

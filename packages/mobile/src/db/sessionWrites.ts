@@ -12,10 +12,10 @@ import {
 import { localDay, sessionTotals } from '@cricket/shared/training';
 import { LISTED, type Sql } from './database';
 import { dropInsightsBuiltOn } from './insights';
-import { acceptNotes } from './notes';
+import { acceptNotes, dropRemovedNotes } from './notes';
 import { enqueue, hasChunks, queuedFor } from './outbox';
 import { resendCorrections } from './resend';
-import { findEvents, findSession } from './sessionReads';
+import { findEvents, findSession, noteTimesFor } from './sessionReads';
 import { move, type SessionState } from './sessionStates';
 
 interface NamedSession {
@@ -31,6 +31,7 @@ async function upsert(sql: Sql, ownerId: string, sessions: NamedSession[], state
     const rows = sessions.map(({ session, playerName }) => ({
         session,
         playerName,
+        readAt: noteTimesFor(ownerId, session).read,
         startedMs: Date.parse(session.startedAt),
         day: localDay(session.startedAt, session.utcOffsetMin),
     }));
@@ -39,7 +40,7 @@ async function upsert(sql: Sql, ownerId: string, sessions: NamedSession[], state
                                notes_read_at, summary)
          SELECT ?, ?, value ->> '$.playerName', value ->> '$.session.id', value ->> '$.session.playerId',
                 value ->> '$.session.recordedBy', value ->> '$.session.type', value ->> '$.session.revision',
-                value ->> '$.startedMs', value ->> '$.day', value ->> '$.session.notesReadAt', value -> '$.session'
+                value ->> '$.startedMs', value ->> '$.day', value ->> '$.readAt', value -> '$.session'
          FROM json_each(?)
          WHERE NOT EXISTS (SELECT 1 FROM deleted_sessions d WHERE d.owner_id = ? AND d.id = value ->> '$.session.id')
          ON CONFLICT (owner_id, id) DO UPDATE SET
@@ -56,7 +57,7 @@ async function upsert(sql: Sql, ownerId: string, sessions: NamedSession[], state
 async function putEvents(sql: Sql, ownerId: string, session: Session, events: MotionEvent[]): Promise<void> {
     await sql.runAsync(
         'INSERT OR REPLACE INTO session_details (owner_id, session_id, revision, notes_up_to, events) VALUES (?, ?, ?, ?, ?)',
-        [ownerId, session.id, session.revision, session.lastCoachNoteAt, JSON.stringify(events)]
+        [ownerId, session.id, session.revision, noteTimesFor(ownerId, session).latest, JSON.stringify(events)]
     );
 }
 
@@ -134,6 +135,7 @@ export async function acceptSessions(sql: Sql, ownerId: string, named: NamedSess
     const sessions = named.map(({ session }) => session);
     await resendCorrections(sql, ownerId, sessions);
     await upsert(sql, ownerId, named, 'stored');
+    await dropRemovedNotes(sql, ownerId, sessions);
     await confirmSessions(
         sql,
         ownerId,

@@ -4,6 +4,7 @@ import { startTestServer, type TestServer } from '../../../api/test/support/serv
 import { anUpload } from '../../../api/test/support/uploads';
 import { readSpell, sheetSchema } from '../../src/components/overs/sheet';
 import { toSessionEdit, toSessionForm } from '../../src/components/summary/sessionForm';
+import { listOverlaps } from '../../src/db/overlaps';
 import { findRoster } from '../../src/db/roster';
 import { listTrend } from '../../src/db/trainingReads';
 import { NO_TIMERS, noReply, OFFLINE, Phone, PUSH, refusing, signUp, type User } from './phone';
@@ -144,4 +145,47 @@ test('a session that becomes bowling loses the cards that called it batting', as
     expect(await cards()).toMatch(/shot/);
     await player.send({ method: 'PATCH', url: `/sessions/${sent.id}`, data: { type: 'bowling' } });
     expect(await cards()).toMatch(/deliver/);
+});
+
+const overlaps = async (phone: Phone, sessionId?: string) =>
+    (await phone.sync.read([], (sql, id) => listOverlaps(sql, id, { fromDay: daysAgo(28), toDay: daysAgo(0), sessionId }))).map(
+        (pair) => pair.map(({ label }) => label)
+    );
+
+test('points out recordings that share half of the shorter, until one is deleted or both are kept', async () => {
+    const at = (minutes: number) => new Date(Date.parse(daysAgo(2)) + minutes * 60_000).toISOString();
+    const ids: Record<string, string> = {};
+    const sessions = [
+        ['mine', -10, 20],
+        ['theirs', -8, 21],
+        ['next', 19, 50],
+        ['batting', 0, 15, { type: 'batting' }],
+        ['empty', 0, 15, { events: [] }],
+        ['long', 100, 160],
+        ['within', 120, 125],
+    ] as const;
+    for (const [label, from, to, rest] of sessions)
+        ids[label] = (await player.api.sessions.upload(
+            anUpload({ type: 'bowling', label, startedAt: at(from), endedAt: at(to), ...rest })
+        ))!.id;
+    const phone = await phoneOf(player);
+    expect(await overlaps(phone)).toEqual([
+        ['long', 'within'],
+        ['mine', 'theirs'],
+    ]);
+    expect(await overlaps(phone, ids.theirs)).toEqual([['mine', 'theirs']]);
+    await phone.sync.keepBoth([ids.within, ids.long]);
+    await phone.sync.deleteSession(ids.theirs);
+    expect(await overlaps(phone)).toEqual([]);
+});
+
+test('points out a spell that both player and coach typed in, but not two equal spells on one sheet', async () => {
+    const [phone, coach] = [await phoneOf(player), await phoneOf(await signUp(server.url, 'coach', 'Sample Coach'))];
+    await coach.sync.linkPlayer(player.profile.inviteCode!);
+    await addOvers(phone, daysAgo(2), [24, 24, 18]);
+    await addOvers(coach, daysAgo(1), [24]);
+    await addOvers(coach, daysAgo(2), [18]);
+    await coach.settle();
+    await phone.settle();
+    expect(await overlaps(phone)).toEqual([['Match', 'Match']]);
 });

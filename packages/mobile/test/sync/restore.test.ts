@@ -243,3 +243,26 @@ story("a coach's recording outlives a link that the restore lost, and is deliver
     await coach.online(() => coach.app.sync.retry());
     expect((await onServer(player, id))?.events).toHaveLength(3);
 });
+
+story('removed notes stay removed though a phone still holds them, and edits of notes and of a session return', async function* () {
+    const player = await signUp();
+    const { id } = await player.record();
+    for (const text of ['Old, removed', 'Old, edited']) await player.app.sync.addNote(id, text);
+    await player.sync();
+    yield 'backup';
+    for (const text of ['New, removed', 'New, edited']) await player.app.sync.addNote(id, text);
+    await player.sync();
+    const stale = await anotherPhone(player, id);
+    for (const note of (await player.app.detail(id))!.notes)
+        await (note.text.endsWith('removed') ? player.app.sync.removeNote(note) : player.app.sync.editNote(note, `${note.text}!`));
+    const edit = { type: 'bowling', startedAt: '2026-05-02T10:00:00.000Z' } as const;
+    await player.app.sync.editSession(id, edit);
+    await player.sync();
+    yield 'restore';
+    await stale.sync(id);
+    expect((await onServer(player, id))?.notes.map(({ text }) => text)).toEqual(['Old, edited', 'New, edited']);
+    await player.sync(id);
+    await stale.sync(id);
+    for (const detail of [await onServer(player, id), await stale.app.detail(id), await player.app.detail(id)])
+        expect(detail).toMatchObject({ session: edit, notes: [{ text: 'Old, edited!' }, { text: 'New, edited!' }] });
+});

@@ -1,6 +1,6 @@
 import { array, boolean, type InferType, mixed, number, object, string } from 'yup';
 import { about, choice, count, id, timestamp } from './fields';
-import { noteSchema, uploadSchema } from './sessions';
+import { noteSchema, optionalTime, uploadSchema } from './sessions';
 import { MOUNTS } from './values';
 
 /** The latest correction of each field that an edit can set, and of each event's status, by the event's id. */
@@ -37,6 +37,14 @@ export const sessionSchema = uploadSchema
         revision: count(),
         lastNoteAt: timeOrNull('When the latest note arrived'),
         lastCoachNoteAt: timeOrNull('When the latest note by anyone but the player arrived'),
+        lastPlayerNoteAt: optionalTime("When the player's latest note arrived, if there is one"),
+        coachesReadAt: mixed<Record<string, string>>().meta(
+            about('As notesReadAt, for each coach who has read a note by the player, by their id', {
+                type: 'object',
+                additionalProperties: { type: 'string', format: 'date-time' },
+            })
+        ),
+        removedNoteIds: array(id()).meta(about('The notes that their authors have removed, if any')),
         notesReadAt: timeOrNull('The player has read the notes that had arrived by this time'),
         corrections: mixed<Corrections>()
             .required()
@@ -62,11 +70,12 @@ export const sessionPageSchema = object({
     hasMore: boolean().required(),
 });
 
-export const coachNoteSchema = noteSchema.pick(['id', 'text']).shape({
+export const coachNoteSchema = noteSchema.pick(['id', 'text', 'eventId']).shape({
     sessionId: id(),
     authorId: id(),
     displayName: string().defined().meta(about("The author's name")),
     createdAt: timestamp(),
+    editedAt: optionalTime('When its latest edit arrived'),
 });
 
 export type SessionTotals = InferType<typeof totalsSchema>;

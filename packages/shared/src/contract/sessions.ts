@@ -131,6 +131,8 @@ export const noteSchema = object({
     id: id(),
     text: textUpTo(LIMITS.noteLength).required('Write a note first'),
     createdAt: optionalTime('When it was written. The time of its arrival by default'),
+    eventId: id().optional().meta(about('The shot or delivery that it is about')),
+    editedAt: optionalTime('Only on a note that is sent again after a restore: when the server took its latest edit'),
     sentAt,
 });
 

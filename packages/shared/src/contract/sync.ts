@@ -1,7 +1,7 @@
 import { array, type InferType, number, object, string } from 'yup';
 import { profileSchema, userProfileSchema } from './account';
 import { refusalSchema } from './errors';
-import { about, choice, count, id, listUpTo, text, wholeNumber } from './fields';
+import { about, choice, count, id, listUpTo, text, timestamp, wholeNumber } from './fields';
 import { namedLinkSchema, newPlayerSchema, rosterPlayerSchema } from './links';
 import { coachNoteSchema, sessionPageSchema, sessionSchema } from './sessionReplies';
 import { noteSchema, sentAt, sessionEditSchema, sessionListSchema } from './sessions';
@@ -59,6 +59,9 @@ const changeOf = <Kind extends string>(kind: Kind) => object({ id: id(), kind: c
 export const CHANGE_SCHEMAS = {
     edit: changeOf('edit').shape({ sessionId: id(), edit: sessionEditSchema.omit(['editId']).default(undefined).required() }),
     note: changeOf('note').shape({ sessionId: id(), note: noteSchema.omit(['id']).default(undefined).required() }),
+    editNote: changeOf('editNote').shape({ sessionId: id(), note: noteSchema.omit(['editedAt']).default(undefined).required() }),
+    removeNote: changeOf('removeNote').shape({ sessionId: id(), noteId: id() }),
+    readNotes: changeOf('readNotes').shape({ sessionId: id(), upTo: timestamp() }),
     delete: changeOf('delete').shape({ sessionId: id() }),
     profile: changeOf('profile').shape({ playerId: id().optional(), edit: profileEditSchema.default(undefined).required() }),
     addPlayer: changeOf('addPlayer').shape({ player: newPlayerSchema.default(undefined).required() }),
@@ -81,7 +84,7 @@ export const pushReplySchema = object({
     results: array(
         object({
             id: id(),
-            session: sessionSchema.default(undefined).optional().meta(about('After an edit or a note')),
+            session: sessionSchema.default(undefined).optional().meta(about('After a change to a session or its notes')),
             note: coachNoteSchema.default(undefined).optional(),
             profile: userProfileSchema.default(undefined).optional(),
             player: rosterPlayerSchema.default(undefined).optional().meta(about('After a coach adds or edits a player')),

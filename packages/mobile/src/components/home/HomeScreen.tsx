@@ -10,11 +10,13 @@ import { ActionButton, CardGrid, Loading, ReadFailure, Screen, Section } from '.
 import { RosterList } from '../players/RosterList';
 import { SquadCard } from '../players/SquadCard';
 import { EarlierAccount } from '../sync/EarlierAccount';
+import { Overlaps } from '../summary/Overlaps';
 import { SyncNotices } from '../sync/SyncNotices';
 import { WORKLOAD_TITLE, WorkloadCard } from '../workload/WorkloadCard';
 import { BestsCard } from './BestsCard';
 import { CoachInsight, DailyInsight } from './DailyInsight';
 import { LatestSessionCard } from './LatestSessionCard';
+import { UnreadNotes } from './UnreadNotes';
 import { usePreloadedHistory } from './usePreloadedHistory';
 
 export function HomeScreen() {
@@ -24,6 +26,8 @@ export function HomeScreen() {
     return (
         <Screen onRefresh={() => sync.refresh()}>
             <SyncNotices />
+            <Overlaps />
+            <UnreadNotes viewerId={profile.id} />
             <EarlierAccount />
             {profile.role === 'coach' ? <CoachHome profile={profile} /> : <PlayerHome profile={profile} />}
         </Screen>

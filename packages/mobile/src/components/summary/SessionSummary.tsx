@@ -14,6 +14,7 @@ import { EVENT_ROW_HEIGHT, EventRow } from './EventRow';
 import type { NumberedEvent } from './eventRules';
 import { MissedDeliveries } from './MissedDeliveries';
 import { Notes } from './Notes';
+import { Overlaps } from './Overlaps';
 import { Overview } from './Overview';
 import { SessionInsights } from './SessionInsights';
 import { useSummary } from './useSummary';
@@ -34,7 +35,7 @@ const keyOf = ({ event }: NumberedEvent) => event.id;
 
 /** The event list comes last, so that a long session does not push the notes and insights out of reach. */
 export function SessionSummary({ session, events, notes, viewer, onReload }: Props) {
-    const { undelivered, rows, best, toggle, setMissed } = useSummary(session, events, notes.length);
+    const { undelivered, rows, best, toggle, setMissed } = useSummary(session, events);
     const online = useAppSelector((state) => selectSync(state).online);
     const painted = useAfterFirstPaint();
     const { type, may } = session;
@@ -59,7 +60,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
     const belowTheFold = (
         <>
             {measured && may.comment && !undelivered && <SessionInsights session={session} canAsk={may.change} />}
-            {may.comment && !undelivered && <Notes sessionId={session.id} notes={notes} viewerId={viewer.id} />}
+            {may.comment && !undelivered && <Notes session={session} notes={notes} events={events} viewerId={viewer.id} />}
             {measured && setMissed && <MissedDeliveries count={session.missedDeliveries} onChange={setMissed} />}
             {measured && events && <EventListHeading type={type} events={events} units={units} correctable={may.change} />}
         </>
@@ -68,6 +69,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
     const header = (
         <View style={styles.header}>
             <Overview session={session} best={best} units={units} isOwn={session.playerId === viewer.id} />
+            {painted && <Overlaps session={session} />}
             {session.syncState === 'failed' && (
                 <Notice tone="error" action={{ label: 'Retry', onPress: () => sync.retry() }}>
                     {session.failure ?? 'The server refused this session.'}

@@ -201,6 +201,12 @@ export class Pusher {
                 return { id, kind: 'edit', sessionId, edit: entry.body };
             case 'note':
                 return { id, kind: 'note', sessionId, note: { ...entry.body, sentAt: await this.sentAtFor(entry) } };
+            case 'editNote':
+                return { id, kind: 'editNote', sessionId, note: entry.body };
+            case 'removeNote':
+                return { id, kind: 'removeNote', sessionId, ...entry.body };
+            case 'readNotes':
+                return { id, kind: 'readNotes', sessionId, ...entry.body };
             case 'delete':
                 return { id, kind: 'delete', sessionId };
             case 'profile':

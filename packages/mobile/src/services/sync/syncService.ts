@@ -3,6 +3,7 @@ import { type Database, type Sql, TOPICS } from '../../db/database';
 import { markNotesRead } from '../../db/notes';
 import { dismissNotice } from '../../db/notices';
 import { countQueue, retryRefused } from '../../db/outbox';
+import { keepBoth } from '../../db/overlaps';
 import { findProfile, forgetProfile } from '../../db/profile';
 import { dropAccount, dropSynced } from '../../db/removal';
 import { takeOver } from '../../db/takeOver';
@@ -20,10 +21,12 @@ import {
     queueDelete,
     queueEdit,
     queueNote,
+    queueNoteChange,
     queueOvers,
     queuePlayerDelete,
     queuePlayers,
     queueProfileEdit,
+    type NoteAddress,
     type TypedOvers,
 } from './userChanges';
 
@@ -144,9 +147,22 @@ export class SyncService implements AccountData {
         await this.refresh();
     }
 
-    async addNote(sessionId: string, text: string): Promise<void> {
+    async addNote(sessionId: string, text: string, eventId?: string): Promise<void> {
         const createdAt = toIso(this.deps.clock.now());
-        await queueNote(this.current().scope, { id: this.deps.newId(), sessionId, text, createdAt });
+        await queueNote(this.current().scope, { id: this.deps.newId(), sessionId, text, eventId, createdAt });
+    }
+
+    async editNote(note: NoteAddress, text: string): Promise<void> {
+        await queueNoteChange(this.current().scope, note, text);
+    }
+
+    async removeNote(note: NoteAddress): Promise<void> {
+        await queueNoteChange(this.current().scope, note, null);
+    }
+
+    async keepBoth(ids: string[]): Promise<void> {
+        const { ownerId, write } = this.current().scope;
+        await write(['sessions'], (sql) => keepBoth(sql, ownerId, ids));
     }
 
     async addOvers(overs: TypedOvers): Promise<void> {

@@ -14,7 +14,7 @@ import {
 import { DAY_MS } from '@cricket/shared/training';
 import { type Sql, type Topic, TOPICS } from '../../db/database';
 import { addPlayer, deletePlayer } from '../../db/managedPlayers';
-import { addNote } from '../../db/notes';
+import { addNote, editNote, findNote, removeNote } from '../../db/notes';
 import { findPeople } from '../../db/people';
 import { editProfile } from '../../db/profile';
 import { deleteEverywhere, dropSessions } from '../../db/removal';
@@ -44,6 +44,22 @@ export function queueNote(scope: SyncScope, note: Omit<CoachNote, 'authorId' | '
     return change(scope, note.sessionId, [], async (sql, session) => {
         if (!session.may.comment) throw new Refusal('You are no longer linked to this player.');
         await addNote(sql, authorId, { ...note, text, authorId, displayName });
+    });
+}
+
+export type NoteAddress = Pick<CoachNote, 'id' | 'sessionId'>;
+
+/** Null removes the note. */
+export function queueNoteChange(scope: SyncScope, { id, sessionId }: NoteAddress, typed: string | null): Promise<void> {
+    const { ownerId } = scope;
+    const text = typed === null ? null : noteSchema.validateSync({ id, text: typed }).text;
+    return change(scope, sessionId, [], async (sql, session) => {
+        const note = await findNote(sql, ownerId, sessionId, id);
+        if (!session.may.comment) throw new Refusal('You are no longer linked to this player.');
+        if (!note) throw new Refusal('This note has been removed.');
+        if (note.authorId !== ownerId) throw new Refusal('Only its author can change a note.');
+        if (text === null) await removeNote(sql, ownerId, sessionId, id);
+        else if (text !== note.text) await editNote(sql, ownerId, { ...note, text });
     });
 }
 

@@ -1,6 +1,7 @@
 import type { Insight } from '@cricket/shared/contract';
 import { listInsights } from '../../db/insights';
-import { findDetail, findSessions, listSessions } from '../../db/sessionReads';
+import { listOverlaps, type Overlap, type OverlapFilter } from '../../db/overlaps';
+import { findDetail, findSessions, listSessions, listUnread } from '../../db/sessionReads';
 import { listTraining, listTrend } from '../../db/trainingReads';
 import type { LocalSession, SessionDetail, SessionFilter } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
@@ -48,6 +49,14 @@ const sessionQueries = localData.injectEndpoints({
                 asQueryResult(sync.read([], (sql, ownerId) => listTraining(sql, ownerId, playerId, fromDay))),
             providesTags: ['sessions'],
         }),
+        unread: build.query<LocalSession[], void>({
+            queryFn: () => asQueryResult(sync.read([], listUnread)),
+            providesTags: ['sessions'],
+        }),
+        overlaps: build.query<Overlap[], OverlapFilter>({
+            queryFn: (filter) => asQueryResult(sync.read([], (sql, ownerId) => listOverlaps(sql, ownerId, filter))),
+            providesTags: ['sessions'],
+        }),
         sessionDetail: build.query<SessionDetail | null, string>({
             queryFn: (id) => asQueryResult(sync.read(null, (sql, ownerId) => findDetail(sql, ownerId, id))),
             providesTags: ['sessions'],
@@ -70,6 +79,8 @@ export const {
     useSessionsByIdQuery,
     useTrendQuery,
     useTrainingQuery,
+    useUnreadQuery,
+    useOverlapsQuery,
     useSessionDetailQuery,
     useInsightsQuery,
 } = sessionQueries;
