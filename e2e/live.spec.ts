@@ -17,8 +17,18 @@ import {
     text,
 } from './support/fixtures';
 
-/** The lines in the middle of the chart. */
-const lines = (page: Page) => page.getByTestId('live-traces').locator('svg').nth(5).locator('path');
+/** Waits until the chart's canvas holds a line in each of the first `count` sensors' colours, and in no other's. */
+async function expectLines(page: Page, count: number) {
+    const TRACE_COLOURS = ['245,166,35,255', '159,179,200,255', '167,139,250,255'];
+    const drawn = () =>
+        page.getByTestId('live-traces').evaluate((canvas: HTMLCanvasElement, colours) => {
+            const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+            const seen = new Set();
+            for (let at = 0; at < data.length; at += 4) if (data[at + 3]) seen.add(data.subarray(at, at + 4).join());
+            return colours.filter((colour) => seen.has(colour));
+        }, TRACE_COLOURS);
+    await expect.poll(drawn).toEqual(TRACE_COLOURS.slice(0, count));
+}
 
 test('a reload in the middle of a recording keeps its shots, which then reach the server', async ({ page, server }) => {
     const api = await apiAs(server.url, await signUp(page));
@@ -51,15 +61,16 @@ test('a chart that throws takes neither the count nor the recording with it', as
     await startSession(page);
     await swing(page, 1);
     await page.evaluate(() => {
-        SVGPathElement.prototype.setAttribute = () => {
-            throw new Error('The path cannot be drawn');
+        window.stroke = CanvasRenderingContext2D.prototype.stroke;
+        CanvasRenderingContext2D.prototype.stroke = () => {
+            throw new Error('The line cannot be drawn');
         };
     });
     await expect(text(page, /The chart could not be drawn/)).toBeVisible();
     await swing(page, 2);
-    await page.evaluate(() => delete SVGPathElement.prototype.setAttribute);
+    await page.evaluate(() => void (CanvasRenderingContext2D.prototype.stroke = window.stroke));
     await button(page, 'Try again').click();
-    await expect(lines(page)).toHaveCount(1);
+    await expectLines(page, 1);
     await expect(page.getByTestId('live-status')).toHaveText('Recording');
 });
 
@@ -91,8 +102,8 @@ test('two sensors draw two lines and count one swing, on a small phone', async (
     await connectSensor(page, 0, 'Bat');
     await connectSensor(page, 1, 'Wrist');
     await button(page, 'Start session').click();
-    await expect(lines(page)).toHaveCount(2);
     await swing(page, 1);
+    await expectLines(page, 2);
     await swing(page, 2);
     await expect(page.getByTestId('live-count')).toHaveText('2');
     await expect(page.getByTestId('live-speed')).toHaveText('56.5');
@@ -193,7 +204,7 @@ test('a coach can give the session to another player before ending it', async ({
     await connectSensor(coach);
     await choosePlayer(coach, 'Sample Batter');
     await button(coach, 'Start session').click();
-    await expect(lines(coach)).toHaveCount(1);
+    await expectLines(coach, 1);
     await swing(coach, 1);
 
     await button(coach, 'End').click();

@@ -2,7 +2,7 @@ import { expect, it } from '@jest/globals';
 import { tracePath } from '../../src/components/live/tracePath';
 import { Trace } from '../../src/services/recorder/traces';
 
-const plot = { tileWidth: 50, top: 0, height: 100, ceilingDps: 1000 };
+const plot = { width: 500, top: 0, height: 100, ceilingDps: 1000 };
 
 it('draws the oldest tile of the window and joins it to its neighbours, after the ring has turned', () => {
     const trace = new Trace();

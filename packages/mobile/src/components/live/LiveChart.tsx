@@ -10,9 +10,9 @@ import type { LiveSensor } from '../../services/recorder/types';
 import { fonts, scoreboard } from '../../styles/theme';
 import { MOUNT_LABELS } from '../devices/labels';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
-import { chartLayers } from './chartLayers';
-import { LiveTraces, traceColour } from './LiveTraces';
-import { type Plot, plotY, TILES_IN_WINDOW } from './tracePath';
+import { LiveTraces } from './LiveTraces';
+import { type Plot, plotY } from './plot';
+import { TILES_IN_WINDOW } from './tracePath';
 
 // chart-kit starts its plot 16 down, and gives it three quarters of the chart's height.
 const FRAME_TOP = 16;
@@ -40,10 +40,10 @@ interface PlotProps {
 
 /** chart-kit takes several frames to draw 500 points, so it draws only the axis and the grid, once. */
 const PlotArea = memo(function PlotArea({ size, ceilingDps, traces, sensors }: PlotProps) {
-    const tileWidth = Math.floor((size.width - AXIS_WIDTH - MARGIN) / TILES_IN_WINDOW);
-    const plot: Plot = { tileWidth, top: FRAME_TOP, height: size.height - FRAME_TOP - MARGIN, ceilingDps };
-    if (tileWidth <= 0 || plot.height <= 0) return null;
-    const width = tileWidth * TILES_IN_WINDOW;
+    // Whole points for each tile, so that no seam shows between them.
+    const width = Math.floor((size.width - AXIS_WIDTH - MARGIN) / TILES_IN_WINDOW) * TILES_IN_WINDOW;
+    const plot: Plot = { width, top: FRAME_TOP, height: size.height - FRAME_TOP - MARGIN, ceilingDps };
+    if (width <= 0 || plot.height <= 0) return null;
     const threshold = plotY(plot, START_THRESHOLD_DPS);
     return (
         <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -65,7 +65,7 @@ const PlotArea = memo(function PlotArea({ size, ceilingDps, traces, sensors }: P
                 <Svg width={width} height={threshold + 1} style={StyleSheet.absoluteFill}>
                     <Line x1={0} x2={width} y1={threshold} y2={threshold} stroke={scoreboard.dim} strokeDasharray="4 4" />
                 </Svg>
-                <LiveTraces traces={traces} plot={plot} sensors={sensors} />
+                <LiveTraces traces={traces} plot={plot} sensors={sensors} colours={scoreboard.traces} />
             </View>
         </View>
     );
@@ -99,7 +99,7 @@ export function LiveChart({ recording }: { recording: Recording }) {
                         <Text
                             key={sensorId}
                             maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                            style={[styles.key, { color: traceColour(position) }]}
+                            style={[styles.key, { color: scoreboard.traces[position % scoreboard.traces.length] }]}
                         >
                             {MOUNT_LABELS[mount]}
                         </Text>
@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
     title: { flex: 1, textTransform: 'none' },
     key: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
     canvas: { flex: 1 },
-    window: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, overflow: 'hidden', ...chartLayers.window },
+    window: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, overflow: 'hidden' },
 });

@@ -2,7 +2,8 @@ import { samplesIn } from '@cricket/shared/sensor';
 
 export const TRACE_WINDOW_MS = 5000;
 
-const CAPACITY = samplesIn(TRACE_WINDOW_MS);
+/** Some sensors run above the nominal rate. */
+const CAPACITY = samplesIn(1.5 * TRACE_WINDOW_MS);
 
 /** One sensor's latest angular speeds, in a ring that allocates nothing as it turns. */
 export class Trace {
@@ -38,12 +39,21 @@ export class Traces {
     /** Changes with every sample, so that a frame with nothing new can be skipped. */
     revision = 0;
 
+    private watchers: readonly (() => void)[] = [];
+
+    /** `onSample` runs for every sample, so it should only ask for a frame. */
+    watch(onSample: () => void): () => void {
+        this.watchers = [...this.watchers, onSample];
+        return () => void (this.watchers = this.watchers.filter((other) => other !== onSample));
+    }
+
     push(sensorId: string, t: number, dps: number): void {
         let trace = this.bySensor.get(sensorId);
         if (!trace) this.bySensor.set(sensorId, (trace = new Trace()));
         trace.push(t, dps);
         if (t > this.latestMs) this.latestMs = t;
         this.revision++;
+        for (let index = 0; index < this.watchers.length; index++) this.watchers[index]();
     }
 
     /** Changes with every sample until each sensor has passed `endMs`. */
