@@ -149,7 +149,7 @@ describe('the profile', () => {
         const { http, email, userId } = await server.signUp('player');
         expect(await http.get('/api/profile').expect(404)).toMatchObject(refusal('profile_missing'));
         const saved = await http.put('/api/profile').send(profileFor('coach')).expect(200);
-        const unset = { birthMonth: null, bowlingStyle: 'pace', bowlingLimits: null, weeklyTarget: null };
+        const unset = { birthMonth: null, bowlingStyle: 'pace', bowlingLimits: null, weeklyTarget: null, targetSpeeds: null };
         expect(saved.body).toEqual({
             ...profileFor('coach'),
             ...unset,

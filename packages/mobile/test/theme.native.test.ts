@@ -1,4 +1,4 @@
-import { brand, darkTheme, lightTheme, scoreboard } from '../src/styles/theme';
+import { brand, darkTheme, lightTheme, scoreboard, sunlitBoard } from '../src/styles/theme';
 
 // axe cannot judge text over a drawing or over a covered tab, so the pairs themselves are held to WCAG's formula.
 function luminance(hex: string): number {
@@ -35,8 +35,8 @@ test.each([
     expect(tooFaint(pairs)).toEqual([]);
 });
 
-test('the scoreboard and the account screens keep a contrast of 4.5', () => {
-    const { amber, chalk, dim, good, bad, ground, panel } = scoreboard;
-    expect(tooFaint(each([amber, chalk, dim, good, bad], [ground, panel]))).toEqual([]);
+test('both boards and the account screens keep a contrast of 4.5', () => {
+    for (const { amber, chalk, dim, good, bad, traces, ground, panel } of [scoreboard, sunlitBoard])
+        expect(tooFaint(each([amber, chalk, dim, good, bad, ...traces], [ground, panel]))).toEqual([]);
     expect(tooFaint(each([brand.text, brand.muted], [brand.ground, brand.line]))).toEqual([]);
 });

@@ -6,6 +6,7 @@ import type {
     Side,
     Skill,
     Units,
+    TargetSpeeds,
     WeeklyTarget,
 } from '@cricket/shared/contract';
 import type { Generated } from 'kysely';
@@ -24,6 +25,7 @@ export interface AccountTables {
         bowlingStyle: Generated<BowlingStyle>;
         bowlingLimits: BowlingLimits | null;
         weeklyTarget: WeeklyTarget | null;
+        targetSpeeds: TargetSpeeds | null;
         inviteCode: string | null;
         createdAt: Generated<Date>;
     };

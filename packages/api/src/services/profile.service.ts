@@ -9,10 +9,11 @@ import { coachedBy, reviseSessionsNaming } from './naming.service';
 import type { Caller } from './signIn.service';
 
 /** A field that is left out stays as it is. */
-export const toColumns = <Fields extends ProfileEdit>({ bowlingLimits, weeklyTarget, ...plain }: Fields) => ({
+export const toColumns = <Fields extends ProfileEdit>({ bowlingLimits, weeklyTarget, targetSpeeds, ...plain }: Fields) => ({
     ...plain,
     bowlingLimits: bowlingLimits && jsonb(bowlingLimits),
     weeklyTarget: weeklyTarget && jsonb(weeklyTarget),
+    targetSpeeds: targetSpeeds && jsonb(targetSpeeds),
 });
 
 export async function findProfile(db: Context['db'], userId: string): Promise<UserProfile | null> {
@@ -20,7 +21,7 @@ export async function findProfile(db: Context['db'], userId: string): Promise<Us
         .selectFrom('profiles')
         .innerJoin('users', 'users.id', 'profiles.userId')
         .select(['id', 'role', 'displayName', 'battingHand', 'bowlingArm', 'primarySkill', 'units', 'usualWeeklyDeliveries'])
-        .select(['birthMonth', 'bowlingStyle', 'bowlingLimits', 'weeklyTarget', 'inviteCode', 'profiles.createdAt'])
+        .select(['birthMonth', 'bowlingStyle', 'bowlingLimits', 'weeklyTarget', 'targetSpeeds', 'inviteCode', 'profiles.createdAt'])
         .where('userId', '=', userId)
         .executeTakeFirst();
     return row ? { ...row, createdAt: row.createdAt.toISOString() } : null;
@@ -94,9 +95,11 @@ export function editProfile(
             await requirePlayerAccess(trx, callerId, playerId, 'setTarget');
             // Under the player's lock, the edit cannot cross the end of the link.
             await lockPlayer(trx, playerId);
-            const action = fields.every((field) => field === 'weeklyTarget') ? 'setTarget' : 'editProfile';
+            const action = fields.every((field) => field === 'weeklyTarget' || field === 'targetSpeeds')
+                ? 'setTarget'
+                : 'editProfile';
             if (!can(action, await standingOf(trx, callerId, playerId)))
-                throw new HttpError('forbidden', "A coach can set a player's weekly target, and nothing else in their profile");
+                throw new HttpError('forbidden', "A coach can set a player's targets, and nothing else in their profile");
         }
         const isFirstUse = await trx
             .insertInto('appliedProfileEdits')

@@ -54,6 +54,7 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date, playerId?
             'profiles.bowlingStyle',
             'profiles.bowlingLimits',
             'profiles.weeklyTarget',
+            'profiles.targetSpeeds',
             'changeCounters.revision',
             'latest.startedAt as lastSessionAt',
             'latest.type as lastSessionType',

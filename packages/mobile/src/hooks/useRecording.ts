@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { ObservableValue } from '../services/observable';
 import { recorder } from '../services/recorder/instance';
 import type { RecorderState } from '../services/recorder/recorder';
 import type { Recording } from '../services/recorder/recording';
@@ -24,6 +25,27 @@ export function useLiveAll<T>(recordings: readonly Recording[], read: (all: Live
         [recordings]
     );
     return useSyncExternalStore(subscribe, () => read(recordings.map(({ state }) => state.get())));
+}
+
+/** Two frames. */
+const LATER_MS = 34;
+
+const laterViews = new WeakMap<Recording, ObservableValue<LiveSession>>();
+
+function laterViewOf(recording: Recording): ObservableValue<LiveSession> {
+    const known = laterViews.get(recording);
+    if (known) return known;
+    const view = new ObservableValue(recording.state.get());
+    recording.state.subscribe(() => setTimeout(() => view.set(recording.state.get()), LATER_MS));
+    laterViews.set(recording, view);
+    return view;
+}
+
+/** As `useLive`, a moment later. A swing's first frame then has only the count and the speed to draw. */
+export function useLiveLater<T>(recording: Recording, read: (live: LiveSession) => T): T {
+    const view = laterViewOf(recording);
+    const subscribe = useCallback((onChange: () => void) => view.subscribe(onChange), [view]);
+    return useSyncExternalStore(subscribe, () => read(view.get()));
 }
 
 /** The part of a live session that a swing leaves alone. */

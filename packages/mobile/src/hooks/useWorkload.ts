@@ -14,6 +14,7 @@ import {
     WORKLOAD_RULE,
     type WorkloadSession,
 } from '@cricket/shared/training';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { selectProfile } from '../state/account/accountSlice';
 import { useTrainingQuery } from '../state/sessions/sessionQueries';
@@ -24,7 +25,7 @@ import { useTodaysRoster } from './useTodaysRoster';
 
 /** The account's own profile, or a row of a coach's roster. */
 export type Player = Bowler &
-    Pick<UserProfile, 'id' | 'displayName' | 'primarySkill' | 'weeklyTarget'> & {
+    Pick<UserProfile, 'id' | 'displayName' | 'primarySkill' | 'weeklyTarget' | 'targetSpeeds'> & {
         /** Where a coach's player last played. Their day is judged there, as on the server. */
         utcOffsetMin?: number | null;
         /** False while a coach's phone has yet to fetch this player's sessions. */
@@ -62,15 +63,15 @@ function shotsByDay(sessions: WorkloadSession[], { days }: Workload): number[] {
 }
 
 /** The rule runs here, on the phone's own sessions, so it needs no server. `training` is null until they have been read. */
-export function useWorkload(player: Player) {
-    const today = dayOfDate(useToday(player.utcOffsetMin));
-    const fromDay = dateOfDay(today - (player.weeklyTarget ? PLAN_HISTORY_DAYS : WORKLOAD_RULE.chronicDays));
-    const { currentData: sessions, isError, refetch } = useTrainingQuery({ playerId: player.id, fromDay });
+export function useWorkload(player: Player | undefined) {
+    const today = dayOfDate(useToday(player?.utcOffsetMin));
+    const fromDay = dateOfDay(today - (player?.weeklyTarget ? PLAN_HISTORY_DAYS : WORKLOAD_RULE.chronicDays));
+    const { currentData: sessions, isError, refetch } = useTrainingQuery(player ? { playerId: player.id, fromDay } : skipToken);
     const firstPull = useAppSelector(selectFirstPull);
 
     const training = useMemo((): Training | null => {
         // Half of a history that is still arriving on a new phone can look like a spike in load.
-        if (!sessions || firstPull === 'waiting') return null;
+        if (!player || !sessions || firstPull === 'waiting') return null;
         const input = { ...player, sessions, now: today * DAY_MS, utcOffsetMin: 0 };
         const workload = assessWorkload(input);
         return {

@@ -16,7 +16,7 @@ export const fonts = {
     bold: 'Inter_700Bold',
 } as const;
 
-/** The Live screen's colours, the same in light and dark: it is read in the sun from a few metres away. */
+/** The Live screen's colours, the same in light and dark: it is read from a few metres away. */
 export const scoreboard = {
     ground: '#0A1628',
     panel: '#132240',
@@ -27,7 +27,22 @@ export const scoreboard = {
     good: '#4ade80',
     bad: '#f87171',
     traces: ['#F5A623', '#9fb3c8', '#a78bfa'],
-} as const;
+};
+
+export type BoardColours = typeof scoreboard;
+
+/** The board for bright sun, in which a dark screen is a mirror. */
+export const sunlitBoard: BoardColours = {
+    ground: '#F0F4F8',
+    panel: '#ffffff',
+    border: '#9fb3c8',
+    amber: '#8a3b00',
+    chalk: '#0A1628',
+    dim: '#334e68',
+    good: '#166534',
+    bad: '#b91c1c',
+    traces: ['#c2410c', '#334e68', '#7c3aed'],
+};
 
 /** The splash screen's ground, which Welcome and the account forms carry on. */
 export const brand = { ground: '#0B1F3A', line: '#24456e', text: '#ffffff', muted: '#bcccdc' } as const;

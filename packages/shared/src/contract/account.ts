@@ -1,4 +1,4 @@
-import { type InferType, object, string } from 'yup';
+import { type InferType, number, object, string } from 'yup';
 import { bowlingFields } from './bowling';
 import { about, choice, id, text, textUpTo, tidy, timestamp, wholeNumber } from './fields';
 import { plainText } from './text';
@@ -58,6 +58,13 @@ export const resetConfirmSchema = object({ email, code: typedCode().required('En
 export const passwordChangeSchema = object({ currentPassword: existingPassword, password: newPassword });
 export const emailChangeSchema = object({ email: newEmail, currentPassword: existingPassword });
 
+export const TARGET_KMH = { least: 10, most: 160 } as const;
+
+const targetSpeed = number().min(TARGET_KMH.least).max(TARGET_KMH.most).nullable().default(null);
+const targetSpeedsSchema = object({ batting: targetSpeed, bowling: targetSpeed });
+
+export type TargetSpeeds = InferType<typeof targetSpeedsSchema>;
+
 export const profileSchema = object({
     role: choice(ROLES),
     displayName: textUpTo(LIMITS.displayNameLength).required('Enter your name'),
@@ -67,6 +74,11 @@ export const profileSchema = object({
     units: choice(UNITS),
     usualWeeklyDeliveries: wholeNumber(0, LIMITS.usualWeeklyDeliveries).nullable().default(null),
     ...bowlingFields,
+    targetSpeeds: targetSpeedsSchema
+        .nullable()
+        .default(undefined)
+        .optional()
+        .meta(about('The bat speed and arm speed to aim for, in km/h. Left out, it changes nothing')),
 });
 
 export const tokensSchema = object({

@@ -33,6 +33,7 @@ export const rosterPlayerSchema = userProfileSchema
         'bowlingStyle',
         'bowlingLimits',
         'weeklyTarget',
+        'targetSpeeds',
     ])
     .concat(rosterLoadSchema)
     .shape({

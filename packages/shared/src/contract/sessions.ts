@@ -39,6 +39,9 @@ export const eventSchema = object({
     t: sinceStart(),
     peakAtMs: sinceStart(),
     durationMs: sessionTime(),
+    clockMs: wholeNumber(0, LIMITS.sessionMs)
+        .optional()
+        .meta(about('What the live clock read: t, less the time before it that was not recorded. Absent means the same as t')),
     peakAngularSpeedDps: number().min(0).max(3500).required(),
     peakSpeedKmh: number().min(0).max(170).required(),
     planeAngleDeg: number().min(0).max(90).nullable().defined(),

@@ -1,4 +1,4 @@
-import { plainNumber, type Units } from '../contract';
+import { plainNumber, TARGET_KMH, type Units } from '../contract';
 
 const KMH_PER_MPH = 1.609344;
 
@@ -11,6 +11,25 @@ export const speedIn = (units: Units, kmh: number): number => (units === 'mph' ?
 /** "56.5", "≥94.2" when the gyro clipped, or "–" when there is no speed. */
 export function formatSpeed(kmh: number | null, units: Units, clipped = false): string {
     return kmh === null ? '–' : `${clipped ? '≥' : ''}${speedIn(units, kmh).toFixed(1)}`;
+}
+
+/** How many speeds read as the target or more, to the one decimal that is shown. */
+export function countReaching(speedsKmh: readonly number[], targetKmh: number, units: Units): number {
+    const tenths = (kmh: number) => Math.round(10 * speedIn(units, kmh));
+    const target = tenths(targetKmh);
+    return speedsKmh.filter((kmh) => tenths(kmh) >= target).length;
+}
+
+/** A target speed as typed, in km/h. An empty field is no target. */
+export function readTargetSpeed(typed: string, units: Units): { kmh?: number | null; problem?: string } {
+    const figure = plainNumber(typed).replace(/\s*(km\/?h|kph|mph)$/i, (unit) =>
+        /mph/i.test(unit) === (units === 'mph') ? '' : unit
+    );
+    if (!figure) return { kmh: null };
+    const [least, most] = [Math.ceil(speedIn(units, TARGET_KMH.least)), Math.floor(speedIn(units, TARGET_KMH.most))];
+    const speed = /^\d+\.?\d*$/.test(figure) ? Number(figure) : NaN;
+    if (speed >= least && speed <= most) return { kmh: speed / speedIn(units, 1) };
+    return { problem: `Enter a speed from ${least} to ${most} ${UNIT_LABEL[units]}` };
 }
 
 export const formatAngle = (degrees: number | null): string => (degrees === null ? '–' : `${Math.round(degrees)}°`);

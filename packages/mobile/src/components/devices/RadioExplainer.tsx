@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { simulator } from '../../services/sensors/instance';
 import { openSettingsFor } from '../../services/sensors/systemSettings';
-import type { RadioProblem } from '../../services/sensors/transport';
-import { EmptyState, useToast } from '../common';
+import type { RadioProblem, RadioState } from '../../services/sensors/transport';
+import { type Action, EmptyState, Notice, useToast } from '../common';
 
 const EXPLAINERS: Record<RadioProblem, { icon: string; title: string; message: string }> = {
     off: {
@@ -42,11 +42,28 @@ const EXPLAINERS: Record<RadioProblem, { icon: string; title: string; message: s
     },
 };
 
-export function RadioExplainer({ problem }: { problem: RadioProblem }) {
+const isProblem = (radio: RadioState): radio is RadioProblem => radio in EXPLAINERS;
+
+/** The Settings button, where the system's settings can mend the radio. */
+export function useSettingsAction(radio: RadioState): Action | undefined {
     const toast = useToast();
-    const openSettings = () =>
-        openSettingsFor(problem).catch(() => toast.show({ tone: 'error', message: 'Open Settings from your home screen.' }));
     // A web page cannot open the system's settings. The simulator plays a phone, which can.
-    const settingsHelp = Platform.OS === 'web' ? simulator !== null : problem !== 'unsupported';
-    return <EmptyState {...EXPLAINERS[problem]} action={settingsHelp ? { label: 'Settings', onPress: openSettings } : undefined} />;
+    const settingsHelp = Platform.OS === 'web' ? simulator !== null : radio !== 'unsupported';
+    if (!isProblem(radio) || !settingsHelp) return undefined;
+    const onPress = () =>
+        openSettingsFor(radio).catch(() => toast.show({ tone: 'error', message: 'Open Settings from your home screen.' }));
+    return { label: 'Settings', onPress };
+}
+
+export function RadioExplainer({ problem }: { problem: RadioProblem }) {
+    return <EmptyState {...EXPLAINERS[problem]} action={useSettingsAction(problem)} />;
+}
+
+/** For a screen that needs a sensor and has none. It names the radio when that is the cause. */
+export function NoSensorNotice({ radio }: { radio: RadioState }) {
+    return (
+        <Notice tone="warning" action={useSettingsAction(radio)}>
+            {isProblem(radio) ? `${EXPLAINERS[radio].title}, so no sensor can connect.` : 'Connect a sensor on Devices to start.'}
+        </Notice>
+    );
 }

@@ -1,34 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Sensor } from '../../services/sensors/sensorFeed';
-import { fonts, scoreboard as board, useAppTheme } from '../../styles/theme';
-import { MAX_TEXT_SCALE } from '../live/boardStyles';
+import { fonts, useAppTheme } from '../../styles/theme';
+import { MAX_TEXT_SCALE, useBoardColours } from '../live/boardStyles';
 import { isLowBattery, MOUNT_LABELS, STATUS_LABELS } from './labels';
 
 const TONES = { available: 'neutral', connecting: 'warning', connected: 'success', lost: 'error' } as const;
-const BOARD_COLOURS = { available: board.dim, connecting: board.amber, connected: board.good, lost: board.bad };
+const BOARD_COLOURS = { available: 'dim', connecting: 'amber', connected: 'good', lost: 'bad' } as const;
 
-/** A sensor's status. On the scoreboard it stands alone, so it also names the mount, and shows the battery while all is well. */
-export function SensorPill({ sensor, scoreboard = false }: { sensor: Sensor; scoreboard?: boolean }) {
+/** A sensor's status. On the scoreboard it stands alone, so it also has a title, and shows the battery while all is well. */
+export function SensorPill({ sensor, boardTitle }: { sensor: Sensor; boardTitle?: string }) {
+    const board = useBoardColours();
     const { tones } = useAppTheme();
     const { status, battery, mount } = sensor;
-    const color = scoreboard
+    const color = boardTitle
         ? status === 'connected' && isLowBattery(battery)
             ? board.amber
-            : BOARD_COLOURS[status]
+            : board[BOARD_COLOURS[status]]
         : tones[TONES[status]].text;
-    const detail = status === 'connected' && battery !== null ? `${battery}%` : STATUS_LABELS[status];
+    const detail =
+        status === 'connected' && battery !== null ? `${battery}%` : status === 'available' ? 'Off' : STATUS_LABELS[status];
     return (
         <View
             testID="sensor-pill"
             accessible
             role="group"
-            aria-label={`${MOUNT_LABELS[mount]} sensor ${status}`}
+            aria-label={`${boardTitle ?? MOUNT_LABELS[mount]} sensor ${status}`}
             style={[styles.pill, { borderColor: color }]}
         >
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <Text maxFontSizeMultiplier={scoreboard ? MAX_TEXT_SCALE : undefined} style={[styles.text, { color }]}>
-                {scoreboard ? `${MOUNT_LABELS[mount]} · ${detail}` : STATUS_LABELS[status]}
+            <Text maxFontSizeMultiplier={boardTitle ? MAX_TEXT_SCALE : undefined} style={[styles.text, { color }]}>
+                {boardTitle ? `${boardTitle} · ${detail}` : STATUS_LABELS[status]}
             </Text>
         </View>
     );
@@ -38,10 +40,10 @@ const styles = StyleSheet.create({
     pill: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 6,
+        gap: 4,
         borderWidth: 1,
         borderRadius: 12,
-        paddingHorizontal: 10,
+        paddingHorizontal: 7,
         paddingVertical: 3,
     },
     dot: { width: 7, height: 7, borderRadius: 4 },

@@ -4,13 +4,14 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { selectSensors } from '../../state/sensors/sensorsSlice';
+import { selectRadio, selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, Choice, Field, Notice, Screen, Section } from '../common';
+import { ActionButton, Choice, Field, Screen, Section } from '../common';
 import { LeftBeforeSession } from '../workload/LeftToday';
 import { MOUNT_LABELS, TYPE_OPTIONS } from './labels';
 import { LowBatteryNotice } from './LowBatteryNotice';
 import { PlayerChoice } from './PlayerChoice';
+import { NoSensorNotice } from './RadioExplainer';
 import { SensorPill } from './SensorPill';
 import { StartButton } from './StartButton';
 import { useSessionDraft } from './useSessionDraft';
@@ -19,6 +20,7 @@ const setupSchema = sessionEditSchema.pick(['label']);
 
 export function SessionSetupScreen() {
     const draft = useSessionDraft();
+    const radio = useAppSelector(selectRadio);
     const sensors = useAppSelector(selectSensors).filter(({ status }) => status !== 'available');
     const { control, handleSubmit, setValue } = useForm({
         resolver: yupResolver(setupSchema),
@@ -71,7 +73,7 @@ export function SessionSetupScreen() {
                         <SensorPill sensor={sensor} />
                     </View>
                 ))}
-                {draft.hasSensor ? null : <Notice tone="warning">Connect a sensor on Devices to start.</Notice>}
+                {draft.hasSensor ? null : <NoSensorNotice radio={radio} />}
             </Section>
         </Screen>
     );

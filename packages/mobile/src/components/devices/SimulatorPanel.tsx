@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text, ThemeProvider } from 'react-native-paper';
 import { simulator } from '../../services/sensors/instance';
 import type { MockTransport } from '../../services/sensors/mock/mockTransport';
-import { darkTheme, fonts, scoreboard, useAppTheme } from '../../styles/theme';
+import { darkTheme, fonts, lightTheme, scoreboard, useAppTheme } from '../../styles/theme';
 import { ActionButton, FormModal } from '../common';
+import { useBoardColours } from '../live/boardStyles';
 import { useSimulatorControls } from './useSimulatorControls';
 
 /** Drives the mock sensors by hand. Nothing is drawn in a build without them. */
@@ -14,14 +15,16 @@ export function SimulatorPanel({ onScoreboard = false }: { onScoreboard?: boolea
 
 function Panel({ mock, onScoreboard }: { mock: MockTransport; onScoreboard: boolean }) {
     const theme = useAppTheme();
-    const { text, tint } = onScoreboard ? { text: scoreboard.dim, tint: scoreboard.ground } : theme.tones.warning;
+    const board = useBoardColours();
+    const boardTheme = board === scoreboard ? darkTheme : lightTheme;
+    const { text, tint } = onScoreboard ? { text: board.dim, tint: board.ground } : theme.tones.warning;
     const [open, setOpen] = useState(false);
     const { caption, main, more } = useSimulatorControls(mock);
 
     return (
         <View testID="simulator" style={[styles.strip, { backgroundColor: tint, borderColor: text }]}>
             <Text style={[styles.caption, { color: text }]}>{caption}</Text>
-            <ThemeProvider theme={onScoreboard ? darkTheme : theme}>
+            <ThemeProvider theme={onScoreboard ? boardTheme : theme}>
                 {[...main, { label: 'More', disabled: false, run: () => setOpen(true) }].map(({ label, disabled, run }) => (
                     <ActionButton
                         key={label}

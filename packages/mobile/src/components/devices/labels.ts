@@ -7,6 +7,11 @@ const LOW_BATTERY_PERCENT = 20;
 export const isLowBattery = (percent: number | null): boolean => percent !== null && percent <= LOW_BATTERY_PERCENT;
 
 export const MOUNT_LABELS: Record<Mount, string> = { bat: 'Bat', wrist: 'Wrist', forearm: 'Forearm' };
+
+/** "Wrist", and "Wrist 2" for the second sensor that a session has had there, whose key is "wrist-2". */
+export const sensorTitle = ({ sensorId, mount }: { sensorId: string; mount: Mount }): string =>
+    [MOUNT_LABELS[mount], /-(\d+)$/.exec(sensorId)?.[1]].filter(Boolean).join(' ');
+
 export const STATUS_LABELS: Record<SensorStatus, string> = {
     available: 'Available',
     connecting: 'Connecting',

@@ -1,4 +1,4 @@
-import type { Session, SessionType } from '@cricket/shared/contract';
+import type { MotionEvent, Session, SessionType } from '@cricket/shared/contract';
 import { oversText } from '@cricket/shared/training';
 import moment from 'moment';
 
@@ -27,8 +27,12 @@ export function whenText(session: Dated & Pick<Session, 'source'>): string {
     return start.format(`${start.year() === moment().year() ? 'ddd D MMM' : 'D MMM YYYY'}${isTypedIn(session) ? '' : ', HH:mm'}`);
 }
 
-export const durationText = (seconds: number): string =>
-    seconds < 60 ? `${seconds}\u00a0s` : `${Math.round(seconds / 60)}\u00a0min`;
+/** "42 s", "1 min 23 s", and whole minutes once the seconds no longer matter. */
+export function durationText(seconds: number): string {
+    if (seconds >= 600) return `${Math.round(seconds / 60)}\u00a0min`;
+    const [minutes, rest] = [Math.floor(seconds / 60), seconds % 60];
+    return [minutes && `${minutes}\u00a0min`, (rest || !minutes) && `${rest}\u00a0s`].filter(Boolean).join('\u00a0');
+}
 
 export const lengthText = (session: Pick<Session, 'source' | 'durationSec'>): string =>
     isTypedIn(session) ? 'Typed in' : durationText(session.durationSec);
@@ -54,3 +58,6 @@ export function countText(session: Pick<Session, 'type' | 'source' | 'eventCount
 
 /** Session time as "05:31", or "1:05:31" after the first hour. */
 export const clockText = (ms: number): string => moment.utc(ms).format(ms < 3_600_000 ? 'mm:ss' : 'H:mm:ss');
+
+/** What Live's clock read at an event. That clock stands still while nothing is recorded. */
+export const eventClockText = ({ t, clockMs = t }: Pick<MotionEvent, 't' | 'clockMs'>): string => clockText(clockMs);

@@ -3,13 +3,16 @@ import { memo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, Text, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit';
 import Svg, { Line } from 'react-native-svg';
-import { useLive } from '../../hooks/useRecording';
+import { useObserved } from '../../hooks/useObserved';
+import { useOnScreen } from '../../hooks/useOnScreen';
+import { useLive, useLiveLater } from '../../hooks/useRecording';
 import type { Recording } from '../../services/recorder/recording';
 import type { Traces } from '../../services/recorder/traces';
 import type { LiveSensor } from '../../services/recorder/types';
-import { fonts, scoreboard } from '../../styles/theme';
-import { MOUNT_LABELS } from '../devices/labels';
-import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
+import { pocketLocked } from '../../state/recording/boardSwitches';
+import { type BoardColours, fonts } from '../../styles/theme';
+import { sensorTitle } from '../devices/labels';
+import { boardSheet, captionIn, MAX_TEXT_SCALE, panelIn, useBoardColours } from './boardStyles';
 import { LiveTraces } from './LiveTraces';
 import { type Plot, plotY } from './plot';
 import { TILES_IN_WINDOW } from './tracePath';
@@ -19,17 +22,17 @@ const FRAME_TOP = 16;
 const FRAME_SHARE = 0.75;
 const AXIS_WIDTH = 42;
 const MARGIN = 10;
-const ROOM_FOR_ALL_LABELS = 54;
+const ROOM_FOR_LABELS = 48;
 const LEAST_CEILING_DPS = 1800;
 const CEILING_STEP_DPS = 900;
 
-const FRAME_CONFIG = {
+const frameConfig = ({ dim, border }: BoardColours) => ({
     color: () => 'transparent',
-    labelColor: () => scoreboard.dim,
+    labelColor: () => dim,
     decimalPlaces: 0,
     propsForLabels: { fontFamily: fonts.regular, fontSize: 12 },
-    propsForBackgroundLines: { stroke: scoreboard.border, strokeDasharray: '' },
-};
+    propsForBackgroundLines: { stroke: border, strokeDasharray: '' },
+});
 
 interface PlotProps {
     size: LayoutRectangle;
@@ -40,6 +43,10 @@ interface PlotProps {
 
 /** chart-kit takes several frames to draw 500 points, so it draws only the axis and the grid, once. */
 const PlotArea = memo(function PlotArea({ size, ceilingDps, traces, sensors }: PlotProps) {
+    const styles = useStyles();
+    const colours = useBoardColours();
+    const locked = useObserved(pocketLocked);
+    const watched = useOnScreen() && !locked;
     // Whole points for each tile, so that no seam shows between them.
     const width = Math.floor((size.width - AXIS_WIDTH - MARGIN) / TILES_IN_WINDOW) * TILES_IN_WINDOW;
     const plot: Plot = { width, top: FRAME_TOP, height: size.height - FRAME_TOP - MARGIN, ceilingDps };
@@ -51,8 +58,9 @@ const PlotArea = memo(function PlotArea({ size, ceilingDps, traces, sensors }: P
                 data={{ labels: [], datasets: [{ data: [0, ceilingDps] }] }}
                 width={AXIS_WIDTH + width}
                 height={plot.height / FRAME_SHARE}
-                segments={plot.height < ROOM_FOR_ALL_LABELS ? 2 : 3}
-                chartConfig={FRAME_CONFIG}
+                segments={3}
+                withHorizontalLabels={plot.height >= ROOM_FOR_LABELS}
+                chartConfig={frameConfig(colours)}
                 style={frameStyle}
                 yLabelsOffset={6}
                 transparent
@@ -63,18 +71,20 @@ const PlotArea = memo(function PlotArea({ size, ceilingDps, traces, sensors }: P
             />
             <View style={[styles.window, { width }]}>
                 <Svg width={width} height={threshold + 1} style={StyleSheet.absoluteFill}>
-                    <Line x1={0} x2={width} y1={threshold} y2={threshold} stroke={scoreboard.dim} strokeDasharray="4 4" />
+                    <Line x1={0} x2={width} y1={threshold} y2={threshold} stroke={colours.dim} strokeDasharray="4 4" />
                 </Svg>
-                <LiveTraces traces={traces} plot={plot} sensors={sensors} colours={scoreboard.traces} />
+                {watched ? <LiveTraces traces={traces} plot={plot} sensors={sensors} colours={colours.traces} /> : null}
             </View>
         </View>
     );
 });
 
 export function LiveChart({ recording }: { recording: Recording }) {
+    const styles = useStyles();
+    const { traces: inks } = useBoardColours();
     const sensors = useLive(recording, (live) => live.sensors);
     const [size, setSize] = useState<LayoutRectangle | null>(null);
-    const neededDps = useLive(recording, ({ lastCounted }) => {
+    const neededDps = useLiveLater(recording, ({ lastCounted }) => {
         const peakDps = Math.max(LEAST_CEILING_DPS, lastCounted?.peakAngularSpeedDps ?? 0);
         return Math.ceil(peakDps / CEILING_STEP_DPS) * CEILING_STEP_DPS;
     });
@@ -83,25 +93,19 @@ export function LiveChart({ recording }: { recording: Recording }) {
     if (neededDps > ceilingDps) setCeilingDps(neededDps);
 
     return (
-        <View
-            testID="live-chart"
-            accessible
-            role="img"
-            aria-label="Angular speed over the last 5 seconds"
-            style={[boardStyles.panel, styles.chart]}
-        >
+        <View testID="live-chart" accessible role="img" aria-label="Angular speed over the last 5 seconds" style={styles.chart}>
             <View style={styles.heading}>
-                <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} numberOfLines={1} style={[boardStyles.caption, styles.title]}>
+                <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} numberOfLines={1} style={styles.title}>
                     Angular speed · °/s{sensors.length > 1 ? '' : ' · last 5 s'}
                 </Text>
                 {sensors.length > 1 &&
-                    sensors.map(({ sensorId, mount }, position) => (
+                    sensors.map((sensor, position) => (
                         <Text
-                            key={sensorId}
+                            key={sensor.sensorId}
                             maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                            style={[styles.key, { color: scoreboard.traces[position % scoreboard.traces.length] }]}
+                            style={[styles.key, { color: inks[position % inks.length] }]}
                         >
-                            {MOUNT_LABELS[mount]}
+                            {sensorTitle(sensor)}
                         </Text>
                     ))}
             </View>
@@ -115,11 +119,12 @@ export function LiveChart({ recording }: { recording: Recording }) {
 // chart-kit reads the width of its axis from this padding.
 const frameStyle = { paddingRight: AXIS_WIDTH };
 
-const styles = StyleSheet.create({
-    chart: { flex: 1, minHeight: 84, overflow: 'hidden' },
+const useStyles = boardSheet((colours) => ({
+    // It takes what room is left, so that large text and a notice never make the board scroll.
+    chart: { ...panelIn(colours), flex: 1, overflow: 'hidden' },
     heading: { flexDirection: 'row', gap: 8, paddingHorizontal: MARGIN, paddingTop: 6 },
-    title: { flex: 1, textTransform: 'none' },
+    title: { ...captionIn(colours), flex: 1 },
     key: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
     canvas: { flex: 1 },
     window: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, overflow: 'hidden' },
-});
+}));

@@ -1,29 +1,31 @@
 import { router } from 'expo-router';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { useLiveFrame } from '../../hooks/useRecording';
 import { announcer } from '../../services/recorder/instance';
 import type { Recording } from '../../services/recorder/recording';
 import { selectMuted } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
-import { fonts, scoreboard } from '../../styles/theme';
+import { fonts } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
-import { MAX_TEXT_SCALE } from './boardStyles';
+import { boardSheet, MAX_TEXT_SCALE, useBoardColours } from './boardStyles';
 import { Elapsed } from './Elapsed';
 import { STATUS_WORDS } from './liveText';
 
 /** There is nowhere to go back to once a sign-in has expired. */
 export function LiveHeader({ recording, signedIn }: { recording: Recording; signedIn: boolean }) {
+    const styles = useStyles();
+    const colours = useBoardColours();
     const { details, status } = useLiveFrame(recording);
     const muted = useAppSelector(selectMuted);
-    const color = status === 'recording' ? scoreboard.bad : scoreboard.amber;
+    const color = status === 'recording' ? colours.bad : colours.amber;
     const forAnother = details.playerId !== details.ownerId;
     return (
         <View style={styles.header}>
             {signedIn || details.net ? (
                 <IconButton
                     icon="chevron-down"
-                    iconColor={scoreboard.chalk}
+                    iconColor={colours.chalk}
                     accessibilityLabel={details.net ? 'Back to the net' : 'Back to the app'}
                     style={styles.button}
                     onPress={() => router.dismissTo(details.net ? '/session/live' : '/')}
@@ -58,7 +60,7 @@ export function LiveHeader({ recording, signedIn }: { recording: Recording; sign
             </View>
             <IconButton
                 icon={muted ? 'volume-off' : 'volume-high'}
-                iconColor={scoreboard.chalk}
+                iconColor={colours.chalk}
                 accessibilityLabel={muted ? 'Unmute' : 'Mute'}
                 style={styles.button}
                 onPress={() => announcer.setMuted(!muted)}
@@ -67,14 +69,14 @@ export function LiveHeader({ recording, signedIn }: { recording: Recording; sign
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = boardSheet((colours) => ({
     header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     button: { width: 48, height: 48, margin: 0, borderRadius: 24 },
     titles: { flex: 1, paddingRight: 6 },
-    name: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+    name: { color: colours.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
     largeName: { fontSize: 24, lineHeight: 27 },
-    detail: { color: scoreboard.dim, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+    detail: { color: colours.dim, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
     clock: { alignItems: 'flex-end' },
-    elapsed: { fontSize: 22, lineHeight: 26 },
+    elapsed: { color: colours.chalk, fontSize: 22, lineHeight: 26 },
     status: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
-});
+}));

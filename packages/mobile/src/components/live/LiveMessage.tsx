@@ -1,95 +1,84 @@
+import type { BallsLeft } from '@cricket/shared/training';
 import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { useLive, useLiveFrame } from '../../hooks/useRecording';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useObserved } from '../../hooks/useObserved';
+import { useLive, useLiveFrame, useLiveLater } from '../../hooks/useRecording';
+import { hiddenTime } from '../../services/background/instance';
+import { repeat, systemClock } from '../../services/clock';
 import { recorder } from '../../services/recorder/instance';
 import type { Recording } from '../../services/recorder/recording';
-import { sensors } from '../../services/sensors/instance';
-import { fonts, scoreboard } from '../../styles/theme';
+import { countIn } from '../../services/recorder/types';
+import { sensors as hub } from '../../services/sensors/instance';
+import { selectProfile } from '../../state/account/accountSlice';
+import { selectRadio } from '../../state/sensors/sensorsSlice';
+import { useAppSelector } from '../../state/store';
 import { useToast } from '../common';
-import { TYPE_WORDS } from '../history/sessionText';
-import { toggledStatus } from '../summary/eventRules';
+import { useSettingsAction } from '../devices/RadioExplainer';
+import { BoardAlert } from './BoardAlert';
 import { BoardButton } from './BoardButton';
-import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
+import { hiddenNotice, limitNotice, STORAGE_FULL, timeLimitNotice, type Trouble, troubleWith } from './liveNotices';
 import { useSessionSensors } from './useSessionSensors';
 
-function toggleLastEvent(recording: Recording): void {
-    const event = recording.state.get().correctable;
-    if (event) recording.correct(event.id, toggledStatus(event));
-}
+const CHECK_TIME_EVERY_MS = 5000;
 
-function Alert({ color, text, children }: { color: string; text: string; children: ReactNode }) {
+export function SaveFailure({ recordings }: { recordings: readonly Recording[] }) {
+    // Another failure leaves this showing.
+    const retry = (recording: Recording) =>
+        void (recording.state.get().status === 'stopped' ? recorder.keep(recording.id).catch(() => {}) : recording.save());
     return (
-        <View role="alert" style={[styles.row, boardStyles.panel, styles.alert, { borderColor: color }]}>
-            <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.text, { color }]}>
-                {text}
-            </Text>
-            {children}
-        </View>
+        <BoardAlert tone="bad" text="Could not save. Free some storage and keep the app open.">
+            <BoardButton kind="quiet" icon="refresh" label="Retry" onPress={() => recordings.forEach(retry)} />
+        </BoardAlert>
     );
 }
 
-/** One row under the chart: whatever most needs the user's attention, else the correction of the last event. */
-export function LiveMessage({ recording, signedIn }: { recording: Recording; signedIn: boolean }) {
-    const live = useLiveFrame(recording);
-    const lastEvent = useLive(recording, ({ correctable }) => correctable?.status);
-    const unreachable = useSessionSensors(recording).filter(({ status, retrying }) => status === 'lost' && !retrying);
-    const { one, reject } = TYPE_WORDS[live.details.type];
+/** Why sensors are silent, with the one button that can mend it. */
+export function SensorTrouble({ trouble: { text, remedy, sensors } }: { trouble: Trouble }) {
+    const signedIn = useAppSelector((state) => Boolean(selectProfile(state)));
+    const settings = useSettingsAction(useAppSelector(selectRadio));
     const { show } = useToast();
     // In a browser Reconnect opens the chooser, which may refuse.
-    useFocusEffect(useCallback(() => sensors.notices.subscribe((message) => show({ tone: 'error', message })), [show]));
-    const reconnect = unreachable.length ? (
-        <BoardButton
-            kind="quiet"
-            icon="bluetooth-connect"
-            label="Reconnect"
-            onPress={() => unreachable.forEach(({ id }) => sensors.connect(id))}
-        />
-    ) : null;
-
-    if (live.saveFailed) {
-        // Another failure leaves this showing.
-        const retry = () => void (live.status === 'stopped' ? recorder.keep(recording.id).catch(() => {}) : recording.save());
-        return (
-            <Alert color={scoreboard.bad} text="Could not save. Free some storage and keep the app open.">
-                <BoardButton kind="quiet" icon="refresh" label="Retry" onPress={retry} />
-            </Alert>
-        );
-    }
-    if (live.status === 'waiting') {
-        const openDevices = <BoardButton kind="quiet" icon="bluetooth" label="Devices" onPress={() => router.push('/devices')} />;
-        const advice = reconnect ? 'Check the sensor, then tap Reconnect.' : 'Resumes when a sensor is back.';
-        return (
-            <Alert color={scoreboard.amber} text={`No signal. ${advice}`}>
-                {reconnect ?? (signedIn && openDevices)}
-            </Alert>
-        );
-    }
-    const setAside = lastEvent === 'setAside';
-    return (
-        <View style={styles.row}>
-            {lastEvent ? (
-                <BoardButton
-                    kind="quiet"
-                    icon={setAside ? 'redo' : 'undo'}
-                    label={setAside ? `Count that ${one}` : reject}
-                    onPress={() => toggleLastEvent(recording)}
-                />
-            ) : (
-                reconnect === null && (
-                    <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.hint}>
-                        A {one} counts when it crosses the dashed line.
-                    </Text>
-                )
-            )}
-            {reconnect}
-        </View>
-    );
+    useFocusEffect(useCallback(() => hub.notices.subscribe((message) => show({ tone: 'error', message })), [show]));
+    const button = {
+        settings: settings && { ...settings, icon: 'cog' },
+        reconnect: { label: 'Reconnect', icon: 'bluetooth-connect', onPress: () => sensors.forEach(({ id }) => hub.connect(id)) },
+        devices: signedIn && { label: 'Devices', icon: 'bluetooth', onPress: () => router.push('/devices') },
+    }[remedy];
+    return <BoardAlert text={text}>{button ? <BoardButton kind="quiet" {...button} /> : null}</BoardAlert>;
 }
 
-const styles = StyleSheet.create({
-    row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', columnGap: 8 },
-    alert: { paddingLeft: 12 },
-    text: { flex: 1, fontFamily: fonts.semibold, fontSize: 14, lineHeight: 18 },
-    hint: { color: scoreboard.dim, fontFamily: fonts.regular, fontSize: 13, textAlign: 'center' },
-});
+interface StandingProps {
+    /** In a net, the one that began first. */
+    recording: Recording;
+    storageFull: boolean;
+    limit?: string | null;
+}
+
+/** The most pressing of the notices that leave the recording running. */
+export function StandingNotice({ recording, storageFull, limit }: StandingProps) {
+    const missedMs = useObserved(hiddenTime.gap)?.silentMs;
+    const everyFewSeconds = useCallback((check: () => void) => repeat(systemClock, CHECK_TIME_EVERY_MS, check), []);
+    const timeLimit = useSyncExternalStore(everyFewSeconds, () => timeLimitNotice(recording.timeMs));
+    if (missedMs) {
+        return (
+            <BoardAlert text={hiddenNotice(missedMs)}>
+                <BoardButton kind="quiet" label="OK" onPress={() => hiddenTime.dismiss()} />
+            </BoardAlert>
+        );
+    }
+    if (timeLimit) return <BoardAlert text={timeLimit} />;
+    if (limit) return <BoardAlert tone="bad" text={limit} />;
+    return storageFull ? <BoardAlert text={STORAGE_FULL} /> : null;
+}
+
+/** One row under the chart, for whatever most needs the user's attention. */
+export function LiveMessage({ recording, left }: { recording: Recording; left: BallsLeft | null }) {
+    const { status, saveFailed, details } = useLiveFrame(recording);
+    const storageFull = useLive(recording, (live) => live.samplesGivenUp);
+    const limit = useLiveLater(recording, (live) => (details.type === 'bowling' ? limitNotice(countIn(live), left) : null));
+    const trouble = troubleWith(useSessionSensors(recording), useAppSelector(selectRadio), status === 'waiting');
+
+    if (saveFailed) return <SaveFailure recordings={[recording]} />;
+    if (trouble) return <SensorTrouble trouble={trouble} />;
+    return <StandingNotice recording={recording} storageFull={storageFull} limit={limit} />;
+}

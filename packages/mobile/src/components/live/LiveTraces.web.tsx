@@ -8,8 +8,7 @@ function painter(pen: CanvasRenderingContext2D, scale: number, { plot, traces, s
     const { canvas } = pen;
     const pixelsPerMs = (scale * (plot.width - STROKE_WIDTH)) / TRACE_WINDOW_MS;
     const drawnToMs = sensors.map(() => -Infinity);
-    let slidPixels = 0;
-    pen.clearRect(0, 0, canvas.width, canvas.height);
+    let slidPixels = -Infinity;
     pen.lineWidth = scale * STROKE_WIDTH;
     pen.lineCap = pen.lineJoin = 'round';
 
@@ -17,7 +16,8 @@ function painter(pen: CanvasRenderingContext2D, scale: number, { plot, traces, s
         const firstMs = traces.latestMs - TRACE_WINDOW_MS;
         const leftPixel = Math.ceil(firstMs * pixelsPerMs);
         pen.globalCompositeOperation = 'copy';
-        pen.drawImage(canvas, slidPixels - leftPixel, 0);
+        if (leftPixel - slidPixels < canvas.width) pen.drawImage(canvas, slidPixels - leftPixel, 0);
+        else pen.clearRect(0, 0, canvas.width, canvas.height);
         pen.globalCompositeOperation = 'source-over';
         slidPixels = leftPixel;
 

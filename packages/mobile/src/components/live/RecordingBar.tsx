@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: PADDING, backgroundColor: scoreboard.ground },
     pressed: { backgroundColor: scoreboard.border },
     summary: { flex: 1, color: scoreboard.chalk, fontFamily: fonts.semibold, fontSize: 15 },
-    elapsed: { fontSize: 16 },
+    elapsed: { color: scoreboard.chalk, fontSize: 16 },
 });

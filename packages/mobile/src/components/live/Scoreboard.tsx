@@ -1,143 +1,177 @@
 import type { Units } from '@cricket/shared/contract';
-import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
-import { StyleSheet, Text, type TextProps, View } from 'react-native';
-import { useLive } from '../../hooks/useRecording';
-import { announcer } from '../../services/recorder/instance';
+import { BALLS_PER_OVER, type BallsLeft, formatOvers, UNIT_LABEL } from '@cricket/shared/training';
+import { type TextProps, View } from 'react-native';
+import { useLiveLater } from '../../hooks/useRecording';
 import type { Recording } from '../../services/recorder/recording';
-import type { LiveSession } from '../../services/recorder/types';
-import { selectProfile } from '../../state/account/accountSlice';
-import { useAppSelector } from '../../state/store';
-import { fonts, scoreboard } from '../../styles/theme';
+import { countIn } from '../../services/recorder/types';
+import { fonts } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
-import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
-import { compareWithAverage, countCaption } from './liveText';
+import { boardSheet, captionIn, panelIn } from './boardStyles';
+import { bestText, compareWithAverage, isAtLimit, leftTodayText, planeText, shotsCaption, speedText, targetText } from './liveText';
+import { BoardText, Figure, LaterFigure, LaterWords, Words } from './Readings';
 
-/** From this size of figure, as on a tablet, the captions grow too. */
-const LARGE_TILE = 42;
-const FULL_SIZE_CHARACTERS = 5;
-
-type Read = (live: LiveSession) => string;
-
-const OneLine = (props: TextProps) => (
-    <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
-);
-
-/** Each reading follows the session by itself, so a swing redraws only the words that it changes. */
-function Words({ of, read, ...props }: TextProps & { of: Recording; read: Read }) {
-    return <OneLine {...props}>{useLive(of, read)}</OneLine>;
-}
-
-/** A long figure, such as "≥ 101.5", shrinks within the same line, so that nothing around it moves. */
-function Figure({ of, read, size, style, ...props }: TextProps & { of: Recording; read: Read; size: number }) {
-    const text = useLive(of, read);
-    const fontSize = size * Math.min(1, FULL_SIZE_CHARACTERS / text.length);
-    return (
-        <OneLine {...props} style={[boardStyles.figure, { fontSize, lineHeight: size * 1.15 }, style]}>
-            {text}
-        </OneLine>
-    );
+interface Props {
+    recording: Recording;
+    units: Units;
+    /** Of the panel's main figure. */
+    size: number;
+    /** On a tablet the words grow too. */
+    large: boolean;
 }
 
 function Comparison({ of, units, style }: Pick<TextProps, 'style'> & { of: Recording; units: Units }) {
-    const above = useLive(of, (live) => compareWithAverage(live, units).above);
-    return <Words of={of} read={(live) => compareWithAverage(live, units).text} style={[style, above && styles.above]} />;
+    const styles = useStyles();
+    const above = useLiveLater(of, (live) => compareWithAverage(live, units).above);
+    return <LaterWords of={of} read={(live) => compareWithAverage(live, units).text} style={[style, above && styles.good]} />;
 }
 
-interface TileProps {
-    of: Recording;
-    testID: string;
-    value: Read;
-    caption: Read;
-    size: number;
-    share?: number;
-}
-
-function Tile({ of, testID, value, caption, size, share = 1 }: TileProps) {
+/** `paused` has to show from the far end of the net. */
+export function SpeedPanel({
+    recording,
+    units,
+    size,
+    large,
+    paused,
+    targetKmh,
+}: Props & { paused: boolean; targetKmh: number | null }) {
+    const styles = useStyles();
+    const { speed, many } = TYPE_WORDS[recording.details.type];
+    const line = [styles.line, styles.centred, large && styles.largeLine];
     return (
-        <View accessible style={[boardStyles.panel, styles.tile, { flex: share }]}>
-            <Figure of={of} testID={testID} read={value} size={size} />
-            <Words of={of} read={caption} style={[boardStyles.caption, size >= LARGE_TILE && styles.largeCaption]} />
+        <View accessible style={[styles.speedPanel, !paused && styles.counting]}>
+            <BoardText style={[styles.caption, large && styles.largeCaption]}>
+                {speed} · {UNIT_LABEL[units]}
+            </BoardText>
+            <Figure
+                of={recording}
+                testID="live-speed"
+                read={(live) => speedText(live, units)}
+                size={size}
+                style={paused ? styles.dim : styles.amber}
+            />
+            {paused ? (
+                <BoardText style={[line, styles.amber]}>Paused: {many} are not counted</BoardText>
+            ) : targetKmh === null ? (
+                <Comparison of={recording} units={units} style={line} />
+            ) : (
+                <LaterWords
+                    of={recording}
+                    testID="live-target"
+                    read={(live) => targetText(live, targetKmh, units)}
+                    style={[line, styles.chalk]}
+                />
+            )}
         </View>
     );
 }
 
-interface Props {
-    recording: Recording;
-    /** Nothing is being counted, which has to show from the far end of the net. */
-    paused: boolean;
-    speedSize: number;
-    tileSize: number;
-}
-
-export function Scoreboard({ recording, paused, speedSize, tileSize }: Props) {
-    const { type } = recording.details;
-    // The announcer still has the user's units if their sign-in expires mid-session.
-    const units = useAppSelector((state) => selectProfile(state)?.units ?? announcer.units);
-    const large = tileSize >= LARGE_TILE;
-    const comparisonStyle = [styles.comparison, large && styles.largeComparison];
+export function BattingTiles({ recording, units, size, large }: Props) {
+    const styles = useStyles();
+    const figure = { of: recording, size, style: styles.chalk };
+    const caption = [styles.caption, large && styles.largeCaption];
     return (
-        <>
-            <View accessible style={[boardStyles.panel, styles.speedPanel, paused && styles.pausedPanel]}>
-                <OneLine style={[boardStyles.caption, large && styles.largeCaption]}>
-                    {TYPE_WORDS[type].speed} · {UNIT_LABEL[units]}
-                </OneLine>
-                <Figure
-                    of={recording}
-                    testID="live-speed"
-                    allowFontScaling={false}
-                    read={({ lastCounted }) => formatSpeed(lastCounted?.peakSpeedKmh ?? null, units, lastCounted?.clipped)}
-                    size={speedSize}
-                    style={{ color: paused ? scoreboard.dim : scoreboard.amber }}
-                />
-                {paused ? (
-                    <OneLine style={[comparisonStyle, styles.paused]}>Paused: {TYPE_WORDS[type].many} are not counted</OneLine>
-                ) : (
-                    <Comparison of={recording} units={units} style={comparisonStyle} />
-                )}
+        <View style={styles.tiles}>
+            <View accessible style={[styles.tile, styles.countTile]}>
+                <Figure {...figure} testID="live-count" read={(live) => String(countIn(live))} />
+                <Words of={recording} read={shotsCaption} style={caption} />
             </View>
-            <View style={styles.tiles}>
-                <Tile
-                    of={recording}
-                    testID="live-count"
-                    size={tileSize}
-                    share={1.2}
-                    value={({ totals }) => String(totals.eventCount)}
-                    caption={countCaption}
-                />
-                <Tile
-                    of={recording}
-                    testID="live-angle"
-                    size={tileSize}
-                    value={({ lastCounted }) => formatAngle(lastCounted?.planeAngleDeg ?? null)}
-                    caption={() => 'Swing plane'}
-                />
-                <Tile
-                    of={recording}
-                    testID="live-best"
-                    size={tileSize}
-                    value={({ totals }) => formatSpeed(totals.bestPeakSpeedKmh, units, totals.bestClipped)}
-                    caption={() => 'Best'}
-                />
+            <View accessible style={styles.tile}>
+                <LaterFigure {...figure} testID="live-angle" read={planeText} />
+                <BoardText style={caption}>Swing plane</BoardText>
             </View>
-        </>
+            <View accessible style={styles.tile}>
+                <LaterFigure {...figure} testID="live-best" read={(live) => bestText(live, units)} />
+                <BoardText style={caption}>Best</BoardText>
+            </View>
+        </View>
     );
 }
 
-const styles = StyleSheet.create({
-    speedPanel: {
-        flexGrow: 3,
+/** A whole over stays filled until the next ball. */
+function OverSoFar({ of, large }: { of: Recording; large: boolean }) {
+    const styles = useStyles();
+    const bowled = useLiveLater(of, (live) => ((countIn(live) - 1) % BALLS_PER_OVER) + 1);
+    return (
+        <View aria-hidden style={styles.over}>
+            {Array.from({ length: BALLS_PER_OVER }, (_, ball) => (
+                <View key={ball} style={[styles.ball, large && styles.largeBall, ball < bowled && styles.bowled]} />
+            ))}
+        </View>
+    );
+}
+
+export function OversPanel({ recording, units, size, large, left }: Props & { left: BallsLeft | null }) {
+    const styles = useStyles();
+    const atLimit = useLiveLater(recording, (live) => isAtLimit(live, left));
+    const measured = useLiveLater(recording, ({ sensors }) => sensors.length > 0);
+    const line = [styles.line, large && styles.largeLine];
+    return (
+        <View accessible style={[styles.oversPanel, atLimit && styles.limitEdge]}>
+            <View style={styles.oversRow}>
+                <View style={styles.overs}>
+                    <Figure
+                        of={recording}
+                        testID="live-overs"
+                        read={(live) => formatOvers(countIn(live))}
+                        size={size}
+                        style={styles.chalk}
+                    />
+                    <BoardText style={line}>overs</BoardText>
+                </View>
+                <View style={styles.today}>
+                    <OverSoFar of={recording} large={large} />
+                    {left ? (
+                        <LaterWords
+                            of={recording}
+                            testID="live-left"
+                            read={(live) => leftTodayText(live, left)}
+                            style={[styles.left, large && styles.largeLine, atLimit && styles.bad]}
+                        />
+                    ) : null}
+                </View>
+            </View>
+            <BoardText style={line}>
+                <Words of={recording} testID="live-count" read={(live) => String(countIn(live))} />
+                <Words of={recording} read={(live) => (countIn(live) === 1 ? ' ball' : ' balls')} />
+                {measured ? (
+                    <LaterWords of={recording} read={(live) => ` · plane ${planeText(live)} · best ${bestText(live, units)}`} />
+                ) : null}
+            </BoardText>
+        </View>
+    );
+}
+
+const useStyles = boardSheet((colours) => ({
+    speedPanel: { ...panelIn(colours), flexGrow: 3, justifyContent: 'center', alignItems: 'center', padding: 6, borderWidth: 1.5 },
+    counting: { borderColor: colours.amber },
+    caption: { ...captionIn(colours), textTransform: 'uppercase', textAlign: 'center' },
+    largeCaption: { fontSize: 17, lineHeight: 24 },
+    line: { color: colours.dim, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
+    largeLine: { fontSize: 24, lineHeight: 34 },
+    centred: { textAlign: 'center' },
+    chalk: { color: colours.chalk },
+    dim: { color: colours.dim },
+    amber: { color: colours.amber },
+    good: { color: colours.good },
+    bad: { color: colours.bad },
+    tiles: { flexGrow: 1, flexDirection: 'row', gap: 6 },
+    tile: {
+        ...panelIn(colours),
+        flex: 1,
         justifyContent: 'center',
         alignItems: 'center',
-        padding: 8,
-        borderColor: scoreboard.amber,
-        borderWidth: 1.5,
+        paddingVertical: 6,
+        paddingHorizontal: 2,
     },
-    pausedPanel: { borderColor: scoreboard.border },
-    comparison: { color: scoreboard.dim, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
-    above: { color: scoreboard.good },
-    paused: { color: scoreboard.amber },
-    largeCaption: { fontSize: 17, lineHeight: 24 },
-    largeComparison: { fontSize: 24, lineHeight: 34 },
-    tiles: { flexGrow: 1, flexDirection: 'row', gap: 6 },
-    tile: { justifyContent: 'center', alignItems: 'center', paddingVertical: 6, paddingHorizontal: 2 },
-});
+    countTile: { flex: 1.2 },
+    oversPanel: { ...panelIn(colours), flexGrow: 2, justifyContent: 'center', paddingHorizontal: 12, paddingVertical: 4 },
+    limitEdge: { borderColor: colours.bad },
+    oversRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', rowGap: 8 },
+    overs: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+    today: { alignItems: 'flex-end', gap: 4 },
+    left: { color: colours.amber, fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+    over: { flexDirection: 'row', gap: 4 },
+    ball: { width: 16, height: 16, borderRadius: 14, borderWidth: 2, borderColor: colours.amber },
+    largeBall: { width: 28, height: 28 },
+    bowled: { backgroundColor: colours.amber },
+}));

@@ -1,7 +1,8 @@
 import type { Units } from '@cricket/shared/contract';
-import { formatOvers, speedIn } from '@cricket/shared/training';
-import type { LiveSession, LiveStatus } from '../../services/recorder/types';
+import { type BallsLeft, countReaching, formatAngle, formatSpeed, speedIn } from '@cricket/shared/training';
+import { countIn, type LiveSession, type LiveStatus } from '../../services/recorder/types';
 import { noun, TYPE_WORDS } from '../history/sessionText';
+import { leftText } from '../workload/loadText';
 
 export const STATUS_WORDS: Record<LiveStatus, string> = {
     recording: 'Recording',
@@ -10,9 +11,25 @@ export const STATUS_WORDS: Record<LiveStatus, string> = {
     stopped: 'Ended',
 };
 
-export function countCaption({ details: { type }, totals: { eventCount, softCount } }: LiveSession): string {
-    if (type === 'bowling') return `${eventCount === 1 ? 'ball' : 'balls'} · ${formatOvers(eventCount)} ov`;
-    return `${noun(type, eventCount)}${softCount ? ` + ${softCount} soft` : ''}`;
+export const shotsCaption = (live: LiveSession): string =>
+    `${noun('batting', countIn(live))}${live.totals.softCount ? ` + ${live.totals.softCount}\u00a0soft` : ''}`;
+
+export const speedText = ({ lastCounted }: LiveSession, units: Units): string =>
+    formatSpeed(lastCounted?.peakSpeedKmh ?? null, units, lastCounted?.clipped);
+
+export const planeText = ({ lastCounted }: LiveSession): string => formatAngle(lastCounted?.planeAngleDeg ?? null);
+
+export const bestText = ({ totals }: LiveSession, units: Units): string =>
+    formatSpeed(totals.bestPeakSpeedKmh, units, totals.bestClipped);
+
+export const isAtLimit = (live: LiveSession, left: BallsLeft | null): boolean => left !== null && countIn(live) >= left.balls;
+
+export const leftTodayText = (live: LiveSession, left: BallsLeft): string =>
+    isAtLimit(live, left) ? leftText({ ...left, balls: 0 }) : `${left.balls - countIn(live)} left today`;
+
+export function targetText({ countedSpeedsKmh: speeds }: LiveSession, targetKmh: number, units: Units): string {
+    const target = `Target ${formatSpeed(targetKmh, units)}`;
+    return speeds.length ? `${target} · ${countReaching(speeds, targetKmh, units)} of ${speeds.length} reached it` : target;
 }
 
 /** The line under the big number. A clipped speed is only a floor, so nothing is compared with it. */

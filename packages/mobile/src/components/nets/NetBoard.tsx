@@ -1,7 +1,7 @@
 import { UNIT_LABEL } from '@cricket/shared/training';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { type LayoutRectangle, Pressable, ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, Pressable, ScrollView, Text, useWindowDimensions, View } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Net } from '../../db/recordingTypes';
@@ -13,10 +13,11 @@ import type { Recording } from '../../services/recorder/recording';
 import { selectProfile } from '../../state/account/accountSlice';
 import { selectMuted } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
-import { fonts, scoreboard } from '../../styles/theme';
+import { fonts } from '../../styles/theme';
 import { SimulatorPanel } from '../devices/SimulatorPanel';
 import { BoardButton } from '../live/BoardButton';
-import { boardStyles, MAX_TEXT_SCALE } from '../live/boardStyles';
+import { BoardOptions } from '../live/BoardOptions';
+import { boardSheet, boardStyles, MAX_TEXT_SCALE, useBoardColours } from '../live/boardStyles';
 import { Elapsed } from '../live/Elapsed';
 import { distinctName } from '../players/playerNames';
 import { AddPlayer, EndNets, PlayerOptions } from './NetDialogs';
@@ -26,6 +27,8 @@ import { NetTile } from './NetTile';
 
 /** Live for a whole net: a tile for each player. */
 export function NetBoard({ net, recordings }: { net: Net; recordings: readonly Recording[] }) {
+    const styles = useStyles();
+    const colours = useBoardColours();
     const profile = useAppSelector(selectProfile);
     const muted = useAppSelector(selectMuted);
     const { data: roster = [] } = useTodaysRoster();
@@ -46,7 +49,7 @@ export function NetBoard({ net, recordings }: { net: Net; recordings: readonly R
         const player = playerOf(recording);
         return player ? distinctName(player, roster) : recording.details.playerName;
     };
-    const headerButton = { iconColor: scoreboard.chalk, style: styles.headerButton };
+    const headerButton = { iconColor: colours.chalk, style: styles.headerButton };
 
     return (
         <SafeAreaView style={styles.screen}>
@@ -82,6 +85,7 @@ export function NetBoard({ net, recordings }: { net: Net; recordings: readonly R
                         accessibilityLabel={muted ? 'Unmute' : 'Mute'}
                         onPress={() => announcer.setMuted(!muted)}
                     />
+                    <BoardOptions />
                 </View>
                 <ScrollView
                     testID="net-tiles"
@@ -136,15 +140,15 @@ export function NetBoard({ net, recordings }: { net: Net; recordings: readonly R
     );
 }
 
-const styles = StyleSheet.create({
-    screen: { flex: 1, backgroundColor: scoreboard.ground },
+const useStyles = boardSheet((colours) => ({
+    screen: { flex: 1, backgroundColor: colours.ground },
     board: { flex: 1, gap: 4, paddingHorizontal: 10, paddingTop: 4, paddingBottom: 10 },
     header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
     headerButton: { width: 48, height: 48, margin: 0, borderRadius: 24 },
     fill: { flex: 1 },
-    title: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
-    detail: { color: scoreboard.dim, fontFamily: fonts.regular, fontSize: 14, lineHeight: 18 },
-    clock: { fontSize: 14 },
+    title: { color: colours.chalk, fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+    detail: { color: colours.dim, fontFamily: fonts.regular, fontSize: 14, lineHeight: 18 },
+    clock: { color: colours.chalk, fontSize: 14 },
     area: { flex: 1, marginHorizontal: -TILE_GAP / 2 },
     tiles: { flexDirection: 'row', flexWrap: 'wrap' },
     spare: {
@@ -153,8 +157,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         borderWidth: 1,
         borderStyle: 'dashed',
-        borderColor: scoreboard.border,
+        borderColor: colours.border,
         borderRadius: 8,
     },
     controls: { flexDirection: 'row', gap: 10, marginTop: 2 },
-});
+}));

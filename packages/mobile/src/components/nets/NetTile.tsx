@@ -1,23 +1,23 @@
 import type { Units } from '@cricket/shared/contract';
-import { formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
+import { oversText, UNIT_LABEL } from '@cricket/shared/training';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, type TextProps, View } from 'react-native';
+import { Pressable, type TextProps, View } from 'react-native';
 import type { RosterRow } from '../../db/roster';
 import { useLive } from '../../hooks/useRecording';
 import type { Recording } from '../../services/recorder/recording';
-import type { LiveSession } from '../../services/recorder/types';
+import { countIn, type LiveSession } from '../../services/recorder/types';
 import type { Sensor } from '../../services/sensors/sensorFeed';
-import { fonts, scoreboard } from '../../styles/theme';
+import { type BoardColours, fonts } from '../../styles/theme';
 import { DecorativeIcon, quickTaps } from '../common';
 import { isLowBattery, MOUNT_LABELS, STATUS_LABELS } from '../devices/labels';
 import { countOf } from '../history/sessionText';
-import { boardStyles, MAX_TEXT_SCALE } from '../live/boardStyles';
+import { boardSheet, boardStyles, panelIn, useBoardColours } from '../live/boardStyles';
 import { BOARD_PATH } from '../live/liveRoutes';
+import { bestText, isAtLimit, leftTodayText, speedText } from '../live/liveText';
+import { BoardText, Figure, Words } from '../live/Readings';
+import { useBallsLeft } from '../live/useBallsLeft';
 import { useSessionSensors } from '../live/useSessionSensors';
-import { leftText } from '../workload/loadText';
-
-const FULL_SIZE_CHARACTERS = 5;
 
 interface Props {
     recording: Recording;
@@ -31,48 +31,28 @@ interface Props {
     onOptions: (recording: Recording) => void;
 }
 
-const countIn = ({ totals, addedBalls }: LiveSession) => totals.eventCount + addedBalls;
-
-const Line = (props: TextProps) => <Text numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
-
-/** Each reading follows the session by itself, so a swing redraws only the words that it changes. */
-function Reading({ of, read, ...props }: TextProps & { of: Recording; read: (live: LiveSession) => string }) {
-    return <Line {...props}>{useLive(of, read)}</Line>;
-}
-
-function Speed({ of, units, size, style }: Pick<TextProps, 'style'> & { of: Recording; units: Units; size: number }) {
-    const text = useLive(of, ({ lastCounted }) => formatSpeed(lastCounted?.peakSpeedKmh ?? null, units, lastCounted?.clipped));
-    const fontSize = size * Math.min(1, FULL_SIZE_CHARACTERS / text.length);
-    return (
-        <Line
-            testID="tile-speed"
-            allowFontScaling={false}
-            style={[boardStyles.figure, { fontSize, lineHeight: size * 1.15 }, style]}
-        >
-            {text}
-        </Line>
-    );
-}
+const Line = (props: TextProps) => <BoardText numberOfLines={1} {...props} />;
 
 /** The sensor that most needs attention speaks for the player's others. */
-function sensorLine(sensors: Sensor[]): { words: string; color: string } {
-    if (sensors.length === 0) return { words: 'No sensor', color: scoreboard.dim };
+function sensorLine(sensors: Sensor[], colours: BoardColours): { words: string; color: string } {
+    if (sensors.length === 0) return { words: 'No sensor', color: colours.dim };
     const down = sensors.find(({ status }) => status !== 'connected');
     if (down) {
         const state = down.status === 'available' ? 'disconnected' : STATUS_LABELS[down.status].toLowerCase();
-        return { words: `${MOUNT_LABELS[down.mount]} ${state}`, color: scoreboard.bad };
+        return { words: `${MOUNT_LABELS[down.mount]} ${state}`, color: colours.bad };
     }
     const words = sensors
         .map(({ mount, battery }) => `${MOUNT_LABELS[mount]}${battery === null ? '' : ` ${battery}%`}`)
         .join(' · ');
-    return { words, color: sensors.some(({ battery }) => isLowBattery(battery)) ? scoreboard.amber : scoreboard.dim };
+    return { words, color: sensors.some(({ battery }) => isLowBattery(battery)) ? colours.amber : colours.dim };
 }
 
 function SensorStatus({ of, style }: Pick<TextProps, 'style'> & { of: Recording }) {
-    const { words, color } = sensorLine(useSessionSensors(of));
+    const colours = useBoardColours();
+    const { words, color } = sensorLine(useSessionSensors(of), colours);
     const paused = useLive(of, ({ status }) => status === 'paused');
     return (
-        <Line testID="tile-sensor" style={[style, { color: paused ? scoreboard.amber : color }]}>
+        <Line testID="tile-sensor" style={[style, { color: paused ? colours.amber : color }]}>
             {paused ? 'Paused' : words}
         </Line>
     );
@@ -80,33 +60,43 @@ function SensorStatus({ of, style }: Pick<TextProps, 'style'> & { of: Recording 
 
 /** One player in a net. Tapping it opens their full board. */
 export const NetTile = memo(function NetTile({ recording, name, player, units, shape, speedSize, onOptions }: Props) {
+    const styles = useStyles();
+    const colours = useBoardColours();
     const { type } = recording.details;
     const card = shape === 'card';
-    const left = type === 'bowling' && player?.loadIsCurrent ? { balls: player.ballsLeftToday, reason: player.leftReason } : null;
-    const atLimit = useLive(recording, (live) => left !== null && countIn(live) >= left.balls);
+    const left = useBallsLeft(recording, player);
+    const atLimit = useLive(recording, (live) => isAtLimit(live, left));
     const counting = useLive(recording, ({ status }) => status === 'recording');
 
     const readCount = (live: LiveSession) => (type === 'bowling' ? oversText(countIn(live)) : countOf(type, countIn(live)));
-    const readLeft = (live: LiveSession) => {
-        const { bestPeakSpeedKmh: best, bestClipped } = live.totals;
-        if (!left) return best === null ? '' : `best ${formatSpeed(best, units, bestClipped)}`;
-        const balls = left.balls - countIn(live);
-        return balls > 0 ? `${balls} left today` : leftText({ ...left, balls: 0 });
-    };
+    const readBest = (live: LiveSession) => (live.totals.eventCount ? `best ${bestText(live, units)}` : '');
+    const readLeft = (live: LiveSession) => (left ? leftTodayText(live, left) : readBest(live));
 
     const small = card ? styles.cardWords : styles.rowWords;
     const heading = <Line style={[styles.name, card && styles.cardName]}>{name}</Line>;
     const speed = (
-        <Speed of={recording} units={units} size={speedSize} style={{ color: counting ? scoreboard.amber : scoreboard.dim }} />
+        <Figure
+            of={recording}
+            testID="tile-speed"
+            read={(live) => speedText(live, units)}
+            size={speedSize}
+            style={{ color: counting ? colours.amber : colours.dim }}
+        />
     );
-    const count = <Reading testID="tile-count" of={recording} read={readCount} style={[small, styles.strong]} />;
+    const count = <Words numberOfLines={1} testID="tile-count" of={recording} read={readCount} style={[small, styles.strong]} />;
     const remaining = (
-        <Reading testID="tile-left" of={recording} read={readLeft} style={[small, styles.strong, atLimit && styles.limit]} />
+        <Words
+            numberOfLines={1}
+            testID="tile-left"
+            of={recording}
+            read={readLeft}
+            style={[small, styles.strong, atLimit && styles.limit]}
+        />
     );
     const sensor = <SensorStatus of={recording} style={small} />;
 
     return (
-        <View testID="net-tile" style={[boardStyles.panel, styles.tile, atLimit && styles.limitEdge]}>
+        <View testID="net-tile" style={[styles.tile, atLimit && styles.limitEdge]}>
             <Pressable
                 role="button"
                 accessibilityHint={`Opens their board. Speeds are in ${UNIT_LABEL[units]}.`}
@@ -166,26 +156,26 @@ export const NetTile = memo(function NetTile({ recording, name, player, units, s
                     onPress={() => onOptions(recording)}
                     style={({ pressed }) => [styles.button, pressed && boardStyles.pressed]}
                 >
-                    <DecorativeIcon name="dots-vertical" size={24} color={scoreboard.chalk} />
+                    <DecorativeIcon name="dots-vertical" size={24} color={colours.chalk} />
                 </Pressable>
             </View>
         </View>
     );
 });
 
-const styles = StyleSheet.create({
-    tile: { flex: 1, flexDirection: 'row' },
-    limitEdge: { borderColor: scoreboard.bad },
+const useStyles = boardSheet((colours) => ({
+    tile: { ...panelIn(colours), flex: 1, flexDirection: 'row' },
+    limitEdge: { borderColor: colours.bad },
     card: { flex: 1, justifyContent: 'space-between', padding: 14, paddingRight: 0 },
     row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 10, paddingRight: 8, paddingVertical: 3 },
     fill: { flex: 1 },
     figures: { alignItems: 'flex-end' },
-    name: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },
+    name: { color: colours.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },
     cardName: { fontSize: 22, lineHeight: 28 },
     rowWords: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 17 },
     cardWords: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24, minHeight: 24 },
-    strong: { color: scoreboard.chalk, fontFamily: fonts.semibold },
-    limit: { color: scoreboard.bad },
+    strong: { color: colours.chalk, fontFamily: fonts.semibold },
+    limit: { color: colours.bad },
     rowButtons: { flexDirection: 'row', alignItems: 'center' },
     cardButtons: {
         flexDirection: 'column-reverse',
@@ -195,7 +185,7 @@ const styles = StyleSheet.create({
         paddingLeft: 0,
     },
     button: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center' },
-    plus: { borderRadius: 20, backgroundColor: scoreboard.border },
+    plus: { borderRadius: 20, backgroundColor: colours.border },
     cardPlus: { width: 64, height: 64 },
-    plusLabel: { color: scoreboard.chalk, fontFamily: fonts.bold, fontSize: 18 },
-});
+    plusLabel: { color: colours.chalk, fontFamily: fonts.bold, fontSize: 18 },
+}));

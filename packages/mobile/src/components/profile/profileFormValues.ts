@@ -9,21 +9,23 @@ export const bowls = ({ role, primarySkill }: Pick<ProfileInput, 'role' | 'prima
     role === 'player' && primarySkill !== 'batting';
 
 /** The profile, with the usual week in overs, which is how bowlers count it. */
-export const profileFormSchema = profileSchema.omit(['usualWeeklyDeliveries', 'bowlingLimits', 'weeklyTarget']).shape({
-    birthMonth: string()
-        .defined()
-        .test('month', (typed, { parent, createError }) => {
-            const message = parent.role === 'player' && readBirthMonth(typed).problem;
-            return message ? createError({ message }) : true;
-        }),
-    usualWeeklyOvers: string()
-        .trim()
-        .defined()
-        .test('overs', (overs, { parent, createError }) => {
-            const message = bowls(parent) && readUsualOvers(overs)?.problem;
-            return message ? createError({ message }) : true;
-        }),
-});
+export const profileFormSchema = profileSchema
+    .omit(['usualWeeklyDeliveries', 'bowlingLimits', 'weeklyTarget', 'targetSpeeds'])
+    .shape({
+        birthMonth: string()
+            .defined()
+            .test('month', (typed, { parent, createError }) => {
+                const message = parent.role === 'player' && readBirthMonth(typed).problem;
+                return message ? createError({ message }) : true;
+            }),
+        usualWeeklyOvers: string()
+            .trim()
+            .defined()
+            .test('overs', (overs, { parent, createError }) => {
+                const message = bowls(parent) && readUsualOvers(overs)?.problem;
+                return message ? createError({ message }) : true;
+            }),
+    });
 
 export type ProfileFormValues = InferType<typeof profileFormSchema>;
 

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../state/store';
 import { Loading } from '../common';
 import { DraftExpiry } from '../devices/DraftExpiry';
 import { InterruptedPrompt } from '../live/InterruptedPrompt';
+import { PocketLock } from '../live/PocketLock';
 import { RecordingBar } from '../live/RecordingBar';
 import { SyncToasts } from '../sync/SyncToasts';
 import { RouteStatusBar } from './RouteStatusBar';
@@ -75,6 +76,7 @@ export function RootNavigator() {
             <DraftExpiry />
             <RecordingBar />
             <InterruptedPrompt />
+            <PocketLock />
             <SyncToasts />
         </>
     );

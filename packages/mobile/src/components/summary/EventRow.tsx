@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { Caption, IconTarget, Tag } from '../common';
-import { clockText, TYPE_WORDS } from '../history/sessionText';
+import { eventClockText, TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
 import { detectorsReason, type NumberedEvent } from './eventRules';
 
@@ -22,7 +22,7 @@ interface Props extends NumberedEvent {
 export const EventRow = memo(function EventRow({ event, number, type, units, isBest, isLast, onToggle }: Props) {
     const { colors } = useAppTheme();
     const isAside = event.status === 'setAside';
-    const time = clockText(event.t);
+    const time = eventClockText(event);
     const speed = formatSpeed(event.peakSpeedKmh, units, event.clipped);
     const plane = formatAngle(event.planeAngleDeg);
     const reason = detectorsReason(event) ?? TYPE_WORDS[type].reject;

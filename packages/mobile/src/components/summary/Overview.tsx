@@ -1,10 +1,11 @@
 import type { MotionEvent, Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
 import type { LocalSession } from '../../db/sessionTypes';
-import { Caption, Notice, Section } from '../common';
+import { Caption, Section } from '../common';
 import { SessionStats } from '../history/SessionStats';
-import { clockText, countText, durationText, isTypedIn, lengthText, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
+import { countText, eventClockText, isTypedIn, lengthText, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
 import { SyncBadge } from '../history/SyncBadge';
+import { SessionNotices } from './SessionNotices';
 
 interface Props {
     session: LocalSession;
@@ -17,7 +18,6 @@ export function Overview({ session, best, units, isOwn }: Props) {
     const { name, one } = TYPE_WORDS[session.type];
     const details = [!isOwn && session.playerName, session.label && name, whenText(session), lengthText(session)];
     const deliveries = session.eventCount + session.missedDeliveries;
-    const losses = session.signalLoss.filter((loss) => loss.lostSec > 0);
 
     return (
         <>
@@ -37,7 +37,7 @@ export function Overview({ session, best, units, isOwn }: Props) {
                 )}
                 {best && (
                     <Caption>
-                        {`Best ${one}: ${formatSpeed(best.peakSpeedKmh, units, best.clipped)} ${UNIT_LABEL[units]} at ${clockText(best.t)}, plane ${formatAngle(best.planeAngleDeg)}`}
+                        {`Best ${one}: ${formatSpeed(best.peakSpeedKmh, units, best.clipped)} ${UNIT_LABEL[units]} at ${eventClockText(best)}, plane ${formatAngle(best.planeAngleDeg)}`}
                     </Caption>
                 )}
                 {session.clippedCount > 0 && <Caption>≥ marks a swing faster than the sensor can measure.</Caption>}
@@ -45,11 +45,7 @@ export function Overview({ session, best, units, isOwn }: Props) {
                     <Caption>{`${isTypedIn(session) ? 'Added' : 'Recorded'} by ${session.recordedByName}`}</Caption>
                 )}
             </Section>
-            {losses.map(({ sensorId, mount, lostSec }) => (
-                <Notice key={sensorId} tone="warning">
-                    {`The ${mount} sensor had no signal for ${durationText(lostSec)}. Swings in that time may be missing.`}
-                </Notice>
-            ))}
+            <SessionNotices session={session} />
         </>
     );
 }

@@ -1,14 +1,13 @@
 import type { Units } from '@cricket/shared/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { BallsLeft } from '@cricket/shared/training';
 import * as Haptics from 'expo-haptics';
-import { ObservableValue } from '../observable';
+import { RememberedSwitch } from '../rememberedSwitch';
 import { voice } from '../voice';
-import { cueWords } from './cueWords';
+import { announcement, isAboutThePhone } from './cueWords';
+import type { Recording } from './recording';
 import type { Cue } from './types';
 
-const MUTED_KEY = 'live.muted';
-
-/** A phone with no voice, no vibrator or no room for a preference must still record. */
+/** A phone with no voice or no vibrator must still record. */
 async function attempt(action: () => unknown): Promise<void> {
     try {
         await action();
@@ -19,22 +18,29 @@ async function attempt(action: () => unknown): Promise<void> {
 
 /** Turns the recorder's cues into speech and haptic ticks. */
 export class Announcer {
-    readonly muted = new ObservableValue(false);
+    readonly muted = new RememberedSwitch('live.muted');
     units: Units = 'kmh';
 
-    restore(): Promise<void> {
-        return attempt(async () => this.muted.set((await AsyncStorage.getItem(MUTED_KEY)) === 'true'));
-    }
+    private readonly leftBefore = new WeakMap<Recording, BallsLeft | null>();
+    private lastWords: string | null = null;
 
     setMuted(muted: boolean): void {
-        this.muted.set(muted);
+        this.muted.choose(muted);
         if (muted) void attempt(() => voice.stop());
-        void attempt(() => AsyncStorage.setItem(MUTED_KEY, String(muted)));
     }
 
-    announce(cue: Cue): void {
+    /** What a bowler had left today when the session began. */
+    setLeft(recording: Recording, left: BallsLeft | null): void {
+        this.leftBefore.set(recording, left);
+    }
+
+    announce({ recording, ...cue }: Cue & { recording: Recording }): void {
         if (cue.kind === 'counted') void attempt(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium));
-        const words = cueWords(cue, this.units);
-        if (words && !this.muted.get()) void attempt(() => voice.speak(words));
+        const words = announcement(cue, recording.state.get(), this.units, this.leftBefore.get(recording) ?? null);
+        // In a net every recording reports the phone's own trouble.
+        const repeated = recording.details.net && isAboutThePhone(cue) && words === this.lastWords;
+        if (!words || repeated) return;
+        this.lastWords = words;
+        if (!this.muted.get()) void attempt(() => voice.speak(words));
     }
 }

@@ -77,6 +77,11 @@ export class Recording {
         return this.log.elapsedMs;
     }
 
+    /** Time since Start, pauses included. */
+    get timeMs(): number {
+        return this.log.timeMs;
+    }
+
     /** The user's pause, which a returning sensor does not end. */
     setPaused(paused: boolean): void {
         this.log.setPaused(paused);

@@ -87,6 +87,12 @@ export class SessionLog {
         return this.deviceIds ?? this.roster.toStored().flatMap(({ deviceId, away }) => (away ? [] : [deviceId]));
     }
 
+    /** The time up to the last packet that was not spent recording. */
+    private get gapsMs(): number {
+        const atMs = Math.max(this.roster.lastHeardMs, this.bookedToMs);
+        return atMs - this.activeMs - this.activeSinceBooked(atMs);
+    }
+
     private get sensorCount(): number {
         return this.roster.presentCount;
     }
@@ -216,7 +222,7 @@ export class SessionLog {
     }
 
     private takeEvent(detected: DetectedEvent, final: boolean): void {
-        const recorded = this.events.record(detected, final);
+        const recorded = this.events.record(detected, final, this.gapsMs);
         if (!recorded) return;
         this.around.onChange();
         if (recorded.newlyCounted) this.around.onCue({ kind: 'counted' });

@@ -28,12 +28,18 @@ export interface LiveSession {
     addedBalls: number;
     totals: SessionTotals;
     lastCounted: MotionEvent | null;
-    /** The newest event that the detector took for a shot, soft or counted, which one tap sets aside or restores. */
+    /** The event on the board, which one tap sets aside, or the one that was just set aside from there. */
     correctable: MotionEvent | null;
     /** The storage was full, so raw samples were dropped to keep the events. */
     samplesGivenUp: boolean;
+    /** Every other event that is set aside, newest first. Each can be restored. */
+    setAside: readonly MotionEvent[];
+    countedSpeedsKmh: readonly number[];
     saveFailed: boolean;
 }
+
+/** Counted events, and balls counted by hand. */
+export const countIn = ({ totals, addedBalls }: LiveSession): number => totals.eventCount + addedBalls;
 
 export interface InterruptedSession {
     details: RecordingDetails;

@@ -9,6 +9,7 @@ import { crashReporter } from '../../services/crash/instance';
 import { announcer, recorder } from '../../services/recorder/instance';
 import { simulator } from '../../services/sensors/instance';
 import { sync } from '../../services/sync/instance';
+import { lightBoard } from './boardSwitches';
 import { recordingSlice } from './recordingSlice';
 
 const KEEP_AWAKE_TAG = 'recording';
@@ -51,7 +52,8 @@ export function connectRecording(dispatch: Dispatch): void {
     }
     recorder.cues.subscribe((cue) => announcer.announce(cue));
     announcer.muted.subscribe((muted) => dispatch(mutedChanged(muted)));
-    void announcer.restore();
+    void announcer.muted.restore();
+    void lightBoard.restore();
 
     account.state.subscribe(
         (state) => void followAccount(state).catch((error: unknown) => crashReporter.record('recorder', error))
