@@ -1,4 +1,4 @@
-import { bowlingSession, createSquad, newCredentials } from './support/api';
+import { addJunior, bowlingSession, createSquad, newCredentials } from './support/api';
 import { EXPORTS, simulatedNets } from '../packages/shared/test/support/exports';
 import { chooseFiles } from './support/files';
 import { APP_ROUTES, auditor } from './support/audit';
@@ -217,6 +217,33 @@ async function coachRecording({ page, server, audit, tap }) {
     await audit('Nets summary', page.getByTestId('net-result'));
 }
 
+async function coachManaging({ page, server, audit, tap }) {
+    const { coach } = await busySquad(server);
+    await coach.api('/sessions', { ...bowlingSession(1, 54), playerId: await addJunior(coach, 'Sample Junior') });
+    await signIn(page, coach.credentials);
+    await openTab(page, 'Players');
+    const phone = page.viewportSize();
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await audit('Players, on a tablet', text(page, 'Balls a day'));
+    await page.setViewportSize(phone);
+    await tap('Add player');
+    await audit('Add player', field(page, 'Month of birth'));
+    await tap('Paste a list of names');
+    await field(page, 'Names').fill('U13 squad\nSample One 3/2014\nSample Two');
+    await audit('Add a list', field(page, 'Names'));
+    await tap('Check the names');
+    await audit('Add a list, the names', field(page, 'Name 2'));
+    await tap('Back');
+    await tap('Leave');
+    await playerRows(page).filter({ hasText: 'Sample Junior' }).last().click();
+    await tap('Hand over');
+    await tap('Get a code');
+    await audit('Hand over', page.getByTestId('handover-code'));
+    await tap('Done');
+    await tap('Edit player');
+    await audit('Edit player', button(page, 'Delete player'));
+}
+
 const WALKS = [
     {
         who: 'a newcomer',
@@ -237,6 +264,11 @@ const WALKS = [
         who: 'a coach reading',
         walk: coachReading,
         routes: ['/', '/players', '/player/[id]', '/session/[id]', '/overs/match', '/settings', '/profile'],
+    },
+    {
+        who: 'a coach with juniors',
+        walk: coachManaging,
+        routes: ['/players', '/add-player', '/add-players', '/player/[id]', '/edit-player/[id]'],
     },
     {
         who: 'a coach recording',

@@ -185,7 +185,7 @@ test('a coach whose players have yet to reach the phone is not told to link one'
     await button(page, 'Devices').click();
     await expect(rows(page)).toHaveCount(3);
     await expect(text(page, 'any players you have')).toBeVisible();
-    await expect(text(page, 'Link a player first')).toBeHidden();
+    await expect(text(page, 'Add or link a player first')).toBeHidden();
     await page.unrouteAll();
     await expect(button(page, 'Choose player')).toBeVisible();
 });

@@ -38,6 +38,21 @@ export async function createSquad(url, names) {
     return { coach, players };
 }
 
+/** An under-13 with no account. Gives their id. */
+export async function addJunior(coach, displayName) {
+    const [id, birthMonth] = [randomUUID(), `${new Date().getFullYear() - 12}-03`];
+    await coach.api('/players', {
+        id,
+        displayName,
+        birthMonth,
+        battingHand: 'right',
+        bowlingArm: 'right',
+        primarySkill: 'bowling',
+        consent: true,
+    });
+    return id;
+}
+
 export function bowlingSession(daysAgo, deliveries, peakSpeedKmh = 56.5) {
     const start = Date.now() - daysAgo * 86_400_000;
     const delivery = (_, index) => ({

@@ -76,7 +76,7 @@ function* casesFor(route: string, { parameters = [], requestBody }, valid: Reque
 }
 
 describe.each(DOCUMENTED)('$route', ({ route, operation }) => {
-    const callerOf = () => (route === 'POST /links' ? scene.activeCoach : scene.player);
+    const callerOf = () => (route === 'POST /links' || route.includes('/players') ? scene.activeCoach : scene.player);
 
     if (operation.parameters || !route.startsWith('GET'))
         it('refuses malformed and oversized input clearly, and changes nothing', async () => {

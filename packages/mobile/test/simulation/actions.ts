@@ -8,7 +8,7 @@ import { standingOf } from '../../src/services/sync/syncStatus';
 import { chunk } from '../sync/chunks';
 import { detailsFor, progress, shot } from '../sync/recordings';
 import type { Handset, RunningApp } from './handset';
-import { chunkPath, keeperOf, playerFor, type Promised, type World } from './world';
+import { chunkPath, isDeleted, type Junior, keeperOf, playerFor, playersFor, type Promised, type World } from './world';
 
 const HOUR_MS = 60 * 60_000;
 
@@ -27,7 +27,7 @@ export async function finishInterrupted(app: RunningApp, userId: string): Promis
 async function record(turn: Turn): Promise<void> {
     const { app, userId, ledger, dice, handset } = turn;
     await finishInterrupted(app, userId);
-    const playerId = playerFor(turn, userId);
+    const playerId = dice.pick([playerFor(turn, userId), ...(await app.juniors()).map(({ id }) => id)]);
     const playedMs = Date.now() - HOUR_MS;
     const details = detailsFor(userId, { playerId, startedAt: new Date(playedMs + handset.clockErrorMs).toISOString() });
     const promised: Promised = {
@@ -59,14 +59,18 @@ const onSession =
     (who: 'player' | 'anyone', act: (turn: Turn, session: LocalSession, promised: Promised) => Promise<unknown>): Action =>
     async (turn) => {
         const shown = await turn.app.list();
-        const playerId = playerFor(turn, turn.userId);
+        const mayChange = (playerId: string) => playerId === turn.userId || turn.juniors.has(playerId);
         for (const { id } of shown) {
             const promised = turn.ledger.get(id);
-            assert.equal(promised?.playerId, playerId, "a phone shows another account's session");
-            if (playerId === turn.userId) assert(!promised.deletedOn.has(turn.handset), 'a deleted session came back');
+            assert(
+                promised && playersFor(turn, turn.userId).includes(promised.playerId),
+                "a phone shows another account's session"
+            );
+            if (mayChange(promised.playerId)) assert(!promised.deletedOn.has(turn.handset), 'a deleted session came back');
         }
-        if (!shown.length || (who === 'player' && playerId !== turn.userId)) return record(turn);
-        const session = turn.dice.pick(shown);
+        const offered = shown.filter(({ playerId, may }) => who === 'anyone' || (mayChange(playerId) && may.change));
+        if (!offered.length) return record(turn);
+        const session = turn.dice.pick(offered);
         await act(turn, session, turn.ledger.get(session.id) as Promised);
     };
 
@@ -85,7 +89,9 @@ const relabel = onSession('player', async ({ app, handset }, { id }, promised) =
     promised.labels.set(handset, label);
 });
 
-const addNote = onSession('anyone', async ({ app }, { id, may }, promised) => {
+const addNote = onSession('anyone', async (turn, { id, may }, promised) => {
+    const { app } = turn;
+    if (!may.comment && isDeleted(turn, promised)) return;
     // A coach's phone learns of the link from its first pull.
     if (!may.comment) return assert.notEqual(app.sync.status.get().firstPull, 'done', 'a phone has forgotten a link');
     const text = randomUUID();
@@ -111,13 +117,37 @@ const editProfile: Action = async ({ app, dice, handset, userId, profileEdits })
     promised.isSure = true;
 };
 
+const JUNIOR = { battingHand: 'right', bowlingArm: 'left', primarySkill: 'bowling', usualWeeklyDeliveries: null } as const;
+
+/** A coach adds a junior, or renames or deletes one. */
+const manageJunior: Action = async (turn) => {
+    const { app, dice, handset, juniors } = turn;
+    if (app.profile?.role !== 'coach') return record(turn);
+    const [held, displayName] = [await app.juniors(), `Sample ${randomUUID().slice(0, 8)}`];
+    if (!held.length || dice.roll(3) === 0) {
+        const [id] = await app.sync.addPlayers([{ ...JUNIOR, displayName }]);
+        return juniors.set(id, { names: new Map([[handset, displayName]]), deletedOn: new Set() });
+    }
+    const { id } = dice.pick(held);
+    const junior = juniors.get(id) as Junior;
+    if (dice.roll(3) === 0) {
+        await app.sync.deletePlayer(id);
+        return junior.deletedOn.add(handset);
+    }
+    // The app can be killed after the edit is saved and before it says so, so no kill is let in here.
+    app.fuse = Infinity;
+    await app.sync.editProfile({ displayName }, id);
+    return junior.names.set(handset, displayName);
+};
+
 /** Whenever the app says "Synced", the server has all that was recorded on this phone. */
 const refresh: Action = async (turn) => {
     const { app, handset, userId, ledger, network, restored } = turn;
     await app.sync.refresh();
     if (restored || standingOf(app.sync.status.get()) !== 'synced' || (await app.recordings.findInterrupted(userId))) return;
-    for (const [id, { recordedOn, recordedBy, chunks, deletedOn }] of ledger) {
-        if (recordedOn !== handset || recordedBy !== userId || deletedOn.size) continue;
+    for (const [id, promised] of ledger) {
+        const { recordedOn, recordedBy, chunks } = promised;
+        if (recordedOn !== handset || recordedBy !== userId || isDeleted(turn, promised)) continue;
         const unconfirmed = chunks.filter((one) => !network.confirmedChunks.has(chunkPath(id, one)));
         assert.equal(unconfirmed.length, 0, 'a phone says "Synced" of a session that the server lacks');
     }
@@ -134,6 +164,7 @@ const WEIGHTED: [number, Action][] = [
     [2, remove],
     [2, onSession('anyone', ({ app }, { id }) => app.openSessions([id]).then(() => app.sync.markNotesRead(id)))],
     [3, editProfile],
+    [5, manageJunior],
     [4, refresh],
     [1, ({ app }) => app.setForeground(!app.isOnScreen)],
     [2, ({ app }) => app.fireTimers()],

@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { renewEpoch } from '../../../api/src/services/changeCounter.service';
 import { chunksOnServer, type World } from './world';
 
-/** Parents first. Accounts and links are left alone, since one server serves many runs. */
+/** Parents first. Accounts and their links are left alone, since one server serves many runs. */
 const TABLES = ['change_counters', 'deleted_sessions', 'sessions', 'session_events', 'applied_edits', 'sample_chunks', 'notes'];
 
-function rowsOf(table: string, { users }: World) {
-    const isTheirs = sql`player_id in (${sql.join(users.map(({ userId }) => userId))})`;
+function rowsOf(table: string, playerIds: string[]) {
+    const isTheirs = sql`player_id in (${sql.join(playerIds)})`;
     const where =
         TABLES.indexOf(table) <= TABLES.indexOf('sessions')
             ? isTheirs
@@ -18,25 +18,36 @@ function rowsOf(table: string, { users }: World) {
 export async function backUp(world: World): Promise<() => Promise<void>> {
     const { db } = world.server.context;
     const copies = new Map<string, string>();
+    const stored = async (ids: string[]) =>
+        (await db.selectFrom('users').select('id').where('id', 'in', ids).execute()).map(({ id }) => id);
+    const everyone = () => stored([...world.users.map(({ userId }) => userId), ...world.juniors.keys()]);
+    let backedUp: string[] = [];
     await world.network.whileDown(async () => {
         await world.server.context.background.settled();
+        backedUp = await everyone();
         for (const table of TABLES) {
             const { rows } = await sql<{
                 json: string;
-            }>`select coalesce(jsonb_agg(held), '[]')::text as json ${rowsOf(table, world)}`.execute(db);
+            }>`select coalesce(jsonb_agg(held), '[]')::text as json ${rowsOf(table, backedUp)}`.execute(db);
             copies.set(table, rows[0].json);
         }
     });
     return () =>
         world.network.whileDown(async () => {
             await world.server.context.background.settled();
-            for (const table of [...TABLES].reverse()) await sql`delete ${rowsOf(table, world)}`.execute(db);
+            const present = await everyone();
+            // Juniors added since the backup are lost. Those deleted since stay deleted, as the revocation log has it.
+            for (const id of present) if (!backedUp.includes(id)) await db.deleteFrom('users').where('id', '=', id).execute();
+            const deleted = backedUp.filter((id) => !present.includes(id));
+            for (const id of deleted) await db.insertInto('users').values({ id, role: 'player' }).execute();
+            for (const table of [...TABLES].reverse()) await sql`delete ${rowsOf(table, backedUp)}`.execute(db);
             for (const [name, json] of copies) {
                 const table = sql.table(name);
                 await sql`insert into ${table} select * from jsonb_populate_recordset(null::${table}, ${json}::text::jsonb)`.execute(
                     db
                 );
             }
+            for (const id of deleted) await db.deleteFrom('users').where('id', '=', id).execute();
             await renewEpoch(db);
             const kept = await chunksOnServer(world);
             for (const path of world.network.confirmedChunks) if (!kept.has(path)) world.lostChunks.add(path);

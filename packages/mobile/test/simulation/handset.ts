@@ -3,6 +3,7 @@ import type { UserProfile } from '@cricket/shared/contract';
 import BetterSqlite from 'better-sqlite3';
 import { Database, type Sql } from '../../src/db/database';
 import { listOwners } from '../../src/db/owners';
+import { findPeople } from '../../src/db/people';
 import { SqliteRecordingStore } from '../../src/db/recordingStore';
 import { findDetail, listSessions } from '../../src/db/sessionReads';
 import { AccountService } from '../../src/services/account/accountService';
@@ -100,6 +101,11 @@ export class RunningApp {
 
     get userId(): string | null {
         return this.profile?.id ?? null;
+    }
+
+    async juniors() {
+        const roster = await this.sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).roster);
+        return roster.filter(({ managed }) => managed);
     }
 
     kill(): void {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { newEmail, PASSWORD } from '../../../api/test/support/server';
 import { anUpload } from '../../../api/test/support/uploads';
 import { standingOf } from '../../src/services/sync/syncStatus';
 import type { RunningApp } from './handset';
@@ -21,6 +22,26 @@ async function allComeTo(apps: RunningApp[], what: string, holds: (app: RunningA
     }
 }
 
+async function checkHandover({ server }: World, coaches: RunningApp[]): Promise<void> {
+    const [junior] = (await coaches[0]?.juniors()) ?? [];
+    if (!junior) return;
+    const sessionsOn = async (app: RunningApp) => (await app.list()).filter(({ playerId }) => playerId === junior.id);
+    const held = await sessionsOn(coaches[0]);
+    const details = {
+        email: newEmail(),
+        password: PASSWORD,
+        role: 'player',
+        handoverCode: await coaches[0].sync.requestHandover(junior.id),
+    };
+    const tokens = (await server.http.post('/api/auth/signup').send(details).expect(201)).body;
+    assert.equal((await server.as(tokens).get('/api/sessions')).body.items.length, held.length, 'a hand-over lost sessions');
+    await allComeTo(coaches, 'gave up its rights over a junior', async (app) => {
+        const sessions = await sessionsOn(app);
+        const isManaged = (await app.juniors()).some(({ id }) => id === junior.id);
+        return !isManaged && sessions.length === held.length && sessions.every(({ may }) => !may.change);
+    });
+}
+
 /** With the network healed and nobody touching them, the phones follow changes made elsewhere, up to the account's deletion. */
 export async function checkOpenPhones(world: World): Promise<void> {
     const [player] = world.users;
@@ -40,7 +61,10 @@ export async function checkOpenPhones(world: World): Promise<void> {
     await allComeTo(own, 'showed a new name', (app) => app.profile?.displayName === 'Sample Newcomer');
 
     for (const { id } of await api.links.list()) await api.links.revoke(id);
-    await allComeTo(coaches, "dropped a former player's sessions", async (app) => (await app.list()).length === 0);
+    await allComeTo(coaches, "dropped a former player's sessions", async (app) =>
+        (await app.list()).every(({ playerId }) => playerId !== player.userId)
+    );
+    await checkHandover(world, coaches);
 
     await api.account.remove();
     await allComeTo(own, 'left a deleted account', (app) => app.userId === null);

@@ -46,6 +46,7 @@ export async function simulate(server: TestServer, seed: number) {
         users,
         handsets,
         ledger: new Map(),
+        juniors: new Map(),
         profileEdits: [],
         lostChunks: new Set(),
         restored,

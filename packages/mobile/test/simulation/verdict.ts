@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import type { CoachNote, ProfileEdit, SessionWithEvents, UserProfile } from '@cricket/shared/contract';
+import type { CoachNote, ProfileEdit, RosterPlayer, SessionWithEvents, UserProfile } from '@cricket/shared/contract';
 import { PASSWORD } from '../../../api/test/support/server';
+import type { UserApi } from '../../src/services/api/types';
 import type { Account } from './accounts';
 import { finishInterrupted } from './actions';
 import type { Handset, RunningApp } from './handset';
-import { chunkPath, chunksOnServer, keeperOf, playerFor, type World } from './world';
+import { chunkPath, chunksOnServer, isDeleted, keeperOf, playersFor, type World } from './world';
 
 const SETTLE_ROUNDS = 200;
 
@@ -58,14 +59,26 @@ function checkProfile({ profileEdits, handsets }: World, user: Account, profile:
     }
 }
 
+const namesOf = (players: RosterPlayer[]) => players.map(({ id, displayName }) => `${id} ${displayName}`).sort();
+
+async function checkJuniors({ juniors, restored }: World, api: UserApi): Promise<RosterPlayer[]> {
+    const stored = (await api.links.players()).filter(({ managed }) => managed);
+    same(idsOf(stored), [...juniors.keys()].filter((id) => !juniors.get(id)?.deletedOn.size).sort(), 'juniors on the server');
+    // A junior whom a restore lost comes back with the name that the first phone to add them again had.
+    for (const { id, displayName } of restored ? [] : stored)
+        assert([...(juniors.get(id)?.names.values() ?? [])].includes(displayName), "a junior's older name won");
+    return stored;
+}
+
 /** Reads the user's sessions from the server, and holds them to what the apps promised. */
 async function checkServer(world: World, user: Account, chunks: Map<string, Uint8Array>) {
     const { ledger, lostChunks } = world;
-    const playerId = playerFor(world, user.userId);
+    const playerIds = playersFor(world, user.userId);
     const api = await user.signIn();
-    const page = await api.sessions.list({ playerId });
-    const kept = [...ledger].filter(([, promised]) => promised.playerId === playerId && !promised.deletedOn.size);
-    same(idsOf(page.items), kept.map(([id]) => id).sort(), 'sessions on the server');
+    const juniors = user.role === 'coach' ? await checkJuniors(world, api) : [];
+    const pages = await Promise.all([playerIds[0], ...idsOf(juniors)].map((playerId) => api.sessions.list({ playerId })));
+    const kept = [...ledger].filter(([, promised]) => playerIds.includes(promised.playerId) && !isDeleted(world, promised));
+    same(idsOf(pages.flatMap(({ items }) => items)), kept.map(([id]) => id).sort(), 'sessions on the server');
 
     const stored: { session: SessionWithEvents; notes: CoachNote[] }[] = [];
     for (const [id, promised] of kept) {
@@ -93,16 +106,17 @@ async function checkServer(world: World, user: Account, chunks: Map<string, Uint
         stored.push({ session, notes });
     }
     for (const [id, promised] of ledger) {
-        if (promised.playerId !== playerId) await assert.rejects(api.sessions.get(id), { code: 'not_found' });
+        if (!playerIds.includes(promised.playerId)) await assert.rejects(api.sessions.get(id), { code: 'not_found' });
     }
     const profile = await api.profile.get();
     checkProfile(world, user, profile);
-    return { profile, stored };
+    return { profile, stored, juniors };
 }
 
 type OnServer = Awaited<ReturnType<typeof checkServer>>;
 
-async function checkPhone(app: RunningApp, { profile, stored }: OnServer): Promise<void> {
+async function checkPhone(app: RunningApp, { profile, stored, juniors }: OnServer): Promise<void> {
+    same(namesOf(await app.juniors()), namesOf(juniors), 'juniors on a phone');
     same(app.profile, profile, 'the profile on a phone');
     const ids = idsOf(stored.map(({ session }) => session));
     same(idsOf(await app.list()), ids, 'sessions on a phone');

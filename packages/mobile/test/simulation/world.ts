@@ -25,6 +25,13 @@ export interface Promised {
     deletedOn: Set<Handset>;
 }
 
+/** A player whom the coach added. */
+export interface Junior {
+    /** The names that they may end with: the last from each phone that gave one. */
+    names: Map<Handset, string>;
+    deletedOn: Set<Handset>;
+}
+
 export interface World {
     server: TestServer;
     dice: Dice;
@@ -33,6 +40,7 @@ export interface World {
     users: Account[];
     handsets: Handset[];
     ledger: Map<string, Promised>;
+    juniors: Map<string, Junior>;
     profileEdits: { userId: string; handset: Handset; edit: ProfileEdit; isSure: boolean }[];
     /** The paths of chunks that a restore lost after the server had confirmed them. Phones keep no copy of those. */
     lostChunks: Set<string>;
@@ -44,6 +52,15 @@ export interface World {
 export function playerFor({ users }: World, userId: string): string {
     return users.some((user) => user.userId === userId && user.role === 'coach') ? users[0].userId : userId;
 }
+
+/** That player, and a coach's juniors. */
+export function playersFor(world: World, userId: string): string[] {
+    const playerId = playerFor(world, userId);
+    return playerId === userId ? [playerId] : [playerId, ...world.juniors.keys()];
+}
+
+export const isDeleted = ({ juniors }: World, { playerId, deletedOn }: Promised): boolean =>
+    deletedOn.size > 0 || Boolean(juniors.get(playerId)?.deletedOn.size);
 
 /** Whose phone it is, when phones do not change hands. */
 export const keeperOf = ({ users, handsets }: World, handset: Handset): Account => users[handsets.indexOf(handset) % users.length];

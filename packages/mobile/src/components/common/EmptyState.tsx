@@ -3,7 +3,15 @@ import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 import { type Action, ActionButton } from './ActionButton';
 
-export function EmptyState({ icon, title, message, action }: { icon: string; title: string; message: string; action?: Action }) {
+interface Props {
+    icon: string;
+    title: string;
+    message: string;
+    action?: Action;
+    otherAction?: Action;
+}
+
+export function EmptyState({ icon, title, message, action, otherAction }: Props) {
     const { colors } = useAppTheme();
     return (
         <View style={styles.centre}>
@@ -17,6 +25,11 @@ export function EmptyState({ icon, title, message, action }: { icon: string; tit
             {action ? (
                 <ActionButton onPress={action.onPress} style={styles.action}>
                     {action.label}
+                </ActionButton>
+            ) : null}
+            {otherAction ? (
+                <ActionButton kind="tonal" onPress={otherAction.onPress} style={styles.action}>
+                    {otherAction.label}
                 </ActionButton>
             ) : null}
         </View>

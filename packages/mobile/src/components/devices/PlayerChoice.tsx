@@ -11,7 +11,7 @@ export function NoPlayersYet() {
     return (
         <AfterFirstPull what="players">
             <Notice tone="info" action={{ label: 'Players', onPress: () => router.dismissTo('/players') }}>
-                Link a player first. A session that you record belongs to them.
+                Add or link a player first. A session that you record belongs to them.
             </Notice>
         </AfterFirstPull>
     );

@@ -1,10 +1,10 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
-import { EmptyState, ReadFailure, Screen, Section } from '../common';
+import { EmptyState, IconTarget, ReadFailure, Screen, Section } from '../common';
 import { ExportRow, ReportRow } from '../export/ExportRows';
 import { InsightList } from '../insights/InsightList';
 import { MissingPlayer } from '../players/MissingPlayer';
@@ -13,7 +13,7 @@ import { UnlinkButton } from '../players/UnlinkButton';
 import { WorkloadCard } from '../workload/WorkloadCard';
 import { SessionList } from './SessionList';
 
-/** A coach's view of one linked player. */
+/** A coach's view of one player. */
 export function PlayerHistoryScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
     const roster = useTodaysRoster();
@@ -29,8 +29,13 @@ export function PlayerHistoryScreen() {
 
 function LinkedPlayer({ player }: { player: RosterPlayer }) {
     const [filters, setFilters] = useState(NO_FILTERS);
+    const action = player.managed ? (
+        <IconTarget icon="pencil-outline" label="Edit player" onPress={() => router.navigate(`/edit-player/${player.id}`)} />
+    ) : (
+        <UnlinkButton player={player} />
+    );
     return (
-        <Screen title={player.displayName} action={<UnlinkButton player={player} />} scroll={false}>
+        <Screen title={player.displayName} action={action} scroll={false}>
             <SessionList
                 scope={{ playerId: player.id }}
                 filters={filters}
@@ -60,7 +65,7 @@ function PlayerOverview({ player }: { player: RosterPlayer }) {
 }
 
 /** The roster reaches the phone first, so it can know of sessions that are still to come. */
-function NothingHere({ player: { displayName, lastSessionAt } }: { player: RosterPlayer }) {
+function NothingHere({ player: { displayName, lastSessionAt, managed } }: { player: RosterPlayer }) {
     return lastSessionAt ? (
         <EmptyState
             icon="cloud-download-outline"
@@ -71,7 +76,11 @@ function NothingHere({ player: { displayName, lastSessionAt } }: { player: Roste
         <EmptyState
             icon="cricket"
             title="No sessions yet"
-            message={`Sessions appear here once ${displayName} has recorded and synced one.`}
+            message={
+                managed
+                    ? `Record for ${displayName}, or add their overs.`
+                    : `Sessions appear here once ${displayName} has recorded and synced one.`
+            }
         />
     );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import type { RecordingDetails } from '../../db/recordingTypes';
 import { useLive, useRecorder } from '../../hooks/useRecording';
+import { usePlayer } from '../../hooks/useWorkload';
 import { recorder } from '../../services/recorder/instance';
 import type { Recording } from '../../services/recorder/recording';
 import { ActionButton, FormModal, useAttempt } from '../common';
@@ -31,13 +32,14 @@ export function EndModal({ recording, ending }: { recording: Recording; ending: 
     const [choosing, setChoosing] = useState(false);
     const { details, totals, addedBalls } = useLive(recording, (live) => live);
     const count = countOf(details.type, totals.eventCount + addedBalls);
+    const managed = usePlayer(details.playerId)?.managed;
     if (choosing) return <ChangePlayer details={details} onClose={() => setChoosing(false)} />;
 
     return (
         <FormModal visible title="End this session?" onDismiss={ending.cancel}>
             <Text variant="bodyLarge">
                 {ending.forAnother
-                    ? `${count} for ${details.playerName}. Once it has ended, only they can change or delete it.`
+                    ? `${count} for ${details.playerName}.${managed ? '' : ' Once it has ended, only they can change or delete it.'}`
                     : `${count} so far.`}
             </Text>
             <ActionButton onPress={ending.end}>End session</ActionButton>

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
 import { SubmitButton } from '../auth/SubmitButton';
 import { ActionButton, Field, FormModal, useSubmit, useToast } from '../common';
-import { codeIn } from './inviteMessage';
+import { codeIn } from './codeMessages';
 
 export function LinkPlayerModal({ onClose }: { onClose: () => void }) {
     const toast = useToast();
@@ -36,7 +36,11 @@ export function LinkPlayerModal({ onClose }: { onClose: () => void }) {
                 autoCorrect={false}
                 autoFocus
                 returnKeyType="go"
-                onChangeText={(typed) => form.setValue('inviteCode', codeIn(typed), { shouldValidate: form.formState.isSubmitted })}
+                onChangeText={(typed) =>
+                    form.setValue('inviteCode', codeIn(typed, LIMITS.inviteCodeLength), {
+                        shouldValidate: form.formState.isSubmitted,
+                    })
+                }
                 onSubmitEditing={submission.submit}
             />
             <SubmitButton submission={submission}>Link</SubmitButton>

@@ -1,5 +1,5 @@
 import type { LeftReason, RosterPlayer } from '@cricket/shared/contract';
-import { formatRatio, isJunior, limitsWereChanged } from '@cricket/shared/training';
+import { isJunior, limitsWereChanged } from '@cricket/shared/training';
 import { router } from 'expo-router';
 import moment from 'moment';
 import { memo } from 'react';
@@ -9,7 +9,9 @@ import type { RosterRow } from '../../db/roster';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { Caption, Hint, PressableCard, Tag } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
-import { ballsText, FLAG_NAMES, leftText } from '../workload/loadText';
+import { ballsText, leftText } from '../workload/loadText';
+import { bowls, riskText } from './weekDays';
+import { WeekStrip } from './WeekGrid';
 
 const DAY_NAMES = {
     sameDay: '[today]',
@@ -26,23 +28,27 @@ const lastSessionText = ({ lastSessionAt, lastSessionType }: RosterPlayer): stri
 
 const LEFT_CAPTIONS: Partial<Record<LeftReason, string>> = { dayLimit: 'by the day’s limit', ratio: 'by recent weeks' };
 
-export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterRow }) {
+interface Props {
+    player: RosterRow;
+    name?: string;
+    showsWeek?: boolean;
+}
+
+export const PlayerCard = memo(function PlayerCard({ player, name = player.displayName, showsWeek }: Props) {
     const { tones } = useAppTheme();
-    const { displayName, atRisk, flag, ratio, deliveriesLast7Days: balls, ballsLeftToday, leftReason } = player;
-    const bowls = player.primarySkill !== 'batting' || balls > 0;
-    const changed = bowls && limitsWereChanged(player, player.today);
-    const cause = flag === 'ratio' && ratio ? `${formatRatio(ratio)}× average` : flag && FLAG_NAMES[flag];
+    const { atRisk, deliveriesLast7Days: balls, ballsLeftToday, leftReason } = player;
+    const changed = bowls(player) && limitsWereChanged(player, player.today);
     return (
         <PressableCard testID="player-row" onPress={() => router.navigate(`/player/${player.id}`)}>
             <View style={styles.words}>
                 <View style={styles.top}>
                     <View style={styles.name}>
-                        <Text variant="titleMedium">{displayName}</Text>
+                        <Text variant="titleMedium">{name}</Text>
                         <Hint>
                             {[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}
                         </Hint>
                     </View>
-                    {bowls && player.loadIsCurrent ? (
+                    {bowls(player) && player.loadIsCurrent ? (
                         <View style={styles.left}>
                             <Text style={[styles.figure, !ballsLeftToday && { color: tones.warning.text, fontSize: 16 }]}>
                                 {leftText({ balls: ballsLeftToday, reason: leftReason })}
@@ -52,11 +58,12 @@ export const PlayerCard = memo(function PlayerCard({ player }: { player: RosterR
                         </View>
                     ) : null}
                 </View>
+                {showsWeek && balls ? <WeekStrip player={player} /> : null}
                 {atRisk || balls || changed ? (
                     <View style={styles.tags}>
                         {atRisk ? (
                             <Tag tone="error" icon="alert">
-                                {cause ? `Injury risk: ${cause}` : 'Injury risk'}
+                                {riskText(player)}
                             </Tag>
                         ) : null}
                         {balls ? <Tag>{`${ballsText(balls)} in 7 days`}</Tag> : null}

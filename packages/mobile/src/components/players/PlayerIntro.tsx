@@ -6,6 +6,7 @@ import { draftChanged } from '../../state/sessionDraft/sessionDraftSlice';
 import { useAppDispatch, useAppSelector } from '../../state/store';
 import { ActionButton, Hint, Section } from '../common';
 import { PlayingStyle } from '../profile/PlayingStyle';
+import { HandOverButton } from './HandOverButton';
 
 /** The top of a coach's page for one player. */
 export function PlayerIntro({ player }: { player: RosterPlayer }) {
@@ -21,10 +22,11 @@ export function PlayerIntro({ player }: { player: RosterPlayer }) {
     return (
         <Section>
             <PlayingStyle of={player} />
-            <Hint>Open a session to add a note.</Hint>
+            <Hint>{player.managed ? 'No account of their own: you keep their record.' : 'Open a session to add a note.'}</Hint>
             <ActionButton kind="tonal" icon="play" disabled={recording} onPress={record}>
                 Record for this player
             </ActionButton>
+            {player.managed ? <HandOverButton player={player} /> : null}
         </Section>
     );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import type { RosterRow } from '../../db/roster';
 import { EmptyState, Loading, ReadFailure } from '../common';
@@ -6,23 +7,23 @@ import { LinkPlayerModal } from './LinkPlayerModal';
 import { useRoster } from './useRoster';
 
 /** Shows `children` once there are players, and the loading, failed and empty states otherwise. */
-export function WithRoster({ children }: { children: (roster: RosterRow[], linkPlayer: () => void) => ReactNode }) {
+export function WithRoster({ children }: { children: (roster: RosterRow[]) => ReactNode }) {
     const { roster, failed, reload } = useRoster();
     const [linking, setLinking] = useState(false);
-    const linkPlayer = () => setLinking(true);
     if (!roster) return failed ? <ReadFailure onRetry={reload} /> : <Loading label="Loading players" />;
 
     return (
         <>
             {roster.length ? (
-                children(roster, linkPlayer)
+                children(roster)
             ) : (
                 <AfterFirstPull what="players">
                     <EmptyState
                         icon="account-group-outline"
                         title="No players yet"
-                        message="Link a player with their invite code to follow their sessions and record for them."
-                        action={{ label: 'Link player', onPress: linkPlayer }}
+                        message="Add players by name, or link those who have the app with their invite codes."
+                        action={{ label: 'Add player', onPress: () => router.navigate('/add-player') }}
+                        otherAction={{ label: 'Link player', onPress: () => setLinking(true) }}
                     />
                 </AfterFirstPull>
             )}

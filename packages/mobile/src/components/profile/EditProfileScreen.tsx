@@ -1,4 +1,4 @@
-import type { ProfileInput, UserProfile } from '@cricket/shared/contract';
+import type { UserProfile } from '@cricket/shared/contract';
 import { Keyboard } from 'react-native';
 import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
@@ -6,16 +6,15 @@ import { useAppSelector } from '../../state/store';
 import { SubmitButton } from '../auth/SubmitButton';
 import { Hint, Screen, Section, useToast } from '../common';
 import { ProfileFields } from './ProfileFields';
+import { changedFields } from './profileFormValues';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useProfileForm } from './useProfileForm';
-
-const isSame = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
 function ProfileEditor({ profile }: { profile: UserProfile }) {
     const toast = useToast();
     const { control, isDirty, submission } = useProfileForm(profile, async (input) => {
-        const changed = Object.entries(input).filter(([field, value]) => !isSame(value, profile[field as keyof ProfileInput]));
-        if (changed.length) await sync.editProfile(Object.fromEntries(changed));
+        const changed = changedFields(input, profile);
+        if (changed) await sync.editProfile(changed);
         // The keyboard would hide the toast, which is the only sign of the save.
         Keyboard.dismiss();
         toast.show({ tone: 'success', message: 'Profile saved' });

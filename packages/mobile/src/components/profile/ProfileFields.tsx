@@ -1,4 +1,4 @@
-import { type Control, useWatch } from 'react-hook-form';
+import { type Control, type FieldValues, type Path, useWatch } from 'react-hook-form';
 import { RoleField } from '../auth/RoleField';
 import { Field, Hint } from '../common';
 import { ChoiceField } from './ChoiceField';
@@ -20,18 +20,48 @@ const STYLE_OPTIONS = [
     { value: 'spin', label: 'Spin' },
 ];
 
-export function ProfileFields({ control, choosesRole }: { control: Control<ProfileFormValues>; choosesRole?: boolean }) {
+export function BirthMonthField<Values extends FieldValues>(props: {
+    control: Control<Values>;
+    name: Path<Values>;
+    label?: string;
+    hint?: string;
+    accessibilityLabel?: string;
+}) {
+    return (
+        <Field label="Month of birth" placeholder="3/2014" keyboardType="numbers-and-punctuation" autoCorrect={false} {...props} />
+    );
+}
+
+interface Props {
+    control: Control<ProfileFormValues>;
+    choosesRole?: boolean;
+    /** A coach is filling it in for a player who has no account. */
+    managed?: boolean;
+    autoFocus?: boolean;
+}
+
+export function ProfileFields({ control, choosesRole, managed, autoFocus }: Props) {
     const [role, primarySkill] = useWatch({ control, name: ['role', 'primarySkill'] });
+    const birthMonthHint = [
+        'Optional.',
+        bowls({ role, primarySkill }) && 'It sets the limits for pace bowlers under 19.',
+        !managed && 'A linked coach sees only the age group.',
+    ]
+        .filter(Boolean)
+        .join(' ');
+    const nameHint = role === 'player' ? 'Your coaches see this name' : 'Your players see this name';
     return (
         <>
             <Field
                 control={control}
                 name="displayName"
-                label="Display name"
-                autoComplete="name"
+                label={managed ? 'Name' : 'Display name'}
+                autoComplete={managed ? 'off' : 'name'}
+                autoFocus={autoFocus}
                 autoCapitalize="words"
-                hint={role === 'player' ? 'Your coaches see this name' : 'Your players see this name'}
+                hint={managed ? undefined : nameHint}
             />
+            {managed ? <BirthMonthField control={control} name="birthMonth" hint={birthMonthHint} /> : null}
             {choosesRole ? (
                 <>
                     <RoleField control={control} name="role" label="Role" answered />
@@ -54,25 +84,11 @@ export function ProfileFields({ control, choosesRole }: { control: Control<Profi
                         name="usualWeeklyOvers"
                         label="Overs in a usual week"
                         inputMode="decimal"
-                        hint="Optional. Over the last month, so 0 after a break. Your first weeks are compared with it."
+                        hint="Optional. Over the last month, so 0 after a break. The first weeks are compared with it."
                     />
                 </>
             ) : null}
-            {role === 'player' ? (
-                <Field
-                    control={control}
-                    name="birthMonth"
-                    label="Month of birth"
-                    placeholder="3/2014"
-                    keyboardType="numbers-and-punctuation"
-                    autoCorrect={false}
-                    hint={
-                        bowls({ role, primarySkill })
-                            ? 'Optional. It sets the limits for pace bowlers under 19. A linked coach sees only the age group.'
-                            : 'Optional. A linked coach sees only the age group.'
-                    }
-                />
-            ) : null}
+            {role === 'player' && !managed ? <BirthMonthField control={control} name="birthMonth" hint={birthMonthHint} /> : null}
         </>
     );
 }

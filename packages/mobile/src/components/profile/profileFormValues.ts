@@ -1,6 +1,6 @@
-import { LIMITS, plainNumber, type ProfileInput, profileSchema } from '@cricket/shared/contract';
+import { LIMITS, plainNumber, type ProfileEdit, type ProfileInput, profileSchema } from '@cricket/shared/contract';
 import { readOvers, shortOvers } from '@cricket/shared/training';
-import { type InferType, string } from 'yup';
+import { type InferType, string, type StringSchema } from 'yup';
 import { birthMonthText, readBirthMonth } from './birthMonth';
 
 const readUsualOvers = (overs: string) => (plainNumber(overs) ? readOvers(overs, LIMITS.usualWeeklyDeliveries) : null);
@@ -27,6 +27,10 @@ export const profileFormSchema = profileSchema
             }),
     });
 
+export const playerFormSchema = profileFormSchema.shape({
+    displayName: (profileSchema.fields.displayName as StringSchema<string>).required("Enter the player's name"),
+});
+
 export type ProfileFormValues = InferType<typeof profileFormSchema>;
 
 export function toFormValues(profile: ProfileInput): ProfileFormValues {
@@ -50,4 +54,12 @@ export function toProfileInput({ usualWeeklyOvers, ...profile }: ProfileFormValu
     const typed = readUsualOvers(usualWeeklyOvers)?.balls ?? null;
     const birthMonth = profile.role === 'player' ? readBirthMonth(profile.birthMonth).birthMonth : null;
     return { ...profile, birthMonth, usualWeeklyDeliveries: bowls(profile) ? typed : saved.usualWeeklyDeliveries };
+}
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+/** Null when nothing differs. */
+export function changedFields(input: ProfileInput, saved: ProfileInput): ProfileEdit | null {
+    const changed = Object.entries(input).filter(([field, value]) => !isSame(value, saved[field as keyof ProfileInput]));
+    return changed.length ? Object.fromEntries(changed) : null;
 }

@@ -5,9 +5,9 @@ import { useSubmit } from '../common';
 import { profileFormSchema, toFormValues, toProfileInput } from './profileFormValues';
 
 /** Untouched fields follow `profile`, so that saving does not undo what another phone changed while the form was open. */
-export function useProfileForm(profile: ProfileInput, save: (input: ProfileInput) => Promise<void>) {
+export function useProfileForm(profile: ProfileInput, save: (input: ProfileInput) => Promise<void>, schema = profileFormSchema) {
     const form = useForm({
-        resolver: yupResolver(profileFormSchema),
+        resolver: yupResolver(schema),
         values: toFormValues(profile),
         resetOptions: { keepDirtyValues: true },
     });

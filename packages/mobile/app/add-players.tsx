@@ -1,0 +1,1 @@
+export { AddPlayersScreen as default } from '../src/components/players/AddPlayersScreen';

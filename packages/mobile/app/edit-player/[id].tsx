@@ -1,0 +1,1 @@
+export { EditPlayerScreen as default } from '../../src/components/players/EditPlayerScreen';
