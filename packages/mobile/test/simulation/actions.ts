@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
-import type { ProfileEdit } from '@cricket/shared/contract';
+import { type CoachNote, type ProfileEdit, SESSION_TYPES } from '@cricket/shared/contract';
+import { dateOfDay, dayNumber } from '@cricket/shared/training';
 import { PASSWORD } from '../../../api/test/support/server';
 import type { LocalSession } from '../../src/db/sessionTypes';
 import { ApiError } from '../../src/services/api/apiError';
@@ -20,6 +21,23 @@ interface Turn extends World {
 
 type Action = (turn: Turn) => unknown;
 
+const pickPlayer = async (turn: Turn): Promise<string> =>
+    turn.dice.pick([playerFor(turn, turn.userId), ...(await turn.app.juniors()).map(({ id }) => id)]);
+
+const promise = ({ handset, userId }: Turn, playerId: string, playedMs: number): Promised => ({
+    playerId,
+    recordedOn: handset,
+    recordedBy: userId,
+    playedMs,
+    events: [],
+    chunks: [],
+    statuses: new Map(),
+    notes: [],
+    labels: new Map(),
+    moves: new Map(),
+    deletedOn: new Set(),
+});
+
 export async function finishInterrupted(app: RunningApp, userId: string): Promise<void> {
     for (const left of await app.recordings.findInterrupted(userId)) await app.recordings.complete(left.details.id, 20_000);
 }
@@ -27,21 +45,10 @@ export async function finishInterrupted(app: RunningApp, userId: string): Promis
 async function record(turn: Turn): Promise<void> {
     const { app, userId, ledger, dice, handset } = turn;
     await finishInterrupted(app, userId);
-    const playerId = dice.pick([playerFor(turn, userId), ...(await app.juniors()).map(({ id }) => id)]);
+    const playerId = await pickPlayer(turn);
     const playedMs = Date.now() - HOUR_MS;
     const details = detailsFor(userId, { playerId, startedAt: new Date(playedMs + handset.clockErrorMs).toISOString() });
-    const promised: Promised = {
-        playerId,
-        recordedOn: handset,
-        recordedBy: userId,
-        playedMs,
-        events: [],
-        chunks: [],
-        statuses: new Map(),
-        notes: [],
-        labels: new Map(),
-        deletedOn: new Set(),
-    };
+    const promised = promise(turn, playerId, playedMs);
     await app.recordings.begin(details, progress);
     ledger.set(details.id, promised);
     for (let seq = 0; seq < 2; seq++) {
@@ -96,8 +103,43 @@ const addNote = onSession('anyone', async (turn, { id, may }, promised) => {
     if (!may.comment) return assert.notEqual(app.sync.status.get().firstPull, 'done', 'a phone has forgotten a link');
     const text = randomUUID();
     await app.sync.addNote(id, text);
-    promised.notes.push({ text, writtenMs: Date.now() });
+    promised.notes.push({ text, writtenMs: Date.now(), edits: new Map() });
 });
+
+const changeNote: Action = async (turn) => {
+    const { app, dice, handset, userId, ledger } = turn;
+    const own = handset.file
+        .prepare("SELECT body FROM notes WHERE owner_id = ? AND body ->> '$.authorId' = owner_id")
+        .pluck()
+        .all(userId);
+    if (!own.length) return addNote(turn);
+    const note: CoachNote = JSON.parse(dice.pick(own) as string);
+    if (!(await app.detail(note.sessionId))?.session.may.comment) return;
+    const written = ledger.get(note.sessionId)?.notes.find(({ text }) => note.text.startsWith(text)) as Promised['notes'][number];
+    if (dice.roll(3) === 0) return app.sync.removeNote(note).then(() => (written.removed = true));
+    const text = `${written.text} ${randomUUID()}`;
+    await app.sync.editNote(note, text);
+    written.edits.set(handset, text);
+};
+
+const moveSession = onSession('player', async ({ app, dice, handset }, { id, source }, promised) => {
+    const type = source === 'manual' ? 'bowling' : dice.pick(SESSION_TYPES);
+    const edit = { type, startedAt: new Date(Date.now() - (2 + dice.roll(500)) * HOUR_MS).toISOString() };
+    await app.sync.editSession(id, edit);
+    promised.moves.set(handset, edit);
+});
+
+const typeOvers: Action = async (turn) => {
+    const { app, dice, handset, ledger } = turn;
+    const day = dateOfDay(dayNumber(Date.now(), 0) - 1 - dice.roll(30));
+    const noon = Date.parse(day) + 12 * HOUR_MS;
+    // To a phone that cannot know that its clock is far behind, the day is yet to come.
+    if (Math.min(app.sync.now(), Date.now() + handset.clockErrorMs) < noon) return;
+    const [id, label, balls] = [await pickPlayer(turn), randomUUID(), 1 + dice.roll(40)];
+    await app.sync.addOvers({ day, utcOffsetMin: 0, label, bowlers: [{ id, displayName: 'Sample Bowler', spells: [balls] }] });
+    const sessionId = handset.file.prepare("SELECT id FROM sessions WHERE summary ->> '$.label' = ?").pluck().get(label) as string;
+    ledger.set(sessionId, { ...promise(turn, id, noon), balls });
+};
 
 const remove = onSession('player', async ({ app, handset }, { id }, promised) => {
     await app.sync.deleteSession(id);
@@ -144,7 +186,7 @@ const manageJunior: Action = async (turn) => {
 const refresh: Action = async (turn) => {
     const { app, handset, userId, ledger, network, restored } = turn;
     await app.sync.refresh();
-    if (restored || standingOf(app.sync.status.get()) !== 'synced' || (await app.recordings.findInterrupted(userId))) return;
+    if (restored || standingOf(app.sync.status.get()) !== 'synced' || (await app.recordings.findInterrupted(userId)).length) return;
     for (const [id, promised] of ledger) {
         const { recordedOn, recordedBy, chunks } = promised;
         if (recordedOn !== handset || recordedBy !== userId || isDeleted(turn, promised)) continue;
@@ -161,6 +203,9 @@ const WEIGHTED: [number, Action][] = [
     [4, toggleEvent],
     [4, relabel],
     [4, addNote],
+    [6, changeNote],
+    [2, moveSession],
+    [1, typeOvers],
     [2, remove],
     [2, onSession('anyone', ({ app }, { id }) => app.openSessions([id]).then(() => app.sync.markNotesRead(id)))],
     [3, editProfile],
@@ -175,10 +220,10 @@ const WEIGHTED: [number, Action][] = [
 ];
 const ACTIONS = WEIGHTED.flatMap(([weight, action]) => Array<Action>(weight).fill(action));
 
-/** The refusals that a screen shows: the network failed, the sign-in ended, or a pull has just taken the session away. */
+/** The refusals that a screen shows: the network failed, the sign-in ended, or a pull has just taken the session or note away. */
 function allowShownFailure(error: unknown): void {
     if (error instanceof ApiError && error.isTransient) return;
-    if (!(error instanceof Error && error.message === 'This session has been deleted.')) throw error;
+    if (!(error instanceof Error && /^This (session has been deleted|note has been removed)/.test(error.message))) throw error;
 }
 
 /** Somebody picks up a phone and does one thing, during or after which the app may be killed. */

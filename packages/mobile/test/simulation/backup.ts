@@ -48,6 +48,8 @@ export async function backUp(world: World): Promise<() => Promise<void>> {
                 );
             }
             for (const id of deleted) await db.deleteFrom('users').where('id', '=', id).execute();
+            // Removed notes stay removed, as the revocation log has it.
+            await sql`delete from notes where (session_id, id) in (select session_id, note_id from removed_notes)`.execute(db);
             await renewEpoch(db);
             const kept = await chunksOnServer(world);
             for (const path of world.network.confirmedChunks) if (!kept.has(path)) world.lostChunks.add(path);

@@ -90,10 +90,19 @@ async function checkServer(world: World, user: Account, chunks: Map<string, Uint
         });
         same(session.events, events, 'events on the server');
         same(session.eventCount, events.filter(({ status }) => status === 'counted').length, 'count on the server');
-        same(notes.map(({ text }) => text).sort(), promised.notes.map(({ text }) => text).sort(), 'notes on the server');
-        assert(isNear(session.startedAt, promised.playedMs), `a session is dated ${session.startedAt}`);
-        for (const { text, writtenMs } of promised.notes) {
-            const { createdAt } = notes.find((note) => note.text === text) as CoachNote;
+        same(session.missedDeliveries, promised.balls ?? 0, 'typed balls on the server');
+        const isAsMoved = [...promised.moves.values()].some(
+            ({ type, startedAt }) => type === session.type && startedAt === session.startedAt
+        );
+        assert(
+            promised.moves.size ? isAsMoved : isNear(session.startedAt, promised.playedMs),
+            `a ${session.type} session is dated ${session.startedAt}`
+        );
+        const standing = promised.notes.filter(({ removed }) => !removed);
+        same(notes.map(({ text }) => text.split(' ')[0]).sort(), standing.map(({ text }) => text).sort(), 'notes on the server');
+        for (const { text, writtenMs, edits } of standing) {
+            const { createdAt, text: words } = notes.find((note) => note.text.startsWith(text)) as CoachNote;
+            assert((edits.size ? [...edits.values()] : [text]).includes(words), "a note's older words won");
             assert(isNear(createdAt, writtenMs), `a note is dated ${createdAt}`);
         }
         if (promised.labels.size) assert([...promised.labels.values()].includes(session.label), 'an older label won');

@@ -1,4 +1,4 @@
-import type { EventStatus, MotionEvent, ProfileEdit } from '@cricket/shared/contract';
+import type { EventStatus, MotionEvent, ProfileEdit, SessionType } from '@cricket/shared/contract';
 import { HttpError } from '../../../api/src/errors';
 import { readChunk } from '../../../api/src/services/chunk.service';
 import type { TestServer } from '../../../api/test/support/server';
@@ -19,9 +19,14 @@ export interface Promised {
     chunks: TestChunk[];
     /** By event id, the statuses it may end with: the last correction from each phone that made one. */
     statuses: Map<string, Map<Handset, EventStatus>>;
-    notes: { text: string; writtenMs: number }[];
+    /** `text` is as first written, and every edit starts with it. */
+    notes: { text: string; writtenMs: number; edits: Map<Handset, string>; removed?: true }[];
     /** Likewise, the labels it may end with. */
     labels: Map<Handset, string>;
+    /** And the types and starts, which are changed together. */
+    moves: Map<Handset, { type: SessionType; startedAt: string }>;
+    /** Of a spell that was typed in. */
+    balls?: number;
     deletedOn: Set<Handset>;
 }
 

@@ -99,7 +99,9 @@ test('a database, a sign-in and a choice of units from 1.0.0', async () => {
     expect(await app.detail(unsent.id)).toMatchObject({ session: { syncState: 'local' }, events: unsent.events });
     expect(await app.detail(edited.id)).toMatchObject({ session: { label: 'Corrected', syncState: 'syncing' }, notes: [note] });
     expect((await app.sync.read(null, findPeople))?.links).toMatchObject([{ displayName: 'Sample Coach' }]);
-    expect(await app.recordings.findInterrupted(owner)).toMatchObject({ details: interrupted, lastChunks: [{ count: 20 }] });
+    expect(await app.recordings.findInterrupted(owner)).toMatchObject([
+        { details: interrupted, lastSamples: { bat: { length: 20 } } },
+    ]);
     await app.recordings.complete(interrupted.id, 20_000);
 
     isOnline = true;

@@ -11,17 +11,19 @@ import { MOST_SPELLS, type SheetValues, spellsOf } from './sheet';
 interface Props {
     control: Control<SheetValues>;
     player: Player;
+    /** It tells namesakes apart. */
+    shownName: string;
     /** The balls that the player already has on the sheet's day. */
     already: number;
 }
 
-function SpellInput({ control, player, index }: Omit<Props, 'already'> & { index: number }) {
+function SpellInput({ control, player, shownName, index }: Omit<Props, 'already'> & { index: number }) {
     const { colors } = useAppTheme();
     const { field, fieldState } = useController({ control, name: `overs.${player.id}.${index}`, defaultValue: '' });
     return (
         <TextInput
             ref={field.ref}
-            aria-label={`${player.displayName}, spell ${index + 1}`}
+            aria-label={`${shownName}, spell ${index + 1}`}
             aria-invalid={fieldState.invalid}
             accessibilityHint={fieldState.error?.message}
             placeholder="Overs"
@@ -36,7 +38,7 @@ function SpellInput({ control, player, index }: Omit<Props, 'already'> & { index
     );
 }
 
-export const BowlerRow = memo(function BowlerRow({ control, player, already }: Props) {
+export const BowlerRow = memo(function BowlerRow({ control, player, shownName, already }: Props) {
     const { colors } = useAppTheme();
     const [fields, setFields] = useState(1);
     const name = `overs.${player.id}` as const;
@@ -52,16 +54,16 @@ export const BowlerRow = memo(function BowlerRow({ control, player, already }: P
         <View testID="bowler-row" style={[styles.bowler, { borderColor: colors.outlineVariant }]}>
             <View style={styles.line}>
                 <View style={styles.name}>
-                    <Text variant="titleSmall">{player.displayName}</Text>
+                    <Text variant="titleSmall">{shownName}</Text>
                     {facts.length ? <Caption>{facts.join(' · ')}</Caption> : null}
                 </View>
                 <View style={styles.spells}>
                     {Array.from({ length: fields }, (_, index) => (
-                        <SpellInput key={index} control={control} player={player} index={index} />
+                        <SpellInput key={index} control={control} player={player} shownName={shownName} index={index} />
                     ))}
                     <IconTarget
                         icon="plus"
-                        label={`Add a spell for ${player.displayName}`}
+                        label={`Add a spell for ${shownName}`}
                         disabled={fields >= MOST_SPELLS}
                         onPress={() => setFields(fields + 1)}
                     />

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { usePlayer, useReader } from '../../hooks/useWorkload';
 import { EmptyState, ReadFailure, Reading, Screen } from '../common';
+import { distinctName } from '../players/playerNames';
 import { OversSheet } from './OversSheet';
 
 /** Overs with no sensor: those of the player in the address, or else of a coach's whole squad. */
@@ -10,7 +11,10 @@ export function OversScreen() {
     const player = usePlayer(id);
     const roster = useTodaysRoster({ skip: useReader() !== 'coach' });
     const title = id ? 'Add overs' : 'Match overs';
-    const squad = id ? [] : [...(roster.data ?? [])].sort((a, b) => a.displayName.localeCompare(b.displayName));
+    const rows = (!id && roster.data) || [];
+    const squad = rows
+        .map((row) => ({ ...row, shownName: distinctName(row, rows) }))
+        .sort((a, b) => a.shownName.localeCompare(b.shownName));
     if (player || squad.length) return <OversSheet title={title} players={player ? [player] : squad} />;
 
     return (

@@ -26,7 +26,12 @@ function useBallsOn(day: string): Map<string, number> {
 
 const isTyped = ({ overs = {} }: SheetValues) => Object.values(overs).some((spells) => spells?.some((typed) => typed?.trim()));
 
-export function OversSheet({ title, players }: { title: string; players: Player[] }) {
+interface Props {
+    title: string;
+    players: (Player & { shownName?: string })[];
+}
+
+export function OversSheet({ title, players }: Props) {
     const today = useToday();
     const toast = useToast();
     const form = useForm<SheetValues>({
@@ -83,7 +88,13 @@ export function OversSheet({ title, players }: { title: string; players: Player[
             <Section title="Spells">
                 <Caption>4.3 is four overs and three balls. Tap + for another spell.</Caption>
                 {players.map((player) => (
-                    <BowlerRow key={player.id} control={control} player={player} already={already.get(player.id) ?? 0} />
+                    <BowlerRow
+                        key={player.id}
+                        control={control}
+                        player={player}
+                        shownName={player.shownName ?? player.displayName}
+                        already={already.get(player.id) ?? 0}
+                    />
                 ))}
             </Section>
         </Screen>
