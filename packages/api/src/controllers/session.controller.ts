@@ -1,4 +1,5 @@
 import { noteSchema, sessionEditSchema, sessionListSchema } from '@cricket/shared/contract';
+import { Semaphore } from 'async-mutex';
 import type { Request, Response } from 'express';
 import { HttpError } from '../errors';
 import { callerOf } from '../middleware/auth';
@@ -10,38 +11,44 @@ import { listSessions } from '../services/sessionList.service';
 import { uploadSession } from '../services/upload.service';
 import { pathId } from './pathId';
 
-export const sessionController = (context: Context) => ({
-    async upload(req: Request, res: Response) {
-        const { created, session } = await uploadSession(context, callerOf(res).userId, await parseUpload(req.body));
-        res.status(created ? 201 : 200);
-        if (session) res.json(session);
-        else res.end();
-    },
+export function sessionController(context: Context) {
+    // The embedded database serves in order of arrival, so a squad's uploads wait here, and not ahead of other requests.
+    const uploads = new Semaphore(context.config.database.kind === 'postgres' ? Number.MAX_SAFE_INTEGER : 2);
+    return {
+        async upload(req: Request, res: Response) {
+            const { created, session } = await uploads.runExclusive(async () =>
+                uploadSession(context, callerOf(res).userId, await parseUpload(req.body))
+            );
+            res.status(created ? 201 : 200);
+            if (session) res.json(session);
+            else res.end();
+        },
 
-    async list(req: Request, res: Response) {
-        res.json(await listSessions(context, callerOf(res).userId, parse(sessionListSchema, req.query)));
-    },
+        async list(req: Request, res: Response) {
+            res.json(await listSessions(context, callerOf(res).userId, parse(sessionListSchema, req.query)));
+        },
 
-    async get(req: Request, res: Response) {
-        res.type('json').send(await getSessionJson(context, callerOf(res).userId, pathId(req)));
-    },
+        async get(req: Request, res: Response) {
+            res.type('json').send(await getSessionJson(context, callerOf(res).userId, pathId(req)));
+        },
 
-    async edit(req: Request, res: Response) {
-        res.json(await editSession(context, callerOf(res).userId, pathId(req), parse(sessionEditSchema, req.body)));
-    },
+        async edit(req: Request, res: Response) {
+            res.json(await editSession(context, callerOf(res).userId, pathId(req), parse(sessionEditSchema, req.body)));
+        },
 
-    async remove(req: Request, res: Response) {
-        await deleteSession(context, callerOf(res).userId, pathId(req));
-        res.status(204).end();
-    },
+        async remove(req: Request, res: Response) {
+            await deleteSession(context, callerOf(res).userId, pathId(req));
+            res.status(204).end();
+        },
 
-    async listNotes(req: Request, res: Response) {
-        res.json({ items: await listNotes(context, callerOf(res).userId, pathId(req)) });
-    },
+        async listNotes(req: Request, res: Response) {
+            res.json({ items: await listNotes(context, callerOf(res).userId, pathId(req)) });
+        },
 
-    async addNote(req: Request, res: Response) {
-        const { created, note } = await saveNote(context, callerOf(res).userId, pathId(req), parse(noteSchema, req.body));
-        if (!note) throw new HttpError('deleted', 'That note was removed');
-        res.status(created ? 201 : 200).json(note);
-    },
-});
+        async addNote(req: Request, res: Response) {
+            const { created, note } = await saveNote(context, callerOf(res).userId, pathId(req), parse(noteSchema, req.body));
+            if (!note) throw new HttpError('deleted', 'That note was removed');
+            res.status(created ? 201 : 200).json(note);
+        },
+    };
+}
