@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { RosterRow } from '../../db/roster';
+import { useRecorder } from '../../hooks/useRecording';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton, FormModal, Hint, OptionRow } from '../common';
@@ -32,11 +33,13 @@ function loadOf({ ageGroup, primarySkill, deliveriesLast7Days, loadIsCurrent, ba
 export function PlayerPicker({ title, chosenIds = [], withoutIds = [], upTo, onChoose, onClose }: Props) {
     const { tones } = useAppTheme();
     const { data: roster = [] } = useTodaysRoster();
+    // The roster knows nothing yet of what they are bowling now.
+    const beingRecorded = useRecorder().recordings.map(({ details }) => details.playerId);
     const [search, setSearch] = useState('');
     const full = upTo !== undefined && chosenIds.length >= upTo;
     const options = roster
         .filter(({ id }) => !withoutIds.includes(id))
-        .map((player) => ({ player, name: distinctName(player, roster), load: loadOf(player) }))
+        .map((player) => ({ player, name: distinctName(player, roster), load: beingRecorded.includes(player.id) ? 'Being recorded' : loadOf(player) }))
         .filter(({ name }) => matchesSearch(name, search))
         .sort((a, b) => a.name.localeCompare(b.name));
 
