@@ -68,3 +68,22 @@ test('six players keep their own counts through a drop-out, a kill and a sensor 
         );
     await expect.poll(stored).toEqual([[1, 2], ...Array(5).fill([3, 0]), [1, 0]].map((balls) => [['Tuesday nets', ...balls]]));
 });
+
+test('with the browser’s storage full, raw samples are given up and every ball is kept', async ({ page, context, server }) => {
+    const { coach, players } = await createSquad(server.url, NAMES.slice(0, 3));
+    await signIn(page, coach.credentials);
+    await setUpNet(page, NAMES.slice(0, 3), 3);
+    await button(page, 'Start nets').click();
+    await expect(text(page, /^00:(0[5-9]|[1-5]\d)$/)).toBeVisible();
+    const devtools = await context.newCDPSession(page);
+    const { usage } = await devtools.send('Storage.getUsageAndQuota', { origin: server.url });
+    await devtools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: usage });
+    await expect(text(page, /Storage is full/)).toBeVisible({ timeout: 60_000 });
+    for (let swings = 0; swings < 3; swings++) await button(page, 'Swing').click();
+    await expect(tiles(page).getByTestId('tile-count')).toHaveText(Array(3).fill(/^0\.1/));
+    await button(page, 'End nets').click();
+    await button(page, 'End all sessions').click();
+    await expect(shown(page.getByTestId('net-result'))).toHaveCount(3);
+    await devtools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+    await expect.poll(async () => (await (await players[2].api('/sessions')).json()).items).toMatchObject([{ eventCount: 1 }]);
+});

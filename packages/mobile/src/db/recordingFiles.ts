@@ -15,8 +15,8 @@ export const recordingFiles: RecordingFiles = {
     readNote: (id) => (noteFile(id).exists ? noteFile(id).textSync() : null),
     writeNote: (id, text) => noteFile(id).write(text),
     removeNote: (id) => remove(noteFile(id)),
-    holdReserve() {
+    async holdReserve() {
         if (reserveFile().size !== RESERVE_BYTES) reserveFile().write(new Uint8Array(RESERVE_BYTES));
     },
-    releaseReserve: () => remove(reserveFile()),
+    releaseReserve: async () => remove(reserveFile()),
 };

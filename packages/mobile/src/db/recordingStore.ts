@@ -46,7 +46,7 @@ async function readLastSamples(sql: Sql, { id, ownerId }: RecordingDetails): Pro
     return lastSamples;
 }
 
-/** The files only back the database up, so a recording goes on without them. Gives null after a failure. */
+/** The notes only back the database up, so a recording goes on without them. Gives null after a failure. */
 function unlessItFails<T>(action: () => T): T | null {
     try {
         return action();
@@ -82,7 +82,10 @@ export class SqliteRecordingStore implements RecordingStore {
 
     async begin(details: RecordingDetails, progress: RecordingProgress): Promise<void> {
         // A phone that has no room for the reserve has none for samples.
-        if (!(await this.database.read(anyIsRunning))) this.full = unlessItFails(() => this.files?.holdReserve()) === null;
+        if (!(await this.database.read(anyIsRunning))) {
+            this.full = false;
+            await this.files?.holdReserve().catch(() => (this.full = true));
+        }
         await this.writeMakingRoom([], async (sql) => {
             await sql.runAsync('INSERT INTO recordings (id, owner_id, details, progress) VALUES (?, ?, ?, ?)', [
                 details.id,
@@ -188,14 +191,19 @@ export class SqliteRecordingStore implements RecordingStore {
             } catch (error) {
                 if (!isStorageFull(error)) throw error;
                 this.full = true;
-                if (chunks === 0) unlessItFails(() => this.files?.releaseReserve());
+                if (chunks === 0) await this.releaseReserve();
                 else if (!(await this.database.write([], (sql) => dropOldestSamples(sql, chunks)))) throw error;
             }
         }
     }
 
+    private async releaseReserve(): Promise<void> {
+        // It may have been released already.
+        await this.files?.releaseReserve().catch(() => {});
+    }
+
     private async tidyUp(sessionId: string): Promise<void> {
         this.note(sessionId, null);
-        if (!(await this.database.read(anyIsRunning))) unlessItFails(() => this.files?.releaseReserve());
+        if (!(await this.database.read(anyIsRunning))) await this.releaseReserve();
     }
 }

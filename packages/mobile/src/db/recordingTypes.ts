@@ -71,14 +71,14 @@ export interface StoredRecording {
 
 export type RecordingNote = Omit<RecordingChanges, 'chunks'>;
 
-/** Storage beside the database. Every call has finished when it returns. */
+/** Storage beside the database. A note is written by the time the call returns. */
 export interface RecordingFiles {
     readNote(sessionId: string): string | null;
     writeNote(sessionId: string, text: string): void;
     removeNote(sessionId: string): void;
-    /** Takes up some room, to be given to the database when the phone is full. */
-    holdReserve(): void;
-    releaseReserve(): void;
+    /** Takes up some room, to be given to the database when the phone is full. Rejects if there is none. */
+    holdReserve(): Promise<void>;
+    releaseReserve(): Promise<void>;
 }
 
 /** Where the recorder keeps a session until it ends. Each write is one transaction. */

@@ -133,8 +133,8 @@ export class Rig {
             readNote: (id) => this.notes.get(id) ?? null,
             writeNote: (id, text) => void this.notes.set(id, text),
             removeNote: (id) => void this.notes.delete(id),
-            holdReserve: () => void (this.reserveHeld = true),
-            releaseReserve: () => void (this.reserveHeld = false),
+            holdReserve: async () => void (this.reserveHeld = true),
+            releaseReserve: async () => void (this.reserveHeld = false),
         });
         this.kill = () => void (store.save = () => new Promise(() => {}));
         this.recorder = new Recorder({

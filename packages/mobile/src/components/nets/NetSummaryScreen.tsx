@@ -71,7 +71,9 @@ function Table({ type, sessions }: { type: SessionType; sessions: LocalSession[]
                     const player = roster.find((row) => row.id === session.playerId);
                     const name = player ? distinctName(player, roster) : session.playerName;
                     const left =
-                        bowling && player?.loadIsCurrent && player.leftReason !== 'sessionCap' ? { balls: player.ballsLeftToday, reason: player.leftReason } : null;
+                        bowling && player?.loadIsCurrent && player.leftReason !== 'sessionCap'
+                            ? { balls: player.ballsLeftToday, reason: player.leftReason }
+                            : null;
                     const leftWords = left && `${leftText(left)}${left.balls ? ' left' : ''}`;
                     const figures = [
                         bowling ? shortOvers(eventCount + missedDeliveries) : String(eventCount),

@@ -39,7 +39,11 @@ export function PlayerPicker({ title, chosenIds = [], withoutIds = [], upTo, onC
     const full = upTo !== undefined && chosenIds.length >= upTo;
     const options = roster
         .filter(({ id }) => !withoutIds.includes(id))
-        .map((player) => ({ player, name: distinctName(player, roster), load: beingRecorded.includes(player.id) ? 'Being recorded' : loadOf(player) }))
+        .map((player) => ({
+            player,
+            name: distinctName(player, roster),
+            load: beingRecorded.includes(player.id) ? 'Being recorded' : loadOf(player),
+        }))
         .filter(({ name }) => matchesSearch(name, search))
         .sort((a, b) => a.name.localeCompare(b.name));
 
