@@ -273,7 +273,18 @@ const WALKS = [
     {
         who: 'a coach recording',
         walk: coachRecording,
-        routes: ['/devices', '/which-sensor', '/import', '/session/setup', '/session/live', '/', '/session/[id]'],
+        routes: [
+            '/devices',
+            '/which-sensor',
+            '/import',
+            '/session/setup',
+            '/session/live',
+            '/nets',
+            '/nets/board',
+            '/nets/summary',
+            '/',
+            '/session/[id]',
+        ],
     },
 ];
 

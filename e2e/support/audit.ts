@@ -6,7 +6,7 @@ import { expect } from '@playwright/test';
 export const APP_ROUTES = readdirSync('packages/mobile/app', { recursive: true })
     .map((file) => `/${file.replaceAll('\\', '/')}`)
     .filter((file) => /\/[^/_+][^/]*\.tsx$/.test(file))
-    .map((file) => file.replace(/\/\(\w+\)/g, '').replace(/(index)?\.tsx$/, ''));
+    .map((file) => file.replace(/\/\(\w+\)/g, '').replace(/(\/index)?\.tsx$/, '') || '/');
 
 const routeOf = (page) => new URL(page.url()).pathname.replace(/[0-9a-f-]{36}/, '[id]');
 
