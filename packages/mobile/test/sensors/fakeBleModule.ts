@@ -99,6 +99,7 @@ export class FakeBleModule {
         if (!peripheral.connected) return;
         peripheral.connected = peripheral.discovered = false;
         peripheral.twin.disconnect();
+        this.system.wake();
         for (const [transactionId, { reject }] of peripheral.monitors) {
             if (this.os === 'ios') this.emit(this.ReadEvent, [errorText(CODES.cancelled), null, transactionId]);
             reject(failure(CODES.dropped));
@@ -108,6 +109,7 @@ export class FakeBleModule {
     }
 
     notify(peripheral: BlePeripheral, from: string, value: string | null): void {
+        this.system.wake();
         for (const [transactionId, { characteristic }] of peripheral.monitors) {
             if (characteristic === from) this.emit(this.ReadEvent, [null, { value }, transactionId]);
         }

@@ -78,16 +78,15 @@ export class FakeSystem {
         this.catchUp();
     }
 
-    /** Bluetooth has something for the app. */
+    /** A packet, or a link that came up or went down. An attempt that fails earns the app no time. */
     wake(): void {
         if (this.os !== 'ios') return;
         this.awakeUntil = Date.now() + GRACE_MS;
         this.catchUp();
     }
 
-    /** Passes an event from Bluetooth to the app. A frozen one misses it. */
+    /** Passes an event from Bluetooth to the app. A frozen or suspended one misses it. */
     deliver(event: () => void): void {
-        this.wake();
         if (this.processRuns) event();
     }
 
