@@ -1,5 +1,5 @@
 import { formatOvers } from '@cricket/shared/training';
-import type { LiveSession, LiveStatus } from '../recorder/types';
+import { countIn, type LiveSession, type LiveStatus } from '../recorder/types';
 
 /** What the phone's notification says of the recordings. */
 export interface Notice {
@@ -15,10 +15,10 @@ const TITLES: [LiveStatus, string][] = [
     ['stopped', 'Ended. Open the app to finish'],
 ];
 
-function countOf({ details, totals, addedBalls }: LiveSession): string {
-    const count = totals.eventCount + addedBalls;
+function countOf(live: LiveSession): string {
+    const count = countIn(live);
     const plural = count === 1 ? '' : 's';
-    return details.type === 'bowling' ? `${count} ball${plural} (${formatOvers(count)} ov)` : `${count} shot${plural}`;
+    return live.details.type === 'bowling' ? `${count} ball${plural} (${formatOvers(count)} ov)` : `${count} shot${plural}`;
 }
 
 export function noticeOf(sessions: readonly LiveSession[]): Notice | null {
