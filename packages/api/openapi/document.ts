@@ -27,7 +27,7 @@ function errorsOf(method: string, path: string, { open, query, errors = [] }: Op
 
 const refusalWith = (codes: ErrorCode[]) => ({
     description: codes.map((code) => `\`${code}\``).join(' or '),
-    ...(codes.includes('too_often') && {
+    ...((codes.includes('too_often') || codes.includes('disk_full')) && {
         headers: { 'Retry-After': { description: 'Seconds to wait', required: true, schema: { type: 'integer' } } },
     }),
     content: {

@@ -30,6 +30,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             summary: 'Check that the server can reach its database',
             open: true,
             replies: { 200: ['It can', contract.healthSchema] },
+            errors: ['disk_full'],
         },
     },
     Accounts: {
@@ -137,7 +138,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             summary: 'As a coach, link to the player who holds a code',
             body: contract.linkRequestSchema,
             replies: { 200: ['The link was already active', coachLinkSchema], 201: ['The new link', coachLinkSchema] },
-            errors: ['forbidden', 'profile_missing', 'unknown_code', 'too_often'],
+            errors: ['over_limit', 'forbidden', 'profile_missing', 'unknown_code', 'too_often'],
         },
         'GET /links': {
             id: 'listLinks',
@@ -165,7 +166,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
                 200: ['They were already added', contract.rosterPlayerSchema],
                 201: ['The player', contract.rosterPlayerSchema],
             },
-            errors: ['forbidden', 'profile_missing', 'id_taken', 'deleted'],
+            errors: ['over_limit', 'forbidden', 'profile_missing', 'id_taken', 'deleted'],
         },
         'PATCH /players/{id}': {
             id: 'editPlayer',
@@ -196,7 +197,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
                 200: ['It was already stored, and is unchanged. A recorder whose link has ended gets no body', sessionSchema],
                 201: ['The stored session', sessionSchema],
             },
-            errors: ['link_inactive', 'id_taken', 'deleted'],
+            errors: ['over_limit', 'disk_full', 'link_inactive', 'id_taken', 'deleted'],
         },
         'GET /sessions': {
             id: 'listSessions',
@@ -229,14 +230,14 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             summary: "As its player or recorder, store ten seconds of one sensor's samples",
             body: GZIP,
             replies: { 204: ['Stored, also when repeated'] },
-            errors: ['forbidden', 'not_found', 'chunk_differs', 'deleted'],
+            errors: ['over_limit', 'disk_full', 'forbidden', 'not_found', 'chunk_differs', 'deleted'],
         },
         'POST /sessions/{id}/chunks': {
             id: 'uploadChunks',
             summary: 'As its player or recorder, store a bundle of chunks: all of them or none',
             body: BUNDLE,
             replies: { 204: ['Stored, also when some are repeats'] },
-            errors: ['forbidden', 'not_found', 'chunk_differs', 'deleted'],
+            errors: ['over_limit', 'disk_full', 'forbidden', 'not_found', 'chunk_differs', 'deleted'],
         },
         'GET /sessions/{id}/chunks/{sensorId}/{seq}': {
             id: 'getChunk',
@@ -255,7 +256,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
             summary: 'Add a note',
             body: contract.noteSchema,
             replies: { 200: ['It was already stored', coachNoteSchema], 201: ['The new note', coachNoteSchema] },
-            errors: ['not_found', 'id_taken', 'deleted'],
+            errors: ['over_limit', 'disk_full', 'not_found', 'id_taken', 'deleted'],
         },
     },
     Sync: {

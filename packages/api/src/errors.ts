@@ -25,10 +25,20 @@ export const notSignedIn = () => new HttpError('unauthenticated', 'Sign in to co
 
 export const serverFault = () => new HttpError('internal', 'Something went wrong on the server.');
 
-export class TooOftenError extends HttpError {
-    constructor(readonly retryAfterSec: number) {
+export class TryLaterError extends HttpError {
+    constructor(
+        code: ErrorCode,
+        message: string,
+        readonly retryAfterSec: number
+    ) {
+        super(code, message);
+    }
+}
+
+export class TooOftenError extends TryLaterError {
+    constructor(retryAfterSec: number) {
         const minutes = Math.ceil(retryAfterSec / 60);
-        super('too_often', `Too many tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`);
+        super('too_often', `Too many tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`, retryAfterSec);
     }
 }
 

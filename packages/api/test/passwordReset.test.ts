@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { sendMail } from '../src/services/mail.service';
+import { readLastMail, sendMail } from '../src/services/mail.service';
 import { newEmail, PASSWORD, startTestServer, type TestServer } from './support/server';
 
 const NEW_PASSWORD = 'late cut 22';
@@ -92,6 +92,7 @@ test('a refused mail is logged without its address', async () => {
     await mailedCode(FULL_MAILBOX);
     expect(server.logLines.join('')).toContain('reset mail failed');
     expect(server.logLines.join('')).not.toContain(FULL_MAILBOX);
+    expect(await readLastMail(server.context.config.dataDir)).toMatchObject({ problem: expect.stringContaining('recipient') });
 });
 
 test('mail is not sent unencrypted to a host that is not named as loopback', async () => {

@@ -9,6 +9,7 @@ import { backup } from './backup';
 import { printResetCode } from './resetCode';
 import { markRestored, restore } from './restore';
 import { serve } from './serve';
+import { printStatus } from './status';
 
 const SETTINGS_HELP = `
 Settings come from the environment, or a .env file in the working directory:
@@ -40,6 +41,10 @@ program
     .command('serve')
     .description('serve the API and the web app')
     .action(() => serve(settings()));
+program
+    .command('status')
+    .description('say whether all is well: the server, disk, last backup, mail, certificate and clock')
+    .action(() => printStatus(settings()));
 program
     .command('reset-code')
     .description('print a password reset code for an account')

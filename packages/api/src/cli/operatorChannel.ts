@@ -12,6 +12,7 @@ import { causeOf } from '../db/backup/manifest';
 import { OperatorError } from '../errors';
 import { errorHandler, notFound } from '../middleware/errorHandler';
 import { parse } from '../middleware/validation';
+import type { ClockReport } from '../services/clockJudge';
 import { digest } from '../services/codes';
 import type { Context } from '../services/context';
 import { issueResetCode } from '../services/passwordReset.service';
@@ -21,6 +22,7 @@ import { issueResetCode } from '../services/passwordReset.service';
 
 interface ServerJobs {
     resetCode(email: string): Promise<string | null>;
+    clock(): Promise<ClockReport>;
     backup(): AsyncIterable<Uint8Array>;
 }
 
@@ -37,6 +39,7 @@ export async function openOperatorChannel(context: Context, dataDir: string): Pr
         .post('/reset-code', express.json(), async (req, res) => {
             res.json(await issueResetCode(context, parse(resetRequestSchema, req.body).email));
         })
+        .post('/clock', async (_req, res) => void res.json(await context.clocks.report()))
         .post('/backup', async (_req, res) => {
             res.flushHeaders();
             await pipeline(archiveOf(context), res).catch((error: unknown) => (backupFault = causeOf(error)));
@@ -76,6 +79,7 @@ export async function findRunningServer({ database }: Config): Promise<ServerJob
     if (!ask) return null;
     return {
         resetCode: async (email) => (await (await ask('/reset-code', { email })).json()) as string | null,
+        clock: async () => (await (await ask('/clock')).json()) as ClockReport,
         async *backup() {
             const { body } = await ask('/backup');
             try {

@@ -9,6 +9,15 @@ import type { SampleLocation } from '../db/samples/open';
 import { codeOf, OperatorError } from '../errors';
 import { isLoopback } from './loopback';
 
+/** For one account. */
+export interface Limits {
+    megabytes: number;
+    sessions: number;
+    notes: number;
+    players: number;
+    signIns: number;
+}
+
 export interface Config {
     host: string;
     port: number;
@@ -24,11 +33,17 @@ export interface Config {
     trustedProxies: string[];
     allowPlainHttp: boolean;
     corsOrigins: string[];
+    publicUrl: string | null;
+    limits: Limits;
+    /** Disk space to keep free. Null for the default, which depends on the disk. */
+    reserveBytes: number | null;
     logLevel: string;
 }
 
 // Messages name the setting and never quote its value, which may hold a password.
 const PORT_RULE = '${path} must be a whole number from 0 to 65535';
+const LIMIT_RULE = '${path} must be a whole number above 0';
+const limit = () => number().typeError(LIMIT_RULE).integer(LIMIT_RULE).min(1, LIMIT_RULE);
 const flag = () => string().oneOf(['0', '1'], '${path} must be 0 or 1');
 const url = (...schemes: string[]) =>
     string().test(
@@ -81,6 +96,13 @@ const settingsSchema = object({
     CORS_ORIGINS: string().test('origins', '${path} must list origins, such as http://localhost:8081', (value) =>
         list(value).every((origin) => URL.canParse(origin) && new URL(origin).origin === origin)
     ),
+    PUBLIC_URL: url('https'),
+    MAX_ACCOUNT_MB: limit().default(10_000),
+    MAX_SESSIONS: limit().default(20_000),
+    MAX_NOTES: limit().default(20_000),
+    MAX_PLAYERS: limit().default(1000),
+    MAX_SIGN_INS: limit().default(100),
+    MIN_FREE_MB: limit(),
     LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -151,6 +173,15 @@ export function loadConfig(env: Environment): Config {
         trustedProxies: list(settings.TRUST_PROXY),
         allowPlainHttp: settings.ALLOW_PLAIN_HTTP === '1',
         corsOrigins: list(settings.CORS_ORIGINS),
+        publicUrl: settings.PUBLIC_URL ?? null,
+        limits: {
+            megabytes: settings.MAX_ACCOUNT_MB,
+            sessions: settings.MAX_SESSIONS,
+            notes: settings.MAX_NOTES,
+            players: settings.MAX_PLAYERS,
+            signIns: settings.MAX_SIGN_INS,
+        },
+        reserveBytes: settings.MIN_FREE_MB ? settings.MIN_FREE_MB * 1e6 : null,
         logLevel: settings.LOG_LEVEL,
     };
     if (!isLoopback(config.host) && !config.tls && config.trustedProxies.length === 0 && !config.allowPlainHttp) {

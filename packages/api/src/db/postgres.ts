@@ -8,6 +8,11 @@ import { listenToPostgres } from './postgresListener';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
+const UNTRUSTED_CERTIFICATE = /CERT|UNABLE_TO_VERIFY/;
+const TRUST_ADVICE =
+    'Its certificate is checked, which psql does not do with sslmode=require. Add sslrootcert=/path/to/its-ca.pem to DATABASE_URL, with the host named as in the certificate. Or add uselibpqcompat=true, to encrypt without checking.';
+const MIGRATION_LOCK = "hashtext('cricket schema')";
+
 /** PostgreSQL's own words, such as "permission denied for schema public", never quote the password. */
 const reasonFor = (error: unknown) => (error instanceof pg.DatabaseError ? error.message : (codeOf(error) ?? 'no answer'));
 
@@ -19,15 +24,21 @@ async function requireUnicode(client: pg.PoolClient): Promise<void> {
     }
 }
 
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+async function migrateAlone(pool: pg.Pool, log: Logger): Promise<void> {
     const client = await pool.connect().catch((error: unknown) => {
-        throw new OperatorError(`Could not connect to the database at DATABASE_URL (${reasonFor(error)})`);
+        const advice = UNTRUSTED_CERTIFICATE.test(codeOf(error) ?? '') ? `. ${TRUST_ADVICE}` : '';
+        throw new OperatorError(`Could not connect to the database at DATABASE_URL (${reasonFor(error)})${advice}`);
     });
     try {
         await requireUnicode(client);
-        // Processes that start together take turns. The lock goes with the connection.
-        await client.query("select pg_advisory_lock(hashtext('cricket migrations'))");
+        // Processes that start together take turns. The lock is the transaction's, since a pooler keeps a connection's for ever.
+        await client.query('begin');
+        if (!(await client.query(`select pg_try_advisory_xact_lock(${MIGRATION_LOCK}) as held`)).rows[0].held) {
+            log.info('waiting for another server to finish migrating the database');
+            await client.query(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+        }
         await migrate(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? []);
+        await client.query('commit');
     } catch (error) {
         if (!(error instanceof pg.DatabaseError)) throw error;
         throw new OperatorError(`Could not set up the database at DATABASE_URL (${reasonFor(error)})`);
@@ -52,7 +63,7 @@ export async function openPostgres(url: string, log: Logger) {
     pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'database connection lost')));
     pool.on('error', () => undefined);
     try {
-        await migrateAlone(pool);
+        await migrateAlone(pool, log);
     } catch (error) {
         await pool.end();
         throw error;

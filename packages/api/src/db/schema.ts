@@ -10,7 +10,7 @@ import type {
     SessionType,
     SignalLoss,
 } from '@cricket/shared/contract';
-import { type Generated, type RawBuilder, sql } from 'kysely';
+import { type Generated, type GeneratedAlways, type RawBuilder, sql } from 'kysely';
 import type { AccountTables } from './accountTables';
 
 export interface SessionRow extends SessionTotals {
@@ -64,7 +64,7 @@ export interface Tables extends AccountTables {
     changeCounters: { playerId: string; revision: Generated<number>; run: Generated<string> };
     endedRuns: { playerId: string; run: string; lastRevision: number };
     coachLinks: LinkRow & { manages: Generated<boolean> };
-    sessions: SessionRow;
+    sessions: SessionRow & { correctionBytes: GeneratedAlways<number> };
     sessionEvents: { sessionId: string; events: MotionEvent[]; aggregate: object | null; aggregateRevision: number | null };
     appliedEdits: { sessionId: string; editId: string };
     appliedProfileEdits: { userId: string; editId: string };

@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@cricket/shared/contract';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { HttpError, serverFault, TooOftenError } from '../errors';
+import { HttpError, serverFault, TryLaterError } from '../errors';
 
 /** Express and its parsers mark the caller's mistakes with a status. Their messages quote the input, so ours replace them. */
 function asRefusal(error: unknown): HttpError | null {
@@ -24,6 +24,6 @@ export const errorHandler =
         if (res.headersSent) return void res.destroy();
 
         const answer = refusal ?? serverFault();
-        if (refusal instanceof TooOftenError) res.set('Retry-After', String(refusal.retryAfterSec));
+        if (refusal instanceof TryLaterError) res.set('Retry-After', String(refusal.retryAfterSec));
         res.status(answer.status).json({ error: answer.refusal } satisfies ErrorBody);
     };

@@ -9,6 +9,7 @@ import { HttpError } from '../errors';
 import { requireReadable, requireWritable, UPLOADERS_SQL, writeToSession } from './access.service';
 import { checkChunk } from './chunkCheck';
 import type { Context } from './context';
+import { requireDiskFor } from './diskSpace';
 import { covers, findRuns, type Run, streamChunks } from './samples.service';
 
 /** The rest wait their turn outside the database and the disk, so that other requests do not queue behind them. */
@@ -137,6 +138,12 @@ export function chunkStore(context: Context): (callerId: string, sessionId: stri
     }
 
     return async (callerId, sessionId, chunks) => {
+        await requireDiskFor('samples', config);
+        await context.quotas.admitSamples(
+            db,
+            callerId,
+            chunks.reduce((sum, { gzipped }) => sum + gzipped.length, 0)
+        );
         if (chunks.length > 1) return place(callerId, sessionId, chunks);
         if (packs || !(await append({ ...checked(sessionId, chunks)[0], callerId })))
             await placeLone(callerId, sessionId, chunks[0]);

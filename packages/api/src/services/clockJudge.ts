@@ -8,10 +8,18 @@ const EARLIEST_MS = Date.UTC(2025, 0);
 
 const agree = (a: number, b: number) => Math.abs(a - b) <= TOLERANCE_MS;
 
+export interface ClockReport {
+    /** When a phone last agreed with the server's clock. */
+    agreedAt: string | null;
+    isDoubted: boolean;
+}
+
 /** When a phone's clock and the server's disagree, decides which of them is wrong. */
 export class ClockJudge {
     /** When a phone last agreed, by the wall clock and by one that cannot be set. */
     private confirmed?: { wall: number; steady: number };
+    /** Against the last phone that gave its time. */
+    private wasDoubted = false;
 
     constructor(
         private readonly db: Kysely<Tables>,
@@ -38,7 +46,18 @@ export class ClockJudge {
         return shifts.find(isPossible) ?? now - end;
     }
 
+    async report(): Promise<ClockReport> {
+        const isRight = await this.judgeServer(this.now().getTime(), undefined);
+        return { agreedAt: (await this.readRecords()).confirmedAt?.toISOString() ?? null, isDoubted: !isRight || this.wasDoubted };
+    }
+
     private async isServerRight(now: number, theirs: number | undefined): Promise<boolean> {
+        const isRight = await this.judgeServer(now, theirs);
+        if (theirs !== undefined) this.wasDoubted = !isRight;
+        return isRight;
+    }
+
+    private async judgeServer(now: number, theirs: number | undefined): Promise<boolean> {
         if (now < EARLIEST_MS) return false;
         if (theirs !== undefined && agree(theirs, now)) {
             await this.confirm(now);

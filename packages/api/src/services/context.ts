@@ -10,6 +10,7 @@ import { createLogger } from '../logger';
 import { BackgroundWork } from './backgroundWork';
 import { ChangeFeed } from './changeFeed';
 import { ClockJudge } from './clockJudge';
+import { Quotas } from './quotas';
 
 export interface Context {
     db: Kysely<Tables>;
@@ -21,6 +22,7 @@ export interface Context {
     background: BackgroundWork;
     changes: ChangeFeed;
     clocks: ClockJudge;
+    quotas: Quotas;
     tokenKey: KeyObject;
 }
 
@@ -54,6 +56,7 @@ export async function openContext(config: Config, overrides: ContextOverrides = 
         background,
         changes: new ChangeFeed(database.listen),
         clocks: new ClockJudge(database.db, now),
+        quotas: new Quotas(config.limits),
         tokenKey: createSecretKey(await loadTokenSecret(database.db), 'base64url'),
         async close() {
             await background.settled();

@@ -28,6 +28,7 @@ export function startHousekeeping(context: Context): () => void {
     nowAndEvery(INTERVAL_MS, () => {
         startDeletionSweep(context);
         startSampleErasure(context);
+        context.quotas.forgetOld();
         background.run('pruning', async () => {
             await pruneThrottles(context);
             await pruneRetiredTokens(context);

@@ -6,6 +6,7 @@ import { HttpError } from '../errors';
 import { lockPlayer } from './changeCounter.service';
 import type { Context } from './context';
 import { holderOf, renewInviteCode } from './inviteCode.service';
+import { requireRoomInSquad } from './quotas';
 import { logRevocation } from './revocation.service';
 import { limitWrongGuesses } from './throttle.service';
 
@@ -52,6 +53,7 @@ export async function linkByCode(
             .executeTakeFirst();
         if (active) return { created: false, link: toLink(active) };
 
+        await requireRoomInSquad(trx, coachId, context.config.limits);
         const link: LinkRow = { id: randomUUID(), coachId, playerId, status: 'active', createdAt: now() };
         await trx.insertInto('coachLinks').values(link).execute();
         return { created: true, link: toLink(link) };

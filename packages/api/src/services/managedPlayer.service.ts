@@ -9,7 +9,8 @@ import { closeAccount, startDeletionSweep } from './accountDeletion.service';
 import { lockPlayer } from './changeCounter.service';
 import type { Context } from './context';
 import { readProfile, toColumns } from './profile.service';
-import { logRevocation } from './revocation.service';
+import { requireRoomInSquad } from './quotas';
+import { logRevocation, mayRememberUnknown } from './revocation.service';
 
 type Db = Kysely<Tables>;
 
@@ -42,7 +43,11 @@ async function requireRoom(trx: Db, coachId: string): Promise<void> {
 }
 
 /** False for a repeat, which changes nothing, even once the player has been handed over. */
-export function addPlayer({ db, now }: Context, coachId: string, { id, consent: _, ...profile }: NewPlayer): Promise<boolean> {
+export function addPlayer(
+    { db, now, config }: Context,
+    coachId: string,
+    { id, consent: _, ...profile }: NewPlayer
+): Promise<boolean> {
     return db.transaction().execute(async (trx) => {
         await lockCoach(trx, coachId);
         const { units } = await readProfile(trx, coachId);
@@ -57,6 +62,7 @@ export function addPlayer({ db, now }: Context, coachId: string, { id, consent: 
             .returning('id')
             .executeTakeFirstOrThrow(() => new HttpError('id_taken', 'That id cannot be used'));
         await requireRoom(trx, coachId);
+        await requireRoomInSquad(trx, coachId, config.limits);
         await trx
             .insertInto('profiles')
             .values({ userId: id, ...toColumns(profile), units, createdAt })
@@ -75,6 +81,7 @@ export async function deletePlayer(context: Context, coachId: string, playerId: 
         await lockCoach(trx, coachId);
         if (await wasDeleted(trx, playerId)) return;
         if (await userExists(trx, playerId)) await lockManaged(trx, coachId, playerId);
+        else if (!(await mayRememberUnknown(context, trx, coachId))) return;
         await closeAccount(trx, playerId, context.now());
         await logRevocation(context, trx, { kind: 'player', userId: playerId, coachId });
     });

@@ -1,10 +1,12 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@cricket/shared/training';
 import { causeOf } from '../db/backup/manifest';
 import { dropNightlies, listDays, nightlyFile, writeNightly } from '../db/backup/nightly';
 import { writeDurably } from '../db/durableFiles';
+import { OperatorError } from '../errors';
 import type { Context } from './context';
+import { diskSpaceAt } from './diskSpace';
 
 export interface LastBackup {
     /** Of the last attempt. */
@@ -45,6 +47,9 @@ export async function backUpIfDue(context: Context, stopping?: AbortSignal): Pro
     };
     try {
         if ((await listDays(backupDir)).includes(day)) return;
+        await mkdir(backupDir, { recursive: true, mode: 0o700 });
+        // It must not take the last of the room that the database needs.
+        if ((await diskSpaceAt(backupDir, context.config)).state !== 'ok') throw new OperatorError('its disk is nearly full');
         await writeNightly(context, nightlyFile(backupDir, day), at, stopping);
         outcome.lastGoodAt = outcome.at;
     } catch (error) {

@@ -5,7 +5,8 @@ import { fieldError, HttpError } from '../errors';
 import { requireReadable, writeToSession } from './access.service';
 import { isFirstUse, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
-import { logRevocation } from './revocation.service';
+import { requireDiskFor } from './diskSpace';
+import { logRevocation, mayRememberUnknown } from './revocation.service';
 import { readSummary } from './sessionSummary.service';
 
 const selectNotes = (db: Kysely<Tables>, sessionId: string) =>
@@ -101,6 +102,8 @@ export async function saveNote(
         const revision = await revise(trx, session);
         if (stored) await trx.updateTable('notes').set(words).where('id', '=', id).execute();
         else {
+            await requireDiskFor('records', context.config);
+            await context.quotas.admitNote(trx, callerId);
             if (eventId) await requireEvent(trx, sessionId, eventId);
             await trx
                 .insertInto('notes')
@@ -136,9 +139,9 @@ export async function eraseNote(trx: Kysely<Tables>, sessionId: string, noteId: 
 
 export function removeNote(context: Context, callerId: string, sessionId: string, noteId: string): Promise<Session> {
     return writeToSession(context.db, callerId, sessionId, 'comment', async (trx, session) => {
-        const { authorId = callerId } = (await findNote(trx, sessionId, noteId)) ?? {};
-        if (authorId !== callerId) throw notTheAuthor();
-        if (await eraseNote(trx, sessionId, noteId)) {
+        const note = await findNote(trx, sessionId, noteId);
+        if (note && note.authorId !== callerId) throw notTheAuthor();
+        if ((note || (await mayRememberUnknown(context, trx, callerId))) && (await eraseNote(trx, sessionId, noteId))) {
             await revise(trx, session);
             await logRevocation(context, trx, { kind: 'note', sessionId, noteId });
         }

@@ -6,7 +6,7 @@ import { accountThrottles } from './accountThrottles';
 import { digest, randomCode } from './codes';
 import type { Context } from './context';
 import { returnAwaitedEmail } from './handover.service';
-import { sendMail } from './mail.service';
+import { checkMail, keepingOutcome, sendMail } from './mail.service';
 import { hashPassword } from './passwords';
 import { logRevocation } from './revocation.service';
 import { clearThrottle, limitWrongGuesses, spend } from './throttle.service';
@@ -42,15 +42,25 @@ const resetMessage = (code: string) =>
     ].join('\n\n');
 
 export async function requestReset(context: Context, email: string, address: string): Promise<ResetDelivery> {
-    const { mail } = context.config;
+    const { mail, dataDir } = context.config;
     if (!mail) return { delivery: 'operator' };
 
     await spend(context, accountThrottles.resetRequestsFrom(address));
     await spend(context, accountThrottles.resetRequestsFor(email));
+    const problem = await checkMail(mail);
+    if (problem) {
+        context.log.error(problem);
+        return { delivery: 'operator' };
+    }
     // The reply does not wait, so neither its delay nor a failure shows whether the address has an account.
     const send = async () => {
         const code = await issueResetCode(context, email);
-        if (code) await sendMail(mail, email, 'Reset your Cricket Sensor password', resetMessage(code));
+        if (code)
+            await keepingOutcome(
+                dataDir,
+                context.now(),
+                sendMail(mail, email, 'Reset your Cricket Sensor password', resetMessage(code))
+            );
     };
     context.background.run('reset mail', send, email);
     return { delivery: 'email' };

@@ -7,6 +7,7 @@ import { markNotesRead, removeNote, saveNote } from './note.service';
 import { editProfile, readProfile } from './profile.service';
 import { listPlayers } from './roster.service';
 import { deleteSession, editSession } from './session.service';
+import { CORRECTION_BYTES_A_REPLY, correctionBytesOf } from './sessionSummary.service';
 
 /** A change whose fields are checked when its turn comes, so that a bad one fails alone. */
 export interface SentChange {
@@ -58,18 +59,21 @@ function subjectOf(change: Change, callerId: string): string {
 export async function pushChanges(context: Context, callerId: string, changes: SentChange[]): Promise<ChangeResult[]> {
     const results: ChangeResult[] = [];
     const stuck = new Set<string>();
+    let bytes = 0;
     for (const { id, read } of changes) {
         let subject = '';
         try {
             const change = read();
             subject = subjectOf(change, callerId);
             if (stuck.has(subject)) throw serverFault();
-            results.push({ id, ...(await apply(context, callerId, change)) });
+            const result = await apply(context, callerId, change);
+            if (result.session) bytes += correctionBytesOf([result.session]);
+            // The next listing brings what does not fit.
+            if (bytes > 3 * CORRECTION_BYTES_A_REPLY) delete result.session;
+            results.push({ id, ...result });
         } catch (error) {
-            if (!(error instanceof HttpError)) {
-                context.log.error({ error }, 'a pushed change failed');
-                stuck.add(subject);
-            }
+            if (!(error instanceof HttpError)) context.log.error({ error }, 'a pushed change failed');
+            if (!(error instanceof HttpError) || error.status >= 500) stuck.add(subject);
             results.push({ id, error: (error instanceof HttpError ? error : serverFault()).refusal });
         }
         await letOthersRun();

@@ -76,21 +76,3 @@ export async function* streamChunks(context: Context, sessionId: string, range: 
         }
     }
 }
-
-export async function sampleBytesOf(db: Kysely<Tables>, playerId: string): Promise<number> {
-    const { bytes } = await db
-        .selectFrom('sessions')
-        .innerJoinLateral(
-            (eb) =>
-                eb
-                    .selectFrom('sampleRuns')
-                    .select((runs) => runs.fn.sum('bytes').as('bytes'))
-                    .whereRef('sessionId', '=', 'sessions.id')
-                    .as('held'),
-            (join) => join.onTrue()
-        )
-        .select((eb) => eb.fn.sum('held.bytes').as('bytes'))
-        .where('playerId', '=', playerId)
-        .executeTakeFirstOrThrow();
-    return Number(bytes);
-}

@@ -12,12 +12,12 @@ import { sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
 import { fieldError, HttpError } from '../errors';
-import { requireReadable, sessionFor, writeToSession } from './access.service';
+import { isDeletedFor, requireReadable, sessionFor, writeToSession } from './access.service';
 import { isFirstUse, lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { rebuildInsightsAround } from './insight.service';
 import { readUpTo } from './note.service';
-import { logRevocation } from './revocation.service';
+import { logRevocation, mayRememberUnknown } from './revocation.service';
 import { startSampleErasure } from './sampleUpkeep.service';
 import { readEventsJson, readSummary } from './sessionSummary.service';
 
@@ -119,7 +119,11 @@ export async function deleteSession(context: Context, callerId: string, id: stri
         // Checked again under the player's lock, so that a coach's delete cannot cross a hand-over.
         if (stored) await lockPlayer(trx, stored.playerId);
         const userId = (stored && (await sessionFor(trx, callerId, id, 'change')))?.playerId ?? callerId;
-        if (await removeSession(trx, userId, id, context.now())) {
+        const isKnown = stored || (await isDeletedFor(trx, callerId, id));
+        if (
+            (isKnown || (await mayRememberUnknown(context, trx, callerId))) &&
+            (await removeSession(trx, userId, id, context.now()))
+        ) {
             await logRevocation(context, trx, { kind: 'session', userId, sessionId: id });
         }
     });

@@ -3,6 +3,12 @@ import { type InferResult, type Kysely, sql } from 'kysely';
 import type { Tables } from '../db/schema';
 import { noSuchSession } from './access.service';
 
+/** A reply takes no more sessions once their corrections come to this. One session's can reach about 1 MB. */
+export const CORRECTION_BYTES_A_REPLY = 1e6;
+
+export const correctionBytesOf = (sessions: Session[]): number =>
+    sessions.reduce((sum, { corrections }) => sum + JSON.stringify(corrections).length, 0);
+
 export const selectSummaries = (db: Kysely<Tables>) =>
     db
         .selectFrom('sessions')
@@ -33,7 +39,7 @@ export const selectSummaries = (db: Kysely<Tables>) =>
             ];
         });
 
-export const toSession = (row: InferResult<ReturnType<typeof selectSummaries>>[number]): Session => ({
+export const toSession = ({ correctionBytes, ...row }: InferResult<ReturnType<typeof selectSummaries>>[number]): Session => ({
     ...row,
     status: 'completed',
     startedAt: row.startedAt.toISOString(),

@@ -45,8 +45,19 @@ async function issueTokens(context: Context, trx: Transaction<Tables>, caller: C
     return { userId, role, accessToken, refreshToken };
 }
 
+/** The sign-ins that have gone longest unused end, since refusing a new one would lock its owner out. */
+async function makeRoomForSignIn({ config }: Context, trx: Transaction<Tables>, userId: string): Promise<void> {
+    const lastUsed = sql`greatest(created_at, (SELECT max(retired_at) FROM refresh_tokens WHERE sign_in_id = sign_ins.id))`;
+    const spare = trx.selectFrom('signIns').select('id').where('userId', '=', userId).orderBy(lastUsed, 'desc');
+    await trx
+        .deleteFrom('signIns')
+        .where('id', 'in', spare.offset(config.limits.signIns - 1))
+        .execute();
+}
+
 export async function startSignIn(context: Context, trx: Transaction<Tables>, user: { id: string; role: Role }): Promise<Tokens> {
     const signInId = randomUUID();
+    await makeRoomForSignIn(context, trx, user.id);
     await trx.insertInto('signIns').values({ id: signInId, userId: user.id, createdAt: context.now() }).execute();
     return issueTokens(context, trx, { userId: user.id, role: user.role, signInId });
 }

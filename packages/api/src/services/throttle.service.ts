@@ -13,11 +13,13 @@ export interface Throttle {
 
 const tooOften = (resetsAt: Date, now: Date) => new TooOftenError(Math.ceil((resetsAt.getTime() - now.getTime()) / 1000));
 
-/** Counts one use, and throws a 429 if it is past the limit. Call it outside any transaction. */
-export async function spend(context: Context, { key, limit, windowMinutes }: Throttle): Promise<void> {
-    const now = context.now();
+export function countUse(
+    db: Context['db'],
+    now: Date,
+    { key, windowMinutes }: Throttle
+): Promise<{ count: number; resetsAt: Date }> {
     const expired = sql`throttles.resets_at <= ${now}`;
-    const { count, resetsAt } = await context.db
+    return db
         .insertInto('throttles')
         .values({ key: digest(key), count: 1, resetsAt: new Date(now.getTime() + windowMinutes * 60_000) })
         .onConflict((conflict) =>
@@ -28,7 +30,13 @@ export async function spend(context: Context, { key, limit, windowMinutes }: Thr
         )
         .returning(['count', 'resetsAt'])
         .executeTakeFirstOrThrow();
-    if (count > limit) throw tooOften(resetsAt, now);
+}
+
+/** Counts one use, and throws a 429 if it is past the limit. Call it outside any transaction. */
+export async function spend(context: Context, throttle: Throttle): Promise<void> {
+    const now = context.now();
+    const { count, resetsAt } = await countUse(context.db, now, throttle);
+    if (count > throttle.limit) throw tooOften(resetsAt, now);
 }
 
 async function refuseIfSpent(context: Context, throttles: Throttle[]): Promise<void> {

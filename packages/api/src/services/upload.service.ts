@@ -6,6 +6,7 @@ import { fieldError, HttpError } from '../errors';
 import { findSession, isDeletedFor, requirePlayerAccess, sessionDeleted, standingOf } from './access.service';
 import { lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
+import { requireDiskFor } from './diskSpace';
 import { buildInsights } from './insight.service';
 import { readSummary } from './sessionSummary.service';
 
@@ -57,7 +58,11 @@ async function recorderOf(trx: Kysely<Tables>, callerId: string, { recordedBy }:
 const isSpell = ({ type, events, sensorMounts, missedDeliveries }: SessionUpload) =>
     type === 'bowling' && events.length === 0 && sensorMounts.length === 0 && missedDeliveries > 0;
 
-export async function uploadSession({ db, clocks, now }: Context, callerId: string, upload: SessionUpload): Promise<UploadResult> {
+export async function uploadSession(
+    { db, clocks, now, config, quotas }: Context,
+    callerId: string,
+    upload: SessionUpload
+): Promise<UploadResult> {
     const { id, events, playerId = callerId } = upload;
     const times = await trueTimes(clocks, upload);
     if (new Set(events.map((event) => event.id)).size < events.length)
@@ -73,6 +78,8 @@ export async function uploadSession({ db, clocks, now }: Context, callerId: stri
         if (stored?.playerId !== playerId && (await isDeletedFor(trx, callerId, id))) throw sessionDeleted();
         if (stored) return answerRepeat(trx, callerId, playerId, stored);
         await requirePlayerAccess(trx, callerId, playerId, 'record');
+        await requireDiskFor('records', config);
+        await quotas.admitSession(trx, callerId, JSON.stringify(events).length);
 
         const inserted = await trx
             .insertInto('sessions')

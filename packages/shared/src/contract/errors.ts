@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
     forbidden: 403,
     link_inactive: 403,
     https_required: 403,
+    over_limit: 403,
     not_found: 404,
     profile_missing: 404,
     unknown_code: 404,
@@ -24,6 +25,7 @@ export const ERROR_STATUS = {
     too_large: 413,
     too_often: 429,
     internal: 500,
+    disk_full: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -1,4 +1,6 @@
 import { object } from 'yup';
-import { choice } from './fields';
+import { about, choice } from './fields';
 
-export const healthSchema = object({ status: choice(['ok'] as const) });
+export const healthSchema = object({
+    status: choice(['ok', 'disk_low'] as const).meta(about('With `disk_low`, samples are put off')),
+});

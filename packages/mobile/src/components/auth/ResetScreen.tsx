@@ -44,8 +44,8 @@ function ConfirmForm({ delivery }: { delivery: ResetDelivery['delivery'] | null 
             {delivery ? (
                 <Notice tone="info">
                     {delivery === 'email'
-                        ? `If ${email} has an account, a code is on its way there.`
-                        : `This server sends no email. Ask whoever runs it for a reset code for ${email}.`}{' '}
+                        ? `If ${email} has an account, a code is on its way there. If none comes, ask whoever runs the server for one.`
+                        : `This server cannot send email. Ask whoever runs it for a reset code for ${email}.`}{' '}
                     A code works once, within {LIMITS.resetCodeMinutes} minutes.
                 </Notice>
             ) : (
