@@ -1,4 +1,5 @@
 import type { Role, Session, Skill, Tokens, UserProfile } from '@cricket/shared/contract';
+import { bundleChunks } from '@cricket/shared/sensor';
 import { DAY_MS } from '@cricket/shared/training';
 import { type Plan, scatter, simulateSession } from './simulateSession';
 
@@ -30,6 +31,7 @@ const PLAYERS: SamplePlayer[] = [
                 type: 'batting',
                 balls: 24 + (daysAgo % 7) * 3,
                 typicalDps: 1400 - 4 * daysAgo,
+                fullerDeg: -0.4 * daysAgo,
             },
     },
     {
@@ -58,10 +60,15 @@ export const SAMPLE_ACCOUNTS = [COACH, ...PLAYERS];
 
 function client(url: string, token = '') {
     return async <Reply>(method: string, path: string, body: object = {}): Promise<Reply> => {
-        const headers = { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` };
-        const reply = await fetch(`${url}/api${path}`, { method, headers, body: JSON.stringify(body) });
+        const isBinary = body instanceof Uint8Array;
+        const headers = { 'Content-Type': `application/${isBinary ? 'octet-stream' : 'json'}`, Authorization: `Bearer ${token}` };
+        const reply = await fetch(`${url}/api${path}`, {
+            method,
+            headers,
+            body: isBinary ? Buffer.from(body) : JSON.stringify(body),
+        });
         if (!reply.ok) throw new Error(`${method} ${path} failed: ${await reply.text()}`);
-        return reply.json() as Promise<Reply>;
+        return (reply.status === 204 ? undefined : await reply.json()) as Reply;
     };
 }
 
@@ -85,7 +92,9 @@ export async function seed(url: string): Promise<void> {
             if (!plan) continue;
             const typicalDps = plan.typicalDps * (1 + 0.02 * scatter(0, daysAgo));
             const endedAt = new Date(Date.now() - daysAgo * DAY_MS);
-            latest = await call<Session>('POST', '/sessions', simulateSession({ ...plan, typicalDps }, endedAt, daysAgo));
+            const { upload, chunks } = simulateSession({ ...plan, typicalDps }, endedAt, daysAgo);
+            latest = await call<Session>('POST', '/sessions', upload);
+            await call('POST', `/sessions/${upload.id}/chunks`, bundleChunks(chunks));
         }
         await coach.call('POST', `/sessions/${latest?.id}/notes`, {
             id: crypto.randomUUID(),

@@ -20,13 +20,17 @@ import { readUpTo } from './note.service';
 import { logRevocation, mayRememberUnknown } from './revocation.service';
 import { startSampleErasure } from './sampleUpkeep.service';
 import { readEventsJson, readSummary } from './sessionSummary.service';
+import { startMeasuring } from './technique.service';
 
 /** A `SessionWithEvents` as JSON. The events go out as the database wrote them, which spares parsing thousands. */
-export async function getSessionJson({ db }: Context, callerId: string, id: string): Promise<string> {
+export async function getSessionJson(context: Context, callerId: string, id: string): Promise<string> {
+    const { db } = context;
     await requireReadable(db, callerId, id);
     // The summary is read first: if an edit lands in between, the older revision makes the phone fetch again.
     const summary = JSON.stringify(await readSummary(db, id));
-    return `${summary.slice(0, -1)},"events":${await readEventsJson(db, id)}}`;
+    const events = await readEventsJson(db, id);
+    startMeasuring(context, id, events);
+    return `${summary.slice(0, -1)},"events":${events}}`;
 }
 
 async function correctEvents(

@@ -211,4 +211,14 @@ export const MIGRATIONS: readonly string[] = [
         PRIMARY KEY (owner_id, first_id, second_id),
         FOREIGN KEY (owner_id, first_id) REFERENCES sessions ON DELETE CASCADE
     )`,
+    `
+    CREATE TABLE swing_samples (
+        owner_id TEXT NOT NULL,
+        session_id TEXT NOT NULL,
+        sensor_id TEXT NOT NULL,
+        seq INTEGER NOT NULL,
+        gzipped BLOB NOT NULL,
+        PRIMARY KEY (owner_id, session_id, sensor_id, seq),
+        FOREIGN KEY (owner_id, session_id) REFERENCES sessions ON DELETE CASCADE
+    )`,
 ];

@@ -9,6 +9,7 @@ const HELD: Record<string, string[]> = {
     session_details: [],
     notes: ['body'],
     chunks: [],
+    swing_samples: [],
     outbox: ['body'],
     deleted_sessions: [],
     players: [],

@@ -10,7 +10,7 @@ import {
     uploadSchema,
     type UserProfile,
 } from '@cricket/shared/contract';
-import { decodeChunk } from '@cricket/shared/sensor';
+import { decodeChunk, encodeChunk } from '@cricket/shared/sensor';
 import { assessWorkload, sessionTotals } from '@cricket/shared/training';
 import type { UserApi } from '../../src/services/api/types';
 import { parse, refuse } from './refusals';
@@ -88,6 +88,10 @@ export class FakeTraining {
                 if (playerId !== caller) return this.mayRead(caller, playerId) ? refuse('forbidden') : undefined;
                 this.sessions.delete(id);
                 this.deleted.set(id, playerId);
+            },
+            getChunk: async ({ id, sensorId, seq }) => {
+                this.toWrite(caller, id);
+                return encodeChunk(JSON.parse(this.chunks.get(`${id}/${sensorId}/${seq}`) ?? refuse('not_found')));
             },
             uploadChunks: async (id, chunks) => {
                 if (this.sessions.get(id)?.recordedBy !== caller && this.toWrite(caller, id).playerId !== caller)

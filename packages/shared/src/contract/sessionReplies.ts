@@ -1,7 +1,7 @@
 import { array, boolean, type InferType, mixed, number, object, string } from 'yup';
 import { about, choice, count, id, timestamp } from './fields';
 import { noteSchema, optionalTime, uploadSchema } from './sessions';
-import { MOUNTS } from './values';
+import { type Measure, MEASURES, MOUNTS } from './values';
 
 /** The latest correction of each field that an edit can set, and of each event's status, by the event's id. */
 export type Corrections = Record<string, { value: string | number; at: string }>;
@@ -21,6 +21,14 @@ const totalsSchema = object({
     bestClipped: boolean().required(),
     avgPlaneAngleDeg: overCounted(),
     mainMount: choice(MOUNTS).nullable().meta(about('The mount that gave most of the figures')),
+    averages: mixed<Partial<Record<Measure, number>>>()
+        .nullable()
+        .meta(
+            about(
+                "Of each measure that the main mount's counted events have. Speed takes a clipped swing's estimate. Null in a session stored by 1.0.0, until it is opened",
+                { type: ['object', 'null'], properties: Object.fromEntries(MEASURES.map((name) => [name, { type: 'number' }])) }
+            )
+        ),
 });
 
 export const sessionSchema = uploadSchema

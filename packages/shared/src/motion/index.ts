@@ -3,6 +3,7 @@ export { describeMovement, type Features, withLeadOut } from './features';
 export * from './geometry';
 export { between, type Movement, MovementFinder } from './movement';
 export * from './pipeline';
+export * from './replay';
 export * from './speed';
 export * from './strokeScore';
 export * from './swing';

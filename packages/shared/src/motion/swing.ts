@@ -13,13 +13,18 @@ type Swing = Pick<MotionEvent, 'peakAtMs' | 'mount' | 'clipped'>;
 /** A clipped swing's fastest sample may lie anywhere on its flat top. */
 const FLAT_TOP_MS = 150;
 
+/** The samples around a clipped swing with its top put back, and the fastest of them. */
+export function restoreSwing(samples: readonly Sample[], peakAtMs: number): { restored: Sample[]; peak: Sample } {
+    const restored = restoreClipped(between(samples, peakAtMs - SWING_BEFORE_MS, peakAtMs + SWING_AFTER_MS), CLIPPED_COUNT);
+    const top = between(restored, peakAtMs - FLAT_TOP_MS, peakAtMs + FLAT_TOP_MS);
+    return { restored, peak: top.reduce((a, b) => (angularSpeedDps(b) > angularSpeedDps(a) ? b : a)) };
+}
+
 /** The figures that need the samples around a swing. `up` is vertical in the sensor's axes at `peakAtMs`. */
 export function measureSwing(samples: readonly Sample[], swing: Swing, up: Vector | null, type: SessionType): SwingFigures {
     const { peakAtMs, mount, clipped } = swing;
     if (!clipped) return { technique: measureTechnique(samples, peakAtMs, up, type) };
-    const restored = restoreClipped(between(samples, peakAtMs - SWING_BEFORE_MS, peakAtMs + SWING_AFTER_MS), CLIPPED_COUNT);
-    const top = between(restored, peakAtMs - FLAT_TOP_MS, peakAtMs + FLAT_TOP_MS);
-    const peak = top.reduce((a, b) => (angularSpeedDps(b) > angularSpeedDps(a) ? b : a));
+    const { restored, peak } = restoreSwing(samples, peakAtMs);
     return {
         // The axis of a swing barely moves over its flat top, so `up` serves for the restored peak too.
         technique: measureTechnique(restored, peak.t, up, type),

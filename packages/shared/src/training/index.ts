@@ -6,4 +6,5 @@ export * from './measures';
 export * from './riskInsights';
 export * from './totals';
 export * from './units';
+export * from './verdict';
 export * from './workload';

@@ -10,8 +10,14 @@ export const MEASURE_NAMES: Record<Measure, string> = {
     followThroughDeg: 'Follow-through',
 };
 
+/** A change in speed that rests on clipped swings must pass this: over three times the median error of their estimate. */
+export const CLIPPED_CHANGE_SHARE = 0.12;
+
 /** A clipped swing's speed is its estimate, where it has one. */
-export const measureOf = (event: MotionEvent, measure: Measure): number | null =>
+export const measureOf = (
+    event: Pick<MotionEvent, 'peakSpeedKmh' | 'estimatedSpeedKmh' | 'technique'>,
+    measure: Measure
+): number | null =>
     measure === 'speedKmh' ? (event.estimatedSpeedKmh ?? event.peakSpeedKmh) : (event.technique?.[measure] ?? null);
 
 /** With its unit: "56.5 km/h", "0.24 s" or "104°". */

@@ -1,6 +1,10 @@
-import { MOUNTS, type MotionEvent, type SessionTotals } from '../contract';
+import { type Measure, MEASURES, MOUNTS, type MotionEvent, type SessionTotals } from '../contract';
+import { measureOf } from './measures';
 
-type Measured = Pick<MotionEvent, 'status' | 'peakSpeedKmh' | 'planeAngleDeg' | 'clipped' | 'mount'>;
+type Measured = Pick<
+    MotionEvent,
+    'status' | 'peakSpeedKmh' | 'planeAngleDeg' | 'clipped' | 'mount' | 'technique' | 'estimatedSpeedKmh'
+>;
 
 const average = (sum: number, count: number): number | null => (count ? Math.round((100 * sum) / count) / 100 : null);
 
@@ -53,4 +57,30 @@ export class Tally {
     }
 }
 
-export const sessionTotals = (events: readonly Measured[]): SessionTotals => new Tally().totalsWith(events);
+/** None for speed when a clipped swing has no estimate, since an average of minimums is not one. */
+export function valuesOf(events: readonly Measured[], measure: Measure): number[] {
+    const isUnknown = measure === 'speedKmh' && events.some((event) => event.clipped && event.estimatedSpeedKmh === undefined);
+    return isUnknown ? [] : events.flatMap((event) => measureOf(event, measure) ?? []);
+}
+
+export function sessionTotals(events: readonly Measured[]): SessionTotals {
+    const totals = new Tally().totalsWith(events);
+    const counted = events.filter(({ status, mount }) => status === 'counted' && mount === totals.mainMount);
+    const averages: NonNullable<SessionTotals['averages']> = {};
+    for (const measure of MEASURES) {
+        const values = valuesOf(counted, measure);
+        const sum = values.reduce((total, value) => total + value, 0);
+        const mean = average(sum, values.length);
+        if (mean !== null) averages[measure] = mean;
+    }
+    return { ...totals, averages };
+}
+
+/** A session stored by 1.0.0 has no `averages` until it is measured, but its speed is known unless a swing was clipped. */
+export function averageOf(
+    totals: Pick<SessionTotals, 'averages' | 'avgPeakSpeedKmh' | 'clippedCount'>,
+    measure: Measure
+): number | null {
+    if (totals.averages) return totals.averages[measure] ?? null;
+    return measure === 'speedKmh' && totals.clippedCount === 0 ? totals.avgPeakSpeedKmh : null;
+}

@@ -1,5 +1,5 @@
 import { type Measure, MEASURES, type MotionEvent, type Mount } from '@cricket/shared/contract';
-import { bestEvent, measureOf, sessionTotals } from '@cricket/shared/training';
+import { bestEvent, sessionTotals, valuesOf } from '@cricket/shared/training';
 import { type Spread, spreadOf } from './statistics';
 
 /** All that the model is told about a session: no ids, dates, names, labels, notes, events or samples. */
@@ -25,15 +25,14 @@ export function aggregate(events: MotionEvent[]): Aggregate | null {
     if (!mount || !best) return null;
     const counted = events.filter((event) => event.status === 'counted' && event.mount === mount).sort((a, b) => a.t - b.t);
     const clipped = counted.filter((event) => event.clipped);
-    const speedUnknown = clipped.some((event) => event.estimatedSpeedKmh === undefined);
-    const valuesOf = (measure: Measure) =>
-        measure === 'speedKmh' && speedUnknown ? [] : counted.flatMap((event) => measureOf(event, measure) ?? []);
-    const speeds = valuesOf('speedKmh');
+    const speeds = valuesOf(counted, 'speedKmh');
     const third = Math.floor(speeds.length / 3);
     return {
         mount,
         mixed: counted.length < eventCount,
-        measures: Object.fromEntries(MEASURES.map((measure) => [measure, spreadOf(valuesOf(measure))])) as Aggregate['measures'],
+        measures: Object.fromEntries(
+            MEASURES.map((measure) => [measure, spreadOf(valuesOf(counted, measure))])
+        ) as Aggregate['measures'],
         clippedShare: clipped.length / counted.length,
         bestKmh: best.mount === mount && clippedCount === 0 ? best.peakSpeedKmh : null,
         firstThird: spreadOf(speeds.slice(0, third)),

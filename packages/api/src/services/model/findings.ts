@@ -1,4 +1,5 @@
 import { type Measure, MEASURES } from '@cricket/shared/contract';
+import { CLIPPED_CHANGE_SHARE } from '@cricket/shared/training';
 import { mean, median } from 'simple-statistics';
 import type { Aggregate } from './aggregate';
 import { chanceOf, chanceOfGap, chanceOfNext, leanOf, type Spread } from './statistics';
@@ -16,8 +17,6 @@ export const MODEL = {
     smallestShare: 0.03,
     spreadFactor: 1.4,
     reserveShare: 0.15,
-    /** A change that rests on clipped swings must pass this: over three times the median error of their estimate. */
-    clippedChangeShare: 0.12,
 } as const;
 
 /** How often each test may speak when nothing has changed. With five technique trends and two spreads, they add up to 4.85%. */
@@ -57,7 +56,7 @@ function measured(sessions: Aggregate[], measure: Measure, leastEvents: number):
 
 function isWorthSaying({ measure, before, now, basis }: Finding): boolean {
     const clippedShare = measure === 'speedKmh' ? Math.max(...basis.map((session) => session.clippedShare)) : 0;
-    return Math.abs(now - before) >= Math.max(SMALLEST[measure], before * clippedShare * MODEL.clippedChangeShare);
+    return Math.abs(now - before) >= Math.max(SMALLEST[measure], before * clippedShare * CLIPPED_CHANGE_SHARE);
 }
 
 export const endSessionsOf = (sessions: number): number => Math.min(MODEL.endSessions, sessions >> 1);

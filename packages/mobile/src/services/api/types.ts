@@ -2,6 +2,7 @@ import type {
     Account,
     Change,
     ChangeResult,
+    ChunkAddress,
     CoachLink,
     CoachNote,
     DeletionRequest,
@@ -76,6 +77,8 @@ export interface UserApi {
         edit(sessionId: string, edit: SessionEdit): Promise<Session>;
         remove(sessionId: string): Promise<void>;
         uploadChunks(sessionId: string, chunks: BundledChunk[]): Promise<void>;
+        /** Still gzipped. */
+        getChunk(address: ChunkAddress): Promise<Uint8Array>;
     };
     notes: {
         list(sessionId: string): Promise<CoachNote[]>;

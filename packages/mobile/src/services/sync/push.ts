@@ -21,6 +21,7 @@ import { markMissing } from '../../db/pulled';
 import { dropNotes } from '../../db/removal';
 import { findSession } from '../../db/sessionReads';
 import { acceptReply, confirmSessions } from '../../db/sessionWrites';
+import { keepAroundSwings } from '../../db/swingSamples';
 import { type ApiError, hasCode, refusedWith, unreachable } from '../api/apiError';
 import { heedManagedRefusal, heedRefusal } from './refusals';
 import { isRefusal, type SyncScope } from './syncScope';
@@ -136,6 +137,7 @@ export class Pusher {
         if (chunks.length) await requests.make((api) => api.sessions.uploadChunks(id, chunks));
         await write([], async (sql) => {
             const wasLast = await removeChunks(sql, ownerId, bundle);
+            await keepAroundSwings(sql, ownerId, id, chunks);
             // A coach whose link has ended kept the recording only for its samples.
             if (wasLast && !(await findSession(sql, ownerId, id))?.may.comment) this.listener.onOutOfDate();
         });

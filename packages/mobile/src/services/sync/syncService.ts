@@ -14,6 +14,7 @@ import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
 import { type LinkOutcome, linkPlayer, renewInviteCode, requestHandover, requestInsights, revokeLink } from './onlineRequests';
 import { toIso } from './phoneTime';
+import { loadReplay, type SwingReplay } from './swingReplay';
 import { SyncEngine } from './syncEngine';
 import { SyncScope } from './syncScope';
 import { IDLE_STATUS, type SyncStatus } from './syncStatus';
@@ -211,6 +212,15 @@ export class SyncService implements AccountData {
 
     async requestInsights(sessionId: string): Promise<SessionInsights> {
         return requestInsights(this.current(), sessionId);
+    }
+
+    async loadReplay(sessionId: string, event: MotionEvent): Promise<SwingReplay> {
+        return loadReplay(this.current().scope, sessionId, event, this.status.get().online);
+    }
+
+    /** Opening a 1.0.0 session on the server has its technique measured. The figures then come with a pull. */
+    async askForTechnique(sessionId: string): Promise<void> {
+        await this.current().scope.api.sessions.get(sessionId);
     }
 
     async linkPlayer(inviteCode: string): Promise<LinkOutcome> {
