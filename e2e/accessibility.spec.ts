@@ -18,6 +18,7 @@ import {
     test,
     text,
 } from './support/fixtures';
+import { storeStrokes } from './support/swings';
 
 const dialog = (page, name) => page.getByRole('dialog', { name });
 
@@ -107,6 +108,22 @@ async function playerReading({ page, server, audit, tap }) {
     await tap('Cancel');
     await tap('Delete session');
     await audit('Delete session', dialog(page, /delete/i));
+}
+
+async function playerReplaying({ page, server, audit, tap }) {
+    const [{ api, credentials }] = (await createSquad(server.url, ['Sample Batter'])).players;
+    for (const daysAgo of [4, 3, 2, 1]) await storeStrokes(api, daysAgo, { balls: 3, typicalDps: daysAgo > 1 ? 1200 : 1500 });
+    await signIn(page, credentials);
+    await openTab(page, 'History');
+    await tap('Measure');
+    await audit('Choose a measure', dialog(page, 'Show the trend of'));
+    await tap('Cancel');
+    await sessionRows(page).first().click();
+    await audit('Summary, with a verdict', page.getByTestId('verdict'));
+    await page.getByTestId('event-chart').click();
+    await audit('A swing', page.getByTestId('swing-scene'));
+    await page.getByRole('button', { name: /^Ghost/ }).click();
+    await audit('Choose a ghost', dialog(page, 'Compare with'));
 }
 
 async function playerSettings({ page, server, audit, tap }) {
@@ -255,6 +272,7 @@ const WALKS = [
         walk: playerReading,
         routes: ['/', '/overs/[id]', '/insights', '/history', '/session/[id]', '/workload/[id]'],
     },
+    { who: 'a player replaying', walk: playerReplaying, routes: ['/history', '/session/[id]', '/swing/[id]'] },
     {
         who: 'a player in Settings',
         walk: playerSettings,

@@ -4,8 +4,13 @@ import { expect } from '@playwright/test';
 const caller =
     (url, token) =>
     async (path, body, method = body ? 'POST' : 'GET') => {
-        const headers = { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` };
-        const reply = await fetch(`${url}/api${path}`, { method, headers, body: JSON.stringify(body) });
+        const isBinary = body instanceof Uint8Array;
+        const headers = { 'Content-Type': `application/${isBinary ? 'octet-stream' : 'json'}`, Authorization: `Bearer ${token}` };
+        const reply = await fetch(`${url}/api${path}`, {
+            method,
+            headers,
+            body: isBinary ? Buffer.from(body) : JSON.stringify(body),
+        });
         expect(reply.ok, `${path} gave ${reply.status}`).toBe(true);
         return reply;
     };

@@ -1,4 +1,5 @@
 import { can, type Link, type MotionEvent, type Session } from '@cricket/shared/contract';
+import { DAY_MS, likeSessions, USUAL_DAYS } from '@cricket/shared/training';
 import type { Sql, SqlValue } from './database';
 import type { SessionState } from './sessionStates';
 import type { LocalSession, SessionDetail, SessionFilter, SyncState } from './sessionTypes';
@@ -26,7 +27,8 @@ const COLUMNS = `summary, edited, player_name, state, has_unread_note, ${IS_QUEU
     (SELECT link FROM players WHERE owner_id = s.owner_id AND id = s.player_id) AS link`;
 const SELECT = `SELECT ${COLUMNS} FROM sessions s`;
 
-const corrected = (field: keyof Session) => `coalesce(json_extract(edited, '$.${field}'), json_extract(summary, '$.${field}'))`;
+export const corrected = (field: keyof Session) =>
+    `coalesce(json_extract(edited, '$.${field}'), json_extract(summary, '$.${field}'))`;
 const HAVING = {
     speeds: `${corrected('eventCount')} > 0`,
     deliveries: `${corrected('eventCount')} + ${corrected('missedDeliveries')} > 0`,
@@ -110,19 +112,31 @@ export async function findEvents(sql: Sql, ownerId: string, id: string): Promise
 
 export async function findDetail(sql: Sql, ownerId: string, id: string): Promise<SessionDetail | null> {
     // One statement, since each waits its turn behind the drawing of the screen that asked.
-    const row = await sql.getFirstAsync<SessionRow & { events: string | null; notes: string; notes_up_to: string | null }>(
+    const row = await sql.getFirstAsync<SessionRow & { events: string | null; notes: string; notes_up_to: string | null; earlier: string }>(
         `SELECT ${COLUMNS},
             (SELECT events FROM session_details WHERE owner_id = s.owner_id AND session_id = s.id) AS events,
             (SELECT notes_up_to FROM session_details WHERE owner_id = s.owner_id AND session_id = s.id) AS notes_up_to,
             (SELECT json_group_array(json(body) ORDER BY json_extract(body, '$.createdAt'), rowid)
-             FROM notes WHERE owner_id = s.owner_id AND session_id = s.id) AS notes
+             FROM notes WHERE owner_id = s.owner_id AND session_id = s.id) AS notes,
+            (SELECT json_group_array(json_array(json(summary), json(edited))) FROM sessions
+             WHERE owner_id = s.owner_id AND player_id = s.player_id AND type = s.type
+             AND started_ms BETWEEN s.started_ms - ${USUAL_DAYS * DAY_MS} AND s.started_ms) AS earlier
          FROM sessions s WHERE owner_id = ? AND id = ?`,
         [ownerId, id]
     );
     if (!row) return null;
     const session = toSession(row, ownerId);
-    const notesAreCurrent = (row.notes_up_to ?? '') >= (noteTimesFor(ownerId, session).latest ?? '');
-    return { session, events: JSON.parse(row.events ?? 'null'), notes: JSON.parse(row.notes), notesAreCurrent };
+    const earlier = (JSON.parse(row.earlier) as [Session, Partial<Session> | null][]).map(([summary, edited]) => ({
+        ...summary,
+        ...edited,
+    }));
+    return {
+        session,
+        events: JSON.parse(row.events ?? 'null'),
+        notes: JSON.parse(row.notes),
+        notesAreCurrent: (row.notes_up_to ?? '') >= (noteTimesFor(ownerId, session).latest ?? ''),
+        like: likeSessions(session, earlier),
+    };
 }
 
 /** Whether the server has events or notes of this session that the phone lacks. */

@@ -35,4 +35,6 @@ export interface SessionDetail {
     notes: CoachNote[];
     /** False while the server has a note for this account that the phone has not fetched. */
     notesAreCurrent: boolean;
+    /** What it is compared with: the player's sessions of the same type and mount in the month before. */
+    like: Session[];
 }

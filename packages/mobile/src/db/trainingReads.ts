@@ -1,5 +1,6 @@
+import type { Mount, SessionType } from '@cricket/shared/contract';
 import type { Sql } from './database';
-import { listSessions } from './sessionReads';
+import { corrected, listSessions } from './sessionReads';
 import type { LocalSession, SessionFilter } from './sessionTypes';
 
 const TREND_SESSIONS = 12;
@@ -11,6 +12,26 @@ export async function listTrend(sql: Sql, ownerId: string, selection: Omit<Sessi
         listSessions(sql, ownerId, { ...selection, type, having: 'speeds', limit });
     const type = selection.type ?? (await newest(1))[0]?.type;
     return type ? (await newest(TREND_SESSIONS, type)).reverse() : [];
+}
+
+export interface SwingKind {
+    playerId: string;
+    type: SessionType;
+    mount: Mount;
+}
+
+/** The session that holds a player's best swing of this kind. */
+export async function findFastestSessionId(
+    sql: Sql,
+    ownerId: string,
+    { playerId, type, mount }: SwingKind
+): Promise<string | null> {
+    const row = await sql.getFirstAsync<{ id: string }>(
+        `SELECT id FROM sessions WHERE owner_id = ? AND player_id = ? AND type = ? AND ${corrected('mainMount')} = ?
+         AND ${corrected('eventCount')} > 0 ORDER BY ${corrected('bestPeakSpeedKmh')} DESC, started_ms LIMIT 1`,
+        [ownerId, playerId, type, mount]
+    );
+    return row?.id ?? null;
 }
 
 /** The sessions since `fromDay`, and the last spell before them, which tells the injury rule that the bowler is not new. */

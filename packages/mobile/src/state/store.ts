@@ -6,11 +6,13 @@ import { localData } from './localData';
 import { recordingSlice } from './recording/recordingSlice';
 import { sensorsSlice } from './sensors/sensorsSlice';
 import { sessionDraftSlice } from './sessionDraft/sessionDraftSlice';
+import { ghostSlice } from './swings/ghostSlice';
 import { syncSlice } from './sync/syncSlice';
 
 export const store = configureStore({
     reducer: combineSlices(
         accountSlice,
+        ghostSlice,
         historyFiltersSlice,
         localData,
         recordingSlice,

@@ -2,6 +2,7 @@ export * from './ActionButton';
 export * from './BrandMark';
 export * from './Caption';
 export * from './CardGrid';
+export * from './chartAxis';
 export * from './ChartFrame';
 export * from './Choice';
 export * from './ConfirmProvider';

@@ -53,7 +53,7 @@ export function SessionList({ scope, filters, onFiltersChange, header, empty }: 
                     {list.failed && <ReadFailure onRetry={list.reload} />}
                     {header}
                     {list.hasAny && <FilterBar filters={filters} onChange={onFiltersChange} />}
-                    {list.trend.length > 0 && <TrendCard sessions={list.trend} />}
+                    {list.trend.length > 0 && <TrendCard sessions={list.trend} isDated={!!(filters.fromDay || filters.toDay)} />}
                 </View>
             }
         />

@@ -1,74 +1,79 @@
-import { speedIn, UNIT_LABEL } from '@cricket/shared/training';
-import { memo } from 'react';
-import { LineChart } from 'react-native-chart-kit/v2';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
 import type { LocalSession } from '../../db/sessionTypes';
-import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { useAppTheme } from '../../styles/theme';
-import { Caption, ChartFrame, Section } from '../common';
-import { playedAt, TYPE_WORDS } from './sessionText';
+import { ActionButton, Caption, FormModal, OptionRow, Section } from '../common';
+import { TYPE_WORDS } from './sessionText';
+import { changeText, keysIn, type TrendKey, trendName, trendPoints } from './trend';
+import { TrendChart } from './TrendChart';
 
-/** `sessions` are of one type, oldest first, and all have speeds. */
-export const TrendCard = memo(function TrendCard({ sessions }: { sessions: LocalSession[] }) {
-    const { colors, chart } = useAppTheme();
+interface Props {
+    /** Of one type, oldest first, and all with speeds. */
+    sessions: LocalSession[];
+    /** The list is cut to a range of dates, so the player may have more. */
+    isDated: boolean;
+}
+
+export const TrendCard = memo(function TrendCard({ sessions, isDated }: Props) {
     const units = useAppSelector(selectUnits);
-    const { name, speed } = TYPE_WORDS[sessions[0].type];
-    const painted = useAfterFirstPaint();
-    const title = `${speed} trend`;
+    const [wanted, setWanted] = useState<TrendKey>('speedKmh');
+    const [choosing, setChoosing] = useState(false);
+    const [{ type }] = sessions;
+    const keys = keysIn(sessions);
+    const key = keys.includes(wanted) ? wanted : 'speedKmh';
+    const points = trendPoints(sessions, key, units);
+    const kind = TYPE_WORDS[type].name.toLowerCase();
+    const name = trendName(key, type);
 
-    if (sessions.length < 2) {
-        return (
-            <Section title={title}>
-                <Caption>{`The trend starts with the second ${name.toLowerCase()} session.`}</Caption>
-            </Section>
-        );
-    }
-
-    const points = sessions.map((session, index) => ({
-        position: String(index),
-        average: speedIn(units, session.avgPeakSpeedKmh ?? 0),
-        best: speedIn(units, session.bestPeakSpeedKmh ?? 0),
-    }));
-    const averages = points.map((point) => point.average.toFixed(1)).join(', ');
+    const lone = isDated
+        ? `These dates hold one ${kind} session. Widen them to see a trend.`
+        : `The trend starts with the second ${kind} session.`;
+    const has = (mark: string) => points.some((point) => point.mark === mark);
+    const remarks = [
+        sessions.length > 1 ? `Last ${sessions.length} ${kind} sessions.` : lone,
+        points.length < sessions.length && `${name} was measured in ${points.length} of them.`,
+        has('~') && "~ is an estimate: swings passed the sensor's range.",
+        has('≥') && "≥ is a minimum: swings passed the sensor's range.",
+        new Set(points.map(({ session }) => session.mainMount)).size > 1 &&
+            'The sensor was not always in the same place, which also moves the line.',
+    ];
+    const choose = (chosen: TrendKey) => {
+        setWanted(chosen);
+        setChoosing(false);
+    };
 
     return (
-        <Section title={title}>
-            <Caption>{`Last ${sessions.length} ${name.toLowerCase()} sessions, in ${UNIT_LABEL[units]}`}</Caption>
-            <ChartFrame height={168}>
-                {(frame) =>
-                    painted && (
-                        <LineChart
-                            {...frame}
-                            testID="trend-chart"
-                            accessibilityLabel={`Average ${speed.toLowerCase()}, oldest first: ${averages} ${UNIT_LABEL[units]}`}
-                            data={points}
-                            xKey="position"
-                            series={[
-                                { yKey: 'average', label: 'Average', color: colors.primary, strokeWidth: 2.5, dot: true },
-                                {
-                                    yKey: 'best',
-                                    label: 'Best',
-                                    color: chart.best,
-                                    strokeWidth: 2,
-                                    strokeDasharray: [5, 4],
-                                    dot: false,
-                                },
-                            ]}
-                            yDomain={{ min: 'dataMin', max: 'dataMax', nice: true }}
-                            legend={{ position: 'bottom', marker: 'line' }}
-                            labelStrategy="skip"
-                            formatXLabel={(position) => playedAt(sessions[Number(position)]).format('D MMM')}
+        <Section
+            title={`${name} trend`}
+            action={
+                <ActionButton kind="text" compact icon="chevron-down" onPress={() => setChoosing(true)}>
+                    Measure
+                </ActionButton>
+            }
+        >
+            <Text testID="trend-change" variant="titleSmall">
+                {changeText(points, key, units)}
+            </Text>
+            {points.length > 1 && <TrendChart points={points} measure={key} name={name} units={units} />}
+            <Caption>{remarks.filter(Boolean).join(' ')}</Caption>
+            <FormModal visible={choosing} title="Show the trend of" onDismiss={() => setChoosing(false)}>
+                <View role="radiogroup" aria-label="Measure">
+                    {keys.map((each) => (
+                        <OptionRow
+                            key={each}
+                            role="radio"
+                            label={trendName(each, type)}
+                            checked={each === key}
+                            onPress={() => choose(each)}
                         />
-                    )
-                }
-            </ChartFrame>
-            {sessions.some((session) => session.clippedCount > 0) && (
-                <Caption>Some swings were faster than the sensor can measure, so those points are minimums.</Caption>
-            )}
-            {new Set(sessions.map((session) => session.mainMount)).size > 1 && (
-                <Caption>The sensor was not always in the same place, which also moves the line.</Caption>
-            )}
+                    ))}
+                </View>
+                <ActionButton kind="text" onPress={() => setChoosing(false)}>
+                    Cancel
+                </ActionButton>
+            </FormModal>
         </Section>
     );
 });

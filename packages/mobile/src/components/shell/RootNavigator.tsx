@@ -24,6 +24,7 @@ const SIGNED_IN_ROUTES = [
     'nets/summary',
     'session/setup',
     'session/[id]',
+    'swing/[id]',
     'player/[id]',
     'add-player',
     'add-players',

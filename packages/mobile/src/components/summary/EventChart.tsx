@@ -1,15 +1,15 @@
 import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
-import { speedIn, UNIT_LABEL } from '@cricket/shared/training';
+import { measureOf, speedIn, UNIT_LABEL } from '@cricket/shared/training';
 import { memo, useState } from 'react';
-import { BarChart } from 'react-native-chart-kit/v2';
-import { Rect } from 'react-native-svg';
+import { Line, Rect } from 'react-native-svg';
 import { useAppTheme } from '../../styles/theme';
-import { Caption, ChartFrame, Choice, Section } from '../common';
+import { axisFor, Caption, ChartFrame, type ChartPlot, Choice, Section } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { toBars } from './eventRules';
 
 const MOST_BARS = 60;
 const WIDEST_BAR = 28;
+const LOWEST_BAR = 4;
 
 const highest = (values: number[]) => Math.max(...values);
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -17,23 +17,51 @@ const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0)
 interface Props {
     type: SessionType;
     events: MotionEvent[];
+    best: MotionEvent | null;
     units: Units;
+    onOpen(event: MotionEvent): void;
 }
 
-export const EventChart = memo(function EventChart({ type, events, units }: Props) {
-    const { chart } = useAppTheme();
+/** Bars rise and fall from the session's average, since from zero they would all look alike. */
+export const EventChart = memo(function EventChart({ type, events, best, units, onOpen }: Props) {
+    const { chart, colors } = useAppTheme();
     const [measure, setMeasure] = useState<'speed' | 'plane'>('speed');
     const counted = events.filter((event) => event.status === 'counted');
     if (!counted.length) return null;
 
     const { one, many, speed } = TYPE_WORDS[type];
     const bySpeed = measure === 'speed';
-    const values = counted.map((event) => (bySpeed ? speedIn(units, event.peakSpeedKmh) : event.planeAngleDeg));
+    const values = counted.map((event) => (bySpeed ? speedIn(units, measureOf(event, 'speedKmh') ?? 0) : event.planeAngleDeg));
     const { bars, perBar } = toBars(values, MOST_BARS, bySpeed ? highest : mean);
-    const heights = bars.map((bar) => bar.value);
-    const best = bySpeed ? heights.indexOf(highest(heights)) : -1;
+    const average = mean(values.filter((value) => value !== null));
+    const bestBar = bySpeed && best ? Math.floor(counted.indexOf(best) / perBar) : -1;
     const each = perBar === 1 ? `${one} by ${one}` : `each bar the ${bySpeed ? 'best' : 'average'} of ${perBar} ${many}`;
-    const caption = bySpeed ? `In ${UNIT_LABEL[units]}, ${each}` : `From 0° flat to 90° upright, ${each}`;
+    const caption = `${bySpeed ? `In ${UNIT_LABEL[units]}` : 'From 0° flat to 90° upright'}, ${each}, against the average`;
+    const isClipped = (slot: number) => bySpeed && counted[bars[slot].index].clipped;
+
+    const drawBars = ({ x, y, slotWidth }: ChartPlot) => {
+        const width = Math.min(0.75 * slotWidth, WIDEST_BAR);
+        return (
+            <>
+                <Line x1={x(-0.5)} x2={x(bars.length - 0.5)} y1={y(average)} y2={y(average)} stroke={colors.outline} />
+                {bars.map(({ value }, slot) => {
+                    const height = Math.max(LOWEST_BAR, Math.abs(y(value) - y(average)));
+                    const colour = slot === bestBar ? chart.highlight : value >= average ? colors.primary : chart.bar;
+                    return (
+                        <Rect
+                            key={slot}
+                            x={x(slot) - width / 2}
+                            y={(y(value) + y(average) - height) / 2}
+                            width={width}
+                            height={height}
+                            rx={2}
+                            {...(isClipped(slot) ? { fill: 'none', stroke: colour, strokeWidth: 1.5 } : { fill: colour })}
+                        />
+                    );
+                })}
+            </>
+        );
+    };
 
     return (
         <Section>
@@ -49,34 +77,21 @@ export const EventChart = memo(function EventChart({ type, events, units }: Prop
             />
             <Caption>{bars.length ? caption : 'The sensor could not tell which way was up in this session.'}</Caption>
             {bars.length > 0 && (
-                <ChartFrame height={160}>
-                    {(frame) => (
-                        <BarChart
-                            {...frame}
-                            testID="event-chart"
-                            accessibilityLabel={`Chart of the ${many} listed below. ${caption}`}
-                            data={bars.map((bar) => ({ ...bar }))}
-                            xKey="label"
-                            yKey="value"
-                            yTickCount={3}
-                            legend={false}
-                            showHorizontalGridLines={false}
-                            renderBar={({ bar }) => {
-                                const width = Math.min(bar.width, WIDEST_BAR);
-                                return (
-                                    <Rect
-                                        x={bar.x + (bar.width - width) / 2}
-                                        y={bar.y}
-                                        width={width}
-                                        height={bar.height}
-                                        rx={2}
-                                        fill={bar.dataIndex === best ? chart.highlight : chart.bar}
-                                    />
-                                );
-                            }}
-                        />
-                    )}
-                </ChartFrame>
+                <>
+                    <ChartFrame
+                        testID="event-chart"
+                        label={`Chart of the ${many} listed below. ${caption}`}
+                        height={160}
+                        axis={axisFor([average, ...bars.map(({ value }) => value)], bySpeed ? 1 : 10)}
+                        slots={bars.map(({ label }) => label)}
+                        onPressSlot={(slot) => onOpen(counted[bars[slot].index])}
+                    >
+                        {drawBars}
+                    </ChartFrame>
+                    <Caption>
+                        {`Tap a bar to replay it.${bars.some((_, slot) => isClipped(slot)) ? " A hollow bar passed the sensor's range, and is not exact." : ''}`}
+                    </Caption>
+                </>
             )}
         </Section>
     );

@@ -34,7 +34,9 @@ export function EventListHeading({ type, events, units, correctable }: Props) {
             </Text>
             {!events.length && <Caption>{`No ${many} were detected.`}</Caption>}
             {aside > 0 && <Caption>{`${aside} set aside, and left out of the totals.`}</Caption>}
-            {correctable && events.length > 0 && <Caption>{`Tap the minus to set aside one that was not a ${one}.`}</Caption>}
+            {events.length > 0 && (
+                <Caption>{`Tap one to replay it${correctable ? `, or its minus if it was not a ${one}` : ''}.`}</Caption>
+            )}
             {events.length > 0 && (
                 <View aria-hidden style={[styles.columns, { marginRight: (correctable ? TARGET_SIZE : 0) - PADDING }]}>
                     <View style={eventColumns.row}>

@@ -1,7 +1,7 @@
 import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { Caption, IconTarget, Tag } from '../common';
 import { eventClockText, TYPE_WORDS } from '../history/sessionText';
@@ -15,11 +15,12 @@ interface Props extends NumberedEvent {
     units: Units;
     isBest: boolean;
     isLast: boolean;
+    onOpen(event: MotionEvent): void;
     /** Absent for a reader who may not correct the session. */
     onToggle?(event: MotionEvent): void;
 }
 
-export const EventRow = memo(function EventRow({ event, number, type, units, isBest, isLast, onToggle }: Props) {
+export const EventRow = memo(function EventRow({ event, number, type, units, isBest, isLast, onOpen, onToggle }: Props) {
     const { colors } = useAppTheme();
     const isAside = event.status === 'setAside';
     const time = eventClockText(event);
@@ -27,14 +28,22 @@ export const EventRow = memo(function EventRow({ event, number, type, units, isB
     const plane = formatAngle(event.planeAngleDeg);
     const reason = detectorsReason(event) ?? TYPE_WORDS[type].reject;
     const remark = { counted: isBest && 'Best', soft: 'Soft', setAside: reason }[event.status];
-    const spoken = [number, `at ${time}`, `${speed} ${UNIT_LABEL[units]}`, `plane ${plane}`, remark].filter(Boolean).join(', ');
+    const estimate = event.estimatedSpeedKmh === undefined ? null : `est. ${formatSpeed(event.estimatedSpeedKmh, units)}`;
+    const spoken = [number, `at ${time}`, `${speed} ${UNIT_LABEL[units]}`, estimate, `plane ${plane}`, remark]
+        .filter(Boolean)
+        .join(', ');
 
     return (
         <View
             testID="event-row"
             style={[styles.row, isLast && styles.last, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
         >
-            <View accessible role="group" aria-label={spoken} style={eventColumns.row}>
+            <Pressable
+                role="button"
+                aria-label={spoken}
+                onPress={() => onOpen(event)}
+                style={({ pressed }) => [eventColumns.row, styles.target, pressed && styles.pressed]}
+            >
                 <Caption style={eventColumns.number}>{number ?? '–'}</Caption>
                 <Caption style={eventColumns.time}>{time}</Caption>
                 <Text style={[eventColumns.speed, styles.speed, { color: number ? colors.onSurface : colors.onSurfaceVariant }]}>
@@ -42,7 +51,8 @@ export const EventRow = memo(function EventRow({ event, number, type, units, isB
                 </Text>
                 <Caption style={eventColumns.plane}>{plane}</Caption>
                 {remark && <Tag tone={isBest ? 'warning' : 'neutral'}>{remark}</Tag>}
-            </View>
+                {estimate && <Caption style={styles.estimate}>{estimate}</Caption>}
+            </Pressable>
             {onToggle && (
                 <IconTarget
                     icon={isAside ? 'restore' : 'minus-circle-outline'}
@@ -63,6 +73,9 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderTopWidth: 0,
     },
+    target: { minHeight: EVENT_ROW_HEIGHT - 1, alignContent: 'center' },
+    pressed: { opacity: 0.5 },
+    estimate: { width: '100%', paddingLeft: '34%' },
     last: { borderBottomLeftRadius: 12, borderBottomRightRadius: 12 },
     speed: { fontFamily: fonts.semibold, fontSize: 15, fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import type { MotionEvent, Units } from '@cricket/shared/contract';
-import { formatAngle, formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
+import { averageOf, formatAngle, formatMeasure, formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
 import type { LocalSession } from '../../db/sessionTypes';
 import { Caption, Section } from '../common';
 import { SessionStats } from '../history/SessionStats';
@@ -17,6 +17,7 @@ interface Props {
 export function Overview({ session, best, units, isOwn }: Props) {
     const { name, one } = TYPE_WORDS[session.type];
     const details = [!isOwn && session.playerName, session.label && name, whenText(session), lengthText(session)];
+    const estimate = averageOf(session, 'speedKmh');
     const deliveries = session.eventCount + session.missedDeliveries;
 
     return (
@@ -40,7 +41,11 @@ export function Overview({ session, best, units, isOwn }: Props) {
                         {`Best ${one}: ${formatSpeed(best.peakSpeedKmh, units, best.clipped)} ${UNIT_LABEL[units]} at ${eventClockText(best)}, plane ${formatAngle(best.planeAngleDeg)}`}
                     </Caption>
                 )}
-                {session.clippedCount > 0 && <Caption>≥ marks a swing faster than the sensor can measure.</Caption>}
+                {session.clippedCount > 0 && (
+                    <Caption>
+                        {`≥ marks a swing faster than the sensor can measure.${estimate === null ? '' : ` The average is estimated at ${formatMeasure(estimate, 'speedKmh', units)}.`}`}
+                    </Caption>
+                )}
                 {isOwn && !!session.recordedByName && (
                     <Caption>{`${isTypedIn(session) ? 'Added' : 'Recorded'} by ${session.recordedByName}`}</Caption>
                 )}

@@ -1,4 +1,4 @@
-import type { CoachNote, MotionEvent, UserProfile } from '@cricket/shared/contract';
+import type { CoachNote, MotionEvent, Session, UserProfile } from '@cricket/shared/contract';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
@@ -18,12 +18,14 @@ import { Overlaps } from './Overlaps';
 import { Overview } from './Overview';
 import { SessionInsights } from './SessionInsights';
 import { useSummary } from './useSummary';
+import { VerdictCard } from './VerdictCard';
 
 interface Props {
     session: LocalSession;
     /** Null until they have been fetched from the server. */
     events: MotionEvent[] | null;
     notes: CoachNote[];
+    like: Session[];
     viewer: UserProfile;
     onReload(): void;
 }
@@ -34,8 +36,8 @@ const NO_ROWS: NumberedEvent[] = [];
 const keyOf = ({ event }: NumberedEvent) => event.id;
 
 /** The event list comes last, so that a long session does not push the notes and insights out of reach. */
-export function SessionSummary({ session, events, notes, viewer, onReload }: Props) {
-    const { undelivered, rows, best, toggle, setMissed } = useSummary(session, events);
+export function SessionSummary({ session, events, notes, like, viewer, onReload }: Props) {
+    const { undelivered, rows, best, open, toggle, setMissed } = useSummary(session, events);
     const online = useAppSelector((state) => selectSync(state).online);
     const painted = useAfterFirstPaint();
     const { type, may } = session;
@@ -51,10 +53,11 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
                 units={units}
                 isBest={item.event === best}
                 isLast={item.event === lastEvent}
+                onOpen={open}
                 onToggle={toggle}
             />
         ),
-        [type, units, best, lastEvent, toggle]
+        [type, units, best, lastEvent, open, toggle]
     );
 
     const belowTheFold = (
@@ -68,6 +71,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
 
     const header = (
         <View style={styles.header}>
+            <VerdictCard session={session} like={like} units={units} />
             <Overview session={session} best={best} units={units} isOwn={session.playerId === viewer.id} />
             {painted && <Overlaps session={session} />}
             {session.syncState === 'failed' && (
@@ -76,7 +80,7 @@ export function SessionSummary({ session, events, notes, viewer, onReload }: Pro
                 </Notice>
             )}
             {!measured ? null : events ? (
-                <EventChart type={type} events={events} units={units} />
+                <EventChart type={type} events={events} best={best} units={units} onOpen={open} />
             ) : (
                 <Notice tone="info" action={online ? { label: 'Reload', onPress: onReload } : undefined}>
                     {`The chart${session.lastNoteAt ? ', the notes' : ''} and the list of ${TYPE_WORDS[type].many} are not on this phone yet. ${online ? 'They are on their way.' : 'Go online to see them.'}`}

@@ -1,4 +1,4 @@
-import type { EventStatus, MotionEvent, SetAsideReason } from '@cricket/shared/contract';
+import type { EventStatus, MotionEvent, Session, SetAsideReason } from '@cricket/shared/contract';
 
 export interface NumberedEvent {
     event: MotionEvent;
@@ -9,11 +9,18 @@ export interface NumberedEvent {
 export interface EventBar {
     label: string;
     value: number;
+    /** The place of the value that it shows, or else of its first. */
+    index: number;
 }
 
 export function numberEvents(events: readonly MotionEvent[]): NumberedEvent[] {
     let counted = 0;
     return events.map((event) => ({ event, number: event.status === 'counted' ? ++counted : null }));
+}
+
+export function swingTitle({ type, eventCount }: Pick<Session, 'type' | 'eventCount'>, { event, number }: NumberedEvent): string {
+    if (number) return `${type === 'batting' ? 'Shot' : 'Ball'} ${number} of ${eventCount}`;
+    return event.status === 'soft' ? 'Soft shot' : 'Set aside';
 }
 
 /** What one tap makes of an event. A soft shot comes back soft; anything else comes back counted. */
@@ -33,8 +40,11 @@ export function toBars(values: readonly (number | null)[], mostBars: number, com
     const perBar = Math.max(1, Math.ceil(values.length / mostBars));
     const bars: EventBar[] = [];
     for (let start = 0; start < values.length; start += perBar) {
-        const group = values.slice(start, start + perBar).filter((value) => value !== null);
-        if (group.length) bars.push({ label: String(start + 1), value: combine(group) });
+        const group = values.slice(start, start + perBar);
+        const known = group.filter((value) => value !== null);
+        if (!known.length) continue;
+        const value = combine(known);
+        bars.push({ label: String(start + 1), value, index: start + Math.max(0, group.indexOf(value)) });
     }
     return { bars, perBar };
 }

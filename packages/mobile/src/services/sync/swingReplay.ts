@@ -5,13 +5,15 @@ import { findSamples, keepChunks } from '../../db/swingSamples';
 import { ApiError } from '../api/apiError';
 import { isRefusal, type SyncScope } from './syncScope';
 
+export type ReplayedSwing = Pick<MotionEvent, 'sensorId' | 'peakAtMs' | 'mount' | 'clipped' | 'technique'>;
+
 /** `unreachable`: the samples are not on the phone, and the server did not answer. `missing`: it has none either. */
 export type SwingReplay = { frames: ReplayFrame[]; lack?: undefined } | { frames?: undefined; lack: 'unreachable' | 'missing' };
 
 /** Fetches only the one or two chunks around the swing that the phone lacks, and keeps them. */
-export async function loadReplay(scope: SyncScope, id: string, event: MotionEvent, online: boolean): Promise<SwingReplay> {
+export async function loadReplay(scope: SyncScope, id: string, swing: ReplayedSwing, online: boolean): Promise<SwingReplay> {
     const { ownerId, read, write, api } = scope;
-    const { sensorId } = event;
+    const { sensorId } = swing;
     let unreachable = !online;
 
     const samplesOf = async (seq: number): Promise<Sample[]> => {
@@ -30,6 +32,6 @@ export async function loadReplay(scope: SyncScope, id: string, event: MotionEven
         }
     };
 
-    const frames = replayOf((await Promise.all(chunksAround(event).map(samplesOf))).flat(), event);
+    const frames = replayOf((await Promise.all(chunksAround(swing).map(samplesOf))).flat(), swing);
     return frames ? { frames } : { lack: unreachable ? 'unreachable' : 'missing' };
 }

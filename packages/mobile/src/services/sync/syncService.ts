@@ -14,7 +14,7 @@ import type { Clock } from '../clock';
 import { ObservableValue, type Unsubscribe } from '../observable';
 import { type LinkOutcome, linkPlayer, renewInviteCode, requestHandover, requestInsights, revokeLink } from './onlineRequests';
 import { toIso } from './phoneTime';
-import { loadReplay, type SwingReplay } from './swingReplay';
+import { loadReplay, type ReplayedSwing, type SwingReplay } from './swingReplay';
 import { SyncEngine } from './syncEngine';
 import { SyncScope } from './syncScope';
 import { IDLE_STATUS, type SyncStatus } from './syncStatus';
@@ -214,8 +214,8 @@ export class SyncService implements AccountData {
         return requestInsights(this.current(), sessionId);
     }
 
-    async loadReplay(sessionId: string, event: MotionEvent): Promise<SwingReplay> {
-        return loadReplay(this.current().scope, sessionId, event, this.status.get().online);
+    async loadReplay(sessionId: string, swing: ReplayedSwing): Promise<SwingReplay> {
+        return loadReplay(this.current().scope, sessionId, swing, this.status.get().online);
     }
 
     /** Opening a 1.0.0 session on the server has its technique measured. The figures then come with a pull. */

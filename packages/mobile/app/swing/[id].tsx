@@ -1,0 +1,1 @@
+export { SwingScreen as default } from '../../src/components/swing/SwingScreen';
