@@ -30,7 +30,7 @@ test('a shot opens from its bar, plays, scrubs, turns, takes a ghost and a note,
     await signIn(page, player.credentials);
     await openTab(page, 'History');
     await sessionRows(page).first().click();
-    await expect(byId(page, 'verdict')).toContainText(/Too soon to call a change.*below the [\d.]+ of 1 like session/);
+    await expect(byId(page, 'verdict')).toContainText(/Too soon to call a change.*below the [\d.]+ of 1 similar session/);
 
     const { width } = await byId(page, 'event-chart').boundingBox();
     await byId(page, 'event-chart').click({ position: { x: width - 10, y: 60 } });

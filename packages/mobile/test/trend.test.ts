@@ -64,6 +64,6 @@ describe("History's trend", () => {
 it("a verdict's figures add up as they are shown", () => {
     const verdict = { call: 'faster', speedKmh: 71.46, usualKmh: 69.14, sessions: 6, estimated: false } as const;
     expect(verdictText(verdict, 'bowling', 'kmh').reason).toBe(
-        'Arm speed averaged 71.5 km/h, 2.4 above the 69.1 of 6 like sessions in the 30 days before.'
+        'Arm speed averaged 71.5 km/h, 2.4 above the 69.1 of 6 similar sessions in the 30 days before.'
     );
 });

@@ -8,8 +8,7 @@ import { axisFor, ChartFrame, type ChartPlot } from '../common';
 import { scaleOf, type TrendKey, type TrendPoint } from './trend';
 
 const HEIGHT = 168;
-/** Values that are closer than this stand above and below the line by turns. */
-const VALUE_WIDTH = 38;
+const CHARACTER_WIDTH = 6.5;
 
 interface Props {
     points: TrendPoint[];
@@ -23,6 +22,8 @@ export function TrendChart({ points, measure, name, units }: Props) {
     if (!useAfterFirstPaint()) return <View style={{ height: HEIGHT }} />;
     const { unit, leastStep } = scaleOf(measure, units);
     const values = points.map(({ value }) => value);
+    // Where the points are closer than this, only every other one has its value written.
+    const valueWidth = CHARACTER_WIDTH * Math.max(...points.map(({ text }) => text.length));
 
     const drawLine = ({ x, y, slotWidth }: ChartPlot) => (
         <>
@@ -33,8 +34,8 @@ export function TrendChart({ points, measure, name, units }: Props) {
                 strokeWidth={2}
             />
             {points.map(({ value, text, mark }, slot) => {
-                const isBelow = slotWidth < VALUE_WIDTH && (points.length - slot) % 2 === 0;
-                const isLast = slot === points.length - 1;
+                const isWritten = (points.length - 1 - slot) % Math.ceil(valueWidth / slotWidth) === 0;
+                const isDip = value < Math.min(values[slot - 1] ?? -Infinity, values[slot + 1] ?? -Infinity);
                 return (
                     <G key={slot}>
                         <Circle
@@ -45,16 +46,18 @@ export function TrendChart({ points, measure, name, units }: Props) {
                             stroke={colors.primary}
                             strokeWidth={1.5}
                         />
-                        <Text
-                            x={isLast ? x(slot) + Math.min(slotWidth, VALUE_WIDTH) / 2 : x(slot)}
-                            y={y(value) + (isBelow ? 17 : -9)}
-                            textAnchor={isLast ? 'end' : 'middle'}
-                            fontFamily={fonts.medium}
-                            fontSize={11}
-                            fill={colors.onSurface}
-                        >
-                            {text}
-                        </Text>
+                        {isWritten && (
+                            <Text
+                                x={Math.min(x(slot), x(points.length - 0.5) - valueWidth / 2)}
+                                y={y(value) + (isDip ? 16 : -10)}
+                                textAnchor="middle"
+                                fontFamily={fonts.medium}
+                                fontSize={11}
+                                fill={colors.onSurface}
+                            >
+                                {text}
+                            </Text>
+                        )}
                     </G>
                 );
             })}

@@ -8,10 +8,10 @@ export function verdictText(verdict: Verdict, type: SessionType, units: Units): 
     // From the figures as they are shown, so that the sum can be checked.
     const change = Number(speed) - Number(usual);
     const against = change === 0 ? 'level with' : `${Math.abs(change).toFixed(1)} ${change > 0 ? 'above' : 'below'}`;
-    const like = `${sessions} like ${sessions === 1 ? 'session' : 'sessions'}`;
+    const like = `${sessions} similar ${sessions === 1 ? 'session' : 'sessions'}`;
     const headlines: Record<Verdict['call'], string> = {
-        faster: 'Fastest in a month',
-        slower: 'Slowest in a month',
+        faster: 'Fastest session in a month',
+        slower: 'Slowest session in a month',
         usual: 'No clear change in pace',
         early: 'Too soon to call a change',
     };

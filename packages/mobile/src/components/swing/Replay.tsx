@@ -44,7 +44,7 @@ export function Replay({ frames, ghost, isBat, clipped, units, camera, playing, 
 
     const seconds = Math.abs(ms / 1000).toFixed(2);
     const moment = Number(seconds) === 0 ? 'at the peak' : `${seconds} s ${ms < 0 ? 'before' : 'after'} the peak`;
-    const reading = `${clipped ? '~' : ''}${formatSpeed(frameAt(frames, ms).speedKmh, units)} ${UNIT_LABEL[units]} ${moment}`;
+    const reading = `${clipped ? '~' : ''}${formatSpeed(frameAt(frames, ms).speedKmh, units)} ${UNIT_LABEL[units]}, ${moment}`;
     const scrub = (to: number) => {
         onStop();
         setMs(to);

@@ -57,7 +57,7 @@ export function ReplayPanel({ session, events, event, units }: Props) {
                     </View>
                 )}
             </View>
-            <View style={{ height: Math.max(270, Math.min(440, 0.4 * height)) }}>
+            <View style={{ height: Math.max(300, Math.min(460, 0.42 * height)) }}>
                 {frames ? (
                     <Replay
                         key={event.id}
@@ -98,8 +98,8 @@ export function ReplayPanel({ session, events, event, units }: Props) {
                         <ActionButton
                             kind="text"
                             compact
-                            icon="chevron-down"
                             textColor={GHOST_COLOUR}
+                            accessibilityHint="Choose another"
                             style={styles.ghost}
                             onPress={() => setChoosing(true)}
                         >

@@ -40,6 +40,8 @@ export function SpeedCurve({ frames, ghost, ms, reading, onScrub }: Props) {
     const [from, to] = [frames[0].ms, frames[frames.length - 1].ms];
     const scrubTo = (wanted: number) => onScrub(Math.max(from, Math.min(to, wanted)));
     const step = (name: string) => name in STEPS && scrubTo(ms + STEPS[name] * STEP_MS);
+    // React Native's types lack this prop, which a browser honours.
+    const keyboard = { onKeyDown: ({ key }: { key: string }) => step(key) };
     const follow = ({ nativeEvent }: GestureResponderEvent) => {
         const box = track.current?.getBoundingClientRect();
         if (box) scrubTo(from + ((to - from) * (nativeEvent.pageX - box.left)) / box.width);
@@ -57,7 +59,7 @@ export function SpeedCurve({ frames, ghost, ms, reading, onScrub }: Props) {
             aria-valuetext={reading}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-            onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
+            {...keyboard}
             onStartShouldSetResponder={() => true}
             onResponderTerminationRequest={() => false}
             onResponderGrant={follow}

@@ -24,13 +24,15 @@ export function SwingFigures({ session, like, event, units, isOwn }: Props) {
     const usualHeading = like.length === 0 ? 'This session' : `${isOwn ? 'Your' : 'Their'} usual`;
     const { one, speed } = TYPE_WORDS[type];
 
+    const format = (value: number | null, measure: Measure) =>
+        measure === 'speedKmh' ? formatSpeed(value, units) : formatMeasure(value, measure, units);
     const ownText = (measure: Measure) => {
-        const text = formatMeasure(measureOf(event, measure), measure, units);
+        const text = format(measureOf(event, measure), measure);
         return measure === 'speedKmh' && clipped ? `${estimatedSpeedKmh === undefined ? '≥' : '~'}${text}` : text;
     };
     const usualText = (measure: Measure) => {
         const isEstimate = measure === 'speedKmh' && measure in usual && compared.some(({ clippedCount }) => clippedCount > 0);
-        return `${isEstimate ? '~' : ''}${formatMeasure(usual[measure] ?? null, measure, units)}`;
+        return `${isEstimate ? '~' : ''}${format(usual[measure] ?? null, measure)}`;
     };
     const limit = `${formatSpeed(event.peakSpeedKmh, units)} ${UNIT_LABEL[units]}`;
     const remarks = [
@@ -40,7 +42,7 @@ export function SwingFigures({ session, like, event, units, isOwn }: Props) {
         technique === undefined && 'Its technique is measured once its motion has reached the server.',
         technique === null && 'No motion was kept to measure its technique from.',
         isLikeTheRest
-            ? like.length > 0 && `Usual is the average of like sessions in the ${USUAL_DAYS} days before.`
+            ? like.length > 0 && `Usual is the average of similar sessions in the ${USUAL_DAYS} days before.`
             : 'Most of this session came from another sensor, which reads differently.',
     ];
 
@@ -53,7 +55,7 @@ export function SwingFigures({ session, like, event, units, isOwn }: Props) {
                     <Caption style={styles.figure}>{usualHeading}</Caption>
                 </View>
                 {MEASURES.filter((measure) => type === 'batting' || measure !== 'backliftDeg').map((measure) => {
-                    const name = measure === 'speedKmh' ? speed : MEASURE_NAMES[measure];
+                    const name = measure === 'speedKmh' ? `${speed}, ${UNIT_LABEL[units]}` : MEASURE_NAMES[measure];
                     return (
                         <View
                             key={measure}
@@ -82,7 +84,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingBottom: 7 },
     ruled: { borderTopWidth: 1, paddingTop: 7 },
     text: { fontFamily: fonts.regular, fontSize: 14, fontVariant: ['tabular-nums'] },
-    name: { flex: 4 },
+    name: { flex: 4.5 },
     figure: { flex: 3, textAlign: 'right' },
     own: { fontFamily: fonts.semibold },
 });

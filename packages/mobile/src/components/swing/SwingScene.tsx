@@ -3,14 +3,13 @@ import { memo, useMemo, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { scoreboard } from '../../styles/theme';
-import { type Camera, frameAt, ground, limb, lineThrough, type Project, projection, SCENE_HALF } from './scene';
+import { type Camera, frameAt, ground, limb, lineThrough, type Project, projection, VIEW_BOX } from './scene';
 
 export const GHOST_COLOUR = scoreboard.traces[1];
 
 const DEGREES_A_POINT = 0.6;
 const DRAG_SLOP = 6;
 const BLADE_FROM = 0.55;
-const VIEW_BOX = [-SCENE_HALF, -SCENE_HALF, 2 * SCENE_HALF, 2 * SCENE_HALF].join(' ');
 
 interface Swings {
     frames: ReplayFrame[];
@@ -25,7 +24,7 @@ const Trails = memo(function Trails({ frames, ghost, project }: Swings & { proje
     return (
         <>
             <Path d={ground(project)} stroke={scoreboard.dim} opacity={0.35} />
-            <Path d={fan.join('')} stroke={scoreboard.amber} strokeWidth={3} opacity={0.22} />
+            <Path d={fan.join('')} stroke={scoreboard.amber} strokeWidth={5} opacity={0.3} />
             <Path d={lineThrough(project, tipsOf(frames))} stroke={scoreboard.amber} opacity={0.7} />
             {ghost && <Path d={lineThrough(project, tipsOf(ghost))} stroke={GHOST_COLOUR} strokeDasharray="3 4" />}
         </>

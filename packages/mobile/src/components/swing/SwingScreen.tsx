@@ -8,7 +8,7 @@ import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
 import { ActionButton, Caption, EmptyState, goBack, IconTarget, Notice, ReadFailure, Reading, Screen } from '../common';
-import { clockText, TYPE_WORDS, whenText } from '../history/sessionText';
+import { eventClockText, TYPE_WORDS, whenText } from '../history/sessionText';
 import { detectorsReason, swingTitle } from '../summary/eventRules';
 import { Notes } from '../summary/Notes';
 import { useSummary } from '../summary/useSummary';
@@ -22,7 +22,7 @@ interface Props extends SessionDetail {
 }
 
 function Swing({ session, events, notes, like, place, viewer }: Props) {
-    const { rows, toggle, undelivered } = useSummary(session, events, notes.length);
+    const { rows, toggle, undelivered } = useSummary(session, events);
     const painted = useAfterFirstPaint();
     const { event } = rows[place];
     const { one, reject } = TYPE_WORDS[session.type];
@@ -55,12 +55,7 @@ function Swing({ session, events, notes, like, place, viewer }: Props) {
             <ReplayPanel session={session} events={events} event={event} units={viewer.units} />
             <SwingFigures session={session} like={like} event={event} units={viewer.units} isOwn={isOwn} />
             {painted && session.may.comment && !undelivered && (
-                <Notes
-                    sessionId={session.id}
-                    eventId={event.id}
-                    notes={notes.filter((note) => note.eventId === event.id)}
-                    viewerId={viewer.id}
-                />
+                <Notes session={session} events={events} eventId={event.id} notes={notes} viewerId={viewer.id} />
             )}
             {painted && toggle && (
                 <ActionButton kind="tonal" icon={isAside ? 'restore' : 'minus-circle-outline'} onPress={() => toggle(event)}>
@@ -68,7 +63,9 @@ function Swing({ session, events, notes, like, place, viewer }: Props) {
                 </ActionButton>
             )}
             <Caption style={styles.place}>
-                {[!isOwn && session.playerName, whenText(session), `${clockText(event.t)} in`].filter(Boolean).join(' · ')}
+                {[!isOwn && session.playerName, whenText(session), `${eventClockText(event)} into the session`]
+                    .filter(Boolean)
+                    .join(' · ')}
             </Caption>
         </Screen>
     );

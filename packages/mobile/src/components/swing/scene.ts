@@ -13,8 +13,8 @@ export const CAMERAS = {
     Top: { yawDeg: 0, pitchDeg: 90 },
 } satisfies Record<string, Camera>;
 
-/** The scene is drawn in a square of twice this, with the centre of the swing at 0, 0. */
-export const SCENE_HALF = 100;
+/** The centre of the swing is at 0, 0, with room below for the ground. */
+export const VIEW_BOX = '-110 -92 220 204';
 const REACH = 80;
 const PERSPECTIVE = 0.15;
 const GROUND_Z = -1.04;
@@ -43,8 +43,8 @@ export const limb = (project: Project, pointing: Vector, from: number, to: numbe
 export function ground(project: Project): string {
     const on = (x: number, y: number): Vector => [x, y, GROUND_Z];
     const angles = Array.from({ length: GROUND_POINTS + 1 }, (_, i) => (2 * Math.PI * i) / GROUND_POINTS);
-    const ring = angles.map((angle) => on(0.8 * Math.cos(angle), 0.8 * Math.sin(angle)));
-    const arrow = [on(-0.8, 0), on(1.25, 0), on(1.05, 0.16), on(1.25, 0), on(1.05, -0.16)];
+    const ring = angles.map((angle) => on(0.65 * Math.cos(angle), 0.65 * Math.sin(angle)));
+    const arrow = [on(-0.65, 0), on(1.1, 0), on(0.9, 0.16), on(1.1, 0), on(0.9, -0.16)];
     return lineThrough(project, ring) + lineThrough(project, arrow);
 }
 
