@@ -6,11 +6,11 @@ import {
     expect,
     field,
     openTab,
+    playerRows,
     sessionRows,
     shown,
     signIn,
     signUp,
-    startSession,
     swing,
     test,
     text,
@@ -79,7 +79,8 @@ test('the recording phone replays a swing offline, after its samples have gone u
     await signUp(page);
     await button(page, 'Devices').click();
     await connectSensor(page, 0, 'Wrist');
-    await startSession(page);
+    await button(page, 'Start session').click();
+    await expect(page.getByTestId('live-count')).toHaveText('0');
     await swing(page, 1);
     await endSession(page);
     await expect(text(page, 'Synced')).toBeVisible();
@@ -97,6 +98,7 @@ test("a coach opens a player's 1.0.0 session, which gains its technique, and rep
     const { coach, players } = await createSquad(server.url, ['Sample Batter']);
     const { id, events } = await storeStrokes(players[0].api, 1, {}, asReleased);
     await signIn(page, coach.credentials);
+    await expect(playerRows(page).first()).toBeVisible();
     await page.goto(`/swing/${id}?event=${events[1].id}`);
     await expect(byId(page, 'swing-scene')).toBeVisible();
     await expect(byId(page, 'swing-figures')).toContainText(`Backlift${Math.round(events[1].technique.backliftDeg)}°`);

@@ -54,7 +54,7 @@ async function measureSession(context: Context, id: string): Promise<void> {
     if (isMeasured(json)) return;
     const wait = now().getTime() - opened.endedAt.getTime() < WAIT_FOR_SAMPLES_MS;
     const figures = await measureEvents(context, id, opened.type, JSON.parse(json), wait);
-    if (!figures) return;
+    if (!figures || [...figures.values()].every(({ technique }) => technique === null)) return;
 
     await db.transaction().execute(async (trx) => {
         await lockIfPresent(trx, opened.playerId);
