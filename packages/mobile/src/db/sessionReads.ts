@@ -112,7 +112,9 @@ export async function findEvents(sql: Sql, ownerId: string, id: string): Promise
 
 export async function findDetail(sql: Sql, ownerId: string, id: string): Promise<SessionDetail | null> {
     // One statement, since each waits its turn behind the drawing of the screen that asked.
-    const row = await sql.getFirstAsync<SessionRow & { events: string | null; notes: string; notes_up_to: string | null; earlier: string }>(
+    const row = await sql.getFirstAsync<
+        SessionRow & { events: string | null; notes: string; notes_up_to: string | null; earlier: string }
+    >(
         `SELECT ${COLUMNS},
             (SELECT events FROM session_details WHERE owner_id = s.owner_id AND session_id = s.id) AS events,
             (SELECT notes_up_to FROM session_details WHERE owner_id = s.owner_id AND session_id = s.id) AS notes_up_to,
