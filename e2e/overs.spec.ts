@@ -3,6 +3,7 @@ import { button, confirm, expect, field, openTab, sessionRows, shown, signIn, te
 
 const read = async (api, path) => (await api(path)).json();
 const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toLocaleDateString('en-CA');
+const dayWith = (page, balls) => shown(page.getByRole('img', { name: new RegExp(`^Deliveries by day:.*day ${balls},`) }));
 const unread = (page) => shown(page.getByTestId('unread-note'));
 
 test('a player adds spells offline, loses nothing to a bad one, and corrects one later', async ({ page, context, server }) => {
@@ -21,7 +22,7 @@ test('a player adds spells offline, loses nothing to a bad one, and corrects one
     await field(page, 'Day').fill(daysAgo(2));
     await field(page, 'Sample Bowler, spell 2').fill('3,2');
     await button(page, 'Save overs').click();
-    await expect(text(page, /^44 balls in 7 days/)).toBeVisible();
+    await expect(dayWith(page, 44)).toBeVisible();
 
     await openTab(page, 'History');
     await expect(sessionRows(page)).toContainText(['3.2 overs · Typed in', '4 overs · Typed in']);
@@ -52,11 +53,11 @@ test('deliveries saved as shots are put right, and of two recordings of them one
     await expect(text(page, 'may count twice')).toBeVisible();
     await button(page, 'Back').click();
     await openTab(page, 'Home');
-    await expect(text(page, /^71 balls in 7 days/)).toBeVisible();
+    await expect(dayWith(page, 71)).toBeVisible();
     await button(page, 'Compare').click();
     await button(page.getByTestId('overlap').filter({ hasText: 'by you' }), 'Keep only this one').click();
     await confirm(page);
-    await expect(text(page, /^36 balls in 7 days/)).toBeVisible();
+    await expect(dayWith(page, 36)).toBeVisible();
     await expect.poll(async () => (await read(api, '/sessions')).items).toMatchObject([{ id: own.id, type: 'bowling' }]);
 });
 

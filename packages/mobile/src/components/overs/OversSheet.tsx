@@ -59,14 +59,16 @@ export function OversSheet({ title, players }: Props) {
     });
 
     const { errors } = formState;
-    const toCheck = [
-        errors.day && 'the day',
-        errors.label && 'the label',
-        ...players.map(({ id, displayName }) => errors.overs?.[id] && `${displayName}’s overs`),
+    // The field at fault may be out of sight, so the footer gives the cause too.
+    const [cause, ...others] = [
+        errors.day?.message,
+        errors.label && `Label: ${errors.label.message}`,
+        ...players.map(({ id, displayName }) => {
+            const message = errors.overs?.[id]?.find?.(Boolean)?.message;
+            return message && `${displayName}: ${message}`;
+        }),
     ].filter(Boolean);
-    const problem = toCheck.length
-        ? `Not saved yet. Check ${toCheck[0]}${toCheck.length > 1 ? `, and ${toCheck.length - 1} more` : ''}.`
-        : failure?.message;
+    const problem = cause ? `Not saved yet. ${cause}.${others.length ? ` ${others.length} more to check.` : ''}` : failure?.message;
 
     return (
         <Screen
