@@ -7,6 +7,9 @@ import { Elapsed } from '../../src/components/live/Elapsed';
 import { useOnScreen } from '../../src/hooks/useOnScreen';
 import { voice } from '../../src/services/voice';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+    jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 jest.mock('../../src/services/sensors/instance', () => ({ sensors: { onSample: () => () => {} } }));
