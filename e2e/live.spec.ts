@@ -10,6 +10,7 @@ import {
     expect,
     field,
     openTab,
+    setHidden,
     signIn,
     signUp,
     startSession,
@@ -198,6 +199,22 @@ test("a bowler's light board shows overs, what is left and a target, and the poc
     await swing(page, 2);
 });
 
+test('time that a hidden page did not record is shown as a gap', async ({ page }) => {
+    await signUp(page);
+    await startSession(page);
+    await setHidden(page, true);
+    await button(page, 'More').click();
+    await button(page, 'Drop out for 4 s').click();
+    await expect(page.getByTestId('live-status')).toHaveText('Paused');
+    await expect(page.getByTestId('live-status')).toHaveText('Recording');
+    await setHidden(page, false);
+    const notice = page.getByRole('alert').filter({ hasText: /hidden/ });
+    await expect(notice).toContainText(/missed [45]\ss/);
+    await button(page, 'OK').click();
+    await expect(notice).toBeHidden();
+    await swing(page, 1);
+});
+
 test('a session with no shots can be discarded', async ({ page }) => {
     await signUp(page);
     await startSession(page);
@@ -216,7 +233,7 @@ test('three sensors and a long name fit a small phone without scrolling, and pas
     await signIn(page, (await createSquad(server.url, [name])).coach.credentials);
     await button(page, 'Devices').click();
     for (const [index, mount] of ['Bat', 'Wrist', 'Forearm'].entries()) await connectSensor(page, index, mount);
-    await page.getByRole('radio', { name }).click();
+    await choosePlayer(page, name);
     await audit('Devices', button(page, 'Start session'));
     await button(page, 'Start session').click();
     await swing(page, 1);

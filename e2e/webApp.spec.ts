@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bowlingSession, createAccount, createSquad } from './support/api';
 import { APP_ROUTES } from './support/audit';
-import { test as base, button, endSession, expect, field, signIn, startSession, swing, text } from './support/fixtures';
+import { test as base, button, endSession, expect, field, signIn, startSession, swing, text, setHidden } from './support/fixtures';
 import { savedForOffline, startProxy } from './support/offline';
 import { startServer } from './support/server';
 
@@ -61,13 +61,6 @@ const fetchUpdate = (page) =>
         while (!['activated', 'redundant'].includes(worker.state)) await new Promise((next) => (worker.onstatechange = next));
         return worker.state;
     });
-
-const setHidden = (page, hidden) =>
-    page.evaluate((hidden) => {
-        Object.defineProperty(document, 'hidden', { value: hidden, configurable: true });
-        Object.defineProperty(document, 'visibilityState', { value: hidden ? 'hidden' : 'visible', configurable: true });
-        document.dispatchEvent(new Event('visibilitychange'));
-    }, hidden);
 
 async function openWelcome(page) {
     await page.goto('/');

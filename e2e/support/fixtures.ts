@@ -104,3 +104,10 @@ export async function endSession(page) {
     await button(page, 'End session').click();
     await expect(page.getByRole('heading', { name: 'Summary' })).toBeVisible();
 }
+
+export const setHidden = (page: Page, hidden: boolean) =>
+    page.evaluate((hidden) => {
+        Object.defineProperty(document, 'hidden', { value: hidden, configurable: true });
+        Object.defineProperty(document, 'visibilityState', { value: hidden ? 'hidden' : 'visible', configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+    }, hidden);
