@@ -159,6 +159,44 @@ test('Live names the cause of a silence, and a visit to Devices leads back to it
     await endSession(page);
 });
 
+test('time that a hidden page missed is shown as a gap, on Live and on the Summary', async ({ page }) => {
+    const setVisibility = (value) =>
+        page.evaluate((state) => {
+            Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }, value);
+    await signUp(page);
+    await startSession(page);
+    await swing(page, 1);
+    await setVisibility('hidden');
+    await button(page, 'More').click();
+    await button(page, 'Drop out for 4 s').click();
+    await expect(page.getByTestId('live-status')).toHaveText('Paused');
+    await expect(page.getByTestId('live-status')).toHaveText('Recording');
+    await setVisibility('visible');
+    await expect(text(page, /This page was hidden, and missed \d\ss/)).toBeVisible();
+    await expectLines(page, 1);
+    await button(page, 'OK').click();
+    await expect(text(page, /This page was hidden/)).toBeHidden();
+    await endSession(page);
+    await expect(text(page, /The bat sensor had no signal for/)).toBeVisible();
+});
+
+test('Session setup names Bluetooth as the cause, and Settings mends it', async ({ page }) => {
+    await signUp(page);
+    await button(page, 'Devices').click();
+    await connectSensor(page);
+    await button(page, 'Edit').click();
+    await expect(button(page, 'Continue')).toBeEnabled();
+    await page.goBack();
+    await button(page, 'More').click();
+    await button(page, 'Bluetooth off').click();
+    await page.goForward();
+    await expect(text(page, 'Bluetooth is off, so no sensor can connect.')).toBeVisible();
+    await button(page, 'Settings').click();
+    await expect(button(page, 'Continue')).toBeEnabled();
+});
+
 test("a bowler's light board shows overs, what is left and a target, and the pocket lock ignores touches", async ({
     page,
     server,
