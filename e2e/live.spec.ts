@@ -160,20 +160,15 @@ test('Live names the cause of a silence, and a visit to Devices leads back to it
 });
 
 test('time that a hidden page missed is shown as a gap, on Live and on the Summary', async ({ page }) => {
-    const setVisibility = (value) =>
-        page.evaluate((state) => {
-            Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-            document.dispatchEvent(new Event('visibilitychange'));
-        }, value);
     await signUp(page);
     await startSession(page);
     await swing(page, 1);
-    await setVisibility('hidden');
+    await setHidden(page, true);
     await button(page, 'More').click();
     await button(page, 'Drop out for 4 s').click();
     await expect(page.getByTestId('live-status')).toHaveText('Paused');
     await expect(page.getByTestId('live-status')).toHaveText('Recording');
-    await setVisibility('visible');
+    await setHidden(page, false);
     await expect(text(page, /This page was hidden, and missed \d\ss/)).toBeVisible();
     await expectLines(page, 1);
     await button(page, 'OK').click();
