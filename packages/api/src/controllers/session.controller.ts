@@ -13,7 +13,7 @@ import { pathId } from './pathId';
 
 export function sessionController(context: Context) {
     // The embedded database serves in order of arrival, so a squad's uploads wait here, and not ahead of other requests.
-    const uploads = new Semaphore(context.config.database.kind === 'postgres' ? Number.MAX_SAFE_INTEGER : 2);
+    const uploads = new Semaphore(context.config.database.kind === 'postgres' ? 8 : 2);
     return {
         async upload(req: Request, res: Response) {
             const { created, session } = await uploads.runExclusive(async () =>
