@@ -89,3 +89,21 @@ describe("when the server's clock is wrong", () => {
         expect(minutesBetween(stored.startedAt, played)).toBe(0);
     });
 });
+
+it.each([2 * DAY_MS, -3 * DAY_MS])(
+    'times edits truly while the server is %d ms off, so that a restore keeps their order',
+    async (offMs) => {
+        await restartWithClockOff(0);
+        const { sent } = await upload(0, 0);
+        const note = { id: randomUUID(), text: 'Good' };
+        await restartWithClockOff(offMs);
+        await pullAt(Date.now());
+        const changes = [
+            { id: randomUUID(), kind: 'edit', sessionId: sent.id, edit: { label: 'Nets' } },
+            { id: randomUUID(), kind: 'editNote', sessionId: sent.id, note },
+        ];
+        const [edited, noted] = (await player.http.post('/api/sync/push').send({ changes })).body.results;
+        const times = [edited.session.corrections.label.at, noted.note.editedAt];
+        expect(times.map((time) => minutesBetween(time, Date.now()))).toEqual([0, 0]);
+    }
+);

@@ -1,12 +1,8 @@
+import { CLOCK_TOLERANCE_MS, EARLIEST_CLOCK_MS } from '@cricket/shared/contract';
 import { type Kysely, sql } from 'kysely';
 import type { Tables } from '../db/schema';
 
-/** Clocks this close agree. It also covers a slow request. */
-const TOLERANCE_MS = 5 * 60_000;
-/** A clock that reads earlier than this has been reset. */
-const EARLIEST_MS = Date.UTC(2025, 0);
-
-const agree = (a: number, b: number) => Math.abs(a - b) <= TOLERANCE_MS;
+const agree = (a: number, b: number) => Math.abs(a - b) <= CLOCK_TOLERANCE_MS;
 
 export interface ClockReport {
     /** When a phone last agreed with the server's clock. */
@@ -18,6 +14,8 @@ export interface ClockReport {
 export class ClockJudge {
     /** When a phone last agreed, by the wall clock and by one that cannot be set. */
     private confirmed?: { wall: number; steady: number };
+    /** The last time that was believed, the server's or a phone's. */
+    private believed?: { wall: number; steady: number };
     /** Against the last phone that gave its time. */
     private wasDoubted = false;
 
@@ -26,11 +24,23 @@ export class ClockJudge {
         private readonly now: () => Date
     ) {}
 
+    /** For putting edits in order, which a wrong clock would upset after a restore. */
+    trueNow(): number {
+        const now = this.now().getTime();
+        const counted = this.believed ? Math.round(this.believed.wall + performance.now() - this.believed.steady) : now;
+        return agree(counted, now) ? now : counted;
+    }
+
     /** How far ahead the clock that read `sentAt` is. 0 if it agrees with the server's, or the server doubts its own. */
     async errorOf(sentAt: string | undefined): Promise<number> {
         const now = this.now().getTime();
-        const theirs = sentAt ? Date.parse(sentAt) : now;
-        return sentAt && (await this.isServerRight(now, theirs)) && !agree(theirs, now) ? theirs - now : 0;
+        const steady = performance.now();
+        if (!sentAt) return 0;
+        const theirs = Date.parse(sentAt);
+        const isServerRight = await this.isServerRight(now, theirs);
+        if (isServerRight) this.believed = { wall: now, steady };
+        else if (!agree(theirs, this.trueNow())) this.believed = { wall: theirs, steady };
+        return isServerRight && !agree(theirs, now) ? theirs - now : 0;
     }
 
     /** What to add to the times of something that a caller's clock dated from `start` to `end`. */
@@ -38,7 +48,8 @@ export class ClockJudge {
         const now = this.now().getTime();
         const theirs = sentAt ? Date.parse(sentAt) : undefined;
         // With no `sentAt`, an old date may be meant.
-        const isPossible = (shift: number) => start + shift <= now + TOLERANCE_MS && (!sentAt || start + shift >= EARLIEST_MS);
+        const isPossible = (shift: number) =>
+            start + shift <= now + CLOCK_TOLERANCE_MS && (!sentAt || start + shift >= EARLIEST_CLOCK_MS);
         if (theirs === undefined && isPossible(0)) return 0;
         if (!(await this.isServerRight(now, theirs))) return 0;
         // The phone's clock may have been set since. If neither reading is possible, the best guess is that it has just ended.
@@ -58,7 +69,7 @@ export class ClockJudge {
     }
 
     private async judgeServer(now: number, theirs: number | undefined): Promise<boolean> {
-        if (now < EARLIEST_MS) return false;
+        if (now < EARLIEST_CLOCK_MS) return false;
         if (theirs !== undefined && agree(theirs, now)) {
             await this.confirm(now);
             return true;
@@ -66,9 +77,9 @@ export class ClockJudge {
         if (this.confirmed && agree(now - this.confirmed.wall, performance.now() - this.confirmed.steady)) return true;
 
         const { confirmedAt, newestRecord } = await this.readRecords();
-        if (newestRecord && now < newestRecord.getTime() - TOLERANCE_MS) return false;
+        if (newestRecord && now < newestRecord.getTime() - CLOCK_TOLERANCE_MS) return false;
         // The server's clock may have jumped ahead, if the phone's lies between it and the last time that was confirmed.
-        return !(confirmedAt && theirs !== undefined && theirs >= confirmedAt.getTime() - TOLERANCE_MS && theirs < now);
+        return !(confirmedAt && theirs !== undefined && theirs >= confirmedAt.getTime() - CLOCK_TOLERANCE_MS && theirs < now);
     }
 
     private async confirm(now: number): Promise<void> {

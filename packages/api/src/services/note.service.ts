@@ -92,9 +92,10 @@ export async function saveNote(
         if (stored && stored.authorId !== callerId) throw editId ? notTheAuthor() : idTaken();
 
         const now = context.now();
+        const trueNow = context.clocks.trueNow();
         const lastEdit = stored?.editedAt?.getTime() ?? 0;
-        const resentEdit = input.editedAt ? Math.min(Date.parse(input.editedAt), +now) : 0;
-        const thisEdit = editId && (await isFirstUse(trx, sessionId, editId)) ? Math.max(+now, lastEdit + 1) : resentEdit;
+        const resentEdit = input.editedAt ? Math.min(Date.parse(input.editedAt), trueNow) : 0;
+        const thisEdit = editId && (await isFirstUse(trx, sessionId, editId)) ? Math.max(trueNow, lastEdit + 1) : resentEdit;
         if (stored && thisEdit <= lastEdit) return { created: false, note: toNote(stored), session };
 
         // New words are unread again.

@@ -78,7 +78,11 @@ export async function editSession(context: Context, callerId: string, id: string
                 'A manual session stays a spell of bowling'
             );
         if (!edit.editId || (await isFirstUse(trx, id, edit.editId))) {
-            const { eventStatus, corrections, startedAt, ...fields } = applyCorrections(session.corrections, edit, now().getTime());
+            const { eventStatus, corrections, startedAt, ...fields } = applyCorrections(
+                session.corrections,
+                edit,
+                context.clocks.trueNow()
+            );
             const totals = eventStatus && (await correctEvents(trx, session, eventStatus));
             const revision = await raiseCounter(trx, session.playerId);
             await trx

@@ -10,6 +10,11 @@ import { LIMITS } from './values';
 /** How long the app asks for a pull to be held. Proxies commonly give up on a reply after 60 s. */
 export const HOLD_SEC = 45;
 
+/** Clocks this close agree. It also covers a slow request. */
+export const CLOCK_TOLERANCE_MS = 5 * 60_000;
+/** A clock that reads earlier than this has been reset. */
+export const EARLIEST_CLOCK_MS = Date.UTC(2025, 0);
+
 export const pullSchema = object({
     version: text().max(64).optional().meta(about("The last reply's. While it is current, the request is held")),
     waitSec: wholeNumber(0, LIMITS.heldSec).optional().meta(about('The longest hold. None by default')),
