@@ -2,11 +2,11 @@
 import type { NewPlayer, RosterPlayer } from '@cricket/shared/contract';
 import { assessWorkload, rosterLoad } from '@cricket/shared/training';
 import type { Sql } from './database';
-import { addNotice } from './notices';
+import { addNoticeOnce } from './notices';
 import { dequeue, enqueue, type Queued } from './outbox';
 import { offerPlayer, removePlayer } from './people';
 import { dropSessions, dropUnlinked, sessionIdsOf } from './removal';
-import { showEdits } from './sessionWrites';
+import { settleEdits } from './sessionWrites';
 
 export async function addPlayer(sql: Sql, ownerId: string, { consent: _, ...profile }: NewPlayer, now: number): Promise<void> {
     const row: RosterPlayer = {
@@ -50,16 +50,12 @@ export async function withdrawChange(
     ownerId: string,
     entry: Pick<Queued, 'kind' | 'position' | 'subjectId'>
 ): Promise<void> {
-    const params = [ownerId, entry.subjectId];
     await dequeue(sql, entry);
-    if (entry.kind === 'edit') {
-        await showEdits(sql, ownerId, entry.subjectId);
-        await sql.runAsync('UPDATE session_details SET revision = 0 WHERE owner_id = ? AND session_id = ?', params);
-    } else if (entry.kind === 'delete') {
-        await sql.runAsync('DELETE FROM deleted_sessions WHERE owner_id = ? AND id = ?', params);
+    if (entry.kind === 'edit') await settleEdits(sql, ownerId, entry.subjectId);
+    else if (entry.kind === 'delete') {
+        await sql.runAsync('DELETE FROM deleted_sessions WHERE owner_id = ? AND id = ?', [ownerId, entry.subjectId]);
         // The phone no longer knows whose session it was, so everyone's are listed again.
         await sql.runAsync('DELETE FROM cursors WHERE owner_id = ?', [ownerId]);
     }
-    if (!(await sql.getFirstAsync('SELECT 1 FROM notices WHERE owner_id = ? AND message = ?', [ownerId, TOO_LATE])))
-        await addNotice(sql, ownerId, TOO_LATE);
+    await addNoticeOnce(sql, ownerId, TOO_LATE);
 }

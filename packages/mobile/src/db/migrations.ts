@@ -221,4 +221,14 @@ export const MIGRATIONS: readonly string[] = [
         PRIMARY KEY (owner_id, session_id, sensor_id, seq),
         FOREIGN KEY (owner_id, session_id) REFERENCES sessions ON DELETE CASCADE
     )`,
+    `
+    -- See confirmedEdits.ts.
+    CREATE TABLE confirmed_edits (
+        owner_id TEXT NOT NULL,
+        player_id TEXT NOT NULL,
+        field TEXT NOT NULL,
+        edit_id TEXT NOT NULL,
+        value TEXT NOT NULL,
+        PRIMARY KEY (owner_id, player_id, field)
+    )`,
 ];

@@ -17,3 +17,8 @@ export async function addNotice(sql: Sql, ownerId: string, message: string): Pro
 export async function dismissNotice(sql: Sql, ownerId: string, id: number): Promise<void> {
     await sql.runAsync('DELETE FROM notices WHERE owner_id = ? AND id = ?', [ownerId, id]);
 }
+
+export async function addNoticeOnce(sql: Sql, ownerId: string, message: string): Promise<void> {
+    const isShown = await sql.getFirstAsync('SELECT 1 FROM notices WHERE owner_id = ? AND message = ?', [ownerId, message]);
+    if (!isShown) await addNotice(sql, ownerId, message);
+}

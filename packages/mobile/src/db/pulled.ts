@@ -1,5 +1,6 @@
 // Takes in what a pull brings, and keeps track of how far each player's sessions have been listed.
 import type { AccountSnapshot, SessionPage } from '@cricket/shared/contract';
+import { resendProfileEdits } from './confirmedEdits';
 import type { Sql } from './database';
 import { savePeople } from './people';
 import { acceptProfile } from './profile';
@@ -91,6 +92,7 @@ export async function acceptSnapshot(sql: Sql, ownerId: string, snapshot: Accoun
     await savePeople(sql, ownerId, { links, roster, fetchedMs });
     await sql.runAsync('UPDATE accounts SET epoch = ? WHERE owner_id = ?', [epoch, ownerId]);
     await dropUnlinked(sql, ownerId);
+    if (profile) await resendProfileEdits(sql, ownerId, [profile, ...roster.filter(({ managed }) => managed)]);
 }
 
 export async function acceptPages(sql: Sql, ownerId: string, pages: { player: ListedPlayer; page: SessionPage }[]): Promise<void> {

@@ -137,7 +137,7 @@ export async function dropSynced(sql: Sql, ownerId: string): Promise<void> {
          AND NOT EXISTS (SELECT 1 FROM outbox WHERE owner_id = p.owner_id AND subject_id = p.id AND kind = 'addPlayer')`,
         [ownerId]
     );
-    for (const table of ['cursors', 'insights', 'accounts', 'notices']) {
+    for (const table of ['cursors', 'insights', 'accounts', 'notices', 'confirmed_edits']) {
         await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ?`, [ownerId]);
     }
 }

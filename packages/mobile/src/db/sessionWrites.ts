@@ -62,7 +62,7 @@ async function putEvents(sql: Sql, ownerId: string, session: Session, events: Mo
 }
 
 /** Lays the queued edits over the server's copy and over the events, so that no pull undoes them. */
-export async function showEdits(sql: Sql, ownerId: string, id: string): Promise<void> {
+async function showEdits(sql: Sql, ownerId: string, id: string): Promise<void> {
     const edits = await queuedFor(sql, ownerId, 'edit', id);
     const { eventStatus, notesReadAt, ...fields } = edits.reduce(mergeEdits, {});
     const held = eventStatus && (await findEvents(sql, ownerId, id));
@@ -148,9 +148,13 @@ export async function acceptReply(sql: Sql, ownerId: string, session: Session): 
     const local = await findSession(sql, ownerId, session.id);
     if (!local) return;
     await acceptSessions(sql, ownerId, [{ session, playerName: local.playerName }]);
-    await showEdits(sql, ownerId, session.id);
-    // The events may be at the reply's revision and still show this edit, which another phone has since undone.
-    await sql.runAsync('UPDATE session_details SET revision = 0 WHERE owner_id = ? AND session_id = ?', [ownerId, session.id]);
+    await settleEdits(sql, ownerId, session.id);
+}
+
+/** Call when an edit has left the queue. The events are fetched again, since they may show it though the server's copy does not. */
+export async function settleEdits(sql: Sql, ownerId: string, id: string): Promise<void> {
+    await showEdits(sql, ownerId, id);
+    await sql.runAsync('UPDATE session_details SET revision = 0 WHERE owner_id = ? AND session_id = ?', [ownerId, id]);
 }
 
 export async function acceptDetail(sql: Sql, ownerId: string, detail: SessionWithEvents, notes: CoachNote[]): Promise<void> {

@@ -2,12 +2,14 @@ import type { Sql } from './database';
 import { restartListing } from './pulled';
 import { dropAccount } from './removal';
 
-/** The tables that hold an account's own work, and the columns in which its id can stand beside `owner_id`. */
-const HELD: Record<string, string[]> = {
+/** The tables that hold an account's own work or hang on its sessions, and the columns in which its id can stand beside `owner_id`. */
+export const HELD: Record<string, string[]> = {
     recordings: ['details'],
     sessions: ['player_id', 'recorded_by', 'summary', 'edited'],
     session_details: [],
     notes: ['body'],
+    kept_overlaps: [],
+    swing_samples: [],
     chunks: [],
     swing_samples: [],
     outbox: ['body'],
@@ -31,7 +33,7 @@ export async function countHeldSessions(sql: Sql, ownerId: string): Promise<numb
  */
 export async function takeOver(sql: Sql, ownerId: string, lostId: string): Promise<void> {
     await sql.execAsync('PRAGMA defer_foreign_keys = ON');
-    await sql.runAsync("DELETE FROM outbox WHERE owner_id = ? AND kind = 'profile'", [lostId]);
+    await sql.runAsync('DELETE FROM outbox WHERE owner_id = ? AND subject_id = owner_id', [lostId]);
     for (const [table, columns] of Object.entries(HELD)) {
         const renamed = ['owner_id', ...columns];
         await sql.runAsync(

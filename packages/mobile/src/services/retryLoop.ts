@@ -7,6 +7,7 @@ const LONGEST_DELAY_MS = 15_000;
 export interface RetryOptions {
     clock: Clock;
     random(): number;
+    longestDelayMs?: number;
     onFailure(error: unknown, failuresInRow: number): void;
 }
 
@@ -78,10 +79,10 @@ export class RetryLoop {
     }
 
     private backOff(error: unknown): void {
-        const { clock, random, onFailure } = this.options;
+        const { clock, random, longestDelayMs = LONGEST_DELAY_MS, onFailure } = this.options;
         const askedMs = (error instanceof ApiError && error.details.retryAfterMs) || 0;
         // Jitter keeps a squad's phones from all returning in the same instant.
-        const delayMs = Math.min(FIRST_DELAY_MS * 2 ** this.failures, LONGEST_DELAY_MS) * (1 - random() / 4);
+        const delayMs = Math.min(FIRST_DELAY_MS * 2 ** this.failures, longestDelayMs) * (1 - random() / 4);
         if (this.next === 'unlessItFails') this.next = 'nothing';
         this.notBefore = clock.monotonic() + askedMs;
         this.cancelRetry = clock.after(Math.max(delayMs, askedMs), () => {

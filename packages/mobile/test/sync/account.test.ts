@@ -73,6 +73,46 @@ describe('the profile', () => {
         await phone.settle();
         expect(await batter.api.profile.get()).toMatchObject({ displayName: 'Sample Batter', units: 'mph' });
     });
+
+    test('sends again the edits that the server has lost, and none that was since replaced', async () => {
+        const other = await phoneOf(batter);
+        await phone.sync.editProfile({ units: 'mph', bowlingArm: 'left', birthMonth: '2015-03' });
+        await phone.settle();
+        await other.sync.editProfile({ units: 'kmh' });
+        for (const one of [other, phone, other]) await one.settle();
+        expect(await batter.api.profile.get()).toMatchObject({ units: 'kmh' });
+
+        // A restore signs everyone out.
+        await phone.sync.close(phone.ownerId, 'everything');
+        const { db } = server.context;
+        await db.deleteFrom('appliedProfileEdits').where('userId', '=', phone.ownerId).execute();
+        await db
+            .updateTable('profiles')
+            .set({ bowlingArm: 'right', birthMonth: null })
+            .where('userId', '=', phone.ownerId)
+            .execute();
+        await (await phone.signIn(batter)).settle();
+        await phone.settle();
+        for (const profile of [phone.profile, await batter.api.profile.get()])
+            expect(profile).toMatchObject({ units: 'kmh', bowlingArm: 'left', birthMonth: '2015-03' });
+    });
+});
+
+test("an account takes over a lost one's kept pair of sessions, and its edit of a player", async () => {
+    const [lost, coach] = [await signUp(server.url, 'coach', 'Sample Lost'), await signUp(server.url, 'coach', 'Sample Coach')];
+    const held = new Phone();
+    held.network = OFFLINE;
+    phones.push(await held.signIn(lost));
+    const [playerId] = await held.sync.addPlayers([{ ...batter.profile, displayName: 'Sample Junior' }]);
+    await held.sync.editProfile({ bowlingArm: 'left' }, playerId);
+    await held.sync.keepBoth([(await held.record({ playerId })).id, (await held.record({ playerId })).id]);
+    await held.sync.close(lost.profile.id, 'everything');
+
+    await held.signIn(coach);
+    await held.sync.takeOver(lost.profile.id);
+    await held.settle();
+    expect(await coach.api.links.players()).toMatchObject([{ id: playerId, bowlingArm: 'left' }]);
+    expect((await coach.api.sessions.list({ playerId })).items).toHaveLength(2);
 });
 
 describe('corrections', () => {
@@ -131,12 +171,17 @@ describe('an open phone', () => {
         await until(() => phone.profile.units === 'mph' && standing(phone) === 'synced');
     });
 
-    test('asks at intervals behind a proxy that will not hold a request, and says so when nothing answers', async () => {
+    test('asks every 2 s behind a proxy that will not hold a request, and says so when nothing answers', async () => {
         const waits: number[] = [];
         const open = await phoneOf(batter, { ...systemClock, after: (ms, task) => (waits.push(ms), systemClock.after(20, task)) });
         open.network = (_, deliver, { data }) => (data?.waitSec ? Promise.reject(noReply()) : deliver());
         open.sync.setForeground(true);
-        await until(() => waits.some((ms) => ms > 4000));
+        await until(() => waits.length > 5);
+        const standings = new Set<string>();
+        const stop = open.sync.status.subscribe((status) => standings.add(standingOf(status)));
+        await until(() => waits.length > 8);
+        stop();
+        expect([Math.max(...waits) <= 2000, [...standings]]).toEqual([true, []]);
         await batter.api.sessions.upload(anUpload());
         await until(async () => (await open.list()).length && standing(open) === 'synced');
         open.network = OFFLINE;
@@ -187,8 +232,24 @@ describe('a wrong clock', () => {
             expect(Math.abs(Date.parse(session.startedAt) - playedAt)).toBeLessThan(60_000);
             expect(Math.abs(Date.parse(notes[0].createdAt) - Date.now())).toBeLessThan(60_000);
             expect(Math.abs(wrong.sync.now() - Date.now())).toBeLessThan(60_000);
+            expect(await wrong.notices()).toEqual([]);
         }
     );
+
+    test('that is set while the app is closed leaves the day unknown, and the phone says so', async () => {
+        const before = new Phone({ ...NO_TIMERS, now: () => Date.now() + WRONG[2001] });
+        before.network = OFFLINE;
+        await before.signIn(batter);
+        await before.record({ startedAt: new Date(Date.UTC(2001, 0) - 600_000).toISOString() });
+        await before.sync.refresh();
+        await before.sync.close(before.ownerId, 'everything');
+
+        const after = await new Phone(NO_TIMERS, before.file).signIn(batter);
+        phones.push(after);
+        await after.settle();
+        expect(await after.notices()).toEqual([expect.stringContaining('clock was wrong')]);
+        expect(Date.now() - Date.parse((await after.list())[0].startedAt)).toBeLessThan(DAY_MS);
+    });
 
     test('is not suspected of a note that waited two days on a sleeping phone', async () => {
         let agoMs = 2 * DAY_MS;

@@ -1,10 +1,12 @@
 import { describe, expect, test } from '@jest/globals';
 import BetterSqlite from 'better-sqlite3';
 import { Database, type Sql } from '../../src/db/database';
+import { MIGRATIONS } from '../../src/db/migrations';
 import { countQueue, sendableChunks, takeBatch } from '../../src/db/outbox';
 import { SqliteRecordingStore } from '../../src/db/recordingStore';
 import { dropAccount, dropUnlinked } from '../../src/db/removal';
 import { listSessions } from '../../src/db/sessionReads';
+import { HELD } from '../../src/db/takeOver';
 import { chunk } from './chunks';
 import { detailsFor, progress, shot } from './recordings';
 import { asSql } from './sqlite';
@@ -138,4 +140,12 @@ describe('a recording', () => {
             .all();
         expect(tables.filter((table) => file.prepare(`SELECT 1 FROM ${table}`).get())).toEqual([]);
     });
+});
+
+test('a take-over moves every table that hangs on a session', () => {
+    const file = new BetterSqlite(':memory:').exec(MIGRATIONS.join(';'));
+    const children = file.prepare(
+        `SELECT DISTINCT m.name FROM sqlite_master m, pragma_foreign_key_list(m.name) f WHERE f."table" = 'sessions'`
+    );
+    expect(Object.keys(HELD)).toEqual(expect.arrayContaining(['notes', ...children.pluck().all()]));
 });

@@ -140,3 +140,15 @@ test('a player whom a restore lost is added again, with their sessions', async (
     expect((await coach.api.sessions.list({ playerId })).items.map(({ id }) => id).sort()).toEqual([session.id, later.id].sort());
     expect(phone.sync.status.get()).toMatchObject({ pending: 0, failed: 0 });
 });
+
+test("an edit of a player's profile that a restore lost is made again", async () => {
+    const { playerId } = await addWithSession();
+    await phone.sync.editProfile({ displayName: 'Sample Renamed' }, playerId);
+    await phone.settle();
+    const { db } = server.context;
+    await db.deleteFrom('appliedProfileEdits').where('userId', '=', phone.ownerId).execute();
+    await db.updateTable('profiles').set({ displayName: JUNIOR.displayName }).where('userId', '=', playerId).execute();
+    await phone.settle();
+    await phone.settle();
+    expect(await coach.api.links.players()).toMatchObject([{ displayName: 'Sample Renamed' }]);
+});

@@ -9,11 +9,12 @@ import type { SyncStatus } from './syncStatus';
 
 /** A held request that ends sooner than this, with no news, was not held. The phone then asks at intervals instead. */
 const SHORTEST_HOLD_MS = 2000;
+const ASKING_INTERVAL_MS = 2000;
 
 interface Host {
     clock: Clock;
     isOpen(): boolean;
-    loop(job: () => Promise<void>): RetryLoop;
+    loop(job: () => Promise<void>, longestDelayMs?: number): RetryLoop;
     /** Resolves when a pull would not cross a push. */
     whenClear(): Promise<unknown>;
     onNews(): void;
@@ -37,7 +38,7 @@ export class Follower {
     ) {
         this.puller = new Puller(scope, () => this.setContact('checking'));
         this.asking = host.loop(() => this.ask());
-        this.holding = host.loop(() => this.wait());
+        this.holding = host.loop(() => this.wait(), ASKING_INTERVAL_MS);
     }
 
     /** Forgets any backoff. Resolves once the server has answered or failed to. */
@@ -55,6 +56,7 @@ export class Follower {
     /** For when another request has shown that the last pull no longer holds. */
     startAfresh(): void {
         this.puller.startAfresh();
+        if (this.contact === 'current') this.setContact('checking');
         this.askSoon();
     }
 
@@ -99,9 +101,9 @@ export class Follower {
         } catch (error) {
             if (hold.signal.aborted) return;
             // A proxy may only have cut a long request short, so a plain one decides whether the server is out of reach.
-            this.setContact('checking');
             this.askSoon();
             if (!wasHeld()) throw error;
+            this.setContact('checking');
         }
     }
 

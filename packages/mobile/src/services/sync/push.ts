@@ -1,7 +1,9 @@
 import { type Change, type ChangeResult, LIMITS } from '@cricket/shared/contract';
 import type { BundledChunk } from '@cricket/shared/sensor';
+import { keepConfirmedEdit } from '../../db/confirmedEdits';
 import { type Sql, TOPICS } from '../../db/database';
 import { acceptNote } from '../../db/notes';
+import { addNoticeOnce } from '../../db/notices';
 import {
     ABOUT_A_PLAYER,
     dequeue,
@@ -20,9 +22,10 @@ import { acceptProfile } from '../../db/profile';
 import { markMissing } from '../../db/pulled';
 import { dropNotes } from '../../db/removal';
 import { findSession } from '../../db/sessionReads';
-import { acceptReply, confirmSessions } from '../../db/sessionWrites';
+import { acceptReply, confirmSessions, settleEdits } from '../../db/sessionWrites';
 import { keepAroundSwings } from '../../db/swingSamples';
-import { type ApiError, hasCode, refusedWith, unreachable } from '../api/apiError';
+import { ApiError, hasCode, refusedWith, unreachable } from '../api/apiError';
+import type { Dating } from './phoneTime';
 import { heedManagedRefusal, heedRefusal } from './refusals';
 import { isRefusal, type SyncScope } from './syncScope';
 import { Turns } from './turns';
@@ -32,6 +35,9 @@ const PARALLEL_BUNDLES = 3;
 /** Ten minutes of a sensor, about 400 KB. */
 const CHUNKS_PER_BUNDLE = 60;
 const CHUNKS_PER_READ = 1000;
+
+const DAY_UNSURE =
+    "This phone's clock was wrong when a session was recorded, so it may be dated too late. Check its day in History.";
 
 /** The server answered, but not with a success. Anything else says nothing about the change, and is simply tried again. */
 const isAnswer = (error: unknown): error is ApiError => isRefusal(error) || hasCode(error, 'internal');
@@ -61,6 +67,8 @@ export class Pusher {
     private batchSize: number = LIMITS.pushedChanges;
     /** Shrinks when a bundle does not get through, so that a weak signal still makes headway. */
     private bundleSize = CHUNKS_PER_BUNDLE;
+    /** A full disk's Retry-After holds back the uploads alone, so that a delete can still make room. */
+    private uploadsPutOff: { error: ApiError; untilMs: number } | null = null;
 
     constructor(
         private readonly scope: SyncScope,
@@ -145,17 +153,19 @@ export class Pusher {
 
     /** Returns false if there was none to send. */
     private async sendUpload(pass: Pass): Promise<boolean> {
-        const { ownerId, write, requests } = this.scope;
+        const { ownerId, write, requests, time } = this.scope;
         const entry = await this.turns.uploads.next((skipped) =>
             write([], (sql) => takeUpload(sql, ownerId, [...skipped, ...pass.stuck.keys()]))
         );
         if (!entry) return false;
+        if (this.uploadsPutOff && time.read().monotonicMs < this.uploadsPutOff.untilMs) throw this.uploadsPutOff.error;
         try {
             // Only a live recording is dated by this phone's clock.
-            const sentAt = (entry.body.source ?? 'sensor') === 'sensor' ? await this.sentAtFor(entry) : undefined;
+            const { sentAt, isGuess } = (entry.body.source ?? 'sensor') === 'sensor' ? await this.datingOf(entry) : {};
             const session = await requests.make((api) => api.sessions.upload({ ...entry.body, sentAt }));
             if (session && session.id !== entry.subjectId) throw unreachable();
             await write(['sessions', 'queue', 'notices'], async (sql) => {
+                if (isGuess && session?.movedFrom) await addNoticeOnce(sql, ownerId, DAY_UNSURE);
                 if (session) return acceptReply(sql, ownerId, session);
                 // It is stored, but the link has ended.
                 await confirmSessions(sql, ownerId, [entry.subjectId]);
@@ -164,6 +174,11 @@ export class Pusher {
             });
             this.listener.onSent('changes');
         } catch (error) {
+            if (hasCode(error, 'disk_full')) {
+                const untilMs = time.read().monotonicMs + (error.details.retryAfterMs ?? 0);
+                this.uploadsPutOff = { error: new ApiError(error.code, error.message), untilMs };
+                throw this.uploadsPutOff.error;
+            }
             if (hasCode(error, 'unreachable')) this.turns.uploads.sendToBack(entry.subjectId);
             await this.failed([entry], error, pass);
         }
@@ -202,7 +217,7 @@ export class Pusher {
             case 'edit':
                 return { id, kind: 'edit', sessionId, edit: entry.body };
             case 'note':
-                return { id, kind: 'note', sessionId, note: { ...entry.body, sentAt: await this.sentAtFor(entry) } };
+                return { id, kind: 'note', sessionId, note: { ...entry.body, sentAt: (await this.datingOf(entry)).sentAt } };
             case 'editNote':
                 return { id, kind: 'editNote', sessionId, note: entry.body };
             case 'removeNote':
@@ -220,13 +235,13 @@ export class Pusher {
         }
     }
 
-    private sentAtFor(entry: Queued): Promise<string | undefined> {
-        return this.scope.time.sentAtFor(entry, () => this.scope.pull({}));
+    private datingOf(entry: Queued): Promise<Dating> {
+        return this.scope.time.datingOf(entry, () => this.scope.pull({}));
     }
 
     private async accept(
         sql: Sql,
-        entry: Entry,
+        entry: Queued<SmallKind>,
         { error, session, note, profile, player }: ChangeResult,
         pass: Pass
     ): Promise<void> {
@@ -234,9 +249,16 @@ export class Pusher {
         if (error) return this.heed(sql, entry, refusedWith(error), pass);
         await dequeue(sql, entry);
         if (session) await acceptReply(sql, ownerId, session);
+        else if (entry.kind === 'edit') {
+            // The reply had no room for the session, so the next listing brings it.
+            await settleEdits(sql, ownerId, entry.subjectId);
+            this.listener.onOutOfDate();
+        }
         if (note) await acceptNote(sql, ownerId, note);
         if (profile) await acceptProfile(sql, profile);
         if (player) await acceptPlayer(sql, ownerId, player);
+        const edited = profile ?? player;
+        if (edited && entry.kind === 'profile') await keepConfirmedEdit(sql, ownerId, entry, edited);
         // A profile has no revision, so only a new pull can tell whether this copy or the last pull's is the newer.
         if (profile || player || entry.kind === 'deletePlayer') this.listener.onOutOfDate();
     }

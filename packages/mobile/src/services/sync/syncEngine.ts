@@ -2,9 +2,9 @@ import type { UserProfile } from '@cricket/shared/contract';
 import type { Topic } from '../../db/database';
 import { countQueue, stampNew } from '../../db/outbox';
 import { findProfile } from '../../db/profile';
-import { ApiError } from '../api/apiError';
+import { ApiError, hasCode } from '../api/apiError';
 import type { Clock } from '../clock';
-import { RetryLoop } from '../retryLoop';
+import { RetryLoop, type RetryOptions } from '../retryLoop';
 import { Follower } from './follower';
 import { Pusher } from './push';
 import { fetchDetail, fetchInsights } from './shownData';
@@ -56,7 +56,7 @@ export class SyncEngine {
         });
         this.follower = new Follower(scope, {
             ...host,
-            loop: (job) => this.loop(job),
+            loop: (job, longestDelayMs) => this.loop(job, { longestDelayMs }),
             whenClear: () => pusher.batchAnswered,
             onNews: () => this.insights.nudge(),
             report: (change) => this.report(change),
@@ -117,22 +117,27 @@ export class SyncEngine {
             this.report({ syncing: ++this.sending > 0 });
             await send().finally(() => this.report({ syncing: --this.sending > 0 }));
         };
-        return this.loop(job, (failuresInRow) => {
-            if (failuresInRow === FAILURES_BEFORE_TELLING && this.host.isOnline()) {
+        let wasDiskFull = false;
+        const onFailure = (error: unknown, failuresInRow: number) => {
+            const isDiskFull = hasCode(error, 'disk_full');
+            if (isDiskFull && (!wasDiskFull || failuresInRow === 1)) this.tell(error.message);
+            else if (!isDiskFull && failuresInRow === FAILURES_BEFORE_TELLING && this.host.isOnline())
                 this.tell("Couldn't sync. Your sessions are safe on this phone.");
-            }
-        });
+            wasDiskFull = isDiskFull;
+        };
+        return this.loop(job, { onFailure });
     }
 
     /** Jobs run even when the phone says it is offline: that flag can go stale, so requests decide. */
-    private loop(job: () => Promise<void>, onFailure?: (failuresInRow: number) => void): RetryLoop {
+    private loop(job: () => Promise<void>, options: Partial<RetryOptions> = {}): RetryLoop {
         const { clock, random, onError } = this.host;
         const loop = new RetryLoop(job, {
             clock,
             random,
+            ...options,
             onFailure(error, failuresInRow) {
                 if (!(error instanceof ApiError) && failuresInRow === 1) onError(error);
-                onFailure?.(failuresInRow);
+                options.onFailure?.(error, failuresInRow);
             },
         });
         this.loops.push(loop);
