@@ -4,7 +4,7 @@ import type { Sql } from './database';
 import { enqueue, type Queued, queuedFor } from './outbox';
 
 type Profile = ProfileEdit & { id: string };
-type Field = keyof ProfileEdit;
+type Field = keyof ProfileEdit & string;
 
 /** A field's value is at most a flat object, whose keys the server may put in another order. */
 const toText = (value: unknown): string =>

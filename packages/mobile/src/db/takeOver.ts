@@ -9,7 +9,6 @@ export const HELD: Record<string, string[]> = {
     session_details: [],
     notes: ['body'],
     kept_overlaps: [],
-    swing_samples: [],
     chunks: [],
     swing_samples: [],
     outbox: ['body'],
