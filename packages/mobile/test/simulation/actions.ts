@@ -11,6 +11,9 @@ import { detailsFor, progress, shot } from '../sync/recordings';
 import type { Handset, RunningApp } from './handset';
 import { chunkPath, isDeleted, type Junior, keeperOf, playerFor, playersFor, type Promised, type World } from './world';
 
+/** The server would add a technique to a shot that has no such field, as those of 1.0.0. */
+const measuredShot = (...given: Parameters<typeof shot>) => ({ ...shot(...given), technique: null });
+
 const HOUR_MS = 60 * 60_000;
 
 interface Turn extends World {
@@ -52,7 +55,7 @@ async function record(turn: Turn): Promise<void> {
     await app.recordings.begin(details, progress);
     ledger.set(details.id, promised);
     for (let seq = 0; seq < 2; seq++) {
-        const events = [shot(2 * seq), shot(2 * seq + 1)];
+        const events = [measuredShot(2 * seq), measuredShot(2 * seq + 1)];
         const chunks = [chunk(dice.pick(['bat', 'wrist']), seq, 5 + dice.roll(50))];
         await app.recordings.save(details.id, { progress, events, chunks });
         promised.events.push(...events);

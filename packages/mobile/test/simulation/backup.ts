@@ -43,9 +43,11 @@ export async function backUp(world: World): Promise<() => Promise<void>> {
             for (const table of [...TABLES].reverse()) await sql`delete ${rowsOf(table, backedUp)}`.execute(db);
             for (const [name, json] of copies) {
                 const table = sql.table(name);
-                await sql`insert into ${table} select * from jsonb_populate_recordset(null::${table}, ${json}::text::jsonb)`.execute(
-                    db
-                );
+                const { rows } = await sql<{ name: string }>`select attname as name from pg_attribute
+                    where attrelid = ${name}::regclass and attnum > 0 and not attisdropped and attgenerated = ''`.execute(db);
+                const columns = sql.join(rows.map((column) => sql.id(column.name)));
+                await sql`insert into ${table} (${columns})
+                    select ${columns} from jsonb_populate_recordset(null::${table}, ${json}::text::jsonb)`.execute(db);
             }
             for (const id of deleted) await db.deleteFrom('users').where('id', '=', id).execute();
             // Removed notes stay removed, as the revocation log has it.
