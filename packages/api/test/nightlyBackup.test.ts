@@ -8,14 +8,16 @@ import supertest from 'supertest';
 import { loadConfig } from '../src/config/settings';
 import { listDays, nightlyFile } from '../src/db/backup/nightly';
 import { removeReplacedDatabases } from '../src/db/dataFolder';
+import { revocationLogIn } from '../src/db/revocationLog';
 import { folderStore, samplesIn } from '../src/db/samples/folderStore';
 import { putChunks } from '../src/db/samples/packs';
 import { createLogger } from '../src/logger';
 import { type RunningServer, startServer } from '../src/server';
 import { type OpenContext, openContext } from '../src/services/context';
+import { diskSpaceAt } from '../src/services/diskSpace';
 import { startHousekeeping } from '../src/services/housekeeping';
 import { backUpIfDue, readLastBackup } from '../src/services/nightlyBackup.service';
-import { startSampleErasure, takeStock } from '../src/services/sampleUpkeep.service';
+import { moveSamples, startSampleErasure, takeStock } from '../src/services/sampleUpkeep.service';
 import { failure, useCli } from './support/cli';
 import { newEmail, PASSWORD } from './support/server';
 import { keysIn } from './support/stores';
@@ -130,6 +132,56 @@ test(
     },
     SLOW_MS
 );
+
+test('a server that has lost its revocation log takes nothing out of the copy', async () => {
+    const [live, copy] = [context.config.dataDir, backupDir].map(revocationLogIn);
+    const before = fs.readFileSync(copy, 'utf8');
+    expect(before).toContain('"session"');
+    fs.writeFileSync(live, '');
+    await night();
+    await night();
+    expect(fs.readFileSync(copy, 'utf8')).toBe(before);
+});
+
+describe('with little room', () => {
+    const freeBytes = () => diskSpaceAt(backupDir, context.config).then((space) => space.freeBytes);
+    afterEach(() => void (context.config.reserveBytes = null));
+
+    test('they go on, so that deleted samples still leave the disk', async () => {
+        const deleted = await recordWithSamples(await signIn());
+        await night();
+        context.config.reserveBytes = 2 * (await freeBytes());
+        await (await signIn()).delete(`/api/sessions/${deleted.id}`).expect(204);
+        await context.background.settled();
+        await night(31);
+        expect(await backedUp(deleted.id)).toEqual([]);
+    });
+
+    test('one stops before it fills the disk, and gives back what it took', async () => {
+        const dir = cli.newPath();
+        const blocks = () => (fs.existsSync(join(dir, 'blocks')) ? fs.readdirSync(join(dir, 'blocks')) : []);
+        const config = { ...context.config, backupDir: dir };
+        Object.defineProperty(config, 'reserveBytes', { get: () => (blocks().length < 3 ? 0 : Infinity) });
+        await backUpIfDue({ ...context, config });
+        expect(await readLastBackup(config.dataDir)).toMatchObject({ problem: expect.stringContaining('nearly full') });
+        expect([await listDays(dir), blocks()]).toEqual([[], []]);
+    });
+
+    test('samples stay in the database until the disk can hold them twice', async () => {
+        const { id } = (await (await signIn()).post('/api/sessions').send(anUpload()).expect(201)).body;
+        const chunks = [0, 1, 2].map((seq) => ({ sessionId: id, sensorId: 'bat', seq, digest: '', gzipped: aChunk(1, seq) }));
+        await context.db.insertInto('sampleChunks').values(chunks).execute();
+        const packsAfterMove = async () => {
+            await moveSamples(context, new AbortController().signal);
+            expect(await hasItsSamples(await signIn(), { id })).toBe(true);
+            return (await keysIn(context.packs, id)).length;
+        };
+        context.config.reserveBytes = 2 * (await freeBytes());
+        expect(await packsAfterMove()).toBe(0);
+        context.config.reserveBytes = null;
+        expect(await packsAfterMove()).toBe(1);
+    });
+});
 
 test('a failure is recorded with its cause, beside the last success', async () => {
     const { dataDir } = context.config;

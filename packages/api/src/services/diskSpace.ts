@@ -2,7 +2,7 @@ import { statfs } from 'node:fs/promises';
 import type { Config } from '../config/settings';
 import { TryLaterError } from '../errors';
 
-/** `low` puts off samples and backups. `full` puts off sessions and notes too, so that deletes always have room. */
+/** `low` puts off samples. `full` puts off sessions, notes and backups too, so that deletes always have room. */
 export type DiskState = 'ok' | 'low' | 'full';
 
 const FULL_SHARE = 0.25;
@@ -11,9 +11,14 @@ const DEFAULT_RESERVE_BYTES = 1e9;
 const DEFAULT_RESERVE_SHARE = 0.4;
 const RETRY_SEC = 60;
 
-export async function diskSpaceAt(dir: string, { reserveBytes }: Config): Promise<{ state: DiskState; freeBytes: number }> {
+/** As it would be with `moreBytes` written. */
+export async function diskSpaceAt(
+    dir: string,
+    { reserveBytes }: Config,
+    moreBytes = 0
+): Promise<{ state: DiskState; freeBytes: number }> {
     const { bavail, blocks, bsize } = await statfs(dir);
-    const freeBytes = bavail * bsize;
+    const freeBytes = bavail * bsize - moreBytes;
     const reserve = reserveBytes ?? Math.min(DEFAULT_RESERVE_BYTES, DEFAULT_RESERVE_SHARE * blocks * bsize);
     return { state: freeBytes >= reserve ? 'ok' : freeBytes >= FULL_SHARE * reserve ? 'low' : 'full', freeBytes };
 }

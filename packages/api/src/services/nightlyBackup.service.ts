@@ -48,9 +48,11 @@ export async function backUpIfDue(context: Context, stopping?: AbortSignal): Pro
     try {
         if ((await listDays(backupDir)).includes(day)) return;
         await mkdir(backupDir, { recursive: true, mode: 0o700 });
-        // It must not take the last of the room that the database needs.
-        if ((await diskSpaceAt(backupDir, context.config)).state !== 'ok') throw new OperatorError('its disk is nearly full');
-        await writeNightly(context, nightlyFile(backupDir, day), at, stopping);
+        await writeNightly(context, nightlyFile(backupDir, day), at, async () => {
+            stopping?.throwIfAborted();
+            // A low disk does not stop it, since only newer backups let deleted samples go. The last of the room is for deletes.
+            if ((await diskSpaceAt(backupDir, context.config)).state === 'full') throw new OperatorError('its disk is nearly full');
+        });
         outcome.lastGoodAt = outcome.at;
     } catch (error) {
         if (stopping?.aborted) return;

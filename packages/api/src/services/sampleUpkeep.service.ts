@@ -7,6 +7,7 @@ import type { Tables } from '../db/schema';
 import { checkpointLock } from '../db/upkeep';
 import { lockPlayer } from './changeCounter.service';
 import type { Context } from './context';
+import { diskSpaceAt } from './diskSpace';
 import { covers, findRuns } from './samples.service';
 
 /** An upload that was under way at the delete may still write a pack, so the store is cleared again after this long. */
@@ -80,12 +81,24 @@ async function moveSome(db: Kysely<Tables>, store: PackStore): Promise<boolean> 
     return true;
 }
 
+/** An estimate that reads no chunks. The table keeps its size as they leave, so the packs are taken off. */
+async function bytesToMove(db: Kysely<Tables>): Promise<number> {
+    const estimate = sql<{ bytes: number }>`
+        select greatest(0, pg_table_size('sample_chunks') - coalesce(sum(bytes), 0)) as bytes from sample_packs`;
+    return (await estimate.execute(db)).rows[0].bytes;
+}
+
 /** Moves the chunks that are in the database into the store. They can be read throughout. */
 export async function moveSamples({ db, packs, config, log }: Context, stopping: AbortSignal): Promise<void> {
     const { rows } = await sql<{ isUsed: boolean }>`select pg_relation_size('sample_chunks') > 0 as is_used`.execute(db);
     if (!packs || !rows[0].isUsed) return;
+    // The database gives no room back until the end, so half a move would only fill the disk.
+    const hasRoom = async (bytes: number) =>
+        config.samples.kind !== 'folder' || (await diskSpaceAt(config.dataDir, config, bytes)).state === 'ok';
+    const bytes = await bytesToMove(db);
+    if (!(await hasRoom(bytes))) return log.warn(`samples stay in the database until ${Math.ceil(bytes / 1e6)} MB can be spared`);
     log.info('moving samples out of the database');
-    while (await moveSome(db, packs)) if (stopping.aborted) return;
+    while (await moveSome(db, packs)) if (stopping.aborted || !(await hasRoom(0))) return;
     // Gives the disk back at once. PostgreSQL's own vacuum does that, and its other processes may still be writing here.
     if (config.database.kind !== 'postgres') await checkpointLock(db).runExclusive(() => sql`truncate sample_chunks`.execute(db));
     log.info('samples moved');

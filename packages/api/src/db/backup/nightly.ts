@@ -22,6 +22,9 @@ interface Contents {
     packs: string[];
 }
 
+/** Called before each thing that is added. It ends the backup by throwing. */
+type BeforeAdding = () => Promise<void>;
+
 const [zip, unzip] = [promisify(gzip), promisify(gunzip)];
 const blocksIn = (backupDir: string) => join(backupDir, 'blocks');
 const namesIn = async (dir: string) => (await readdir(dir).catch(unlessMissing)) ?? [];
@@ -35,13 +38,17 @@ export async function listDays(backupDir: string): Promise<string[]> {
     return names.map((name) => name.slice(0, -NIGHTLY_ENDING.length)).sort();
 }
 
-async function keepDatabase({ db, config }: BackupSource, backupDir: string, stopping?: AbortSignal): Promise<Contents['files']> {
+async function keepDatabase(
+    { db, config }: BackupSource,
+    backupDir: string,
+    beforeAdding: BeforeAdding
+): Promise<Contents['files']> {
     const kept = new Set(await namesIn(blocksIn(backupDir)));
     const files: Contents['files'] = {};
     for await (const { path, file } of databaseFiles(db, config.dataDir)) {
         const digests: string[] = [];
         for await (const block of file?.blocks ?? []) {
-            stopping?.throwIfAborted();
+            await beforeAdding();
             const digest = hash('sha256', block);
             if (!kept.has(digest)) await writeDurably(join(blocksIn(backupDir), digest), await zip(block));
             kept.add(digest);
@@ -53,12 +60,13 @@ async function keepDatabase({ db, config }: BackupSource, backupDir: string, sto
 }
 
 /** On the data folder's own disk a pack gets a second name, which takes no room. An S3 store has no folder to keep. */
-async function keepSamples(dataDir: string, backupDir: string, stopping?: AbortSignal): Promise<string[]> {
+async function keepSamples(dataDir: string, backupDir: string, beforeAdding: BeforeAdding): Promise<string[]> {
     const [live, copies] = [folderStore(samplesIn(dataDir)), folderStore(samplesIn(backupDir))];
     const kept = new Set<string>();
     for await (const { key } of copies.list()) kept.add(key);
     const unflushed = new Set<string>();
     async function copy(key: string): Promise<boolean> {
+        await beforeAdding();
         const to = join(samplesIn(backupDir), key);
         await mkdir(dirname(to), { recursive: true, mode: 0o700 });
         try {
@@ -73,20 +81,25 @@ async function keepSamples(dataDir: string, backupDir: string, stopping?: AbortS
     }
     const keys: string[] = [];
     for await (const { key } of live.list()) {
-        stopping?.throwIfAborted();
         if (kept.has(key) || (await copy(key))) keys.push(key);
     }
     for (const folder of unflushed) await flushFolder(folder);
     return keys;
 }
 
+/** The copy only grows: a data folder that is new, or was put back, lacks lines that the older backups need. */
+async function keepRevocations(dataDir: string, backupDir: string): Promise<void> {
+    const logs = await Promise.all([backupDir, dataDir].map((dir) => readFile(revocationLogIn(dir), 'utf8').catch(unlessMissing)));
+    await writeDurably(revocationLogIn(backupDir), [...new Set(logs.join('\n').split('\n'))].join('\n'));
+}
+
 /** Writes only what the folder lacks. The list comes last, so the backup appears whole or not at all. */
-export async function writeNightly(source: BackupSource, file: string, takenAt: Date, stopping?: AbortSignal): Promise<void> {
+export async function writeNightly(source: BackupSource, file: string, takenAt: Date, beforeAdding: BeforeAdding): Promise<void> {
     const [{ dataDir }, backupDir] = [source.config, dirname(file)];
     await mkdir(blocksIn(backupDir), { recursive: true, mode: 0o700 });
-    const files = await keepDatabase(source, backupDir, stopping);
-    const packs = await keepSamples(dataDir, backupDir, stopping);
-    await writeDurably(revocationLogIn(backupDir), (await readFile(revocationLogIn(dataDir)).catch(unlessMissing)) ?? '');
+    const files = await keepDatabase(source, backupDir, beforeAdding);
+    const packs = await keepSamples(dataDir, backupDir, beforeAdding);
+    await keepRevocations(dataDir, backupDir);
     await writeDurably(file, await zip(JSON.stringify({ ...manifestFor(takenAt), files, packs })));
 }
 
