@@ -293,6 +293,36 @@ describe('after the app is killed', () => {
         });
     });
 
+    it.each([
+        [5_000_000, 0],
+        [5_000_000, 50],
+        [20_000, 0],
+        [20_000, 50],
+    ])(
+        'does not count again a repeated swing whose samples were never stored (counter %i, %i ms of new packets)',
+        async (counter, newMs) => {
+            const rig = new Rig();
+            const [bat] = rig.wearables;
+            bat.counter = counter;
+            await rig.launch();
+            await rig.start();
+            await rig.run(1000);
+            rig.stopWrites();
+            await rig.run(20_000);
+            await rig.swing();
+            const repeats = [...bat.recent];
+            await rig.launch(60_000);
+            await rig.recorder.resumeInterrupted();
+            await rig.run(newMs);
+            for (const packet of repeats) rig.deliver(bat, packet);
+            await rig.run(2000);
+            await rig.swing(1500);
+            expect((await keep(rig)).events.map(({ peakAngularSpeedDps }) => Math.round(peakAngularSpeedDps / 100))).toEqual([
+                12, 15,
+            ]);
+        }
+    );
+
     it('does not count a swing again when a second sensor had yet to deliver it', async () => {
         const rig = await recordingRig(['bat', 'wrist']);
         const [, wrist] = rig.wearables;

@@ -22,6 +22,8 @@ const LEAD_REPAID_SHARE = 0.8;
 export interface StoredClock {
     samples: readonly Sample[];
     counterOffset?: number;
+    /** The time of the last sample heard, which a full or failing disk leaves long after the last one stored. */
+    heardToMs?: number;
 }
 
 interface Received {
@@ -86,8 +88,8 @@ export class SensorClock {
         const arrivedAt = first.arrivedAt ?? 0;
         const byCounter = this.byStoredCounter(first.sample);
         const lateMs = arrivedAt - byCounter;
-        const followsStored = byCounter - this.storedToMs <= MAX_DISAGREEMENT_MS;
-        const isBacklog = byCounter > this.storedToMs && lateMs > MAX_LEAD_MS && (lateMs <= MAX_BACKLOG_MS || followsStored);
+        const isBacklog =
+            byCounter > this.storedToMs && lateMs > MAX_LEAD_MS && (lateMs <= MAX_BACKLOG_MS || this.isNearKill(byCounter));
         this.anchor(first, isBacklog ? byCounter : arrivedAt);
     }
 
@@ -97,11 +99,17 @@ export class SensorClock {
         return counterOffset === undefined ? NaN : (t - counterOffset) | 0;
     }
 
+    /** Whether a sensor could be repeating this time from just before its last sample that was stored, or heard. */
+    private isNearKill(byCounter: number): boolean {
+        const isNear = (endMs: number) => byCounter >= endMs - MAX_BACKLOG_MS && byCounter <= endMs + MAX_DISAGREEMENT_MS;
+        return isNear(this.storedToMs) || isNear(this.stored.heardToMs ?? NaN);
+    }
+
     private wasStored({ sample, arrivedAt }: Received): boolean {
         const byCounter = this.byStoredCounter(sample);
-        const isNear = byCounter >= this.storedToMs - MAX_BACKLOG_MS && byCounter <= this.storedToMs + MAX_DISAGREEMENT_MS;
-        if (!isNear) return false;
-        const couldBeRestart = sample.t <= (arrivedAt ?? 0) - this.storedToMs + MAX_BACKLOG_MS;
+        if (!this.isNearKill(byCounter)) return false;
+        const hasRunOn = this.last && Math.abs(this.byStoredCounter(this.last.sample) - this.time) <= MAX_DISAGREEMENT_MS;
+        const couldBeRestart = sample.t <= (arrivedAt ?? 0) - (hasRunOn ? this.time : this.storedToMs) + MAX_BACKLOG_MS;
         if (!couldBeRestart) return byCounter <= Math.max(this.storedToMs, this.time - MAX_DISAGREEMENT_MS);
         // Only the readings tell a young counter's repeats from a restart.
         const isSame = (seen: Sample) => AXES.every((axis) => seen[axis] === sample[axis]);

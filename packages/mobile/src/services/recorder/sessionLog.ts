@@ -62,7 +62,11 @@ export class SessionLog {
             onEvent: (event, final) => this.takeEvent(event, final),
         });
         this.roster = new SensorRoster(stored.progress.sensors, fromMs, ({ sensorId, mount, counterOffset }) =>
-            this.pipeline.addSensor(sensorId, mount, { counterOffset, samples: stored.lastSamples[sensorId] ?? [] })
+            this.pipeline.addSensor(sensorId, mount, {
+                counterOffset,
+                samples: stored.lastSamples[sensorId] ?? [],
+                heardToMs: stored.progress.lastSampleMs,
+            })
         );
     }
 
