@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { statfsSync } from 'node:fs';
 import { request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { gzipSync } from 'node:zlib';
 import { LIMITS } from '@cricket/shared/contract';
 import { jsonb } from '../src/db/schema';
 import { aPlayer } from './support/scene';
@@ -153,3 +154,12 @@ test('stalled uploads are closed when they hold too much, and a live one gets th
     await stored();
     stalled.forEach((one) => one.destroy());
 });
+
+test('a compressed body is refused, since a small one could hold megabytes unseen', () =>
+    player.http
+        .post('/api/sessions')
+        .type('json')
+        .set('Content-Encoding', 'gzip')
+        .serialize((body) => body)
+        .send(gzipSync(JSON.stringify(anUpload())))
+        .expect(400));

@@ -43,9 +43,9 @@ const watched =
         });
     };
 
-export const smallBody = watched(json({ limit: '16kb' }));
-export const cursorsBody = watched(json({ limit: '64kb' }));
-export const sessionBody = watched(json({ limit: LIMITS.sessionBytes }));
+export const smallBody = watched(json({ limit: '16kb', inflate: false }));
+export const cursorsBody = watched(json({ limit: '64kb', inflate: false }));
+export const sessionBody = watched(json({ limit: LIMITS.sessionBytes, inflate: false }));
 export const chunkBody = watched(raw({ type: 'application/gzip', limit: LIMITS.chunkBytes, inflate: false }));
 export const bundleBody = watched(raw({ type: 'application/octet-stream', limit: LIMITS.bundleBytes, inflate: false }));
 
