@@ -1,10 +1,13 @@
 import { type Browser, chromium, type Page } from '@playwright/test';
 import { button, connectSensor, openTab, playerRows, sessionRows, signIn, text } from '../e2e/support/fixtures';
+import { setUpNet, tiles } from '../e2e/support/nets';
 import { startServer } from '../e2e/support/server';
 import { PASSWORD, seed } from './demo/seed';
 import { findChromium } from './support/chromium.mjs';
 
 const SETTLE_MS = 1200;
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 1180, height: 640 };
 
 async function capture(page: Page, name: string): Promise<void> {
     await page.mouse.move(-1, -1);
@@ -13,7 +16,7 @@ async function capture(page: Page, name: string): Promise<void> {
 }
 
 async function phoneOf(browser: Browser, baseURL: string, email: string, colorScheme: 'light' | 'dark'): Promise<Page> {
-    const page = await browser.newPage({ baseURL, colorScheme, viewport: { width: 390, height: 844 }, deviceScaleFactor: 1.5 });
+    const page = await browser.newPage({ baseURL, colorScheme, viewport: PHONE, deviceScaleFactor: 1.5 });
     await signIn(page, { email, password: PASSWORD });
     return page;
 }
@@ -36,6 +39,9 @@ async function asBatter(page: Page): Promise<void> {
     await sessionRows(page).first().click();
     await page.getByTestId('event-chart').waitFor();
     await capture(page, 'summary');
+    await page.getByTestId('event-row').first().getByRole('button').first().click();
+    await page.getByTestId('swing-scene').waitFor();
+    await capture(page, 'swing');
     await page.goto('/devices');
     await connectSensor(page, 0, 'Bat');
     await connectSensor(page, 1, 'Wrist');
@@ -51,9 +57,21 @@ async function asCoach(page: Page): Promise<void> {
     await openTab(page, 'Players');
     await playerRows(page).first().waitFor();
     await capture(page, 'players');
+    await page.setViewportSize(TABLET);
+    await capture(page, 'squad');
+    await page.setViewportSize(PHONE);
     await playerRows(page).filter({ hasText: 'Sample Bowler' }).last().click();
     await sessionRows(page).first().waitFor();
     await capture(page, 'player');
+
+    const names = ['Sample Bowler', 'Sample Batter', 'Sample All-rounder'];
+    await page.goto('/');
+    await setUpNet(page, names, names.length);
+    await button(page, 'Start nets').click();
+    await tiles(page).first().waitFor();
+    // The simulator takes the players in turn.
+    for (let swings = 0; swings < names.length; swings++) await button(page, 'Swing').click();
+    await capture(page, 'nets');
 }
 
 async function main(): Promise<void> {
