@@ -211,6 +211,39 @@ describe('insights', () => {
         expect(await listed()).toMatchObject([{ text: expect.stringContaining('fastest shot, 60.0 km/h') }]);
     });
 
+    describe('follow a faster session that joins those before them', () => {
+        const claimsOf = async (id: string) =>
+            (await listed()).filter(({ sessionIds }) => sessionIds[0] === id).map(({ text }) => text);
+        let newest: string;
+        beforeEach(async () => {
+            await recordAround(50, 9);
+            newest = await recordAround(55, 3);
+            expect(await claimsOf(newest)).toEqual([expect.stringContaining('beat the 51.0 km/h')]);
+        });
+
+        it('by arriving late', async () => {
+            await recordAround(70, 5);
+            expect(await claimsOf(newest)).toEqual([]);
+        });
+
+        it('by a change of type', async () => {
+            await player
+                .patch(`/sessions/${await recordAround(70, 5, 'bowling')}`)
+                .send({ type: 'batting' })
+                .expect(200);
+            expect(await claimsOf(newest)).toEqual([]);
+        });
+
+        it('by a change of date', async () => {
+            const startedAt = new Date(Date.now() - 5 * 86_400_000).toISOString();
+            await player
+                .patch(`/sessions/${await recordAround(70, 1)}`)
+                .send({ startedAt })
+                .expect(200);
+            expect(await claimsOf(newest)).toEqual([]);
+        });
+    });
+
     it('asked for on an old session keep its date, below the newer ones', async () => {
         await recordAround(50, 40);
         const old = await recordAround(55, 35);

@@ -13,6 +13,8 @@ import { readEventsJson } from './sessionSummary.service';
 
 const LISTED_CARDS = 90;
 
+type Placed = Pick<SessionRow, 'id' | 'playerId' | 'type' | 'startedAt'>;
+
 async function unitsOf(db: Kysely<Tables>, userId: string): Promise<Units> {
     const profile = await db.selectFrom('profiles').select('units').where('userId', '=', userId).executeTakeFirst();
     return profile?.units ?? 'kmh';
@@ -78,7 +80,7 @@ async function storeAggregate(
 }
 
 /** The last sessions of the same type up to this one, newest first. The ids and days stay here: the model gets the keys alone. */
-async function recentSessions(trx: Kysely<Tables>, asked: Pick<SessionRow, 'id' | 'playerId' | 'type' | 'startedAt'>) {
+async function recentSessions(trx: Kysely<Tables>, asked: Placed, limit: number) {
     const rows = await trx
         .selectFrom('sessions')
         .innerJoin('sessionEvents', 'sessionEvents.sessionId', 'sessions.id')
@@ -89,7 +91,7 @@ async function recentSessions(trx: Kysely<Tables>, asked: Pick<SessionRow, 'id' 
         .where((eb) => eb(eb.refTuple('startedAt', 'id'), '<=', eb.tuple(asked.startedAt, asked.id)))
         .orderBy('startedAt', 'desc')
         .orderBy('id', 'desc')
-        .limit(MODEL.sessions)
+        .limit(limit)
         .execute();
     const recent = new Map<Aggregate, { id: string; day: string }>();
     for (const { id, startedAt, utcOffsetMin, revision, ...kept } of rows) {
@@ -103,41 +105,64 @@ async function recentSessions(trx: Kysely<Tables>, asked: Pick<SessionRow, 'id' 
     return recent;
 }
 
-/** Adds the cards of a session that has none, under its player's lock. Returns the reason if it supports none. */
-export async function buildInsights(trx: Kysely<Tables>, sessionId: string, createdAt: Date): Promise<string | undefined> {
+/** The sessions that look back on this one, oldest first. */
+function followingSessions(trx: Kysely<Tables>, asked: Placed) {
+    return trx
+        .selectFrom('sessions')
+        .select(['id', 'playerId', 'type', 'startedAt'])
+        .where('playerId', '=', asked.playerId)
+        .where('type', '=', asked.type)
+        .where('eventCount', '>', 0)
+        .where((eb) => eb(eb.refTuple('startedAt', 'id'), '>', eb.tuple(asked.startedAt, asked.id)))
+        .orderBy('startedAt')
+        .orderBy('id')
+        .limit(MODEL.sessions - 1)
+        .execute();
+}
+
+/**
+ * Replaces a session's cards, under its player's lock. Returns the reason if it supports none.
+ * One that `isNewHere` may lie before others, whose cards must now take it in.
+ */
+export async function buildInsights(
+    trx: Kysely<Tables>,
+    sessionId: string,
+    createdAt: Date,
+    { isNewHere = false } = {}
+): Promise<string | undefined> {
     const asked = await trx
         .selectFrom('sessions')
         .select(['id', 'playerId', 'type', 'startedAt', 'eventCount'])
         .where('id', '=', sessionId)
         .executeTakeFirstOrThrow();
     const { type, playerId } = asked;
+    const following = isNewHere && asked.eventCount > 0 ? await followingSessions(trx, asked) : [];
+    const ids = [asked, ...following].map(({ id }) => id).reverse();
+    await trx.deleteFrom('insights').where('askedSessionId', 'in', ids).execute();
     if (asked.eventCount === 0) return whyNoCards([], type);
-    const recent = await recentSessions(trx, asked);
-    const findings = findingsFor([...recent.keys()]);
-    if (findings.length === 0) return whyNoCards([...recent.keys()], type);
 
+    const recent = await recentSessions(trx, following.at(-1) ?? asked, MODEL.sessions + following.length);
+    const aggregates = [...recent.keys()];
     const dayOf = (figures: Aggregate) => recent.get(figures)?.day ?? '';
-    const cards = findings.map((finding, rank) => {
-        const { kind, text } = wordFinding(finding, { type, dayOf, units: 'kmh' });
-        return {
-            id: randomUUID(),
-            playerId,
-            askedSessionId: sessionId,
-            rank,
-            kind,
-            textKmh: text,
-            textMph: wordFinding(finding, { type, dayOf, units: 'mph' }).text,
-            sessionIds: jsonb(finding.basis.flatMap((figures) => recent.get(figures)?.id ?? [])),
-            evidence: jsonb(evidenceOf(finding, type)),
-            createdAt,
-        };
-    });
-    await trx.insertInto('insights').values(cards).execute();
-}
-
-async function replaceInsights(trx: Kysely<Tables>, sessionId: string, now: Date): Promise<string | undefined> {
-    await trx.deleteFrom('insights').where('askedSessionId', '=', sessionId).execute();
-    return buildInsights(trx, sessionId, now);
+    const cards = ids.flatMap((askedSessionId, place) =>
+        findingsFor(aggregates.slice(place)).map((finding, rank) => {
+            const { kind, text } = wordFinding(finding, { type, dayOf, units: 'kmh' });
+            return {
+                id: randomUUID(),
+                playerId,
+                askedSessionId,
+                rank,
+                kind,
+                textKmh: text,
+                textMph: wordFinding(finding, { type, dayOf, units: 'mph' }).text,
+                sessionIds: jsonb(finding.basis.flatMap((figures) => recent.get(figures)?.id ?? [])),
+                evidence: jsonb(evidenceOf(finding, type)),
+                createdAt,
+            };
+        })
+    );
+    if (cards.length) await trx.insertInto('insights').values(cards).execute();
+    if (!cards.some((card) => card.askedSessionId === sessionId)) return whyNoCards(aggregates.slice(following.length), type);
 }
 
 /** Call once a session has been corrected, moved or deleted: the cards that rested on it are no longer true. */
@@ -150,12 +175,12 @@ export async function rebuildInsightsAround(trx: Kysely<Tables>, session: Sessio
         .execute();
     const ids = [session.id, ...dropped.map(({ askedSessionId }) => askedSessionId)];
     for (const { id } of await trx.selectFrom('sessions').select('id').where('id', 'in', ids).execute())
-        await replaceInsights(trx, id, now);
+        await buildInsights(trx, id, now, { isNewHere: id === session.id });
 }
 
 export function requestInsights({ db, now }: Context, callerId: string, sessionId: string): Promise<SessionInsights> {
     return writeToSession(db, callerId, sessionId, 'comment', async (trx, { playerId }) => {
-        const message = await replaceInsights(trx, sessionId, now());
+        const message = await buildInsights(trx, sessionId, now());
         // So that other phones fetch the cards.
         await raiseCounter(trx, playerId);
         return { items: await readCards(trx, callerId, playerId, sessionId), message };

@@ -108,7 +108,7 @@ export async function uploadSession(
             .insertInto('sessionEvents')
             .values({ sessionId: id, events: jsonb(events) })
             .execute();
-        await buildInsights(trx, id, now());
+        await buildInsights(trx, id, now(), { isNewHere: true });
         return { created: true, session: await readSummary(trx, id) };
     });
 }
