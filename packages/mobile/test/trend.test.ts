@@ -48,6 +48,12 @@ describe("History's trend", () => {
         expect(change(sessions, 'downswingMs')).toBe('0.24 s, down 0.03 since 2 Jan');
     });
 
+    it('offers no backlift for deliveries that were first saved as shots', () => {
+        const shots = { ...session('01T10:00', { technique: { backliftDeg: 90 } }), type: 'batting' };
+        expect(keysIn([shots])).toContain('backliftDeg');
+        expect(keysIn([{ ...shots, type: 'bowling' }])).not.toContain('backliftDeg');
+    });
+
     it('follows a bowler who clips every ball, and claims only a change beyond the error', () => {
         const from = (kmh: number) => [session('02T10:00', clipped(100)), session('09T10:00', clipped(kmh))];
         expect(trendPoints(from(105), 'speedKmh', 'kmh').map(({ text }) => text)).toEqual(['~100.0', '~105.0']);

@@ -53,6 +53,8 @@ export function verdictOn(session: Played, like: readonly Played[]): Verdict | n
     const figures = { speedKmh, usualKmh, sessions: speeds.length, estimated: clippedShare > 0 };
     if (speeds.length < LEAST_SESSIONS) return { call: 'early', ...figures };
     const matters = Math.abs(speedKmh / usualKmh - 1) >= Math.max(SMALLEST_SHARE, clippedShare * CLIPPED_CHANGE_SHARE);
-    if (matters && speedKmh > Math.max(...speeds)) return { call: 'faster', ...figures };
+    // A clipped session with no estimate has no speed here, and may well have been the fastest.
+    const fastest = speeds.length === like.length ? 'faster' : 'early';
+    if (matters && speedKmh > Math.max(...speeds)) return { call: fastest, ...figures };
     return { call: matters && speedKmh < Math.min(...speeds) ? 'slower' : 'usual', ...figures };
 }

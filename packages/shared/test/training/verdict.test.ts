@@ -62,6 +62,12 @@ describe('the verdict', () => {
         [80, [], undefined],
     ])('calls %d after %j %s', (now, earlier, call) => expect(callOn(now, earlier)).toBe(call));
 
+    it('names no fastest session while one that was clipped has no known speed', () => {
+        const earlier = [...[1, 2, 3].map((daysAgo) => spell(daysAgo, ball(70))), spell(4, clipped(undefined))];
+        expect(verdictOn(spell(0, ball(80)), earlier)?.call).toBe('early');
+        expect(verdictOn(spell(0, ball(60)), earlier)?.call).toBe('slower');
+    });
+
     it('rests on estimates only for a change well beyond their error', () => {
         expect(callOn(108, [100, 100, 100], clipped)).toBe('usual');
         expect(callOn(115, [100, 100, 100], clipped)).toBe('faster');

@@ -31,6 +31,7 @@ export function scaleOf(key: TrendKey, units: Units) {
 
 function figureOf(session: Session, key: TrendKey): [number | null, TrendPoint['mark']] {
     if (key === 'best') return [session.bestPeakSpeedKmh, session.bestClipped ? '≥' : ''];
+    if (key === 'backliftDeg' && session.type === 'bowling') return [null, ''];
     const average = averageOf(session, key);
     if (key !== 'speedKmh' || session.clippedCount === 0) return [average, ''];
     return average === null ? [session.avgPeakSpeedKmh, '≥'] : [average, '~'];
