@@ -1,3 +1,4 @@
+import type { SessionInsights as Reply } from '@cricket/shared/contract';
 import { useState } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
@@ -18,12 +19,16 @@ function whyUnavailable(session: LocalSession, online: boolean): string | null {
 export function SessionInsights({ session, canAsk }: { session: LocalSession; canAsk: boolean }) {
     const online = useAppSelector((state) => selectSync(state).online);
     const { attempt, busy, failure } = useAttempt('sync', { what: 'The insights could not be fetched.', inline: true });
-    const [whyNone, setWhyNone] = useState<string>();
+    const [asked, setAsked] = useState<{ about: string; reply: Reply }>();
     const { data = [] } = useInsightsQuery(session.playerId);
-    const cards = data.filter((card) => card.source === 'model' && card.sessionIds[0] === session.id);
+    const about = [session.id, session.type, session.startedAt, session.eventCount, session.avgPeakSpeedKmh].join();
+    const { items = [], message: whyNone } = asked?.about === about ? asked.reply : {};
+    const listed = data.filter((card) => card.source === 'model' && card.sessionIds[0] === session.id);
+    // The phone keeps only the newest cards, so an old session's are in the reply alone.
+    const cards = listed.length ? listed : items;
     const reason = whyUnavailable(session, online);
 
-    const ask = () => attempt(async () => setWhyNone((await sync.requestInsights(session.id)).message));
+    const ask = () => attempt(async () => setAsked({ about, reply: await sync.requestInsights(session.id) }));
 
     return (
         <>
