@@ -35,6 +35,8 @@ describe('a pasted list', () => {
         '[10/01/2027, 14:02] Sample Coach: Sample One\nSample O’Two-Zoë',
         'First name\tSurname\nSample\tOne\nSample\tO’Two-Zoë',
         'No.\tName\tContact\n1\tSample One\tone@example.org\n2\tSample O’Two-Zoë\t07700 900123',
+        'Winter list\nExported,2026-06-01\nName,Role\nSample One,bowler\nSample O’Two-Zoë,batter',
+        'Sample One 🏃🏽‍♂️\nSample O’Two-Zoë',
         'One, Sample\nO’Two-Zoë, Sample',
         '"Sample","One"\n"Sample","O’Two-Zoë"',
     ])('gives two names for %j', (pasted) => expect(read(pasted)).toEqual(['Sample One', 'Sample O’Two-Zoë']));
@@ -68,6 +70,11 @@ describe('a pasted list', () => {
 
     test('leaves a date that makes no sense for the form to refuse', () =>
         expect(read('Sample A 13/2014\nSample B 3/25/2014')).toEqual(['Sample A 13/2014', 'Sample B 3/25/2014']));
+
+    test('guesses no month where a list has the month first, or a spreadsheet has lost its dates', () => {
+        expect(read('Sample A 03/12/2014\nSample B 11/25/2012')).toEqual(['Sample A 03/12/2014', 'Sample B 11/25/2012']);
+        expect(read('Sample A\t41710')).toEqual(['Sample A 41710']);
+    });
 
     test('names what it leaves out, and tells namesakes apart by their months', () =>
         expect(readTeamSheet('Under 11s\nsample a\nSample B\nSample B\nSample B 3/2014', ['Sample A'])).toEqual({

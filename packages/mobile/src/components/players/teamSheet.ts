@@ -25,10 +25,16 @@ const DATE = new RegExp(
 /** The day comes first, as it does wherever cricket is played. */
 const WHOLE_DATES = ['D M YYYY', 'D M YY', 'YYYY M D', 'YYYY M DD', 'D MMM YYYY', 'Do MMM YYYY', 'MMM D YYYY'];
 
+const MONTH_FIRST = /\b(?:0?[1-9]|1[0-2])[-/.](?:1[3-9]|2\d|3[01])[-/.]\d\d/;
+const EITHER_WAY = /^\d\d?[-/.]\d\d?[-/.]/;
+/** How a spreadsheet writes a date that has lost its format. */
+const DAY_COUNT = /(?<=[\t,;] ?)[2-4]\d{4}(?= ?(?:[\t,;]|$))/;
+
+const NAME_COLUMN = /(?:^|[\t,;|])\W*(?:(?:first|full|player) )?name\W*[\t,;|]\W*\p{L}/iu;
 const SENDER = /^\[[^\]]*\d:\d\d[^\]]*\][^:]*:/;
 const BULLET = /^(?:[^\p{L}\p{N}]|\d{1,3}(?![\d\p{L}])|\d(?=\p{Lu}))+/u;
 const ASIDES =
-    /\([^)]*\)|\[[^\]]*\]|[^\s,;]+@[^\s,;]+|\+?\d[\d ]{7,}\d|\b(?:u|under )-?\d\d?s?\b|\b(?:dob|born)\b:?|[*†"“”]|\p{Extended_Pictographic}|\p{Emoji_Modifier}|\ufe0f|\u20e3/giu;
+    /\([^)]*\)|\[[^\]]*\]|[^\s,;]+@[^\s,;]+|\+?\d[\d ]{7,}\d|\b(?:u|under )-?\d\d?s?\b|\b(?:dob|born)\b:?|[*†"“”]|(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\ufe0f)\u200d?|\u20e3/giu;
 const TITLE =
     /\b(?:squad|team|teamsheet|xi|names?|surname|players|juniors|seniors|nets|training|club|cc|vs)\b|\S v \S|^(?:player|(?:mon|tues|wednes|thurs|fri|satur|sun)day)$/i;
 const DETAIL =
@@ -75,9 +81,14 @@ export function readTeamSheet(pasted: string, squadNames: string[]): TeamSheet {
     // "Sam 3/2014, Alex 5/2013" is two rows.
     const rows = lines.flatMap((line) => (line.split(DATE).length > 2 && !COLUMNS.test(line) ? line.split(SEPARATORS) : [line]));
 
-    for (const row of rows) {
+    // What stands above a table's headings is about the table.
+    const headings = rows.findIndex((row) => NAME_COLUMN.test(row));
+    // One date with its month first puts the others in doubt, so they too are left for the form to refuse.
+    const isInDoubt = (date: string) => EITHER_WAY.test(date) && MONTH_FIRST.test(pasted);
+
+    for (const [index, row] of rows.entries()) {
         const line = row.replace(SENDER, '');
-        const date = DATE.exec(line.replace(/\p{Nd}/gu, plainText));
+        const date = DATE.exec(line.replace(/\p{Nd}/gu, plainText)) ?? DAY_COUNT.exec(line);
         const words = (date ? `${line.slice(0, date.index)},${line.slice(date.index + date[0].length)}` : line).replace(
             ASIDES,
             ' '
@@ -85,10 +96,12 @@ export function readTeamSheet(pasted: string, squadNames: string[]): TeamSheet {
         const [label, afterLabel] = words.split(/:(?!\d)(.*)/);
         const isLabelled = afterLabel !== undefined && !(date && !TITLE.test(label));
         const text = isLabelled ? afterLabel : words;
-        const names = TITLE.test(text.trim()) ? [] : namesIn(text, date !== null && !isLabelled, rows.length === 1);
+        const names =
+            index < headings || TITLE.test(text.trim()) ? [] : namesIn(text, date !== null && !isLabelled, rows.length === 1);
         if (names.length === 0) sheet.skipped.push(row.trim().replace(/\s+/g, ' '));
 
-        const birthMonth = date && !isLabelled ? monthIn(date[0]) : '';
+        const written = date && !isLabelled ? date[0] : '';
+        const birthMonth = isInDoubt(written) ? written : monthIn(written);
         for (const displayName of names) {
             const key = searchKey(displayName);
             if (inSquad.has(key) || listed.has(`${key} ${birthMonth}`)) sheet.repeated.push(displayName);
