@@ -1,5 +1,13 @@
 import type { ProfileEdit, RosterLoad, RosterPlayer } from '@cricket/shared/contract';
-import { assessWorkload, dateOfDay, dayNumber, rosterLoad, type Workload, WORKLOAD_RULE } from '@cricket/shared/training';
+import {
+    assessWorkload,
+    dateOfDay,
+    dayNumber,
+    restDayReason,
+    rosterLoad,
+    type Workload,
+    WORKLOAD_RULE,
+} from '@cricket/shared/training';
 import type { Sql } from './database';
 import { findPeople } from './people';
 import { findCursors } from './pulled';
@@ -28,10 +36,14 @@ const isNewTo = (player: RosterPlayer, { stored, revision, lastNoteAt, correctio
 function addToLoad(server: RosterLoad, added: Workload): Partial<RosterLoad> {
     const breaches = added.breaches.filter(({ flag }) => flag !== 'ratio');
     const load = rosterLoad({ ...added, breaches, atRisk: breaches.length > 0 });
+    const deliveriesByDay = server.deliveriesByDay.map((balls, index) => balls + load.deliveriesByDay[index]);
+    const week = deliveriesByDay.flatMap((balls, day) => (balls ? [{ day, balls }] : []));
+    const restDay = restDayReason(week, deliveriesByDay.length - 1, added.limits);
     return {
-        deliveriesByDay: server.deliveriesByDay.map((balls, index) => balls + load.deliveriesByDay[index]),
+        deliveriesByDay,
         deliveriesLast7Days: server.deliveriesLast7Days + added.acute,
         ballsLeftToday: Math.max(0, server.ballsLeftToday - added.acute),
+        ...(restDay && { ballsLeftToday: 0, leftReason: restDay }),
         ...(load.overload > server.overload && { atRisk: true, flag: load.flag, overload: load.overload }),
     };
 }

@@ -57,6 +57,17 @@ test("takes a recording off the server's figure, and claims none for a later day
     expect(await row(Date.now() + DAY_MS)).toMatchObject({ loadIsCurrent: false });
 });
 
+test('a long spell typed in for yesterday raises the flag and makes a rest day, while the history has not come', async () => {
+    await bowl(6, 2);
+    coach.network = refusing(new RegExp(LIST), noReply());
+    await coach.sync.linkPlayer(junior.profile.inviteCode!);
+    await coach.sync.refresh();
+    coach.network = OFFLINE;
+    const day = localDay(new Date(Date.now() - DAY_MS).toISOString(), 0);
+    await coach.sync.addOvers({ day, utcOffsetMin: 0, label: '', bowlers: [{ ...junior.profile, spells: [13] }] });
+    expect(await row()).toMatchObject({ historyHeld: false, flag: 'oversASpell', ballsLeftToday: 0, leftReason: 'daysInARow' });
+});
+
 test('works out the load of a row that 1.0.0 stored', async () => {
     await bowl(10, 0);
     await link();

@@ -81,6 +81,12 @@ export function daysBowled(diary: Diary, day: number): { daysInSeven: number; da
     return { daysInSeven, daysInARow };
 }
 
+/** The limit that any bowling today would pass, if there is one. */
+export function restDayReason(diary: Diary, today: number, limits: BowlingLimits): LeftReason | undefined {
+    const days = daysBowled(diary, today);
+    return (['daysInARow', 'daysInSeven'] as const).find((name) => days[name] > (limits[name] ?? Infinity));
+}
+
 export interface BallsLeft {
     balls: number;
     reason: LeftReason;
@@ -88,10 +94,8 @@ export interface BallsLeft {
 
 /** The most balls, up to `cap`, that pass no limit today and keep the ratio down until they leave the week. */
 export function ballsLeft(diary: Diary, today: number, usual: number | null, limits: BowlingLimits, cap: number): BallsLeft {
-    const days = daysBowled(diary, today);
-    for (const reason of ['daysInARow', 'daysInSeven'] as const) {
-        if (days[reason] > (limits[reason] ?? Infinity)) return { balls: 0, reason };
-    }
+    const restDay = restDayReason(diary, today, limits);
+    if (restDay) return { balls: 0, reason: restDay };
     const underDayLimit = Math.max(0, (limits.oversADay ?? Infinity) * BALLS_PER_OVER - ballsBetween(diary, today, today));
     const most = Math.min(cap, underDayLimit);
 
