@@ -1,6 +1,6 @@
-import type { Role, Session, Skill, Tokens, UserProfile } from '@cricket/shared/contract';
+import type { Role, Session, SessionUpload, Skill, Tokens, UserProfile } from '@cricket/shared/contract';
 import { bundleChunks } from '@cricket/shared/sensor';
-import { DAY_MS } from '@cricket/shared/training';
+import { BALLS_PER_OVER, DAY_MS, localDay } from '@cricket/shared/training';
 import { type Plan, scatter, simulateSession } from './simulateSession';
 
 const HISTORY_DAYS = 56;
@@ -16,6 +16,8 @@ interface SampleAccount {
 interface SamplePlayer extends SampleAccount {
     /** What they did so many days ago, if anything. */
     on(daysAgo: number): Plan | false;
+    /** To the coach's note. */
+    reply?: string;
 }
 
 const COACH: SampleAccount = { email: 'coach@example.com', displayName: 'Sample Coach', primarySkill: 'allround' };
@@ -38,6 +40,7 @@ const PLAYERS: SamplePlayer[] = [
         email: 'bowler@example.com',
         displayName: 'Sample Bowler',
         primarySkill: 'bowling',
+        reply: 'thanks, but my back was stiff in the last two overs.',
         on: (daysAgo) =>
             (daysAgo < 4 || daysAgo % 5 === 0) && {
                 label: 'Sample spell',
@@ -54,6 +57,13 @@ const PLAYERS: SamplePlayer[] = [
         on: (daysAgo) =>
             daysAgo % 3 === 1 && { label: 'Sample nets', type: daysAgo % 2 ? 'bowling' : 'batting', balls: 24, typicalDps: 1250 },
     },
+];
+
+/** Players without accounts. `spells` are their overs in yesterday's match, and `weekly` in each one before. */
+const JUNIORS = [
+    { displayName: 'Sample Junior Quick', age: 10, bowlingStyle: 'pace', weekly: 4, spells: [3, 2] },
+    { displayName: 'Sample Junior Seamer', age: 12, bowlingStyle: 'pace', weekly: 6, spells: [3, 2], targetOvers: 12 },
+    { displayName: 'Sample Junior Spinner', age: 14, bowlingStyle: 'spin', weekly: 8, spells: [6] },
 ];
 
 export const SAMPLE_ACCOUNTS = [COACH, ...PLAYERS];
@@ -79,7 +89,52 @@ async function createAccount(url: string, role: Role, { email, displayName, prim
     return { call, profile: await call<UserProfile>('PUT', '/profile', profile) };
 }
 
-/** Fills an empty server, through its API, with a coach and three linked players. */
+type Call = ReturnType<typeof client>;
+
+const timeAgo = (days: number) => new Date(Date.now() - days * DAY_MS).toISOString();
+
+const addNote = (call: Call, sessionId: string | undefined, text: string) =>
+    call('POST', `/sessions/${sessionId}/notes`, { id: crypto.randomUUID(), text: `Sample note: ${text}` });
+
+function addSpell(coach: Call, playerId: string, overs: number, daysAgo: number) {
+    const startedAt = timeAgo(daysAgo);
+    return coach('POST', '/sessions', {
+        id: crypto.randomUUID(),
+        playerId,
+        type: 'bowling',
+        source: 'manual',
+        label: 'Sample match',
+        startedAt,
+        endedAt: startedAt,
+        utcOffsetMin: -new Date(startedAt).getTimezoneOffset(),
+        durationSec: 0,
+        sensorMounts: [],
+        signalLoss: [],
+        missedDeliveries: overs * BALLS_PER_OVER,
+        events: [],
+    } satisfies SessionUpload);
+}
+
+async function addJuniors(coach: Call): Promise<void> {
+    for (const { age, weekly, spells, targetOvers, ...junior } of JUNIORS) {
+        const id = crypto.randomUUID();
+        await coach('POST', '/players', {
+            ...junior,
+            id,
+            consent: true,
+            primarySkill: 'bowling',
+            battingHand: 'right',
+            bowlingArm: 'right',
+            birthMonth: timeAgo(age * 365).slice(0, 7),
+            weeklyTarget: targetOvers ? { deliveries: targetOvers * BALLS_PER_OVER, since: localDay(timeAgo(1), 0) } : null,
+        });
+        for (let daysAgo = HISTORY_DAYS - 6; daysAgo > 1; daysAgo -= 7)
+            for (const overs of [weekly / 2, weekly / 2]) await addSpell(coach, id, overs, daysAgo);
+        for (const overs of spells) await addSpell(coach, id, overs, 1);
+    }
+}
+
+/** Fills an empty server, through its API, with a coach, three linked players and three juniors. */
 export async function seed(url: string): Promise<void> {
     const coach = await createAccount(url, 'coach', COACH);
     for (const player of PLAYERS) {
@@ -96,9 +151,8 @@ export async function seed(url: string): Promise<void> {
             latest = await call<Session>('POST', '/sessions', upload);
             await call('POST', `/sessions/${upload.id}/chunks`, bundleChunks(chunks));
         }
-        await coach.call('POST', `/sessions/${latest?.id}/notes`, {
-            id: crypto.randomUUID(),
-            text: 'Sample note: good rhythm today.',
-        });
+        await addNote(coach.call, latest?.id, 'good rhythm today.');
+        if (player.reply) await addNote(call, latest?.id, player.reply);
     }
+    await addJuniors(coach.call);
 }
