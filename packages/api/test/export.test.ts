@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import { LIMITS } from '@cricket/shared/contract';
+import { LIMITS, MEASURES } from '@cricket/shared/contract';
+import { MotionPipeline } from '@cricket/shared/motion';
+import { fileInMemory, readRecording } from '@cricket/shared/recordings';
 import { encodeChunk } from '@cricket/shared/sensor';
 import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
-import { detect, simulate } from '../../shared/test/support/rig';
+import { simulatedNets } from '../../shared/test/support/exports';
 import { issueResetCode } from '../src/services/passwordReset.service';
 import { startTestServer, type TestServer, type TestUser } from './support/server';
 import { aChunk, anUpload, eventsAt, UNEVEN_SPEEDS } from './support/uploads';
@@ -25,6 +27,7 @@ async function exportOf({ http }: TestUser, query = {}): Promise<Record<string, 
 }
 
 const rowsOf = (csv: string) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
+const asText = (row: object) => Object.fromEntries(Object.entries(row).map(([name, value]) => [name, String(value)]));
 const sendChunk = ({ http }: TestUser, id: string, seq: number, bytes: Uint8Array) =>
     http.post(`/api/sessions/${id}/chunks/wrist/${seq}`).type('application/gzip').send(Buffer.from(bytes)).expect(204);
 
@@ -83,6 +86,36 @@ test('every table is in the export, or is known to hold nothing of the person wo
     expect(Object.values(files).join()).not.toContain(coach.email);
 });
 
+test('every field of a session, an event and a note is in the export, but for those that only sync uses', async () => {
+    const player = await server.createUser();
+    const technique = { backliftDeg: 90, downswingMs: 250, arcDeg: 140, planeDeg: 60, followThroughDeg: 80 };
+    const events = eventsAt([50, 60]).map((event) => ({ ...event, clockMs: event.index, technique }));
+    const upload = anUpload({ events });
+    await player.http.post('/api/sessions').send(upload).expect(201);
+    const files = await exportOf(player);
+
+    const leftOut = async (table: string, file: string) => {
+        const { rows } = await sql`select column_name from information_schema.columns
+            where table_schema = current_schema() and table_name = ${table}`.execute(server.context.db);
+        const header = files[file].slice(1).split('\r\n')[0].split(',');
+        const names = rows.map(({ columnName }) => columnName.replace(/_(.)/g, (_, letter) => letter.toUpperCase()));
+        return names.filter((name) => !header.includes(name)).sort();
+    };
+    // The player is the export's own, the author is named, and the averages have a column each.
+    expect(await leftOut('sessions', 'sessions.csv')).toEqual([
+        'averages',
+        'correctionBytes',
+        'corrections',
+        'notesReadAt',
+        'playerId',
+        'revision',
+    ]);
+    expect(await leftOut('notes', 'notes.csv')).toEqual(['authorId', 'receivedAt', 'revision']);
+    const [session] = rowsOf(files['sessions.csv']);
+    expect(MEASURES.map((name) => Number(session[`averages.${name}`]))).toEqual([55, ...Object.values(technique)]);
+    expect(rowsOf(files['events.csv'])).toMatchObject(events.map(({ technique, ...event }) => asText({ ...event, ...technique })));
+});
+
 test("a coach's export holds their notes, and nothing of a linked player's training", async () => {
     const { player, coach } = await coachedPlayer();
     const upload = anUpload({ playerId: player.userId });
@@ -134,17 +167,54 @@ test("users' text stays text in a spreadsheet, in any script", async () => {
     ).toEqual([`'${texts[1]}`, `'${texts[0]}`, texts[2]]);
 });
 
-test('its samples are those that were sent, and so give the same swings', async () => {
+function record(samples, { isLive = false, isPaused = (_t) => false } = {}) {
+    const [stored, swings] = [[], []];
+    const pipeline = new MotionPipeline({
+        type: 'batting',
+        onSample: (_sensorId, sample) => stored.push(sample),
+        onEvent: (event, final) => final && swings.push(event),
+    });
+    pipeline.addSensor('wrist', 'wrist');
+    for (const sample of samples) {
+        if (isPaused(sample.t)) pipeline.pause();
+        else pipeline.resume();
+        pipeline.push('wrist', sample, isLive ? sample.t : null);
+    }
+    pipeline.finish();
+    return { stored, swings };
+}
+
+test('the samples of a session with a late start, a pause and a lost signal give the same swings when read again', async () => {
     const player = await server.createUser();
-    const readings = simulate([4000, { peakDps: 1300, durationMs: 200 }, 5700, { peakDps: 900, durationMs: 200 }, 12_000]);
-    const samples = readings.map((reading, index) => ({ t: 10 * index, ...reading }));
+    const lateMs = 14_320;
+    const heard = [...simulatedNets(12)]
+        .filter(({ t }) => t < 24_000 || t > 30_000)
+        .map((sample) => ({ ...sample, t: sample.t + lateMs }));
+    const live = record(heard, { isLive: true, isPaused: (t) => t > lateMs + 9000 && t < lateMs + 16_500 });
     const upload = anUpload();
     await player.http.post('/api/sessions').send(upload).expect(201);
-    for (const seq of [2, 0, 1])
-        await sendChunk(player, upload.id, seq, encodeChunk(samples.filter(({ t }) => Math.floor(t / LIMITS.chunkMs) === seq)));
+    const seqOf = ({ t }) => Math.floor(t / LIMITS.chunkMs);
+    for (const seq of [...new Set(live.stored.map(seqOf))].reverse())
+        await sendChunk(player, upload.id, seq, encodeChunk(live.stored.filter((sample) => seqOf(sample) === seq)));
 
     const csv = (await exportOf(player))[`samples/${upload.id}/wrist.csv`];
-    const read = Papa.parse(csv, { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
-    expect(read.map(({ t_ms: t, ...reading }) => ({ t, ...reading }))).toEqual(samples);
-    expect(detect(read)).toHaveLength(2);
+    const { samples, warnings } = await readRecording([fileInMemory('wrist.csv', Buffer.from(csv))]);
+    expect(csv.split('\n')[1]).toMatch(`${lateMs},`);
+    expect([...samples].map((sample) => ({ ...sample, t: sample.t + lateMs }))).toEqual(live.stored);
+    expect(warnings).toEqual([]);
+
+    const figuresOf = ({ swings }, fromMs) =>
+        swings.map(({ peakAtMs, status, peakSpeedKmh, technique: { planeDeg, ...technique } }) => [
+            peakAtMs - fromMs,
+            status,
+            peakSpeedKmh,
+            technique,
+        ]);
+    const again = record(samples);
+    expect(live.swings).toHaveLength(8);
+    expect(figuresOf(again, 0)).toEqual(figuresOf(live, lateMs));
+    // Which way is up is followed through a pause, whose samples are not kept, so it takes some seconds to find again.
+    const settledPlanesOf = ({ swings }, fromMs) =>
+        swings.filter(({ t }) => t - fromMs < 9000 || t - fromMs > 26_500).map(({ planeAngleDeg }) => planeAngleDeg);
+    expect(settledPlanesOf(again, 0)).toEqual(settledPlanesOf(live, lateMs));
 });

@@ -1,6 +1,6 @@
 // Everything that the server holds about one person, as the files of a zip. Each file is read as it is sent.
 import { Readable } from 'node:stream';
-import { can, type MotionEvent } from '@cricket/shared/contract';
+import { can, eventSchema, MEASURES, type MotionEvent, type Technique, techniqueSchema } from '@cricket/shared/contract';
 import { AXES, decodeChunk } from '@cricket/shared/sensor';
 import { type Cell, csvHeader, csvRows } from '@cricket/shared/spreadsheet';
 import { localDay } from '@cricket/shared/training';
@@ -31,28 +31,14 @@ const SESSION_COLUMNS = [
     'clippedCount',
     'avgPeakSpeedKmh',
     'bestPeakSpeedKmh',
+    'bestClipped',
     'avgPlaneAngleDeg',
+    'mainMount',
     'sensorMounts',
     'signalLoss',
 ] as const;
-const EVENT_COLUMNS = [
-    'id',
-    'index',
-    't',
-    'peakAtMs',
-    'durationMs',
-    'status',
-    'detectedStatus',
-    'setAsideReason',
-    'sensorId',
-    'mount',
-    'peakAngularSpeedDps',
-    'peakSpeedKmh',
-    'clipped',
-    'estimatedSpeedKmh',
-    'planeAngleDeg',
-] as const;
-const TECHNIQUE_COLUMNS = ['backliftDeg', 'downswingMs', 'arcDeg', 'planeDeg', 'followThroughDeg'] as const;
+const EVENT_COLUMNS = Object.keys(eventSchema.omit(['technique']).fields) as Exclude<keyof MotionEvent, 'technique'>[];
+const TECHNIQUE_COLUMNS = Object.keys(techniqueSchema.fields) as (keyof Technique)[];
 
 function cellOf(value: unknown): Cell {
     if (value instanceof Date) return value.toISOString();
@@ -88,12 +74,12 @@ async function* profileJson({ db }: Context, userId: string) {
 }
 
 async function* sessionsCsv({ db }: Context, ids: string[]) {
-    yield csvHeader([...SESSION_COLUMNS, 'day', 'recordedBy']);
+    yield csvHeader([...SESSION_COLUMNS, 'day', 'recordedBy', ...MEASURES.map((name) => `averages.${name}`)]);
     for (const batch of inBatches(ids)) {
         const rows = await db
             .selectFrom('sessions')
             .leftJoin('profiles', 'profiles.userId', 'sessions.recordedBy')
-            .select([...SESSION_COLUMNS, 'displayName'])
+            .select([...SESSION_COLUMNS, 'displayName', 'averages'])
             .where('id', 'in', batch)
             .orderBy('startedAt')
             .orderBy('id')
@@ -103,6 +89,7 @@ async function* sessionsCsv({ db }: Context, ids: string[]) {
                 ...SESSION_COLUMNS.map((name) => cellOf(row[name])),
                 localDay(row.startedAt.toISOString(), row.utcOffsetMin),
                 row.displayName,
+                ...MEASURES.map((name) => row.averages?.[name]),
             ])
         );
     }
@@ -123,7 +110,7 @@ async function* eventsCsv({ db }: Context, ids: string[]) {
 
 /** Those on the person's own sessions, and those that they wrote on others'. */
 async function* notesCsv({ db }: Context, userId: string) {
-    yield csvHeader(['id', 'sessionId', 'author', 'createdAt', 'text', 'eventId']);
+    yield csvHeader(['id', 'sessionId', 'author', 'createdAt', 'text', 'eventId', 'editedAt']);
     const notes = db
         .selectFrom('notes')
         .innerJoin('sessions', 'sessions.id', 'notes.sessionId')
@@ -137,7 +124,9 @@ async function* notesCsv({ db }: Context, userId: string) {
     for (const batch of inBatches(ids)) {
         const rows = await notes.where('notes.id', 'in', batch).execute();
         yield csvRows(
-            rows.map((note) => [note.id, note.sessionId, note.displayName, cellOf(note.createdAt), note.text, note.eventId])
+            rows.map((note) =>
+                [note.id, note.sessionId, note.displayName, note.createdAt, note.text, note.eventId, note.editedAt].map(cellOf)
+            )
         );
     }
 }
