@@ -41,6 +41,9 @@ export interface Layout {
 
 export const splitRows = (text: string, delimiter: string) => Papa.parse<string[]>(text, { delimiter, newline: '\n' });
 
+export const forEachRow = (text: string, delimiter: string, step: (row: Papa.ParseStepResult<string[]>) => void) =>
+    Papa.parse<string[]>(text, { delimiter, newline: '\n', step });
+
 const cellsOf = (line: string, delimiter: string) => splitRows(line, delimiter).data[0] ?? [];
 const quantityFor = (role: Role): Quantity => (role === 'gyroscope' ? 'rotation' : 'acceleration');
 

@@ -2,7 +2,7 @@ import { MAX_COUNT, MIN_COUNT } from '../sensor/sample';
 import { isBlank } from './cells';
 import type { Column } from './columns';
 import { RAW_COUNTS } from './formats';
-import { type Layout, splitRows, type TimeColumn } from './layout';
+import { forEachRow, type Layout, splitRows, type TimeColumn } from './layout';
 import { excerpt, RECORDING_LIMITS, RecordingError } from './limits';
 import { Track } from './track';
 
@@ -68,14 +68,21 @@ export class RowReader {
         // Lines above the header are not parsed, as a title may open a quote that it never closes.
         for (let end; this.line < this.layout.headerLine && (end = text.indexOf('\n')) >= 0; this.line++)
             text = text.slice(end + 1);
+        // The parser skips a byte-order mark, as of a file joined on, and leaves it out of its count.
+        text = text.replace(/^\ufeff+/, '');
         const end = text.lastIndexOf('\n');
-        const parsed = end < 0 ? null : splitRows(text.slice(0, end), this.layout.delimiter);
-        const isInQuotes = parsed?.errors.some(({ code }) => code === 'MissingQuotes');
-        this.pending = parsed && !isInQuotes ? text.slice(end + 1) : text;
-        if (parsed && !isInQuotes) for (const cells of end ? parsed.data : [[]]) this.readRow(cells);
+        let readTo = 0;
+        // Row by row, since rows that the parser collects outlive their block, which doubles the garbage collector's work.
+        forEachRow(text.slice(0, end + 1), this.layout.delimiter, ({ data, errors, meta }) => {
+            // What follows the last line end is no row yet.
+            if (readTo > end || errors.some(({ code }) => code === 'MissingQuotes')) return;
+            readTo = meta.cursor;
+            this.readRow(data);
+        });
+        this.pending = text.slice(readTo);
         if (this.pending.length <= RECORDING_LIMITS.rowCharacters) return;
-        this.line += parsed?.data.length ?? 1;
-        throw this.refusal(isInQuotes ? 'a quote is never closed' : 'the row is over the limit of 1 MB');
+        this.line++;
+        throw this.refusal(readTo <= end ? 'a quote is never closed' : 'the row is over the limit of 1 MB');
     }
 
     /** A last line with no end may have been cut anywhere, as by a flat battery. */

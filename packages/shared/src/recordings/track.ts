@@ -45,12 +45,17 @@ export class Track {
     /** Drops the rows that `keep` turns down, and returns how many. The last row has no `next`, and is given NaN. */
     filter(keep: (t: number, lastKept: number, next: number) => boolean): number {
         const { times, values, length } = this;
-        this.length = 0;
+        let kept = 0;
         for (let row = 0; row < length; row++) {
-            if (keep(times[row], this.length ? times[this.length - 1] : -Infinity, row + 1 < length ? times[row + 1] : NaN))
-                this.push(times[row], values[3 * row], values[3 * row + 1], values[3 * row + 2]);
+            if (!keep(times[row], kept ? times[kept - 1] : -Infinity, row + 1 < length ? times[row + 1] : NaN)) continue;
+            if (kept < row) {
+                times[kept] = times[row];
+                values.copyWithin(3 * kept, 3 * row, 3 * row + 3);
+            }
+            kept++;
         }
-        return length - this.length;
+        this.length = kept;
+        return length - kept;
     }
 }
 

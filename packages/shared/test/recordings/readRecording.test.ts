@@ -30,6 +30,13 @@ const editRows = (text, edit) =>
 const errorOf = (samples, expected = NETS) =>
     Math.max(...[...samples].flatMap((sample, i) => ['t', ...AXES].map((key) => Math.abs(sample[key] - expected[i][key]))));
 
+test('a quoted cell of several lines may lie across the parts in which a file is read', async () => {
+    const remark = `"well\n${'played, '.repeat(40)}\n""indeed"""`;
+    const text = editRows(COUNTS.replace('gz', 'gz,remark'), (cells) => [...cells, remark]);
+    const { samples, warnings } = await read(text);
+    expect([[...samples], warnings]).toEqual([NETS, []]);
+});
+
 describe.each([
     ['counts', 'Raw counts', null],
     ['watch', 'Sensor Logger (watch)', STARTED_AT_MS],

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useObserved } from '../../hooks/useObserved';
 import { chooseFiles } from '../../services/import/chooseFiles';
 import type { ImportChoices } from '../../services/import/importer';
 import { importer } from '../../services/import/instance';
@@ -11,7 +12,7 @@ import { useAppTheme } from '../../styles/theme';
 import { ActionButton, Hint, Notice, Screen, Section, useAttempt, useToast } from '../common';
 import { FoundRecording } from './FoundRecording';
 import { ImportFields, useImportChoices } from './ImportFields';
-import { useLongTask } from './useLongTask';
+import { type RunningTask, useLongTask } from './useLongTask';
 
 const TOOLS = [
     ['Sensor Logger', 'On a watch or a phone. Export the recording as a zip of CSV files.'],
@@ -44,7 +45,7 @@ export function ImportScreen() {
         });
 
     function actions() {
-        if (task.running) return <TaskProgress {...task.running} onCancel={task.cancel} />;
+        if (task.running) return <TaskProgress task={task.running} onCancel={task.cancel} />;
         const { choices, missing } = form;
         return recording ? (
             <>
@@ -100,7 +101,9 @@ export function ImportScreen() {
 }
 
 /** Paper's own bar animates each change on the thread that the task needs. */
-function TaskProgress({ label, percent, onCancel }: { label: string; percent: number; onCancel: () => void }) {
+function TaskProgress({ task, onCancel }: { task: RunningTask; onCancel: () => void }) {
+    const { label } = task;
+    const percent = useObserved(task.percent);
     const { colors } = useAppTheme();
     return (
         <>
