@@ -1,6 +1,9 @@
 import type { Sql } from './database';
 import type { SampleRun } from './recordingTypes';
 
+/** An import's id starts with this many characters of a hash of its motion and its player. */
+export const IMPORT_HASH_LENGTH = 13;
+
 /** The player's session whose id starts with `idStart`, if the phone has one. */
 export async function findImport(sql: Sql, ownerId: string, idStart: string): Promise<string | null> {
     const row = await sql.getFirstAsync<{ id: string }>('SELECT id FROM sessions WHERE owner_id = ? AND id > ? AND id < ?', [

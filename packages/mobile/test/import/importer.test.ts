@@ -4,6 +4,7 @@ import { SampleList } from '@cricket/shared/recordings';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import { startTestServer } from '../../../api/test/support/server';
 import { simulatedNets, STARTED_AT_MS } from '../../../shared/test/support/exports';
+import { listOverlaps } from '../../src/db/overlaps';
 import { Importer } from '../../src/services/import/importer';
 import { OFFLINE, Phone, signUp } from '../sync/phone';
 
@@ -25,7 +26,7 @@ async function phoneOf(user) {
     return phone;
 }
 
-function importOn(phone, { rows = NETS, playerId = phone.ownerId, onProgress = (_share) => {} } = {}) {
+function importOn(phone, { rows = NETS, playerId = phone.ownerId, startedAtMs = STARTED_AT_MS, onProgress = (_share) => {} } = {}) {
     const samples = new SampleList();
     for (const sample of rows) samples.push(sample);
     const importer = new Importer({
@@ -33,7 +34,7 @@ function importOn(phone, { rows = NETS, playerId = phone.ownerId, onProgress = (
         newId: randomUUID,
         sha256: (bytes) => subtle.digest('SHA-256', bytes),
     });
-    const choices = { type: 'batting', mount: 'wrist', startedAtMs: STARTED_AT_MS, utcOffsetMin: 60 } as const;
+    const choices = { type: 'batting', mount: 'wrist', startedAtMs, utcOffsetMin: 60 } as const;
     return importer.add(samples, { ...choices, ownerId: phone.ownerId, playerId, playerName: 'Sample Batter' }, onProgress);
 }
 
@@ -65,6 +66,18 @@ test("a coach's import is the player's, whose own phone then knows it", async ()
     await coachPhone.settle();
     expect(await onServer(player)).toMatchObject([{ id, recordedBy: coach.profile.id }]);
     expect(await importOn(await phoneOf(player))).toEqual({ id, isNew: false });
+});
+
+test('two phones that import one recording before either has synced are asked which to keep, whatever time each gave it', async () => {
+    const player = await newPlayer();
+    const [phone, other] = [await phoneOf(player), await phoneOf(player)];
+    phone.network = other.network = OFFLINE;
+    const ids = [(await importOn(phone)).id, (await importOn(other, { startedAtMs: STARTED_AT_MS + 3_600_000 })).id];
+    await importOn(other, { rows: NETS.slice(0, 900), startedAtMs: STARTED_AT_MS + 7_200_000 });
+    for (const each of [other, phone]) await each.settle();
+    const days = { fromDay: '2026-05-12', toDay: '2026-05-12' };
+    const pairs = await phone.database.read((sql) => listOverlaps(sql, phone.ownerId, days));
+    expect(pairs.map((pair) => pair.map(({ id }) => id))).toEqual([ids]);
 });
 
 test('saves nothing when it is cancelled while saving', async () => {

@@ -3,7 +3,7 @@ import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
 import type { Progress, SampleList } from '@cricket/shared/recordings';
 import { LOST_AFTER_MS } from '@cricket/shared/sensor';
 import type { Database } from '../../db/database';
-import { addChunks, findImport } from '../../db/imports';
+import { addChunks, findImport, IMPORT_HASH_LENGTH } from '../../db/imports';
 import type { SampleRun } from '../../db/recordingTypes';
 import { addRecorded } from '../../db/sessionWrites';
 
@@ -105,7 +105,7 @@ export class Importer {
     private async idStartOf(samples: SampleList, playerId: string): Promise<string> {
         const motion = new Uint8Array(await this.deps.sha256(samples.packed()));
         const hash = new Uint8Array(await this.deps.sha256(Uint8Array.of(...motion, ...new TextEncoder().encode(playerId))));
-        const hex = Array.from(hash.subarray(0, 6), (byte) => byte.toString(16).padStart(2, '0')).join('');
-        return `${hex.slice(0, 8)}-${hex.slice(8)}`;
+        const hex = Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+        return `${hex.slice(0, 8)}-${hex.slice(8)}`.slice(0, IMPORT_HASH_LENGTH);
     }
 }
