@@ -44,6 +44,7 @@ test("a coach saves the squad's workload, and prints a player's report on one pa
     await shown(page.getByText('Sample Player')).last().click();
     await button(page, 'Four-week report').click();
     await field(page, 'Your comment').fill('<b>Good</b> rhythm.\n'.repeat(30));
+    await expect(button(page, 'Make report')).toBeEnabled();
     await auditor(page).audit('Four-week report', button(page, 'Make report'));
     await context.addInitScript(() => (window.print = () => void (window.top.printed = document.documentElement.outerHTML)));
     await button(page, 'Make report').click();

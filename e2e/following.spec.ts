@@ -22,7 +22,7 @@ test('an open phone follows a session, a change of units and the account’s del
     await shown(page.getByRole('radio', { name: 'mph' })).click();
     await expect(text(page, '1 waiting to be sent')).toBeVisible();
     await button(page, 'Sign out').click();
-    await expect(text(page, 'A change to your profile on this phone has not finished syncing')).toBeVisible();
+    await expect(text(page, 'A change to a profile on this phone has not finished syncing')).toBeVisible();
     await button(page, 'Cancel').click();
     await page.unrouteAll();
     await expect(sessionRows(second)).toContainText('mph', { timeout: 30_000 });
