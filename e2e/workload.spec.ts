@@ -81,8 +81,8 @@ test("a coach's Home lists everyone at risk, worst first, and speaks of them and
     const names = [...'ABCDEFGH'].map((letter) => `Sample ${letter}`);
     const { coach, players } = await createSquad(server.url, names);
     const spells = players.slice(1).map((_, index) => ({ ...bowlingSession(1, 6), missedDeliveries: 60 + 10 * index }));
+    await players[7].api('/sessions', bowlingSession(3, 6, 50));
     await Promise.all(spells.map((spell, index) => players[index + 1].api('/sessions', spell)));
-    await players[7].api(`/sessions/${spells[6].id}/insights`, {});
     await signIn(page, coach.credentials);
     await expect(playerRows(page)).toHaveText(
         names
@@ -94,7 +94,7 @@ test("a coach's Home lists everyone at risk, worst first, and speaks of them and
     await playerRows(page).first().click();
     await button(page, /^More insights/).click();
     const cards = shown(page.getByTestId(/^insight-/));
-    await expect(cards.filter({ hasText: 'Their arm speed' })).not.toHaveCount(0);
+    await expect(cards.filter({ hasText: 'their fastest delivery' })).not.toHaveCount(0);
     await expect(cards.filter({ hasText: /\byour?\b/i })).toHaveCount(0);
 });
 
