@@ -153,7 +153,6 @@ export class AccountRig {
                     this.closes.push(keep);
                     if (keep === 'nothing') this.owners.delete(userId);
                 },
-                countUnsynced: async () => 0,
             },
             onError: (error) => {
                 throw error;

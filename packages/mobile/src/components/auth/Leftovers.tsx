@@ -24,11 +24,11 @@ export function Leftovers() {
         (emailHint ?? 'an earlier account') + (server && server !== chosenServer ? ` at ${serverName(server)}` : '');
 
     async function remove(kept: KeptAccount) {
-        const unsynced = await sync.countUnsynced(kept.userId);
+        const unsynced = await sync.countQueue(kept.userId);
         const sure = await confirm({
             title: 'Remove from this phone?',
             message: `The sessions and notes of ${nameOf(kept)} leave this phone, and the server keeps what it has. ${
-                unsynced ? `${unsyncedText(unsynced)} That work` : 'Anything not yet sent'
+                unsynced.pending ? `${unsyncedText(unsynced)} That work` : 'Anything not yet sent'
             } is lost for good.`,
             confirmLabel: 'Remove',
             destructive: true,

@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function ExportModal({ title, playerId, onDismiss }: Props) {
-    const { online, pending: unsynced, profilesPending } = useAppSelector(selectSync);
+    const { online, ...unsynced } = useAppSelector(selectSync);
     const today = useToday();
     const { attempt, busy, failure } = useAttempt('export', { what: 'The export could not be saved.', inline: true });
     const [download] = useState(() => new AbortController());
@@ -34,9 +34,7 @@ export function ExportModal({ title, playerId, onDismiss }: Props) {
                 A zip of the profile, sessions, swings, notes and raw samples that the server holds. It takes about 5 MB for each
                 hour recorded.
             </Text>
-            {unsynced > 0 && (
-                <Notice tone="warning">{`${unsyncedText(unsynced, profilesPending)} What has not synced is left out.`}</Notice>
-            )}
+            {unsynced.pending > 0 && <Notice tone="warning">{`${unsyncedText(unsynced)} What has not synced is left out.`}</Notice>}
             {!online && <Notice tone="info">You are offline. An export needs a connection.</Notice>}
             {failure && <Notice tone="error">{failure.message}</Notice>}
             <ActionButton icon="download-outline" disabled={!online || busy} loading={busy} onPress={save}>

@@ -1,6 +1,7 @@
 import { plainText } from '@cricket/shared/contract';
 import { useForm } from 'react-hook-form';
 import { Text } from 'react-native-paper';
+import type { QueueCounts } from '../../db/outbox';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { account } from '../../services/account/instance';
 import { SubmitButton } from '../auth/SubmitButton';
@@ -9,7 +10,7 @@ import { unsyncedText } from './unsyncedText';
 
 interface Props {
     isCoach: boolean;
-    unsynced: number;
+    unsynced: QueueCounts;
     onDismiss: () => void;
 }
 
@@ -30,7 +31,7 @@ export function DeleteAccountModal({ isCoach, unsynced, onDismiss }: Props) {
                     {`The players you added are deleted too, with all their sessions: ${managed.map(({ displayName }) => displayName).join(', ')}. To keep a player’s record, hand it over first.`}
                 </Notice>
             ) : null}
-            {unsynced ? <Notice tone="warning">{unsyncedText(unsynced)} That work is deleted too.</Notice> : null}
+            {unsynced.pending ? <Notice tone="warning">{unsyncedText(unsynced)} That work is deleted too.</Notice> : null}
             <Field control={form.control} name="word" label="Type DELETE" autoCapitalize="characters" autoCorrect={false} />
             <SubmitButton kind="danger" submission={submission} disabled={plainText(form.watch('word')).trim() !== 'DELETE'}>
                 Delete for good

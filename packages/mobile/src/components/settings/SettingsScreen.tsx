@@ -84,7 +84,7 @@ export function SettingsScreen() {
                     <SettingsRow icon="information-outline" title="Version" detail={Constants.expoConfig?.version} />
                 </View>
             </Section>
-            <LeaveButtons isCoach={profile.role === 'coach'} />
+            <LeaveButtons userId={profile.id} isCoach={profile.role === 'coach'} />
         </Screen>
     );
 }

@@ -1,5 +1,6 @@
-/** `count` includes the profiles that are waiting. */
-export function unsyncedText(count: number, profiles = 0): string {
+import type { QueueCounts } from '../../db/outbox';
+/** For a queue that is not empty. */
+export function unsyncedText({ pending: count, profilesPending: profiles }: QueueCounts): string {
     const sessions = count - profiles;
     const parts = [
         sessions > 0 && `${sessions} session${sessions === 1 ? '' : 's'}`,

@@ -16,6 +16,4 @@ export interface AccountData {
     takeOver(earlierId: string): Promise<void>;
     /** Stops syncing and hides the data. Safe to call when nothing is open. */
     close(userId: string, keep: Keep): Promise<void>;
-    /** How many sessions still have something waiting to be sent, counting the profile as one. */
-    countUnsynced(userId: string): Promise<number>;
 }

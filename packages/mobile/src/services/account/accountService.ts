@@ -199,10 +199,6 @@ export class AccountService {
         await Promise.all([this.signOuts.send(), this.checkAccount(), this.lookForProfile()]);
     }
 
-    async countUnsynced(): Promise<number> {
-        return this.deps.data.countUnsynced(this.signedIn().saved.userId);
-    }
-
     async signOut(): Promise<void> {
         if (this.current) await this.giveUp(this.current, 'unsynced');
     }

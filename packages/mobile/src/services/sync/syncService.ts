@@ -2,7 +2,7 @@ import type { NewPlayer, SessionInsights, ProfileEdit, SessionEdit, UserProfile 
 import { type Database, type Sql, TOPICS } from '../../db/database';
 import { markNotesRead } from '../../db/notes';
 import { dismissNotice } from '../../db/notices';
-import { countQueue, retryRefused } from '../../db/outbox';
+import { countQueue, type QueueCounts, retryRefused } from '../../db/outbox';
 import { keepBoth } from '../../db/overlaps';
 import { findProfile, forgetProfile } from '../../db/profile';
 import { dropAccount, dropSynced } from '../../db/removal';
@@ -93,8 +93,13 @@ export class SyncService implements AccountData {
         });
     }
 
+    /** Read now, where `status` can lag. */
+    countQueue(userId: string): Promise<QueueCounts> {
+        return this.deps.database.read((sql) => countQueue(sql, userId));
+    }
+
     async countUnsynced(userId: string): Promise<number> {
-        return (await this.deps.database.read((sql) => countQueue(sql, userId))).pending;
+        return (await this.countQueue(userId)).pending;
     }
 
     /** Reads the open account's data, or gives `fallback` when there is none. */
