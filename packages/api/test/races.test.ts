@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { lockPlayer } from '../src/services/changeCounter.service';
 import { TEST_DATABASE_URL } from './support/database';
 import { useClub } from './support/club';
+import { aPlayer } from './support/scene';
+import { anUpload } from './support/uploads';
 
 const club = useClub();
 // The embedded database runs one transaction at a time.
@@ -26,6 +28,27 @@ onPostgres('a player deletes their account while their coach ends the link', asy
         return [deletion, revoke];
     });
     expect(await Promise.all(replies)).toEqual([202, 200]);
+});
+
+onPostgres("a coach deletes a junior's session while its upload is being stored", async () => {
+    const coach = await club.join('coach');
+    const junior = aPlayer();
+    await coach.post('/players').send(junior).expect(201);
+    const session = anUpload({ playerId: junior.id });
+
+    const replies = await club.context.db.transaction().execute(async (trx) => {
+        await sql`lock table session_events`.execute(trx);
+        const upload = coach
+            .post('/sessions')
+            .send(session)
+            .then(({ status }) => status);
+        await untilWaiting(1);
+        const deletion = coach.delete(`/sessions/${session.id}`).then(({ status }) => status);
+        await Promise.race([deletion, untilWaiting(2)]);
+        return [upload, deletion];
+    });
+    expect(await Promise.all(replies)).toEqual([201, 204]);
+    await coach.get(`/sessions/${session.id}`).expect(404);
 });
 
 onPostgres("a server that falls silent while holding a player's lock does not keep it", async () => {

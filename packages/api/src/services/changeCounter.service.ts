@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { Kysely } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 import type { Tables } from '../db/schema';
 
 /** Holds back every other write to this player's data until the transaction ends. */
 export async function lockPlayer(trx: Kysely<Tables>, playerId: string): Promise<void> {
     await raiseCounter(trx, playerId, 0);
+}
+
+/** A session that is not stored yet has no player to lock, so its upload and its delete meet here. Take it before any other lock. */
+export async function lockSessionId(trx: Kysely<Tables>, sessionId: string): Promise<void> {
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${sessionId}, 0))`.execute(trx);
 }
 
 /** As `lockPlayer`, but it inserts nothing, since the player may be gone already. */
