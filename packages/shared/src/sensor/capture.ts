@@ -3,8 +3,7 @@ import { DRIVERS, SENSOR_KINDS, type SensorKind } from './drivers';
 
 const KEPT_MS = 5 * 60_000;
 const KEPT_REPLIES = 32;
-/** Old notifications are let go in batches, since taking one from the front of a long list is slow. */
-const TRIM_EVERY_MS = 10_000;
+const BATCH_MS = 1000;
 
 /** One notification or indication. */
 export interface SensorMessage {
@@ -23,26 +22,54 @@ export function writeCapture(kind: SensorKind, messages: readonly SensorMessage[
     return [{ sensor: kind }, ...lines].map((line) => `${JSON.stringify(line)}\n`).join('');
 }
 
+/** Messages in a few arrays. Minutes of them as separate objects would slow every garbage collection, and so Live. */
+interface Batch {
+    characteristics: string[];
+    times: number[];
+    ends: number[];
+    bytes: Uint8Array;
+}
+
+function pack(messages: readonly SensorMessage[]): Batch {
+    let end = 0;
+    const ends = messages.map(({ bytes }) => (end += bytes.length));
+    const bytes = new Uint8Array(end);
+    messages.forEach((message, i) => bytes.set(message.bytes, ends[i] - message.bytes.length));
+    return { characteristics: messages.map((one) => one.characteristic), times: messages.map((one) => one.atMs), ends, bytes };
+}
+
+const messageIn = ({ characteristics, times, ends, bytes }: Batch, i: number): SensorMessage => ({
+    characteristic: characteristics[i],
+    atMs: times[i],
+    bytes: bytes.slice(i ? ends[i - 1] : 0, ends[i]),
+});
+
 /** The last five minutes of what a sensor said, and the earlier replies that a decoder needs to read them. */
 export class CaptureLog {
     private replies: SensorMessage[] = [];
-    private readonly recent: SensorMessage[] = [];
+    private readonly batches: Batch[] = [];
+    private newest: SensorMessage[] = [];
 
     constructor(private readonly kind: SensorKind) {}
 
     add(characteristic: string, bytes: Uint8Array, atMs: number): void {
-        const { recent } = this;
-        recent.push({ characteristic, bytes, atMs });
-        if (atMs - recent[0].atMs <= KEPT_MS + TRIM_EVERY_MS) return;
-        const firstKept = recent.findIndex((message) => atMs - message.atMs <= KEPT_MS);
+        this.newest.push({ characteristic, bytes, atMs });
+        if (atMs - this.newest[0].atMs < BATCH_MS) return;
+        const { batches } = this;
+        batches.push(pack(this.newest));
+        this.newest = [];
         const [motion] = DRIVERS[this.kind].subscribe;
-        const replies = recent.splice(0, firstKept).filter((message) => message.characteristic !== motion);
-        this.replies = [...this.replies, ...replies].slice(-KEPT_REPLIES);
+        while (batches.length > 1 && atMs - batches[1].times[0] > KEPT_MS) {
+            const [old] = batches.splice(0, 1);
+            const replies = old.characteristics.flatMap((name, i) => (name === motion ? [] : messageIn(old, i)));
+            this.replies = [...this.replies, ...replies].slice(-KEPT_REPLIES);
+        }
     }
 
     /** Null when nothing was heard. */
     text(): string | null {
-        return this.recent.length ? writeCapture(this.kind, [...this.replies, ...this.recent]) : null;
+        const recent = [...this.batches.flatMap((batch) => batch.times.map((_, i) => messageIn(batch, i))), ...this.newest];
+        return recent.length ? writeCapture(this.kind, [...this.replies, ...recent]) : null;
     }
 }
 
