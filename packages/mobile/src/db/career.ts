@@ -12,20 +12,24 @@ interface Totals {
 /** For each type of session, the totals and the session with the fastest swing. */
 export type Career = Record<SessionType, Totals & { best: Session | null }>;
 
-// With one max() in a query, SQLite takes the plain columns from the row that holds it.
+/** Exactly as in the index `sessions_career`, so that SQLite reads the index and parses no summary. */
+const field = (name: string) => `iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.${name}'`;
+
+const OF_PLAYER = 'FROM sessions INDEXED BY sessions_career WHERE owner_id = ? AND player_id = ? AND type = ?';
+const BEST = field('bestPeakSpeedKmh');
 const TOTALS = `
-    SELECT count(*) AS sessions, total(body ->> 'eventCount') + total(body ->> 'missedDeliveries') AS balls,
-        total(body ->> 'durationSec') AS seconds, max(body ->> 'bestPeakSpeedKmh') AS bestKmh, id AS bestId
-    FROM (SELECT id, iif(edited IS NULL, summary, json_patch(summary, edited)) AS body
-          FROM sessions WHERE owner_id = ? AND player_id = ? AND type = ?)`;
+    SELECT count(*) AS sessions, total(${field('eventCount')}) + total(${field('missedDeliveries')}) AS balls,
+        total(${field('durationSec')}) AS seconds ${OF_PLAYER}`;
 
 export async function findCareer(sql: Sql, ownerId: string, playerId: string): Promise<Career> {
     const careerIn = async (type: SessionType) => {
-        const [{ bestKmh, bestId, ...totals }] = await sql.getAllAsync<Totals & { bestKmh: number | null; bestId: string }>(
-            TOTALS,
-            [ownerId, playerId, type]
+        const params = [ownerId, playerId, type];
+        const [totals] = await sql.getAllAsync<Totals>(TOTALS, params);
+        const best = await sql.getFirstAsync<{ id: string }>(
+            `SELECT id ${OF_PLAYER} AND ${BEST} >= 0 ORDER BY ${BEST} DESC LIMIT 1`,
+            params
         );
-        return { ...totals, best: bestKmh === null ? null : await findSession(sql, ownerId, bestId) };
+        return { ...totals, best: best && (await findSession(sql, ownerId, best.id)) };
     };
     return { batting: await careerIn('batting'), bowling: await careerIn('bowling') };
 }

@@ -231,4 +231,10 @@ export const MIGRATIONS: readonly string[] = [
         value TEXT NOT NULL,
         PRIMARY KEY (owner_id, player_id, field)
     )`,
+
+    `CREATE INDEX sessions_career ON sessions (owner_id, player_id, type,
+        iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.bestPeakSpeedKmh',
+        iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.eventCount',
+        iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.missedDeliveries',
+        iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.durationSec')`,
 ];
