@@ -6,7 +6,7 @@ import { CLEAN_SWING, rest, simulate } from '../../support/rig';
 
 const { polar } = DRIVERS;
 const [DATA, CONTROL] = polar.subscribe;
-// The first block of a real frame, from issue 443 of polarofficial/polar-ble-sdk.
+// The first block of a frame from a real Polar sensor, as published on the tracker of Polar's BLE SDK.
 const REAL = '0200416fc41245930a81ee021ffe82ff080a10da20d6a30bd9cbe7d6f6c4e6f1e1f3e0151afe281bf8372c2520131911';
 const valuesOf = (hex: string) => [...readFrame(bytesOf(hex))!.values];
 
