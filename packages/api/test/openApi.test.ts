@@ -38,7 +38,7 @@ it('gives every error code a route', () => {
 
 it('has the same routes as the API page', () => {
     const page = readFileSync(new URL('../../../docs/api.md', import.meta.url), 'utf8');
-    expect([...page.matchAll(/^\| `([A-Z]+ \/[^`?]*)/gm)].map(([, route]) => route).sort()).toEqual(routes);
+    expect([...page.matchAll(/`([A-Z]+ \/[^`]*)`/g)].map(([, route]) => route).sort()).toEqual(routes);
 });
 
 it.each<[string, number, object]>([
