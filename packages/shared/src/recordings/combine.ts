@@ -7,7 +7,7 @@ import type { Track } from './track';
 
 /** An accelerometer may run slower than the gyroscope, and start a moment after it. */
 const ACCELERATION_REACH_MS = 250;
-const ROWS_A_STEP = 4096;
+export const ROWS_A_STEP = 4096;
 
 /** A track, and the raw counts in each of its units. */
 export interface Source {

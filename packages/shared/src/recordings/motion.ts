@@ -1,7 +1,8 @@
 // Judges whether the instruments that were read can show swings, and gets them ready to be combined.
 import { COUNTS_PER_DPS, COUNTS_PER_G, MAX_GAP_MS } from '../sensor/sample';
 import { SensorClock } from '../sensor/sensorClock';
-import { Cursor, type Source } from './combine';
+import { Cursor, ROWS_A_STEP, type Source } from './combine';
+import type { Progress } from './files';
 import type { Role } from './formats';
 import type { Instrument } from './layout';
 import { excerpt, RECORDING_LIMITS, RecordingError } from './limits';
@@ -35,7 +36,7 @@ const slowness = (rateHz: number) =>
     `and a swing needs at least ${RECORDING_LIMITS.leastRateHz}`;
 
 /** Raw counts carry a sensor's own counter, which may wrap, repeat or restart. */
-export function countedMotion({ gyroscope: { track: turns }, acceleration }: Instruments): Motion {
+export async function countedMotion({ gyroscope: { track: turns }, acceleration }: Instruments, onStep: Progress): Promise<Motion> {
     const pulls = acceleration?.track;
     if (!pulls) throw noAccelerometer();
     const { length } = turns;
@@ -59,6 +60,7 @@ export function countedMotion({ gyroscope: { track: turns }, acceleration }: Ins
     for (let row = 0, at = 0; row < length; row++, at += 3) {
         const t = Math.round(turns.times[row]) >>> 0;
         clock.push({ t, ax: a[at], ay: a[at + 1], az: a[at + 2], gx: g[at], gy: g[at + 1], gz: g[at + 2] }, null);
+        if (row % ROWS_A_STEP === 0) await onStep(row / length);
     }
     const rateHz = rowRateHz(turns);
     return {
@@ -127,14 +129,24 @@ function withGravity({ acceleration, linear, gravity }: Instruments, gyroscope: 
     );
 }
 
-export function measuredMotion(instruments: Instruments, areArrivals: boolean, upsideDown: boolean): Motion {
-    const dropped = Math.max(...Object.values(instruments).map(({ track }) => mendTimes(track, areArrivals)));
+export async function measuredMotion(
+    instruments: Instruments,
+    areArrivals: boolean,
+    upsideDown: boolean,
+    onStep: Progress
+): Promise<Motion> {
+    let dropped = 0;
+    for (const [index, { track }] of Object.values(instruments).entries()) {
+        dropped = Math.max(dropped, mendTimes(track, areArrivals));
+        await onStep(0.2 * index);
+    }
     const { track, scale } = instruments.gyroscope;
     if (track.length < 2) throw new RecordingError('the gyroscope has no readings. Switch it on in the app that records');
 
     const rowsHz = rowRateHz(track);
     if (rowsHz > RECORDING_LIMITS.mostRateHz)
         throw new RecordingError(`the times give ${Math.round(rowsHz)} rows a second. Check the unit in the time column's header`);
+    await onStep(0.7);
     const updatesHz = updateRateHz(track, scale ? (MOVING_DPS * COUNTS_PER_DPS) / scale : Infinity);
     const isHeld = updatesHz < 0.9 * rowsHz;
     const rateHz = isHeld ? updatesHz : rowsHz;
@@ -143,6 +155,7 @@ export function measuredMotion(instruments: Instruments, areArrivals: boolean, u
         throw new RecordingError(`${repeats}${slowness(rateHz)}. Set the rate to 100 Hz and record again`);
     }
     if (isHeld) smoothHolds(track);
+    await onStep(0.9);
 
     const gyroscope = sourceOf(instruments.gyroscope);
     let wild = 0;

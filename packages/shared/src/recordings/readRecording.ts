@@ -11,7 +11,7 @@ import type { SampleFigures, SampleList } from './samples';
 
 const HEAD_CHARACTERS = 64 * 1024;
 /** Where each stage ends, as a share of the whole. */
-const [HEADS_READ, ROWS_READ] = [0.02, 0.9];
+const [HEADS_READ, ROWS_READ, ROWS_JUDGED] = [0.02, 0.87, 0.9];
 
 export interface Recording {
     /** The tool that wrote it, as its users know it. */
@@ -118,10 +118,12 @@ export async function readRecording(files: readonly RecordingFile[], onProgress:
     const instruments = Object.fromEntries(measured.reverse()) as Instruments;
     const facts = factsBeside(heads, main.head);
     const upsideDown = format.upsideDown === 'always' || (format.upsideDown === 'onIphone' && facts.hasAppleSigns);
-    const motion =
-        format === RAW_COUNTS ? countedMotion(instruments) : measuredMotion(instruments, !!format.arrivalTimes, upsideDown);
+    const judging = stage(ROWS_READ, ROWS_JUDGED);
+    const motion = await (format === RAW_COUNTS
+        ? countedMotion(instruments, judging)
+        : measuredMotion(instruments, !!format.arrivalTimes, upsideDown, judging));
     const { gyroscope, accelerations, keepRows, rateHz } = motion;
-    const { samples, summary, originMs, unmatched } = await combine(gyroscope, accelerations, keepRows, stage(ROWS_READ, 1));
+    const { samples, summary, originMs, unmatched } = await combine(gyroscope, accelerations, keepRows, stage(ROWS_JUDGED, 1));
     if (samples.length === 0) throw new RecordingError('the gyroscope and the accelerometer never ran together. Record both');
 
     const otherDevice = found.find((layout) => has('gyroscope')(layout) && layout !== main);
