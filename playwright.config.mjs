@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/support/chromium.mjs';
 
@@ -6,7 +7,8 @@ export default defineConfig({
     timeout: 120_000,
     expect: { timeout: 20_000 },
     fullyParallel: true,
-    workers: 2,
+    // Each worker has a server and a browser, which together take 1.5 GB.
+    workers: Math.min(4, availableParallelism()),
     forbidOnly: true,
     reporter: 'list',
     use: {
