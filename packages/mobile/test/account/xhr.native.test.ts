@@ -46,6 +46,20 @@ test('a chunk reaches the native side as its own bytes, with a type and a timeou
     });
 });
 
+test("a held pull's beats are heard as they arrive, and its reply is still read", async () => {
+    const sent = new Promise((resolve) => mockSendRequest.mockImplementationOnce((...args) => resolve(args)));
+    const onBytes = jest.fn();
+    const reply = api.sync.pull({ waitSec: 240, beatSec: 5 }, onBytes);
+    const [, url, id, headers, , , isIncremental] = await sent;
+    const receipt = { 'Cricket-Receipt': `${Object.fromEntries(headers)['cricket-request']} 200` };
+    DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, 200, { ...JSON_TYPE, ...receipt }, url]);
+    DeviceEventEmitter.emit('didReceiveNetworkIncrementalData', [id, '\n', 1, -1]);
+    expect([isIncremental, onBytes.mock.calls.length]).toEqual([true, 1]);
+    DeviceEventEmitter.emit('didReceiveNetworkIncrementalData', [id, '{"version":"a"}', 16, -1]);
+    DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, null]);
+    expect(await reply).toEqual({ version: 'a' });
+});
+
 test('a refusal carries its code and Retry-After', async () => {
     const body = JSON.stringify({ error: { code: 'too_often', message: 'Wait' } });
     answer({ status: 429, headers: { ...JSON_TYPE, 'Retry-After': '7' }, body });

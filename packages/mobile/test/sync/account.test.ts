@@ -6,6 +6,7 @@ import { findPeople } from '../../src/db/people';
 import { findRoster } from '../../src/db/roster';
 import { ApiError } from '../../src/services/api/apiError';
 import { type Clock, systemClock } from '../../src/services/clock';
+import { SILENCE_MS } from '../../src/services/sync/follower';
 import { standingOf } from '../../src/services/sync/syncStatus';
 import { LIST, NO_TIMERS, noReply, OFFLINE, Phone, PULL, PUSH, refusing, signUp, until, type User, WORKING } from './phone';
 
@@ -173,7 +174,8 @@ describe('an open phone', () => {
 
     test('asks every 2 s behind a proxy that will not hold a request, and says so when nothing answers', async () => {
         const waits: number[] = [];
-        const open = await phoneOf(batter, { ...systemClock, after: (ms, task) => (waits.push(ms), systemClock.after(20, task)) });
+        const after = (ms, task) => (ms === SILENCE_MS ? () => {} : (waits.push(ms), systemClock.after(20, task)));
+        const open = await phoneOf(batter, { ...systemClock, after });
         open.network = (_, deliver, { data }) => (data?.waitSec ? Promise.reject(noReply()) : deliver());
         open.sync.setForeground(true);
         await until(() => waits.length > 5);
@@ -186,6 +188,46 @@ describe('an open phone', () => {
         await until(async () => (await open.list()).length && standing(open) === 'synced');
         open.network = OFFLINE;
         await until(() => standing(open) === 'outOfTouch');
+    });
+
+    /** Its holds are never answered, and its clock moves only when told. */
+    async function holdingPhone() {
+        let nowMs = 0;
+        const timers = new Map();
+        const after = (ms, task) => (timers.set(task, nowMs + ms), () => void timers.delete(task));
+        const open = await phoneOf(batter, { now: Date.now, monotonic: () => nowMs, after });
+        const holds = [];
+        open.network = (_, deliver, request) => (request.data?.waitSec ? new Promise(() => holds.push(request)) : deliver());
+        open.sync.setForeground(true);
+        await until(() => holds.length);
+        const pass = (ms) => {
+            nowMs += ms;
+            for (const [task, dueMs] of [...timers]) if (dueMs <= nowMs && timers.delete(task)) task();
+        };
+        return { open, holds, pass };
+    }
+
+    test('says "Synced" while the beats come, and stops 8 s after the last', async () => {
+        const { open, holds, pass } = await holdingPhone();
+        for (let beat = 0; beat < 10; beat++) {
+            pass(5000);
+            holds[0].onDownloadProgress?.();
+        }
+        pass(7999);
+        expect([standing(open), holds.length]).toEqual(['synced', 1]);
+        open.network = OFFLINE;
+        pass(1);
+        expect(standing(open)).toBe('checking');
+        await until(() => standing(open) === 'outOfTouch');
+    });
+
+    test('holds for 5 s at a time behind a proxy that swallows the beats, until it is asked to sync', async () => {
+        const { open, holds, pass } = await holdingPhone();
+        pass(8000);
+        await until(() => holds.length === 2);
+        await open.sync.refresh();
+        await until(() => holds.length === 3);
+        expect(holds.map(({ data }) => data.waitSec)).toEqual([240, 5, 240]);
     });
 });
 

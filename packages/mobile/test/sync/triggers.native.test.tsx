@@ -112,7 +112,7 @@ test.each(TRIGGERS)('%s brings what another phone sent, past a request that hang
 
 test('one request is held while the app is on the screen, and none in the background', async () => {
     await showHistory();
-    await waitFor(() => expect(unanswered()).toMatchObject([{ data: { waitSec: 45 } }]));
+    await waitFor(() => expect(unanswered()).toMatchObject([{ data: { waitSec: 240, beatSec: 5 } }]));
     await setAppState('inactive');
     expect(unanswered()).toHaveLength(1);
     await setAppState('background');

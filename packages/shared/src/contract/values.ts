@@ -50,5 +50,5 @@ export const LIMITS = {
     maxPageSize: 500,
     pushedChanges: 500,
     listedPlayers: 100,
-    heldSec: 55,
+    heldSec: 300,
 } as const;

@@ -3,18 +3,11 @@ import { bodyOf, type Send } from './http';
 import type { UserApi } from './types';
 
 const REPLY_MS = 15_000;
-/** Short, because only a hold that is overdue shows that the network has died in silence. */
-const AFTER_HOLD_MS = 3000;
 
 export const createSyncApi = (send: Send): UserApi['sync'] => ({
-    pull: (data) =>
+    pull: (data, onDownloadProgress) =>
         bodyOf(
-            send({
-                method: 'POST',
-                url: '/sync/pull',
-                data,
-                timeout: data.waitSec ? data.waitSec * 1000 + AFTER_HOLD_MS : REPLY_MS,
-            })
+            send({ method: 'POST', url: '/sync/pull', data, onDownloadProgress, timeout: (data.waitSec ?? 0) * 1000 + REPLY_MS })
         ),
     list: async (data) => (await bodyOf(send<{ pages: Listing[] }>({ method: 'POST', url: '/sync/sessions', data }))).pages,
     push: async (changes) =>

@@ -89,7 +89,8 @@ export interface UserApi {
         list(playerId?: string): Promise<Insight[]>;
     };
     sync: {
-        pull(request: PullRequest): Promise<PullReply>;
+        /** `onBytes` is called as parts of the reply arrive. */
+        pull(request: PullRequest, onBytes?: () => void): Promise<PullReply>;
         list(request: ListingsRequest): Promise<Listing[]>;
         push(changes: Change[]): Promise<ChangeResult[]>;
     };

@@ -1,15 +1,20 @@
+import { BEAT_SEC, HOLD_SEC } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
 import { hasListed, markListed } from '../../db/pulled';
 import { unreachable } from '../api/apiError';
 import type { Clock } from '../clock';
 import type { RetryLoop } from '../retryLoop';
 import { Puller } from './pull';
-import type { SyncScope } from './syncScope';
+import type { Hold, SyncScope } from './syncScope';
 import type { SyncStatus } from './syncStatus';
 
 /** A held request that ends sooner than this, with no news, was not held. The phone then asks at intervals instead. */
 const SHORTEST_HOLD_MS = 2000;
 const ASKING_INTERVAL_MS = 2000;
+/** An open phone that has heard nothing for this long no longer claims to be up to date. */
+export const SILENCE_MS = BEAT_SEC * 1000 + 3000;
+/** A proxy that buffers replies swallows the beats. For this long, holds then end in time to stand in for them. */
+const SHORT_HOLDS_FOR_MS = 10 * 60_000;
 
 interface Host {
     clock: Clock;
@@ -27,7 +32,9 @@ export class Follower {
     private readonly holding: RetryLoop;
     private readonly puller: Puller;
     private readonly oneAtATime = new Mutex();
-    private hold: AbortController | null = null;
+    private hold: { controller: AbortController; hasBeaten: boolean } | null = null;
+    private shortHoldsUntilMs = 0;
+    private cancelSilence = () => {};
     private isDue = false;
     private contact: SyncStatus['contact'] = 'checking';
     private hasListed = false;
@@ -44,6 +51,7 @@ export class Follower {
     /** Forgets any backoff. Resolves once the server has answered or failed to. */
     askNow(): Promise<void> {
         this.isDue = true;
+        this.shortHoldsUntilMs = 0;
         this.setContact('checking');
         return this.asking.restart().then(() => void this.holding.restart());
     }
@@ -61,7 +69,11 @@ export class Follower {
     }
 
     letGo(): void {
-        this.hold?.abort();
+        this.hold?.controller.abort();
+    }
+
+    stop(): void {
+        this.cancelSilence();
     }
 
     private askSoon(): void {
@@ -91,15 +103,25 @@ export class Follower {
     private async wait(): Promise<void> {
         const { clock, isOpen, whenClear } = this.host;
         if (!isOpen() || this.contact !== 'current') return;
-        const hold = (this.hold = new AbortController());
+        const controller = new AbortController();
+        const held = { controller, hasBeaten: false };
+        this.hold = held;
         const startedAt = clock.monotonic();
+        const hold: Hold = {
+            controller,
+            terms: startedAt < this.shortHoldsUntilMs ? { waitSec: BEAT_SEC } : { waitSec: HOLD_SEC, beatSec: BEAT_SEC },
+            onBeat: () => {
+                held.hasBeaten = true;
+                this.listenAgain();
+            },
+        };
         const wasHeld = () => clock.monotonic() - startedAt >= SHORTEST_HOLD_MS;
         try {
             const hadNews = await this.oneAtATime.runExclusive(() => whenClear().then(() => this.pull(hold)));
             if (!hadNews && !wasHeld()) throw unreachable();
             void this.holding.run();
         } catch (error) {
-            if (hold.signal.aborted) return;
+            if (controller.signal.aborted) return;
             // A proxy may only have cut a long request short, so a plain one decides whether the server is out of reach.
             this.askSoon();
             if (!wasHeld()) throw error;
@@ -107,7 +129,20 @@ export class Follower {
         }
     }
 
-    private async pull(hold?: AbortController): Promise<boolean> {
+    /** Call whenever the server is heard. */
+    private listenAgain(): void {
+        const { clock, isOpen } = this.host;
+        this.cancelSilence();
+        if (this.contact !== 'current' || !isOpen()) return;
+        this.cancelSilence = clock.after(SILENCE_MS, () => {
+            if (!isOpen()) return;
+            if (!this.hold?.hasBeaten) this.shortHoldsUntilMs = clock.monotonic() + SHORT_HOLDS_FOR_MS;
+            this.setContact('checking');
+            this.askSoon();
+        });
+    }
+
+    private async pull(hold?: Hold): Promise<boolean> {
         const { ownerId, write, time } = this.scope;
         const hadNews = await this.puller.pull(hold);
         if (!this.hasListed) await write([], (sql) => markListed(sql, ownerId));
@@ -126,6 +161,7 @@ export class Follower {
 
     private setContact(contact: SyncStatus['contact']): void {
         this.contact = contact;
+        this.listenAgain();
         this.host.report({ contact });
     }
 }

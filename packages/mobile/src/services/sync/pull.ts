@@ -1,4 +1,4 @@
-import { type AccountSnapshot, HOLD_SEC, LIMITS } from '@cricket/shared/contract';
+import { type AccountSnapshot, LIMITS } from '@cricket/shared/contract';
 import { TOPICS } from '../../db/database';
 import {
     acceptPages,
@@ -13,7 +13,7 @@ import { dropDeletedPlayers } from '../../db/removal';
 import { listUnconfirmed } from '../../db/sessionStates';
 import { refusedWith, unreachable } from '../api/apiError';
 import { heedRefusal } from './refusals';
-import type { SyncScope } from './syncScope';
+import type { Hold, SyncScope } from './syncScope';
 
 /** Small, so that a new phone shows rows at once. */
 const FIRST_PAGE_SIZE = 50;
@@ -36,7 +36,7 @@ export class Puller {
     }
 
     /** With `hold`, the server waits for a change before it answers. Returns whether there was one. */
-    async pull(hold?: AbortController): Promise<boolean> {
+    async pull(hold?: Hold): Promise<boolean> {
         const { ownerId, read, write, time } = this.scope;
         const unconfirmed = await read((sql) => listUnconfirmed(sql, ownerId));
         const others = new Set(unconfirmed.map(({ playerId }) => playerId).filter((id) => id !== ownerId));
@@ -44,7 +44,7 @@ export class Puller {
         const listed = new Map<string, number>();
         const { generation } = this;
         const isCurrent = () => generation === this.generation;
-        const request = { version: this.version, waitSec: hold && HOLD_SEC, playerIds: [...others].slice(0, LIMITS.listedPlayers) };
+        const request = { version: this.version, playerIds: [...others].slice(0, LIMITS.listedPlayers) };
         const { version, account, deletedPlayerIds } = await this.scope.pull(request, hold);
 
         const hasNews = account !== null || deletedPlayerIds.length > 0;

@@ -85,6 +85,7 @@ export class SyncEngine {
     stop(): void {
         this.stopped = true;
         for (const loop of this.loops) loop.stop();
+        this.follower.stop();
         this.scope.end();
     }
 

@@ -6,6 +6,13 @@ import type { Clock } from '../clock';
 import { PhoneTime, toIso } from './phoneTime';
 import { Requests } from './requests';
 
+/** A pull for which the server waits until there is a change. */
+export interface Hold {
+    terms: Pick<PullRequest, 'waitSec' | 'beatSec'>;
+    controller: AbortController;
+    onBeat(): void;
+}
+
 /** One sign-in's view of the server and the database. Once it ends, reads and writes throw, so late replies are dropped. */
 export class SyncScope {
     readonly ownerId: string;
@@ -40,9 +47,10 @@ export class SyncScope {
     };
 
     /** Every pull also measures the phone's clock. */
-    async pull(request: PullRequest, controller?: AbortController): Promise<PullReply> {
+    async pull(request: PullRequest, hold?: Hold): Promise<PullReply> {
         const reading = this.time.read();
-        const reply = await this.requests.make((api) => api.sync.pull({ ...request, sentAt: toIso(reading.wallMs) }), controller);
+        const body = { ...request, ...hold?.terms, sentAt: toIso(reading.wallMs) };
+        const reply = await this.requests.make((api) => api.sync.pull(body, hold?.onBeat), hold?.controller);
         this.time.noteError(reading, reply.clockErrorMs);
         return reply;
     }

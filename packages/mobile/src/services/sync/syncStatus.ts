@@ -5,7 +5,7 @@ export interface SyncStatus extends QueueCounts {
     syncing: boolean;
     /** Until this phone has listed the account's sessions once, having none on the phone does not mean that there are none. */
     firstPull: 'waiting' | 'failed' | 'done';
-    /** `current`: the phone has all that the server had at its last answer, which in an open app is at most one hold old. */
+    /** `current`: the phone has all that the server had at its last answer, and an open app has heard from it in the last 8 s. */
     contact: 'checking' | 'current' | 'lost';
     /** How far the phone's clock is ahead of the true time. */
     clockErrorMin: number;
