@@ -41,7 +41,7 @@ async function altered(change: (dir: string) => unknown): Promise<string> {
 }
 
 beforeAll(async () => {
-    [settings, whileServing, whenStopped] = [cli.onEmbedded(), cli.newPath(), cli.newPath()];
+    [settings, whileServing, whenStopped] = [await cli.onEmbedded(), cli.newPath(), cli.newPath()];
     const server = await cli.serve(settings);
     const player = await server.join('player');
     ({ email, userId } = player);
@@ -63,14 +63,14 @@ test('a backup is private, replaces no file and leaves nothing half written', as
     expect(await cli.run(['backup', join(cli.newPath(), 'club')], settings)).toMatchObject(failure('Could not write the backup'));
 
     const unwritten = cli.newPath();
-    expect(await cli.run(['backup', unwritten], cli.onEmbedded())).toMatchObject(failure('holds no database'));
+    expect(await cli.run(['backup', unwritten], cli.onNewMachine())).toMatchObject(failure('holds no database'));
     expect(fs.readdirSync(dirname(unwritten)).filter((name) => join(dirname(unwritten), name).startsWith(unwritten))).toEqual([]);
 });
 
 test(
     'a backup that the running server cannot make says why',
     async () => {
-        const copy = cli.onEmbedded();
+        const copy = cli.onNewMachine();
         fs.cpSync(settings.DATA_DIR, copy.DATA_DIR, { recursive: true });
         const loop = join(databaseIn(copy.DATA_DIR), 'loop');
         await cli.serve(copy);
@@ -89,7 +89,7 @@ test('with PostgreSQL, both commands point to its own tools', async () => {
 test(
     'a backup taken during uploads restores on a new machine, to a moment between two of them',
     async () => {
-        const elsewhere = cli.onEmbedded();
+        const elsewhere = cli.onNewMachine();
         expect(await cli.succeed(['restore', whileServing], elsewhere)).toContain('Nothing is recorded in');
         const server = await cli.serve(elsewhere);
         const ids = await sessionsOn(server);
@@ -151,7 +151,7 @@ async function addMigration(dir: string): Promise<void> {
 test(
     'the replaced database is kept whole, and a swap that was cut short is finished at the next start',
     async () => {
-        const copy = cli.onEmbedded();
+        const copy = cli.onNewMachine();
         fs.cpSync(settings.DATA_DIR, copy.DATA_DIR, { recursive: true });
         const replaced = /previous database is in (\S+)\. /.exec(await cli.succeed(['restore', whileServing], copy))?.[1] ?? '';
 
@@ -166,7 +166,7 @@ test(
 test(
     'a log named at one restore still holds at the next',
     async () => {
-        const newMachine = cli.onEmbedded();
+        const newMachine = cli.onNewMachine();
         const entry = { id: randomUUID(), at: new Date().toISOString(), kind: 'session', userId, sessionId: stored[0] };
         await cli.succeed(['restore', whenStopped, fileOf(JSON.stringify(entry))], newMachine);
         await cli.succeed(['restore', whenStopped], newMachine);

@@ -21,13 +21,13 @@ test('it explains itself, and names what is wrong', async () => {
     const file = cli.newPath();
     writeFileSync(file, '');
     expect(await cli.run(['serve'], { DATA_DIR: file })).toMatchObject(failure('DATA_DIR must be a writable folder'));
-    expect(await cli.run(['reset-code', newEmail()], cli.onEmbedded())).toMatchObject(failure('holds no database'));
+    expect(await cli.run(['reset-code', newEmail()], cli.onNewMachine())).toMatchObject(failure('holds no database'));
 });
 
 test(
     'the embedded database survives a kill, refuses a second server, takes operator commands and closes on SIGTERM',
     async () => {
-        const settings = cli.onEmbedded();
+        const settings = cli.onNewMachine();
         const killed = await cli.serve(settings);
         const { email, ...tokens } = await killed.join('player');
         await killed.stop('SIGKILL');
@@ -67,7 +67,7 @@ test(
 (POSIX ? test : test.skip)(
     'a server that is suspended, or deep in a long statement, keeps its folder',
     async () => {
-        const settings = cli.onEmbedded();
+        const settings = await cli.onEmbedded();
         const server = await cli.serve(settings);
         const { email } = await server.join('player');
 
@@ -83,7 +83,7 @@ test(
 test(
     'a full disk stops the server with nothing acknowledged lost, and a damaged database is named',
     async () => {
-        const [settings, DISK_IS_FULL] = [cli.onEmbedded(), cli.newPath()];
+        const [settings, DISK_IS_FULL] = [await cli.onEmbedded(), cli.newPath()];
         const NODE_OPTIONS = `--import ${new URL('support/fullDisk.mjs', import.meta.url)}`;
         const server = await cli.serve({ ...settings, DISK_IS_FULL, NODE_OPTIONS });
         const player = await server.join('player');

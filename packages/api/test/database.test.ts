@@ -14,6 +14,7 @@ import { createLogger } from '../src/logger';
 import { openContext } from '../src/services/context';
 import { startHousekeeping } from '../src/services/housekeeping';
 import { POSIX } from './support/cli';
+import { emptyDatabase, writeEmptyDatabase } from './support/emptyDatabase';
 
 const scriptsOn =
     (pglite: PGlite): RunScript =>
@@ -25,7 +26,7 @@ beforeEach(() => void (dir = fs.mkdtempSync(join(tmpdir(), 'cricket-db-'))));
 afterEach(() => fs.rmSync(dir, { recursive: true }));
 
 test('the embedded database flushes every commit to disk', async () => {
-    const pglite = await startEngine(dir);
+    const pglite = await startEngine(await writeEmptyDatabase(dir));
     await pglite.exec('create table rows (id int)');
     const fsync = jest.spyOn(fs, 'fsyncSync');
     try {
@@ -38,6 +39,7 @@ test('the embedded database flushes every commit to disk', async () => {
 });
 
 test('the embedded database works on a thread of its own, and commits whole transactions only', async () => {
+    await writeEmptyDatabase(dir);
     const { db, close } = await openDatabase({ kind: 'folder', dir }, createLogger('silent'));
     const add = (trx: typeof db) => trx.insertInto('serverSecrets').values({ name: 'once', value: '' }).execute();
     try {
@@ -68,7 +70,7 @@ test('the embedded database works on a thread of its own, and commits whole tran
 test('a database at an earlier schema opens whole, and is kept from growing while the server runs', async () => {
     const [source, earlier] = [fileURLToPath(new URL('../src/migrations', import.meta.url)), join(dir, 'migrations')];
     fs.cpSync(source, earlier, { recursive: true, filter: (path) => path === source || /00[12]_\w+\.sql$/.test(path) });
-    const pglite = await PGlite.create(databaseIn(dir));
+    const pglite = await PGlite.create(databaseIn(await writeEmptyDatabase(dir)));
     await migrate(scriptsOn(pglite), earlier);
     await pglite.exec("insert into users (id, email, role) values (gen_random_uuid(), 'player@example.org', 'player')");
     await pglite.close();
@@ -104,7 +106,7 @@ test('a database at an earlier schema opens whole, and is kept from growing whil
 });
 
 test('a migration runs once, a failed one leaves nothing, and a newer database is refused', async () => {
-    const pglite = await PGlite.create();
+    const pglite = await PGlite.create({ loadDataDir: await emptyDatabase() });
     const run = scriptsOn(pglite);
     try {
         fs.writeFileSync(join(dir, '001_a.sql'), 'create table a (id int); -- ends in a comment');

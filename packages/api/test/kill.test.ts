@@ -127,7 +127,7 @@ async function expectAllStored(server: Server, settings: Settings, token: string
 test(
     `${TEST_DATABASE_URL ? 'PostgreSQL' : 'the embedded database'} keeps all that was acknowledged through ${KILLS} kills during uploads`,
     async () => {
-        const settings = TEST_DATABASE_URL ? await cli.onPostgres() : cli.onEmbedded();
+        const settings = await (TEST_DATABASE_URL ? cli.onPostgres() : cli.onEmbedded());
         let server = await cli.serve(settings);
         const { accessToken } = await server.join('player');
         const uploads = startUploads(accessToken);

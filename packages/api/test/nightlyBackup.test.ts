@@ -49,7 +49,7 @@ const blockBytes = () =>
 
 beforeAll(async () => {
     const now = () => new Date(Date.now() + daysOn * DAY_MS);
-    context = await openContext(loadConfig({ PORT: '0', DATA_DIR: cli.newPath() }), { now, log: createLogger('silent') });
+    context = await openContext(loadConfig({ PORT: '0', ...(await cli.onEmbedded()) }), { now, log: createLogger('silent') });
     server = await startServer(context);
     ({ backupDir } = context.config);
     await supertest(server.url).post('/api/auth/signup').send({ email, password: PASSWORD, role: 'player' }).expect(201);

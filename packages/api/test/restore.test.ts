@@ -39,7 +39,7 @@ const refreshError = async ({ http }: Server, { refreshToken }: { refreshToken: 
 
 /** The operator's steps, each way round. With PostgreSQL the restore is on a new machine, and is given the old one's log. */
 const embedded = {
-    create: async (): Promise<Settings> => cli.onEmbedded(),
+    create: (): Promise<Settings> => cli.onEmbedded(),
     backUp: (settings: Settings, file: string) => cli.succeed(['backup', file], settings),
     restore: async (settings: Settings, file: string) => ({ settings, report: await cli.succeed(['restore', file], settings) }),
 };

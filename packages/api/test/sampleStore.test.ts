@@ -43,7 +43,7 @@ beforeAll(async () => {
 test(
     'the samples of a 1.0.0 data folder leave its database whole, through kills, and can be read meanwhile',
     async () => {
-        const settings = cli.onEmbedded();
+        const settings = cli.onNewMachine();
         fs.cpSync(released, settings.DATA_DIR, { recursive: true });
         for (const packs of [1, 10, 20]) {
             const victim = await cli.serve(settings);
@@ -74,7 +74,7 @@ test(
 test(
     'a 1.0.0 backup restores whole',
     async () => {
-        const [settings, file] = [cli.onEmbedded(), cli.newPath()];
+        const [settings, file] = [cli.onNewMachine(), cli.newPath()];
         const manifest = { product: 'cricket-sensor-analytics', format: 1, takenAt: new Date() };
         fs.writeFileSync(join(released, 'backup.json'), JSON.stringify(manifest));
         create({ cwd: released, file, gzip: { level: 1 }, portable: true, sync: true }, ['backup.json', 'postgres']);
@@ -87,7 +87,7 @@ test(
 (HAS_S3 ? test : test.skip)(
     'a club moves from its folder to an S3 store, must then name it, and comes back through a backup',
     async () => {
-        const [inFolder, file] = [{ DATA_DIR: cli.newPath() }, cli.newPath()];
+        const [inFolder, file] = [{ DATA_DIR: (await cli.onEmbedded()).DATA_DIR }, cli.newPath()];
         const inS3 = { ...inFolder, ...s3Settings() };
         const before = await cli.serve(inFolder);
         const player = await before.join('player');

@@ -57,9 +57,9 @@ test('status says what is wrong, and exits with 1 only then', async () => {
     });
     await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
     cleanUps.push(() => new Promise((resolve) => smtp.close(resolve)));
-    const settings = cli.onEmbedded();
+    const settings = await cli.onEmbedded();
     const withMail = { ...settings, SMTP_URL: `smtp://club:secret@127.0.0.1:${portOf(smtp.server)}` };
-    expect(await cli.run(['status'], settings)).toMatchObject(failure('does not exist'));
+    expect(await cli.run(['status'], cli.onNewMachine())).toMatchObject(failure('does not exist'));
 
     const server = await cli.serve(withMail);
     const { http } = await server.join('player');
@@ -125,7 +125,7 @@ const caddy = which.sync('caddy', { nothrow: true });
 testIf(caddy)(
     "the recipe's Caddyfile and settings serve HTTPS, with Caddy's own certificate",
     async () => {
-        const behindProxy = { ...cli.onEmbedded(), TRUST_PROXY: 'loopback' };
+        const behindProxy = { ...(await cli.onEmbedded()), TRUST_PROXY: 'loopback' };
         const server = await cli.serve(behindProxy);
         const [folder, PUBLIC_URL] = [newFolder(), `https://127.0.0.1:${await freePort()}`];
         const settings = { ...behindProxy, PUBLIC_URL };

@@ -3,7 +3,8 @@ import type { Logger } from 'pino';
 import type { Listen } from './announcements';
 import type { Tables } from './schema';
 
-export type DatabaseLocation = { kind: 'postgres'; url: string } | { kind: 'folder'; dir: string } | { kind: 'memory' };
+export type DatabaseLocation =
+    { kind: 'postgres'; url: string } | { kind: 'folder'; dir: string } | { kind: 'memory'; from?: Blob };
 
 export interface Database {
     db: Kysely<Tables>;
@@ -15,7 +16,7 @@ export interface Database {
 async function openDriver(location: DatabaseLocation, log: Logger) {
     if (location.kind === 'postgres') return (await import('./postgres')).openPostgres(location.url, log);
     if (location.kind === 'folder') return (await import('./embedded')).openEmbedded(location.dir);
-    return (await import('./inMemory')).openInMemory();
+    return (await import('./inMemory')).openInMemory(location.from);
 }
 
 /** Opens and migrates. */

@@ -8,11 +8,15 @@ import supertest from 'supertest';
 import { bundleServer } from '../../../../scripts/support/bundleServer.mjs';
 import { root } from '../../../../scripts/support/run.mjs';
 import { createPostgresDatabase } from './database';
+import { writeEmptyDatabase } from './emptyDatabase';
 import { newEmail, PASSWORD, profileFor } from './server';
 import { s3Settings } from './stores';
 
 /** Windows has no file modes, and ends a process at once whatever the signal. */
 export const POSIX = process.platform !== 'win32';
+
+/** Optimising the embedded database's code takes longer than these processes live. */
+const SHORT_LIVED = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
 
 export type Settings = Record<string, string>;
 export type Server = Awaited<ReturnType<ReturnType<typeof useCli>['serve']>>;
@@ -56,7 +60,7 @@ export function useCli() {
 
     function start(args: string[], settings: Settings) {
         // Its own folder and environment keep a developer's settings out.
-        const child = spawn(process.execPath, [command, ...args], { cwd: folder, env: { PORT: '0', ...settings } });
+        const child = spawn(process.execPath, [...SHORT_LIVED, command, ...args], { cwd: folder, env: { PORT: '0', ...settings } });
         running.add(child);
         const output = { stdout: '', stderr: '' };
         child.stdout.on('data', (data) => (output.stdout += data));
@@ -71,7 +75,8 @@ export function useCli() {
 
     return {
         newPath,
-        onEmbedded: () => ({ DATA_DIR: newPath(), ...s3Settings() }),
+        onNewMachine: () => ({ DATA_DIR: newPath(), ...s3Settings() }),
+        onEmbedded: async () => ({ DATA_DIR: await writeEmptyDatabase(newPath()), ...s3Settings() }),
         async onPostgres(options?: string) {
             const database = await createPostgresDatabase(options);
             databases.push(database);

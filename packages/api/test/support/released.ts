@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import { databaseIn } from '../../src/db/dataFolder';
 import { migrate, type RunScript } from '../../src/db/migrate';
+import { writeEmptyDatabase } from './emptyDatabase';
 
 // Written by version 1.0.0: every row of a small club, its phones' refresh tokens, and that server's replies to the player.
 export const { rows, replies, refreshTokens, email } = JSON.parse(
@@ -24,7 +25,7 @@ export async function writeReleasedDatabase(run: RunScript, dir: string): Promis
 
 /** A data folder as 1.0.0 left it, after any `more` statements. */
 export async function writeReleasedFolder(dataDir: string, more = ''): Promise<void> {
-    fs.mkdirSync(dataDir, { recursive: true });
+    await writeEmptyDatabase(dataDir);
     const pglite = await PGlite.create(databaseIn(dataDir));
     await writeReleasedDatabase(async (script) => (await pglite.exec(script)).at(-1)?.rows ?? [], dataDir);
     await pglite.exec(more);

@@ -10,6 +10,7 @@ import { createLogger } from '../../src/logger';
 import { startServer } from '../../src/server';
 import { openContext } from '../../src/services/context';
 import { createPostgresDatabase, TEST_DATABASE_URL } from './database';
+import { emptyDatabase } from './emptyDatabase';
 import { heldToOpenApi } from './openApi';
 
 export const PASSWORD = 'cover drive 4';
@@ -35,7 +36,7 @@ export async function startTestServer(settings: Record<string, string> = {}, sam
     const postgres = TEST_DATABASE_URL ? await createPostgresDatabase() : null;
     const DATA_DIR = mkdtempSync(join(tmpdir(), 'cricket-api-'));
     const config = loadConfig({ PORT: '0', DATA_DIR, ...settings });
-    config.database = postgres ? { kind: 'postgres', url: postgres.url } : { kind: 'memory' };
+    config.database = postgres ? { kind: 'postgres', url: postgres.url } : { kind: 'memory', from: await emptyDatabase() };
     config.samples = samples;
 
     let clockOffsetMs = 0;
