@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, type MD3TypescaleKey, useTheme } from 'react-native-paper';
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error' | 'info';
@@ -52,7 +53,8 @@ export const shadows = { card: '0 1px 3px rgba(10, 22, 40, 0.18)', raised: '0 4p
 export const layout = {
     /** A window whose shorter side is at least this is a tablet. */
     tabletSide: 600,
-    rail: 320,
+    rail: 88,
+    minPane: 330,
     minCard: 320,
     page: 760,
     narrowPage: 600,
@@ -166,3 +168,13 @@ export const lightTheme = buildTheme(MD3LightTheme, light);
 export const darkTheme = buildTheme(MD3DarkTheme, dark);
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
+
+/** A style sheet in the theme's colours, as a hook. A browser draws its classes much faster than colours set on each element. */
+export function themedSheet<T extends StyleSheet.NamedStyles<T>>(make: (theme: AppTheme) => T): () => T {
+    const sheets = new Map<boolean, T>();
+    return function useSheet() {
+        const theme = useAppTheme();
+        if (!sheets.has(theme.dark)) sheets.set(theme.dark, StyleSheet.create(make(theme)));
+        return sheets.get(theme.dark)!;
+    };
+}

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { IconButton, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, useAppTheme } from '../../styles/theme';
+import { usePane } from './TwoPanes';
 import { useRefresh } from './useRefresh';
 
 interface Props {
@@ -24,6 +25,7 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 export function Screen({ title, action, footer, scroll = true, narrow, onRefresh, children }: Props) {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
+    const pane = usePane();
     const refresh = useRefresh(onRefresh);
     const bar = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
     // The keyboard's place is measured in the window, and this view's from under a tab's header.
@@ -39,8 +41,13 @@ export function Screen({ title, action, footer, scroll = true, narrow, onRefresh
             style={[styles.fill, sides, { backgroundColor: colors.background }]}
         >
             {title ? (
-                <View style={[styles.header, bar, { paddingTop: insets.top }]}>
-                    <IconButton icon="arrow-left" accessibilityLabel="Back" onPress={goBack} style={styles.back} />
+                <View style={[styles.header, bar, { paddingTop: pane ? 0 : insets.top }]}>
+                    <IconButton
+                        icon={pane?.besideList ? 'close' : 'arrow-left'}
+                        accessibilityLabel={pane?.besideList ? 'Close' : 'Back'}
+                        onPress={pane?.close ?? goBack}
+                        style={styles.back}
+                    />
                     <Text variant="titleLarge" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
                         {title}
                     </Text>

@@ -27,6 +27,7 @@ export * from './Tag';
 export * from './TapGuard';
 export { quickTaps } from './taps';
 export * from './ToastProvider';
+export * from './TwoPanes';
 export * from './Unreachable';
 export * from './useAttempt';
 export * from './useLargeText';

@@ -6,8 +6,6 @@ import { TabButton } from './TabButton';
 import { HEADER_HEIGHT, TABS } from './tabs';
 import type { TabBarShape } from './useTabBarShape';
 
-const RAIL_WIDTH = { slimRail: 104, fullRail: layout.rail };
-
 /** The navigator's own bar redraws two icons for every tab, several times in each move. This one redraws the two tabs that change. */
 export function TabBar({ state, navigation, insets, shape }: BottomTabBarProps & { shape: TabBarShape }) {
     const { colors, header } = useAppTheme();
@@ -31,14 +29,14 @@ export function TabBar({ state, navigation, insets, shape }: BottomTabBarProps &
         );
     }
 
-    const brandFrame = { height: HEADER_HEIGHT + insets.top, paddingTop: insets.top, paddingLeft: 32 + insets.left };
+    const brandFrame = { height: HEADER_HEIGHT + insets.top, paddingTop: insets.top, paddingLeft: insets.left };
     return (
-        <View style={{ width: RAIL_WIDTH[shape] + insets.left }}>
+        <View style={{ width: layout.rail + insets.left }}>
             {/* The header's colour runs on over the rail, so that the status bar has one ground. */}
             <View style={[styles.brand, brandFrame, { backgroundColor: header.ground }]}>
-                <BrandMark named={shape === 'fullRail'} />
+                <BrandMark named={false} />
             </View>
-            <View role="tablist" style={[styles.rail, surface, { paddingLeft: 12 + insets.left }]}>
+            <View role="tablist" style={[styles.rail, surface, { paddingLeft: insets.left }]}>
                 {buttons}
             </View>
         </View>
@@ -47,6 +45,6 @@ export function TabBar({ state, navigation, insets, shape }: BottomTabBarProps &
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', borderTopWidth: 1 },
-    brand: { justifyContent: 'center' },
-    rail: { flex: 1, gap: 4, padding: 12, borderRightWidth: 1 },
+    brand: { alignItems: 'center', justifyContent: 'center' },
+    rail: { flex: 1, gap: 4, paddingVertical: 12, borderRightWidth: 1 },
 });

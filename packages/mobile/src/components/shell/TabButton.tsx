@@ -17,7 +17,6 @@ const ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabButton = memo(function TabButton({ tab: { name, title, icon }, shape, selected, onOpen }: Props) {
     const { colors } = useAppTheme();
-    const fill = selected && { backgroundColor: colors.primaryContainer };
     const color = selected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
     return (
         <Pressable
@@ -27,14 +26,14 @@ export const TabButton = memo(function TabButton({ tab: { name, title, icon }, s
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
             onPress={() => onOpen(name)}
-            style={({ pressed }) => [styles[shape], shape !== 'bar' && fill, pressed && { backgroundColor: colors.surfaceVariant }]}
+            style={({ pressed }) => [styles.tab, styles[shape], pressed && { backgroundColor: colors.surfaceVariant }]}
         >
-            <View style={shape === 'bar' && [styles.pill, fill]}>
+            <View style={[styles.pill, selected && { backgroundColor: colors.primaryContainer }]}>
                 <DecorativeIcon name={icon} size={24} color={color} />
             </View>
             <Text
                 maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                style={{ color, fontFamily: selected ? fonts.bold : fonts.regular, fontSize: shape === 'fullRail' ? 16 : 12 }}
+                style={{ color, fontFamily: selected ? fonts.bold : fonts.regular, fontSize: 12 }}
             >
                 {title}
             </Text>
@@ -43,8 +42,8 @@ export const TabButton = memo(function TabButton({ tab: { name, title, icon }, s
 });
 
 const styles = StyleSheet.create({
-    bar: { flex: 1, height: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+    tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
+    bar: { flex: 1, height: 60 },
+    rail: { height: 68 },
     pill: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15, overflow: 'hidden' },
-    slimRail: { height: 64, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: 16 },
-    fullRail: { height: 56, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, borderRadius: 28 },
 });

@@ -1,11 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { layout } from '../../styles/theme';
 
-export type TabBarShape = 'bar' | 'slimRail' | 'fullRail';
+export type TabBarShape = 'bar' | 'rail';
 
-/** A bar along the bottom of a phone, and a rail down the left of a tablet: a full one if two cards still fit beside it. */
+/** A bar along the bottom of a phone, and a rail down the left of a tablet. */
 export function useTabBarShape(): TabBarShape {
     const { width, height } = useWindowDimensions();
-    if (Math.min(width, height) < layout.tabletSide) return 'bar';
-    return width >= layout.rail + layout.page ? 'fullRail' : 'slimRail';
+    return Math.min(width, height) < layout.tabletSide ? 'bar' : 'rail';
 }
