@@ -1,17 +1,17 @@
-import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import { LegendList } from '@legendapp/list/react-native';
 import { StyleSheet } from 'react-native';
-import { useAppTheme } from '../../styles/theme';
+import type { LongListProps } from './longListProps';
 
-/** A page-wide list that reuses its rows, so they must keep no state. Rows are drawn again when `renderItem` changes. */
-export function LongList<Item>(props: LegendListProps<Item>) {
-    const { colors } = useAppTheme();
+/** A list of any length, of which only the rows near the screen exist. */
+export function LongList<Item>(props: LongListProps<Item>) {
     return (
         <LegendList
             recycleItems
             showImmediately
             extraData={props.renderItem}
             keyboardShouldPersistTaps="handled"
-            style={[styles.list, { backgroundColor: colors.background }]}
+            keyboardDismissMode="on-drag"
+            style={styles.list}
             contentContainerStyle={styles.content}
             {...props}
         />

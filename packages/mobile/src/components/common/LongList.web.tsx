@@ -1,0 +1,91 @@
+import { memo, type RefObject, startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { type RowRange, rowsBetween } from './rowRange';
+import type { LongListProps } from './longListProps';
+
+/** How far past each edge of the screen rows are kept ready. */
+const AHEAD = 600;
+
+type Element = View & HTMLElement;
+
+/**
+ * The rows lie in the page's own flow, between two gaps that stand for the rest. The phone's list measures and places
+ * every row by script, which in a browser costs a layout for each and drops frames.
+ */
+export function LongList<Item>({ testID, contentContainerStyle = styles.content, ...list }: LongListProps<Item>) {
+    const scroller = useRef<Element>(null);
+    return (
+        <View ref={scroller} testID={testID} style={styles.scroller}>
+            <View style={contentContainerStyle}>
+                {list.ListHeaderComponent}
+                {list.data.length ? <Rows {...list} scroller={scroller} /> : list.ListEmptyComponent}
+            </View>
+        </View>
+    );
+}
+
+function Rows<Item>({
+    data,
+    keyExtractor,
+    renderItem,
+    scroller,
+    ...list
+}: LongListProps<Item> & { scroller: RefObject<Element | null> }) {
+    const guess = list.estimatedItemSize;
+    const body = useRef<HTMLDivElement>(null);
+    const [heights] = useState<number[]>([]);
+    // At first, only what shows.
+    const [range, setRange] = useState(() => rowsBetween(0, innerHeight - list.estimatedHeaderSize, data.length, heights, guess));
+    const asked = useRef<RowRange>(range);
+    const endReachedAt = useRef(0);
+
+    const follow = useEffectEvent(() => {
+        const [frame, rows] = [scroller.current, body.current];
+        // A covered screen has no size.
+        if (!frame?.clientHeight || !rows) return;
+        [...rows.children].slice(1, -1).forEach((row, index) => (heights[range.first + index] = row.clientHeight));
+        const top = frame.scrollTop - rows.offsetTop;
+        const next = rowsBetween(top - AHEAD, top + frame.clientHeight + AHEAD, data.length, heights, guess);
+        if (next.first !== asked.current.first || next.end !== asked.current.end) {
+            asked.current = next;
+            startTransition(() => setRange(next));
+        }
+        if (next.end === data.length && endReachedAt.current !== data.length) list.onEndReached?.();
+        endReachedAt.current = next.end;
+    });
+
+    useEffect(() => {
+        const frame = scroller.current!;
+        const onChange = () => follow();
+        const sizes = new ResizeObserver(onChange);
+        for (const element of [frame, ...frame.children]) sizes.observe(element);
+        frame.addEventListener('scroll', onChange, { passive: true });
+        return () => {
+            sizes.disconnect();
+            frame.removeEventListener('scroll', onChange);
+        };
+    }, [scroller, data]);
+
+    return (
+        <div ref={body}>
+            <div style={{ ...gap, height: range.above }} />
+            {data.slice(range.first, range.end).map((item) => (
+                <Row key={keyExtractor(item)} item={item} renderItem={renderItem} />
+            ))}
+            <div style={{ ...gap, height: Math.max(0, data.length - range.end) * guess }} />
+        </div>
+    );
+}
+
+const Row = memo(function Row({ item, renderItem }: Pick<LongListProps<unknown>, 'renderItem'> & { item: unknown }) {
+    return <View style={styles.row}>{renderItem({ item })}</View>;
+});
+
+// When something above changes its height, the browser holds a row in place rather than a gap.
+const gap = { overflowAnchor: 'none' } as const;
+
+const styles = StyleSheet.create({
+    scroller: { flex: 1, overflowX: 'hidden', overflowY: 'auto', willChange: 'scroll-position' } as ViewStyle,
+    content: { padding: 16 },
+    row: { contain: 'layout style' } as ViewStyle,
+});
