@@ -92,6 +92,49 @@ it('ends with the sign-in', async () => {
     expect((await reply).status).toBe(401);
 });
 
+describe('with beats', () => {
+    /** Resolves at the first beat. */
+    async function beating(user: TestUser) {
+        const { version } = (await pull(user).expect(200)).body;
+        const reply = await fetch(`${server.url}/api/sync/pull`, {
+            method: 'POST',
+            headers: { authorization: `Bearer ${user.accessToken}`, 'content-type': 'application/json', 'cricket-request': 'tag' },
+            body: JSON.stringify({ version, waitSec: 300, beatSec: 1 }),
+        });
+        const noNews = { version, account: null, deletedPlayerIds: [], clockErrorMs: 0 };
+        return { reply, version, noNews };
+    }
+
+    it('sends newlines, uncompressed and with a receipt, until there is news to ask for', async () => {
+        const player = await server.createUser();
+        const { reply, version, noNews } = await beating(player);
+        const headers = ['content-type', 'content-encoding', 'cricket-receipt', 'x-accel-buffering'];
+        expect(headers.map((name) => reply.headers.get(name))).toEqual(['application/json; charset=utf-8', null, 'tag 200', 'no']);
+        let text = '';
+        for await (const piece of reply.body) {
+            text += Buffer.from(piece);
+            if (text === '\n\n') await player.http.post('/api/sessions').send(anUpload()).expect(201);
+        }
+        expect(JSON.parse(text)).toEqual(noNews);
+        expect((await pull(player, { version, waitSec: 300, beatSec: 1 })).body.account.revision).toBe(1);
+    });
+
+    it('ends with the sign-in, and leaves the refusal to the next pull', async () => {
+        const player = await server.createUser();
+        const { reply, noNews } = await beating(player);
+        await server.http.post('/api/auth/signout').send({ refreshToken: player.refreshToken }).expect(204);
+        expect(await reply.json()).toEqual(noNews);
+        await pull(player).expect(401);
+    });
+
+    it('gives news that comes before the first beat', async () => {
+        const player = await server.createUser();
+        const { reply } = await hold(player, { beatSec: 30 });
+        await player.http.post('/api/sessions').send(anUpload()).expect(201);
+        expect((await reply).body.account.revision).toBe(1);
+    });
+});
+
 it('is answered at a shutdown', async () => {
     const second = await startServer(server.context);
     const { accessToken } = await server.createUser();

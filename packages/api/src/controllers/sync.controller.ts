@@ -1,6 +1,8 @@
 import { CHANGE_SCHEMAS, changeKindSchema, listingsSchema, pullSchema, pushSchema } from '@cricket/shared/contract';
 import type { Request, Response } from 'express';
 import { callerOf } from '../middleware/auth';
+import { startBeats } from '../middleware/beats';
+import { compressed } from '../middleware/bodies';
 import { parse } from '../middleware/validation';
 import type { Context } from '../services/context';
 import { puller } from '../services/pull.service';
@@ -13,10 +15,23 @@ export function syncController(context: Context, stopping: AbortSignal) {
     const pull = puller(context, stopping);
     return {
         async pull(req: Request, res: Response) {
-            const reply = await pull(callerOf(res), parse(pullSchema, req.body), (end) => res.once('close', end));
+            const request = parse(pullSchema, req.body);
+            const reply = await pull(callerOf(res), request, {
+                onGone: (end) => res.once('close', end),
+                hold() {
+                    const stopBeats = request.beatSec ? startBeats(res, request.beatSec) : undefined;
+                    return () => {
+                        stopBeats?.();
+                        return !res.headersSent;
+                    };
+                },
+            });
+            // After a beat the reply can be neither compressed nor refused, so it only has the phone ask again.
+            if (res.headersSent) return void res.end(JSON.stringify(reply));
             // Otherwise the phone would ask again at once on this connection, and keep it from closing.
             if (stopping.aborted) res.set('Connection', 'close');
-            res.json(reply);
+            if (reply.account) compressed(req, res, () => res.json(reply));
+            else res.json(reply);
         },
 
         async list(req: Request, res: Response) {

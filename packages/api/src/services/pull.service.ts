@@ -52,8 +52,15 @@ async function readSnapshot(context: Context, { userId, role }: Caller, { epoch,
     return { epoch, revision, profile, links, roster };
 }
 
-/** `onGone` takes the function to call if the caller hangs up. */
-type Pull = (caller: Caller, request: PullRequest, onGone: (end: () => void) => void) => Promise<PullReply>;
+/** The connection of a pull that is held. */
+export interface Line {
+    /** Takes the function to call if the caller hangs up. */
+    onGone(end: () => void): void;
+    /** Called as the wait begins. What it gives is called at the end, and tells whether the reply can still carry news. */
+    hold(): () => boolean;
+}
+
+type Pull = (caller: Caller, request: PullRequest, line: Line) => Promise<PullReply>;
 
 /** The function that it gives answers once the account differs from the caller's version, the wait is over, or the server stops. */
 export function puller(context: Context, stopping: AbortSignal): Pull {
@@ -64,41 +71,53 @@ export function puller(context: Context, stopping: AbortSignal): Pull {
         return signInIds.map((id) => rows.find(({ signInId }) => signInId === id));
     });
 
-    /** The version is read first, so a change that lands meanwhile makes the next pull answer too. */
-    async function look(caller: Caller, request: PullRequest): Promise<Omit<PullReply, 'clockErrorMs'>> {
+    async function look(caller: Caller, request: PullRequest) {
         const current = await readVersion(caller.signInId);
         if (!current) throw notSignedIn();
         const version = current.digest + (caller.role === 'coach' ? Math.floor(now().getTime() / ROSTER_LIFE_MS) : '');
-        const account = version === request.version ? null : await readSnapshot(context, caller, current);
-        return { version, account, deletedPlayerIds: await deletedAmong(db, request.playerIds) };
+        const deletedPlayerIds = await deletedAmong(db, request.playerIds);
+        return { current, version, deletedPlayerIds, hasNews: version !== request.version || deletedPlayerIds.length > 0 };
     }
 
-    return async (caller, request, onGone) => {
+    return async (caller, request, line) => {
         const clockErrorMs = await context.clocks.errorOf(request.sentAt);
-        if (!request.waitSec) return { ...(await look(caller, request)), clockErrorMs };
-
-        let isOver = false;
+        const { waitSec = 0, version: theirs = '' } = request;
+        let isOver = waitSec === 0;
         let wake = () => {};
         const end = () => {
             isOver = true;
             wake();
         };
-        onGone(end);
+        line.onGone(end);
         // Holds end together on the second, so that the phones' next requests share their queries.
-        const deadline = setTimeout(end, request.waitSec * 1000 - (performance.now() % 1000));
-        const unwatch = changes.watch(caller.userId, () => wake());
+        const deadline = isOver ? undefined : setTimeout(end, waitSec * 1000 - (performance.now() % 1000));
+        const unwatch = isOver ? undefined : changes.watch(caller.userId, () => wake());
+        let release: (() => boolean) | undefined;
+        const noNews = { version: theirs, account: null, deletedPlayerIds: [], clockErrorMs };
         try {
-            for (;;) {
+            do {
                 // Made before the look, so that a change during it is not missed.
                 const woken = new Promise<void>((resolve) => (wake = resolve));
-                const reply = { ...(await look(caller, request)), clockErrorMs };
-                if (reply.account || reply.deletedPlayerIds.length > 0 || isOver || stopping.aborted) return reply;
+                const { current, version, deletedPlayerIds, hasNews } = await look(caller, request);
+                if (hasNews) {
+                    if (release?.() === false) break;
+                    // The version was read first, so a change that lands meanwhile makes the next pull answer too.
+                    const account = version === theirs ? null : await readSnapshot(context, caller, current);
+                    return { version, account, deletedPlayerIds, clockErrorMs };
+                }
+                if (isOver || stopping.aborted) break;
+                release ??= line.hold();
                 await woken;
-                if (isOver) return reply;
-            }
+            } while (!isOver);
+            return noNews;
+        } catch (error) {
+            // The next pull meets the same refusal or fault.
+            if (release?.() === false) return noNews;
+            throw error;
         } finally {
+            release?.();
             clearTimeout(deadline);
-            unwatch();
+            unwatch?.();
         }
     };
 }
