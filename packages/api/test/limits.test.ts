@@ -5,7 +5,6 @@ import { request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { LIMITS } from '@cricket/shared/contract';
-import { jsonb } from '../src/db/schema';
 import { aPlayer } from './support/scene';
 import { PASSWORD, startTestServer, type TestServer, type TestUser } from './support/server';
 import { aChunk, anUpload } from './support/uploads';
@@ -109,7 +108,7 @@ test('heavily corrected sessions come in small pages, each once', async () => {
     const corrections = Object.fromEntries(Array.from({ length: LIMITS.sessionEvents }, () => [randomUUID(), correction]));
     await server.context.db
         .updateTable('sessions')
-        .set({ corrections: jsonb(corrections) })
+        .set({ corrections: JSON.stringify(corrections) })
         .where('id', 'in', ids)
         .execute();
 

@@ -1,9 +1,7 @@
 import type {
     CoachLink,
-    Corrections,
     Insight,
     InsightKind,
-    MotionEvent,
     Mount,
     SessionSource,
     SessionTotals,
@@ -29,7 +27,8 @@ export interface SessionRow extends SessionTotals {
     sensorMounts: Mount[];
     signalLoss: SignalLoss[];
     missedDeliveries: number;
-    corrections: Corrections;
+    /** `Corrections`, as JSON. */
+    corrections: string;
     notesReadAt: Date | null;
 }
 
@@ -65,7 +64,8 @@ export interface Tables extends AccountTables {
     endedRuns: { playerId: string; run: string; lastRevision: number };
     coachLinks: LinkRow & { manages: Generated<boolean> };
     sessions: SessionRow & { correctionBytes: GeneratedAlways<number> };
-    sessionEvents: { sessionId: string; events: MotionEvent[]; aggregate: object | null; aggregateRevision: number | null };
+    /** `events` is a list of `MotionEvent`, as JSON. */
+    sessionEvents: { sessionId: string; events: string; aggregate: object | null };
     appliedEdits: { sessionId: string; editId: string };
     appliedProfileEdits: { userId: string; editId: string };
     serverClock: { confirmedAt: Date | null };

@@ -45,7 +45,8 @@ const watched =
 
 export const smallBody = watched(json({ limit: '16kb', inflate: false }));
 export const cursorsBody = watched(json({ limit: '64kb', inflate: false }));
-export const sessionBody = watched(json({ limit: LIMITS.sessionBytes, inflate: false }));
+// With `verify` the parser keeps the bytes as they come. As text, those of dropped requests would pile up in the heap.
+export const sessionBody = watched(json({ limit: LIMITS.sessionBytes, inflate: false, verify: () => undefined }));
 export const chunkBody = watched(raw({ type: 'application/gzip', limit: LIMITS.chunkBytes, inflate: false }));
 export const bundleBody = watched(raw({ type: 'application/octet-stream', limit: LIMITS.bundleBytes, inflate: false }));
 

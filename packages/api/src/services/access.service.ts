@@ -35,8 +35,13 @@ export async function requireManager(db: Db, callerId: string, playerId: string)
         throw new HttpError('forbidden', 'That player has an account of their own');
 }
 
-export const findSession = (db: Db, id: string): Promise<SessionRow | undefined> =>
-    db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
+const HEADING = ['id', 'playerId', 'recordedBy', 'revision', 'type', 'source', 'startedAt', 'endedAt', 'notesReadAt'] as const;
+
+/** What the rules need to know of a session. Its whole row can be a megabyte. */
+export type SessionHeading = Pick<SessionRow, (typeof HEADING)[number]>;
+
+export const findSession = (db: Db, id: string): Promise<SessionHeading | undefined> =>
+    db.selectFrom('sessions').select(HEADING).where('id', '=', id).executeTakeFirst();
 
 /** Only those who could have known of a session are told that it was deleted. */
 export async function isDeletedFor(db: Db, callerId: string, sessionId: string): Promise<boolean> {
@@ -55,7 +60,7 @@ export async function isDeletedFor(db: Db, callerId: string, sessionId: string):
 }
 
 /** The session if the caller may act on it, or null if for them it does not exist. */
-export async function sessionFor(db: Db, callerId: string, id: string, action: Action): Promise<SessionRow | null> {
+export async function sessionFor(db: Db, callerId: string, id: string, action: Action): Promise<SessionHeading | null> {
     const session = await findSession(db, id);
     if (!session) return null;
     const standing = { ...(await standingOf(db, callerId, session.playerId)), recordedBy: session.recordedBy };
@@ -64,13 +69,18 @@ export async function sessionFor(db: Db, callerId: string, id: string, action: A
     return null;
 }
 
-export async function requireReadable(db: Db, callerId: string, id: string): Promise<SessionRow> {
+export async function requireReadable(db: Db, callerId: string, id: string): Promise<SessionHeading> {
     const session = await sessionFor(db, callerId, id, 'read');
     if (!session) throw noSuchSession();
     return session;
 }
 
-export async function requireWritable(db: Db, callerId: string, id: string, action: Exclude<Action, 'read'>): Promise<SessionRow> {
+export async function requireWritable(
+    db: Db,
+    callerId: string,
+    id: string,
+    action: Exclude<Action, 'read'>
+): Promise<SessionHeading> {
     const session = await sessionFor(db, callerId, id, action);
     if (session) return session;
     throw (await isDeletedFor(db, callerId, id)) ? sessionDeleted() : noSuchSession();
@@ -82,7 +92,7 @@ export function writeToSession<T>(
     callerId: string,
     id: string,
     action: Exclude<Action, 'read'>,
-    write: (trx: Db, session: SessionRow) => Promise<T>
+    write: (trx: Db, session: SessionHeading) => Promise<T>
 ): Promise<T> {
     return db.transaction().execute(async (trx) => {
         const unlocked = await findSession(trx, id);

@@ -104,7 +104,7 @@ async function* eventsCsv({ db }: Context, ids: string[]) {
             ...EVENT_COLUMNS.map((name) => event[name]),
             ...TECHNIQUE_COLUMNS.map((name) => event.technique?.[name]),
         ];
-        for (const batch of inBatches(stored?.events ?? [])) yield csvRows(batch.map(rowOf));
+        for (const batch of inBatches<MotionEvent>(JSON.parse(stored?.events ?? '[]'))) yield csvRows(batch.map(rowOf));
     }
 }
 

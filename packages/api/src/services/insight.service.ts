@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Insight, SessionInsights, SessionType, Units } from '@cricket/shared/contract';
+import type { Insight, SessionInsights, Units } from '@cricket/shared/contract';
 import { localDay, shortDate } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
@@ -9,7 +9,7 @@ import type { Context } from './context';
 import { type Aggregate, aggregate } from './model/aggregate';
 import { findingsFor, MODEL } from './model/findings';
 import { evidenceOf, whyNoCards, wordFinding } from './model/wording';
-import { readEventsJson } from './sessionSummary.service';
+import { readEvents } from './sessionEvents';
 
 const LISTED_CARDS = 90;
 
@@ -62,18 +62,12 @@ async function readCards(db: Kysely<Tables>, readerId: string, playerId: string,
     }));
 }
 
-async function storeAggregate(
-    trx: Kysely<Tables>,
-    sessionId: string,
-    revision: number,
-    type: SessionType
-): Promise<Aggregate | null> {
-    const figures = aggregate(JSON.parse(await readEventsJson(trx, sessionId)));
-    // Deliveries that were first saved as shots were measured for one.
-    if (figures && type === 'bowling') figures.measures.backliftDeg = null;
+/** For a session that 1.0.0 stored. */
+async function storeAggregate(trx: Kysely<Tables>, sessionId: string): Promise<Aggregate | null> {
+    const figures = aggregate(await readEvents(trx, sessionId));
     await trx
         .updateTable('sessionEvents')
-        .set({ aggregate: jsonb(figures), aggregateRevision: revision })
+        .set({ aggregate: jsonb(figures) })
         .where('sessionId', '=', sessionId)
         .execute();
     return figures;
@@ -84,7 +78,7 @@ async function recentSessions(trx: Kysely<Tables>, asked: Placed, limit: number)
     const rows = await trx
         .selectFrom('sessions')
         .innerJoin('sessionEvents', 'sessionEvents.sessionId', 'sessions.id')
-        .select(['id', 'startedAt', 'utcOffsetMin', 'revision', 'aggregate', 'aggregateRevision'])
+        .select(['id', 'startedAt', 'utcOffsetMin', 'aggregate'])
         .where('playerId', '=', asked.playerId)
         .where('type', '=', asked.type)
         .where('eventCount', '>', 0)
@@ -94,11 +88,10 @@ async function recentSessions(trx: Kysely<Tables>, asked: Placed, limit: number)
         .limit(limit)
         .execute();
     const recent = new Map<Aggregate, { id: string; day: string }>();
-    for (const { id, startedAt, utcOffsetMin, revision, ...kept } of rows) {
-        const figures =
-            kept.aggregateRevision === revision
-                ? (kept.aggregate as Aggregate)
-                : await storeAggregate(trx, id, revision, asked.type);
+    for (const { id, startedAt, utcOffsetMin, aggregate: kept } of rows) {
+        const figures = (kept as Aggregate | null) ?? (await storeAggregate(trx, id));
+        // Deliveries that were first saved as shots were measured for one.
+        if (figures && asked.type === 'bowling') figures.measures.backliftDeg = null;
         const day = localDay(startedAt.toISOString(), utcOffsetMin);
         if (figures) recent.set(figures, { id, day: `${shortDate(day)} ${day.slice(0, 4)}` });
     }
@@ -166,7 +159,7 @@ export async function buildInsights(
 }
 
 /** Call once a session has been corrected, moved or deleted: the cards that rested on it are no longer true. */
-export async function rebuildInsightsAround(trx: Kysely<Tables>, session: SessionRow, now: Date): Promise<void> {
+export async function rebuildInsightsAround(trx: Kysely<Tables>, session: Placed, now: Date): Promise<void> {
     const dropped = await trx
         .deleteFrom('insights')
         .where('playerId', '=', session.playerId)

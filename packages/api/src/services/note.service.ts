@@ -1,6 +1,6 @@
 import type { CoachNote, NoteInput, Session } from '@cricket/shared/contract';
 import { type InferResult, type Kysely, sql } from 'kysely';
-import { jsonb, type Tables } from '../db/schema';
+import type { Tables } from '../db/schema';
 import { fieldError, HttpError } from '../errors';
 import { requireReadable, writeToSession } from './access.service';
 import { isFirstUse, raiseCounter } from './changeCounter.service';
@@ -68,7 +68,8 @@ async function requireEvent(trx: Kysely<Tables>, sessionId: string, eventId: str
         .selectFrom('sessionEvents')
         .select('sessionId')
         .where('sessionId', '=', sessionId)
-        .where(sql<boolean>`events @> ${jsonb([{ id: eventId }])}`)
+        // No other field of an event can hold a UUID.
+        .where('events', 'like', `%"${eventId}"%`)
         .executeTakeFirstOrThrow(() => fieldError('invalid', 'eventId', 'eventId names an event that is not in this session'));
 }
 

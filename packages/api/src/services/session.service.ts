@@ -1,25 +1,31 @@
 import {
     applyCorrections,
     type EventStatus,
-    type MotionEvent,
     movedEnd,
     type Session,
     type SessionEdit,
-    type SessionTotals,
     withStatuses,
 } from '@cricket/shared/contract';
-import { sessionTotals } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
-import { jsonb, type SessionRow, type Tables } from '../db/schema';
+import type { Tables } from '../db/schema';
 import { fieldError, HttpError } from '../errors';
-import { isDeletedFor, requireReadable, sessionFor, writeToSession } from './access.service';
+import {
+    isDeletedFor,
+    noSuchSession,
+    requireReadable,
+    requireWritable,
+    sessionFor,
+    type SessionHeading,
+    writeToSession,
+} from './access.service';
 import { isFirstUse, lockPlayer, lockSessionId, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { rebuildInsightsAround } from './insight.service';
 import { readUpTo } from './note.service';
 import { logRevocation, mayRememberUnknown } from './revocation.service';
 import { startSampleErasure } from './sampleUpkeep.service';
-import { readEventsJson, readSummary } from './sessionSummary.service';
+import { readEvents, readEventsJson, toStored } from './sessionEvents';
+import { readSummary } from './sessionSummary.service';
 import { startMeasuring } from './technique.service';
 
 /** A `SessionWithEvents` as JSON. The events go out as the database wrote them, which spares parsing thousands. */
@@ -33,29 +39,33 @@ export async function getSessionJson(context: Context, callerId: string, id: str
     return `${summary.slice(0, -1)},"events":${events}}`;
 }
 
-async function correctEvents(
-    trx: Kysely<Tables>,
-    session: SessionRow,
-    statusById: Record<string, EventStatus>
-): Promise<SessionTotals> {
-    const stored: MotionEvent[] = JSON.parse(await readEventsJson(trx, session.id));
+/** Null if no status changes. */
+async function correctEvents(db: Kysely<Tables>, id: string, statusById: Record<string, EventStatus>) {
+    const stored = await readEvents(db, id);
     const known = new Set(stored.map((event) => event.id));
     if (Object.keys(statusById).some((eventId) => !known.has(eventId))) {
         throw new HttpError('invalid', 'eventStatus names an event that is not in this session');
     }
     const events = withStatuses(stored, statusById);
-    if (events !== stored) {
-        await trx
-            .updateTable('sessionEvents')
-            .set({ events: jsonb(events) })
-            .where('sessionId', '=', session.id)
-            .execute();
-    }
-    return sessionTotals(events);
+    return events === stored ? null : toStored(events);
+}
+
+/** What an edit would write. It holds for as long as the session stays at `revision`. */
+async function draftEdit(db: Kysely<Tables>, id: string, edit: SessionEdit, now: number) {
+    const stored = db.selectFrom('sessions').select(['revision', 'corrections']).where('id', '=', id);
+    const { revision, corrections: before } = await stored.executeTakeFirstOrThrow(noSuchSession);
+    const { eventStatus, corrections, startedAt, ...fields } = applyCorrections(JSON.parse(before), edit, now);
+    const events = eventStatus && (await correctEvents(db, id, eventStatus));
+    return { revision, events, startedAt, columns: { ...events?.totals, ...fields, corrections: JSON.stringify(corrections) } };
 }
 
 /** Never moves back. */
-async function readMark(trx: Kysely<Tables>, { id, notesReadAt }: SessionRow, edit: SessionEdit, now: Date): Promise<Date | null> {
+async function readMark(
+    trx: Kysely<Tables>,
+    { id, notesReadAt }: SessionHeading,
+    edit: SessionEdit,
+    now: Date
+): Promise<Date | null> {
     if (!edit.notesReadAt) return notesReadAt;
     return new Date(Math.max(notesReadAt?.getTime() ?? 0, await readUpTo(trx, id, new Date(edit.notesReadAt), now)));
 }
@@ -68,8 +78,11 @@ async function withPossibleStart({ clocks }: Context, edit: SessionEdit): Promis
 }
 
 export async function editSession(context: Context, callerId: string, id: string, sent: SessionEdit): Promise<Session> {
-    const { db, now } = context;
+    const { db, now, clocks } = context;
     const edit = await withPossibleStart(context, sent);
+    await requireWritable(db, callerId, id, 'change');
+    // Made ahead, to keep the transaction short. If it fails or is overtaken, it is made again there.
+    const draft = await draftEdit(db, id, edit, clocks.trueNow()).catch(() => null);
     return writeToSession(db, callerId, id, 'change', async (trx, session) => {
         if (session.source === 'manual' && (edit.type === 'batting' || edit.missedDeliveries === 0))
             throw fieldError(
@@ -78,26 +91,20 @@ export async function editSession(context: Context, callerId: string, id: string
                 'A manual session stays a spell of bowling'
             );
         if (!edit.editId || (await isFirstUse(trx, id, edit.editId))) {
-            const { eventStatus, corrections, startedAt, ...fields } = applyCorrections(
-                session.corrections,
-                edit,
-                context.clocks.trueNow()
-            );
-            const totals = eventStatus && (await correctEvents(trx, session, eventStatus));
-            const revision = await raiseCounter(trx, session.playerId);
+            const { events, startedAt, columns } =
+                draft?.revision === session.revision ? draft : await draftEdit(trx, id, edit, clocks.trueNow());
+            if (events) await trx.updateTable('sessionEvents').set(events.row).where('sessionId', '=', id).execute();
             await trx
                 .updateTable('sessions')
                 .set({
-                    ...totals,
-                    ...fields,
+                    ...columns,
                     ...(startedAt && { startedAt: new Date(startedAt), endedAt: movedEnd(session, startedAt) }),
-                    corrections: jsonb(corrections),
                     notesReadAt: await readMark(trx, session, edit, now()),
-                    revision,
+                    revision: await raiseCounter(trx, session.playerId),
                 })
                 .where('id', '=', id)
                 .execute();
-            if (totals || fields.type || startedAt) await rebuildInsightsAround(trx, session, now());
+            if (events || columns.type || startedAt) await rebuildInsightsAround(trx, session, now());
         }
         return readSummary(trx, id);
     });

@@ -18,9 +18,10 @@ async function readFitting(query: ReturnType<typeof selectSummaries>, most: numb
         .select('correctionBytes')
         .limit(most + 1)
         .execute();
-    let count = 0;
-    for (let bytes = 0; count < Math.min(most, sizes.length) && bytes < CORRECTION_BYTES_A_REPLY; count++)
-        bytes += sizes[count].correctionBytes;
+    let bytes = 0;
+    const count = sizes
+        .slice(0, most)
+        .filter(({ correctionBytes }, index) => (bytes += correctionBytes) <= CORRECTION_BYTES_A_REPLY || index === 0).length;
     // A row may arrive between the two reads, and must not push another off the last page.
     const allFit = count === sizes.length;
     const rows = await query.limit(allFit ? most + 1 : count).execute();

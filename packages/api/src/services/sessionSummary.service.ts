@@ -3,7 +3,7 @@ import { type InferResult, type Kysely, sql } from 'kysely';
 import type { Tables } from '../db/schema';
 import { noSuchSession } from './access.service';
 
-/** A reply takes no more sessions once their corrections come to this. One session's can reach about 1 MB. */
+/** The corrections that a page holds. One session's can reach about 1 MB. */
 export const CORRECTION_BYTES_A_REPLY = 1e6;
 
 export const correctionBytesOf = (sessions: Session[]): number =>
@@ -42,6 +42,7 @@ export const selectSummaries = (db: Kysely<Tables>) =>
 export const toSession = ({ correctionBytes, ...row }: InferResult<ReturnType<typeof selectSummaries>>[number]): Session => ({
     ...row,
     status: 'completed',
+    corrections: JSON.parse(row.corrections),
     startedAt: row.startedAt.toISOString(),
     endedAt: row.endedAt.toISOString(),
     movedFrom: row.movedFrom?.toISOString() ?? null,
@@ -57,13 +58,4 @@ export const toSession = ({ correctionBytes, ...row }: InferResult<ReturnType<ty
 
 export async function readSummary(db: Kysely<Tables>, id: string): Promise<Session> {
     return toSession(await selectSummaries(db).where('sessions.id', '=', id).executeTakeFirstOrThrow(noSuchSession));
-}
-
-export async function readEventsJson(db: Kysely<Tables>, id: string): Promise<string> {
-    const { json } = await db
-        .selectFrom('sessionEvents')
-        .select((eb) => eb.cast<string>('events', 'text').as('json'))
-        .where('sessionId', '=', id)
-        .executeTakeFirstOrThrow(noSuchSession);
-    return json;
 }

@@ -3,14 +3,13 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIMITS, type MotionEvent, type SessionType } from '@cricket/shared/contract';
 import { chunksAround, measureStoredSwing, type SwingFigures } from '@cricket/shared/motion';
 import { decodeChunk, MAX_GAP_MS, type Sample } from '@cricket/shared/sensor';
-import { DAY_MS, sessionTotals } from '@cricket/shared/training';
-import { jsonb } from '../db/schema';
+import { DAY_MS } from '@cricket/shared/training';
 import { findSession } from './access.service';
 import { lockIfPresent, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { rebuildInsightsAround } from './insight.service';
 import { listChunks, streamChunks } from './samples.service';
-import { readEventsJson } from './sessionSummary.service';
+import { readEvents, readEventsJson, toStored } from './sessionEvents';
 
 /** Chunks that have not come by then are taken to be lost. */
 const WAIT_FOR_SAMPLES_MS = 30 * DAY_MS;
@@ -61,16 +60,11 @@ async function measureSession(context: Context, id: string): Promise<void> {
         const session = await findSession(trx, id);
         if (session?.playerId !== opened.playerId || session.type !== opened.type) return;
         // Read again, since a correction may have come meanwhile.
-        const stored: MotionEvent[] = JSON.parse(await readEventsJson(trx, id));
-        const events = stored.map((event) => ({ ...event, ...figures.get(event.id) }));
-        await trx
-            .updateTable('sessionEvents')
-            .set({ events: jsonb(events) })
-            .where('sessionId', '=', id)
-            .execute();
+        const { row, totals } = toStored((await readEvents(trx, id)).map((event) => ({ ...event, ...figures.get(event.id) })));
+        await trx.updateTable('sessionEvents').set(row).where('sessionId', '=', id).execute();
         await trx
             .updateTable('sessions')
-            .set({ ...sessionTotals(events), revision: await raiseCounter(trx, session.playerId) })
+            .set({ ...totals, revision: await raiseCounter(trx, session.playerId) })
             .where('id', '=', id)
             .execute();
         await rebuildInsightsAround(trx, session, now());

@@ -1,13 +1,14 @@
 import { can, type Session, type SessionUpload } from '@cricket/shared/contract';
-import { DAY_MS, sessionTotals } from '@cricket/shared/training';
+import { DAY_MS } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
 import { fieldError, HttpError } from '../errors';
-import { findSession, isDeletedFor, requirePlayerAccess, sessionDeleted, standingOf } from './access.service';
+import { findSession, isDeletedFor, requirePlayerAccess, sessionDeleted, type SessionHeading, standingOf } from './access.service';
 import { lockPlayer, lockSessionId, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { requireDiskFor } from './diskSpace';
 import { buildInsights } from './insight.service';
+import { toStored } from './sessionEvents';
 import { readSummary } from './sessionSummary.service';
 
 export interface UploadResult {
@@ -33,7 +34,12 @@ async function trueTimes(
     };
 }
 
-async function answerRepeat(trx: Kysely<Tables>, callerId: string, playerId: string, stored: SessionRow): Promise<UploadResult> {
+async function answerRepeat(
+    trx: Kysely<Tables>,
+    callerId: string,
+    playerId: string,
+    stored: SessionHeading
+): Promise<UploadResult> {
     const samePlayer = stored.playerId === playerId;
     if (samePlayer && stored.recordedBy === callerId && !can('read', await standingOf(trx, callerId, playerId))) {
         return { created: false, session: null };
@@ -69,6 +75,7 @@ export async function uploadSession(
         throw fieldError('invalid', 'events', 'Each event needs its own id');
     if (upload.source === 'manual' && !isSpell(upload))
         throw fieldError('invalid', 'source', 'A manual session is bowling, with missedDeliveries and no events or mounts');
+    const { row, totals } = toStored(events);
 
     return db.transaction().execute(async (trx) => {
         await lockSessionId(trx, id);
@@ -80,7 +87,7 @@ export async function uploadSession(
         if (stored) return answerRepeat(trx, callerId, playerId, stored);
         await requirePlayerAccess(trx, callerId, playerId, 'record');
         await requireDiskFor('records', config);
-        await quotas.admitSession(trx, callerId, JSON.stringify(events).length);
+        await quotas.admitSession(trx, callerId, row.events.length);
 
         const inserted = await trx
             .insertInto('sessions')
@@ -98,8 +105,8 @@ export async function uploadSession(
                 sensorMounts: jsonb(upload.sensorMounts),
                 signalLoss: jsonb(upload.signalLoss),
                 missedDeliveries: upload.missedDeliveries,
-                corrections: jsonb({}),
-                ...sessionTotals(events),
+                corrections: '{}',
+                ...totals,
             })
             .onConflict((conflict) => conflict.column('id').doNothing())
             .returning('id')
@@ -107,7 +114,7 @@ export async function uploadSession(
         if (!inserted) throw idTaken();
         await trx
             .insertInto('sessionEvents')
-            .values({ sessionId: id, events: jsonb(events) })
+            .values({ sessionId: id, ...row })
             .execute();
         await buildInsights(trx, id, now(), { isNewHere: true });
         return { created: true, session: await readSummary(trx, id) };
