@@ -1,9 +1,9 @@
 // The profile edits that the server has confirmed, kept in case a restore loses them.
-import type { ProfileEdit } from '@cricket/shared/contract';
+import { actionToEdit, can, type ProfileEdit } from '@cricket/shared/contract';
 import type { Sql } from './database';
 import { enqueue, type Queued, queuedFor } from './outbox';
 
-type Profile = ProfileEdit & { id: string };
+type Profile = ProfileEdit & { id: string; managed?: boolean };
 type Field = keyof ProfileEdit & string;
 
 /** A field's value is at most a flat object, whose keys the server may put in another order. */
@@ -44,7 +44,9 @@ export async function resendProfileEdits(sql: Sql, ownerId: string, profiles: Pr
             playerId,
             field,
         ]);
-        if (!profile || (await queuedFor(sql, ownerId, 'profile', playerId)).some((newer) => field in newer)) continue;
+        if (!profile || !can(actionToEdit([field]), { userId: ownerId, playerId, link: profile.managed ? 'manages' : 'coaches' }))
+            continue;
+        if ((await queuedFor(sql, ownerId, 'profile', playerId)).some((newer) => field in newer)) continue;
         edits.set(id, { subjectId: playerId, body: { ...edits.get(id)?.body, [field]: JSON.parse(value) } });
     }
     for (const [id, edit] of edits) await enqueue(sql, ownerId, { kind: 'profile', id, ...edit, isResend: true });

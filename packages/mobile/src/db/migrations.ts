@@ -237,4 +237,11 @@ export const MIGRATIONS: readonly string[] = [
         iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.eventCount',
         iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.missedDeliveries',
         iif(edited IS NULL, summary, json_patch(summary, edited)) ->> '$.durationSec')`,
+    `
+    -- See stamps.ts.
+    ALTER TABLE accounts ADD COLUMN clock_error_ms INTEGER;
+    ALTER TABLE outbox ADD COLUMN clock_error_ms INTEGER;
+    ALTER TABLE recordings ADD COLUMN made_ms INTEGER;
+    ALTER TABLE recordings ADD COLUMN heard_ms INTEGER;
+    ALTER TABLE recordings ADD COLUMN clock_error_ms INTEGER`,
 ];

@@ -11,6 +11,7 @@ import {
 import { encodeChunk } from '@cricket/shared/sensor';
 import { LISTED, type Sql } from './database';
 import { readSamples } from './recordingSamples';
+import type { Stamp } from './stamps';
 
 /** Each kind of change, and what it carries. Its subject is a session, but for those of `ABOUT_A_PLAYER`. */
 interface Bodies {
@@ -37,7 +38,7 @@ export const ABOUT_A_PLAYER: Kind[] = ['profile', 'addPlayer', 'deletePlayer'];
 type Entry<K extends Kind> = { kind: K; subjectId: string; body: Bodies[K] };
 
 export type Queued<Kinds extends Kind = Kind> = {
-    [K in Kinds]: Entry<K> & { position: number; id: string; isResend: number; madeMs: number | null; heardMs: number | null };
+    [K in Kinds]: Entry<K> & Stamp & { position: number; id: string; isResend: number };
 }[Kinds];
 
 /** The kinds that share a request. */
@@ -84,9 +85,10 @@ export async function enqueue<K extends Kind>(
         return;
     }
     await sql.runAsync(
-        `INSERT INTO outbox (owner_id, id, kind, subject_id, body, is_resend, heard_ms)
-         VALUES (?, coalesce(?, ${NEW_ID}), ?, ?, ?, ?, (SELECT fetched_ms FROM accounts WHERE owner_id = ?))`,
-        [ownerId, id ?? null, kind, subjectId, JSON.stringify(body), Number(isResend), ownerId]
+        `INSERT INTO outbox (owner_id, id, kind, subject_id, body, is_resend, heard_ms, clock_error_ms)
+         SELECT wanted, coalesce(?, ${NEW_ID}), ?, ?, ?, ?, fetched_ms, clock_error_ms
+         FROM (SELECT ? AS wanted) LEFT JOIN accounts ON owner_id = wanted`,
+        [id ?? null, kind, subjectId, JSON.stringify(body), Number(isResend), ownerId]
     );
 }
 
@@ -117,12 +119,6 @@ export async function dequeue(sql: Sql, entry: Position): Promise<void> {
     await sql.runAsync('DELETE FROM outbox WHERE position = ?', [entry.position]);
 }
 
-/** Gives the changes that were queued since the last call the time by the phone's clock. Returns whether there were any. */
-export async function stampNew(sql: Sql, ownerId: string, nowMs: number): Promise<boolean> {
-    const stamped = await sql.runAsync('UPDATE outbox SET made_ms = ? WHERE owner_id = ? AND made_ms IS NULL', [nowMs, ownerId]);
-    return stamped.changes > 0;
-}
-
 /**
  * The entries `o` that can be sent now, but for those of the subjects that the second parameter lists.
  * All that concerns a player whom the server may lack waits until they are added.
@@ -137,7 +133,8 @@ const SENDABLE = `outbox o LEFT JOIN sessions s ON s.owner_id = o.owner_id AND s
 
 async function take<K extends Kind>(sql: Sql, ownerId: string, skippedIds: string[], kinds: string, limit: number) {
     const rows = await sql.getAllAsync<Omit<Queued, 'body'> & { body: string }>(
-        `SELECT position, id, kind, subject_id AS subjectId, body, is_resend AS isResend, made_ms AS madeMs, heard_ms AS heardMs
+        `SELECT position, id, kind, subject_id AS subjectId, body, is_resend AS isResend,
+            made_ms AS madeMs, heard_ms AS heardMs, clock_error_ms AS clockErrorMs
          FROM outbox WHERE position IN (SELECT o.position FROM ${SENDABLE} AND ${kinds} ORDER BY o.position LIMIT ?) ORDER BY position`,
         [ownerId, JSON.stringify(skippedIds), limit]
     );

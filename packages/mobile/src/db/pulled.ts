@@ -92,7 +92,7 @@ export async function acceptSnapshot(sql: Sql, ownerId: string, snapshot: Accoun
     await savePeople(sql, ownerId, { links, roster, fetchedMs });
     await sql.runAsync('UPDATE accounts SET epoch = ? WHERE owner_id = ?', [epoch, ownerId]);
     await dropUnlinked(sql, ownerId);
-    if (profile) await resendProfileEdits(sql, ownerId, [profile, ...roster.filter(({ managed }) => managed)]);
+    if (profile) await resendProfileEdits(sql, ownerId, [profile, ...roster]);
 }
 
 export async function acceptPages(sql: Sql, ownerId: string, pages: { player: ListedPlayer; page: SessionPage }[]): Promise<void> {

@@ -86,7 +86,7 @@ export class SqliteRecordingStore implements RecordingStore {
             this.full = false;
             await this.files?.holdReserve().catch(() => (this.full = true));
         }
-        await this.writeMakingRoom([], async (sql) => {
+        await this.writeMakingRoom(['queue'], async (sql) => {
             await sql.runAsync('INSERT INTO recordings (id, owner_id, details, progress) VALUES (?, ?, ?, ?)', [
                 details.id,
                 details.ownerId,

@@ -86,12 +86,12 @@ export async function dropUnlinked(sql: Sql, ownerId: string, { keepRecordings =
     }
     await dropSessions(sql, ownerId, dropped, 'unlinked');
     if (stillSending.length) await dropNotes(sql, ownerId, stillSending, 'unlinked');
-    const edits = await sql.runAsync(
+    const edits = await sql.getAllAsync<{ isResend: number }>(
         `DELETE FROM outbox WHERE owner_id = ? AND kind = 'profile' AND subject_id <> owner_id
-         AND subject_id NOT IN (SELECT id FROM players WHERE owner_id = outbox.owner_id)`,
+         AND subject_id NOT IN (SELECT id FROM players WHERE owner_id = outbox.owner_id) RETURNING is_resend AS isResend`,
         [ownerId]
     );
-    if (edits.changes)
+    if (edits.some(({ isResend }) => !isResend))
         await addNotice(sql, ownerId, `Couldn't save your change to a player's target, because ${REASONS.unlinked}.`);
     for (const table of ['cursors', 'insights']) {
         await sql.runAsync(`DELETE FROM ${table} WHERE owner_id = ? AND ${isUnlinked(table)}`, [ownerId]);

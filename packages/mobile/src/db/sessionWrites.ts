@@ -14,9 +14,10 @@ import { LISTED, type Sql } from './database';
 import { dropInsightsBuiltOn } from './insights';
 import { acceptNotes, dropRemovedNotes } from './notes';
 import { enqueue, hasChunks, queuedFor } from './outbox';
-import { resendCorrections } from './resend';
+import { resendCorrections, resendReadMarks } from './resend';
 import { findEvents, findSession, noteTimesFor } from './sessionReads';
 import { move, type SessionState } from './sessionStates';
+import { stampAsRecording } from './stamps';
 
 interface NamedSession {
     session: Session;
@@ -112,6 +113,7 @@ export async function addRecorded(sql: Sql, ownerId: string, upload: SessionUplo
     await upsert(sql, ownerId, [{ session, playerName }], 'unsent');
     await putEvents(sql, ownerId, session, events);
     await enqueue(sql, ownerId, { kind: 'upload', subjectId, body: upload });
+    await stampAsRecording(sql, ownerId, subjectId);
     if (await hasChunks(sql, ownerId, subjectId)) await enqueue(sql, ownerId, { kind: 'samples', subjectId, body: null });
 }
 
@@ -134,6 +136,7 @@ export async function acceptSessions(sql: Sql, ownerId: string, named: NamedSess
     if (!named.length) return;
     const sessions = named.map(({ session }) => session);
     await resendCorrections(sql, ownerId, sessions);
+    await resendReadMarks(sql, ownerId, sessions);
     await upsert(sql, ownerId, named, 'stored');
     await dropRemovedNotes(sql, ownerId, sessions);
     await confirmSessions(

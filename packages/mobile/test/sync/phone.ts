@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Role, UserProfile } from '@cricket/shared/contract';
+import type { Role, Tokens, UserProfile } from '@cricket/shared/contract';
 import type { AxiosRequestConfig } from 'axios';
 import BetterSqlite from 'better-sqlite3';
 import { Database } from '../../src/db/database';
@@ -24,17 +24,20 @@ export interface User {
     send: Send;
     /** Straight to the server, past any phone's faults. */
     api: UserApi;
+    /** With a new access token, for when the server's clock has moved on. */
+    signInAgain?(): Promise<User>;
 }
 
 export async function signUp(serverUrl: string, role: Role, displayName: string): Promise<User> {
     const plain = createSend(serverUrl, { proxy: false });
-    const { accessToken } = await createAuthApi(plain).signUp({
-        email: `${randomUUID()}@example.com`,
-        password: 'cover drive 4',
-        role,
-    });
-    const send: Send = (request) => plain({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
-    const api = createUserApi(send);
+    const auth = createAuthApi(plain);
+    const credentials = { email: `${randomUUID()}@example.com`, password: 'cover drive 4' };
+    const connect = ({ accessToken }: Tokens) => {
+        const send: Send = (request) =>
+            plain({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
+        return { send, api: createUserApi(send) };
+    };
+    const { send, api } = connect(await auth.signUp({ ...credentials, role }));
     const profile = await api.profile.save({
         role,
         displayName,
@@ -44,7 +47,8 @@ export async function signUp(serverUrl: string, role: Role, displayName: string)
         units: 'kmh',
         usualWeeklyDeliveries: null,
     });
-    return { profile, send, api };
+    const signInAgain = async (): Promise<User> => ({ profile, signInAgain, ...connect(await auth.signIn(credentials)) });
+    return { profile, send, api, signInAgain };
 }
 
 /** Stands between a phone and the server. `route` is such as "POST /sessions", and `deliver` passes the request on. */

@@ -1,8 +1,9 @@
 // Phones against the real API, which the operator's commands back up and restore.
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Role } from '@cricket/shared/contract';
+import { decodeChunk } from '@cricket/shared/sensor';
 import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
 import { backup } from '../../../api/src/cli/backup';
 import { restore } from '../../../api/src/cli/restore';
@@ -11,6 +12,7 @@ import { createLogger } from '../../../api/src/logger';
 import { startServer } from '../../../api/src/server';
 import { openContext } from '../../../api/src/services/context';
 import { newEmail, PASSWORD, profileFor } from '../../../api/test/support/server';
+import { listNotices } from '../../src/db/notices';
 import { findPeople } from '../../src/db/people';
 import { createSend, type Send } from '../../src/services/api/http';
 import { Handset, type RunningApp } from '../simulation/handset';
@@ -19,6 +21,7 @@ import { noReply, record, routeOf, until } from './phone';
 const folder = mkdtempSync(join(tmpdir(), 'cricket-restore-'));
 const config = loadConfig({ PORT: '0', DATA_DIR: join(folder, 'data') });
 const archive = join(folder, 'backup.tar.gz');
+const PLAN = { deliveries: 120, since: '2026-05-04' };
 let server: Awaited<ReturnType<typeof serve>> | null = null;
 
 async function serve() {
@@ -226,6 +229,66 @@ story("a coach's notes return, and a recording keeps its credit when the player 
     expect(await onServer(player, coached.id)).toMatchObject({ session: { recordedBy: coach.userId } });
     expect(await coach.app.list()).toMatchObject([{ syncState: 'synced' }, { syncState: 'synced' }]);
 });
+
+story("a coach's targets for a linked player return, but for one that the player has since changed", async function* () {
+    const [player, coach] = [await signUp(), await signUp('coach')];
+    await coach.link(player);
+    yield 'backup';
+    await coach.app.sync.editProfile({ weeklyTarget: PLAN, targetSpeeds: { batting: 90 } }, player.userId);
+    await coach.sync();
+    await player.app.sync.editProfile({ targetSpeeds: { batting: 80 } });
+    for (const device of [player, coach]) await device.sync();
+    yield 'restore';
+    for (const device of [player, coach, player]) await device.sync();
+    expect(player.app.profile).toMatchObject({ weeklyTarget: PLAN, targetSpeeds: { batting: 80 } });
+    expect(await coach.app.sync.read([], listNotices)).toEqual([]);
+});
+
+story('notes that were read stay read on a new phone', async function* () {
+    const [player, coach] = [await signUp(), await signUp('coach')];
+    await coach.link(player);
+    const { id } = await coach.record(player.userId);
+    await coach.app.sync.addNote(id, 'High elbow');
+    await coach.sync();
+    yield 'backup';
+    await player.sync(id);
+    await player.app.sync.markNotesRead(id);
+    await player.sync();
+    yield 'restore';
+    await player.sync();
+    expect(await onServer(player, id)).toMatchObject({ session: { hasUnreadNote: false }, notes: [{}] });
+});
+
+story('typed overs return from a phone that never opened them', async function* () {
+    const typist = await signUp();
+    const other = await anotherPhone(typist);
+    yield 'backup';
+    const bowlers = [{ id: typist.userId, displayName: 'Sample Bowler', spells: [24] }];
+    await typist.app.sync.addOvers({ day: '2026-05-02', utcOffsetMin: 0, label: '', bowlers });
+    for (const device of [typist, other]) await device.sync();
+    yield 'restore';
+    await other.sync();
+    expect(await (await anotherPhone(other)).app.list()).toMatchObject([{ source: 'manual', missedDeliveries: 24 }]);
+});
+
+story(
+    "the samples around swings return though the server's files were lost, so that a new phone can replay them",
+    async function* () {
+        const player = await signUp();
+        yield 'backup';
+        const { id, events, chunks } = await player.record();
+        const stored = readdirSync(config.dataDir, { recursive: true }).find((path) => path.endsWith(id));
+        rmSync(join(config.dataDir, stored), { recursive: true });
+        yield 'restore';
+        await player.sync();
+        const kept = chunks.find(({ sensorId }) => sensorId === events[0].sensorId);
+        const fresh = await anotherPhone(player, id);
+        await fresh.online(() => fresh.app.sync.loadReplay(id, events[0]));
+        expect(fresh.handset.file.prepare('SELECT gzipped FROM swing_samples').pluck().all().map(decodeChunk)).toEqual([
+            decodeChunk(kept.bytes),
+        ]);
+    }
+);
 
 story("a coach's recording outlives a link that the restore lost, and is delivered on linking again", async function* () {
     const [player, coach] = [await signUp(), await signUp('coach')];

@@ -16,7 +16,7 @@ const ALLOWED = {
     editProfile: ['player', 'manages'],
     /** Take all of it out, the month of birth included. */
     export: ['player', 'manages'],
-    /** The weekly target alone. */
+    /** The weekly target and the target speeds. */
     setTarget: ['player', 'manages', 'coaches'],
     /** Delete the player, or hand them over to an account of their own. */
     manage: ['manages'],
@@ -25,6 +25,10 @@ const ALLOWED = {
 } satisfies Record<string, Relation[]>;
 
 export type Action = keyof typeof ALLOWED;
+
+/** What it takes to change these fields of a profile. */
+export const actionToEdit = (fields: string[]): Action =>
+    fields.every((field) => field === 'weeklyTarget' || field === 'targetSpeeds') ? 'setTarget' : 'editProfile';
 
 export interface Standing {
     userId: string;

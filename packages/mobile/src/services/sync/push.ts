@@ -23,6 +23,7 @@ import { markMissing } from '../../db/pulled';
 import { dropNotes } from '../../db/removal';
 import { findSession } from '../../db/sessionReads';
 import { acceptReply, confirmSessions, settleEdits } from '../../db/sessionWrites';
+import { listReadings } from '../../db/stamps';
 import { keepAroundSwings } from '../../db/swingSamples';
 import { ApiError, hasCode, refusedWith, unreachable } from '../api/apiError';
 import type { Dating } from './phoneTime';
@@ -36,8 +37,7 @@ const PARALLEL_BUNDLES = 3;
 const CHUNKS_PER_BUNDLE = 60;
 const CHUNKS_PER_READ = 1000;
 
-const DAY_UNSURE =
-    "This phone's clock was wrong when a session was recorded, so it may be dated too late. Check its day in History.";
+const DAY_UNSURE = "This phone's clock was wrong when a session was recorded, so it may be on the wrong day. Check it in History.";
 
 /** The server answered, but not with a success. Anything else says nothing about the change, and is simply tried again. */
 const isAnswer = (error: unknown): error is ApiError => isRefusal(error) || hasCode(error, 'internal');
@@ -236,7 +236,11 @@ export class Pusher {
     }
 
     private datingOf(entry: Queued): Promise<Dating> {
-        return this.scope.time.datingOf(entry, () => this.scope.pull({}));
+        const { ownerId, read, time } = this.scope;
+        return time.datingOf(entry, {
+            measure: () => this.scope.pull({}),
+            readings: () => read((sql) => listReadings(sql, ownerId)),
+        });
     }
 
     private async accept(

@@ -1,7 +1,8 @@
 import type { UserProfile } from '@cricket/shared/contract';
 import type { Topic } from '../../db/database';
-import { countQueue, stampNew } from '../../db/outbox';
+import { countQueue } from '../../db/outbox';
 import { findProfile } from '../../db/profile';
+import { stampNew } from '../../db/stamps';
 import { ApiError, hasCode } from '../api/apiError';
 import type { Clock } from '../clock';
 import { RetryLoop, type RetryOptions } from '../retryLoop';

@@ -1,9 +1,10 @@
 import type { PullReply, PullRequest, UserProfile } from '@cricket/shared/contract';
 import type { Database } from '../../db/database';
+import { saveClockError } from '../../db/stamps';
 import { ApiError, signInEnded } from '../api/apiError';
 import type { UserApi } from '../api/types';
 import type { Clock } from '../clock';
-import { PhoneTime, toIso } from './phoneTime';
+import { agree, PhoneTime, toIso } from './phoneTime';
 import { Requests } from './requests';
 
 /** A pull for which the server waits until there is a change. */
@@ -21,6 +22,7 @@ export class SyncScope {
     readonly time: PhoneTime;
     /** Counts the summaries pulled, so that a push can tell when a "not found" is out of date. */
     sessionsPulled = 0;
+    private savedErrorMs: number | null = null;
     private ended = false;
 
     constructor(
@@ -51,7 +53,12 @@ export class SyncScope {
         const reading = this.time.read();
         const body = { ...request, ...hold?.terms, sentAt: toIso(reading.wallMs) };
         const reply = await this.requests.make((api) => api.sync.pull(body, hold?.onBeat), hold?.controller);
-        this.time.noteError(reading, reply.clockErrorMs);
+        const { clockErrorMs } = reply;
+        this.time.noteError(reading, clockErrorMs);
+        if (this.savedErrorMs === null || !agree(this.savedErrorMs, clockErrorMs)) {
+            await this.write([], (sql) => saveClockError(sql, this.ownerId, clockErrorMs));
+            this.savedErrorMs = clockErrorMs;
+        }
         return reply;
     }
 
