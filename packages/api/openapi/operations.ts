@@ -197,7 +197,7 @@ export const OPERATIONS: Record<string, Record<string, Operation>> = {
                 200: ['It was already stored, and is unchanged. A recorder whose link has ended gets no body', sessionSchema],
                 201: ['The stored session', sessionSchema],
             },
-            errors: ['over_limit', 'disk_full', 'link_inactive', 'id_taken', 'deleted'],
+            errors: ['over_limit', 'disk_full', 'link_inactive', 'id_taken', 'already_imported', 'deleted'],
         },
         'GET /sessions': {
             id: 'listSessions',

@@ -1,4 +1,4 @@
-import { can, type ProfileEdit, type ProfileInput, type UserProfile } from '@cricket/shared/contract';
+import { actionToEdit, can, type ProfileEdit, type ProfileInput, type UserProfile } from '@cricket/shared/contract';
 import { jsonb } from '../db/schema';
 import { fieldError, HttpError, notSignedIn } from '../errors';
 import { requirePlayerAccess, standingOf } from './access.service';
@@ -95,10 +95,7 @@ export function editProfile(
             await requirePlayerAccess(trx, callerId, playerId, 'setTarget');
             // Under the player's lock, the edit cannot cross the end of the link.
             await lockPlayer(trx, playerId);
-            const action = fields.every((field) => field === 'weeklyTarget' || field === 'targetSpeeds')
-                ? 'setTarget'
-                : 'editProfile';
-            if (!can(action, await standingOf(trx, callerId, playerId)))
+            if (!can(actionToEdit(fields), await standingOf(trx, callerId, playerId)))
                 throw new HttpError('forbidden', "A coach can set a player's targets, and nothing else in their profile");
         }
         const isFirstUse = await trx

@@ -1,4 +1,4 @@
-import { can, type Session, type SessionUpload } from '@cricket/shared/contract';
+import { can, IMPORT_HASH_LENGTH, type Session, type SessionUpload } from '@cricket/shared/contract';
 import { DAY_MS } from '@cricket/shared/training';
 import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
@@ -61,6 +61,18 @@ async function recorderOf(trx: Kysely<Tables>, callerId: string, { recordedBy }:
     return link?.coachId ?? callerId;
 }
 
+/** Two phones can import one file before either has synced. Call under the player's lock, which makes one of them the first. */
+async function refuseSecondImport(trx: Kysely<Tables>, playerId: string, { id, durationSec }: SessionUpload): Promise<void> {
+    const hash = id.slice(0, IMPORT_HASH_LENGTH);
+    const first = await trx
+        .selectFrom('sessions')
+        .select('id')
+        .where((eb) => eb.between('id', `${hash}-0000-0000-000000000000`, `${hash}-ffff-ffff-ffffffffffff`))
+        .where((eb) => eb.and({ playerId, source: 'import', durationSec }))
+        .executeTakeFirst();
+    if (first) throw new HttpError('already_imported', 'That recording has already been imported.');
+}
+
 const isSpell = ({ type, events, sensorMounts, missedDeliveries }: SessionUpload) =>
     type === 'bowling' && events.length === 0 && sensorMounts.length === 0 && missedDeliveries > 0;
 
@@ -86,6 +98,7 @@ export async function uploadSession(
         if (stored?.playerId !== playerId && (await isDeletedFor(trx, callerId, id))) throw sessionDeleted();
         if (stored) return answerRepeat(trx, callerId, playerId, stored);
         await requirePlayerAccess(trx, callerId, playerId, 'record');
+        if (upload.source === 'import') await refuseSecondImport(trx, playerId, upload);
         await requireDiskFor('records', config);
         await quotas.admitSession(trx, callerId, row.events.length);
 

@@ -1,8 +1,6 @@
+import { IMPORT_HASH_LENGTH } from '@cricket/shared/contract';
 import type { Sql } from './database';
 import type { SampleRun } from './recordingTypes';
-
-/** An import's id starts with this many characters of a hash of its motion and its player. */
-export const IMPORT_HASH_LENGTH = 13;
 
 /** The player's session whose id starts with `idStart`, if the phone has one. */
 export async function findImport(sql: Sql, ownerId: string, idStart: string): Promise<string | null> {
@@ -12,6 +10,15 @@ export async function findImport(sql: Sql, ownerId: string, idStart: string): Pr
         `${idStart}~`,
     ]);
     return row?.id ?? null;
+}
+
+/** Whether the delete of an earlier import of the same recording is still to be sent. */
+export async function isReplacingImport(sql: Sql, ownerId: string, id: string): Promise<boolean> {
+    const row = await sql.getFirstAsync("SELECT 1 FROM outbox WHERE owner_id = ? AND kind = 'delete' AND subject_id LIKE ?", [
+        ownerId,
+        `${id.slice(0, IMPORT_HASH_LENGTH)}%`,
+    ]);
+    return row !== null;
 }
 
 export async function addChunks(sql: Sql, ownerId: string, sessionId: string, chunks: readonly SampleRun[]): Promise<void> {

@@ -1,7 +1,6 @@
-// Two phones can record the same net, import the same file or type in the same spell, and its balls then count twice.
+// Two phones can record the same net or type in the same spell, and its balls then count twice.
 import { DAY_MS } from '@cricket/shared/training';
 import type { Sql } from './database';
-import { IMPORT_HASH_LENGTH } from './imports';
 import { findSessions } from './sessionReads';
 import type { LocalSession } from './sessionTypes';
 
@@ -28,9 +27,6 @@ const LOOK_ALIKE = `iif(${isTyped('a')},
         AND 2 * (min(${endMs('a')}, ${endMs('b')}) - b.started_ms) >= min(${endMs('a')} - a.started_ms, ${endMs('b')} - b.started_ms))
     AND ${balls('a')} > 0 AND ${balls('b')} > 0`;
 
-/** A file with no time of its own may have been given another on each phone. */
-const SAME_FILE = `substr(a.id, 1, ${IMPORT_HASH_LENGTH}) = substr(b.id, 1, ${IMPORT_HASH_LENGTH}) AND a.summary ->> '$.source' IS 'import'`;
-
 /** Newest first, without those that the user has chosen to keep. */
 export async function listOverlaps(sql: Sql, ownerId: string, { fromDay, toDay, sessionId }: OverlapFilter): Promise<Overlap[]> {
     const pairs = await sql.getAllAsync<{ first: string; second: string }>(
@@ -38,7 +34,7 @@ export async function listOverlaps(sql: Sql, ownerId: string, { fromDay, toDay, 
          CROSS JOIN sessions b INDEXED BY sessions_by_player_and_type ON b.owner_id = a.owner_id AND b.player_id = a.player_id
             AND b.type = a.type AND b.started_ms BETWEEN a.started_ms AND a.started_ms + ${DAY_MS}
          WHERE a.owner_id = ? AND a.started_ms BETWEEN 1000 * strftime('%s', ?, '-2 days') AND 1000 * strftime('%s', ?, '+2 days')
-         AND coalesce(? IN (a.id, b.id), true) AND (b.started_ms > a.started_ms OR b.id > a.id) AND (${SAME_FILE} OR ${LOOK_ALIKE})
+         AND coalesce(? IN (a.id, b.id), true) AND (b.started_ms > a.started_ms OR b.id > a.id) AND ${LOOK_ALIKE}
          AND NOT EXISTS (SELECT 1 FROM kept_overlaps WHERE owner_id = a.owner_id AND first_id = min(a.id, b.id) AND second_id = max(a.id, b.id))
          ORDER BY a.started_ms DESC`,
         [ownerId, fromDay, toDay, sessionId ?? null]

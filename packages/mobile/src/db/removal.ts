@@ -1,7 +1,7 @@
 import { LISTED, type Sql } from './database';
 import { dropInsightsBuiltOn } from './insights';
 import { WORDS_OF_NOTE } from './notes';
-import { addNotice } from './notices';
+import { addNotice, addNoticeOnce } from './notices';
 import { enqueue, retryRefused } from './outbox';
 import { resendSession } from './resend';
 import { IS_QUEUED } from './sessionReads';
@@ -13,6 +13,7 @@ const REASONS = {
     unlinked: 'you are no longer linked to that player',
     accountDeleted: 'that player deleted their account',
     playerDeleted: 'that player was deleted on another phone',
+    importedTwice: 'its recording had already been imported',
 };
 
 type Reason = keyof typeof REASONS;
@@ -56,6 +57,13 @@ export async function dropSessions(sql: Sql, ownerId: string, ids: string[], rea
     await sql.runAsync(`DELETE FROM chunks WHERE owner_id = ? AND session_id IN ${LISTED}`, params);
     await sql.runAsync(`DELETE FROM outbox WHERE owner_id = ? AND subject_id IN ${LISTED}`, params);
     await dropInsightsBuiltOn(sql, ownerId, ids);
+}
+
+/** The server has the same recording from another phone, and the pull brings that session. */
+export async function dropSecondImport(sql: Sql, ownerId: string, id: string): Promise<void> {
+    const message = 'A recording that you imported had already been imported on another phone. Only that first session is kept.';
+    await addNoticeOnce(sql, ownerId, message);
+    await dropSessions(sql, ownerId, [id], 'importedTwice');
 }
 
 /** The delete is sent even for a session that looks unsent, since its upload may have arrived without a reply. */

@@ -4,9 +4,8 @@ import { SampleList } from '@cricket/shared/recordings';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import { startTestServer } from '../../../api/test/support/server';
 import { simulatedNets, STARTED_AT_MS } from '../../../shared/test/support/exports';
-import { listOverlaps } from '../../src/db/overlaps';
 import { Importer } from '../../src/services/import/importer';
-import { OFFLINE, Phone, signUp } from '../sync/phone';
+import { noReply, OFFLINE, Phone, refusing, signUp } from '../sync/phone';
 
 let server;
 const phones: Phone[] = [];
@@ -68,16 +67,34 @@ test("a coach's import is the player's, whose own phone then knows it", async ()
     expect(await importOn(await phoneOf(player))).toEqual({ id, isNew: false });
 });
 
-test('two phones that import one recording before either has synced are asked which to keep, whatever time each gave it', async () => {
+test('two phones that import one recording before either has synced make one session, whatever time each gave it', async () => {
     const player = await newPlayer();
     const [phone, other] = [await phoneOf(player), await phoneOf(player)];
     phone.network = other.network = OFFLINE;
-    const ids = [(await importOn(phone)).id, (await importOn(other, { startedAtMs: STARTED_AT_MS + 3_600_000 })).id];
-    await importOn(other, { rows: NETS.slice(0, 900), startedAtMs: STARTED_AT_MS + 7_200_000 });
-    for (const each of [other, phone]) await each.settle();
-    const days = { fromDay: '2026-05-12', toDay: '2026-05-12' };
-    const pairs = await phone.database.read((sql) => listOverlaps(sql, phone.ownerId, days));
-    expect(pairs.map((pair) => pair.map(({ id }) => id))).toEqual([ids]);
+    const [first, second] = [await importOn(phone), await importOn(other, { startedAtMs: STARTED_AT_MS + 30 * 3_600_000 })];
+    await other.sync.addNote(second.id, 'Head still');
+    const different = await importOn(other, { rows: NETS.slice(0, 900), startedAtMs: STARTED_AT_MS - 7_200_000 });
+    for (const each of [phone, other, phone]) await each.settle();
+    for (const sessions of [await onServer(player), await phone.list(), await other.list()])
+        expect(sessions.map(({ id }) => id)).toEqual([first.id, different.id]);
+    expect(await other.notices()).toEqual([
+        expect.stringContaining('already been imported'),
+        expect.stringContaining('Head still'),
+    ]);
+    expect(other.sync.status.get()).toMatchObject({ pending: 0, failure: null });
+});
+
+test('a recording that is deleted and imported again is kept, though its upload overtakes the delete', async () => {
+    const player = await newPlayer();
+    const phone = await phoneOf(player);
+    const first = await importOn(phone);
+    await phone.settle();
+    phone.network = refusing(/push/, noReply());
+    await phone.sync.deleteSession(first.id);
+    const again = await importOn(phone);
+    await phone.sync.refresh();
+    await phone.settle();
+    expect([await onServer(player), await phone.notices()]).toMatchObject([[{ id: again.id }], []]);
 });
 
 test('saves nothing when it is cancelled while saving', async () => {

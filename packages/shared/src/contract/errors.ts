@@ -19,6 +19,7 @@ export const ERROR_STATUS = {
     email_taken: 409,
     role_fixed: 409,
     id_taken: 409,
+    already_imported: 409,
     chunk_differs: 409,
     cursor_expired: 409,
     deleted: 410,

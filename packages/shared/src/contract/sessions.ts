@@ -65,6 +65,9 @@ export const eventSchema = object({
         .meta(about('Absent until it has been measured, and null when no samples show it. So is each field')),
 });
 
+/** An import's id starts with this many characters of a hash of its motion and its player, by which it is known again. */
+export const IMPORT_HASH_LENGTH = 13;
+
 export const uploadSchema = object({
     id: id(),
     playerId,

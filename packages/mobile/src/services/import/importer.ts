@@ -1,9 +1,16 @@
-import { LIMITS, type MotionEvent, type Mount, type SessionType, type SessionUpload } from '@cricket/shared/contract';
+import {
+    IMPORT_HASH_LENGTH,
+    LIMITS,
+    type MotionEvent,
+    type Mount,
+    type SessionType,
+    type SessionUpload,
+} from '@cricket/shared/contract';
 import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
 import type { Progress, SampleList } from '@cricket/shared/recordings';
 import { LOST_AFTER_MS } from '@cricket/shared/sensor';
 import type { Database } from '../../db/database';
-import { addChunks, findImport, IMPORT_HASH_LENGTH } from '../../db/imports';
+import { addChunks, findImport } from '../../db/imports';
 import type { SampleRun } from '../../db/recordingTypes';
 import { addRecorded } from '../../db/sessionWrites';
 
@@ -99,7 +106,7 @@ export class Importer {
     }
 
     /**
-     * An import's id starts with a hash of its motion and its player, by which any phone knows it again.
+     * An import's id starts with a hash of its motion and its player, by which any phone and the server know it again.
      * The rest is random, since the server never takes back the id of a deleted session.
      */
     private async idStartOf(samples: SampleList, playerId: string): Promise<string> {

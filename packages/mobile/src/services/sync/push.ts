@@ -2,6 +2,7 @@ import { type Change, type ChangeResult, LIMITS } from '@cricket/shared/contract
 import type { BundledChunk } from '@cricket/shared/sensor';
 import { keepConfirmedEdit } from '../../db/confirmedEdits';
 import { type Sql, TOPICS } from '../../db/database';
+import { isReplacingImport } from '../../db/imports';
 import { acceptNote } from '../../db/notes';
 import { addNoticeOnce } from '../../db/notices';
 import {
@@ -20,7 +21,7 @@ import {
 import { acceptPlayer } from '../../db/people';
 import { acceptProfile } from '../../db/profile';
 import { markMissing } from '../../db/pulled';
-import { dropNotes } from '../../db/removal';
+import { dropNotes, dropSecondImport } from '../../db/removal';
 import { findSession } from '../../db/sessionReads';
 import { acceptReply, confirmSessions, settleEdits } from '../../db/sessionWrites';
 import { listReadings } from '../../db/stamps';
@@ -280,6 +281,11 @@ export class Pusher {
         const { kind, subjectId } = entry;
         const { code } = error;
         if (await heedManagedRefusal(sql, ownerId, error, entry)) return this.listener.onOutOfDate();
+        if (code === 'already_imported') {
+            if (await isReplacingImport(sql, ownerId, subjectId)) return void pass.stuck.set(subjectId, error);
+            await dropSecondImport(sql, ownerId, subjectId);
+            return this.listener.onOutOfDate();
+        }
         const isAboutPlayer = ABOUT_A_PLAYER.includes(kind);
         await heedRefusal(sql, ownerId, error, isAboutPlayer ? { playerId: subjectId } : { sessionId: subjectId });
         if (['deleted', 'link_inactive', 'not_found', 'profile_missing'].includes(code)) this.listener.onOutOfDate();
