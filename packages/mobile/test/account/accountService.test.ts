@@ -201,7 +201,7 @@ describe('opening the app', () => {
         await rig.account.signIn(CREDENTIALS);
         await rig.relaunch();
         expect([rig.state.phase, rig.api]).toEqual(['needsProfile', undefined]);
-        await rig.account.saveProfile(rig.profile);
+        await rig.account.details.saveProfile(rig.profile);
         expect(rig.state.phase).toBe('ready');
     });
 

@@ -61,7 +61,7 @@ test('an account that a restore lost signs up again, and brings along what its p
     await app.account.signOut();
 
     await app.account.signUp({ email: user.email.toUpperCase(), password: PASSWORD, role: 'player' });
-    await app.account.saveProfile(profileFor('player'));
+    await app.account.details.saveProfile(profileFor('player'));
     await synced();
     expect([app.account.kept.namesakes.get(), await app.list()]).toEqual([[user.userId], []]);
 
@@ -148,7 +148,8 @@ describe('Retry, after the server acted and its reply was lost,', () => {
     });
 
     test('finishes a change of password, but not from a wrong one', async () => {
-        const changeFrom = (currentPassword: string) => twice(() => app.account.changePassword({ currentPassword, password }));
+        const changeFrom = (currentPassword: string) =>
+            twice(() => app.account.details.changePassword({ currentPassword, password }));
         await expect(changeFrom('not the password')).rejects.toMatchObject({ code: 'wrong_password' });
         await changeFrom(PASSWORD);
         await app.account.signIn({ email: user.email, password });
@@ -157,7 +158,9 @@ describe('Retry, after the server acted and its reply was lost,', () => {
     test('does not call the code of a reset wrong, and points to the new password', async () => {
         const { email } = user;
         const code = (await issueResetCode(server.context, email))!;
-        await expect(twice(() => app.account.confirmReset({ email, code, password }))).rejects.toThrow('with the new password');
+        await expect(twice(() => app.account.details.confirmReset({ email, code, password }))).rejects.toThrow(
+            'with the new password'
+        );
         await app.account.signIn({ email, password });
     });
 });

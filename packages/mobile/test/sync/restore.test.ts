@@ -93,7 +93,7 @@ async function signUp(role: Role = 'player'): Promise<Device> {
     const device = new Device(newEmail());
     await device.online(async () => {
         await device.app.account.signUp({ email: device.email, password: PASSWORD, role });
-        await device.app.account.saveProfile(profileFor(role));
+        await device.app.account.details.saveProfile(profileFor(role));
     });
     return device;
 }

@@ -17,7 +17,7 @@ const backToSignIn = () => router.dismissTo('/sign-in');
 
 function RequestForm({ onRequested }: { onRequested: (reply: ResetDelivery) => void }) {
     const form = useForm({ resolver: yupResolver(resetRequestSchema), defaultValues: { email: useTypedEmail() } });
-    const submission = useSubmit(form, async ({ email }) => onRequested(await account.requestReset(email)));
+    const submission = useSubmit(form, async ({ email }) => onRequested(await account.details.requestReset(email)));
     return (
         <>
             <EmailField control={form.control} name="email" returnKeyType="go" onSubmitEditing={submission.submit} />
@@ -33,7 +33,7 @@ function ConfirmForm({ delivery }: { delivery: ResetDelivery['delivery'] | null 
     const submission = useSubmit(
         form,
         async (reset) => {
-            await account.confirmReset(reset);
+            await account.details.confirmReset(reset);
             toast.show({ tone: 'success', message: 'Password changed. Sign in with the new one.' });
             backToSignIn();
         },

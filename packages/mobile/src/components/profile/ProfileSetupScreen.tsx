@@ -22,7 +22,7 @@ export function ProfileSetupScreen() {
     const email = useAppSelector(selectEmail);
     const { control, submission } = useProfileForm(
         { ...DEFAULTS, role: state.phase === 'needsProfile' ? state.role : 'player' },
-        (input) => account.saveProfile(input)
+        (input) => account.details.saveProfile(input)
     );
     return (
         <AuthPanel

@@ -18,7 +18,7 @@ export function ChangeEmailScreen() {
     const submission = useSubmit(
         form,
         async (change) => {
-            await account.changeEmail(change);
+            await account.details.changeEmail(change);
             toast.show({ tone: 'success', message: `You now sign in as ${change.email}` });
             // On a weak signal the user may have moved on.
             if (navigation.isFocused()) router.dismissTo('/settings');

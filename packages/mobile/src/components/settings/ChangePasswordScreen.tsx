@@ -14,7 +14,7 @@ export function ChangePasswordScreen() {
     const submission = useSubmit(
         form,
         async (change) => {
-            await account.changePassword(change);
+            await account.details.changePassword(change);
             toast.show({ tone: 'success', message: 'Password changed' });
             // On a weak signal the user may have moved on.
             if (navigation.isFocused()) router.dismissTo('/settings');

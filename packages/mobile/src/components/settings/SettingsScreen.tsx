@@ -22,9 +22,9 @@ import { SyncRow } from './SyncRow';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_LABEL[value] }));
 
-const refresh = () => Promise.allSettled([account.checkAccount(), sync.refresh()]);
+const refresh = () => Promise.allSettled([account.details.check(), sync.refresh()]);
 // The email may have been changed on another phone, which a pull does not bring.
-const refreshOnFocus = () => void account.checkAccount();
+const refreshOnFocus = () => void account.details.check();
 
 export function SettingsScreen() {
     const profile = useAppSelector(selectProfile);

@@ -1,25 +1,16 @@
-import type {
-    Account,
-    EmailChange,
-    PasswordChange,
-    ProfileInput,
-    ResetConfirm,
-    SignIn,
-    SignUp,
-    Tokens,
-    UserProfile,
-} from '@cricket/shared/contract';
+import type { SignIn, SignUp, Tokens, UserProfile } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
 import { ApiError, hasCode, signInEnded } from '../api/apiError';
 import { createAuthApi } from '../api/authApi';
 import type { Send } from '../api/http';
 import { findServer, type ServerSettings } from '../api/serverAddress';
-import type { Download, UserApi } from '../api/types';
+import type { UserApi } from '../api/types';
 import { createUserApi } from '../api/userApi';
 import type { Clock } from '../clock';
 import { Refusal } from '../failure';
 import { ObservableValue } from '../observable';
 import type { AccountData, Keep } from './accountData';
+import { AccountDetails, fetchProfile, type SignedIn } from './accountDetails';
 import type { AccountState } from './accountState';
 import { type KeyValueStore, type SavedAccount, StoredValue, type TokenPair } from './accountStorage';
 import { Authorization, type EndReason } from './authorization';
@@ -39,15 +30,6 @@ export interface AccountDependencies extends ServerSettings {
     onError(error: unknown): void;
 }
 
-interface SignedIn {
-    saved: SavedAccount;
-    authorization: Authorization;
-    api: UserApi;
-}
-
-const fetchProfile = (api: UserApi): Promise<UserProfile | null> =>
-    api.profile.get().catch((error: unknown) => (hasCode(error, 'profile_missing') ? null : Promise.reject(error)));
-
 const KEEP: Record<EndReason, Keep> = { expired: 'everything', deleted: 'nothing' };
 
 const NOT_DELETED = 'That did not go through, and your account is still there. Try again.';
@@ -60,6 +42,7 @@ export class AccountService {
     /** The server of the sign-in, or the one that the next will go to. */
     readonly server = new ObservableValue<string | null>(null);
     readonly kept: KeptAccounts;
+    readonly details: AccountDetails;
 
     private readonly chosenServer: StoredValue<string>;
     private readonly storedTokens: StoredValue<TokenPair>;
@@ -75,6 +58,13 @@ export class AccountService {
     constructor(private readonly deps: AccountDependencies) {
         this.server.set(deps.presetServer);
         this.kept = new KeptAccounts(deps);
+        this.details = new AccountDetails({
+            current: () => this.current,
+            signedIn: () => this.signedIn(),
+            auth: () => this.destination().auth,
+            update: (signedIn, change) => this.update(signedIn, change),
+            onError: deps.onError,
+        });
         this.signOuts = new PendingSignOuts(deps);
         this.chosenServer = new StoredValue(deps.cache, 'account.server');
         this.storedTokens = new StoredValue(deps.secrets, 'account.tokens');
@@ -143,60 +133,9 @@ export class AccountService {
         await this.enter(server, credentials.email, await auth.signIn(credentials), fetchProfile);
     }
 
-    async requestReset(email: string) {
-        return this.destination().auth.requestReset(email);
-    }
-
-    async confirmReset(reset: ResetConfirm): Promise<void> {
-        // Signing in would not prove a reset: the "new" password may be the old one, with the other phones still signed in.
-        return this.lostReplies.send('wrong_code', this.destination().auth.confirmReset(reset), ({ code, details }) =>
-            Promise.reject(
-                new ApiError(code, 'Your last try may have used this code. Try signing in with the new password', details)
-            )
-        );
-    }
-
-    async changeEmail(change: EmailChange): Promise<void> {
-        const signedIn = this.signedIn();
-        await this.takeEmail(signedIn, await signedIn.api.account.changeEmail(change));
-    }
-
-    exportData(download: Download): Promise<ReadableStream<Uint8Array>> {
-        return this.signedIn().api.account.export(download);
-    }
-
-    /** Takes up an email that was changed on another phone, and learns of a deletion. Resolves to whether the server answered. */
-    async checkAccount(): Promise<boolean> {
-        const signedIn = this.current;
-        if (!signedIn) return false;
-        const { email } = signedIn.saved;
-        try {
-            const account = await signedIn.api.account.get();
-            // A slow reply must not undo a change made here meanwhile.
-            if (signedIn.saved.email === email) await this.takeEmail(signedIn, account);
-            return true;
-        } catch (error) {
-            if (!(error instanceof ApiError)) this.deps.onError(error);
-            return false;
-        }
-    }
-
-    async changePassword(change: PasswordChange): Promise<void> {
-        const { account } = this.signedIn().api;
-        await this.lostReplies.send('wrong_password', account.changePassword(change), () =>
-            account.changePassword({ ...change, currentPassword: change.password })
-        );
-    }
-
-    /** The first save, which fixes the role and needs the network. Later changes go through sync's queue. */
-    async saveProfile(input: ProfileInput): Promise<void> {
-        const signedIn = this.signedIn();
-        await this.takeProfile(signedIn, await signedIn.api.profile.save(input));
-    }
-
     /** For when the network may be back. Never rejects. */
     async catchUp(): Promise<void> {
-        await Promise.all([this.signOuts.send(), this.checkAccount(), this.lookForProfile()]);
+        await Promise.all([this.signOuts.send(), this.details.check(), this.details.lookForProfile()]);
     }
 
     async signOut(): Promise<void> {
@@ -208,7 +147,7 @@ export class AccountService {
         await signedIn.api.account.remove().catch(async (error: unknown) => {
             // With no reply the account may have gone all the same, which the next request is told.
             const inDoubt = hasCode(error, 'unreachable', 'internal');
-            const stillThere = inDoubt && (await this.checkAccount());
+            const stillThere = inDoubt && (await this.details.check());
             await this.storage.waitForUnlock();
             const state = this.state.get();
             if (state.phase === 'signedOut' && state.reason === 'deleted') return;
@@ -255,24 +194,6 @@ export class AccountService {
             .editProfile({ units: saved.unsentUnits })
             .then(() => this.update(signedIn, ({ unsentUnits, ...rest }) => rest))
             .catch(this.deps.onError);
-    }
-
-    /** Sync keeps the profile once there is one. Until then, it may have been set up on another phone. Never rejects. */
-    private async lookForProfile(): Promise<void> {
-        const signedIn = this.current;
-        if (!signedIn || this.state.get().phase !== 'needsProfile') return;
-        const profile = await fetchProfile(signedIn.api).catch(() => null);
-        if (profile) await this.takeProfile(signedIn, profile).catch(this.deps.onError);
-    }
-
-    private takeProfile(signedIn: SignedIn, profile: UserProfile): Promise<void> {
-        return this.update(signedIn, (saved) =>
-            JSON.stringify(saved.profile) === JSON.stringify(profile) ? saved : { ...saved, profile }
-        );
-    }
-
-    private takeEmail(signedIn: SignedIn, { email }: Account): Promise<void> {
-        return this.update(signedIn, (saved) => (saved.email === email ? saved : { ...saved, email }));
     }
 
     private begin(saved: SavedAccount, tokens?: TokenPair): SignedIn {
@@ -332,7 +253,9 @@ export class AccountService {
 
             const { userId, email, role } = saved;
             if (!saved.profile) return this.publish({ phase: 'needsProfile', userId, email, role });
-            const profile = await this.deps.data.open(saved.profile, signedIn.api, (latest) => this.takeProfile(signedIn, latest));
+            const profile = await this.deps.data.open(saved.profile, signedIn.api, (latest) =>
+                this.details.takeProfile(signedIn, latest)
+            );
             this.publish({ phase: 'ready', userId, email, profile });
         });
     }

@@ -14,7 +14,7 @@ const streaming: AxiosAdapter = async (config) => {
 
 /** The account's own data, or a managed player's. */
 export async function downloadData(fileName: string, playerId: string | undefined, signal: AbortSignal): Promise<void> {
-    const body = await account.exportData({ params: { playerId }, adapter: streaming, signal });
+    const body = await account.details.export({ params: { playerId }, adapter: streaming, signal });
     await saveStream(fileName, 'application/zip', body).catch((error: unknown) => {
         // Both kinds of fetch report a broken connection so.
         throw error instanceof TypeError ? unreachable() : error;
