@@ -9,6 +9,7 @@ import { prepareStore } from './db/samples/open';
 import { codeOf, OperatorError } from './errors';
 import type { Context } from './services/context';
 import { startHousekeeping } from './services/housekeeping';
+import { redoRevocations } from './services/restore.service';
 
 export interface RunningServer {
     url: string;
@@ -52,6 +53,7 @@ export async function startServer(context: Context): Promise<RunningServer> {
     const { host, port, tls, database, dataDir } = context.config;
     if (database.kind !== 'memory') await createRevocationLog(dataDir);
     await prepareStore(context.db, context.config.samples, dataDir);
+    if (database.kind !== 'memory') await redoRevocations(context);
     const stopping = new AbortController();
     const app = createApp(context, stopping.signal);
     const classes = messageClassesOf(app);

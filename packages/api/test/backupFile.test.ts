@@ -80,7 +80,7 @@ test(
     SLOW_MS
 );
 
-test('with PostgreSQL, both commands point to its own tools', async () => {
+test('with PostgreSQL, both commands point to what does the job', async () => {
     const DATABASE_URL = 'postgres://unused.invalid/club';
     expect(await cli.run(['backup', cli.newPath()], { DATABASE_URL })).toMatchObject(failure('pg_dump'));
     expect(await cli.run(['restore', whenStopped], { DATABASE_URL })).toMatchObject(failure('pg_restore'));

@@ -58,7 +58,7 @@ test(
         expect((await once(underWay, 'response'))[0].resume().statusCode).toBe(201);
         expect((await stopped).exitCode).toBe(0);
 
-        expect(readdirSync(settings.DATA_DIR)).toEqual(['postgres', 'revocations.log']);
+        expect(readdirSync(settings.DATA_DIR)).toEqual(['backups', 'postgres', 'revocations.log']);
         expect(await cli.succeed(['reset-code', email], settings)).toMatch(/^\w{8}$/);
     },
     SLOW_MS

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import { jest } from '@jest/globals';
 import { sql } from 'kysely';
@@ -68,10 +67,8 @@ test('the embedded database works on a thread of its own, and commits whole tran
 });
 
 test('a database at an earlier schema opens whole, and is kept from growing while the server runs', async () => {
-    const [source, earlier] = [fileURLToPath(new URL('../src/migrations', import.meta.url)), join(dir, 'migrations')];
-    fs.cpSync(source, earlier, { recursive: true, filter: (path) => path === source || /00[12]_\w+\.sql$/.test(path) });
     const pglite = await PGlite.create(databaseIn(await writeEmptyDatabase(dir)));
-    await migrate(scriptsOn(pglite), earlier);
+    await migrate(scriptsOn(pglite), { only: ['001_accounts.sql', '002_training.sql'] });
     await pglite.exec("insert into users (id, email, role) values (gen_random_uuid(), 'player@example.org', 'player')");
     await pglite.close();
 
@@ -111,14 +108,14 @@ test('a migration runs once, a failed one leaves nothing, and a newer database i
     try {
         fs.writeFileSync(join(dir, '001_a.sql'), 'create table a (id int); -- ends in a comment');
         fs.writeFileSync(join(dir, '002_b.sql'), 'create table b (id int); select 1 / 0;');
-        await expect(migrate(run, dir)).rejects.toThrow('division by zero');
+        await expect(migrate(run, { dir })).rejects.toThrow('division by zero');
 
         fs.writeFileSync(join(dir, '002_b.sql'), 'create table b (id int);');
-        await migrate(run, dir);
+        await migrate(run, { dir });
         expect(await run('select name from migrations order by name')).toEqual([{ name: '001_a.sql' }, { name: '002_b.sql' }]);
 
         fs.rmSync(join(dir, '002_b.sql'));
-        await expect(migrate(run, dir)).rejects.toThrow('newer version');
+        await expect(migrate(run, { dir })).rejects.toThrow('newer version');
     } finally {
         await pglite.close();
     }

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { appendFileSync, cpSync, readFileSync, rmSync } from 'node:fs';
 import { loadConfig } from '../src/config/settings';
 import { revocationLogIn } from '../src/db/revocationLog';
@@ -205,6 +206,47 @@ test(
         const renewed = (await refresh(third, tokens[3]).expect(200)).body;
         await refresh(third, tokens[1]).expect(401);
         await third.as(renewed).get('/api/profile').expect(200);
+    },
+    SLOW_MS
+);
+
+test.each(['in the data folder', 'elsewhere'])(
+    'a copy that is put back unannounced brings back nothing that was deleted or revoked, with the backups %s',
+    async (backups) => {
+        const settings = await (TEST_DATABASE_URL ? postgres : embedded).create();
+        if (backups === 'elsewhere') settings.BACKUP_DIR = cli.newPath();
+        const first = await cli.serve(settings);
+        const [player, leaver, changer] = await Promise.all([1, 2, 3].map(() => first.join('player')));
+        const coach = await first.join('coach');
+        const ended = await link(coach.http, player.http);
+        const [kept, deleted] = [await recordWithSamples(player.http), await recordWithSamples(player.http)];
+        await first.stop('SIGTERM');
+        const putBack = await copyOf(settings);
+
+        const second = await cli.serve(settings);
+        await revoke(second.as(player), ended);
+        await second.as(player).delete(`/api/sessions/${deleted.id}`).expect(204);
+        await changePassword(second.as(changer));
+        await second.as(leaver).delete('/api/account').expect(202);
+        await second.stop('SIGTERM');
+        // As if the whole machine had been put back.
+        if (backups === 'elsewhere') rmSync(`${settings.DATA_DIR}-revocations.log`);
+        // This one's request failed before its commit.
+        const failed = { id: randomUUID(), at: new Date().toISOString(), kind: 'password', userId: player.userId };
+        const restored = await putBack();
+        appendFileSync(revocationLogIn(settings.DATA_DIR), `\n${JSON.stringify(failed)}`);
+
+        const third = await cli.serve(restored);
+        expect(third.output.stdout).toContain('"redone":{"account":1,"link":1,"session":1,"note":0,"password":1');
+        expect((await third.as(player).get('/api/sessions').expect(200)).body.items).toMatchObject([{ id: kept.id }]);
+        await third.as(coach).get(`/api/sessions/${kept.id}`).expect(404);
+        await third.as(coach).post('/api/links').send({ inviteCode: ended.inviteCode }).expect(404);
+        expect(await refreshError(third, leaver)).toBe('account_deleted');
+        expect(await refreshError(third, changer)).toBe('signed_out');
+        for (const { email } of [leaver, changer]) await third.trySignIn(email).expect(401);
+        await third.trySignIn(player.email).expect(200);
+        const { samples, dataDir } = loadConfig(restored);
+        expect(await keysIn(packStoreAt(samples, dataDir), deleted.id)).toEqual([]);
     },
     SLOW_MS
 );

@@ -29,7 +29,7 @@ async function createReleasedDatabase(): Promise<Record<string, string>> {
     undo.push(drop);
     const client = new pg.Client(url);
     await client.connect();
-    await writeReleasedDatabase(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? [], DATA_DIR);
+    await writeReleasedDatabase(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? []);
     await client.end();
     return { DATA_DIR, DATABASE_URL: url };
 }

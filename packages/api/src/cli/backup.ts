@@ -18,7 +18,8 @@ async function write(config: Config, file: string): Promise<void> {
 }
 
 export async function backup(config: Config, file: string): Promise<void> {
-    if (config.database.kind === 'postgres') throw new OperatorError('DATABASE_URL is set. Back PostgreSQL up with pg_dump.');
+    if (config.database.kind === 'postgres')
+        throw new OperatorError('DATABASE_URL is set. Use the nightly backups in BACKUP_DIR, or pg_dump for a single file.');
     if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose a new name.`);
 
     await write(config, file).catch((error: unknown) => {

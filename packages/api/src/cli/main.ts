@@ -15,7 +15,7 @@ const SETTINGS_HELP = `
 Settings come from the environment, or a .env file in the working directory:
   HOST, PORT             Where to listen (127.0.0.1, 3000)
   DATA_DIR               The embedded database, its samples and the revocation log (./data)
-  BACKUP_DIR             Nightly backups of the embedded database (DATA_DIR/backups)
+  BACKUP_DIR             Nightly backups (DATA_DIR/backups)
   DATABASE_URL           Use PostgreSQL instead of the embedded database
   S3_URL                 Keep raw samples in this bucket
   TLS_CERT, TLS_KEY      Serve HTTPS
@@ -57,7 +57,9 @@ program
     .action((file: string) => backup(settings(), file));
 program
     .command('restore')
-    .description('replace the embedded database with a backup, or with a DAY.nightly in BACKUP_DIR')
+    .description(
+        'replace the embedded database with a backup file or a DAY.nightly, or fill an empty PostgreSQL one from a DAY.nightly'
+    )
     .argument('<file>')
     .argument(...OTHER_LOGS)
     .action((file: string, logs: string[]) => restore(settings(), file, logs));

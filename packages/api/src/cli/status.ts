@@ -31,8 +31,8 @@ async function disk(config: Config): Promise<Verdict> {
     return ['PROBLEM', `Only ${free} Phones keep their ${state === 'low' ? 'samples' : 'sessions'} until there is more.`];
 }
 
-async function backup({ database, dataDir, backupDir }: Config): Promise<Verdict> {
-    if (database.kind === 'postgres') return ['unknown', 'PostgreSQL is backed up by its own tools.'];
+async function backup({ nightlyBackup, dataDir, backupDir }: Config): Promise<Verdict> {
+    if (nightlyBackup === 'off') return ['unknown', 'NIGHTLY_BACKUP is off, so backups are yours to make.'];
     const last = await readLastBackup(dataDir);
     if (!last) return ['unknown', 'None yet. The first is made within 10 minutes of starting.'];
     const good = last.lastGoodAt

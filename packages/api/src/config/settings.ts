@@ -26,6 +26,7 @@ export interface Config {
     dataDir: string;
     samples: SampleLocation;
     backupDir: string;
+    nightlyBackup: 'all' | 'no-samples' | 'off';
     webDir: string;
     simulator: boolean;
     mail: { smtpUrl: string; from: string } | null;
@@ -73,6 +74,9 @@ const settingsSchema = object({
     PORT: number().typeError(PORT_RULE).integer(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
     DATA_DIR: folder().default('data'),
     BACKUP_DIR: folder(),
+    NIGHTLY_BACKUP: string()
+        .oneOf(['all', 'no-samples', 'off'] as const, '${path} must be all, no-samples or off')
+        .default('all'),
     DATABASE_URL: url('postgres', 'postgresql').optional(),
     S3_URL: url('https', 'http').matches(/^[^?#@]*$/, "${path} must be the bucket's address alone"),
     S3_PREFIX: string()
@@ -166,6 +170,7 @@ export function loadConfig(env: Environment): Config {
         dataDir,
         samples: sampleLocation(settings),
         backupDir: resolve(settings.BACKUP_DIR ?? join(dataDir, 'backups')),
+        nightlyBackup: settings.NIGHTLY_BACKUP,
         webDir: resolve(settings.WEB_DIR ?? fileURLToPath(new URL('../../../mobile/dist', import.meta.url))),
         simulator: settings.SIMULATOR === '1',
         mail: settings.SMTP_URL ? { smtpUrl: settings.SMTP_URL, from: settings.MAIL_FROM } : null,

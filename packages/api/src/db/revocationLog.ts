@@ -1,11 +1,12 @@
-import { existsSync } from 'node:fs';
-import { appendFile, mkdir, open } from 'node:fs/promises';
-import { join } from 'node:path';
+import { hash } from 'node:crypto';
+import { existsSync, readdirSync } from 'node:fs';
+import { appendFile, mkdir, open, readFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { idField } from '@cricket/shared/contract';
 import { array, type InferType, lazy, object, type Schema, string } from 'yup';
 import { codeOf, OperatorError } from '../errors';
 import { unwritableDataDir } from './dataFolder';
-import { flushFolder } from './durableFiles';
+import { flushFolder, unlessMissing } from './durableFiles';
 
 // What users have deleted or withdrawn, kept outside the database so that restoring a backup cannot undo it.
 
@@ -46,14 +47,43 @@ export async function createRevocationLog(dataDir: string): Promise<void> {
 }
 
 /** The line break comes first, so that an entry never joins a line which a crash cut short. */
+const appendLines = (path: string, lines: string[]) =>
+    appendFile(path, lines.map((line) => `\n${line}`).join(''), { mode: 0o600, flush: true });
+
 export const appendToLog = (dataDir: string, entries: LogEntry[]): Promise<void> =>
-    appendFile(revocationLogIn(dataDir), entries.map((entry) => `\n${JSON.stringify(entry)}`).join(''), {
-        mode: 0o600,
-        flush: true,
-    });
+    appendLines(
+        revocationLogIn(dataDir),
+        entries.map((entry) => JSON.stringify(entry))
+    );
+
+/**
+ * A data folder that is put back from a copy brings its old log with it, so there is another beside it, and one with the
+ * backups. They get only the entries whose changes were committed. Their names come from the folder's, so that a trial
+ * restore elsewhere deletes nothing here.
+ */
+export const logCopiesOf = ({ dataDir, backupDir }: { dataDir: string; backupDir: string }): string[] => [
+    `${dataDir}-revocations.log`,
+    join(backupDir, `revocations-${hash('sha256', dataDir).slice(0, 8)}.log`),
+];
+
+export const logCopiesIn = (backupDir: string): string[] =>
+    readdirSync(backupDir)
+        .filter((name) => /^revocations.*\.log$/.test(name))
+        .map((name) => join(backupDir, name));
+
+export async function appendToCopy(path: string, lines: string[]): Promise<void> {
+    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    await appendLines(path, lines);
+}
+
+/** The whole lines of a log, by id. They are not checked, which would be slow, and nearly all will have been applied. */
+export async function readLinesById(path: string): Promise<Map<string, string>> {
+    const text = (await readFile(path, 'utf8').catch(unlessMissing)) ?? '';
+    return new Map(Array.from(text.matchAll(/^\{"id":"([\da-f-]{36})".*\}/gm), ([line, id]) => [id, line]));
+}
 
 /** Null for a line that was cut short: its request failed, so nobody was told that it had been done. */
-function parseLine(line: string): LogEntry | null {
+export function parseLine(line: string): LogEntry | null {
     const text = line.replace(/\0+$/, '');
     if (text === '' || (text.startsWith('{') && !text.includes('}'))) return null;
     return entrySchema.validateSync(JSON.parse(text), { strict: true });

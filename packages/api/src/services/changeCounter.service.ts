@@ -7,9 +7,9 @@ export async function lockPlayer(trx: Kysely<Tables>, playerId: string): Promise
     await raiseCounter(trx, playerId, 0);
 }
 
-/** A session that is not stored yet has no player to lock, so its upload and its delete meet here. Take it before any other lock. */
-export async function lockSessionId(trx: Kysely<Tables>, sessionId: string): Promise<void> {
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${sessionId}, 0))`.execute(trx);
+/** For what has no row to lock yet: a session's upload and its delete meet here. They take it before any other lock. */
+export async function lockId(trx: Kysely<Tables>, id: string): Promise<void> {
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(trx);
 }
 
 /** As `lockPlayer`, but it inserts nothing, since the player may be gone already. */

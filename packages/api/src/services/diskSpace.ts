@@ -16,11 +16,11 @@ export async function diskSpaceAt(
     dir: string,
     { reserveBytes }: Config,
     moreBytes = 0
-): Promise<{ state: DiskState; freeBytes: number }> {
+): Promise<{ state: DiskState; freeBytes: number; reserve: number }> {
     const { bavail, blocks, bsize } = await statfs(dir);
     const freeBytes = bavail * bsize - moreBytes;
     const reserve = reserveBytes ?? Math.min(DEFAULT_RESERVE_BYTES, DEFAULT_RESERVE_SHARE * blocks * bsize);
-    return { state: freeBytes >= reserve ? 'ok' : freeBytes >= FULL_SHARE * reserve ? 'low' : 'full', freeBytes };
+    return { state: freeBytes >= reserve ? 'ok' : freeBytes >= FULL_SHARE * reserve ? 'low' : 'full', freeBytes, reserve };
 }
 
 export const diskStateOf = async (config: Config): Promise<DiskState> =>

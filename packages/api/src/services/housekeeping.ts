@@ -37,13 +37,13 @@ export function startHousekeeping(context: Context): () => void {
     nowAndEvery(HOUR_MS, longJob('moving samples', moveSamples));
     if (config.database.kind !== 'memory') {
         nowAndEvery(HOUR_MS, () => background.run('removing old databases', () => removeReplacedDatabases(config.dataDir, now())));
+        if (config.nightlyBackup !== 'off') every(BACKUP_CHECK_MS, longJob('nightly backup', backUpIfDue));
     }
     if (config.database.kind === 'folder') {
         // The database may have been put back from a copy. A store that PostgreSQL uses is too large to list at every start.
         longJob('taking stock of samples', takeStock)();
         every(INTERVAL_MS, () => background.run('checkpoint', () => checkpoint(db)));
         every(HOUR_MS, () => background.run('vacuum', () => vacuum(db)));
-        every(BACKUP_CHECK_MS, longJob('nightly backup', backUpIfDue));
     }
     return () => {
         timers.forEach(clearInterval);

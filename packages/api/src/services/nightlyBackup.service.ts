@@ -1,12 +1,14 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@cricket/shared/training';
+import lockfile from 'proper-lockfile';
 import { causeOf } from '../db/backup/manifest';
 import { dropNightlies, listDays, nightlyFile, writeNightly } from '../db/backup/nightly';
 import { writeDurably } from '../db/durableFiles';
-import { OperatorError } from '../errors';
+import { codeOf, OperatorError } from '../errors';
 import type { Context } from './context';
 import { diskSpaceAt } from './diskSpace';
+import { completeLogCopies } from './revocation.service';
 
 export interface LastBackup {
     /** Of the last attempt. */
@@ -16,6 +18,7 @@ export interface LastBackup {
 }
 
 const KEPT_DAYS = 30;
+const STALE_LOCK_MS = 5 * 60_000;
 /** A night's backup is due from this long after the machine's midnight. */
 const DUE_AFTER_MS = 3 * 60 * 60_000;
 
@@ -35,33 +38,67 @@ async function dropOld({ config: { backupDir } }: Context, at: Date): Promise<vo
     await dropNightlies(backupDir, old);
 }
 
+/** Gives what is wrong with a backup that was made, if anything. */
+async function write(context: Context, at: Date, stopping: AbortSignal): Promise<string | null> {
+    const { backupDir, database, nightlyBackup } = context.config;
+    const withSamples = nightlyBackup !== 'no-samples';
+    const space = () => (stopping.throwIfAborted(), diskSpaceAt(backupDir, context.config));
+    const hasAllSamples = await writeNightly(context, nightlyFile(backupDir, dayOf(at.getTime())), {
+        takenAt: at,
+        isOfPostgres: database.kind === 'postgres',
+        withSamples,
+        // A low disk does not stop it, since only newer backups let deleted samples go. The last of the room is for deletes.
+        async beforeBlock() {
+            if ((await space()).state === 'full') throw new OperatorError('its disk is nearly full');
+        },
+        // A bucket can hold more than this disk, and copies must not crowd out the server's own data.
+        hasRoomForSamples: () => space().then(({ freeBytes, reserve }) => freeBytes >= 2 * reserve),
+    });
+    return withSamples && !hasAllSamples
+        ? 'The backup lacks some raw samples, for want of room. Give BACKUP_DIR a larger disk, or set NIGHTLY_BACKUP=no-samples.'
+        : null;
+}
+
+/** Servers on one PostgreSQL may share the folder, and one would remove what another has yet to list. Null if it is taken. */
+async function lockBackups(backupDir: string, onCompromised: (error: Error) => void) {
+    await mkdir(backupDir, { recursive: true, mode: 0o700 });
+    return lockfile
+        .lock(backupDir, { lockfilePath: join(backupDir, 'backup.lock'), stale: STALE_LOCK_MS, onCompromised })
+        .catch((error: unknown) => (codeOf(error) === 'ELOCKED' ? null : Promise.reject(error)));
+}
+
 /** Makes the night's backup unless it is there already, so one that was missed or has failed is made at the next call. */
 export async function backUpIfDue(context: Context, stopping?: AbortSignal): Promise<void> {
     const { dataDir, backupDir } = context.config;
     const at = context.now();
-    const day = dayOf(at.getTime());
     const outcome: LastBackup = {
         at: at.toISOString(),
         problem: null,
         lastGoodAt: (await readLastBackup(dataDir))?.lastGoodAt ?? null,
     };
+    const lockLost = new AbortController();
+    const ended = AbortSignal.any([lockLost.signal, ...(stopping ? [stopping] : [])]);
+    let unlock: (() => Promise<void>) | null = null;
     try {
-        if ((await listDays(backupDir)).includes(day)) return;
-        await mkdir(backupDir, { recursive: true, mode: 0o700 });
-        await writeNightly(context, nightlyFile(backupDir, day), at, async () => {
-            stopping?.throwIfAborted();
-            // A low disk does not stop it, since only newer backups let deleted samples go. The last of the room is for deletes.
-            if ((await diskSpaceAt(backupDir, context.config)).state === 'full') throw new OperatorError('its disk is nearly full');
-        });
-        outcome.lastGoodAt = outcome.at;
-    } catch (error) {
-        if (stopping?.aborted) return;
-        outcome.problem = `The backup to ${backupDir} failed: ${causeOf(error)}.`;
+        try {
+            unlock = await lockBackups(backupDir, (error) => lockLost.abort(error));
+            if (!unlock || (await listDays(backupDir)).includes(dayOf(at.getTime()))) return;
+            await completeLogCopies(context);
+            outcome.problem = await write(context, at, ended);
+            outcome.lastGoodAt = outcome.at;
+        } catch (error) {
+            if (stopping?.aborted) return;
+            outcome.problem = `The backup to ${backupDir} failed: ${causeOf(error)}.`;
+        }
+        // After a failure too, since that gives back the room which the attempt took.
+        if (unlock && !ended.aborted) {
+            await dropOld(context, at).catch((error: unknown) => {
+                outcome.problem ??= `Old backups in ${backupDir} could not be removed: ${causeOf(error)}.`;
+            });
+        }
+        if (outcome.problem) context.log.error(outcome.problem);
+        await writeDurably(outcomeIn(dataDir), JSON.stringify(outcome));
+    } finally {
+        if (!lockLost.signal.aborted) await unlock?.();
     }
-    // After a failure too, since that gives back the room which the attempt took.
-    await dropOld(context, at).catch((error: unknown) => {
-        outcome.problem ??= `Old backups in ${backupDir} could not be removed: ${causeOf(error)}.`;
-    });
-    if (outcome.problem) context.log.error(outcome.problem);
-    await writeDurably(outcomeIn(dataDir), JSON.stringify(outcome));
 }

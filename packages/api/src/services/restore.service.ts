@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { LogEntry } from '../db/revocationLog';
+import { adoptRevocations, type LogEntry } from '../db/revocationLog';
 import type { Tables } from '../db/schema';
 import { findSession } from './access.service';
 import { closeAccount, startDeletionSweep } from './accountDeletion.service';
@@ -9,6 +9,7 @@ import { handOverAgain } from './handover.service';
 import { renewInviteCode } from './inviteCode.service';
 import { deletePlayerAgain } from './managedPlayer.service';
 import { eraseNote } from './note.service';
+import { completeLogCopies, findUndoneRevocations } from './revocation.service';
 import { renewUnclaimed, startSampleErasure, takeStock } from './sampleUpkeep.service';
 import { removeSession } from './session.service';
 
@@ -41,9 +42,12 @@ async function reapply(trx: Kysely<Tables>, entry: LogEntry): Promise<void> {
         case 'note':
             await eraseNote(trx, entry.sessionId, entry.noteId);
             return;
-        case 'link':
-            await trx.updateTable('coachLinks').set({ status: 'revoked' }).where('id', '=', entry.linkId).execute();
+        case 'link': {
+            const link = trx.updateTable('coachLinks').set({ status: 'revoked' }).where('id', '=', entry.linkId);
+            const ended = await link.where('status', '=', 'active').returning('playerId').executeTakeFirst();
+            if (ended) await renewInviteCode(trx, ended.playerId);
             return;
+        }
         case 'session': {
             const user = await trx.selectFrom('users').select('id').where('id', '=', entry.userId).executeTakeFirst();
             const { playerId = entry.userId } = (await findSession(trx, entry.sessionId)) ?? {};
@@ -57,6 +61,8 @@ async function reapply(trx: Kysely<Tables>, entry: LogEntry): Promise<void> {
         case 'password':
             // The log does not hold the new one, and the old one may have been changed because someone else knows it.
             await trx.updateTable('users').set({ passwordHash: null }).where('id', '=', entry.userId).execute();
+            await trx.deleteFrom('signIns').where('userId', '=', entry.userId).execute();
+            await trx.deleteFrom('resetCodes').where('userId', '=', entry.userId).execute();
     }
 }
 
@@ -70,7 +76,7 @@ async function dropOldSecrets(trx: Kysely<Tables>): Promise<void> {
 }
 
 /** Makes a database that has come from a backup safe to serve, and has phones send what it lacks. */
-export async function reconcileRestored(context: Context, log: LogEntry[]): Promise<Reapplied> {
+export async function reconcileRestored(context: Context, log: LogEntry[], { keepsSecrets = false } = {}): Promise<Reapplied> {
     const reapplied: Reapplied = { account: 0, link: 0, session: 0, note: 0, password: 0, player: 0, handover: 0 };
     // Logs of several machines come in any order, and a deleted coach must not take with them a player that they had handed over.
     const handoversFirst = [...log].sort((a, b) => Number(b.kind === 'handover') - Number(a.kind === 'handover'));
@@ -80,7 +86,7 @@ export async function reconcileRestored(context: Context, log: LogEntry[]): Prom
             await reapply(trx, entry);
             reapplied[entry.kind]++;
         }
-        await dropOldSecrets(trx);
+        if (!keepsSecrets) await dropOldSecrets(trx);
         await renewEpoch(trx);
     });
     await renewUnclaimed(context);
@@ -89,4 +95,15 @@ export async function reconcileRestored(context: Context, log: LogEntry[]): Prom
     startSampleErasure(context);
     await context.background.settled();
     return reapplied;
+}
+
+/** For a start: the database may have been put back without a word. Only those whose password has changed since are signed out. */
+export async function redoRevocations(context: Context): Promise<void> {
+    const undone = await findUndoneRevocations(context);
+    if (undone.length > 0) {
+        await adoptRevocations(context.config.dataDir, undone);
+        const redone = await reconcileRestored(context, undone, { keepsSecrets: true });
+        context.log.warn({ redone }, 'the database is an earlier copy, so later deletions and revocations were made again');
+    }
+    await completeLogCopies(context);
 }

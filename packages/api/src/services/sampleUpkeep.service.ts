@@ -1,8 +1,8 @@
 // Keeps a folder or an S3 store in step with the database. Each job is safe to interrupt, to repeat, and to run in two processes.
-import { LIMITS } from '@cricket/shared/contract';
 import { DAY_MS } from '@cricket/shared/training';
 import { type Kysely, sql } from 'kysely';
 import { keyOf, type Pack, packAt, type PackStore, putChunks } from '../db/samples/packs';
+import { chunkRowsAfter } from '../db/samples/rows';
 import type { Tables } from '../db/schema';
 import { checkpointLock } from '../db/upkeep';
 import { lockPlayer } from './changeCounter.service';
@@ -55,14 +55,7 @@ async function moveSome(db: Kysely<Tables>, store: PackStore): Promise<boolean> 
     const first = await db.selectFrom('sampleChunks').select('sessionId').orderBy('sessionId').limit(1).executeTakeFirst();
     if (!first) return false;
     const { sessionId } = first;
-    const chunks = await db
-        .selectFrom('sampleChunks')
-        .select(['sensorId', 'seq', 'gzipped'])
-        .where('sessionId', '=', sessionId)
-        .orderBy('sensorId')
-        .orderBy('seq')
-        .limit(LIMITS.bundledChunks)
-        .execute();
+    const chunks = await chunkRowsAfter(db, sessionId);
     if (chunks.length === 0) return true;
     const packs = await putChunks(store, sessionId, chunks);
     await db.transaction().execute(async (trx) => {

@@ -18,7 +18,7 @@ import {
     type SessionHeading,
     writeToSession,
 } from './access.service';
-import { isFirstUse, lockPlayer, lockSessionId, raiseCounter } from './changeCounter.service';
+import { isFirstUse, lockId, lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { rebuildInsightsAround } from './insight.service';
 import { readUpTo } from './note.service';
@@ -130,7 +130,7 @@ export async function removeSession(trx: Kysely<Tables>, playerId: string, id: s
 
 export async function deleteSession(context: Context, callerId: string, id: string): Promise<void> {
     await context.db.transaction().execute(async (trx) => {
-        await lockSessionId(trx, id);
+        await lockId(trx, id);
         const stored = await sessionFor(trx, callerId, id, 'change');
         // Checked again under the player's lock, so that a coach's delete cannot cross a hand-over.
         if (stored) await lockPlayer(trx, stored.playerId);

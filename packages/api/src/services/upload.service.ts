@@ -4,7 +4,7 @@ import type { Kysely } from 'kysely';
 import { jsonb, type SessionRow, type Tables } from '../db/schema';
 import { fieldError, HttpError } from '../errors';
 import { findSession, isDeletedFor, requirePlayerAccess, sessionDeleted, type SessionHeading, standingOf } from './access.service';
-import { lockPlayer, lockSessionId, raiseCounter } from './changeCounter.service';
+import { lockId, lockPlayer, raiseCounter } from './changeCounter.service';
 import type { Context } from './context';
 import { requireDiskFor } from './diskSpace';
 import { buildInsights } from './insight.service';
@@ -90,7 +90,7 @@ export async function uploadSession(
     const { row, totals } = toStored(events);
 
     return db.transaction().execute(async (trx) => {
-        await lockSessionId(trx, id);
+        await lockId(trx, id);
         // A stranger takes no lock, and the player they name may not exist.
         if (can('record', await standingOf(trx, callerId, playerId))) await lockPlayer(trx, playerId);
 

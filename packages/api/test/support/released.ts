@@ -1,6 +1,4 @@
 import fs from 'node:fs';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import { databaseIn } from '../../src/db/dataFolder';
 import { migrate, type RunScript } from '../../src/db/migrate';
@@ -11,10 +9,10 @@ export const { rows, replies, refreshTokens, email } = JSON.parse(
     fs.readFileSync(new URL('database-1.0.0.json', import.meta.url), 'utf8')
 );
 
-export async function writeReleasedDatabase(run: RunScript, dir: string): Promise<void> {
-    const [source, released] = [fileURLToPath(new URL('../../src/migrations', import.meta.url)), join(dir, 'migrations')];
-    fs.cpSync(source, released, { recursive: true, filter: (path) => path === source || /00[1-5]_\w+\.sql$/.test(path) });
-    await migrate(run, released);
+const RELEASED = ['001_accounts', '002_training', '003_revocations', '004_bowling_index', '005_corrections'];
+
+export async function writeReleasedDatabase(run: RunScript): Promise<void> {
+    await migrate(run, { only: RELEASED.map((name) => `${name}.sql`) });
     await run('delete from database_epoch');
     for (const [table, held] of Object.entries(rows)) {
         await run(
@@ -27,7 +25,7 @@ export async function writeReleasedDatabase(run: RunScript, dir: string): Promis
 export async function writeReleasedFolder(dataDir: string, more = ''): Promise<void> {
     await writeEmptyDatabase(dataDir);
     const pglite = await PGlite.create(databaseIn(dataDir));
-    await writeReleasedDatabase(async (script) => (await pglite.exec(script)).at(-1)?.rows ?? [], dataDir);
+    await writeReleasedDatabase(async (script) => (await pglite.exec(script)).at(-1)?.rows ?? []);
     await pglite.exec(more);
     await pglite.close();
 }

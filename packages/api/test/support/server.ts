@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { ProfileInput, Role, Tokens, UserProfile } from '@cricket/shared/contract';
@@ -34,7 +34,9 @@ export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 /** The real server on a loopback port: PGlite in memory, or a fresh PostgreSQL database when TEST_DATABASE_URL is set. */
 export async function startTestServer(settings: Record<string, string> = {}, samples: SampleLocation = { kind: 'database' }) {
     const postgres = TEST_DATABASE_URL ? await createPostgresDatabase() : null;
-    const DATA_DIR = mkdtempSync(join(tmpdir(), 'cricket-api-'));
+    const folder = mkdtempSync(join(tmpdir(), 'cricket-api-'));
+    const DATA_DIR = join(folder, 'data');
+    mkdirSync(DATA_DIR);
     const config = loadConfig({ PORT: '0', DATA_DIR, ...settings });
     config.database = postgres ? { kind: 'postgres', url: postgres.url } : { kind: 'memory', from: await emptyDatabase() };
     config.samples = samples;
@@ -78,7 +80,7 @@ export async function startTestServer(settings: Record<string, string> = {}, sam
             await server.stop();
             await context.close();
             await postgres?.drop();
-            rmSync(DATA_DIR, { recursive: true });
+            rmSync(folder, { recursive: true });
         },
     };
 }

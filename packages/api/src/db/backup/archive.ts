@@ -7,6 +7,7 @@ import type { Kysely } from 'kysely';
 import { extract, Header } from 'tar';
 import { DATABASE_FOLDER, databaseIn } from '../dataFolder';
 import { SAMPLES_FOLDER } from '../samples/folderStore';
+import type { SampleLocation } from '../samples/open';
 import type { PackStore } from '../samples/packs';
 import type { Tables } from '../schema';
 import { databaseFiles, type Entry } from './databaseFiles';
@@ -20,7 +21,7 @@ const TAR_BLOCK = 512;
 export interface BackupSource {
     db: Kysely<Tables>;
     packs: PackStore | null;
-    config: { dataDir: string };
+    config: { dataDir: string; samples: SampleLocation };
 }
 
 const fileOf = (path: string, content: Buffer): Entry => ({ path, file: { size: content.length, blocks: [content] } });
