@@ -10,11 +10,18 @@ export interface Stamp {
     clockErrorMs: number | null;
 }
 
-export async function saveClockError(sql: Sql, ownerId: string, errorMs: number): Promise<void> {
+/** The first measurement also stands for what was made before it. */
+export async function saveClockError(sql: Sql, ownerId: string, errorMs: number, trueNowMs: number): Promise<void> {
     await sql.runAsync(
-        'INSERT INTO accounts (owner_id, clock_error_ms) VALUES (?, ?) ON CONFLICT DO UPDATE SET clock_error_ms = excluded.clock_error_ms',
-        [ownerId, errorMs]
+        `INSERT INTO accounts (owner_id, clock_error_ms, fetched_ms) VALUES (?, ?, ?)
+         ON CONFLICT DO UPDATE SET clock_error_ms = excluded.clock_error_ms`,
+        [ownerId, errorMs, trueNowMs]
     );
+    for (const table of ['outbox', 'recordings'])
+        await sql.runAsync(`UPDATE ${table} SET clock_error_ms = ? WHERE owner_id = ? AND clock_error_ms IS NULL`, [
+            errorMs,
+            ownerId,
+        ]);
 }
 
 /** Stamps the changes that were queued, and the recordings that began, since the last call. Returns whether there were any. */

@@ -18,7 +18,8 @@ const signInsOf = ({ userId }: TestUser) =>
     server.context.db.selectFrom('signIns').select('id').where('userId', '=', userId).execute();
 const storedFor = ({ userId }: TestUser) =>
     server.context.db.selectFrom('sessions').select('id').where('playerId', '=', userId).execute();
-const synced = () => until(() => app.sync.refresh().then(async () => (await app.sync.countUnsynced(app.sync.ownerId.get())) === 0));
+const synced = () =>
+    until(() => app.sync.refresh().then(async () => (await app.sync.countQueue(app.sync.ownerId.get())).pending === 0));
 
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());

@@ -149,17 +149,39 @@ const remove = onSession('player', async ({ app, handset }, { id }, promised) =>
     promised.deletedOn.add(handset);
 });
 
-const editProfile: Action = async ({ app, dice, handset, userId, profileEdits }) => {
+async function promiseEdit({ app, handset, profileEdits }: Turn, userId: string, edit: ProfileEdit): Promise<void> {
+    // The app can be killed after the edit is saved and before it says so. The edit may then stand, but need not.
+    const promised = { userId, handset, edit, isSure: false };
+    profileEdits.push(promised);
+    await app.sync.editProfile(edit, userId);
+    promised.isSure = true;
+}
+
+const editProfile: Action = (turn) => {
+    const { dice, userId } = turn;
     const edit = dice.pick<ProfileEdit>([
         { displayName: `Sample ${dice.roll(1000)}` },
         { usualWeeklyDeliveries: dice.roll(200) },
         { units: dice.pick(['kmh', 'mph'] as const), battingHand: dice.pick(['left', 'right'] as const) },
     ]);
-    // The app can be killed after the edit is saved and before it says so. The edit may then stand, but need not.
-    const promised = { userId, handset, edit, isSure: false };
-    profileEdits.push(promised);
-    await app.sync.editProfile(edit);
-    promised.isSure = true;
+    return promiseEdit(turn, userId, edit);
+};
+
+/** A coach sets their linked player's weekly target. */
+const setTarget: Action = async (turn) => {
+    const player = (await turn.app.roster()).find(({ managed }) => !managed);
+    if (!player) return editProfile(turn);
+    return promiseEdit(turn, player.id, { weeklyTarget: { deliveries: 6 + turn.dice.roll(200), since: '2026-05-04' } });
+};
+
+/** The clock is put right while the app is closed. Nobody could date what a clock made before it was ever measured. */
+const setClock: Action = async ({ app, handset }) => {
+    await app.sync.refresh();
+    const isUnmeasured = (table: string) =>
+        handset.file.prepare(`SELECT 1 FROM ${table} WHERE made_ms IS NULL OR clock_error_ms IS NULL`).get();
+    if (!app.alive || ['outbox', 'recordings'].some(isUnmeasured)) return;
+    app.kill();
+    handset.clockErrorMs = 0;
 };
 
 const JUNIOR = { battingHand: 'right', bowlingArm: 'left', primarySkill: 'bowling', usualWeeklyDeliveries: null } as const;
@@ -212,6 +234,7 @@ const WEIGHTED: [number, Action][] = [
     [2, remove],
     [2, onSession('anyone', ({ app }, { id }) => app.openSessions([id]).then(() => app.sync.markNotesRead(id)))],
     [3, editProfile],
+    [2, setTarget],
     [5, manageJunior],
     [4, refresh],
     [1, ({ app }) => app.setForeground(!app.isOnScreen)],
@@ -220,6 +243,7 @@ const WEIGHTED: [number, Action][] = [
     [1, ({ app }) => app.kill()],
     [1, ({ network }) => network.releaseLate()],
     [1, expireTokens],
+    [2, setClock],
 ];
 const ACTIONS = WEIGHTED.flatMap(([weight, action]) => Array<Action>(weight).fill(action));
 

@@ -2,19 +2,27 @@ import { sql } from 'kysely';
 import { renewEpoch } from '../../../api/src/services/changeCounter.service';
 import { chunksOnServer, type World } from './world';
 
-/** Parents first. Accounts and their links are left alone, since one server serves many runs. */
-const TABLES = ['change_counters', 'deleted_sessions', 'sessions', 'session_events', 'applied_edits', 'sample_chunks', 'notes'];
+/** Parents first, with the column that says whose a row is. Accounts and links are left alone, since one server serves many runs. */
+const OWNER_COLUMNS: Record<string, string> = {
+    profiles: 'user_id',
+    applied_profile_edits: 'user_id',
+    change_counters: 'player_id',
+    deleted_sessions: 'player_id',
+    sessions: 'player_id',
+    session_events: 'session_id',
+    applied_edits: 'session_id',
+    sample_chunks: 'session_id',
+    notes: 'session_id',
+};
+const TABLES = Object.keys(OWNER_COLUMNS);
 
 function rowsOf(table: string, playerIds: string[]) {
-    const isTheirs = sql`player_id in (${sql.join(playerIds)})`;
-    const where =
-        TABLES.indexOf(table) <= TABLES.indexOf('sessions')
-            ? isTheirs
-            : sql`session_id in (select id from sessions where ${isTheirs})`;
-    return sql`from ${sql.table(table)} as held where ${where}`;
+    const [column, players] = [OWNER_COLUMNS[table], sql.join(playerIds)];
+    const owners = column === 'session_id' ? sql`select id from sessions where player_id in (${players})` : players;
+    return sql`from ${sql.table(table)} as held where ${sql.id(column)} in (${owners})`;
 }
 
-/** Copies the two accounts' training data, and returns a function that puts the server back to that copy. */
+/** Copies the two accounts' profiles and training data, and returns a function that puts the server back to that copy. */
 export async function backUp(world: World): Promise<() => Promise<void>> {
     const { db } = world.server.context;
     const copies = new Map<string, string>();

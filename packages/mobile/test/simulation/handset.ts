@@ -31,7 +31,7 @@ export class Handset {
         readonly send: Send,
         readonly random: () => number,
         /** How far ahead its clock is. */
-        readonly clockErrorMs = 0
+        public clockErrorMs = 0
     ) {}
 
     /** The app, started again if it was killed. */
@@ -103,9 +103,12 @@ export class RunningApp {
         return this.profile?.id ?? null;
     }
 
+    roster() {
+        return this.sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).roster);
+    }
+
     async juniors() {
-        const roster = await this.sync.read([], async (sql, ownerId) => (await findPeople(sql, ownerId)).roster);
-        return roster.filter(({ managed }) => managed);
+        return (await this.roster()).filter(({ managed }) => managed);
     }
 
     kill(): void {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import type { CoachNote, ProfileEdit, RosterPlayer, SessionWithEvents, UserProfile } from '@cricket/shared/contract';
 import { PASSWORD } from '../../../api/test/support/server';
 import type { UserApi } from '../../src/services/api/types';
@@ -41,7 +42,7 @@ async function settle(handset: Handset, user: Account): Promise<RunningApp> {
     const app = await handset.open();
     for (let round = 0; round < SETTLE_ROUNDS; round++) {
         await takeOver(app, user);
-        const wasEmpty = (await app.sync.countUnsynced(userId)) === 0;
+        const wasEmpty = (await app.sync.countQueue(userId)).pending === 0;
         await app.sync.refresh();
         if (wasEmpty && app.userId === userId) return app;
     }
@@ -55,7 +56,10 @@ function checkProfile({ profileEdits, handsets }: World, user: Account, profile:
         const lastSure = handsets.flatMap((one) => edits.findLast(({ handset, isSure }) => handset === one && isSure) ?? []);
         const allowed = [...lastSure, ...edits.filter(({ isSure }) => !isSure)].map(({ edit }) => edit[field]);
         if (lastSure.length === 0) allowed.push(user.profile[field]);
-        assert(allowed.includes(profile[field]), `a profile's ${field} was undone`);
+        assert(
+            allowed.some((value) => isDeepStrictEqual(plain([value]), plain([profile[field]]))),
+            `a profile's ${field} was undone`
+        );
     }
 }
 

@@ -278,7 +278,7 @@ describe('a coach', () => {
         coach.network = WORKING;
         await until(() => coach.sync.refresh().then(async () => !(await coach.detail(id))));
         expect(await coach.notices()).toEqual([`Couldn't send your note, because ${reason}: “High elbow”`]);
-        expect(await coach.sync.countUnsynced(coach.ownerId)).toBe(0);
+        expect((await coach.sync.countQueue(coach.ownerId)).pending).toBe(0);
     });
 
     test('counts a spell in the roster when the signal goes just after its upload', async () => {

@@ -47,7 +47,7 @@ test.each(LIES)('a proxy that answers %s stores, deletes and lists nothing', asy
     await phone.sync.deleteSession(unwanted.id);
     await phone.sync.refresh();
     expect(await phone.list()).toMatchObject([{ id, syncState: 'local' }]);
-    expect(await phone.sync.countUnsynced(phone.ownerId)).toBe(2);
+    expect((await phone.sync.countQueue(phone.ownerId)).pending).toBe(2);
 
     phone.network = lyingTo(/chunks/);
     await phone.sync.refresh();

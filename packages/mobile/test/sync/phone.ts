@@ -133,7 +133,7 @@ export class Phone {
         this.network = WORKING;
         await until(async () => {
             await this.sync.refresh();
-            return (await this.sync.countUnsynced(this.ownerId)) === this.sync.status.get().failed;
+            return (await this.sync.countQueue(this.ownerId)).pending === this.sync.status.get().failed;
         });
         await this.sync.refresh();
     }

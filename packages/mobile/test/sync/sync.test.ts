@@ -424,7 +424,7 @@ describe('signing out', () => {
         await until(() => gate.arrived);
         phone.network = OFFLINE;
         const { id } = await phone.record();
-        expect(await phone.sync.countUnsynced(batter.profile.id)).toBe(1);
+        expect((await phone.sync.countQueue(batter.profile.id)).pending).toBe(1);
         await phone.sync.close(batter.profile.id, 'unsynced');
 
         const bowler = await signUp(server.url, 'player', 'Sample Bowler');
@@ -591,6 +591,6 @@ describe('a coach', () => {
         expect(await people(coach)).toEqual({ links: [], roster: [], fetchedMs: expect.any(Number) });
         expect(await coach.list()).toMatchObject([{ id: late.id, syncState: 'failed', stored: false }]);
         await coach.sync.deleteSession(late.id);
-        expect(await coach.sync.countUnsynced(coach.ownerId)).toBe(0);
+        expect((await coach.sync.countQueue(coach.ownerId)).pending).toBe(0);
     });
 });

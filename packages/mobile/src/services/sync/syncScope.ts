@@ -56,7 +56,7 @@ export class SyncScope {
         const { clockErrorMs } = reply;
         this.time.noteError(reading, clockErrorMs);
         if (this.savedErrorMs === null || !agree(this.savedErrorMs, clockErrorMs)) {
-            await this.write([], (sql) => saveClockError(sql, this.ownerId, clockErrorMs));
+            await this.write([], (sql) => saveClockError(sql, this.ownerId, clockErrorMs, this.time.now()));
             this.savedErrorMs = clockErrorMs;
         }
         return reply;

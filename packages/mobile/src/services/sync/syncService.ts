@@ -98,10 +98,6 @@ export class SyncService implements AccountData {
         return this.deps.database.read((sql) => countQueue(sql, userId));
     }
 
-    async countUnsynced(userId: string): Promise<number> {
-        return (await this.countQueue(userId)).pending;
-    }
-
     /** Reads the open account's data, or gives `fallback` when there is none. */
     async read<T>(fallback: T, work: (sql: Sql, ownerId: string) => Promise<T>): Promise<T> {
         const ownerId = this.ownerId.get();
