@@ -1,4 +1,6 @@
 // A second phone is already open, and nobody touches it.
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { bowlingSession, createAccount, createSquad } from './support/api';
 import { button, expect, field, openTab, playerRows, sessionRows, shown, signIn, test, text } from './support/fixtures';
 
@@ -74,4 +76,33 @@ test('a tap on the pill gets past a request that hangs', async ({ page, server }
     // Well inside the request's own 15 s.
     await expect(button(page, 'Synced')).toBeVisible({ timeout: 8000 });
     expect(await (await api('/profile')).json()).toMatchObject({ units: 'mph' });
+});
+
+test('"Synced" stays while the server is heard, and goes soon after the network dies in silence', async ({ browser, server }) => {
+    let [beats, isDead] = [0, false];
+    const { port, hostname } = new URL(server.url);
+    const link = createServer((phone) => {
+        const upstream = connect(Number(port), hostname);
+        for (const [from, to] of [
+            [phone, upstream],
+            [upstream, phone],
+        ]) {
+            from.on('data', (bytes) => isDead || to.write(bytes));
+            from.on('error', () => to.destroy()).on('close', () => to.destroy());
+        }
+        upstream.on('data', (bytes) => (beats += Number(bytes.toString().endsWith('1\r\n\n\r\n'))));
+    });
+    await once(link.listen(0, hostname), 'listening');
+    const page = await browser.newPage({ baseURL: `http://${hostname}:${link.address().port}` });
+    await openOn(page, (await createAccount(server.url, 'player', 'Sample Player')).credentials);
+    await expect.poll(() => beats).toBe(1);
+    const pulls = [];
+    page.on('request', (request) => request.url().endsWith('/sync/pull') && pulls.push(request));
+    await expect.poll(() => beats, { intervals: [100] }).toBe(3);
+    expect(pulls).toEqual([]);
+
+    isDead = true;
+    await expect(button(page, 'Syncing')).toBeVisible({ timeout: 10_000 });
+    await page.close();
+    link.close();
 });

@@ -3,7 +3,7 @@ import { fileInMemory, readRecording } from '@cricket/shared/recordings';
 import { decodeChunk } from '@cricket/shared/sensor';
 import { SimulatedMotion } from '@cricket/shared/simulation';
 import { apiAs } from './support/api';
-import { button, endSession, expect, openTab, shown, signIn, signUp, startSession, test } from './support/fixtures';
+import { button, endSession, expect, openTab, recordFor, shown, signIn, signUp, startSession, test } from './support/fixtures';
 
 const values = ({ ax, ay, az, gx, gy, gz }) => [ax, ay, az, gx, gy, gz].join();
 
@@ -32,7 +32,7 @@ test('a replayed recording is counted, survives a server restart, and is stored 
     await button(page, 'More').click();
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Replay CSV').click()]);
     await chooser.setFiles({ name: 'recording.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
-    await page.waitForTimeout(sent.length * 10 + 3000);
+    await recordFor(page, Math.ceil(sent.length / 100) + 2);
     await expect(page.getByTestId('live-count')).toHaveText(String(shots));
     await endSession(page);
 

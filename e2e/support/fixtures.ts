@@ -90,13 +90,23 @@ export async function startSession(page) {
     await expect(page.getByTestId('live-count')).toHaveText('0');
 }
 
+/** Waits until the session's own clock has run for at least this long. */
+export async function recordFor(page, seconds) {
+    const elapsed = async () =>
+        (await shown(page.getByTestId('live-elapsed')).last().innerText())
+            .split(':')
+            .reduce((sum, part) => 60 * sum + Number(part), 0);
+    const from = await elapsed();
+    await expect.poll(elapsed, { intervals: [100], timeout: 20_000 + 1000 * seconds }).toBeGreaterThan(from + seconds);
+}
+
 /** Plays a swing, and waits out the second in which no other can start. */
 export async function swing(page, expectedCount) {
     // Devices has a Swing button too.
     await expect(page.getByTestId('live-count')).toBeVisible();
     await button(page, 'Swing').click();
     await expect(page.getByTestId('live-count')).toHaveText(String(expectedCount));
-    await page.waitForTimeout(1200);
+    await recordFor(page, 1);
 }
 
 export async function endSession(page) {

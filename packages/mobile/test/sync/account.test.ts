@@ -1,26 +1,19 @@
 // Everything that an account owns goes through one queue and one pull: phones against the real API.
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from '@jest/globals';
 import { startTestServer, type TestServer } from '../../../api/test/support/server';
 import { anUpload } from '../../../api/test/support/uploads';
 import { findPeople } from '../../src/db/people';
 import { findRoster } from '../../src/db/roster';
 import { ApiError } from '../../src/services/api/apiError';
-import { type Clock, systemClock } from '../../src/services/clock';
+import { systemClock } from '../../src/services/clock';
 import { SILENCE_MS } from '../../src/services/sync/follower';
 import { standingOf } from '../../src/services/sync/syncStatus';
 import { LIST, NO_TIMERS, noReply, OFFLINE, Phone, PULL, PUSH, refusing, signUp, until, type User, WORKING } from './phone';
+import { phoneOf, phones } from './phones';
 
 let server: TestServer;
 let batter: User;
 let phone: Phone;
-const phones: Phone[] = [];
-
-async function phoneOf(user: User, clock?: Clock) {
-    const added = await new Phone(clock).signIn(user);
-    phones.push(added);
-    await added.settle();
-    return added;
-}
 
 const standing = ({ sync }: Phone) => standingOf(sync.status.get());
 
@@ -29,12 +22,6 @@ afterAll(() => server.close());
 beforeEach(async () => {
     batter = await signUp(server.url, 'player', 'Sample Batter');
     phone = await phoneOf(batter);
-});
-afterEach(async () => {
-    for (const used of phones.splice(0)) {
-        await used.sync.close(used.ownerId, 'everything');
-        expect(used.errors).toEqual([]);
-    }
 });
 
 describe('the profile', () => {

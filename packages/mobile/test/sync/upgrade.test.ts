@@ -16,7 +16,7 @@ let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-test('a database, a sign-in and a choice of units from 1.0.0', async () => {
+test('a database, a sign-in and a choice of units from 1.0.0 open whole, and the unsent work arrives', async () => {
     const [player, coach] = [await server.createUser(), await server.createUser('coach')];
     const { userId: owner, email, profile, http } = player;
     await coach.http.post('/api/links').send({ inviteCode: profile.inviteCode }).expect(201);
@@ -122,7 +122,7 @@ test('a database, a sign-in and a choice of units from 1.0.0', async () => {
     handset.switchOff();
 });
 
-test("a coach's roster from 1.0.0", async () => {
+test("a coach's roster from 1.0.0 opens whole", async () => {
     const { file, sql } = new Handset(() => Promise.reject(noReply()), Math.random);
     const roster = ['Sample B', 'Sample A'].map((displayName) => ({ id: randomUUID(), displayName }));
     file.exec(MIGRATIONS.slice(0, 4).join(';'));

@@ -1,10 +1,10 @@
 import { array, boolean, type InferType, number, object, string } from 'yup';
 import { about, choice, count, wholeNumber } from './fields';
 
-export const BOWLING_STYLES = ['pace', 'spin'] as const;
-export const AGE_GROUPS = ['U11', 'U13', 'U15', 'U17', 'U19', 'senior'] as const;
-export const LEFT_REASONS = ['sessionCap', 'dayLimit', 'daysInSeven', 'daysInARow', 'ratio'] as const;
-export const LOAD_FLAGS = ['ratio', 'longSession', 'oversASpell', 'oversADay', 'daysInSeven', 'daysInARow'] as const;
+const BOWLING_STYLES = ['pace', 'spin'] as const;
+const AGE_GROUPS = ['U11', 'U13', 'U15', 'U17', 'U19', 'senior'] as const;
+const LEFT_REASONS = ['sessionCap', 'dayLimit', 'daysInSeven', 'daysInARow', 'ratio'] as const;
+const LOAD_FLAGS = ['ratio', 'longSession', 'oversASpell', 'oversADay', 'daysInSeven', 'daysInARow'] as const;
 
 /** The highest value that each limit can be given. */
 export const HIGHEST_LIMITS = { oversASpell: 20, oversADay: 50, daysInSeven: 7, daysInARow: 6 } as const;

@@ -7,6 +7,5 @@ export * from './replay';
 export * from './speed';
 export * from './strokeScore';
 export * from './swing';
-export { SWING_AFTER_MS, SWING_BEFORE_MS } from './technique';
 export * from './thresholds';
 export type { DetectedEvent } from './types';

@@ -42,7 +42,7 @@ export const inputsOf = ({ swing, leadIn, leadOut }: Features): [FeatureName, nu
         Math.log(Math.max(value, FLOORS[name])),
     ]);
 
-export function strokeScore(features: Features, model: StrokeModel = fitted): number {
+function strokeScore(features: Features, model: StrokeModel = fitted): number {
     const weights = model[features.triggered ? 'fast' : 'soft'][viewOf(features)];
     return inputsOf(features).reduce((score, [name, input]) => score + (weights[name] ?? 0) * input, weights.bias);
 }

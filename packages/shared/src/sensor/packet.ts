@@ -31,7 +31,7 @@ export function writeFields(view: DataView, at: number, { t, ax, ay, az, gx, gy,
 }
 
 /** 20 bytes, or 16 without the reserved tail. */
-export const isPacket = ({ length }: Uint8Array): boolean => length === PACKET_BYTES || length === FIELD_BYTES;
+const isPacket = ({ length }: Uint8Array): boolean => length === PACKET_BYTES || length === FIELD_BYTES;
 
 export const decodePacket = (bytes: Uint8Array): Sample | null => (isPacket(bytes) ? readFields(bytes, 0) : null);
 

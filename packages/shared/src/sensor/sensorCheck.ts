@@ -18,7 +18,7 @@ export interface Arrival {
     atMs: number;
 }
 
-export type SensorFault = 'silent' | 'slow' | 'fast' | 'gravity' | 'drift' | 'gaps' | 'deadGyro' | 'axes' | 'scale';
+type SensorFault = 'silent' | 'slow' | 'fast' | 'gravity' | 'drift' | 'gaps' | 'deadGyro' | 'axes' | 'scale';
 
 /** `still` and `turn` are what the user should do now. `unfinished` says nothing about the sensor. */
 export type CheckState =

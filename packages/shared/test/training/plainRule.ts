@@ -2,7 +2,7 @@ import { DAY_MS, type WorkloadInput, type WorkloadSession } from '../../src/trai
 
 // The rule as the user's guide words it, with no thought for speed and nothing shared with the code under test.
 
-export const NOW = Date.parse('2027-01-06T12:00:00Z');
+const NOW = Date.parse('2027-01-06T12:00:00Z');
 
 /** `day` counts from today, so yesterday is -1. */
 export interface Bowled {
@@ -12,7 +12,7 @@ export interface Bowled {
 }
 
 /** Overs a spell, overs a day, days in 7 and days in a row. */
-export type Limits = [number, number, number, number];
+type Limits = [number, number, number, number];
 
 export interface Player {
     usual: number | null;
@@ -21,7 +21,7 @@ export interface Player {
     edits: (number | null)[];
 }
 
-export function plainLimits({ age, spin, edits }: Player): Limits {
+function plainLimits({ age, spin, edits }: Player): Limits {
     let table = [Infinity, Infinity, Infinity, Infinity];
     if (age !== null && !spin) {
         if (age < 19) table = [7, 18, 4, 2];
@@ -38,7 +38,7 @@ const range = (first: number, last: number) => Array.from({ length: last - first
 const between = (history: Bowled[], first: number, last: number) =>
     history.filter(({ day }) => day >= first && day <= last).reduce((sum, { balls }) => sum + balls, 0);
 
-export function ratioCard(all: Bowled[], { usual }: Player, today: number): boolean {
+function ratioCard(all: Bowled[], { usual }: Player, today: number): boolean {
     const history = all.filter(({ day }) => day <= today);
     if (!history.length) return false;
     const first = Math.min(...history.map(({ day }) => day));
@@ -57,7 +57,7 @@ export function ratioCard(all: Bowled[], { usual }: Player, today: number): bool
 }
 
 /** The limits on days that bowling on `day` passed. */
-export function passedOn(history: Bowled[], player: Player, day: number): string[] {
+function passedOn(history: Bowled[], player: Player, day: number): string[] {
     const [, oversADay, daysInSeven, daysInARow] = plainLimits(player);
     const bowledOn = (other: number) => between(history, other, other) > 0;
     if (!bowledOn(day)) return [];
@@ -85,7 +85,7 @@ export function brokenBy(history: Bowled[], player: Player, balls: number): stri
     return [...passedOn(after, player, 0), ...(range(0, 6).some((day) => ratioCard(after, player, day)) ? ['ratio'] : [])];
 }
 
-export const toSession = ({ day, balls, typedIn }: Bowled, index: number): WorkloadSession => ({
+const toSession = ({ day, balls, typedIn }: Bowled, index: number): WorkloadSession => ({
     id: `session-${index}`,
     type: 'bowling',
     startedAt: new Date(NOW + day * DAY_MS).toISOString(),

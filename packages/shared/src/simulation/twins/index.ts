@@ -6,7 +6,7 @@ import type { MotionSource, Twin } from './twin';
 import { WitMotionTwin } from './witmotion';
 
 export * from './captureTwin';
-export { type MotionSource, type Twin, TWIN_BATTERY_PERCENT, type TwinService } from './twin';
+export { type MotionSource, type Twin, TWIN_BATTERY_PERCENT } from './twin';
 
 const TWINS: Record<SensorKind, new (motion: MotionSource) => Twin> = {
     reference: ReferenceTwin,

@@ -3,7 +3,7 @@ import { readInt16, viewOf } from '../../packet';
 export const ACCELERATION = 0x02;
 export const GYRO = 0x05;
 export const DELTA_TYPE_0 = 0x80;
-export const DELTA_TYPE_1 = 0x81;
+const DELTA_TYPE_1 = 0x81;
 const RAW_TYPE_1 = 0x01;
 
 const STREAM_MASK = 0x3f;
