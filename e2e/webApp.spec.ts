@@ -3,7 +3,19 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bowlingSession, createAccount, createSquad } from './support/api';
 import { APP_ROUTES } from './support/audit';
-import { test as base, button, endSession, expect, field, signIn, startSession, swing, text, setHidden } from './support/fixtures';
+import {
+    test as base,
+    button,
+    endSession,
+    expect,
+    field,
+    signIn,
+    signUp,
+    startSession,
+    swing,
+    text,
+    setHidden,
+} from './support/fixtures';
 import { savedForOffline, startProxy } from './support/offline';
 import { startServer } from './support/server';
 
@@ -255,4 +267,16 @@ test.describe('a page that cannot start says why', () => {
         await page.goto('/history');
         await expect(page.getByRole('heading', { name: 'The app could not be loaded' })).toBeVisible();
     });
+});
+
+test('a reload while the database is busy is not taken for a second tab', async ({ page }) => {
+    await signUp(page);
+    // The browser gives a busy worker two seconds to stop, and the file is held until then.
+    await page.workers()[0].evaluate(() => {
+        setTimeout(() => {
+            for (;;);
+        });
+    });
+    await page.reload();
+    await expect(button(page, 'Synced')).toBeVisible();
 });

@@ -31,5 +31,6 @@ export async function findCareer(sql: Sql, ownerId: string, playerId: string): P
         );
         return { ...totals, best: best && (await findSession(sql, ownerId, best.id)) };
     };
-    return { batting: await careerIn('batting'), bowling: await careerIn('bowling') };
+    const [batting, bowling] = await Promise.all([careerIn('batting'), careerIn('bowling')]);
+    return { batting, bowling };
 }

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { MIGRATIONS } from './migrations';
 
 export type SqlValue = string | number | null | Uint8Array;
@@ -49,14 +49,19 @@ async function prepare(sql: Sql): Promise<Sql> {
     return sql;
 }
 
+/** A statement takes several round trips, each of which can wait behind a frame. A screen's reads share those waits. */
+const READS_AT_ONCE = 32;
+const AHEAD = 1;
+
 /**
- * One connection behind one queue. expo-sqlite's own transactions absorb unrelated queries or open a second connection,
- * so neither is used. Never await the network, or the database itself, inside `read` or `write`.
+ * One connection behind one queue, in which reads run together and a write runs alone. expo-sqlite's own transactions
+ * absorb unrelated queries or open a second connection, so neither is used.
+ * Never await the network, or the database itself, inside `read` or `write`.
  */
 export class Database {
     readonly ready: Promise<void>;
     private readonly connection: Promise<Sql>;
-    private readonly queue = new Mutex();
+    private readonly queue = new Semaphore(READS_AT_ONCE);
     private readonly listeners = new Set<(topics: readonly Topic[]) => void>();
 
     constructor(open: () => Promise<Sql>) {
@@ -70,9 +75,14 @@ export class Database {
         return this.queue.runExclusive(async () => work(await this.connection));
     }
 
+    /** Goes ahead of the writes that are waiting. For a screen, which reads again after a write that concerns it. */
+    readFirst<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+        return this.queue.runExclusive(async () => work(await this.connection), 1, AHEAD);
+    }
+
     /** Runs `work` as one transaction, then tells the listeners which topics it touched. */
     async write<T>(topics: readonly Topic[], work: (sql: Sql) => Promise<T>): Promise<T> {
-        const result = await this.read((sql) => inTransaction(sql, work));
+        const result = await this.queue.runExclusive(async () => inTransaction(await this.connection, work), READS_AT_ONCE);
         if (topics.length) for (const listener of this.listeners) listener(topics);
         return result;
     }

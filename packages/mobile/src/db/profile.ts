@@ -11,7 +11,8 @@ async function findPulled(sql: Sql, ownerId: string): Promise<UserProfile | null
 /** The server's copy with the queued edits laid over it. Until a pull has brought one, `known` stands in for that copy. */
 export async function findProfile(sql: Sql, known: UserProfile): Promise<UserProfile> {
     const { id } = known;
-    return Object.assign({}, (await findPulled(sql, id)) ?? known, ...(await queuedFor(sql, id, 'profile', id)));
+    const [pulled, edits] = await Promise.all([findPulled(sql, id), queuedFor(sql, id, 'profile', id)]);
+    return Object.assign({}, pulled ?? known, ...edits);
 }
 
 /** The account's own notes carry its name. */

@@ -36,13 +36,9 @@ export async function findFastestSessionId(
 
 /** The sessions since `fromDay`, and the last spell before them, which tells the injury rule that the bowler is not new. */
 export async function listTraining(sql: Sql, ownerId: string, playerId: string, fromDay: string): Promise<LocalSession[]> {
-    const recent = await listSessions(sql, ownerId, { playerId, fromDay, limit: NO_LIMIT });
-    const [earlier] = await listSessions(sql, ownerId, {
-        playerId,
-        type: 'bowling',
-        having: 'deliveries',
-        toDay: fromDay,
-        limit: 1,
-    });
+    const [recent, [earlier]] = await Promise.all([
+        listSessions(sql, ownerId, { playerId, fromDay, limit: NO_LIMIT }),
+        listSessions(sql, ownerId, { playerId, type: 'bowling', having: 'deliveries', toDay: fromDay, limit: 1 }),
+    ]);
     return earlier && !recent.some(({ id }) => id === earlier.id) ? [...recent, earlier] : recent;
 }

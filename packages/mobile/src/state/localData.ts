@@ -10,7 +10,8 @@ export const localData = createApi({
 
 export async function asQueryResult<T>(read: Promise<T>): Promise<{ data: T } | { error: { message: string } }> {
     try {
-        return { data: await read };
+        // Otherwise the store walks all of it, such as a session's every event, to freeze each part.
+        return { data: Object.freeze(await read) };
     } catch (error) {
         return { error: { message: error instanceof Error ? error.message : "Couldn't read this phone's storage." } };
     }

@@ -30,6 +30,26 @@ describe('the database', () => {
         expect(file.prepare('SELECT id FROM deleted_sessions').pluck().all()).toEqual(['kept']);
     });
 
+    test('runs reads together and a write alone, and lets only a screen’s read pass a waiting write', async () => {
+        const { database } = launch();
+        const steps: string[] = [];
+        const work = (name: string) => async () => {
+            steps.push(`${name} starts`);
+            await new Promise(setImmediate);
+            steps.push(`${name} ends`);
+        };
+        await Promise.all([
+            database.read(work('a')),
+            database.read(work('b')),
+            database.write([], work('write')),
+            database.read(work('later')),
+            database.readFirst(work('screen')),
+        ]);
+        expect(steps.join(', ')).toBe(
+            'a starts, b starts, screen starts, a ends, b ends, screen ends, write starts, write ends, later starts, later ends'
+        );
+    });
+
     test('refuses a file from a newer version', async () => {
         const file = new BetterSqlite(':memory:');
         file.pragma('user_version = 999');

@@ -102,7 +102,7 @@ export class SyncService implements AccountData {
     async read<T>(fallback: T, work: (sql: Sql, ownerId: string) => Promise<T>): Promise<T> {
         const ownerId = this.ownerId.get();
         if (!ownerId) return fallback;
-        const result = await this.deps.database.read((sql) => work(sql, ownerId));
+        const result = await this.deps.database.readFirst((sql) => work(sql, ownerId));
         return ownerId === this.ownerId.get() ? result : fallback;
     }
 
