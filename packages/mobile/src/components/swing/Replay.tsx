@@ -1,15 +1,18 @@
 import type { Units } from '@cricket/shared/contract';
 import type { ReplayFrame } from '@cricket/shared/motion';
 import { formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useOnScreen } from '../../hooks/useOnScreen';
+import { ObservableValue } from '../../services/observable';
 import { fonts, scoreboard } from '../../styles/theme';
 import { type Camera, frameAt } from './scene';
 import { SpeedCurve } from './SpeedCurve';
 import { SwingScene } from './SwingScene';
 
 const PLAY_RATE = 1 / 4;
+/** While it plays, the words change five times a second, which can still be read. */
+const READING_STEP_MS = 50;
 
 interface Props {
     frames: ReplayFrame[];
@@ -23,37 +26,41 @@ interface Props {
     onStop(): void;
 }
 
-/** The only part of the page that is drawn again for each frame. */
+/** `time` is kept outside React's state, so that a frame draws only the bats and the playhead. */
 export function Replay({ frames, ghost, isBat, clipped, units, camera, playing, onTurn, onStop }: Props) {
-    const [ms, setMs] = useState(0);
+    const [time] = useState(() => new ObservableValue(0));
     const running = useOnScreen() && playing;
+    const ms = useSyncExternalStore(
+        useCallback((onChange) => time.subscribe(onChange), [time]),
+        () => (running ? READING_STEP_MS * Math.trunc(time.get() / READING_STEP_MS) : time.get())
+    );
 
     useEffect(() => {
         if (!running) return;
         const [from, to] = [frames[0].ms, frames[frames.length - 1].ms];
         let last: number | undefined;
         let request = requestAnimationFrame(function advance(now) {
-            const passed = PLAY_RATE * (now - (last ?? now));
+            const [at, passed] = [time.get(), PLAY_RATE * (now - (last ?? now))];
             last = now;
             // From its rest at the peak, and from the end, it starts again.
-            setMs((at) => (at === 0 || at + passed > to ? from : at + passed));
+            time.set(at === 0 || at + passed > to ? from : at + passed);
             request = requestAnimationFrame(advance);
         });
         return () => cancelAnimationFrame(request);
-    }, [running, frames]);
+    }, [running, frames, time]);
 
     const seconds = Math.abs(ms / 1000).toFixed(2);
     const moment = Number(seconds) === 0 ? 'at the peak' : `${seconds} s ${ms < 0 ? 'before' : 'after'} the peak`;
     const reading = `${clipped ? '~' : ''}${formatSpeed(frameAt(frames, ms).speedKmh, units)} ${UNIT_LABEL[units]}, ${moment}`;
     const scrub = (to: number) => {
         onStop();
-        setMs(to);
+        time.set(to);
     };
 
     return (
         <>
-            <SwingScene frames={frames} ghost={ghost} ms={ms} isBat={isBat} camera={camera} onTurn={onTurn} />
-            <SpeedCurve frames={frames} ghost={ghost} ms={ms} reading={reading} onScrub={scrub} />
+            <SwingScene frames={frames} ghost={ghost} time={time} isBat={isBat} camera={camera} onTurn={onTurn} />
+            <SpeedCurve frames={frames} ghost={ghost} time={time} ms={ms} reading={reading} onScrub={scrub} />
             <Text aria-hidden maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.reading}>
                 {reading}
             </Text>

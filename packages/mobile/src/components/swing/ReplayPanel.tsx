@@ -10,7 +10,7 @@ import { Replay } from './Replay';
 import { type Camera, CAMERAS } from './scene';
 import { GHOST_COLOUR } from './SwingScene';
 import { useGhost } from './useGhost';
-import { useReplay } from './useReplay';
+import type { useReplay } from './useReplay';
 
 const LACKS = {
     unreachable: 'The motion of this swing is not on this phone. Go online to replay it.',
@@ -23,15 +23,18 @@ interface Props {
     events: MotionEvent[];
     event: MotionEvent;
     units: Units;
+    replay: ReturnType<typeof useReplay>;
+    /** False at first, so that the search for a ghost does not hold up the swing itself. */
+    wantsGhost: boolean;
 }
 
-export function ReplayPanel({ session, events, event, units }: Props) {
+export function ReplayPanel({ session, events, event, units, replay, wantsGhost }: Props) {
     const { height } = useWindowDimensions();
     const [camera, setCamera] = useState<Camera>(CAMERAS.Side);
     const [playing, setPlaying] = useState(false);
     const [choosing, setChoosing] = useState(false);
-    const { frames, lack, retry } = useReplay(session.id, event);
-    const ghost = useGhost(session, events, event, units);
+    const { frames, lack, retry } = replay;
+    const ghost = useGhost(session, events, event, units, wantsGhost);
 
     return (
         <View style={styles.panel}>

@@ -2,8 +2,10 @@ import type { ReplayFrame } from '@cricket/shared/motion';
 import { memo, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useObserved } from '../../hooks/useObserved';
+import type { Observable } from '../../services/observable';
 import { scoreboard } from '../../styles/theme';
-import { GHOST_COLOUR } from './SwingScene';
+import { GHOST_COLOUR, OWN_LAYER } from './SwingScene';
 
 const STEP_MS = 20;
 const STEPS: Record<string, number> = { increment: 1, ArrowRight: 1, ArrowUp: 1, decrement: -1, ArrowLeft: -1, ArrowDown: -1 };
@@ -27,7 +29,16 @@ const Curves = memo(function Curves({ frames, ghost }: Swings) {
     );
 });
 
+function Playhead({ time, from, to }: { time: Observable<number>; from: number; to: number }) {
+    return (
+        <View style={[styles.playhead, { left: `${(100 * (useObserved(time) - from)) / (to - from)}%` }]}>
+            <View style={styles.knob} />
+        </View>
+    );
+}
+
 interface Props extends Swings {
+    time: Observable<number>;
     ms: number;
     /** What is shown at `ms`, in words. */
     reading: string;
@@ -35,7 +46,7 @@ interface Props extends Swings {
 }
 
 /** Speed against time, which is also the replay's slider. */
-export function SpeedCurve({ frames, ghost, ms, reading, onScrub }: Props) {
+export function SpeedCurve({ frames, ghost, time, ms, reading, onScrub }: Props) {
     const track = useRef<View>(null);
     const [from, to] = [frames[0].ms, frames[frames.length - 1].ms];
     const scrubTo = (wanted: number) => onScrub(Math.max(from, Math.min(to, wanted)));
@@ -67,15 +78,21 @@ export function SpeedCurve({ frames, ghost, ms, reading, onScrub }: Props) {
             style={styles.track}
         >
             <Curves frames={frames} ghost={ghost} />
-            <View style={[styles.playhead, { left: `${(100 * (ms - from)) / (to - from)}%` }]}>
-                <View style={styles.knob} />
-            </View>
+            <Playhead time={time} from={from} to={to} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    track: { height: 60, marginHorizontal: 16, userSelect: 'none' },
-    playhead: { position: 'absolute', top: 0, bottom: 0, width: 2, marginLeft: -1, backgroundColor: scoreboard.chalk },
+    track: { height: 60, marginHorizontal: 16, userSelect: 'none', ...OWN_LAYER },
+    playhead: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        width: 2,
+        marginLeft: -1,
+        backgroundColor: scoreboard.chalk,
+        ...OWN_LAYER,
+    },
     knob: { position: 'absolute', bottom: -5, left: -6, width: 14, height: 14, borderRadius: 7, backgroundColor: scoreboard.chalk },
 });

@@ -1,7 +1,7 @@
 import { type Measure, MEASURES, type MotionEvent, type Session, type Units } from '@cricket/shared/contract';
 import { formatMeasure, formatSpeed, MEASURE_NAMES, measureOf, UNIT_LABEL, USUAL_DAYS, usualOf } from '@cricket/shared/training';
-import { StyleSheet, Text, View } from 'react-native';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { Text, View } from 'react-native';
+import { fonts, themedSheet } from '../../styles/theme';
 import { Caption, Section } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function SwingFigures({ session, like, event, units, isOwn }: Props) {
-    const { colors } = useAppTheme();
+    const styles = useStyles();
     const { type } = session;
     const { mount, clipped, estimatedSpeedKmh, technique } = event;
     const isLikeTheRest = mount === session.mainMount;
@@ -62,15 +62,11 @@ export function SwingFigures({ session, like, event, units, isOwn }: Props) {
                             accessible
                             role="group"
                             aria-label={`${name}: ${ownText(measure)}. ${usualHeading}: ${usualText(measure)}`}
-                            style={[styles.row, styles.ruled, { borderColor: colors.outlineVariant }]}
+                            style={[styles.row, styles.ruled]}
                         >
-                            <Text style={[styles.text, styles.name, { color: colors.onSurface }]}>{name}</Text>
-                            <Text style={[styles.text, styles.figure, styles.own, { color: colors.onSurface }]}>
-                                {ownText(measure)}
-                            </Text>
-                            <Text style={[styles.text, styles.figure, { color: colors.onSurfaceVariant }]}>
-                                {usualText(measure)}
-                            </Text>
+                            <Text style={[styles.text, styles.name]}>{name}</Text>
+                            <Text style={[styles.text, styles.figure, styles.own]}>{ownText(measure)}</Text>
+                            <Text style={[styles.text, styles.figure, styles.usual]}>{usualText(measure)}</Text>
                         </View>
                     );
                 })}
@@ -80,11 +76,12 @@ export function SwingFigures({ session, like, event, units, isOwn }: Props) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet(({ colors }) => ({
     row: { flexDirection: 'row', alignItems: 'center', paddingBottom: 7 },
-    ruled: { borderTopWidth: 1, paddingTop: 7 },
-    text: { fontFamily: fonts.regular, fontSize: 14, fontVariant: ['tabular-nums'] },
+    ruled: { borderColor: colors.outlineVariant, borderTopWidth: 1, paddingTop: 7 },
+    text: { color: colors.onSurface, fontFamily: fonts.regular, fontSize: 14, fontVariant: ['tabular-nums'] },
     name: { flex: 4.5 },
     figure: { flex: 3, textAlign: 'right' },
     own: { fontFamily: fonts.semibold },
-});
+    usual: { color: colors.onSurfaceVariant },
+}));

@@ -1,12 +1,18 @@
-import type { ReplayFrame, Vector } from '@cricket/shared/motion';
+import type { ReplayFrame } from '@cricket/shared/motion';
 import { memo, useMemo, useRef } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+import { useObserved } from '../../hooks/useObserved';
+import type { Observable } from '../../services/observable';
 import { scoreboard } from '../../styles/theme';
 import { type Camera, frameAt, ground, limb, lineThrough, type Project, projection, VIEW_BOX } from './scene';
 
 export const GHOST_COLOUR = scoreboard.traces[1];
 
+/** A browser then lays out and paints a part that moves without the page around it. */
+export const OWN_LAYER = Platform.select({ web: { contain: 'layout size', willChange: 'transform' } }) as ViewStyle | undefined;
+
+const STROKES = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 const DEGREES_A_POINT = 0.6;
 const DRAG_SLOP = 6;
 const BLADE_FROM = 0.55;
@@ -31,24 +37,33 @@ const Trails = memo(function Trails({ frames, ghost, project }: Swings & { proje
     );
 });
 
-function Pose({ pointing, project, isBat, colour }: { pointing: Vector; project: Project; isBat: boolean; colour: string }) {
+interface PoseProps {
+    swing: ReplayFrame[];
+    time: Observable<number>;
+    project: Project;
+    isBat: boolean;
+    colour: string;
+}
+
+function Pose({ swing, time, project, isBat, colour }: PoseProps) {
+    const { pointing } = frameAt(swing, useObserved(time));
     return (
-        <G stroke={colour}>
-            <Path d={limb(project, pointing, 0, 0.95)} strokeWidth={isBat ? 3 : 6} />
-            <Path d={limb(project, pointing, isBat ? BLADE_FROM : 0.95, 0.97)} strokeWidth={isBat ? 9 : 12} />
-        </G>
+        <>
+            <Path d={limb(project, pointing, 0, 0.95)} stroke={colour} strokeWidth={isBat ? 3 : 6} />
+            <Path d={limb(project, pointing, isBat ? BLADE_FROM : 0.95, 0.97)} stroke={colour} strokeWidth={isBat ? 9 : 12} />
+        </>
     );
 }
 
 interface Props extends Swings {
-    ms: number;
+    time: Observable<number>;
     isBat: boolean;
     camera: Camera;
     onTurn(camera: Camera): void;
 }
 
 /** A drag that starts sideways turns the scene. One that starts up or down scrolls the page. */
-export function SwingScene({ frames, ghost, ms, isBat, camera, onTurn }: Props) {
+export const SwingScene = memo(function SwingScene({ frames, ghost, time, isBat, camera, onTurn }: Props) {
     const project = useMemo(() => projection(camera), [camera]);
     const drag = useRef({ x: 0, y: 0, camera });
     const moved = ({ nativeEvent }: GestureResponderEvent) => [
@@ -78,14 +93,23 @@ export function SwingScene({ frames, ghost, ms, isBat, camera, onTurn }: Props) 
             }}
         >
             <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-                <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+                <G {...STROKES}>
                     <Trails frames={frames} ghost={ghost} project={project} />
-                    {ghost && <Pose pointing={frameAt(ghost, ms).pointing} project={project} isBat={isBat} colour={GHOST_COLOUR} />}
-                    <Pose pointing={frameAt(frames, ms).pointing} project={project} isBat={isBat} colour={scoreboard.amber} />
                 </G>
             </Svg>
+            <View style={styles.poses}>
+                <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+                    <G {...STROKES}>
+                        {ghost && <Pose swing={ghost} time={time} project={project} isBat={isBat} colour={GHOST_COLOUR} />}
+                        <Pose swing={frames} time={time} project={project} isBat={isBat} colour={scoreboard.amber} />
+                    </G>
+                </Svg>
+            </View>
         </View>
     );
-}
+});
 
-const styles = StyleSheet.create({ scene: { flex: 1, userSelect: 'none' } });
+const styles = StyleSheet.create({
+    scene: { flex: 1, userSelect: 'none' },
+    poses: { position: 'absolute', inset: 0, ...OWN_LAYER },
+});

@@ -2,7 +2,7 @@ import type { MotionEvent, UserProfile } from '@cricket/shared/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import type { SessionDetail } from '../../db/sessionTypes';
-import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
+import { useOnceReady } from '../../hooks/useAfterFirstPaint';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
@@ -14,6 +14,7 @@ import { Notes } from '../summary/Notes';
 import { useSummary } from '../summary/useSummary';
 import { ReplayPanel } from './ReplayPanel';
 import { SwingFigures } from './SwingFigures';
+import { useReplay } from './useReplay';
 
 interface Props extends SessionDetail {
     events: MotionEvent[];
@@ -23,8 +24,9 @@ interface Props extends SessionDetail {
 
 function Swing({ session, events, notes, like, place, viewer }: Props) {
     const { rows, toggle, undelivered } = useSummary(session, events);
-    const painted = useAfterFirstPaint();
     const { event } = rows[place];
+    const replay = useReplay(session.id, event);
+    const painted = useOnceReady(!!(replay.frames ?? replay.lack));
     const { one, reject } = TYPE_WORDS[session.type];
     const isOwn = session.playerId === viewer.id;
     const isAside = event.status === 'setAside';
@@ -52,7 +54,14 @@ function Swing({ session, events, notes, like, place, viewer }: Props) {
             }
         >
             {isAside && <Notice tone="neutral">{`${reason ?? reject}, so it is left out of the totals.`}</Notice>}
-            <ReplayPanel session={session} events={events} event={event} units={viewer.units} />
+            <ReplayPanel
+                session={session}
+                events={events}
+                event={event}
+                units={viewer.units}
+                replay={replay}
+                wantsGhost={painted}
+            />
             <SwingFigures session={session} like={like} event={event} units={viewer.units} isOwn={isOwn} />
             {painted && session.may.comment && !undelivered && (
                 <Notes session={session} events={events} eventId={event.id} notes={notes} viewerId={viewer.id} />

@@ -2,7 +2,6 @@ import type { MotionEvent, Units } from '@cricket/shared/contract';
 import { bestEvent, formatSpeed } from '@cricket/shared/training';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { LocalSession } from '../../db/sessionTypes';
-import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { selectGhostChoice } from '../../state/swings/ghostSlice';
@@ -12,15 +11,14 @@ import { playedAt } from '../history/sessionText';
 import { useReplay } from './useReplay';
 
 /** The swing to draw behind `event`, and what to call it. */
-export function useGhost(session: LocalSession, events: MotionEvent[], event: MotionEvent, units: Units) {
+export function useGhost(session: LocalSession, events: MotionEvent[], event: MotionEvent, units: Units, isWanted: boolean) {
     const { playerId, type } = session;
     const wanted = useAppSelector(selectGhostChoice);
     const online = useAppSelector((state) => selectSync(state).online);
     const choice = typeof wanted === 'object' && (wanted.playerId !== playerId || wanted.type !== type) ? 'best' : wanted;
     const kept = typeof choice === 'object' ? choice : undefined;
 
-    const painted = useAfterFirstPaint();
-    const fastest = useFastestSessionIdQuery(painted && choice === 'best' ? { playerId, type, mount: event.mount } : skipToken);
+    const fastest = useFastestSessionIdQuery(isWanted && choice === 'best' ? { playerId, type, mount: event.mount } : skipToken);
     const fastestId = fastest.currentData === null ? session.id : fastest.currentData;
     const sessionId = choice === 'sessionBest' ? session.id : (kept?.sessionId ?? fastestId);
     const { currentData: other } = useSessionDetailQuery(sessionId && sessionId !== session.id ? sessionId : skipToken);
