@@ -1,12 +1,13 @@
 import type { UserProfile } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { useOnceReady } from '../../hooks/useAfterFirstPaint';
 import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, CardGrid, Loading, ReadFailure, Screen, Section } from '../common';
+import { ActionButton, CardGrid, ReadFailure, Reading, Screen, Section } from '../common';
 import { RosterList } from '../players/RosterList';
 import { SquadCard } from '../players/SquadCard';
 import { EarlierAccount } from '../sync/EarlierAccount';
@@ -17,11 +18,9 @@ import { BestsCard } from './BestsCard';
 import { CoachInsight, DailyInsight } from './DailyInsight';
 import { LatestSessionCard } from './LatestSessionCard';
 import { UnreadNotes } from './UnreadNotes';
-import { usePreloadedHistory } from './usePreloadedHistory';
 
 export function HomeScreen() {
     const profile = useAppSelector(selectProfile);
-    usePreloadedHistory();
     if (!profile) return null;
     return (
         <Screen onRefresh={() => sync.refresh()}>
@@ -37,6 +36,8 @@ export function HomeScreen() {
 function PlayerHome({ profile }: { profile: UserProfile }) {
     const insights = usePlayerInsights(profile);
     const { training, failed, reload } = insights;
+    // The rest is below the fold, and the bests take a read of the whole history.
+    const topIsDrawn = useOnceReady(training !== null || failed);
     return (
         <>
             {failed ? (
@@ -46,16 +47,20 @@ function PlayerHome({ profile }: { profile: UserProfile }) {
             ) : (
                 <Section title={WORKLOAD_TITLE}>
                     <View style={styles.waiting}>
-                        <Loading label="Loading workload" />
+                        <Reading label="Loading workload" />
                     </View>
                 </Section>
             )}
             <Actions />
             <CardGrid>
                 <LatestSessionCard profile={profile} />
-                <DailyInsight {...insights} whenEmpty="A card appears here when your latest session stands out from your others." />
+                <DailyInsight
+                    {...insights}
+                    loading={insights.loading || !topIsDrawn}
+                    whenEmpty="A card appears here when your latest session stands out from your others."
+                />
             </CardGrid>
-            <BestsCard profile={profile} />
+            {topIsDrawn && <BestsCard profile={profile} />}
         </>
     );
 }

@@ -8,9 +8,12 @@ import { lengthText, TYPE_WORDS, whenText } from '../history/sessionText';
 import { NewNoteBadge, SyncBadge } from '../history/SyncBadge';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 
+export const useLatestSession = ({ id, role }: UserProfile) =>
+    useSessionsQuery({ ...(role === 'coach' ? { recordedByMe: true } : { playerId: id }), limit: 1 });
+
 export function LatestSessionCard({ profile }: { profile: UserProfile }) {
     const isCoach = profile.role === 'coach';
-    const query = useSessionsQuery({ ...(isCoach ? { recordedByMe: true } : { playerId: profile.id }), limit: 1 });
+    const query = useLatestSession(profile);
     if (query.isError) return <ReadFailure onRetry={query.refetch} />;
     if (!query.data) return <Reading label="Loading sessions" />;
 

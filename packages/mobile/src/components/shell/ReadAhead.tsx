@@ -1,0 +1,25 @@
+import type { UserProfile } from '@cricket/shared/contract';
+import { memo } from 'react';
+import { useOnceReady } from '../../hooks/useAfterFirstPaint';
+import { usePlayerInsights } from '../../hooks/usePlayerInsights';
+import { selectHistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
+import { useAppSelector } from '../../state/store';
+import { useSessionList } from '../history/useSessionList';
+import { useLatestSession } from '../home/LatestSessionCard';
+
+/** Once the first screen has had its turn, keeps what the tabs show in memory, so that each opens with its content. */
+export const ReadAhead = memo(function ReadAhead({ profile }: { profile: UserProfile }) {
+    return useOnceReady(false) && <TabData profile={profile} />;
+});
+
+function TabData({ profile }: { profile: UserProfile }) {
+    const isCoach = profile.role === 'coach';
+    useLatestSession(profile);
+    useSessionList(isCoach ? { recordedByMe: true } : { playerId: profile.id }, useAppSelector(selectHistoryFilters));
+    return !isCoach && <PlayerData profile={profile} />;
+}
+
+function PlayerData({ profile }: { profile: UserProfile }) {
+    usePlayerInsights(profile);
+    return null;
+}
