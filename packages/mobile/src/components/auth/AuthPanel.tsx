@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from 'react-native-paper';
+import { IconButton } from 'react-native-paper';
 import { brand } from '../../styles/theme';
-import { BrandMark, Hint } from '../common';
+import { BrandMark, Hint, Text } from '../common';
 import { AuthPage } from './AuthPage';
 
 interface Props {

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Hint } from '../common';
+import { ActionButton, DecorativeIcon, Hint, Text } from '../common';
 
 interface Props {
     icon: string;
@@ -15,7 +14,7 @@ export function ChosenRow({ icon, label, value, onChange }: Props) {
     const { colors } = useAppTheme();
     return (
         <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
-            <Icon source={icon} size={24} color={colors.primary} />
+            <DecorativeIcon name={icon} size={24} color={colors.primary} />
             <View style={styles.words}>
                 <Hint>{label}</Hint>
                 <Text variant="labelLarge">{value}</Text>

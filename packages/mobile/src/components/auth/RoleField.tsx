@@ -2,8 +2,8 @@ import type { Role } from '@cricket/shared/contract';
 import { useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
+import { DecorativeIcon, Text } from '../common';
 import { ChosenRow } from './ChosenRow';
 
 const ROLES: { role: Role; name: string; icon: string; purpose: string }[] = [
@@ -52,12 +52,12 @@ export function RoleField<Values extends FieldValues, Output>({ label, answered,
                             ]}
                         >
                             <View style={styles.heading}>
-                                <Icon source={icon} size={20} color={colors.onPrimaryContainer} />
+                                <DecorativeIcon name={icon} size={20} color={colors.onPrimaryContainer} />
                                 <Text variant="labelLarge" style={styles.name}>
                                     {name}
                                 </Text>
-                                <Icon
-                                    source={chosen ? 'check-circle' : 'circle-outline'}
+                                <DecorativeIcon
+                                    name={chosen ? 'check-circle' : 'circle-outline'}
                                     size={18}
                                     color={colors.onPrimaryContainer}
                                 />

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
 import emblem from '../../../assets/emblem.png';
 import { useObserved } from '../../hooks/useObserved';
 import { account } from '../../services/account/instance';
 import { selectSignOutReason } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { brand, fonts, scoreboard } from '../../styles/theme';
-import { ActionButton, Notice } from '../common';
+import { ActionButton, DecorativeIcon, Notice, Text } from '../common';
 import { AuthPage } from './AuthPage';
 import { ServerForm } from './ServerChoice';
 
@@ -29,7 +28,7 @@ function Hero() {
             </Text>
             {PROMISES.map(({ icon, text }) => (
                 <View key={icon} style={styles.promise}>
-                    <Icon source={icon} size={22} color={scoreboard.amber} />
+                    <DecorativeIcon name={icon} size={22} color={scoreboard.amber} />
                     <Text variant="bodyMedium" style={styles.promiseText}>
                         {text}
                     </Text>

@@ -1,7 +1,9 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { type AppTheme, fonts, useAppTheme } from '../../styles/theme';
+import { DecorativeIcon } from './DecorativeIcon';
 import { quickTaps } from './taps';
+import { Text } from './Text';
 
 type Kind = 'filled' | 'tonal' | 'outlined' | 'danger' | 'text';
 
@@ -70,7 +72,7 @@ export function ActionButton({ kind = 'filled', icon, loading, disabled = false,
                 ]}
             >
                 {loading ? <ActivityIndicator aria-hidden color={color} /> : null}
-                {icon && !loading ? <Icon source={icon} size={20} color={color} /> : null}
+                {icon && !loading ? <DecorativeIcon name={icon} size={20} color={color} /> : null}
                 <Text selectable={false} style={[styles.label, { color, fontSize: kind === 'filled' ? 16 : 14 }]}>
                     {children}
                 </Text>

@@ -1,10 +1,11 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { Text, type TextProps } from 'react-native';
+import { fonts, themedSheet } from '../../styles/theme';
 
 /** Muted supporting text. */
 export function Caption({ style, ...props }: TextProps) {
-    const { colors } = useAppTheme();
-    return <Text {...props} style={[styles.caption, { color: colors.onSurfaceVariant }, style]} />;
+    return <Text {...props} style={[useStyles().caption, style]} />;
 }
 
-const styles = StyleSheet.create({ caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 } });
+const useStyles = themedSheet(({ colors }) => ({
+    caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+}));

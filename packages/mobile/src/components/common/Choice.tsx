@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
+import { DecorativeIcon } from './DecorativeIcon';
+import { Text } from './Text';
 import { useLargeText } from './useLargeText';
 
 interface Props<T extends string> {
@@ -47,7 +48,9 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
                                 },
                             ]}
                         >
-                            {chosen && !underlined ? <Icon source="check" size={16} color={colors.onPrimaryContainer} /> : null}
+                            {chosen && !underlined ? (
+                                <DecorativeIcon name="check" size={16} color={colors.onPrimaryContainer} />
+                            ) : null}
                             <Text variant="labelLarge" style={[styles.label, chosen && underlined && styles.underlined]}>
                                 {option.label}
                             </Text>

@@ -10,10 +10,10 @@ import {
     useState,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton } from './ActionButton';
 import { FormModal } from './FormModal';
+import { Text } from './Text';
 
 interface Question {
     title: string;

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
 import { type Action, ActionButton } from './ActionButton';
+import { DecorativeIcon } from './DecorativeIcon';
+import { Text } from './Text';
 
 interface Props {
     icon: string;
@@ -15,7 +16,7 @@ export function EmptyState({ icon, title, message, action, otherAction }: Props)
     const { colors } = useAppTheme();
     return (
         <View style={styles.centre}>
-            <Icon source={icon} size={64} color={colors.outline} />
+            <DecorativeIcon name={icon} size={64} color={colors.outline} />
             <Text variant="titleLarge" role="heading" style={styles.text}>
                 {title}
             </Text>
@@ -39,7 +40,7 @@ export function EmptyState({ icon, title, message, action, otherAction }: Props)
 export function Loading({ label }: { label: string }) {
     return (
         <View style={styles.centre}>
-            <ActivityIndicator size="large" accessibilityLabel={label} />
+            <ActivityIndicator size="large" color={useAppTheme().colors.primary} aria-label={label} />
             <Text variant="bodyMedium">{label}</Text>
         </View>
     );

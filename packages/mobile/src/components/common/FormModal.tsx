@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal, Text } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 import { layout, useAppTheme } from '../../styles/theme';
 import { useCoverScreens } from './DialogHost';
+import { Text } from './Text';
 
 interface Props {
     title: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
+import { Text } from './Text';
 
 export function Hint({ children }: { children: ReactNode }) {
     return (

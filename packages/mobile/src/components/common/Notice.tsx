@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { type Tone, useAppTheme } from '../../styles/theme';
 import { type Action, ActionButton } from './ActionButton';
+import { Text } from './Text';
 
 /** With less room than this for the words, the action goes under them. */
 const MESSAGE_WIDTH = 170;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from './DecorativeIcon';
 import { quickTaps } from './taps';
+import { Text } from './Text';
 
 const ICONS = {
     radio: { on: 'radiobox-marked', off: 'radiobox-blank' },

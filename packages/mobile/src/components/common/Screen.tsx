@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton, Text } from 'react-native-paper';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, useAppTheme } from '../../styles/theme';
+import { layout, themedSheet } from '../../styles/theme';
+import { IconTarget } from './IconTarget';
+import { Text } from './Text';
 import { usePane } from './TwoPanes';
 import { useRefresh } from './useRefresh';
 
@@ -23,11 +24,10 @@ interface Props {
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function Screen({ title, action, footer, scroll = true, narrow, onRefresh, children }: Props) {
-    const { colors } = useAppTheme();
+    const styles = useStyles();
     const insets = useSafeAreaInsets();
     const pane = usePane();
     const refresh = useRefresh(onRefresh);
-    const bar = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
     // The keyboard's place is measured in the window, and this view's from under a tab's header.
     const tabHeaderHeight = use(HeaderHeightContext);
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -35,16 +35,12 @@ export function Screen({ title, action, footer, scroll = true, narrow, onRefresh
     const bottom = title && !footer ? insets.bottom : 0;
 
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={tabHeaderHeight}
-            style={[styles.fill, sides, { backgroundColor: colors.background }]}
-        >
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={tabHeaderHeight} style={[styles.page, sides]}>
             {title ? (
-                <View style={[styles.header, bar, { paddingTop: pane ? 0 : insets.top }]}>
-                    <IconButton
+                <View style={[styles.header, styles.bar, { paddingTop: pane ? 0 : insets.top }]}>
+                    <IconTarget
                         icon={pane?.besideList ? 'close' : 'arrow-left'}
-                        accessibilityLabel={pane?.besideList ? 'Close' : 'Back'}
+                        label={pane?.besideList ? 'Close' : 'Back'}
                         onPress={pane?.close ?? goBack}
                         style={styles.back}
                     />
@@ -67,7 +63,7 @@ export function Screen({ title, action, footer, scroll = true, narrow, onRefresh
                 <View style={[column, styles.fill, { paddingBottom: bottom }]}>{children}</View>
             )}
             {footer ? (
-                <View style={[styles.footer, bar, { paddingBottom: 12 + (title ? insets.bottom : 0) }]}>
+                <View style={[styles.footer, styles.bar, { paddingBottom: 12 + (title ? insets.bottom : 0) }]}>
                     <View style={[column, styles.footerContent]}>{footer}</View>
                 </View>
             ) : null}
@@ -75,14 +71,16 @@ export function Screen({ title, action, footer, scroll = true, narrow, onRefresh
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet(({ colors }) => ({
     fill: { flex: 1 },
+    page: { flex: 1, backgroundColor: colors.background },
+    bar: { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
     header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, borderBottomWidth: 1 },
-    back: { width: 48, height: 48, marginHorizontal: 0, marginVertical: 4 },
+    back: { marginVertical: 4 },
     title: { flex: 1, textAlign: 'center' },
     action: { minWidth: 48, alignItems: 'flex-end' },
     column: { width: '100%', alignSelf: 'center' },
     content: { flexGrow: 1, padding: 16, gap: 12 },
     footer: { paddingTop: 12, borderTopWidth: 1 },
     footerContent: { paddingHorizontal: 16, gap: 10 },
-});
+}));

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { shadows, useAppTheme } from '../../styles/theme';
+import { View } from 'react-native';
+import { shadows, themedSheet } from '../../styles/theme';
+import { Text } from './Text';
 
 export function Section({ title, action, children }: { title?: string; action?: ReactNode; children?: ReactNode }) {
-    const { colors } = useAppTheme();
+    const styles = useStyles();
     return (
-        <View style={[styles.card, { backgroundColor: colors.surface }]}>
+        <View style={styles.card}>
             {title || action ? (
                 <View style={styles.heading}>
                     <Text variant="titleMedium" role="heading" style={styles.title}>
@@ -20,8 +20,8 @@ export function Section({ title, action, children }: { title?: string; action?: 
     );
 }
 
-const styles = StyleSheet.create({
-    card: { borderRadius: 12, padding: 16, gap: 10, boxShadow: shadows.card },
+const useStyles = themedSheet(({ colors }) => ({
+    card: { borderRadius: 12, padding: 16, gap: 10, backgroundColor: colors.surface, boxShadow: shadows.card },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
     title: { flexGrow: 1, flexShrink: 1 },
-});
+}));

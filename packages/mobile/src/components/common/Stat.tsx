@@ -1,25 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { View } from 'react-native';
+import { fonts, themedSheet } from '../../styles/theme';
+import { Text } from './Text';
 
 export function Stat({ value, label }: { value: string | number; label: string }) {
-    const { colors } = useAppTheme();
+    const styles = useStyles();
     return (
         <View accessible style={styles.stat}>
             <Text style={styles.value}>{value}</Text>
-            <Text variant="bodySmall" style={[styles.label, { color: colors.onSurfaceVariant }]}>
+            <Text variant="bodySmall" style={styles.label}>
                 {label}
             </Text>
         </View>
     );
 }
 
-export const StatRow = ({ children }: { children: ReactNode }) => <View style={styles.row}>{children}</View>;
+export const StatRow = ({ children }: { children: ReactNode }) => <View style={useStyles().row}>{children}</View>;
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet(({ colors }) => ({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     stat: { flexGrow: 1, alignItems: 'center' },
     value: { fontFamily: fonts.bold, fontSize: 22, fontVariant: ['tabular-nums'] },
-    label: { textAlign: 'center' },
-});
+    label: { color: colors.onSurfaceVariant, textAlign: 'center' },
+}));

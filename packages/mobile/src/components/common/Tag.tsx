@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
 import { fonts, type Tone, useAppTheme } from '../../styles/theme';
+import { DecorativeIcon } from './DecorativeIcon';
+import { Text } from './Text';
 
 export function Tag({ tone = 'neutral', icon, children }: { tone?: Tone; icon?: string; children: ReactNode }) {
     const { text, tint } = useAppTheme().tones[tone];
     return (
         <View style={[styles.tag, { backgroundColor: tint }]}>
-            {icon ? <Icon source={icon} size={14} color={text} /> : null}
+            {icon ? <DecorativeIcon name={icon} size={14} color={text} /> : null}
             <Text style={[styles.text, { color: text }]}>{children}</Text>
         </View>
     );

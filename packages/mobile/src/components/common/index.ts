@@ -26,6 +26,7 @@ export * from './Stat';
 export * from './Tag';
 export * from './TapGuard';
 export { quickTaps } from './taps';
+export * from './Text';
 export * from './ToastProvider';
 export * from './TwoPanes';
 export * from './Unreachable';

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { LocalSession } from '../../db/sessionTypes';
 import { useSessionDetailQuery, useUnreadQuery } from '../../state/sessions/sessionQueries';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Caption, DecorativeIcon, PressableCard } from '../common';
+import { ActionButton, Caption, DecorativeIcon, PressableCard, Text } from '../common';
 import { titleOf, whenText } from '../history/sessionText';
 
 const AT_FIRST = 2;

@@ -4,13 +4,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import moment from 'moment';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { useReader } from '../../hooks/useWorkload';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useSessionsByIdQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
-import { Caption, Section } from '../common';
+import { Caption, DecorativeIcon, Section, Text } from '../common';
 import { titleOf, whenText } from '../history/sessionText';
 import { EvidenceChart } from './EvidenceChart';
 
@@ -41,7 +41,7 @@ export const InsightCard = memo(function InsightCard({ insight, caption }: Props
         <View testID={`insight-${insight.kind}`}>
             <Section>
                 <View style={styles.heading}>
-                    <Icon source={icon} size={20} color={tones[tone].text} />
+                    <DecorativeIcon name={icon} size={20} color={tones[tone].text} />
                     <Text variant="titleSmall" role="heading" style={[styles.title, { color: tones[tone].text }]}>
                         {title}
                     </Text>
@@ -86,7 +86,7 @@ function SourceLink({ label, expanded, onPress }: { label: string; expanded?: bo
                 <Text variant="labelLarge" style={[styles.grow, { color: colors.primary }]}>
                     {label}
                 </Text>
-                <Icon source={expanded === undefined ? 'chevron-right' : toggleIcon} size={20} color={colors.primary} />
+                <DecorativeIcon name={expanded === undefined ? 'chevron-right' : toggleIcon} size={20} color={colors.primary} />
             </View>
         </TouchableRipple>
     );

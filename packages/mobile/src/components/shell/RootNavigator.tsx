@@ -6,7 +6,7 @@ import { database } from '../../db/instance';
 import { selectAccount } from '../../state/account/accountSlice';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
-import { Loading } from '../common';
+import { Reading } from '../common';
 import { DraftExpiry } from '../devices/DraftExpiry';
 import { InterruptedPrompt } from '../live/InterruptedPrompt';
 import { PocketLock } from '../live/PocketLock';
@@ -51,7 +51,7 @@ export function RootNavigator() {
     }, [opened]);
 
     if (storageError) return <StorageFailure error={storageError} />;
-    if (phase === 'restoring') return <Loading label="Opening your account" />;
+    if (phase === 'restoring') return <Reading label="Opening your account" />;
 
     return (
         <>

@@ -1,9 +1,8 @@
 import type { Workload } from '@cricket/shared/training';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { type Player, usePlayer, useWorkload } from '../../hooks/useWorkload';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { Caption, Hint } from '../common';
+import { Caption, Hint, Text } from '../common';
 import { leftReasonText, leftText } from './loadText';
 
 /** A card's leading figure, with its unit or meaning beside it. */

@@ -5,14 +5,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Player } from '../../hooks/useWorkload';
 import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
 import { SubmitButton } from '../auth/SubmitButton';
-import { ActionButton, Caption, Field, FormModal, Hint, Notice, Section, Tag, useSubmit } from '../common';
+import { ActionButton, Caption, Field, FormModal, Hint, Notice, Section, Tag, Text, useSubmit } from '../common';
 import { limitsFormSchema, toEditedLimits, toLimitsForm } from './forms';
 
 const LABELS: Record<keyof BowlingLimits, string> = {

@@ -1,0 +1,17 @@
+import { Text as PlainText, type TextProps, type TextStyle } from 'react-native';
+import { type AppTheme, themedSheet } from '../../styles/theme';
+
+type Variant = keyof AppTheme['fonts'];
+
+/** Words in the theme's type scale. Paper's own sets the same styles on each element, which a browser draws slowly. */
+export function Text({ variant = 'default', style, ...props }: TextProps & { variant?: Variant }) {
+    return <PlainText {...props} style={[useStyles()[variant], style]} />;
+}
+
+const useStyles = themedSheet(({ fonts, colors }) => {
+    const styles = Object.entries(fonts).map(([variant, font]) => [
+        variant,
+        { ...font, color: colors.onSurface, textAlign: 'left' },
+    ]);
+    return Object.fromEntries(styles) as Record<Variant, TextStyle>;
+});
