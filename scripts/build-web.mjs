@@ -14,7 +14,7 @@ const forRelease = process.argv.includes('--release');
 
 const CODE = ['app', 'src', '../shared/src'].map(inMobile);
 const OTHER_FOLDERS = ['assets', 'public', 'web', '../../scripts/web'].map(inMobile);
-const SETTINGS = ['app.config.ts', 'babel.config.js', 'metro.config.js', '../../package-lock.json'].map(inMobile);
+const SETTINGS = ['entry.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js', '../../package-lock.json'].map(inMobile);
 
 function hashSources() {
     const files = [...CODE, ...OTHER_FOLDERS].flatMap((folder) => filesUnder(folder).map((file) => join(folder, file)));

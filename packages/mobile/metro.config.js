@@ -26,15 +26,28 @@ for (const [name, value] of settings) {
     }
 }
 
+// A browser runs each module when it is first used, and not all at launch. So no module may rely on being imported.
+// That makes each use of an import a call, which is too slow for code that runs for every sample.
+const perSample = ['motion', 'recordings'].flatMap((name) => {
+    const folder = join(__dirname, '../shared/src', name);
+    return readdirSync(folder, { recursive: true }).map((file) => [join(folder, file), true]);
+});
+const LAZY_MODULES = {
+    inlineRequires: { blockList: Object.fromEntries(perSample) },
+    // Left to be lazy, the last two are bundled twice.
+    nonInlinedRequires: ['react', 'react/jsx-runtime', 'react-native', '@reduxjs/toolkit', 'immer'],
+};
+
 // Metro calls this once a bundle, and it is the one place that knows a release phone build is being made.
 const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entryFiles, options, ...rest) => {
+config.transformer.getTransformOptions = async (entryFiles, options, ...rest) => {
     const isPhoneRelease = !options.dev && ['android', 'ios'].includes(options.platform);
     const preset = process.env.EXPO_PUBLIC_API_URL;
     if (isPhoneRelease && preset && !preset.startsWith('https://')) {
         throw new Error('In a release build, EXPO_PUBLIC_API_URL must be an https:// address, or left out.');
     }
-    return getTransformOptions(entryFiles, options, ...rest);
+    const { transform } = await getTransformOptions(entryFiles, options, ...rest);
+    return { transform: { ...transform, ...(options.platform === 'web' && LAZY_MODULES) } };
 };
 
 module.exports = config;

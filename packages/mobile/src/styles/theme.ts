@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, type MD3TypescaleKey, useTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, type MD3TypescaleKey, useTheme } from 'react-native-paper';
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error' | 'info';
 
@@ -90,6 +90,7 @@ const light = {
     outline: '#6b7280',
     divider: '#e5e7eb',
     backdrop: 'rgba(10, 22, 40, 0.6)',
+    disabledRgb: '28, 27, 31',
     error: '#b91c1c',
     tones: {
         neutral: { text: '#4b5563', tint: '#f3f4f6' },
@@ -113,6 +114,7 @@ const dark: typeof light = {
     outline: '#9ca3af',
     divider: '#374151',
     backdrop: 'rgba(0, 0, 0, 0.7)',
+    disabledRgb: '230, 225, 229',
     error: '#f87171',
     tones: {
         neutral: { text: '#d1d5db', tint: '#374151' },
@@ -126,10 +128,11 @@ const dark: typeof light = {
     header: { ground: '#243b53', text: '#f9fafb', tag: '#334e68' },
 };
 
-function buildTheme(base: MD3Theme, { tones, chart, header, ...palette }: typeof light): AppTheme {
+// Importing Paper's MD3 themes by name would bundle the whole of Paper.
+function buildTheme(isDark: boolean, { tones, chart, header, ...palette }: typeof light): AppTheme {
     const { primary, onPrimary, surface, text, muted } = palette;
     const colors: MD3Theme['colors'] = {
-        ...base.colors,
+        ...DefaultTheme.colors,
         primary,
         onPrimary,
         primaryContainer: tones.primary.tint,
@@ -158,14 +161,16 @@ function buildTheme(base: MD3Theme, { tones, chart, header, ...palette }: typeof
         inverseOnSurface: surface,
         inversePrimary: tones.primary.tint,
         backdrop: palette.backdrop,
+        surfaceDisabled: `rgba(${palette.disabledRgb}, 0.12)`,
+        onSurfaceDisabled: `rgba(${palette.disabledRgb}, 0.38)`,
         // Paper tints raised surfaces lavender unless told otherwise.
         elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
     };
-    return { ...base, fonts: appFonts, colors, tones, chart, header };
+    return { ...DefaultTheme, dark: isDark, fonts: appFonts, colors, tones, chart, header };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, light);
-export const darkTheme = buildTheme(MD3DarkTheme, dark);
+export const lightTheme = buildTheme(false, light);
+export const darkTheme = buildTheme(true, dark);
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
 
