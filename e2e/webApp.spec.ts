@@ -269,14 +269,18 @@ test.describe('a page that cannot start says why', () => {
     });
 });
 
-test('a reload while the database is busy is not taken for a second tab', async ({ page }) => {
+test('a database still held by a page that has gone is not taken for a second tab', async ({ page, context }) => {
     await signUp(page);
-    // The browser gives a busy worker two seconds to stop, and the file is held until then.
-    await page.workers()[0].evaluate(() => {
-        setTimeout(() => {
-            for (;;);
-        });
-    });
-    await page.reload();
-    await expect(button(page, 'Synced')).toBeVisible();
+    // After a reload the last page's lock is free at once, but a busy worker keeps the file for up to two seconds.
+    await page.evaluate(() => navigator.locks.request('cricket.db', { steal: true }, () => {}));
+
+    // A tab that runs 1.0.0 looks the same, and never lets go.
+    const next = await context.newPage();
+    await next.goto('/');
+    await expect(text(next, 'The app is open in another tab')).toBeVisible();
+
+    await next.reload();
+    await next.waitForFunction(() => sessionStorage.length > 0);
+    await page.close();
+    await expect(button(next, 'Synced')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { Text as PlainText, type TextProps, type TextStyle } from 'react-native';
 import { type AppTheme, themedSheet } from '../../styles/theme';
 
-type Variant = keyof AppTheme['fonts'];
+type Variant = `${keyof AppTheme['fonts']}`;
 
 /** Words in the theme's type scale. Paper's own sets the same styles on each element, which a browser draws slowly. */
 export function Text({ variant = 'default', style, ...props }: TextProps & { variant?: Variant }) {
