@@ -62,3 +62,11 @@ onPostgres("a server that falls silent while holding a player's lock does not ke
     await expect(silent).rejects.toThrow();
     expect(stored).toBe(true);
 });
+
+test('of two imports of one recording that arrive together, one is stored', async () => {
+    const player = await club.join('player');
+    const { id, ...upload } = anUpload({ source: 'import' });
+    const twins = [id, id.slice(0, 14) + anUpload().id.slice(14)];
+    const replies = await Promise.all(twins.map((twinId) => player.post('/sessions').send({ ...upload, id: twinId })));
+    expect(replies.map(({ body }) => body.error?.code ?? 'stored').sort()).toEqual(['already_imported', 'stored']);
+});
