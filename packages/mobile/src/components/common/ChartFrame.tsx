@@ -1,13 +1,10 @@
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-chart-kit';
 import { Text } from 'react-native-svg';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { useAppTheme } from '../../styles/theme';
 import type { Axis } from './chartAxis';
+import { AXIS_TYPE, ChartGrid, PLOT_SHARE, PLOT_TOP } from './ChartGrid';
 
-// chart-kit starts its plot 16 down, and gives it three quarters of the chart's height.
-const PLOT_TOP = 16;
-const PLOT_SHARE = 0.75;
 const AXIS_WIDTH = 36;
 const LABEL_WIDTH = 60;
 
@@ -30,22 +27,21 @@ interface Props {
     children(plot: ChartPlot): ReactNode;
 }
 
-/** chart-kit's axis and grid, in the app's colours and at the measured width, under the caller's own marks. */
+/** A chart of evenly spaced slots, in the app's colours and at the measured width. */
 export function ChartFrame({ testID, label, height, axis, slots, onPressSlot, children }: Props) {
     const { colors } = useAppTheme();
     const [width, setWidth] = useState(0);
     const frame = useRef<View>(null);
     // Measured before the first paint too, since onLayout comes a frame late.
-    useLayoutEffect(() => setWidth(frame.current?.getBoundingClientRect().width ?? 0), []);
+    useLayoutEffect(() => setWidth(Math.round(frame.current?.getBoundingClientRect().width ?? 0)), []);
 
-    const { low, high, steps, decimals } = axis;
+    const { low, high } = axis;
     const slotWidth = (width - AXIS_WIDTH) / slots.length;
     const plot: ChartPlot = {
         slotWidth,
         x: (slot) => AXIS_WIDTH + (slot + 0.5) * slotWidth,
         y: (value) => PLOT_TOP + (PLOT_SHARE * height * (high - value)) / (high - low),
     };
-    const type = { fontFamily: fonts.regular, fontSize: 12 };
     const named = Math.ceil(LABEL_WIDTH / slotWidth);
     const marks = () => (
         <>
@@ -59,7 +55,7 @@ export function ChartFrame({ testID, label, height, axis, slots, onPressSlot, ch
                             y={height - 6}
                             textAnchor="middle"
                             fill={colors.onSurfaceVariant}
-                            {...type}
+                            {...AXIS_TYPE}
                         >
                             {name}
                         </Text>
@@ -75,7 +71,11 @@ export function ChartFrame({ testID, label, height, axis, slots, onPressSlot, ch
 
     // A browser gives a covered screen no width, and the chart is kept for the way back.
     return (
-        <View ref={frame} style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+        <View
+            ref={frame}
+            style={{ height }}
+            onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width) || width)}
+        >
             {width > 0 && (
                 <Pressable
                     testID={testID}
@@ -85,34 +85,20 @@ export function ChartFrame({ testID, label, height, axis, slots, onPressSlot, ch
                     onPress={onPressSlot && (({ nativeEvent }) => onPressSlot(slotAt(nativeEvent.pageX)))}
                     style={({ pressed }) => pressed && onPressSlot && styles.pressed}
                 >
-                    <LineChart
-                        data={{ labels: [], datasets: [{ data: [low, high] }] }}
+                    <ChartGrid
                         width={width}
                         height={height}
-                        segments={steps}
-                        chartConfig={{
-                            color: () => 'transparent',
-                            labelColor: () => colors.onSurfaceVariant,
-                            decimalPlaces: decimals,
-                            propsForLabels: type,
-                            propsForBackgroundLines: { stroke: colors.outlineVariant, strokeDasharray: '' },
-                        }}
-                        style={frameStyle}
-                        yLabelsOffset={6}
-                        transparent
-                        withDots={false}
-                        withShadow={false}
-                        withVerticalLines={false}
-                        withVerticalLabels={false}
-                        decorator={marks}
-                    />
+                        axis={axis}
+                        axisWidth={AXIS_WIDTH}
+                        ink={colors.onSurfaceVariant}
+                        rule={colors.outlineVariant}
+                    >
+                        {marks()}
+                    </ChartGrid>
                 </Pressable>
             )}
         </View>
     );
 }
-
-// chart-kit reads the width of its axis from this padding.
-const frameStyle = { paddingRight: AXIS_WIDTH };
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });

@@ -1,7 +1,6 @@
 import { START_THRESHOLD_DPS } from '@cricket/shared/motion';
 import { memo, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, Text, View } from 'react-native';
-import { LineChart } from 'react-native-chart-kit';
 import Svg, { Line } from 'react-native-svg';
 import { useObserved } from '../../hooks/useObserved';
 import { useOnScreen } from '../../hooks/useOnScreen';
@@ -10,29 +9,19 @@ import type { Recording } from '../../services/recorder/recording';
 import type { Traces } from '../../services/recorder/traces';
 import type { LiveSensor } from '../../services/recorder/types';
 import { pocketLocked } from '../../state/recording/boardSwitches';
-import { type BoardColours, fonts } from '../../styles/theme';
+import { fonts } from '../../styles/theme';
+import { ChartGrid, PLOT_SHARE, PLOT_TOP } from '../common';
 import { sensorTitle } from '../devices/labels';
 import { boardSheet, captionIn, MAX_TEXT_SCALE, panelIn, useBoardColours } from './boardStyles';
 import { LiveTraces } from './LiveTraces';
 import { type Plot, plotY } from './plot';
 import { TILES_IN_WINDOW } from './tracePath';
 
-// chart-kit starts its plot 16 down, and gives it three quarters of the chart's height.
-const FRAME_TOP = 16;
-const FRAME_SHARE = 0.75;
 const AXIS_WIDTH = 42;
 const MARGIN = 10;
 const ROOM_FOR_LABELS = 48;
 const LEAST_CEILING_DPS = 1800;
 const CEILING_STEP_DPS = 900;
-
-const frameConfig = ({ dim, border }: BoardColours) => ({
-    color: () => 'transparent',
-    labelColor: () => dim,
-    decimalPlaces: 0,
-    propsForLabels: { fontFamily: fonts.regular, fontSize: 12 },
-    propsForBackgroundLines: { stroke: border, strokeDasharray: '' },
-});
 
 interface PlotProps {
     size: LayoutRectangle;
@@ -49,25 +38,18 @@ const PlotArea = memo(function PlotArea({ size, ceilingDps, traces, sensors }: P
     const watched = useOnScreen() && !locked;
     // Whole points for each tile, so that no seam shows between them.
     const width = Math.floor((size.width - AXIS_WIDTH - MARGIN) / TILES_IN_WINDOW) * TILES_IN_WINDOW;
-    const plot: Plot = { width, top: FRAME_TOP, height: size.height - FRAME_TOP - MARGIN, ceilingDps };
+    const plot: Plot = { width, top: PLOT_TOP, height: size.height - PLOT_TOP - MARGIN, ceilingDps };
     if (width <= 0 || plot.height <= 0) return null;
     const threshold = plotY(plot, START_THRESHOLD_DPS);
     return (
         <View aria-hidden style={StyleSheet.absoluteFill}>
-            <LineChart
-                data={{ labels: [], datasets: [{ data: [0, ceilingDps] }] }}
+            <ChartGrid
                 width={AXIS_WIDTH + width}
-                height={plot.height / FRAME_SHARE}
-                segments={3}
-                withHorizontalLabels={plot.height >= ROOM_FOR_LABELS}
-                chartConfig={frameConfig(colours)}
-                style={frameStyle}
-                yLabelsOffset={6}
-                transparent
-                withDots={false}
-                withShadow={false}
-                withVerticalLines={false}
-                withVerticalLabels={false}
+                height={plot.height / PLOT_SHARE}
+                axis={{ low: 0, high: ceilingDps, steps: 3, decimals: 0 }}
+                axisWidth={AXIS_WIDTH}
+                ink={plot.height >= ROOM_FOR_LABELS ? colours.dim : undefined}
+                rule={colours.border}
             />
             <View style={[styles.window, { width }]}>
                 <Svg width={width} height={threshold + 1} style={StyleSheet.absoluteFill}>
@@ -115,9 +97,6 @@ export function LiveChart({ recording }: { recording: Recording }) {
         </View>
     );
 }
-
-// chart-kit reads the width of its axis from this padding.
-const frameStyle = { paddingRight: AXIS_WIDTH };
 
 const useStyles = boardSheet((colours) => ({
     // It takes what room is left, so that large text and a notice never make the board scroll.

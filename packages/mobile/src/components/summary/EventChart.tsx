@@ -1,7 +1,7 @@
 import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
 import { measureOf, speedIn, UNIT_LABEL } from '@cricket/shared/training';
 import { memo, useState } from 'react';
-import { Line, Rect } from 'react-native-svg';
+import { Line, Path } from 'react-native-svg';
 import { useAppTheme } from '../../styles/theme';
 import { axisFor, Caption, ChartFrame, type ChartPlot, Choice, Section } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
@@ -10,6 +10,7 @@ import { toBars } from './eventRules';
 const MOST_BARS = 60;
 const WIDEST_BAR = 28;
 const LOWEST_BAR = 4;
+const EDGE = 1.5;
 
 const highest = (values: number[]) => Math.max(...values);
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -40,25 +41,22 @@ export const EventChart = memo(function EventChart({ type, events, best, units, 
     const isClipped = (slot: number) => bySpeed && counted[bars[slot].index].clipped;
 
     const drawBars = ({ x, y, slotWidth }: ChartPlot) => {
-        const width = Math.min(0.75 * slotWidth, WIDEST_BAR);
+        const width = Math.max(0.5, Math.min(0.75 * slotWidth, WIDEST_BAR) - EDGE);
+        // One path for all the bars that look the same, since sixty shapes are slow to draw.
+        const shapes = new Map<string, { d: string; fill: string; stroke: string }>();
+        bars.forEach(({ value }, slot) => {
+            const height = Math.max(LOWEST_BAR, Math.abs(y(value) - y(average))) - EDGE;
+            const stroke = slot === bestBar ? chart.highlight : value >= average ? colors.primary : chart.bar;
+            const fill = isClipped(slot) ? 'none' : stroke;
+            const bar = `M${x(slot) - width / 2} ${(y(value) + y(average) - height) / 2}h${width}v${height}h${-width}z`;
+            shapes.set(fill + stroke, { d: (shapes.get(fill + stroke)?.d ?? '') + bar, fill, stroke });
+        });
         return (
             <>
                 <Line x1={x(-0.5)} x2={x(bars.length - 0.5)} y1={y(average)} y2={y(average)} stroke={colors.outline} />
-                {bars.map(({ value }, slot) => {
-                    const height = Math.max(LOWEST_BAR, Math.abs(y(value) - y(average)));
-                    const colour = slot === bestBar ? chart.highlight : value >= average ? colors.primary : chart.bar;
-                    return (
-                        <Rect
-                            key={slot}
-                            x={x(slot) - width / 2}
-                            y={(y(value) + y(average) - height) / 2}
-                            width={width}
-                            height={height}
-                            rx={2}
-                            {...(isClipped(slot) ? { fill: 'none', stroke: colour, strokeWidth: 1.5 } : { fill: colour })}
-                        />
-                    );
-                })}
+                {[...shapes].map(([look, shape]) => (
+                    <Path key={look} {...shape} strokeWidth={EDGE} strokeLinejoin="round" />
+                ))}
             </>
         );
     };
