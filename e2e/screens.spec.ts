@@ -59,6 +59,9 @@ test("a batter's week is counted in shots", async ({ page, server }) => {
     await expect(page.getByTestId('workload')).toHaveAccessibleName(/^Shots by day/);
     await expect(page.getByTestId('best-batting')).toContainText('56.5');
     await expect(text(page, /left today|deliveries|^Plan$/i)).toHaveCount(0);
+    await page.goto('/profile');
+    await expect(text(page, 'Totals')).toBeVisible();
+    await expect(text(page, /Arm speed|^Overs$/)).toHaveCount(0);
 });
 
 test('a session is listed and filtered by the day where it was played', async ({ page, server }) => {
@@ -72,7 +75,7 @@ test('a session is listed and filtered by the day where it was played', async ({
     await expect(sessionRows(page)).toHaveCount(2);
 });
 
-test('long lists scroll to their ends, and a reused row corrects its own delivery', async ({ page, server }) => {
+test('long lists scroll to their ends, and the last row corrects its own delivery', async ({ page, server }) => {
     const long = { ...bowlingSession(1, 200), durationSec: 400, label: 'Newest' };
     const older = Array.from({ length: 35 }, (_, index) => ({ ...bowlingSession(index + 2, 1), label: `Net ${index + 1}` }));
     const { read } = await playerWith(page, server.url, [...older, long]);

@@ -7,7 +7,7 @@ import { findChromium } from './support/chromium.mjs';
 
 const SETTLE_MS = 1200;
 const PHONE = { width: 390, height: 844 };
-const TABLET = { width: 1180, height: 640 };
+const TABLET = { width: 1180, height: 700 };
 
 async function capture(page: Page, name: string): Promise<void> {
     await page.mouse.move(-1, -1);
@@ -36,6 +36,14 @@ async function asBatter(page: Page): Promise<void> {
     await openTab(page, 'History');
     await page.getByTestId('trend-chart').waitFor();
     await capture(page, 'history');
+    await page.setViewportSize(TABLET);
+    await text(page, 'Choose a session').waitFor();
+    await sessionRows(page).nth(1).click();
+    await page.getByTestId('event-chart').waitFor();
+    await capture(page, 'tablet');
+    await button(page, 'Close').click();
+    await page.setViewportSize(PHONE);
+    await page.getByTestId('detail-pane').waitFor({ state: 'detached' });
     await sessionRows(page).first().click();
     await page.getByTestId('event-chart').waitFor();
     await capture(page, 'summary');
@@ -57,10 +65,16 @@ async function asCoach(page: Page): Promise<void> {
     await openTab(page, 'Players');
     await playerRows(page).first().waitFor();
     await capture(page, 'players');
+    const bowler = playerRows(page).filter({ hasText: 'Sample Bowler' }).last();
     await page.setViewportSize(TABLET);
+    await text(page, 'Balls a day').waitFor();
+    await bowler.click();
+    await text(page, 'Weekly workload').waitFor();
     await capture(page, 'squad');
+    await button(page, 'Close').click();
     await page.setViewportSize(PHONE);
-    await playerRows(page).filter({ hasText: 'Sample Bowler' }).last().click();
+    await text(page, 'Balls a day').waitFor({ state: 'hidden' });
+    await bowler.click();
     await sessionRows(page).first().waitFor();
     await capture(page, 'player');
 

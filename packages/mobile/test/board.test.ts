@@ -4,7 +4,7 @@ import { sensorTitle } from '../src/components/devices/labels';
 import { durationText, eventClockText } from '../src/components/history/sessionText';
 import { limitNotice, timeLimitNotice, troubleWith } from '../src/components/live/liveNotices';
 import { targetText } from '../src/components/live/liveText';
-import { limitNotices, timeNotices } from '../src/components/summary/noticeText';
+import { breachNotices, lengthNotices, timeNotices } from '../src/components/summary/noticeText';
 import { announcement } from '../src/services/recorder/cueWords';
 import { EventLog } from '../src/services/recorder/eventLog';
 import { recordingRig } from './recorder/rig';
@@ -161,7 +161,7 @@ describe('the Summary', () => {
         const session = { id: 'a', type: 'bowling', eventCount: 58, missedDeliveries: 3, signalLoss: [], durationSec: 7200 };
         const breach = { flag: 'oversADay', amount: 61, limit: 48 };
         const breaches = ['a', 'b'].map((sessionId) => ({ ...breach, spells: [{ sessionId }] }));
-        expect(limitNotices(session, breaches)).toEqual([
+        expect([...lengthNotices(session), ...breachNotices(session, breaches)]).toEqual([
             '61 deliveries is past the 60 that are the most advised for one session.',
             'The day came to 10.1 overs, past its limit of 8 overs.',
         ]);

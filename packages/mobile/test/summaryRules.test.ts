@@ -1,5 +1,6 @@
 import type { Insight } from '@cricket/shared/contract';
-import { countText, playedAt } from '../src/components/history/sessionText';
+import { rowsBetween } from '../src/components/common/rowRange';
+import { clockText, countText, playedAt } from '../src/components/history/sessionText';
 import { insightOfTheDay } from '../src/components/home/insightOfTheDay';
 import { detectorsReason, toBars, toggledStatus } from '../src/components/summary/eventRules';
 
@@ -67,5 +68,20 @@ describe('the insight of the day', () => {
 
     it('is absent without cards', () => {
         expect(insightOfTheDay([], [], '2027-01-06')).toBeUndefined();
+    });
+});
+
+test('a session clock shows hours only after the first', () => {
+    expect([0, 331_999, 3_599_999, 3_931_000].map(clockText)).toEqual(['00:00', '05:31', '59:59', '1:05:31']);
+});
+
+describe('the rows of a long list that are drawn', () => {
+    it('go by measured heights, and by the guess after them', () => {
+        expect(rowsBetween(130, 260, 10, [100, 20, 30], 50)).toEqual({ first: 2, end: 6, above: 120 });
+    });
+
+    it('are none while the list is below the screen, and the last once it has shrunk above it', () => {
+        expect(rowsBetween(-900, -100, 10, [], 50)).toEqual({ first: 0, end: 0, above: 0 });
+        expect(rowsBetween(5000, 6000, 3, [], 50)).toEqual({ first: 2, end: 3, above: 100 });
     });
 });

@@ -1,10 +1,13 @@
 import { memo, type RefObject, startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { type RowRange, rowsBetween } from './rowRange';
+import { LightView } from './Light';
 import type { LongListProps } from './longListProps';
+import { type RowRange, rowsBetween } from './rowRange';
 
-/** How far past each edge of the screen rows are kept ready. */
-const AHEAD = 600;
+/** How far past each edge of the screen there must be rows. */
+const AHEAD = 500;
+/** Rows are added this far at a time, since most of the cost of changing the page is the same for one row as for ten. */
+const STRIDE = 700;
 
 type Element = View & HTMLElement;
 
@@ -15,10 +18,12 @@ type Element = View & HTMLElement;
 export function LongList<Item>({ testID, contentContainerStyle = styles.content, ...list }: LongListProps<Item>) {
     const scroller = useRef<Element>(null);
     return (
-        <View ref={scroller} testID={testID} style={styles.scroller}>
-            <View style={contentContainerStyle}>
-                {list.ListHeaderComponent}
-                {list.data.length ? <Rows {...list} scroller={scroller} /> : list.ListEmptyComponent}
+        <View style={styles.frame}>
+            <View ref={scroller} testID={testID} style={styles.scroller}>
+                <View style={contentContainerStyle}>
+                    {list.ListHeaderComponent}
+                    {list.data.length ? <Rows {...list} scroller={scroller} /> : list.ListEmptyComponent}
+                </View>
             </View>
         </View>
     );
@@ -43,15 +48,20 @@ function Rows<Item>({
         const [frame, rows] = [scroller.current, body.current];
         // A covered screen has no size.
         if (!frame?.clientHeight || !rows) return;
-        [...rows.children].slice(1, -1).forEach((row, index) => (heights[range.first + index] = row.clientHeight));
         const top = frame.scrollTop - rows.offsetTop;
-        const next = rowsBetween(top - AHEAD, top + frame.clientHeight + AHEAD, data.length, heights, guess);
-        if (next.first !== asked.current.first || next.end !== asked.current.end) {
+        const around = (above: number, below: number) =>
+            rowsBetween(top - above, top + frame.clientHeight + below, data.length, heights, guess);
+        const needed = around(AHEAD, AHEAD);
+        const [lacksAbove, lacksBelow] = [needed.first < asked.current.first, needed.end > asked.current.end];
+        if (lacksAbove || lacksBelow) {
+            [...rows.children].slice(1, -1).forEach((row, index) => (heights[range.first + index] = row.clientHeight));
+            const next = around(AHEAD + (lacksAbove ? STRIDE : 0), AHEAD + (lacksBelow ? STRIDE : 0));
             asked.current = next;
             startTransition(() => setRange(next));
         }
-        if (next.end === data.length && endReachedAt.current !== data.length) list.onEndReached?.();
-        endReachedAt.current = next.end;
+        const reached = Math.min(asked.current.end, data.length);
+        if (reached === data.length && endReachedAt.current !== reached) list.onEndReached?.();
+        endReachedAt.current = reached;
     });
 
     useEffect(() => {
@@ -78,14 +88,24 @@ function Rows<Item>({
 }
 
 const Row = memo(function Row({ item, renderItem }: Pick<LongListProps<unknown>, 'renderItem'> & { item: unknown }) {
-    return <View style={styles.row}>{renderItem({ item })}</View>;
+    return <LightView style={styles.row}>{renderItem({ item })}</LightView>;
 });
 
 // When something above changes its height, the browser holds a row in place rather than a gap.
 const gap = { overflowAnchor: 'none' } as const;
 
 const styles = StyleSheet.create({
-    scroller: { flex: 1, overflowX: 'hidden', overflowY: 'auto', willChange: 'scroll-position' } as ViewStyle,
+    frame: { flex: 1 },
+    // Sealed off, so that a new row is laid out without the rest of the page.
+    scroller: {
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        contain: 'strict',
+        overflowX: 'hidden',
+        overflowY: 'auto',
+        willChange: 'scroll-position',
+    } as ViewStyle,
     content: { padding: 16 },
     row: { contain: 'layout style' } as ViewStyle,
 });

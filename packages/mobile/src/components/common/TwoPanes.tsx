@@ -21,9 +21,6 @@ export function useRoomForPanes(): number {
     return Math.min(width, height) >= layout.tabletSide && room >= 2 * layout.minPane * Math.max(1, fontScale) ? room : 0;
 }
 
-/** Props that tell a screen reader which row's detail is showing. A browser's button cannot be "selected". */
-export const chosenRow = (chosen?: boolean): object => ({ [Platform.OS === 'web' ? 'aria-current' : 'aria-selected']: chosen });
-
 interface Props {
     listWidth: number;
     /** What was chosen from the list, if anything. */

@@ -1,5 +1,5 @@
 import { SESSION_TYPES, type SessionType } from '@cricket/shared/contract';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { HistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
 import { useAppTheme } from '../../styles/theme';
@@ -13,7 +13,12 @@ const TYPE_OPTIONS: { value: SessionType | 'all'; label: string }[] = [
     ...SESSION_TYPES.map((value) => ({ value, label: TYPE_WORDS[value].name })),
 ];
 
-export function FilterBar({ filters, onChange }: { filters: HistoryFilters; onChange(filters: HistoryFilters): void }) {
+interface Props {
+    filters: HistoryFilters;
+    onChange(filters: HistoryFilters): void;
+}
+
+export const FilterBar = memo(function FilterBar({ filters, onChange }: Props) {
     const { type, fromDay, toDay } = filters;
     const [datesAsked, setDatesAsked] = useState(false);
     const showDates = datesAsked || !!(fromDay || toDay);
@@ -60,7 +65,7 @@ export function FilterBar({ filters, onChange }: { filters: HistoryFilters; onCh
             )}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     bar: { gap: 8 },

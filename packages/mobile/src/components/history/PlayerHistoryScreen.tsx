@@ -1,6 +1,6 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
@@ -13,12 +13,11 @@ import { UnlinkButton } from '../players/UnlinkButton';
 import { WorkloadCard } from '../workload/WorkloadCard';
 import { SessionList } from './SessionList';
 
-/** A coach's view of one player. */
 export function PlayerHistoryScreen() {
     const { id } = useLocalSearchParams<{ id: string }>();
     const roster = useTodaysRoster();
     const player = roster.data?.find((candidate) => candidate.id === id);
-    if (player) return <LinkedPlayer key={player.id} player={player} />;
+    if (player) return <PlayerPage key={player.id} player={player} />;
 
     return (
         <Screen title="Player">
@@ -27,7 +26,8 @@ export function PlayerHistoryScreen() {
     );
 }
 
-function LinkedPlayer({ player }: { player: RosterPlayer }) {
+/** A coach's view of one player, on a screen of its own or beside the squad. */
+export function PlayerPage({ player }: { player: RosterPlayer }) {
     const [filters, setFilters] = useState(NO_FILTERS);
     const action = player.managed ? (
         <IconTarget icon="pencil-outline" label="Edit player" onPress={() => router.navigate(`/edit-player/${player.id}`)} />
@@ -48,7 +48,7 @@ function LinkedPlayer({ player }: { player: RosterPlayer }) {
 }
 
 /** Only a current risk is open at first, since more cards would bury the sessions. */
-function PlayerOverview({ player }: { player: RosterPlayer }) {
+const PlayerOverview = memo(function PlayerOverview({ player }: { player: RosterPlayer }) {
     const { training, risks, modelCards, failed, reload } = usePlayerInsights(player);
     return (
         <>
@@ -62,7 +62,7 @@ function PlayerOverview({ player }: { player: RosterPlayer }) {
             <InsightList cards={[...risks, ...modelCards]} atFirst={training?.workload.atRisk ? 1 : 0} />
         </>
     );
-}
+});
 
 /** The roster reaches the phone first, so it can know of sessions that are still to come. */
 function NothingHere({ player: { displayName, lastSessionAt, managed } }: { player: RosterPlayer }) {

@@ -1,13 +1,17 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
+import { selectUnits } from '../../state/account/accountSlice';
 import { type HistoryFilters, NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
-import { EmptyState, LongList, ReadFailure, Reading, useRefresh } from '../common';
+import type { SessionScope } from '../../state/sessions/sessionQueries';
+import { useAppSelector } from '../../state/store';
+import { EmptyState, LongList, ReadFailure, Reading, useLargeText, useRefresh } from '../common';
 import { FilterBar } from './FilterBar';
 import { SessionRow } from './SessionRow';
 import { TrendCard } from './TrendCard';
-import { type SessionScope, useSessionList } from './useSessionList';
+import { useSessionList } from './useSessionList';
 
 interface Props {
     scope: SessionScope;
@@ -16,18 +20,37 @@ interface Props {
     header?: ReactNode;
     /** Shown when there are no sessions at all, whatever the filters. */
     empty: ReactNode;
+    /** The session that shows beside the list. */
+    chosenId?: string | null;
+    /** In place of opening a session on a screen of its own. */
+    onChoose?(id: string): void;
 }
 
 const ROW_HEIGHT = 88;
 const HEADER_HEIGHT = 320;
 
 const keyOf = (session: LocalSession) => session.id;
-const ownRow = ({ item }: { item: LocalSession }) => <SessionRow session={item} />;
-const squadRow = ({ item }: { item: LocalSession }) => <SessionRow session={item} withPlayer />;
+const openSummary = (id: string) => router.navigate(`/session/${id}`);
 
-export function SessionList({ scope, filters, onFiltersChange, header, empty }: Props) {
+export function SessionList({ scope, filters, onFiltersChange, header, empty, chosenId, onChoose = openSummary }: Props) {
     const list = useSessionList(scope, filters);
     const refresh = useRefresh(() => sync.refresh());
+    const units = useAppSelector(selectUnits);
+    const stacked = useLargeText();
+    const withPlayer = 'recordedByMe' in scope;
+    const renderRow = useCallback(
+        ({ item }: { item: LocalSession }) => (
+            <SessionRow
+                session={item}
+                units={units}
+                withPlayer={withPlayer}
+                stacked={stacked}
+                chosen={item.id === chosenId}
+                onOpen={onChoose}
+            />
+        ),
+        [units, withPlayer, stacked, chosenId, onChoose]
+    );
     if (list.loading) return <Reading label="Loading sessions" />;
 
     const noMatch = (
@@ -42,7 +65,7 @@ export function SessionList({ scope, filters, onFiltersChange, header, empty }: 
         <LongList
             data={list.sessions}
             keyExtractor={keyOf}
-            renderItem={'recordedByMe' in scope ? squadRow : ownRow}
+            renderItem={renderRow}
             estimatedItemSize={ROW_HEIGHT}
             estimatedHeaderSize={HEADER_HEIGHT}
             onEndReached={list.showMore}
@@ -53,7 +76,9 @@ export function SessionList({ scope, filters, onFiltersChange, header, empty }: 
                     {list.failed && <ReadFailure onRetry={list.reload} />}
                     {header}
                     {list.hasAny && <FilterBar filters={filters} onChange={onFiltersChange} />}
-                    {list.trend.length > 0 && <TrendCard sessions={list.trend} isDated={!!(filters.fromDay || filters.toDay)} />}
+                    {list.trend.length > 0 && (
+                        <TrendCard sessions={list.trend} isDated={!!(filters.fromDay || filters.toDay)} onOpen={onChoose} />
+                    )}
                 </View>
             }
         />

@@ -1,69 +1,77 @@
+import type { Units } from '@cricket/shared/contract';
 import { formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
-import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
-import { selectUnits } from '../../state/account/accountSlice';
-import { useAppSelector } from '../../state/store';
-import { fonts, useAppTheme } from '../../styles/theme';
-import { Caption, useLargeText } from '../common';
+import { fonts, themedSheet } from '../../styles/theme';
+import { LightButton, LightText, LightView } from '../common';
 import { countText, isTypedIn, lengthText, titleOf, whenText } from './sessionText';
 import { NewNoteBadge, SyncBadge } from './SyncBadge';
 
-export const SessionRow = memo(function SessionRow({ session, withPlayer }: { session: LocalSession; withPlayer?: boolean }) {
-    const { colors } = useAppTheme();
-    const units = useAppSelector(selectUnits);
-    const stacked = useLargeText();
-    const ink = { color: colors.onSurface };
+interface Props {
+    session: LocalSession;
+    units: Units;
+    withPlayer: boolean;
+    /** The speed goes under the words, to leave room for large text. */
+    stacked: boolean;
+    chosen: boolean;
+    onOpen(id: string): void;
+}
+
+export const SessionRow = memo(function SessionRow({ session, units, withPlayer, stacked, chosen, onOpen }: Props) {
+    const styles = useStyles();
     const lines = [
         whenText(session),
         `${countText(session)} · ${lengthText(session)}`,
         !withPlayer && session.recordedByName && `${isTypedIn(session) ? 'Added' : 'Recorded'} by ${session.recordedByName}`,
     ];
     return (
-        <Pressable
+        <LightButton
             testID="session-row"
-            role="button"
-            onPress={() => router.navigate(`/session/${session.id}`)}
-            style={({ pressed }) => [
-                styles.card,
-                !stacked && styles.columns,
-                { backgroundColor: pressed ? colors.surfaceVariant : colors.surface, borderColor: colors.outlineVariant },
-            ]}
+            chosen={chosen}
+            onPress={() => onOpen(session.id)}
+            style={[styles.card, !stacked && styles.columns, chosen && styles.chosen]}
+            pressedStyle={styles.pressed}
         >
-            <View style={[styles.text, !stacked && styles.fill]}>
-                <View style={styles.heading}>
-                    <Text style={[styles.title, ink]}>
+            <LightView style={[styles.words, !stacked && styles.fill]}>
+                <LightView style={styles.heading}>
+                    <LightText style={styles.title}>
                         {withPlayer ? `${session.playerName} · ${titleOf(session)}` : titleOf(session)}
-                    </Text>
+                    </LightText>
                     <SyncBadge session={session} />
                     <NewNoteBadge session={session} />
-                </View>
-                <Caption>{lines.filter(Boolean).join('\n')}</Caption>
-            </View>
+                </LightView>
+                <LightText style={styles.caption}>{lines.filter(Boolean).join('\n')}</LightText>
+            </LightView>
             {!isTypedIn(session) && (
-                <View style={stacked ? styles.columns : styles.result}>
-                    <Text style={[styles.speed, ink]}>{formatSpeed(session.avgPeakSpeedKmh, units, session.clippedCount > 0)}</Text>
-                    <Caption>{`avg ${UNIT_LABEL[units]}`}</Caption>
-                </View>
+                <LightView style={stacked ? styles.columns : styles.result}>
+                    <LightText style={styles.speed}>
+                        {formatSpeed(session.avgPeakSpeedKmh, units, session.clippedCount > 0)}
+                    </LightText>
+                    <LightText style={styles.caption}>{`avg ${UNIT_LABEL[units]}`}</LightText>
+                </LightView>
             )}
-        </Pressable>
+        </LightButton>
     );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet(({ colors, tones }) => ({
     card: {
         paddingHorizontal: 16,
         paddingVertical: 10,
         marginBottom: 8,
         borderRadius: 12,
         borderWidth: 1,
+        borderColor: colors.outlineVariant,
+        backgroundColor: colors.surface,
     },
+    chosen: { borderLeftWidth: 5, paddingLeft: 12, borderColor: colors.primary, backgroundColor: tones.info.tint },
+    pressed: { backgroundColor: colors.surfaceVariant },
     columns: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    text: { gap: 2 },
+    words: { gap: 2 },
     fill: { flex: 1 },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-    title: { flexShrink: 1, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
+    title: { flexShrink: 1, color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
+    caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
     result: { alignItems: 'flex-end' },
-    speed: { fontFamily: fonts.bold, fontSize: 20, fontVariant: ['tabular-nums'] },
-});
+    speed: { color: colors.onSurface, fontFamily: fonts.bold, fontSize: 20, fontVariant: ['tabular-nums'] },
+}));

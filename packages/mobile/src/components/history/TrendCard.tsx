@@ -14,9 +14,10 @@ interface Props {
     sessions: LocalSession[];
     /** The list is cut to a range of dates, so the player may have more. */
     isDated: boolean;
+    onOpen(sessionId: string): void;
 }
 
-export const TrendCard = memo(function TrendCard({ sessions, isDated }: Props) {
+export const TrendCard = memo(function TrendCard({ sessions, isDated, onOpen }: Props) {
     const units = useAppSelector(selectUnits);
     const [wanted, setWanted] = useState<TrendKey>('speedKmh');
     const [choosing, setChoosing] = useState(false);
@@ -56,7 +57,7 @@ export const TrendCard = memo(function TrendCard({ sessions, isDated }: Props) {
             <Text testID="trend-change" variant="titleSmall">
                 {changeText(points, key, units)}
             </Text>
-            {points.length > 1 && <TrendChart points={points} measure={key} name={name} units={units} />}
+            {points.length > 1 && <TrendChart points={points} measure={key} name={name} units={units} onOpen={onOpen} />}
             <Caption>{remarks.filter(Boolean).join(' ')}</Caption>
             <FormModal visible={choosing} title="Show the trend of" onDismiss={() => setChoosing(false)}>
                 <View role="radiogroup" aria-label="Measure">

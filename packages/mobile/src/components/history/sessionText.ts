@@ -24,7 +24,9 @@ export const isTypedIn = ({ source }: Pick<Session, 'source'>): boolean => sourc
 
 export function whenText(session: Dated & Pick<Session, 'source'>): string {
     const start = playedAt(session);
-    return start.format(`${start.year() === moment().year() ? 'ddd D MMM' : 'D MMM YYYY'}${isTypedIn(session) ? '' : ', HH:mm'}`);
+    return start.format(
+        `${start.year() === new Date().getFullYear() ? 'ddd D MMM' : 'D MMM YYYY'}${isTypedIn(session) ? '' : ', HH:mm'}`
+    );
 }
 
 /** "42 s", "1 min 23 s", and whole minutes once the seconds no longer matter. */
@@ -57,7 +59,10 @@ export function countText(session: Pick<Session, 'type' | 'source' | 'eventCount
 }
 
 /** Session time as "05:31", or "1:05:31" after the first hour. */
-export const clockText = (ms: number): string => moment.utc(ms).format(ms < 3_600_000 ? 'mm:ss' : 'H:mm:ss');
+export function clockText(ms: number): string {
+    const [hours, ...rest] = [ms / 3_600_000, (ms / 60_000) % 60, (ms / 1000) % 60].map(Math.floor);
+    return (hours ? `${hours}:` : '') + rest.map((part) => String(part).padStart(2, '0')).join(':');
+}
 
 /** What Live's clock read at an event. That clock stands still while nothing is recorded. */
 export const eventClockText = ({ t, clockMs = t }: Pick<MotionEvent, 't' | 'clockMs'>): string => clockText(clockMs);

@@ -1,5 +1,5 @@
 import { type Measure, MEASURES, type Session, type SessionType, type Units } from '@cricket/shared/contract';
-import { averageOf, CLIPPED_CHANGE_SHARE, MEASURE_NAMES, speedIn, UNIT_LABEL } from '@cricket/shared/training';
+import { averageOf, CLIPPED_CHANGE_SHARE, localDay, MEASURE_NAMES, speedIn, UNIT_LABEL } from '@cricket/shared/training';
 import { playedAt, TYPE_WORDS } from './sessionText';
 
 /** The session's average of a measure, or its best speed. */
@@ -43,7 +43,8 @@ export const keysIn = (sessions: readonly Session[]): TrendKey[] =>
 /** For the sessions that have the figure. */
 export function trendPoints(sessions: readonly Session[], key: TrendKey, units: Units): TrendPoint[] {
     const { decimals, show } = scaleOf(key, units);
-    const isOneDay = new Set(sessions.map((session) => playedAt(session).format('YYYY-MM-DD'))).size === 1 && sessions.length > 1;
+    const isOneDay =
+        sessions.length > 1 && new Set(sessions.map(({ startedAt, utcOffsetMin }) => localDay(startedAt, utcOffsetMin))).size === 1;
     return sessions.flatMap((session) => {
         const [figure, mark] = figureOf(session, key);
         if (figure === null) return [];

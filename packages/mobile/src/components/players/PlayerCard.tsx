@@ -3,11 +3,9 @@ import { isJunior, limitsWereChanged } from '@cricket/shared/training';
 import { router } from 'expo-router';
 import moment from 'moment';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { RosterRow } from '../../db/roster';
-import { fonts, useAppTheme } from '../../styles/theme';
-import { Caption, Hint, PressableCard, Tag } from '../common';
+import { fonts, shadows, themedSheet } from '../../styles/theme';
+import { LightButton, LightText, LightView, Tag } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { ballsText, leftText } from '../workload/loadText';
 import { bowls, riskText } from './weekDays';
@@ -32,54 +30,76 @@ interface Props {
     player: RosterRow;
     name?: string;
     showsWeek?: boolean;
+    chosen?: boolean;
+    onOpen?(id: string): void;
 }
 
-export const PlayerCard = memo(function PlayerCard({ player, name = player.displayName, showsWeek }: Props) {
-    const { tones } = useAppTheme();
+export const openPlayer = (id: string) => router.navigate(`/player/${id}`);
+
+export const PlayerCard = memo(function PlayerCard({
+    player,
+    name = player.displayName,
+    showsWeek,
+    chosen,
+    onOpen = openPlayer,
+}: Props) {
+    const styles = useStyles();
     const { atRisk, deliveriesLast7Days: balls, ballsLeftToday, leftReason } = player;
     const changed = bowls(player) && limitsWereChanged(player, player.today);
     return (
-        <PressableCard testID="player-row" onPress={() => router.navigate(`/player/${player.id}`)}>
-            <View style={styles.words}>
-                <View style={styles.top}>
-                    <View style={styles.name}>
-                        <Text variant="titleMedium">{name}</Text>
-                        <Hint>
-                            {[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}
-                        </Hint>
-                    </View>
-                    {bowls(player) && player.loadIsCurrent ? (
-                        <View style={styles.left}>
-                            <Text style={[styles.figure, !ballsLeftToday && { color: tones.warning.text, fontSize: 16 }]}>
-                                {leftText({ balls: ballsLeftToday, reason: leftReason })}
-                            </Text>
-                            <Caption>{ballsLeftToday ? 'left today' : 'none left today'}</Caption>
-                            {ballsLeftToday && LEFT_CAPTIONS[leftReason] ? <Caption>{LEFT_CAPTIONS[leftReason]}</Caption> : null}
-                        </View>
-                    ) : null}
-                </View>
-                {showsWeek && balls ? <WeekStrip player={player} /> : null}
-                {atRisk || balls || changed ? (
-                    <View style={styles.tags}>
-                        {atRisk ? (
-                            <Tag tone="error" icon="alert">
-                                {riskText(player)}
-                            </Tag>
+        <LightButton
+            testID="player-row"
+            chosen={chosen}
+            onPress={() => onOpen(player.id)}
+            style={[styles.card, chosen && styles.chosen]}
+            pressedStyle={styles.pressed}
+        >
+            <LightView style={styles.top}>
+                <LightView style={styles.who}>
+                    <LightText style={styles.name}>{name}</LightText>
+                    <LightText style={styles.facts}>
+                        {[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}
+                    </LightText>
+                </LightView>
+                {bowls(player) && player.loadIsCurrent ? (
+                    <LightView style={styles.left}>
+                        <LightText style={[styles.figure, !ballsLeftToday && styles.noneLeft]}>
+                            {leftText({ balls: ballsLeftToday, reason: leftReason })}
+                        </LightText>
+                        <LightText style={styles.caption}>{ballsLeftToday ? 'left today' : 'none left today'}</LightText>
+                        {ballsLeftToday && LEFT_CAPTIONS[leftReason] ? (
+                            <LightText style={styles.caption}>{LEFT_CAPTIONS[leftReason]}</LightText>
                         ) : null}
-                        {balls ? <Tag>{`${ballsText(balls)} in 7 days`}</Tag> : null}
-                        {changed ? <Tag tone="warning">Limits changed</Tag> : null}
-                    </View>
+                    </LightView>
                 ) : null}
-            </View>
-        </PressableCard>
+            </LightView>
+            {showsWeek && balls ? <WeekStrip player={player} /> : null}
+            {atRisk || balls || changed ? (
+                <LightView style={styles.tags}>
+                    {atRisk ? (
+                        <Tag tone="error" icon="alert">
+                            {riskText(player)}
+                        </Tag>
+                    ) : null}
+                    {balls ? <Tag>{`${ballsText(balls)} in 7 days`}</Tag> : null}
+                    {changed ? <Tag tone="warning">Limits changed</Tag> : null}
+                </LightView>
+            ) : null}
+        </LightButton>
     );
 });
 
-const styles = StyleSheet.create({
-    words: { flex: 1, gap: 8 },
+const useStyles = themedSheet(({ colors, tones }) => ({
+    card: { flexGrow: 1, gap: 8, padding: 16, borderRadius: 12, backgroundColor: colors.surface, boxShadow: shadows.card },
+    chosen: { borderLeftWidth: 5, paddingLeft: 11, borderColor: colors.primary, backgroundColor: tones.info.tint },
+    pressed: { backgroundColor: colors.surfaceVariant },
     top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
-    name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+    who: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+    name: { color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 16, lineHeight: 24 },
+    facts: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+    caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
     left: { alignItems: 'flex-end' },
-    figure: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
+    figure: { color: colors.onSurface, fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
+    noneLeft: { color: tones.warning.text, fontSize: 16 },
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-});
+}));

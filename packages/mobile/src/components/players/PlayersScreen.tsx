@@ -2,18 +2,32 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sync } from '../../services/sync/instance';
-import { ActionButton, Screen, useLargeText } from '../common';
+import { layout } from '../../styles/theme';
+import { ActionButton, Screen, TwoPanes, useLargeText, useRoomForPanes } from '../common';
+import { PlayerPage } from '../history/PlayerHistoryScreen';
 import { useTabBarShape } from '../shell/useTabBarShape';
 import { LinkPlayerModal } from './LinkPlayerModal';
+import { openPlayer } from './PlayerCard';
 import { SquadWeek } from './SquadWeek';
 import { useRoster } from './useRoster';
+import { GRID_WIDTH } from './WeekGrid';
 import { WithRoster } from './WithRoster';
 
+const LIST_SHARE = 0.55;
+
+/** On a tablet the squad has the whole width until a player is chosen. */
 export function PlayersScreen() {
-    const hasList = Boolean(useRoster().roster?.length);
+    const { roster } = useRoster();
+    const hasList = Boolean(roster?.length);
     const largeText = useLargeText();
     const asGrid = useTabBarShape() !== 'bar' && !largeText;
     const [linking, setLinking] = useState(false);
+    const [chosenId, setChosenId] = useState<string | null>(null);
+    const chosen = roster?.find(({ id }) => id === chosenId);
+    const room = useRoomForPanes();
+    const daysFit = asGrid && room >= GRID_WIDTH + layout.minPane;
+    const listWidth = daysFit ? Math.max(GRID_WIDTH, LIST_SHARE * room) : room / 2;
+    const shape = !asGrid ? 'cards' : chosen && !daysFit ? 'totals' : 'week';
 
     const joining = (
         <>
@@ -38,16 +52,22 @@ export function PlayersScreen() {
         </View>
     );
     return (
-        <Screen scroll={!hasList} onRefresh={() => sync.refresh()} footer={hasList && footer}>
-            <WithRoster>
-                {(roster) => (
-                    <SquadWeek roster={roster} asGrid={asGrid}>
-                        <View style={styles.buttons}>{joining}</View>
-                    </SquadWeek>
-                )}
-            </WithRoster>
-            {linking ? <LinkPlayerModal onClose={() => setLinking(false)} /> : null}
-        </Screen>
+        <TwoPanes
+            listWidth={listWidth}
+            detail={chosen && <PlayerPage key={chosen.id} player={chosen} />}
+            onClose={() => setChosenId(null)}
+        >
+            <Screen scroll={!hasList} onRefresh={() => sync.refresh()} footer={hasList && footer}>
+                <WithRoster>
+                    {(players) => (
+                        <SquadWeek roster={players} shape={shape} chosenId={chosen?.id} onChoose={room ? setChosenId : openPlayer}>
+                            <View style={styles.buttons}>{joining}</View>
+                        </SquadWeek>
+                    )}
+                </WithRoster>
+                {linking ? <LinkPlayerModal onClose={() => setLinking(false)} /> : null}
+            </Screen>
+        </TwoPanes>
     );
 }
 

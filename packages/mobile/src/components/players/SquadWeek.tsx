@@ -1,16 +1,15 @@
-import { searchKey } from '@cricket/shared/contract';
 import { isJunior } from '@cricket/shared/training';
-import { type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RosterRow } from '../../db/roster';
 import { useToday } from '../../hooks/useToday';
 import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
 import { shadows, useAppTheme } from '../../styles/theme';
-import { Choice, EmptyState, Notice, useRefresh } from '../common';
+import { Choice, EmptyState, LightView, LongList, Notice, useRefresh } from '../common';
 import { PlayerCard } from './PlayerCard';
-import { distinctName } from './playerNames';
+import { distinctNames } from './playerNames';
 import { matchesSearch, PlayerSearch } from './PlayerSearch';
 import { ROW_HEIGHT, WeekHeading, WeekRow } from './WeekGrid';
 
@@ -25,34 +24,50 @@ type Group = (typeof GROUPS)[number]['value'];
 /** A player whose age is not known has no age limits, and so counts as a senior. */
 const groupOf = ({ ageGroup }: RosterRow): Group => (isJunior(ageGroup) ? 'juniors' : 'seniors');
 
-const LEAST_CARD_HEIGHT = 90;
+const CARD_HEIGHT = 150;
+const ABOVE_ROWS = 220;
+
+const keyOf = (player: RosterRow) => player.id;
 
 interface Props {
     /** Worst first. */
     roster: RosterRow[];
-    asGrid: boolean;
+    /** A grid, with or without its days, or cards. */
+    shape: 'week' | 'totals' | 'cards';
+    /** The player whose page shows beside the list. */
+    chosenId?: string;
+    onChoose(id: string): void;
     /** Goes above a list's cards. */
     children?: ReactNode;
 }
 
-export function SquadWeek({ roster, asGrid, children }: Props) {
+export function SquadWeek({ roster, shape, chosenId, onChoose, children }: Props) {
     const { colors } = useAppTheme();
-    const { height } = useWindowDimensions();
     const today = useToday();
     const online = useAppSelector((state) => selectSync(state).online);
     const refresh = useRefresh(() => sync.refresh());
     const [search, setSearch] = useState('');
-    const [chosen, setChosen] = useState<Group>('all');
+    const [wanted, setWanted] = useState<Group>('all');
 
+    const [asGrid, withDays] = [shape !== 'cards', shape === 'week'];
     const isMixed = new Set(roster.map(groupOf)).size > 1;
-    const group = isMixed ? chosen : 'all';
+    const group = isMixed ? wanted : 'all';
     const shown = roster.filter((player) => matchesSearch(player.displayName, search) && ['all', groupOf(player)].includes(group));
-    const keys = roster.map(({ displayName }) => searchKey(displayName));
-    const nameOf = (player: RosterRow) => {
-        const key = searchKey(player.displayName);
-        return keys.indexOf(key) === keys.lastIndexOf(key) ? player.displayName : distinctName(player, roster);
-    };
-    const groups = isMixed && <Choice hideLabel label="Show" value={group} options={GROUPS} onChange={setChosen} />;
+    const names = useMemo(() => distinctNames(roster), [roster]);
+    const renderRow = useCallback(
+        ({ item }: { item: RosterRow }) => {
+            const row = { player: item, name: names.get(item.id)!, chosen: item.id === chosenId, onOpen: onChoose };
+            return asGrid ? (
+                <WeekRow {...row} today={today} withDays={withDays} />
+            ) : (
+                <LightView style={styles.card}>
+                    <PlayerCard {...row} showsWeek />
+                </LightView>
+            );
+        },
+        [names, chosenId, onChoose, asGrid, today, withDays]
+    );
+    const groups = isMixed && <Choice hideLabel label="Show" value={group} options={GROUPS} onChange={setWanted} />;
     const offline = !online && roster.some(({ managed }) => !managed) && (
         <Notice tone="neutral">Offline, so players' newest sessions may be missing. You can still record for any of them.</Notice>
     );
@@ -60,37 +75,30 @@ export function SquadWeek({ roster, asGrid, children }: Props) {
     return (
         <View style={styles.fill}>
             <View style={styles.controls}>
-                <View style={styles.fill}>
+                <View style={styles.search}>
                     <PlayerSearch value={search} onChange={setSearch} />
                 </View>
                 {asGrid && groups ? <View style={styles.groups}>{groups}</View> : null}
             </View>
             <View style={[styles.fill, asGrid && [styles.grid, { backgroundColor: colors.surface }]]}>
-                {asGrid ? <WeekHeading today={today} /> : null}
-                <FlatList
+                {asGrid ? <WeekHeading today={today} withDays={withDays} /> : null}
+                <LongList
+                    key={String(asGrid)}
                     testID="squad-week"
                     data={shown}
-                    extraData={today}
-                    initialNumToRender={Math.ceil((0.75 * height) / (asGrid ? ROW_HEIGHT : LEAST_CARD_HEIGHT))}
-                    renderItem={({ item }) =>
-                        asGrid ? (
-                            <WeekRow player={item} name={nameOf(item)} today={today} />
-                        ) : (
-                            <PlayerCard player={item} name={nameOf(item)} showsWeek />
-                        )
-                    }
+                    keyExtractor={keyOf}
+                    renderItem={renderRow}
+                    estimatedItemSize={asGrid ? ROW_HEIGHT : CARD_HEIGHT}
+                    estimatedHeaderSize={ABOVE_ROWS}
                     {...refresh}
-                    keyboardShouldPersistTaps="handled"
-                    keyboardDismissMode="on-drag"
-                    contentContainerStyle={!asGrid && styles.cards}
+                    contentContainerStyle={asGrid ? styles.rows : styles.cards}
                     ListHeaderComponent={
-                        <>
+                        <View style={!asGrid && styles.header}>
                             {asGrid ? null : children}
                             {asGrid ? null : groups}
                             {offline}
-                        </>
+                        </View>
                     }
-                    ListHeaderComponentStyle={styles.header}
                     ListEmptyComponent={
                         <EmptyState
                             icon="magnify"
@@ -106,9 +114,12 @@ export function SquadWeek({ roster, asGrid, children }: Props) {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    controls: { flexDirection: 'row', alignItems: 'center', gap: 12, marginHorizontal: 16, marginVertical: 6 },
-    groups: { width: 270 },
+    controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, marginHorizontal: 16, marginVertical: 8 },
+    search: { flexGrow: 100, flexBasis: 200 },
+    groups: { flexGrow: 1, flexBasis: 260 },
     grid: { marginHorizontal: 16, borderTopLeftRadius: 12, borderTopRightRadius: 12, boxShadow: shadows.card },
-    cards: { paddingHorizontal: 16, paddingBottom: 16, gap: 12 },
-    header: { gap: 8 },
+    cards: { paddingHorizontal: 16, paddingBottom: 4 },
+    card: { paddingBottom: 12 },
+    header: { gap: 8, paddingBottom: 12 },
+    rows: { padding: 0 },
 });

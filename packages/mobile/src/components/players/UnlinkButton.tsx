@@ -1,11 +1,12 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { sync } from '../../services/sync/instance';
-import { IconTarget, useAttempt, useConfirm, useToast } from '../common';
+import { IconTarget, useAttempt, useConfirm, usePane, useToast } from '../common';
 
 export function UnlinkButton({ player: { displayName, linkId } }: { player: RosterPlayer }) {
     const confirm = useConfirm();
     const toast = useToast();
+    const leave = usePane()?.close ?? (() => router.dismissTo('/players'));
     const { busy, attempt } = useAttempt('account');
 
     const unlink = async () => {
@@ -19,7 +20,7 @@ export function UnlinkButton({ player: { displayName, linkId } }: { player: Rost
         if (!agreed) return;
         await attempt(async () => {
             await sync.revokeLink(linkId);
-            router.dismissTo('/players');
+            leave();
             toast.show({ tone: 'success', message: `${displayName} is no longer linked` });
         });
     };

@@ -25,3 +25,12 @@ export function distinctName(player: RosterPlayer, roster: readonly RosterPlayer
     }
     return told.length ? `${player.displayName} (${told.join(', ')})` : player.displayName;
 }
+
+/** Each player's distinct name, by id. */
+export function distinctNames(roster: readonly RosterPlayer[]): Map<string, string> {
+    const keys = roster.map(({ displayName }) => searchKey(displayName));
+    const isShared = (key: string) => keys.indexOf(key) !== keys.lastIndexOf(key);
+    return new Map(
+        roster.map((player, index) => [player.id, isShared(keys[index]) ? distinctName(player, roster) : player.displayName])
+    );
+}

@@ -3,7 +3,7 @@ import { cleanText, plainText, searchKey } from '@cricket/shared/contract';
 import moment from 'moment';
 import { birthMonthText, readBirthMonth } from '../profile/birthMonth';
 
-export interface ListedPlayer {
+interface ListedPlayer {
     displayName: string;
     /** As the form shows it. One that makes no sense stays as it was written, for the form to refuse. */
     birthMonth: string;

@@ -1,9 +1,8 @@
 import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { fonts, useAppTheme } from '../../styles/theme';
-import { Caption, IconTarget, Tag } from '../common';
+import { fonts, themedSheet } from '../../styles/theme';
+import { LightButton, LightIcon, LightText, LightView, Tag, TARGET_SIZE } from '../common';
 import { eventClockText, TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
 import { detectorsReason, type NumberedEvent } from './eventRules';
@@ -21,7 +20,7 @@ interface Props extends NumberedEvent {
 }
 
 export const EventRow = memo(function EventRow({ event, number, type, units, isBest, isLast, onOpen, onToggle }: Props) {
-    const { colors } = useAppTheme();
+    const styles = useStyles();
     const isAside = event.status === 'setAside';
     const time = eventClockText(event);
     const speed = formatSpeed(event.peakSpeedKmh, units, event.clipped);
@@ -34,48 +33,50 @@ export const EventRow = memo(function EventRow({ event, number, type, units, isB
         .join(', ');
 
     return (
-        <View
-            testID="event-row"
-            style={[styles.row, isLast && styles.last, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
-        >
-            <Pressable
-                role="button"
-                aria-label={spoken}
+        <LightView testID="event-row" style={[styles.row, isLast && styles.last]}>
+            <LightButton
+                label={spoken}
                 onPress={() => onOpen(event)}
-                style={({ pressed }) => [eventColumns.row, styles.target, pressed && styles.pressed]}
+                style={[eventColumns.row, styles.replay]}
+                pressedStyle={styles.pressed}
             >
-                <Caption style={eventColumns.number}>{number ?? '–'}</Caption>
-                <Caption style={eventColumns.time}>{time}</Caption>
-                <Text style={[eventColumns.speed, styles.speed, { color: number ? colors.onSurface : colors.onSurfaceVariant }]}>
-                    {speed}
-                </Text>
-                <Caption style={eventColumns.plane}>{plane}</Caption>
+                <LightText style={[eventColumns.number, styles.caption]}>{number ?? '–'}</LightText>
+                <LightText style={[eventColumns.time, styles.caption]}>{time}</LightText>
+                <LightText style={[eventColumns.speed, styles.speed, !number && styles.muted]}>{speed}</LightText>
+                <LightText style={[eventColumns.plane, styles.caption]}>{plane}</LightText>
                 {remark && <Tag tone={isBest ? 'warning' : 'neutral'}>{remark}</Tag>}
-                {estimate && <Caption style={styles.estimate}>{estimate}</Caption>}
-            </Pressable>
+                {estimate && <LightText style={[styles.estimate, styles.caption]}>{estimate}</LightText>}
+            </LightButton>
             {onToggle && (
-                <IconTarget
-                    icon={isAside ? 'restore' : 'minus-circle-outline'}
+                <LightButton
                     label={`${isAside ? 'Restore' : 'Set aside'}, ${time}`}
                     onPress={() => onToggle(event)}
-                />
+                    style={styles.toggle}
+                    pressedStyle={styles.pressed}
+                >
+                    <LightIcon name={isAside ? 'restore' : 'minus-circle-outline'} style={styles.muted} />
+                </LightButton>
             )}
-        </View>
+        </LightView>
     );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet(({ colors }) => ({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        minHeight: EVENT_ROW_HEIGHT,
         paddingLeft: 16,
         borderWidth: 1,
         borderTopWidth: 0,
+        borderColor: colors.outlineVariant,
+        backgroundColor: colors.surface,
     },
-    target: { minHeight: EVENT_ROW_HEIGHT - 1, alignContent: 'center' },
-    pressed: { opacity: 0.5 },
-    estimate: { width: '100%', paddingLeft: '34%' },
     last: { borderBottomLeftRadius: 12, borderBottomRightRadius: 12 },
-    speed: { fontFamily: fonts.semibold, fontSize: 15, fontVariant: ['tabular-nums'] },
-});
+    replay: { minHeight: EVENT_ROW_HEIGHT - 1, alignContent: 'center' },
+    toggle: { width: TARGET_SIZE, height: TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+    pressed: { opacity: 0.5 },
+    caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+    speed: { color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 15, fontVariant: ['tabular-nums'] },
+    muted: { color: colors.onSurfaceVariant },
+    estimate: { width: '100%', paddingLeft: '34%' },
+}));

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { LocalSession } from '../../db/sessionTypes';
+import { useOnScreen } from '../../hooks/useOnScreen';
 import { sync } from '../../services/sync/instance';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton, Caption, IconTarget, Section } from '../common';
@@ -32,11 +33,13 @@ export function Notes({ session, notes, events, viewerId, eventId }: Props) {
     const { colors } = useAppTheme();
     const [writing, setWriting] = useState<{ note?: CoachNote } | null>(null);
     const { id, hasUnreadNote } = session;
+    // A Summary stays mounted behind other tabs and screens, where nobody reads it.
+    const onScreen = useOnScreen();
 
     useEffect(() => {
         // Runs again when the notes arrive. If it fails the note stays marked as new, which is harmless.
-        if (hasUnreadNote && !eventId) sync.markNotesRead(id).catch(() => undefined);
-    }, [id, hasUnreadNote, notes, eventId]);
+        if (hasUnreadNote && onScreen && !eventId) sync.markNotesRead(id).catch(() => undefined);
+    }, [id, hasUnreadNote, onScreen, notes, eventId]);
 
     return (
         <Section

@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { sync } from '../../services/sync/instance';
 import { useOverlapsQuery } from '../../state/sessions/sessionQueries';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Caption, FormModal, goBack, Notice, useAttempt, useConfirm, useToast } from '../common';
+import { ActionButton, Caption, FormModal, goBack, Notice, useAttempt, useConfirm, usePane, useToast } from '../common';
 import { countText, lengthText, playedAt, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
 
 function sourceText({ recordedBy, recordedByName, playerId, playerName }: LocalSession, viewerId: string | null): string {
@@ -20,6 +20,7 @@ function OverlapModal({ pair, shownId, onClose }: { pair: Overlap; shownId?: str
     const { colors } = useAppTheme();
     const confirm = useConfirm();
     const toast = useToast();
+    const leave = usePane()?.close ?? goBack;
     const { attempt } = useAttempt('sync', { what: 'Your choice could not be saved.' });
     const mayChoose = pair.every(({ may }) => may.change);
 
@@ -28,7 +29,7 @@ function OverlapModal({ pair, shownId, onClose }: { pair: Overlap; shownId?: str
         if (!(await confirm({ title: 'Delete the other session?', message, confirmLabel: 'Delete', destructive: true }))) return;
         if (!(await attempt(() => sync.deleteSession(other.id)))) return;
         toast.show({ tone: 'success', message: 'One session kept' });
-        if (other.id === shownId) goBack();
+        if (other.id === shownId) leave();
     };
 
     return (

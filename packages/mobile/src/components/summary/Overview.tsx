@@ -1,5 +1,6 @@
 import type { MotionEvent, Units } from '@cricket/shared/contract';
 import { averageOf, formatAngle, formatMeasure, formatSpeed, oversText, UNIT_LABEL } from '@cricket/shared/training';
+import { memo } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
 import { Caption, Section } from '../common';
 import { SessionStats } from '../history/SessionStats';
@@ -14,7 +15,7 @@ interface Props {
     isOwn: boolean;
 }
 
-export function Overview({ session, best, units, isOwn }: Props) {
+export const Overview = memo(function Overview({ session, best, units, isOwn }: Props) {
     const { name, one } = TYPE_WORDS[session.type];
     const details = [!isOwn && session.playerName, session.label && name, whenText(session), lengthText(session)];
     const estimate = averageOf(session, 'speedKmh');
@@ -53,4 +54,4 @@ export function Overview({ session, best, units, isOwn }: Props) {
             <SessionNotices session={session} />
         </>
     );
-}
+});

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
-import { IconTarget, useAttempt, useConfirm, useToast } from '../common';
+import { IconTarget, useAttempt, useConfirm, usePane, useToast } from '../common';
 import { isUndelivered } from '../history/SyncBadge';
 import { EditSessionModal } from './EditSessionModal';
 
@@ -13,6 +13,7 @@ const leaveSummary = () => (router.canGoBack() ? router.back() : router.replace(
 function DeleteButton({ session }: { session: LocalSession }) {
     const confirm = useConfirm();
     const { show } = useToast();
+    const leave = usePane()?.close ?? leaveSummary;
     const { attempt } = useAttempt('sync', { what: 'The session could not be deleted.' });
     if (!session.may.change && !isUndelivered(session)) return null;
 
@@ -23,7 +24,7 @@ function DeleteButton({ session }: { session: LocalSession }) {
         if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
         await attempt(async () => {
             await sync.deleteSession(session.id);
-            leaveSummary();
+            leave();
             show({ tone: 'success', message: 'Session deleted' });
         });
     };

@@ -4,13 +4,16 @@ import { selectProfile } from '../../state/account/accountSlice';
 import { useSessionDetailQuery } from '../../state/sessions/sessionQueries';
 import { draftChanged } from '../../state/sessionDraft/sessionDraftSlice';
 import { useAppDispatch, useAppSelector } from '../../state/store';
-import { ActionButton, EmptyState, ReadFailure, Reading, Screen } from '../common';
+import { ActionButton, EmptyState, ReadFailure, Reading, Screen, usePane } from '../common';
 import { isTypedIn } from '../history/sessionText';
 import { SessionActions } from './SessionActions';
 import { SessionSummary } from './SessionSummary';
 
-export function SummaryScreen() {
-    const { id } = useLocalSearchParams<{ id: string }>();
+export const SummaryScreen = () => <Summary id={useLocalSearchParams<{ id: string }>().id} />;
+
+/** On a screen of its own, or beside History. */
+export function Summary({ id }: { id: string }) {
+    const pane = usePane();
     const profile = useAppSelector(selectProfile);
     const { currentData: detail, isError, isFetching, refetch } = useSessionDetailQuery(id);
     const dispatch = useAppDispatch();
@@ -26,7 +29,7 @@ export function SummaryScreen() {
                 icon="file-question-outline"
                 title="Session not found"
                 message="It was deleted, is no longer shared with you, or has not reached this phone yet."
-                action={{ label: 'Go to History', onPress: () => router.dismissTo('/history') }}
+                action={pane ? undefined : { label: 'Go to History', onPress: () => router.dismissTo('/history') }}
             />
         );
     };
@@ -38,6 +41,7 @@ export function SummaryScreen() {
             scroll={false}
             action={session && <SessionActions session={session} />}
             footer={
+                !pane &&
                 session?.recordedBy === profile.id &&
                 session.playerId !== profile.id &&
                 !isTypedIn(session) && (

@@ -1,5 +1,6 @@
 import type { Session, Units } from '@cricket/shared/contract';
 import { type Verdict, verdictOn } from '@cricket/shared/training';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { type Tone, useAppTheme } from '../../styles/theme';
@@ -13,7 +14,13 @@ const LOOKS: Record<Verdict['call'], { tone: Tone; icon: string }> = {
     early: { tone: 'primary', icon: 'timer-sand' },
 };
 
-export function VerdictCard({ session, like, units }: { session: Session; like: Session[]; units: Units }) {
+interface Props {
+    session: Session;
+    like: Session[];
+    units: Units;
+}
+
+export const VerdictCard = memo(function VerdictCard({ session, like, units }: Props) {
     const { tones } = useAppTheme();
     const verdict = verdictOn(session, like);
     if (!verdict) return null;
@@ -34,7 +41,7 @@ export function VerdictCard({ session, like, units }: { session: Session; like: 
             </View>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16, borderRadius: 12 },

@@ -6,7 +6,7 @@ export interface NumberedEvent {
     number: number | null;
 }
 
-export interface EventBar {
+interface EventBar {
     label: string;
     value: number;
     /** The place of the value that it shows, or else of its first. */

@@ -15,12 +15,18 @@ const BREACH_WORDS: Partial<Record<LoadFlag, (breach: Breach) => string>> = {
 };
 
 /** A breach is told on the last session that it rests on. */
-export function limitNotices(session: Session, breaches: readonly Breach[]): string[] {
+export const breachNotices = (session: Session, breaches: readonly Breach[]): string[] =>
+    breaches
+        .filter(({ spells }) => spells[0]?.sessionId === session.id)
+        .flatMap((breach) => BREACH_WORDS[breach.flag]?.(breach) ?? []);
+
+export function lengthNotices(session: Session): string[] {
     const { sessionLimit } = WORKLOAD_RULE;
     const balls = session.type === 'bowling' ? session.eventCount + session.missedDeliveries : 0;
-    const own = breaches.filter(({ spells }) => spells[0]?.sessionId === session.id);
-    const long = `${balls} deliveries is ${balls > sessionLimit ? `past the ${sessionLimit} that are ` : ''}the most advised for one session.`;
-    return [...(balls >= sessionLimit ? [long] : []), ...own.flatMap((breach) => BREACH_WORDS[breach.flag]?.(breach) ?? [])];
+    if (balls < sessionLimit) return [];
+    return [
+        `${balls} deliveries is ${balls > sessionLimit ? `past the ${sessionLimit} that are ` : ''}the most advised for one session.`,
+    ];
 }
 
 export function timeNotices(session: Session): string[] {

@@ -1,15 +1,42 @@
 import type { Insight } from '@cricket/shared/contract';
+import type { Sql } from '../../db/database';
 import { listInsights } from '../../db/insights';
 import { listOverlaps, type Overlap, type OverlapFilter } from '../../db/overlaps';
 import { findDetail, findSessions, listSessions, listUnread } from '../../db/sessionReads';
 import { listTraining, listTrend } from '../../db/trainingReads';
 import type { LocalSession, SessionDetail, SessionFilter } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
+import type { HistoryFilters } from '../historyFilters/historyFiltersSlice';
 import { asQueryResult, localData } from '../localData';
 
-type Selection = Omit<SessionFilter, 'limit' | 'offset'>;
+/** One player's sessions, or those that a coach recorded for anyone. */
+export type SessionScope = { playerId: string } | { recordedByMe: true };
+
+interface Listing {
+    scope: SessionScope;
+    filters: HistoryFilters;
+}
+
+interface SessionPage {
+    sessions: LocalSession[];
+    /** On the first page only, so that the top of the list is drawn at once. */
+    trend: LocalSession[];
+    /** Whatever the filters. */
+    hasAny: boolean;
+}
 
 const PAGE_SIZE = 30;
+const EMPTY_PAGE: SessionPage = { sessions: [], trend: [], hasAny: false };
+
+async function readPage(sql: Sql, ownerId: string, { scope, filters }: Listing, offset: number): Promise<SessionPage> {
+    const [sessions, trend] = await Promise.all([
+        listSessions(sql, ownerId, { ...scope, ...filters, limit: PAGE_SIZE, offset }),
+        // Two players never share a line.
+        offset === 0 && 'playerId' in scope ? listTrend(sql, ownerId, { ...scope, ...filters }) : [],
+    ]);
+    const hasAny = sessions.length > 0 || (await listSessions(sql, ownerId, { ...scope, limit: 1 })).length > 0;
+    return { sessions, trend, hasAny };
+}
 
 const watchWhileShown =
     (kind: 'sessions' | 'insights') =>
@@ -25,23 +52,17 @@ const sessionQueries = localData.injectEndpoints({
             queryFn: (filter) => asQueryResult(sync.read([], (sql, ownerId) => listSessions(sql, ownerId, filter))),
             providesTags: ['sessions'],
         }),
-        sessionPages: build.infiniteQuery<LocalSession[], Selection, number>({
+        sessionPages: build.infiniteQuery<SessionPage, Listing, number>({
             infiniteQueryOptions: {
                 initialPageParam: 0,
-                getNextPageParam: (page, _, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined),
+                getNextPageParam: (page, _, offset) => (page.sessions.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined),
             },
             queryFn: ({ queryArg, pageParam: offset }) =>
-                asQueryResult(
-                    sync.read([], (sql, ownerId) => listSessions(sql, ownerId, { ...queryArg, limit: PAGE_SIZE, offset }))
-                ),
+                asQueryResult(sync.read(EMPTY_PAGE, (sql, ownerId) => readPage(sql, ownerId, queryArg, offset))),
             providesTags: ['sessions'],
         }),
         sessionsById: build.query<LocalSession[], string[]>({
             queryFn: (ids) => asQueryResult(sync.read([], (sql, ownerId) => findSessions(sql, ownerId, ids))),
-            providesTags: ['sessions'],
-        }),
-        trend: build.query<LocalSession[], Selection>({
-            queryFn: (selection) => asQueryResult(sync.read([], (sql, ownerId) => listTrend(sql, ownerId, selection))),
             providesTags: ['sessions'],
         }),
         training: build.query<LocalSession[], { playerId: string; fromDay: string }>({
@@ -77,7 +98,6 @@ export const {
     useSessionsQuery,
     useSessionPagesInfiniteQuery,
     useSessionsByIdQuery,
-    useTrendQuery,
     useTrainingQuery,
     useUnreadQuery,
     useOverlapsQuery,

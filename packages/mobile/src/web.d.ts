@@ -1,0 +1,6 @@
+declare module 'react-native-web' {
+    import type { ReactElement } from 'react';
+
+    /** A DOM element that takes React Native's styles and accessibility props. */
+    export function unstable_createElement(tag: string, props: object): ReactElement;
+}
