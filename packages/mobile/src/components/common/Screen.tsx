@@ -25,8 +25,10 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 
 export function Screen({ title, action, footer, scroll = true, narrow, onRefresh, children }: Props) {
     const styles = useStyles();
-    const insets = useSafeAreaInsets();
+    const safeArea = useSafeAreaInsets();
     const pane = usePane();
+    // A pane's tab has already cleared the status bar and the home indicator.
+    const insets = pane ? { ...safeArea, top: 0, bottom: 0 } : safeArea;
     const refresh = useRefresh(onRefresh);
     // The keyboard's place is measured in the window, and this view's from under a tab's header.
     const tabHeaderHeight = use(HeaderHeightContext);
@@ -37,7 +39,7 @@ export function Screen({ title, action, footer, scroll = true, narrow, onRefresh
     return (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={tabHeaderHeight} style={[styles.page, sides]}>
             {title ? (
-                <View style={[styles.header, styles.bar, { paddingTop: pane ? 0 : insets.top }]}>
+                <View style={[styles.header, styles.bar, { paddingTop: insets.top }]}>
                     <IconTarget
                         icon={pane?.besideList ? 'close' : 'arrow-left'}
                         label={pane?.besideList ? 'Close' : 'Back'}

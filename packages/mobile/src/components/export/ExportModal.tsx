@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Text } from 'react-native-paper';
 import { useToday } from '../../hooks/useToday';
 import { downloadData } from '../../services/export/downloadData';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
-import { ActionButton, FormModal, Notice, useAttempt } from '../common';
+import { ActionButton, FormModal, Notice, Text, useAttempt } from '../common';
 import { unsyncedText } from '../settings/unsyncedText';
 
 interface Props {

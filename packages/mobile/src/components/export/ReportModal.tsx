@@ -1,13 +1,12 @@
 import { dateOfDay, dayOfDate } from '@cricket/shared/training';
 import { useForm } from 'react-hook-form';
-import { Text } from 'react-native-paper';
 import { useToday } from '../../hooks/useToday';
 import { type Player, useWorkload } from '../../hooks/useWorkload';
 import { printPage } from '../../services/export/printPage';
 import { selectProfile, selectUnits } from '../../state/account/accountSlice';
 import { useTrainingQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, Field, FormModal, Notice, ReadFailure, useAttempt } from '../common';
+import { ActionButton, Field, FormModal, Notice, ReadFailure, Text, useAttempt } from '../common';
 import { COMMENT_LENGTH, REPORT_HISTORY_DAYS, reportHtml } from './report';
 
 export function ReportModal({ player, onDismiss }: { player: Player; onDismiss(): void }) {

@@ -1,10 +1,9 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { LocalSession } from '../../db/sessionTypes';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, Caption, FormModal, OptionRow, Section } from '../common';
+import { ActionButton, Caption, FormModal, OptionRow, Section, Text } from '../common';
 import { TYPE_WORDS } from './sessionText';
 import { changeText, keysIn, type TrendKey, trendName, trendPoints } from './trend';
 import { TrendChart } from './TrendChart';

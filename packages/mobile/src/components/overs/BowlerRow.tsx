@@ -2,10 +2,10 @@ import { ageGroupName, oversText } from '@cricket/shared/training';
 import { memo, useState } from 'react';
 import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { HelperText, Text } from 'react-native-paper';
+import { HelperText } from 'react-native-paper';
 import type { Player } from '../../hooks/useWorkload';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { Caption, IconTarget } from '../common';
+import { Caption, IconTarget, Text } from '../common';
 import { MOST_SPELLS, type SheetValues, spellsOf } from './sheet';
 
 interface Props {

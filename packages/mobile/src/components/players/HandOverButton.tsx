@@ -1,9 +1,8 @@
 import { LIMITS, type RosterPlayer } from '@cricket/shared/contract';
 import { useState } from 'react';
-import { Text } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
 import { SubmitButton } from '../auth/SubmitButton';
-import { ActionButton, FormModal, useAttempt } from '../common';
+import { ActionButton, FormModal, Text, useAttempt } from '../common';
 import { CodeToShare } from '../settings/CodeToShare';
 import { handoverMessage, inGroups } from './codeMessages';
 

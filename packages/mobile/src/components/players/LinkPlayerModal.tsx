@@ -1,10 +1,9 @@
 import { LIMITS, linkRequestSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { Text } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
 import { SubmitButton } from '../auth/SubmitButton';
-import { ActionButton, Field, FormModal, useSubmit, useToast } from '../common';
+import { ActionButton, Field, FormModal, Text, useSubmit, useToast } from '../common';
 import { codeIn } from './codeMessages';
 
 export function LinkPlayerModal({ onClose }: { onClose: () => void }) {

@@ -1,12 +1,11 @@
 import { isJunior } from '@cricket/shared/training';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { RosterRow } from '../../db/roster';
 import { useRecorder } from '../../hooks/useRecording';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, FormModal, Hint, OptionRow } from '../common';
+import { ActionButton, FormModal, Hint, OptionRow, Text } from '../common';
 import { leftText } from '../workload/loadText';
 import { distinctName } from './playerNames';
 import { matchesSearch, PlayerSearch } from './PlayerSearch';

@@ -1,8 +1,7 @@
 import { searchKey } from '@cricket/shared/contract';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { IconTarget } from '../common';
+import { DecorativeIcon, IconTarget } from '../common';
 
 export const matchesSearch = (name: string, search: string): boolean => searchKey(name).includes(searchKey(search));
 
@@ -11,7 +10,7 @@ export function PlayerSearch({ value, onChange }: { value: string; onChange: (va
     const { colors } = useAppTheme();
     return (
         <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
-            <Icon source="magnify" size={24} color={colors.onSurfaceVariant} />
+            <DecorativeIcon name="magnify" size={24} color={colors.onSurfaceVariant} />
             <TextInput
                 role="searchbox"
                 aria-label="Search players"

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { Text } from 'react-native-paper';
 import type { RosterRow } from '../../db/roster';
-import { ActionButton, CardGrid } from '../common';
+import { ActionButton, CardGrid, Text } from '../common';
 import { PlayerCard } from './PlayerCard';
 import { WithRoster } from './WithRoster';
 

@@ -2,10 +2,9 @@
 import type { ProfileInput } from '@cricket/shared/contract';
 import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
 import { Refusal } from '../../services/failure';
 import { useAppTheme } from '../../styles/theme';
-import { goBack, useToast } from '../common';
+import { DecorativeIcon, goBack, Text, useToast } from '../common';
 import { useLeaveGuard } from '../profile/useLeaveGuard';
 
 /** A pace-bowling all-rounder, so that the age limits hold until the coach says otherwise. */
@@ -46,7 +45,7 @@ export function useConsent(label: string) {
                 onPress={() => setAgreed(!agreed)}
                 style={({ pressed }) => [styles.box, pressed && { backgroundColor: colors.surfaceVariant }]}
             >
-                <Icon source={agreed ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} color={colors.primary} />
+                <DecorativeIcon name={agreed ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} color={colors.primary} />
                 <Text variant="bodyMedium" style={styles.label}>
                     {label}
                 </Text>

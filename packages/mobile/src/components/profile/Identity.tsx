@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Hint, Initials } from '../common';
+import { Hint, Initials, Text } from '../common';
 
 /** Who someone is, at the top of their page. */
 export function Identity({ name, lines }: { name: string; lines: string[] }) {

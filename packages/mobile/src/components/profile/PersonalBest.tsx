@@ -2,8 +2,8 @@ import type { Session, SessionType, Units } from '@cricket/shared/contract';
 import { formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { router } from 'expo-router';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
-import { Text } from 'react-native-paper';
 import { fonts, scoreboard } from '../../styles/theme';
+import { Text } from '../common';
 import { playedAt, TYPE_WORDS } from '../history/sessionText';
 
 const TILE_WIDTH = 130;

@@ -1,9 +1,8 @@
 import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
 import { UNIT_LABEL } from '@cricket/shared/training';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Caption, TARGET_SIZE } from '../common';
+import { Caption, TARGET_SIZE, Text } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
 

@@ -1,9 +1,8 @@
 import { LIMITS } from '@cricket/shared/contract';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Caption, IconTarget, Section } from '../common';
+import { Caption, IconTarget, Section, Text } from '../common';
 
 export function MissedDeliveries({ count, onChange }: { count: number; onChange(count: number): Promise<boolean> }) {
     const outline = { borderWidth: 1, borderColor: useAppTheme().colors.outline };

@@ -1,14 +1,13 @@
 import { dateOfDay, dayOfDate, localDay, WORKLOAD_RULE } from '@cricket/shared/training';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Overlap } from '../../db/overlaps';
 import type { LocalSession } from '../../db/sessionTypes';
 import { useToday } from '../../hooks/useToday';
 import { sync } from '../../services/sync/instance';
 import { useOverlapsQuery } from '../../state/sessions/sessionQueries';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Caption, FormModal, goBack, Notice, useAttempt, useConfirm, usePane, useToast } from '../common';
+import { ActionButton, Caption, FormModal, goBack, Notice, Text, useAttempt, useConfirm, usePane, useToast } from '../common';
 import { countText, lengthText, playedAt, titleOf, TYPE_WORDS, whenText } from '../history/sessionText';
 
 function sourceText({ recordedBy, recordedByName, playerId, playerName }: LocalSession, viewerId: string | null): string {

@@ -2,9 +2,8 @@ import type { Session, Units } from '@cricket/shared/contract';
 import { type Verdict, verdictOn } from '@cricket/shared/training';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { type Tone, useAppTheme } from '../../styles/theme';
-import { DecorativeIcon } from '../common';
+import { DecorativeIcon, Text } from '../common';
 import { verdictText } from './verdictText';
 
 const LOOKS: Record<Verdict['call'], { tone: Tone; icon: string }> = {
