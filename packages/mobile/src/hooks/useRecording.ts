@@ -1,18 +1,17 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { ObservableValue } from '../services/observable';
+import { type Observable, ObservableValue } from '../services/observable';
 import { recorder } from '../services/recorder/instance';
 import type { RecorderState } from '../services/recorder/recorder';
 import type { Recording } from '../services/recorder/recording';
 import type { LiveSession } from '../services/recorder/types';
-import { useObserved } from './useObserved';
+import { useObserved, useReading } from './useObserved';
 
 /** Changes when a recording starts or ends, and never with a swing. */
 export const useRecorder = (): RecorderState => useObserved(recorder.state);
 
 /** One reading of a recording, which redraws its caller only when it changes. `read` must not make a new object. */
 export function useLive<T>(recording: Recording, read: (live: LiveSession) => T): T {
-    const subscribe = useCallback((onChange: () => void) => recording.state.subscribe(onChange), [recording]);
-    return useSyncExternalStore(subscribe, () => read(recording.state.get()));
+    return useReading(recording.state, read);
 }
 
 /** One reading of several recordings together. */
@@ -32,7 +31,8 @@ const LATER_MS = 34;
 
 const laterViews = new WeakMap<Recording, ObservableValue<LiveSession>>();
 
-function laterViewOf(recording: Recording): ObservableValue<LiveSession> {
+/** The recording's state, a moment later. A swing's first frame then has only the count and the speed to draw. */
+export function laterViewOf(recording: Recording): Observable<LiveSession> {
     const known = laterViews.get(recording);
     if (known) return known;
     const view = new ObservableValue(recording.state.get());
@@ -41,11 +41,9 @@ function laterViewOf(recording: Recording): ObservableValue<LiveSession> {
     return view;
 }
 
-/** As `useLive`, a moment later. A swing's first frame then has only the count and the speed to draw. */
+/** As `useLive`, a moment later. */
 export function useLiveLater<T>(recording: Recording, read: (live: LiveSession) => T): T {
-    const view = laterViewOf(recording);
-    const subscribe = useCallback((onChange: () => void) => view.subscribe(onChange), [view]);
-    return useSyncExternalStore(subscribe, () => read(view.get()));
+    return useReading(laterViewOf(recording), read);
 }
 
 /** The part of a live session that a swing leaves alone. */

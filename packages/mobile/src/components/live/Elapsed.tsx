@@ -1,28 +1,35 @@
-import { useEffect, useState } from 'react';
-import { type StyleProp, Text, type TextStyle } from 'react-native';
+import { useMemo } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import { useAppVisible } from '../../hooks/useOnScreen';
+import { repeat, systemClock } from '../../services/clock';
+import type { Observable } from '../../services/observable';
 import type { Recording } from '../../services/recorder/recording';
 import { clockText } from '../history/sessionText';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
+import { ChangingText } from './ChangingText';
 
 const POLL_MS = 200;
 
-const secondsOf = ({ elapsedMs }: Timed) => Math.floor(elapsedMs / 1000);
-
 type Timed = Pick<Recording, 'elapsedMs'>;
 
-/** Time spent recording. It keeps its own time, so that nothing else is redrawn each second. */
+function secondsOf(timed: Timed, running: boolean): Observable<number> {
+    const get = () => Math.floor(timed.elapsedMs / 1000);
+    return { get, subscribe: (listener) => (running ? repeat(systemClock, POLL_MS, () => listener(get())) : () => {}) };
+}
+
+const asClock = (seconds: number) => clockText(seconds * 1000);
+
+/** Time spent recording. */
 export function Elapsed({ of, style, testID }: { of: Timed; style?: StyleProp<TextStyle>; testID?: string }) {
-    const [seconds, setSeconds] = useState(() => secondsOf(of));
     const visible = useAppVisible();
-    useEffect(() => {
-        if (!visible) return;
-        const timer = setInterval(() => setSeconds(secondsOf(of)), POLL_MS);
-        return () => clearInterval(timer);
-    }, [of, visible]);
+    const seconds = useMemo(() => secondsOf(of, visible), [of, visible]);
     return (
-        <Text testID={testID} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[boardStyles.figure, style]}>
-            {clockText(seconds * 1000)}
-        </Text>
+        <ChangingText
+            testID={testID}
+            source={seconds}
+            read={asClock}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={[boardStyles.figure, style]}
+        />
     );
 }

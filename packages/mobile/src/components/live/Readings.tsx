@@ -1,40 +1,39 @@
 import { Text, type TextProps } from 'react-native';
-import { useLive, useLiveLater } from '../../hooks/useRecording';
+import { useReading } from '../../hooks/useObserved';
+import { laterViewOf } from '../../hooks/useRecording';
 import type { Recording } from '../../services/recorder/recording';
 import type { LiveSession } from '../../services/recorder/types';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
-
-// Each reading follows the session by itself, so a swing redraws only what it changes.
+import { ChangingText } from './ChangingText';
 
 const FULL_SIZE_CHARACTERS = 5;
 
-export type ReadingProps = TextProps & { of: Recording; read: (live: LiveSession) => string };
+interface ReadingProps extends Omit<TextProps, 'children'> {
+    of: Recording;
+    read: (live: LiveSession) => string;
+    /** It leaves a swing's first frame to the count and the speed. */
+    later?: boolean;
+}
+
+const sourceOf = (recording: Recording, later?: boolean) => (later ? laterViewOf(recording) : recording.state);
 
 /** It wraps, so that large text is never cut. */
 export const BoardText = (props: TextProps) => <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
 
-export function Words({ of, read, ...props }: ReadingProps) {
-    return <BoardText {...props}>{useLive(of, read)}</BoardText>;
-}
-
-export function LaterWords({ of, read, ...props }: ReadingProps) {
-    return <BoardText {...props}>{useLiveLater(of, read)}</BoardText>;
+export function Words({ of, later, ...props }: ReadingProps) {
+    return <ChangingText maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} source={sourceOf(of, later)} />;
 }
 
 /** Sized for its panel, whatever the text size. A long one, such as "≥101.5", shrinks within its line, so that nothing moves. */
-function FigureText({ text, size, style, ...props }: TextProps & { text: string; size: number }) {
-    const fontSize = size * Math.min(1, FULL_SIZE_CHARACTERS / text.length);
+export function Figure({ of, later, size, style, ...props }: ReadingProps & { size: number }) {
+    const source = sourceOf(of, later);
+    const fontSize = size * useReading(source, (live) => Math.min(1, FULL_SIZE_CHARACTERS / props.read(live).length));
     return (
-        <Text {...props} allowFontScaling={false} style={[boardStyles.figure, { fontSize, lineHeight: size * 1.15 }, style]}>
-            {text}
-        </Text>
+        <ChangingText
+            {...props}
+            source={source}
+            allowFontScaling={false}
+            style={[boardStyles.figure, { fontSize, lineHeight: size * 1.15 }, style]}
+        />
     );
-}
-
-export function Figure({ of, read, ...props }: ReadingProps & { size: number }) {
-    return <FigureText {...props} text={useLive(of, read)} />;
-}
-
-export function LaterFigure({ of, read, ...props }: ReadingProps & { size: number }) {
-    return <FigureText {...props} text={useLiveLater(of, read)} />;
 }

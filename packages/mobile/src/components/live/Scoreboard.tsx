@@ -8,7 +8,7 @@ import { fonts } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
 import { boardSheet, captionIn, panelIn } from './boardStyles';
 import { bestText, compareWithAverage, isAtLimit, leftTodayText, planeText, shotsCaption, speedText, targetText } from './liveText';
-import { BoardText, Figure, LaterFigure, LaterWords, Words } from './Readings';
+import { BoardText, Figure, Words } from './Readings';
 
 interface Props {
     recording: Recording;
@@ -22,7 +22,7 @@ interface Props {
 function Comparison({ of, units, style }: Pick<TextProps, 'style'> & { of: Recording; units: Units }) {
     const styles = useStyles();
     const above = useLiveLater(of, (live) => compareWithAverage(live, units).above);
-    return <LaterWords of={of} read={(live) => compareWithAverage(live, units).text} style={[style, above && styles.good]} />;
+    return <Words later of={of} read={(live) => compareWithAverage(live, units).text} style={[style, above && styles.good]} />;
 }
 
 /** `paused` has to show from the far end of the net. */
@@ -54,7 +54,8 @@ export function SpeedPanel({
             ) : targetKmh === null ? (
                 <Comparison of={recording} units={units} style={line} />
             ) : (
-                <LaterWords
+                <Words
+                    later
                     of={recording}
                     testID="live-target"
                     read={(live) => targetText(live, targetKmh, units)}
@@ -76,11 +77,11 @@ export function BattingTiles({ recording, units, size, large }: Props) {
                 <Words of={recording} read={shotsCaption} style={caption} />
             </View>
             <View accessible style={styles.tile}>
-                <LaterFigure {...figure} testID="live-angle" read={planeText} />
+                <Figure later {...figure} testID="live-angle" read={planeText} />
                 <BoardText style={caption}>Swing plane</BoardText>
             </View>
             <View accessible style={styles.tile}>
-                <LaterFigure {...figure} testID="live-best" read={(live) => bestText(live, units)} />
+                <Figure later {...figure} testID="live-best" read={(live) => bestText(live, units)} />
                 <BoardText style={caption}>Best</BoardText>
             </View>
         </View>
@@ -121,7 +122,8 @@ export function OversPanel({ recording, units, size, large, left }: Props & { le
                 <View style={styles.today}>
                     <OverSoFar of={recording} large={large} />
                     {left ? (
-                        <LaterWords
+                        <Words
+                            later
                             of={recording}
                             testID="live-left"
                             read={(live) => leftTodayText(live, left)}
@@ -134,7 +136,7 @@ export function OversPanel({ recording, units, size, large, left }: Props & { le
                 <Words of={recording} testID="live-count" read={(live) => String(countIn(live))} />
                 <Words of={recording} read={(live) => (countIn(live) === 1 ? ' ball' : ' balls')} />
                 {measured ? (
-                    <LaterWords of={recording} read={(live) => ` · plane ${planeText(live)} · best ${bestText(live, units)}`} />
+                    <Words later of={recording} read={(live) => ` · plane ${planeText(live)} · best ${bestText(live, units)}`} />
                 ) : null}
             </BoardText>
         </View>

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, type TextProps, View } from 'react-native';
 import type { RosterRow } from '../../db/roster';
-import { useLive } from '../../hooks/useRecording';
+import { useLive, useLiveLater } from '../../hooks/useRecording';
 import type { Recording } from '../../services/recorder/recording';
 import { countIn, type LiveSession } from '../../services/recorder/types';
 import type { Sensor } from '../../services/sensors/sensorFeed';
@@ -65,7 +65,7 @@ export const NetTile = memo(function NetTile({ recording, name, player, units, s
     const { type } = recording.details;
     const card = shape === 'card';
     const left = useBallsLeft(recording, player);
-    const atLimit = useLive(recording, (live) => isAtLimit(live, left));
+    const atLimit = useLiveLater(recording, (live) => isAtLimit(live, left));
     const counting = useLive(recording, ({ status }) => status === 'recording');
 
     const readCount = (live: LiveSession) => (type === 'bowling' ? oversText(countIn(live)) : countOf(type, countIn(live)));
@@ -86,6 +86,7 @@ export const NetTile = memo(function NetTile({ recording, name, player, units, s
     const count = <Words numberOfLines={1} testID="tile-count" of={recording} read={readCount} style={[small, styles.strong]} />;
     const remaining = (
         <Words
+            later
             numberOfLines={1}
             testID="tile-left"
             of={recording}

@@ -1,0 +1,42 @@
+import { useLayoutEffect, useRef } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import type { ChangingTextProps } from './ChangingText';
+
+// An unseen copy of the text, with noughts for digits, gives the box its size, and the text itself lies over it.
+// So a new number is laid out alone, and the page only when the words or the number of digits change.
+const RULES = `
+span[data-shape] { display: inline-block }
+[data-shape]::before { content: attr(data-shape); visibility: hidden }
+[data-shape] > span { position: absolute; inset: 0; contain: size layout; overflow: inherit; text-overflow: inherit }`;
+
+/** It writes straight to the page, so that a swing's frame needs no React. */
+export function ChangingText<T>({ source, read, style, ...props }: ChangingTextProps<T>) {
+    const overlay = useRef<HTMLSpanElement>(null);
+
+    useLayoutEffect(() => {
+        const box = overlay.current?.parentElement;
+        if (!overlay.current || !box) return;
+        const node = overlay.current.firstChild ?? overlay.current.appendChild(document.createTextNode(''));
+        let shown = node.nodeValue;
+        const write = (value: T) => {
+            const text = read(value);
+            if (text === shown) return;
+            node.nodeValue = shown = text;
+            const shape = text.replace(/\d/g, '0');
+            if (shape !== box.getAttribute('data-shape')) box.setAttribute('data-shape', shape);
+        };
+        write(source.get());
+        return source.subscribe(write);
+    }, [source, read]);
+
+    return (
+        <Text {...props} style={[styles.equalDigits, style]}>
+            <style href="changing-text" precedence="default">
+                {RULES}
+            </style>
+            <span ref={overlay} />
+        </Text>
+    );
+}
+
+const styles = StyleSheet.create({ equalDigits: { fontVariant: ['tabular-nums'] } });
