@@ -22,7 +22,7 @@ export function writeCapture(kind: SensorKind, messages: readonly SensorMessage[
     return [{ sensor: kind }, ...lines].map((line) => `${JSON.stringify(line)}\n`).join('');
 }
 
-/** Messages in a few arrays. Minutes of them as separate objects would slow every garbage collection, and so Live. */
+/** Messages in a few arrays. A buffer of its own that is kept even for a second waits for a full garbage collection, and slows it. */
 interface Batch {
     characteristics: string[];
     times: number[];
@@ -30,13 +30,7 @@ interface Batch {
     bytes: Uint8Array;
 }
 
-function pack(messages: readonly SensorMessage[]): Batch {
-    let end = 0;
-    const ends = messages.map(({ bytes }) => (end += bytes.length));
-    const bytes = new Uint8Array(end);
-    messages.forEach((message, i) => bytes.set(message.bytes, ends[i] - message.bytes.length));
-    return { characteristics: messages.map((one) => one.characteristic), times: messages.map((one) => one.atMs), ends, bytes };
-}
+const emptyBatch = (bytes: Uint8Array): Batch => ({ characteristics: [], times: [], ends: [], bytes });
 
 const messageIn = ({ characteristics, times, ends, bytes }: Batch, i: number): SensorMessage => ({
     characteristic: characteristics[i],
@@ -48,16 +42,26 @@ const messageIn = ({ characteristics, times, ends, bytes }: Batch, i: number): S
 export class CaptureLog {
     private replies: SensorMessage[] = [];
     private readonly batches: Batch[] = [];
-    private newest: SensorMessage[] = [];
+    private newest = emptyBatch(new Uint8Array(0));
 
     constructor(private readonly kind: SensorKind) {}
 
     add(characteristic: string, bytes: Uint8Array, atMs: number): void {
-        this.newest.push({ characteristic, bytes, atMs });
-        if (atMs - this.newest[0].atMs < BATCH_MS) return;
-        const { batches } = this;
-        batches.push(pack(this.newest));
-        this.newest = [];
+        const { batches, newest } = this;
+        const start = newest.ends.length ? newest.ends[newest.ends.length - 1] : 0;
+        const end = start + bytes.length;
+        if (end > newest.bytes.length) {
+            const larger = new Uint8Array(2 * end);
+            larger.set(newest.bytes);
+            newest.bytes = larger;
+        }
+        newest.bytes.set(bytes, start);
+        newest.characteristics.push(characteristic);
+        newest.times.push(atMs);
+        newest.ends.push(end);
+        if (atMs - newest.times[0] < BATCH_MS) return;
+        batches.push({ ...newest, bytes: newest.bytes.slice(0, end) });
+        this.newest = emptyBatch(newest.bytes);
         const [motion] = DRIVERS[this.kind].subscribe;
         while (batches.length > 1 && atMs - batches[1].times[0] > KEPT_MS) {
             const [old] = batches.splice(0, 1);
@@ -68,7 +72,7 @@ export class CaptureLog {
 
     /** Null when nothing was heard. */
     text(): string | null {
-        const recent = [...this.batches.flatMap((batch) => batch.times.map((_, i) => messageIn(batch, i))), ...this.newest];
+        const recent = [...this.batches, this.newest].flatMap((batch) => batch.times.map((_, i) => messageIn(batch, i)));
         return recent.length ? writeCapture(this.kind, [...this.replies, ...recent]) : null;
     }
 }
