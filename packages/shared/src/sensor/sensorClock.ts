@@ -34,12 +34,15 @@ interface Received {
 /** The signed step between two readings of a 32-bit counter, correct across its wrap. */
 const stepBetween = (from: Received, to: Received) => (to.sample.t - from.sample.t) | 0;
 const waitBetween = (from: Received, to: Received) => (to.arrivedAt ?? 0) - (from.arrivedAt ?? 0);
+const readSame = (a: Sample, b: Sample) => AXES.every((axis) => a[axis] === b[axis]);
 
 /** Turns one sensor's counter into session time. Packets arrive in bunches, so arrival only anchors the counter. */
 export class SensorClock {
     private last: Received | null = null;
     private unconfirmed: Received | null = null;
-    private readonly recent = new Array<Sample | undefined>(REMEMBERED);
+    /** The samples as they were passed on, which the detector holds anyway, and the counter that each came with. */
+    private readonly recent = new Array<Sample>(REMEMBERED);
+    private readonly recentCounters = new Float64Array(REMEMBERED);
     private readonly storedToMs: number;
     private time: number;
     private accepted = 0;
@@ -108,12 +111,14 @@ export class SensorClock {
     private wasStored({ sample, arrivedAt }: Received): boolean {
         const byCounter = this.byStoredCounter(sample);
         if (!this.isNearKill(byCounter)) return false;
-        const hasRunOn = this.last && Math.abs(this.byStoredCounter(this.last.sample) - this.time) <= MAX_DISAGREEMENT_MS;
-        const couldBeRestart = sample.t <= (arrivedAt ?? 0) - (hasRunOn ? this.time : this.storedToMs) + MAX_BACKLOG_MS;
-        if (!couldBeRestart) return byCounter <= Math.max(this.storedToMs, this.time - MAX_DISAGREEMENT_MS);
+        const lastByCounter = this.last ? this.byStoredCounter(this.last.sample) : NaN;
+        const hasRunOn = Math.abs(lastByCounter - this.time) <= MAX_DISAGREEMENT_MS;
+        // A counter restarts from zero, so one that has run on since the kill can have counted only the silence since.
+        const mostAfterRestart = (arrivedAt ?? 0) + (hasRunOn ? MAX_LEAD_MS - this.time : MAX_BACKLOG_MS - this.storedToMs);
+        if (sample.t > mostAfterRestart)
+            return byCounter <= Math.max(this.storedToMs, hasRunOn ? lastByCounter : this.time - MAX_DISAGREEMENT_MS);
         // Only the readings tell a young counter's repeats from a restart.
-        const isSame = (seen: Sample) => AXES.every((axis) => seen[axis] === sample[axis]);
-        return this.stored.samples.some((seen) => Math.abs(seen.t - byCounter) <= MAX_DISAGREEMENT_MS && isSame(seen));
+        return this.stored.samples.some((seen) => Math.abs(seen.t - byCounter) <= MAX_DISAGREEMENT_MS && readSame(seen, sample));
     }
 
     private isRepeat(last: Received, received: Received): boolean {
@@ -123,7 +128,7 @@ export class SensorClock {
         const couldBeRestart = Math.max(back, waitMs) > MAX_GAP_MS && sample.t <= REPLAY_MS + waitMs;
         if (back <= REPLAY_MS && !couldBeRestart) return true;
         // A young counter, or one from before a long silence, looks the same restarted or repeated; only the readings tell which.
-        return this.recent.some((seen) => seen?.t === sample.t && AXES.every((axis) => seen[axis] === sample[axis]));
+        return this.recent.some((seen, slot) => this.recentCounters[slot] === sample.t && readSame(seen, sample));
     }
 
     private confirms(jump: Received, next: Received): boolean {
@@ -185,9 +190,11 @@ export class SensorClock {
     private accept(received: Received, time: number): void {
         this.last = received;
         this.unconfirmed = null;
-        this.recent[this.accepted++ % REMEMBERED] = received.sample;
         this.time = Math.max(Math.round(time), this.time + 1);
-        const { ax, ay, az, gx, gy, gz } = received.sample;
-        this.onSample({ t: this.time, ax, ay, az, gx, gy, gz });
+        const { t, ax, ay, az, gx, gy, gz } = received.sample;
+        const slot = this.accepted++ % REMEMBERED;
+        this.recentCounters[slot] = t;
+        this.recent[slot] = { t: this.time, ax, ay, az, gx, gy, gz };
+        this.onSample(this.recent[slot]);
     }
 }
