@@ -115,10 +115,13 @@ export class SqliteRecordingStore implements RecordingStore {
         return { samplesGivenUp: this.full };
     }
 
-    note(sessionId: string, unsaved: RecordingNote | null): void {
-        unlessItFails(() =>
-            unsaved ? this.files?.writeNote(sessionId, JSON.stringify(unsaved)) : this.files?.removeNote(sessionId)
-        );
+    note(sessionId: string, unsaved: RecordingNote): boolean {
+        const { files } = this;
+        return files !== undefined && unlessItFails(() => files.writeNote(sessionId, JSON.stringify(unsaved))) !== null;
+    }
+
+    dropNote(sessionId: string): void {
+        unlessItFails(() => this.files?.removeNote(sessionId));
     }
 
     changePlayer(sessionId: string, playerId: string, playerName: string): Promise<void> {
@@ -180,7 +183,7 @@ export class SqliteRecordingStore implements RecordingStore {
         // A note that a kill cut short held nothing that had been shown.
         const note = unlessItFails((): RecordingNote | null => JSON.parse(this.files?.readNote(sessionId) ?? 'null'));
         if (note) await this.save(sessionId, { ...note, chunks: [] });
-        this.note(sessionId, null);
+        this.dropNote(sessionId);
     }
 
     /** While the storage is full, tries again: first with the reserve, then with more and more stored samples deleted. */
@@ -203,7 +206,7 @@ export class SqliteRecordingStore implements RecordingStore {
     }
 
     private async tidyUp(sessionId: string): Promise<void> {
-        this.note(sessionId, null);
+        this.dropNote(sessionId);
         if (!(await this.database.read(anyIsRunning))) await this.releaseReserve();
     }
 }

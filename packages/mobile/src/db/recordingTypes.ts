@@ -86,8 +86,10 @@ export interface RecordingStore {
     begin(details: RecordingDetails, progress: RecordingProgress): Promise<void>;
     /** When the storage is full it drops raw samples, these and stored ones, to keep the rest. */
     save(sessionId: string, changes: RecordingChanges): Promise<{ samplesGivenUp: boolean }>;
-    /** Notes down at once what is yet to be saved, for `findInterrupted` to take in. Null says that all of it is saved. */
-    note(sessionId: string, unsaved: RecordingNote | null): void;
+    /** Notes down at once what is yet to be saved, for `findInterrupted` to take in. Returns whether it could. */
+    note(sessionId: string, unsaved: RecordingNote): boolean;
+    /** All that was noted down is saved. */
+    dropNote(sessionId: string): void;
     changePlayer(sessionId: string, playerId: string, playerName: string): Promise<void>;
     /** Works out the totals, ends the session `endedAtMs` after its start, and queues its upload. */
     complete(sessionId: string, endedAtMs: number): Promise<void>;

@@ -247,6 +247,27 @@ describe('after the app is killed', () => {
         expect(rig.notes.size).toBe(0);
     });
 
+    it('saves a swing at once if it could not be noted down, and otherwise within 0.2 s', async () => {
+        const rig = await recordingRig();
+        const saved = () => rig.file.prepare('SELECT count(*) FROM recording_events').pluck().get();
+        async function showSwing(count: number) {
+            rig.wearables[0].motion.swing({ peakDps: 1200, durationMs: 150 });
+            while (rig.live.totals.eventCount < count) await rig.run(10);
+            await rig.settled();
+        }
+        await showSwing(1);
+        expect(saved()).toBe(0);
+        await rig.run(200);
+        expect(saved()).toBe(1);
+
+        await rig.run(2000);
+        rig.notes.set = () => {
+            throw new Error('QuotaExceededError');
+        };
+        await showSwing(2);
+        expect(saved()).toBe(2);
+    });
+
     it('opens when the kill cut a note short', async () => {
         const rig = await recordingRig();
         await rig.swing();
@@ -320,6 +341,40 @@ describe('after the app is killed', () => {
             expect((await keep(rig)).events.map(({ peakAngularSpeedDps }) => Math.round(peakAngularSpeedDps / 100))).toEqual([
                 12, 15,
             ]);
+        }
+    );
+
+    it.each([
+        [1000, 50],
+        [1000, 1000],
+        [30_000, 50],
+    ])(
+        'does not take a young counter’s repeats for a restart, %i ms later and after %i ms of new packets',
+        async (deadMs, newMs) => {
+            const rig = new Rig();
+            const [bat] = rig.wearables;
+            bat.counter = 2000;
+            await rig.launch();
+            await rig.start();
+            await rig.run(1000);
+            rig.stopWrites();
+            bat.motion.swing({ peakDps: 1200, durationMs: 150 });
+            while (rig.live.totals.eventCount === 0) await rig.run(10);
+            const repeats = [...bat.recent];
+            await rig.launch(deadMs);
+            await rig.recorder.resumeInterrupted();
+            await rig.run(newMs);
+            for (const packet of repeats) rig.deliver(bat, packet);
+            await rig.run(2000);
+            expect(rig.live.totals.eventCount).toBe(1);
+
+            // A restart over the same counts is still believed.
+            bat.silent = true;
+            await rig.run(1500);
+            Object.assign(bat, { silent: false, counter: 1400 });
+            await rig.run(1500);
+            await rig.swing(1500);
+            expect((await keep(rig)).eventCount).toBe(2);
         }
     );
 

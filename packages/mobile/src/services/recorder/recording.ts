@@ -17,6 +17,8 @@ const TICK_MS = 100;
 /** A tick this late was held up, with samples perhaps queued behind it. */
 const HELD_UP_MS = 500;
 const SAVE_EVERY_MS = 1000;
+/** Long enough for the frames that show a swing to go first. */
+const SAVE_AFTER_EVENT_MS = 80;
 
 export interface RecorderOptions {
     feed: SensorFeed;
@@ -41,6 +43,7 @@ export class Recording {
     private saveFailed = false;
     private tickedAtMs: number;
     private savedAtMs: number;
+    private saveAtMs = Infinity;
 
     constructor(
         stored: StoredRecording,
@@ -57,14 +60,10 @@ export class Recording {
             newId,
             traces: this.traces,
             onChange: () => this.changed(),
+            onEvent: () => this.detected(),
             onCue,
         });
-        this.saves = new SaveQueue(
-            this.id,
-            store,
-            () => this.log.takeChanges(),
-            () => this.log.noteSamplesGivenUp()
-        );
+        this.saves = new SaveQueue(this.id, store, this.log);
         this.state = new ObservableValue(this.view());
     }
 
@@ -196,8 +195,9 @@ export class Recording {
         const nowMs = log.timeMs;
         if (nowMs - this.tickedAtMs < HELD_UP_MS) log.closeQuietEvents();
         this.tickedAtMs = nowMs;
-        if (nowMs - this.savedAtMs >= SAVE_EVERY_MS) {
-            this.savedAtMs = nowMs;
+        if (nowMs - this.savedAtMs >= SAVE_EVERY_MS) this.saveAtMs = this.savedAtMs = nowMs;
+        if (nowMs >= this.saveAtMs) {
+            this.saveAtMs = Infinity;
             void this.save();
         }
         if (nowMs < LIMITS.sessionMs) return;
@@ -209,6 +209,13 @@ export class Recording {
         // First, so that whatever the user has seen outlives a kill.
         this.saves.note();
         void this.save();
+        this.state.set(this.view());
+    }
+
+    /** Once it is noted down, its transaction can wait for a tick. */
+    private detected(): void {
+        if (this.saves.note()) this.saveAtMs = this.log.timeMs + SAVE_AFTER_EVENT_MS;
+        else void this.save();
         this.state.set(this.view());
     }
 

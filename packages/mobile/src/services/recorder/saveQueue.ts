@@ -1,6 +1,7 @@
 import type { MotionEvent } from '@cricket/shared/contract';
 import { Mutex } from 'async-mutex';
-import type { RecordingChanges, RecordingProgress, RecordingStore, SampleRun } from '../../db/recordingTypes';
+import type { RecordingNote, RecordingStore, SampleRun } from '../../db/recordingTypes';
+import type { SessionLog } from './sessionLog';
 
 /** Writes a recording's changes one transaction at a time. What a failed write held goes out again with the next. */
 export class SaveQueue {
@@ -13,15 +14,13 @@ export class SaveQueue {
     constructor(
         private readonly sessionId: string,
         private readonly store: RecordingStore,
-        private readonly takeChanges: () => RecordingChanges,
-        private readonly onSamplesGivenUp: () => void
+        private readonly log: SessionLog
     ) {}
 
-    /** Makes all but the samples safe from a kill before it returns, which a transaction cannot. */
-    note(): void {
-        const progress = this.collect();
-        this.store.note(this.sessionId, { progress, events: [...this.events.values()] });
+    /** Makes all but the samples safe from a kill before it returns, which a transaction cannot. Returns whether it could. */
+    note(): boolean {
         this.noted = 'sinceThisWrite';
+        return this.store.note(this.sessionId, this.collect());
     }
 
     /** Resolves once everything up to now is stored. Calls that pile up behind a slow write share one transaction. */
@@ -39,20 +38,19 @@ export class SaveQueue {
     }
 
     private async write(): Promise<void> {
-        const changes = { progress: this.collect(), events: [...this.events.values()], chunks: [...this.chunks] };
+        this.chunks.push(...this.log.takeSamples());
+        const changes = { ...this.collect(), chunks: [...this.chunks] };
         const { samplesGivenUp } = await this.store.save(this.sessionId, changes);
         this.chunks.splice(0, changes.chunks.length);
         for (const event of changes.events) if (this.events.get(event.id) === event) this.events.delete(event.id);
-        if (samplesGivenUp) this.onSamplesGivenUp();
+        if (samplesGivenUp) this.log.noteSamplesGivenUp();
         if (this.noted !== 'beforeThisWrite') return;
-        this.store.note(this.sessionId, null);
+        this.store.dropNote(this.sessionId);
         this.noted = 'nothing';
     }
 
-    private collect(): RecordingProgress {
-        const { progress, events, chunks } = this.takeChanges();
-        for (const event of events) this.events.set(event.id, event);
-        this.chunks.push(...chunks);
-        return progress;
+    private collect(): RecordingNote {
+        for (const event of this.log.takeEvents()) this.events.set(event.id, event);
+        return { progress: this.log.progress(), events: [...this.events.values()] };
     }
 }

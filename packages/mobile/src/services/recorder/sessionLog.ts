@@ -1,8 +1,8 @@
-import { type EventStatus, LIMITS } from '@cricket/shared/contract';
+import { type EventStatus, LIMITS, type MotionEvent } from '@cricket/shared/contract';
 import { type DetectedEvent, MotionPipeline } from '@cricket/shared/motion';
 import { angularSpeedDps, LOST_AFTER_MS, type Sample } from '@cricket/shared/sensor';
 import { WORKLOAD_RULE } from '@cricket/shared/training';
-import type { RecordingChanges, RecordingDetails, RecordingProgress, StoredRecording } from '../../db/recordingTypes';
+import type { RecordingDetails, RecordingProgress, SampleRun, StoredRecording } from '../../db/recordingTypes';
 import type { Sensor } from '../sensors/sensorFeed';
 import { EventLog } from './eventLog';
 import { SampleLog } from './sampleLog';
@@ -17,6 +17,8 @@ interface Surroundings {
     traces: Traces;
     /** Something changed that the screen shows and the database should hold. */
     onChange(): void;
+    /** The same, when the detector has found or revised an event. */
+    onEvent(): void;
     onCue(cue: Cue): void;
 }
 
@@ -197,8 +199,13 @@ export class SessionLog {
         };
     }
 
-    takeChanges(): RecordingChanges {
-        return { progress: this.progress(), events: this.events.takeChanged(), chunks: this.samples.takeUnsaved() };
+    /** Those that are new or revised since the last call. */
+    takeEvents(): MotionEvent[] {
+        return this.events.takeChanged();
+    }
+
+    takeSamples(): SampleRun[] {
+        return this.samples.takeUnsaved();
     }
 
     /** Books the time since the last call under the present status. It must run before the status changes. */
@@ -228,7 +235,7 @@ export class SessionLog {
     private takeEvent(detected: DetectedEvent, final: boolean): void {
         const recorded = this.events.record(detected, final, this.gapsMs);
         if (!recorded) return;
-        this.around.onChange();
+        this.around.onEvent();
         if (recorded.newlyCounted) this.around.onCue({ kind: 'counted' });
         if (!final || recorded.event.status !== 'counted') return;
         this.around.onCue({ kind: 'measured', event: recorded.event });
