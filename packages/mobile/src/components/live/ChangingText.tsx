@@ -5,9 +5,16 @@ import type { Observable } from '../../services/observable';
 export interface ChangingTextProps<T> extends Omit<TextProps, 'children'> {
     source: Observable<T>;
     read: (value: T) => string;
+    /** A colour that overrides the style's. */
+    readColour?: (value: T) => string | undefined;
 }
 
 /** Text that follows its source by itself, so that nothing else is redrawn when it changes. */
-export function ChangingText<T>({ source, read, ...props }: ChangingTextProps<T>) {
-    return <Text {...props}>{useReading(source, read)}</Text>;
+export function ChangingText<T>({ source, read, readColour, style, ...props }: ChangingTextProps<T>) {
+    const color = useReading(source, (value) => readColour?.(value));
+    return (
+        <Text {...props} style={[style, color ? { color } : null]}>
+            {useReading(source, read)}
+        </Text>
+    );
 }

@@ -10,15 +10,17 @@ span[data-shape] { display: inline-block }
 [data-shape] > span { position: absolute; inset: 0; contain: size layout; overflow: inherit; text-overflow: inherit }`;
 
 /** It writes straight to the page, so that a swing's frame needs no React. */
-export function ChangingText<T>({ source, read, style, ...props }: ChangingTextProps<T>) {
+export function ChangingText<T>({ source, read, readColour, style, ...props }: ChangingTextProps<T>) {
     const overlay = useRef<HTMLSpanElement>(null);
 
     useLayoutEffect(() => {
-        const box = overlay.current?.parentElement;
-        if (!overlay.current || !box) return;
-        const node = overlay.current.firstChild ?? overlay.current.appendChild(document.createTextNode(''));
+        const span = overlay.current;
+        const box = span?.parentElement;
+        if (!span || !box) return;
+        const node = span.firstChild ?? span.appendChild(document.createTextNode(''));
         let shown = node.nodeValue;
         const write = (value: T) => {
+            if (readColour) span.style.color = readColour(value) ?? '';
             const text = read(value);
             if (text === shown) return;
             node.nodeValue = shown = text;
@@ -27,7 +29,7 @@ export function ChangingText<T>({ source, read, style, ...props }: ChangingTextP
         };
         write(source.get());
         return source.subscribe(write);
-    }, [source, read]);
+    }, [source, read, readColour]);
 
     return (
         <Text {...props} style={[styles.equalDigits, style]}>

@@ -4,13 +4,12 @@ import { laterViewOf } from '../../hooks/useRecording';
 import type { Recording } from '../../services/recorder/recording';
 import type { LiveSession } from '../../services/recorder/types';
 import { boardStyles, MAX_TEXT_SCALE } from './boardStyles';
-import { ChangingText } from './ChangingText';
+import { ChangingText, type ChangingTextProps } from './ChangingText';
 
 const FULL_SIZE_CHARACTERS = 5;
 
-interface ReadingProps extends Omit<TextProps, 'children'> {
+interface ReadingProps extends Omit<ChangingTextProps<LiveSession>, 'source'> {
     of: Recording;
-    read: (live: LiveSession) => string;
     /** It leaves a swing's first frame to the count and the speed. */
     later?: boolean;
 }

@@ -1,12 +1,12 @@
 import type { Units } from '@cricket/shared/contract';
 import { BALLS_PER_OVER, type BallsLeft, formatOvers, UNIT_LABEL } from '@cricket/shared/training';
-import { type TextProps, View } from 'react-native';
+import { View } from 'react-native';
 import { useLiveLater } from '../../hooks/useRecording';
 import type { Recording } from '../../services/recorder/recording';
 import { countIn } from '../../services/recorder/types';
 import { fonts } from '../../styles/theme';
 import { TYPE_WORDS } from '../history/sessionText';
-import { boardSheet, captionIn, panelIn } from './boardStyles';
+import { boardSheet, captionIn, panelIn, useBoardColours } from './boardStyles';
 import { bestText, compareWithAverage, isAtLimit, leftTodayText, planeText, shotsCaption, speedText, targetText } from './liveText';
 import { BoardText, Figure, Words } from './Readings';
 
@@ -19,12 +19,6 @@ interface Props {
     large: boolean;
 }
 
-function Comparison({ of, units, style }: Pick<TextProps, 'style'> & { of: Recording; units: Units }) {
-    const styles = useStyles();
-    const above = useLiveLater(of, (live) => compareWithAverage(live, units).above);
-    return <Words later of={of} read={(live) => compareWithAverage(live, units).text} style={[style, above && styles.good]} />;
-}
-
 /** `paused` has to show from the far end of the net. */
 export function SpeedPanel({
     recording,
@@ -35,6 +29,7 @@ export function SpeedPanel({
     targetKmh,
 }: Props & { paused: boolean; targetKmh: number | null }) {
     const styles = useStyles();
+    const { good } = useBoardColours();
     const { speed, many } = TYPE_WORDS[recording.details.type];
     const line = [styles.line, styles.centred, large && styles.largeLine];
     return (
@@ -52,7 +47,13 @@ export function SpeedPanel({
             {paused ? (
                 <BoardText style={[line, styles.amber]}>Paused: {many} are not counted</BoardText>
             ) : targetKmh === null ? (
-                <Comparison of={recording} units={units} style={line} />
+                <Words
+                    later
+                    of={recording}
+                    read={(live) => compareWithAverage(live, units).text}
+                    readColour={(live) => (compareWithAverage(live, units).above ? good : undefined)}
+                    style={line}
+                />
             ) : (
                 <Words
                     later
@@ -154,7 +155,6 @@ const useStyles = boardSheet((colours) => ({
     chalk: { color: colours.chalk },
     dim: { color: colours.dim },
     amber: { color: colours.amber },
-    good: { color: colours.good },
     bad: { color: colours.bad },
     tiles: { flexGrow: 1, flexDirection: 'row', gap: 6 },
     tile: {
