@@ -15,6 +15,17 @@ test('keeps the last five minutes, and the replies from before them', () => {
     expect(lines.length).toBeLessThan(315);
 });
 
+test('keeps messages of any length, and none of the buffers that they came in', () => {
+    const log = new CaptureLog('reference');
+    const buffer = new Uint8Array(250);
+    const lengths = Array.from({ length: 300 }, (_, n) => (n * 37) % 250);
+    lengths.forEach((length, n) => log.add('motion', buffer.fill(n % 256).subarray(0, length), n * 10));
+    const [, ...lines] = log.text()!.trim().split('\n');
+    expect(lines.map((line) => readCaptureMessage(line)!.bytes)).toEqual(
+        lengths.map((length, n) => new Uint8Array(length).fill(n % 256))
+    );
+});
+
 test('reads either case, and skips lines with other keys', () => {
     expect(readCaptureMessage('{"atMs":1,"characteristic":"AB","hex":"0aFF"}')).toMatchObject({
         characteristic: 'ab',
