@@ -7,7 +7,7 @@ import { appendSamples, toRaw } from '../../src/db/recordingSamples';
 import { asSql } from '../sync/sqlite';
 
 const ADDRESS = { id: 'session', sensorId: 'bat', seq: 0 };
-const ADD_RECORDING = "INSERT INTO recordings VALUES ('session', 'owner', '{}', '{}')";
+const ADD_RECORDING = "INSERT INTO recordings (id, owner_id, details, progress) VALUES ('session', 'owner', '{}', '{}')";
 
 const sampleOf = (value: number, t: number): Sample => ({ t, ax: value, ay: ~value, az: 0, gx: -1, gy: value, gz: 0 });
 const append = (database: Database, ...runs: Sample[][]) =>
