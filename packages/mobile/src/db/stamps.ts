@@ -24,16 +24,24 @@ export async function saveClockError(sql: Sql, ownerId: string, errorMs: number,
         ]);
 }
 
-/** Stamps the changes that were queued, and the recordings that began, since the last call. Returns whether there were any. */
-export async function stampNew(sql: Sql, ownerId: string, nowMs: number): Promise<boolean> {
-    const changes = await sql.runAsync('UPDATE outbox SET made_ms = ? WHERE owner_id = ? AND made_ms IS NULL', [nowMs, ownerId]);
-    const recordings = await sql.runAsync(
+export async function hasUnstamped(sql: Sql, ownerId: string): Promise<boolean> {
+    const row = await sql.getFirstAsync(
+        `SELECT 1 FROM outbox WHERE owner_id = ? AND made_ms IS NULL
+         UNION ALL SELECT 1 FROM recordings WHERE owner_id = ? AND made_ms IS NULL LIMIT 1`,
+        [ownerId, ownerId]
+    );
+    return row !== null;
+}
+
+/** Stamps the changes that were queued, and the recordings that began, since the last call. */
+export async function stampNew(sql: Sql, ownerId: string, nowMs: number): Promise<void> {
+    await sql.runAsync('UPDATE outbox SET made_ms = ? WHERE owner_id = ? AND made_ms IS NULL', [nowMs, ownerId]);
+    await sql.runAsync(
         `UPDATE recordings AS r SET made_ms = ?,
             (heard_ms, clock_error_ms) = (SELECT fetched_ms, clock_error_ms FROM accounts WHERE owner_id = r.owner_id)
          WHERE owner_id = ? AND made_ms IS NULL`,
         [nowMs, ownerId]
     );
-    return changes.changes + recordings.changes > 0;
 }
 
 /** A session is dated when its recording begins, and may be queued only in a later launch. Call before its row is deleted. */

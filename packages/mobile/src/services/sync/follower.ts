@@ -102,7 +102,8 @@ export class Follower {
 
     private async wait(): Promise<void> {
         const { clock, isOpen, whenClear } = this.host;
-        if (!isOpen() || this.contact !== 'current') return;
+        // A hold that began now would get ahead of the pull that is due, and keep it waiting.
+        if (!isOpen() || this.contact !== 'current' || this.isDue) return;
         const controller = new AbortController();
         const held = { controller, hasBeaten: false };
         this.hold = held;

@@ -2,7 +2,7 @@ import type { UserProfile } from '@cricket/shared/contract';
 import type { Topic } from '../../db/database';
 import { countQueue } from '../../db/outbox';
 import { findProfile } from '../../db/profile';
-import { stampNew } from '../../db/stamps';
+import { hasUnstamped, stampNew } from '../../db/stamps';
 import { ApiError, hasCode } from '../api/apiError';
 import type { Clock } from '../clock';
 import { RetryLoop, type RetryOptions } from '../retryLoop';
@@ -93,14 +93,18 @@ export class SyncEngine {
     private async reviewQueue(): Promise<void> {
         const { scope } = this;
         const { ownerId, time } = scope;
-        const { counts, profile } = await scope.read(async (sql) => {
-            const reading = time.read();
-            if (await stampNew(sql, ownerId, reading.wallMs)) time.noteStamp(reading);
-            return { counts: await countQueue(sql, ownerId), profile: await findProfile(sql, scope.profile) };
-        });
+        const [counts, profile, isStampDue] = await scope.read((sql) =>
+            Promise.all([countQueue(sql, ownerId), findProfile(sql, scope.profile), hasUnstamped(sql, ownerId)])
+        );
         this.report(counts.pending ? counts : { ...counts, failure: null });
         scope.profile = profile;
         await this.host.onProfile(profile);
+        if (!isStampDue) return;
+        await scope.write([], (sql) => {
+            const reading = time.read();
+            time.noteStamp(reading);
+            return stampNew(sql, ownerId, reading.wallMs);
+        });
     }
 
     /** A refusal means a delete, an ended link or a restore, and a pull tells which. Once is enough: each pull leads back here. */
