@@ -8,21 +8,7 @@ import { ApiError } from '../../src/services/api/apiError';
 import { systemClock } from '../../src/services/clock';
 import { SILENCE_MS } from '../../src/services/sync/follower';
 import { standingOf } from '../../src/services/sync/syncStatus';
-import {
-    holdReply,
-    LIST,
-    NO_TIMERS,
-    noReply,
-    OFFLINE,
-    Phone,
-    PULL,
-    PUSH,
-    refusing,
-    signUp,
-    until,
-    type User,
-    WORKING,
-} from './phone';
+import { LIST, NO_TIMERS, noReply, OFFLINE, Phone, PULL, PUSH, refusing, signUp, until, type User, WORKING } from './phone';
 import { phoneOf, phones } from './phones';
 
 let server: TestServer;
@@ -220,18 +206,17 @@ describe('an open phone', () => {
         await until(() => standing(open) === 'outOfTouch');
     });
 
-    test('does not put a second request to sync behind a new hold', async () => {
-        const { open } = await holdingPhone();
-        const holding = open.network;
-        const gate = holdReply(open, PULL);
-        const first = open.sync.refresh();
-        await until(() => gate.arrived);
-        open.network = holding;
-        const second = open.sync.refresh();
-        gate.release();
-        await Promise.all([first, second]);
-        expect(standing(open)).toBe('synced');
-    }, 10_000);
+    test('checks on the server after a hold has failed, before it holds again', async () => {
+        const isHeld = [];
+        phone.network = (_, deliver, { data }) => {
+            isHeld.push(Boolean(data?.waitSec));
+            if (!data?.waitSec) return deliver();
+            return isHeld.length === 2 ? Promise.reject(noReply()) : new Promise(() => {});
+        };
+        phone.sync.setForeground(true);
+        await until(() => isHeld.length >= 3);
+        expect(isHeld.slice(0, 3)).toEqual([false, true, false]);
+    });
 
     test('holds for 5 s at a time behind a proxy that swallows the beats, until it is asked to sync', async () => {
         const { open, holds, pass } = await holdingPhone();
