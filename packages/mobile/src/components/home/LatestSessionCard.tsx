@@ -1,6 +1,6 @@
 import type { UserProfile } from '@cricket/shared/contract';
-import { router } from 'expo-router';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { openSummary } from '../../hooks/openOnceRead';
 import { useSessionsQuery } from '../../state/sessions/sessionQueries';
 import { Caption, ReadFailure, Reading, Section, Tag } from '../common';
 import { SessionStats } from '../history/SessionStats';
@@ -40,7 +40,7 @@ export function LatestSessionCard({ profile }: { profile: UserProfile }) {
         <Pressable
             testID="latest-session"
             role="button"
-            onPress={() => router.navigate(`/session/${session.id}`)}
+            onPress={() => openSummary(session.id)}
             style={({ pressed }) => pressed && styles.pressed}
         >
             <Section

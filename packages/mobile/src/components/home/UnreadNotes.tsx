@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
+import { openSummary } from '../../hooks/openOnceRead';
 import { useSessionDetailQuery, useUnreadQuery } from '../../state/sessions/sessionQueries';
 import { useAppTheme } from '../../styles/theme';
 import { ActionButton, Caption, DecorativeIcon, PressableCard, Text } from '../common';
@@ -19,7 +19,7 @@ function UnreadNote({ session, viewerId }: { session: LocalSession; viewerId: st
     const note = theirs.sort((a, b) => (a.editedAt ?? a.createdAt).localeCompare(b.editedAt ?? b.createdAt)).at(-1);
     const author = isPlayer ? (note?.displayName ?? 'your coach') : session.playerName;
     return (
-        <PressableCard testID="unread-note" onPress={() => router.navigate(`/session/${session.id}`)}>
+        <PressableCard testID="unread-note" onPress={() => openSummary(session.id)}>
             <DecorativeIcon name="message-text" size={24} color={tones.info.text} />
             <View style={styles.words}>
                 <Text variant="titleSmall">{`New note from ${author}`}</Text>

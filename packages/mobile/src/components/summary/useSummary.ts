@@ -1,8 +1,8 @@
 import type { MotionEvent, SessionEdit } from '@cricket/shared/contract';
 import { bestEvent } from '@cricket/shared/training';
-import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
+import { openSwing } from '../../hooks/openOnceRead';
 import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
@@ -23,7 +23,7 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null) 
         if (canBeMeasured) sync.askForTechnique(id).catch(() => undefined);
     }, [id, canBeMeasured]);
 
-    const open = useCallback((event: MotionEvent) => router.navigate(`/swing/${id}?event=${event.id}`), [id]);
+    const open = useCallback((event: MotionEvent) => openSwing(id, event), [id]);
 
     const edit = useCallback((change: SessionEdit) => attempt(() => sync.editSession(id, change)), [attempt, id]);
 

@@ -46,7 +46,7 @@ const watchWhileShown =
         stop();
     };
 
-const sessionQueries = localData.injectEndpoints({
+export const sessionQueries = localData.injectEndpoints({
     endpoints: (build) => ({
         sessions: build.query<LocalSession[], SessionFilter>({
             queryFn: (filter) => asQueryResult(sync.read([], (sql, ownerId) => listSessions(sql, ownerId, filter))),
