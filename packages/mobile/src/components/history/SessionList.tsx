@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
 import { sync } from '../../services/sync/instance';
+import { openSummary } from '../../hooks/openOnceRead';
 import { selectUnits } from '../../state/account/accountSlice';
 import { type HistoryFilters, NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
 import type { SessionScope } from '../../state/sessions/sessionQueries';
@@ -30,7 +30,6 @@ const ROW_HEIGHT = 88;
 const HEADER_HEIGHT = 320;
 
 const keyOf = (session: LocalSession) => session.id;
-const openSummary = (id: string) => router.navigate(`/session/${id}`);
 
 export function SessionList({ scope, filters, onFiltersChange, header, empty, chosenId, onChoose = openSummary }: Props) {
     const list = useSessionList(scope, filters);

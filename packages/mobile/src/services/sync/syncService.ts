@@ -5,6 +5,7 @@ import { dismissNotice } from '../../db/notices';
 import { countQueue, type QueueCounts, retryRefused } from '../../db/outbox';
 import { keepBoth } from '../../db/overlaps';
 import { findProfile, forgetProfile } from '../../db/profile';
+import { hasListed } from '../../db/pulled';
 import { dropAccount, dropSynced } from '../../db/removal';
 import { takeOver } from '../../db/takeOver';
 import type { AccountData, Keep } from '../account/accountData';
@@ -65,7 +66,7 @@ export class SyncService implements AccountData {
         const scope = this.engine?.scope;
         if (scope?.api === api && scope.ownerId === known.id) return scope.profile;
         this.stop();
-        const profile = await database.read((sql) => findProfile(sql, known));
+        const [profile, isListed] = await database.read((sql) => Promise.all([findProfile(sql, known), hasListed(sql, known.id)]));
         this.engine = new SyncEngine(new SyncScope(profile, api, database, clock), {
             ...this.deps,
             onProfile,
@@ -75,6 +76,8 @@ export class SyncService implements AccountData {
             isRecording: () => this.recording,
             report: (change) => this.report(change),
         });
+        // Home waits for this, and the engine gets to it only after its first sends.
+        if (isListed) this.report({ firstPull: 'done' });
         this.ownerId.set(profile.id);
         void this.refresh();
         return profile;
