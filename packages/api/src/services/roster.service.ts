@@ -1,4 +1,4 @@
-import type { RosterPlayer } from '@cricket/shared/contract';
+import type { RosterPlayer, SessionSource } from '@cricket/shared/contract';
 import { assessWorkload, DAY_MS, rosterLoad, type WorkloadSession, WORKLOAD_RULE } from '@cricket/shared/training';
 import { type Kysely, sql } from 'kysely';
 import type { Tables } from '../db/schema';
@@ -7,20 +7,32 @@ import type { Context } from './context';
 // Two spare days cover every time zone; the rule itself cuts at the player's midnight.
 const WINDOW_MS = (WORKLOAD_RULE.chronicDays + 2) * DAY_MS;
 
+type Spell = [startedAt: string, utcOffsetMin: number, deliveries: number, source: SessionSource];
+
 const BOWLING = sql`
-    SELECT id, type, source, started_at AS "startedAt", utc_offset_min AS "utcOffsetMin",
-        event_count AS "eventCount", missed_deliveries AS "missedDeliveries"
+    SELECT json_build_array(started_at, utc_offset_min, event_count + missed_deliveries, source) AS spell
     FROM sessions WHERE player_id = link.player_id AND type = 'bowling' AND event_count + missed_deliveries > 0`;
 
 /**
  * A player's recent bowling, and one older session if there is any, which shows that their history fills the window.
- * As JSON, which is several times quicker to read than a squad's thousands of rows.
+ * As short JSON, which is several times quicker to read than a squad's thousands of rows.
  */
-const bowlingSince = (since: Date) => sql<WorkloadSession[]>`(
+const bowlingSince = (since: Date) => sql<Spell[]>`(
     SELECT coalesce(json_agg(spell), '[]') FROM (
         (${BOWLING} AND started_at >= ${since}) UNION ALL (${BOWLING} AND started_at < ${since} ORDER BY started_at DESC LIMIT 1)
-    ) spell
+    ) spells
 )`;
+
+/** A roster names no session, so it needs no id. */
+const toSession = ([startedAt, utcOffsetMin, eventCount, source]: Spell): WorkloadSession => ({
+    id: '',
+    type: 'bowling',
+    source,
+    startedAt,
+    utcOffsetMin,
+    eventCount,
+    missedDeliveries: 0,
+});
 
 function readPlayers(db: Kysely<Tables>, coachId: string, since: Date, playerId?: string) {
     return db
@@ -70,11 +82,21 @@ function readPlayers(db: Kysely<Tables>, coachId: string, since: Date, playerId?
 export async function listPlayers(context: Context, coachId: string, onlyPlayerId?: string): Promise<RosterPlayer[]> {
     const now = context.now().getTime();
     const players = await readPlayers(context.db, coachId, new Date(now - WINDOW_MS), onlyPlayerId);
-    return players.map(({ birthMonth, bowling, ...player }) => ({
-        ...player,
-        ...(player.managed && { birthMonth }),
-        ...rosterLoad(assessWorkload({ ...player, birthMonth, sessions: bowling, now, utcOffsetMin: player.utcOffsetMin ?? 0 })),
-        revision: player.revision ?? 0,
-        lastSessionAt: player.lastSessionAt?.toISOString() ?? null,
-    }));
+    return players.map(({ birthMonth, bowling, ...player }) => {
+        const { usualWeeklyDeliveries, bowlingStyle, bowlingLimits } = player;
+        const workload = assessWorkload({
+            usualWeeklyDeliveries,
+            bowlingStyle,
+            bowlingLimits,
+            birthMonth,
+            sessions: bowling.map(toSession),
+            now,
+            utcOffsetMin: player.utcOffsetMin ?? 0,
+        });
+        // Spreading this many fields into a new object is several times slower.
+        return Object.assign(player, player.managed ? { birthMonth } : {}, rosterLoad(workload), {
+            revision: player.revision ?? 0,
+            lastSessionAt: player.lastSessionAt?.toISOString() ?? null,
+        });
+    });
 }
