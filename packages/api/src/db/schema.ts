@@ -36,7 +36,7 @@ export interface LinkRow extends Omit<CoachLink, 'createdAt'> {
     createdAt: Date;
 }
 
-export interface InsightRow {
+interface InsightRow {
     id: string;
     playerId: string;
     askedSessionId: string;

@@ -2,7 +2,7 @@ import { LIMITS } from '@cricket/shared/contract';
 import compression from 'compression';
 import { json, raw, type Request, type RequestHandler } from 'express';
 
-export const STALLED_MS = 20_000;
+const STALLED_MS = 20_000;
 const MOST_HELD_BYTES = 48e6;
 
 /** The bytes held for each body that is still arriving, from the one that has been silent longest. */

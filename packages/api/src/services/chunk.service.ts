@@ -139,11 +139,9 @@ export function chunkStore(context: Context): (callerId: string, sessionId: stri
 
     return async (callerId, sessionId, chunks) => {
         await requireDiskFor('samples', config);
-        await context.quotas.admitSamples(
-            db,
-            callerId,
-            chunks.reduce((sum, { gzipped }) => sum + gzipped.length, 0)
-        );
+        const bytes = chunks.reduce((sum, { gzipped }) => sum + gzipped.length, 0);
+        const admit = await context.quotas.forSamples(callerId, bytes);
+        admit();
         if (chunks.length > 1) return place(callerId, sessionId, chunks);
         if (packs || !(await append({ ...checked(sessionId, chunks)[0], callerId })))
             await placeLone(callerId, sessionId, chunks[0]);

@@ -56,7 +56,7 @@ export async function openContext(config: Config, overrides: ContextOverrides = 
         background,
         changes: new ChangeFeed(database.listen),
         clocks: new ClockJudge(database.db, now),
-        quotas: new Quotas(config.limits),
+        quotas: new Quotas(database.db, config.limits),
         tokenKey: createSecretKey(await loadTokenSecret(database.db), 'base64url'),
         async close() {
             await background.settled();

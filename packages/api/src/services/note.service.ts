@@ -86,6 +86,7 @@ export async function saveNote(
 ): Promise<{ created: boolean; note?: CoachNote; session: Session }> {
     const { id, text, eventId } = input;
     const writtenAt = await timeWritten(context, input);
+    const admit = await context.quotas.forNote(callerId);
     return writeToSession(context.db, callerId, sessionId, 'comment', async (trx) => {
         const session = await readSummary(trx, sessionId);
         if (session.removedNoteIds?.includes(id)) return { created: false, session };
@@ -105,7 +106,7 @@ export async function saveNote(
         if (stored) await trx.updateTable('notes').set(words).where('id', '=', id).execute();
         else {
             await requireDiskFor('records', context.config);
-            await context.quotas.admitNote(trx, callerId);
+            admit();
             if (eventId) await requireEvent(trx, sessionId, eventId);
             await trx
                 .insertInto('notes')

@@ -42,7 +42,7 @@ async function copyOnceCommitted(context: Context, entry: LogEntry): Promise<voi
         await forEachCopy(context, (path) => appendToCopy(path, [JSON.stringify(entry)]));
 }
 
-/** Call it last in the transaction that makes the change: no change then commits unless it is in the log. */
+/** A change must not commit without its log entry, so call this last in its transaction. */
 export async function logRevocation(context: Context, trx: Kysely<Tables>, revocation: Revocation): Promise<void> {
     const { config, now, background } = context;
     // A database in memory is never restored.

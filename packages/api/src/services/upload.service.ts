@@ -88,6 +88,7 @@ export async function uploadSession(
     if (upload.source === 'manual' && !isSpell(upload))
         throw fieldError('invalid', 'source', 'A manual session is bowling, with missedDeliveries and no events or mounts');
     const { row, totals } = toStored(events);
+    const admit = await quotas.forSession(callerId, row.events.length);
 
     return db.transaction().execute(async (trx) => {
         await lockId(trx, id);
@@ -100,7 +101,7 @@ export async function uploadSession(
         await requirePlayerAccess(trx, callerId, playerId, 'record');
         if (upload.source === 'import') await refuseSecondImport(trx, playerId, upload);
         await requireDiskFor('records', config);
-        await quotas.admitSession(trx, callerId, row.events.length);
+        admit();
 
         const inserted = await trx
             .insertInto('sessions')

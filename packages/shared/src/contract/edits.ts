@@ -39,13 +39,15 @@ function toValues(entries: [string, unknown][]): Values {
 export function applyCorrections(before: Corrections, edit: SessionEdit, now: number): Values & { corrections: Corrections } {
     const { eventStatus = {}, madeAt } = edit;
     const byEvent = Object.entries(eventStatus).map(([id, status]) => [id.toLowerCase(), status] as const);
+    const made = madeAt ? Math.min(Date.parse(madeAt), now) : now;
+    const madeText = new Date(made).toISOString();
     const corrections = { ...before };
     const applied: [string, unknown][] = [];
     for (const [field, value] of [...FIELDS.map((name) => [name, edit[name]] as const), ...byEvent]) {
-        const previous = Date.parse(before[field]?.at) || 0;
-        const at = madeAt ? Math.min(Date.parse(madeAt), now) : Math.max(now, previous + 1);
+        const previous = before[field] ? Date.parse(before[field].at) : 0;
+        const at = madeAt ? made : Math.max(made, previous + 1);
         if (value === undefined || !(at > previous)) continue;
-        corrections[field] = { value, at: new Date(at).toISOString() };
+        corrections[field] = { value, at: at === made ? madeText : new Date(at).toISOString() };
         applied.push([field, value]);
     }
     return { ...toValues(applied), corrections };
