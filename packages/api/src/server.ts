@@ -53,7 +53,7 @@ export async function startServer(context: Context): Promise<RunningServer> {
     const { host, port, tls, database, dataDir } = context.config;
     if (database.kind !== 'memory') await createRevocationLog(dataDir);
     await prepareStore(context.db, context.config.samples, dataDir);
-    if (database.kind !== 'memory') await redoRevocations(context);
+    if (database.kind !== 'memory') await redoRevocations(context).then(() => context.background.settled());
     const stopping = new AbortController();
     const app = createApp(context, stopping.signal);
     const classes = messageClassesOf(app);

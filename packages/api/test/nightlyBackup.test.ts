@@ -51,6 +51,17 @@ const backedUp = (id: string) => keysIn(folderStore(samplesIn(backupDir)), id);
 const blockBytes = () =>
     fs.readdirSync(join(backupDir, 'blocks')).reduce((sum, name) => sum + fs.statSync(join(backupDir, 'blocks', name)).size, 0);
 
+async function keepHouseFor20Minutes(): Promise<void> {
+    jest.useFakeTimers({
+        doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate', 'setTimeout'],
+    });
+    const stop = startHousekeeping(context);
+    jest.advanceTimersByTime(20 * 60_000);
+    await context.background.settled();
+    stop();
+    jest.useRealTimers();
+}
+
 beforeAll(async () => {
     const now = () => new Date(Date.now() + daysOn * DAY_MS);
     postgres = TEST_DATABASE_URL ? await createPostgresDatabase() : undefined;
@@ -64,14 +75,7 @@ beforeAll(async () => {
 test(
     'one is made with nothing set, and only one a night',
     async () => {
-        jest.useFakeTimers({
-            doNotFake: ['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate', 'setTimeout'],
-        });
-        const stop = startHousekeeping(context);
-        jest.advanceTimersByTime(20 * 60_000);
-        await context.background.settled();
-        stop();
-        jest.useRealTimers();
+        await keepHouseFor20Minutes();
         expect(await listDays(join(context.config.dataDir, 'backups'))).toHaveLength(1);
         expect((await cli.run(['status'], { DATA_DIR: context.config.dataDir, DATABASE_URL: postgres?.url })).stdout).toMatch(
             /Backup +ok/
@@ -185,6 +189,21 @@ test('a lost copy of the revocation log is made again, and a lost log takes noth
     fs.writeFileSync(live, '');
     await night();
     expect(fs.readFileSync(copy, 'utf8')).toHaveLength(before.length);
+});
+
+onlyIf(TEST_DATABASE_URL)('a deletion that PostgreSQL loses while the server runs is made again', async () => {
+    const http = await signIn();
+    const { id } = await recordWithSamples(http);
+    const entry = {
+        id: randomUUID(),
+        at: new Date(),
+        kind: 'session',
+        userId: (await http.get('/api/sessions')).body.items[0].playerId,
+        sessionId: id,
+    };
+    fs.appendFileSync(logCopiesOf(context.config)[0], `\n${JSON.stringify(entry)}`);
+    await keepHouseFor20Minutes();
+    await http.get(`/api/sessions/${id}`).expect(404);
 });
 
 describe('with little room', () => {

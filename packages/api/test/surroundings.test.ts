@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { request } from 'node:https';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -146,13 +147,21 @@ testIf(caddy)(
         const root = join(folder, 'home/.local/share/caddy/pki/authorities/local/root.crt');
         expect((await cli.run(['status'], settings)).stdout).toMatch(/Certificate +PROBLEM/);
         expect(await cli.succeed(['status'], { ...settings, NODE_EXTRA_CA_CERTS: root })).toMatch(/Certificate +ok/);
-        await supertest(PUBLIC_URL)
+        const { body: tokens } = await supertest(PUBLIC_URL)
             .post('/api/auth/signup')
             .ca(readFileSync(root))
             .set('Cricket-Request', 'tag')
             .send({ email: newEmail(), password: PASSWORD, role: 'player' })
             .expect(201)
             .expect('Cricket-Receipt', 'tag 201');
+
+        // A held pull's beats must come through at once.
+        const { version } = (await server.as(tokens).post('/api/sync/pull').send({})).body;
+        const headers = { authorization: `Bearer ${tokens.accessToken}`, 'content-type': 'application/json' };
+        const held = request(`${PUBLIC_URL}/api/sync/pull`, { method: 'POST', headers, ca: readFileSync(root) });
+        const [reply] = await once(held.end(JSON.stringify({ version, waitSec: 300, beatSec: 1 })), 'response');
+        expect(String(await once(reply, 'data'))).toBe('\n');
+        reply.destroy();
     },
     120_000
 );

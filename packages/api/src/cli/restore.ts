@@ -5,6 +5,7 @@ import type { Config } from '../config/settings';
 import { unpackArchive } from '../db/backup/archive';
 import { unreadable } from '../db/backup/manifest';
 import { type Nightly, NIGHTLY_ENDING, openNightly, unpackNightly } from '../db/backup/nightly';
+import { packsIn } from '../db/backup/nightlySamples';
 import { claimDataFolder, databaseIn, installDatabase, REPLACED_KEPT_DAYS, withScratchFolder } from '../db/dataFolder';
 import { adoptRevocations, logCopiesIn, logCopiesOf, type LogEntry, readRevocations, revocationLogIn } from '../db/revocationLog';
 import { folderStore, samplesIn } from '../db/samples/folderStore';
@@ -100,10 +101,10 @@ function finish(config: Config, file: string, samples: BackedUpSamples, log: Log
     });
 }
 
-const samplesOf = (file: string, { packs, hasAllSamples }: Nightly): BackedUpSamples => ({
+const samplesOf = (file: string, nightly: Nightly): BackedUpSamples => ({
     dir: dirname(file),
-    packs,
-    hasAllSamples,
+    packs: packsIn(nightly),
+    hasAllSamples: nightly.hasAllSamples,
 });
 
 /** All the work is done on a copy, which takes the place of the present database only once it is ready. */

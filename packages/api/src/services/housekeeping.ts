@@ -3,6 +3,7 @@ import { checkpoint, vacuum } from '../db/upkeep';
 import { startDeletionSweep } from './accountDeletion.service';
 import type { Context } from './context';
 import { backUpIfDue } from './nightlyBackup.service';
+import { redoRevocations } from './restore.service';
 import { moveSamples, startSampleErasure, takeStock } from './sampleUpkeep.service';
 import { pruneRetiredTokens } from './signIn.service';
 import { pruneThrottles } from './throttle.service';
@@ -39,6 +40,9 @@ export function startHousekeeping(context: Context): () => void {
         nowAndEvery(HOUR_MS, () => background.run('removing old databases', () => removeReplacedDatabases(config.dataDir, now())));
         if (config.nightlyBackup !== 'off') every(BACKUP_CHECK_MS, longJob('nightly backup', backUpIfDue));
     }
+    // PostgreSQL can be put back while this process runs.
+    if (config.database.kind === 'postgres')
+        every(BACKUP_CHECK_MS, () => background.run('checking for a rollback', () => redoRevocations(context)));
     if (config.database.kind === 'folder') {
         // The database may have been put back from a copy. A store that PostgreSQL uses is too large to list at every start.
         longJob('taking stock of samples', takeStock)();

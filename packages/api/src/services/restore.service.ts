@@ -93,11 +93,10 @@ export async function reconcileRestored(context: Context, log: LogEntry[], { kee
     await takeStock(context);
     startDeletionSweep(context);
     startSampleErasure(context);
-    await context.background.settled();
     return reapplied;
 }
 
-/** For a start: the database may have been put back without a word. Only those whose password has changed since are signed out. */
+/** The database may have been put back without a word. Only those whose password has changed since are signed out. */
 export async function redoRevocations(context: Context): Promise<void> {
     const undone = await findUndoneRevocations(context);
     if (undone.length > 0) {

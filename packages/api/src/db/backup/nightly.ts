@@ -11,7 +11,7 @@ import { samplesIn } from '../samples/folderStore';
 import type { BackupSource } from './archive';
 import { databaseFiles } from './databaseFiles';
 import { checkManifest, manifestFor, notABackup, unreadable } from './manifest';
-import { type KeptSamples, keepSamples } from './nightlySamples';
+import { type KeptSamples, keepSamples, packsIn } from './nightlySamples';
 import { type Blocks, readTables } from './tableRows';
 
 export const NIGHTLY_ENDING = '.nightly';
@@ -22,7 +22,7 @@ interface Contents extends KeptSamples {
     files: Record<string, string[] | null>;
 }
 
-export interface Night {
+interface Night {
     takenAt: Date;
     isOfPostgres: boolean;
     withSamples: boolean;
@@ -92,10 +92,10 @@ export async function dropNightlies(backupDir: string, days: string[]): Promise<
     for (const day of days) await rm(nightlyFile(backupDir, day));
     const needed = new Set<string>();
     for (const day of await listDays(backupDir)) {
-        const { files, packs } = await readList(nightlyFile(backupDir, day)).catch(() => {
+        const list = await readList(nightlyFile(backupDir, day)).catch(() => {
             throw new OperatorError(`${nightlyFile(backupDir, day)} cannot be read, so old backups stay until it is removed`);
         });
-        for (const name of [packs, ...Object.values(files)].flat()) if (name) needed.add(name);
+        for (const name of [packsIn(list), ...Object.values(list.files)].flat()) if (name) needed.add(name);
     }
     for (const name of await namesIn(blocksIn(backupDir))) if (!needed.has(name)) await rm(join(blocksIn(backupDir), name));
     const samples = samplesIn(backupDir);

@@ -9,13 +9,16 @@ import { chunkRowsAfter } from '../samples/rows';
 import type { Tables } from '../schema';
 
 export interface KeptSamples {
+    /** Those that came from a store. */
     packs: string[];
     /** The packs that were made of each session's rows in PostgreSQL, by a name that changes when those rows do. */
     packed: Record<string, string[]>;
     hasAllSamples: boolean;
 }
 
-export interface SampleSource {
+export const packsIn = ({ packs, packed }: KeptSamples): string[] => [...new Set([packs, ...Object.values(packed)].flat())];
+
+interface SampleSource {
     /** Set if its rows of samples are not in the backup already. */
     db: Kysely<Tables> | null;
     packs: PackStore | null;
@@ -42,7 +45,7 @@ async function packRows(db: Kysely<Tables>, sessionId: string, copies: PackStore
 /** Chunks are only ever added to a session, so one whose count is as it was is not read again. */
 async function sessionsWithRows(db: Kysely<Tables>) {
     const counted = sql<{ id: string; name: string }>`
-        select id, concat_ws(' ', id, player_id, count) as name
+        select id, concat_ws(' ', id, left(player_id::text, 8), count) as name
         from sessions join (select session_id as id, count(*) from sample_chunks group by 1) counts using (id)`;
     return (await counted.execute(db)).rows;
 }
@@ -93,5 +96,5 @@ export async function keepSamples(
     }
     if (store) for await (const { key } of store.list()) if (kept.has(key) || (await add(store, key))) stored.push(key);
     for (const dir of unflushed) await flushFolder(dir);
-    return { packs: [...new Set([...Object.values(packed).flat(), ...stored])], packed, hasAllSamples };
+    return { packs: stored, packed, hasAllSamples };
 }
