@@ -26,8 +26,10 @@ const cards = (recent) => findingsFor(recent).map((finding) => wordFinding(findi
 const rising = averaging(50, 52, 54, 57, 58, 60);
 
 function normalSource(seed: number): () => number {
+    // Under Jest a global is slow to reach, and this runs millions of times.
+    const { sqrt, log, cos, PI } = Math;
     const uniform = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
-    return () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
+    return () => sqrt(-2 * log(uniform())) * cos(2 * PI * uniform());
 }
 
 describe('on simulated players', () => {
@@ -37,8 +39,11 @@ describe('on simulated players', () => {
 
     function simulate(riseInSd: number) {
         const normal = normalSource(20270106);
-        const varied = (technique, share: number) =>
-            Object.fromEntries(Object.entries(technique).map(([name, value]) => [name, value * (1 + share * normal())]));
+        function varied(technique, share: number) {
+            const copy = { ...technique };
+            for (const name in copy) copy[name] *= 1 + share * normal();
+            return copy;
+        }
         return Array.from({ length: PLAYERS }, () =>
             Array.from({ length: 10 }, (_, age) => {
                 const form = 60 - (riseInSd * SESSION_SD * age) / 9 + DAY_SD * normal();

@@ -39,8 +39,30 @@ export const selectSummaries = (db: Kysely<Tables>) =>
             ];
         });
 
-export const toSession = ({ correctionBytes, ...row }: InferResult<ReturnType<typeof selectSummaries>>[number]): Session => ({
-    ...row,
+/** Field by field, since a spread of this many gives an object several times the size, and a page has hundreds. */
+export const toSession = (row: InferResult<ReturnType<typeof selectSummaries>>[number]): Session => ({
+    id: row.id,
+    playerId: row.playerId,
+    recordedBy: row.recordedBy,
+    recordedByName: row.recordedByName,
+    revision: row.revision,
+    type: row.type,
+    source: row.source,
+    label: row.label,
+    utcOffsetMin: row.utcOffsetMin,
+    durationSec: row.durationSec,
+    sensorMounts: row.sensorMounts,
+    signalLoss: row.signalLoss,
+    missedDeliveries: row.missedDeliveries,
+    eventCount: row.eventCount,
+    softCount: row.softCount,
+    clippedCount: row.clippedCount,
+    avgPeakSpeedKmh: row.avgPeakSpeedKmh,
+    bestPeakSpeedKmh: row.bestPeakSpeedKmh,
+    bestClipped: row.bestClipped,
+    avgPlaneAngleDeg: row.avgPlaneAngleDeg,
+    mainMount: row.mainMount,
+    averages: row.averages,
     status: 'completed',
     corrections: JSON.parse(row.corrections),
     startedAt: row.startedAt.toISOString(),
