@@ -83,7 +83,15 @@ export const NetTile = memo(function NetTile({ recording, name, player, units, s
             style={{ color: counting ? colours.amber : colours.dim }}
         />
     );
-    const count = <Words numberOfLines={1} testID="tile-count" of={recording} read={readCount} style={[small, styles.strong]} />;
+    const count = (
+        <Words
+            numberOfLines={1}
+            testID="tile-count"
+            of={recording}
+            read={readCount}
+            style={[small, styles.strong, !card && styles.rowCount]}
+        />
+    );
     const remaining = (
         <Words
             later
@@ -171,6 +179,8 @@ const useStyles = boardSheet((colours) => ({
     row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 10, paddingRight: 8, paddingVertical: 3 },
     fill: { flex: 1 },
     figures: { alignItems: 'flex-end' },
+    // Wide enough for "1000 shots".
+    rowCount: { minWidth: 74, alignSelf: 'stretch', textAlign: 'right' },
     name: { color: colours.chalk, fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },
     cardName: { fontSize: 22, lineHeight: 28 },
     rowWords: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 17 },
