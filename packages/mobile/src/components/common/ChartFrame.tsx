@@ -1,12 +1,13 @@
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Dimensions, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-svg';
-import { useAppTheme } from '../../styles/theme';
+import { layout, useAppTheme } from '../../styles/theme';
 import type { Axis } from './chartAxis';
 import { AXIS_TYPE, ChartGrid, PLOT_SHARE, PLOT_TOP } from './ChartGrid';
 
 const AXIS_WIDTH = 36;
 const LABEL_WIDTH = 60;
+const PAGE_AND_CARD_PADDING = 64;
 
 export interface ChartPlot {
     slotWidth: number;
@@ -30,10 +31,13 @@ interface Props {
 /** A chart of evenly spaced slots, in the app's colours and at the measured width. */
 export function ChartFrame({ testID, label, height, axis, slots, onPressSlot, children }: Props) {
     const { colors } = useAppTheme();
-    const [width, setWidth] = useState(0);
+    // The guess is right on a phone, which spares drawing twice.
+    const [width, setWidth] = useState(() => Math.min(Dimensions.get('window').width, layout.page) - PAGE_AND_CARD_PADDING);
     const frame = useRef<View>(null);
+    // A browser gives a covered screen no width, and the chart is kept for the way back.
+    const fitTo = (measured?: number) => void (measured && setWidth(Math.round(measured)));
     // Measured before the first paint too, since onLayout comes a frame late.
-    useLayoutEffect(() => setWidth(Math.round(frame.current?.getBoundingClientRect().width ?? 0)), []);
+    useLayoutEffect(() => fitTo(frame.current?.getBoundingClientRect().width), []);
 
     const { low, high } = axis;
     const slotWidth = (width - AXIS_WIDTH) / slots.length;
@@ -43,7 +47,7 @@ export function ChartFrame({ testID, label, height, axis, slots, onPressSlot, ch
         y: (value) => PLOT_TOP + (PLOT_SHARE * height * (high - value)) / (high - low),
     };
     const named = Math.ceil(LABEL_WIDTH / slotWidth);
-    const marks = () => (
+    const marks = (
         <>
             {slots.map(
                 (name, slot) =>
@@ -69,34 +73,27 @@ export function ChartFrame({ testID, label, height, axis, slots, onPressSlot, ch
         return Math.max(0, Math.min(slots.length - 1, Math.floor((x - AXIS_WIDTH) / slotWidth)));
     };
 
-    // A browser gives a covered screen no width, and the chart is kept for the way back.
     return (
-        <View
-            ref={frame}
-            style={{ height }}
-            onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width) || width)}
-        >
-            {width > 0 && (
-                <Pressable
-                    testID={testID}
-                    role="img"
-                    aria-label={label}
-                    tabIndex={-1}
-                    onPress={onPressSlot && (({ nativeEvent }) => onPressSlot(slotAt(nativeEvent.pageX)))}
-                    style={({ pressed }) => pressed && onPressSlot && styles.pressed}
+        <View ref={frame} style={{ height }} onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout.width)}>
+            <Pressable
+                testID={testID}
+                role="img"
+                aria-label={label}
+                tabIndex={-1}
+                onPress={onPressSlot && (({ nativeEvent }) => onPressSlot(slotAt(nativeEvent.pageX)))}
+                style={({ pressed }) => pressed && onPressSlot && styles.pressed}
+            >
+                <ChartGrid
+                    width={width}
+                    height={height}
+                    axis={axis}
+                    axisWidth={AXIS_WIDTH}
+                    ink={colors.onSurfaceVariant}
+                    rule={colors.outlineVariant}
                 >
-                    <ChartGrid
-                        width={width}
-                        height={height}
-                        axis={axis}
-                        axisWidth={AXIS_WIDTH}
-                        ink={colors.onSurfaceVariant}
-                        rule={colors.outlineVariant}
-                    >
-                        {marks()}
-                    </ChartGrid>
-                </Pressable>
-            )}
+                    {marks}
+                </ChartGrid>
+            </Pressable>
         </View>
     );
 }

@@ -6,8 +6,8 @@ import { type RowRange, rowsBetween } from './rowRange';
 
 /** How far past each edge of the screen there must be rows. */
 const AHEAD = 500;
-/** Rows are added this far at a time, since most of the cost of changing the page is the same for one row as for ten. */
-const STRIDE = 700;
+/** Rows are added this far at a time, since each change to the page has a high cost whatever its size. */
+const STRIDE = 1000;
 
 type Element = View & HTMLElement;
 
