@@ -1,13 +1,12 @@
 import { SESSION_TYPES, type SessionType } from '@cricket/shared/contract';
 import { memo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { HistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
 import { useAppTheme } from '../../styles/theme';
 import { Choice, IconTarget } from '../common';
 import { DayField } from './DayField';
 import { TYPE_WORDS } from './sessionText';
 
-const TYPES_WIDTH = 220;
 const TYPE_OPTIONS: { value: SessionType | 'all'; label: string }[] = [
     { value: 'all', label: 'All' },
     ...SESSION_TYPES.map((value) => ({ value, label: TYPE_WORDS[value].name })),
@@ -22,7 +21,6 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: Props) {
     const { type, fromDay, toDay } = filters;
     const [datesAsked, setDatesAsked] = useState(false);
     const showDates = datesAsked || !!(fromDay || toDay);
-    const { fontScale } = useWindowDimensions();
     const { colors } = useAppTheme();
 
     const setDays = (days: HistoryFilters) => {
@@ -37,7 +35,7 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: Props) {
     return (
         <View style={styles.bar}>
             <View style={styles.row}>
-                <View style={[styles.types, { flexBasis: TYPES_WIDTH * fontScale }]}>
+                <View style={styles.types}>
                     <Choice
                         label="Session type"
                         hideLabel
@@ -69,8 +67,8 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: Props) {
 
 const styles = StyleSheet.create({
     bar: { gap: 8 },
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-    types: { flexGrow: 1, flexShrink: 1 },
+    row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+    types: { flex: 1 },
     toggle: { width: 50, height: 50, borderWidth: 1, borderRadius: 20 },
     days: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
 });

@@ -5,7 +5,7 @@ import moment from 'moment';
 import { memo } from 'react';
 import type { RosterRow } from '../../db/roster';
 import { fonts, shadows, themedSheet } from '../../styles/theme';
-import { LightButton, LightText, LightView, Tag } from '../common';
+import { LightButton, LightText, LightView, Tag, useLargeText } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { ballsText, leftText } from '../workload/loadText';
 import { bowls, riskText } from './weekDays';
@@ -44,6 +44,7 @@ export const PlayerCard = memo(function PlayerCard({
     onOpen = openPlayer,
 }: Props) {
     const styles = useStyles();
+    const stacked = useLargeText();
     const { atRisk, deliveriesLast7Days: balls, ballsLeftToday, leftReason } = player;
     const changed = bowls(player) && limitsWereChanged(player, player.today);
     return (
@@ -54,15 +55,15 @@ export const PlayerCard = memo(function PlayerCard({
             style={[styles.card, chosen && styles.chosen]}
             pressedStyle={styles.pressed}
         >
-            <LightView style={styles.top}>
-                <LightView style={styles.who}>
+            <LightView style={stacked ? styles.stack : styles.top}>
+                <LightView style={!stacked && styles.who}>
                     <LightText style={styles.name}>{name}</LightText>
                     <LightText style={styles.facts}>
                         {[isJunior(player.ageGroup) && player.ageGroup, lastSessionText(player)].filter(Boolean).join(' · ')}
                     </LightText>
                 </LightView>
                 {bowls(player) && player.loadIsCurrent ? (
-                    <LightView style={styles.left}>
+                    <LightView style={!stacked && styles.left}>
                         <LightText style={[styles.figure, !ballsLeftToday && styles.noneLeft]}>
                             {leftText({ balls: ballsLeftToday, reason: leftReason })}
                         </LightText>
@@ -94,11 +95,12 @@ const useStyles = themedSheet(({ colors, tones }) => ({
     chosen: { borderLeftWidth: 5, paddingLeft: 11, borderColor: colors.primary, backgroundColor: tones.info.tint },
     pressed: { backgroundColor: colors.surfaceVariant },
     top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
+    stack: { gap: 4 },
     who: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
     name: { color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 16, lineHeight: 24 },
     facts: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
     caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-    left: { alignItems: 'flex-end' },
+    left: { marginLeft: 'auto', alignItems: 'flex-end' },
     figure: { color: colors.onSurface, fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
     noneLeft: { color: tones.warning.text, fontSize: 16 },
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },

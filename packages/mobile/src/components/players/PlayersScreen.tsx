@@ -39,13 +39,16 @@ export function PlayersScreen() {
             </ActionButton>
         </>
     );
-    // A phone has room for one row of buttons, so the rarer two scroll with its list.
+    const overs = (
+        <ActionButton kind="tonal" compact style={styles.button} onPress={() => router.navigate('/overs/match')}>
+            Add match overs
+        </ActionButton>
+    );
+    // A phone has room for one row of buttons, so the rarer ones scroll with its list.
     const footer = (
         <View style={styles.buttons}>
-            {asGrid ? joining : null}
-            <ActionButton kind="tonal" compact style={styles.button} onPress={() => router.navigate('/overs/match')}>
-                Add match overs
-            </ActionButton>
+            {asGrid && joining}
+            {!largeText && overs}
             <ActionButton compact icon="play" style={styles.button} onPress={() => router.navigate('/nets')}>
                 Start nets
             </ActionButton>
@@ -61,7 +64,10 @@ export function PlayersScreen() {
                 <WithRoster>
                     {(players) => (
                         <SquadWeek roster={players} shape={shape} chosenId={chosen?.id} onChoose={room ? setChosenId : openPlayer}>
-                            <View style={styles.buttons}>{joining}</View>
+                            <View style={styles.buttons}>
+                                {joining}
+                                {largeText && overs}
+                            </View>
                         </SquadWeek>
                     )}
                 </WithRoster>
