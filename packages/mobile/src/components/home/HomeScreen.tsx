@@ -1,7 +1,7 @@
 import type { UserProfile } from '@cricket/shared/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useOnceReady } from '../../hooks/useAfterFirstPaint';
+import { useAfterFirstPaint, useOnceReady } from '../../hooks/useAfterFirstPaint';
 import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { sync } from '../../services/sync/instance';
@@ -24,12 +24,22 @@ export function HomeScreen() {
     if (!profile) return null;
     return (
         <Screen onRefresh={() => sync.refresh()}>
-            <SyncNotices />
-            <Overlaps />
-            <UnreadNotes viewerId={profile.id} />
-            <EarlierAccount />
+            <News viewerId={profile.id} />
             {profile.role === 'coach' ? <CoachHome profile={profile} /> : <PlayerHome profile={profile} />}
         </Screen>
+    );
+}
+
+/** Most days there is none, so its reads wait until the rest is on screen. */
+function News({ viewerId }: { viewerId: string }) {
+    if (!useAfterFirstPaint()) return null;
+    return (
+        <>
+            <SyncNotices />
+            <Overlaps />
+            <UnreadNotes viewerId={viewerId} />
+            <EarlierAccount />
+        </>
     );
 }
 

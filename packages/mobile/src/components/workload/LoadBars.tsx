@@ -8,8 +8,8 @@ import {
     WORKLOAD_RULE,
 } from '@cricket/shared/training';
 import moment from 'moment';
-import { StyleSheet, View } from 'react-native';
-import { fonts, useAppTheme } from '../../styles/theme';
+import { View } from 'react-native';
+import { fonts, themedSheet } from '../../styles/theme';
 import { Caption } from '../common';
 
 const PLOT_HEIGHT = 72;
@@ -38,7 +38,7 @@ interface Props {
 }
 
 function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }: Props) {
-    const { colors, chart } = useAppTheme();
+    const styles = useStyles();
     const top = Math.max(mark, ...bars.flatMap(({ value, planned }) => [value, planned ?? 0]));
     const heightOf = (value: number) => (value ? Math.max(THINNEST_BAR, (PLOT_HEIGHT * value) / top) : 0);
     const small = (text: string, style?: object) => (
@@ -49,12 +49,10 @@ function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }
 
     return (
         <View testID={testID} accessible role="img" aria-label={spoken}>
-            <View style={[styles.plot, { borderColor: colors.outline }]}>
-                <View style={[styles.mark, { bottom: heightOf(mark), borderColor: colors.outlineVariant }]}>
-                    {small(format(mark), styles.markText)}
-                </View>
+            <View style={styles.plot}>
+                <View style={[styles.mark, { bottom: heightOf(mark) }]}>{small(format(mark), styles.markText)}</View>
                 {bars.map(({ key, value, planned, isNow, isOver }) => {
-                    const fill = isOver ? colors.error : isNow ? colors.primary : chart.bar;
+                    const fill = isOver ? styles.over : isNow ? styles.now : styles.past;
                     const height = heightOf(Math.max(value, planned ?? 0));
                     // The figure sits on what it counts, inside the outline if there is room.
                     const figureAt = value && height - heightOf(value) > TEXT_HEIGHT ? heightOf(value) : height;
@@ -62,23 +60,11 @@ function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }
                     return (
                         <View key={key} style={styles.column}>
                             {figure
-                                ? small(format(figure), [
-                                      styles.figure,
-                                      { bottom: figureAt, backgroundColor: colors.surface },
-                                      value > 0 && styles.strong,
-                                  ])
+                                ? small(format(figure), [styles.figure, { bottom: figureAt }, value > 0 && styles.strong])
                                 : null}
                             <View style={[styles.slot, { height }]}>
-                                <View style={[styles.bar, { height: heightOf(value), backgroundColor: fill }]} />
-                                {planned ? (
-                                    <View
-                                        style={[
-                                            styles.bar,
-                                            styles.outline,
-                                            { height: heightOf(planned), borderColor: colors.outline },
-                                        ]}
-                                    />
-                                ) : null}
+                                <View style={[styles.bar, fill, { height: heightOf(value) }]} />
+                                {planned ? <View style={[styles.bar, styles.outline, { height: heightOf(planned) }]} /> : null}
                             </View>
                         </View>
                     );
@@ -142,7 +128,7 @@ export function WeekBars({ plan, weeks, testID }: { plan: Plan; weeks: PlanWeek[
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedSheet(({ colors, chart }) => ({
     plot: {
         height: PLOT_HEIGHT + TEXT_HEIGHT,
         flexDirection: 'row',
@@ -150,16 +136,20 @@ const styles = StyleSheet.create({
         gap: 4,
         marginLeft: AXIS_WIDTH + 4,
         borderBottomWidth: 1,
+        borderColor: colors.outline,
     },
-    mark: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1 },
+    mark: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1, borderColor: colors.outlineVariant },
     markText: { position: 'absolute', left: -AXIS_WIDTH - 4, top: -TEXT_HEIGHT / 2 },
     column: { flex: 1, alignItems: 'center' },
-    figure: { position: 'absolute' },
+    figure: { position: 'absolute', backgroundColor: colors.surface },
     slot: { width: '100%', maxWidth: 44 },
     bar: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
-    outline: { borderWidth: 1, borderStyle: 'dashed' },
+    past: { backgroundColor: chart.bar },
+    now: { backgroundColor: colors.primary },
+    over: { backgroundColor: colors.error },
+    outline: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
     labels: { flexDirection: 'row', gap: 4, marginTop: 2 },
     unit: { width: AXIS_WIDTH },
     text: { fontSize: 11, lineHeight: TEXT_HEIGHT - 2, fontVariant: ['tabular-nums'] },
     strong: { fontFamily: fonts.semibold },
-});
+}));
