@@ -13,12 +13,12 @@ const [COMMAND, ...COMMAND_ARGS] = process.env.SERVER_COMMAND
 
 /** The real server, as `npm start` runs it, on a database of its own. */
 export async function startServer(settings = {}) {
-    const dataDir = mkdtempSync(join(tmpdir(), 'cricket-'));
+    const folder = mkdtempSync(join(tmpdir(), 'cricket-'));
     const env = {
         ...process.env,
         HOST: '127.0.0.1',
         PORT: '0',
-        DATA_DIR: dataDir,
+        DATA_DIR: join(folder, 'data'),
         SIMULATOR: '1',
         DATABASE_URL: '',
         SMTP_URL: '',
@@ -46,6 +46,6 @@ export async function startServer(settings = {}) {
         /** Runs one of the operator's commands. */
         run: (...args) => promisify(execFile)(COMMAND, [...COMMAND_ARGS, ...args], { env }),
         restart: (whileStopped = () => {}) => halt().then(whileStopped).finally(launch),
-        stop: () => halt().then(() => rmSync(dataDir, { recursive: true })),
+        stop: () => halt().then(() => rmSync(folder, { recursive: true })),
     };
 }

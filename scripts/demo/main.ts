@@ -11,7 +11,7 @@ async function seedAndInvite(url: string): Promise<void> {
     for (const { email, displayName } of SAMPLE_ACCOUNTS) console.log(`  ${email.padEnd(24)} ${displayName}`);
 }
 
-const dataDir = mkdtempSync(join(tmpdir(), 'cricket-demo-'));
-const config = loadConfig({ PORT: process.env.PORT, DATA_DIR: dataDir, SIMULATOR: '1', LOG_LEVEL: 'warn' });
+const folder = mkdtempSync(join(tmpdir(), 'cricket-demo-'));
+const config = loadConfig({ PORT: process.env.PORT, DATA_DIR: join(folder, 'data'), SIMULATOR: '1', LOG_LEVEL: 'warn' });
 
-void serve(config, seedAndInvite).finally(() => rmSync(dataDir, { recursive: true }));
+void serve(config, seedAndInvite).finally(() => rmSync(folder, { recursive: true }));
