@@ -13,7 +13,7 @@ const config: ExpoConfig = {
     name: 'Cricket Sensor',
     slug: 'cricket-sensor-analytics',
     scheme: 'cricketsensor',
-    version: '1.0.0',
+    version: '1.1.0',
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
     ios: {

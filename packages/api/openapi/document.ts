@@ -76,7 +76,7 @@ export function buildDocument() {
         openapi: '3.1.0',
         info: {
             title: 'Cricket Sensor Analytics API',
-            version: '1.0.0',
+            version: '1.1.0',
             description: 'Written by `npm run openapi`. The access rules, paging and the chunk format are in api.md.',
         },
         servers: [{ url: '/api' }],
