@@ -179,6 +179,18 @@ test(
     SLOW_MS
 );
 
+test('once they are turned off no more are made, and the last ones still go after 30 days', async () => {
+    await night();
+    context.config.nightlyBackup = 'off';
+    const last = (await listDays(backupDir)).slice(-1);
+    const leftAfter = (days: number) => ((daysOn += days), keepHouseFor20Minutes().then(() => listDays(backupDir)));
+    try {
+        expect([await leftAfter(29), await leftAfter(1), blockBytes()]).toEqual([last, [], 0]);
+    } finally {
+        context.config.nightlyBackup = 'all';
+    }
+});
+
 test('a lost copy of the revocation log is made again, and a lost log takes nothing out of it', async () => {
     const [live, [, copy]] = [revocationLogIn(context.config.dataDir), logCopiesOf(context.config)];
     const before = fs.readFileSync(copy, 'utf8');

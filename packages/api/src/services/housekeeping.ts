@@ -2,7 +2,7 @@ import { removeReplacedDatabases } from '../db/dataFolder';
 import { checkpoint, vacuum } from '../db/upkeep';
 import { startDeletionSweep } from './accountDeletion.service';
 import type { Context } from './context';
-import { backUpIfDue } from './nightlyBackup.service';
+import { backUpIfDue, dropLeftOverBackups } from './nightlyBackup.service';
 import { redoRevocations } from './restore.service';
 import { moveSamples, startSampleErasure, takeStock } from './sampleUpkeep.service';
 import { pruneRetiredTokens } from './signIn.service';
@@ -38,7 +38,7 @@ export function startHousekeeping(context: Context): () => void {
     nowAndEvery(HOUR_MS, longJob('moving samples', moveSamples));
     if (config.database.kind !== 'memory') {
         nowAndEvery(HOUR_MS, () => background.run('removing old databases', () => removeReplacedDatabases(config.dataDir, now())));
-        if (config.nightlyBackup !== 'off') every(BACKUP_CHECK_MS, longJob('nightly backup', backUpIfDue));
+        every(BACKUP_CHECK_MS, longJob('nightly backup', config.nightlyBackup === 'off' ? dropLeftOverBackups : backUpIfDue));
     }
     // PostgreSQL can be put back while this process runs.
     if (config.database.kind === 'postgres')

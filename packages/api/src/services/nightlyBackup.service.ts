@@ -31,11 +31,11 @@ export const readLastBackup = (dataDir: string): Promise<LastBackup | null> =>
 
 const dayOf = (ms: number) => new Date(ms - DUE_AFTER_MS - new Date(ms).getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
 
+const tooOldAt = (at: Date, days: string[]) => days.filter((day) => day <= dayOf(at.getTime() - KEPT_DAYS * DAY_MS));
+
 /** The newest stays whatever its age, in case backups have been failing. */
 async function dropOld({ config: { backupDir } }: Context, at: Date): Promise<void> {
-    const lastToGo = dayOf(at.getTime() - KEPT_DAYS * DAY_MS);
-    const old = (await listDays(backupDir)).slice(0, -1).filter((day) => day <= lastToGo);
-    await dropNightlies(backupDir, old);
+    await dropNightlies(backupDir, tooOldAt(at, (await listDays(backupDir)).slice(0, -1)));
 }
 
 /** Gives what is wrong with a backup that was made, if anything. */
@@ -65,6 +65,14 @@ async function lockBackups(backupDir: string, onCompromised: (error: Error) => v
     return lockfile
         .lock(backupDir, { lockfilePath: join(backupDir, 'backup.lock'), stale: STALE_LOCK_MS, onCompromised })
         .catch((error: unknown) => (codeOf(error) === 'ELOCKED' ? null : Promise.reject(error)));
+}
+
+/** For when backups have been turned off. Those made before still hold people who have since been deleted. */
+export async function dropLeftOverBackups({ config: { backupDir }, now, log }: Context): Promise<void> {
+    const old = tooOldAt(now(), await listDays(backupDir));
+    if (old.length === 0) return;
+    const unlock = await lockBackups(backupDir, (error) => log.warn({ error }, 'the lock on the backups was lost'));
+    if (unlock) await dropNightlies(backupDir, old).finally(unlock);
 }
 
 /** Makes the night's backup unless it is there already, so one that was missed or has failed is made at the next call. */
