@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { appendFileSync, cpSync, readFileSync, rmSync } from 'node:fs';
 import { loadConfig } from '../src/config/settings';
-import { revocationLogIn } from '../src/db/revocationLog';
+import { logCopiesOf, revocationLogIn } from '../src/db/revocationLog';
 import { packStoreAt } from '../src/db/samples/open';
 import { type Server, type Settings, useCli } from './support/cli';
 import { TEST_DATABASE_URL } from './support/database';
@@ -230,7 +230,7 @@ test.each(['in the data folder', 'elsewhere'])(
         await second.as(leaver).delete('/api/account').expect(202);
         await second.stop('SIGTERM');
         // As if the whole machine had been put back.
-        if (backups === 'elsewhere') rmSync(`${settings.DATA_DIR}-revocations.log`);
+        if (backups === 'elsewhere') rmSync(logCopiesOf(loadConfig(settings))[0]);
         // This one's request failed before its commit.
         const failed = { id: randomUUID(), at: new Date().toISOString(), kind: 'password', userId: player.userId };
         const restored = await putBack();
@@ -247,6 +247,24 @@ test.each(['in the data folder', 'elsewhere'])(
         await third.trySignIn(player.email).expect(200);
         const { samples, dataDir } = loadConfig(restored);
         expect(await keysIn(packStoreAt(samples, dataDir), deleted.id)).toEqual([]);
+    },
+    SLOW_MS
+);
+
+(TEST_DATABASE_URL ? test : test.skip)(
+    'what is deleted in a trial restore of PostgreSQL, from the same folder, stays in the real database',
+    async () => {
+        const settings = await postgres.create();
+        const first = await cli.serve(settings);
+        const player = await first.join('player');
+        await first.stop('SIGTERM');
+
+        const putBack = await copyOf(settings);
+        const trial = await cli.serve(await putBack());
+        await trial.as(player).delete('/api/account').expect(202);
+        await trial.stop('SIGTERM');
+
+        await (await cli.serve(settings)).trySignIn(player.email).expect(200);
     },
     SLOW_MS
 );

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { unbundleChunks } from '@cricket/shared/sensor';
 import type { Config } from '../config/settings';
@@ -7,7 +6,7 @@ import { unreadable } from '../db/backup/manifest';
 import { type Nightly, NIGHTLY_ENDING, openNightly, unpackNightly } from '../db/backup/nightly';
 import { packsIn } from '../db/backup/nightlySamples';
 import { claimDataFolder, databaseIn, installDatabase, REPLACED_KEPT_DAYS, withScratchFolder } from '../db/dataFolder';
-import { adoptRevocations, logCopiesIn, logCopiesOf, type LogEntry, readRevocations, revocationLogIn } from '../db/revocationLog';
+import { adoptRevocations, findLogCopies, logCopiesIn, type LogEntry, readRevocations, revocationLogIn } from '../db/revocationLog';
 import { folderStore, samplesIn } from '../db/samples/folderStore';
 import { prepareStore } from '../db/samples/open';
 import { digestOf, type Pack, packAt } from '../db/samples/packs';
@@ -70,8 +69,8 @@ async function restoreSamples(context: Context, samples: BackedUpSamples): Promi
     return lost;
 }
 
-const readLogs = (config: Config, ifThere: string[], named: string[]) =>
-    readRevocations(config.dataDir, [...new Set([...logCopiesOf(config), ...ifThere])].filter(existsSync).concat(named));
+const readLogs = async (config: Config, others: string[]) =>
+    readRevocations(config.dataDir, [...new Set([...(await findLogCopies(config)), ...others])]);
 
 function report(
     { dataDir }: Config,
@@ -147,7 +146,7 @@ export async function restore(config: Config, file: string, otherLogs: string[])
     const release = database.kind === 'postgres' ? undefined : await claimDataFolder(dataDir);
     try {
         const nightly = file.endsWith(NIGHTLY_ENDING) ? await openNightly(file) : null;
-        const log = await readLogs(config, nightly ? logCopiesIn(dirname(file)) : [], otherLogs);
+        const log = await readLogs(config, [...(nightly ? logCopiesIn(dirname(file)) : []), ...otherLogs]);
         const { takenAt, reapplied, lostPacks, advice } = await (database.kind === 'postgres'
             ? restorePostgres(config, database.url, file, nightly, log)
             : restoreEmbedded(config, file, nightly, log));
@@ -165,7 +164,7 @@ export async function restore(config: Config, file: string, otherLogs: string[])
 
 export async function markRestored(config: Config, otherLogs: string[]): Promise<void> {
     await refuseRunningServer(config);
-    const log = await readLogs(config, [], otherLogs);
+    const log = await readLogs(config, otherLogs);
     const reapplied = await withExistingDatabase(config, async (context) => {
         await prepareStore(context.db, config.samples, config.dataDir);
         return reconcileRestored(context, log);

@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 import { existsSync, readdirSync } from 'node:fs';
-import { appendFile, mkdir, open, readFile } from 'node:fs/promises';
+import { appendFile, mkdir, open, readdir, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { idField } from '@cricket/shared/contract';
 import { array, type InferType, lazy, object, type Schema, string } from 'yup';
 import { codeOf, OperatorError } from '../errors';
 import { unwritableDataDir } from './dataFolder';
 import { flushFolder, unlessMissing } from './durableFiles';
+import type { DatabaseLocation } from './open';
 
 // What users have deleted or withdrawn, kept outside the database so that restoring a backup cannot undo it.
 
@@ -56,15 +57,35 @@ export const appendToLog = (dataDir: string, entries: LogEntry[]): Promise<void>
         entries.map((entry) => JSON.stringify(entry))
     );
 
+type Places = { dataDir: string; backupDir: string; database: DatabaseLocation };
+
+const shortHash = (text: string) => hash('sha256', text).slice(0, 8);
+const stemsOf = ({ dataDir, backupDir }: Places) => [
+    `${dataDir}-revocations`,
+    join(backupDir, `revocations-${shortHash(dataDir)}`),
+];
+
 /**
  * A data folder that is put back from a copy brings its old log with it, so there is another beside it, and one with the
- * backups. They get only the entries whose changes were committed. Their names come from the folder's, so that a trial
- * restore elsewhere deletes nothing here.
+ * backups. They get only the entries whose changes were committed. Their names come from the folder's and from PostgreSQL's
+ * address, so that a trial restore elsewhere deletes nothing here.
  */
-export const logCopiesOf = ({ dataDir, backupDir }: { dataDir: string; backupDir: string }): string[] => [
-    `${dataDir}-revocations.log`,
-    join(backupDir, `revocations-${hash('sha256', dataDir).slice(0, 8)}.log`),
-];
+export function logCopiesOf(places: Places): string[] {
+    const { database } = places;
+    const address = database.kind === 'postgres' ? `-${shortHash(database.url.replace(/^.*@|\?.*$/g, ''))}` : '';
+    return stemsOf(places).map((stem) => `${stem}${address}.log`);
+}
+
+/** The copies that apply to this database. One that has none yet may have been restored from another, and takes that one's. */
+export async function findLogCopies(places: Places): Promise<string[]> {
+    const found = logCopiesOf(places).filter(existsSync);
+    if (found.length > 0 || places.database.kind !== 'postgres') return found;
+    for (const stem of stemsOf(places)) {
+        const paths = (await readdir(dirname(stem)).catch(() => [])).map((name) => join(dirname(stem), name));
+        found.push(...paths.filter((path) => path.startsWith(`${stem}-`) && path.endsWith('.log')));
+    }
+    return found;
+}
 
 export const logCopiesIn = (backupDir: string): string[] =>
     readdirSync(backupDir)

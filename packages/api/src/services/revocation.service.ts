@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import {
     appendToCopy,
     appendToLog,
+    findLogCopies,
     logCopiesOf,
     type LogEntry,
     parseLine,
@@ -29,8 +30,12 @@ async function appliedAmong(db: Kysely<Tables>, ids: string[]): Promise<Set<stri
 }
 
 /** A copy that is out of reach stops nothing, and is completed later. */
-async function forEachCopy({ config, log }: Context, job: (path: string) => Promise<void>): Promise<void> {
-    for (const path of logCopiesOf(config)) {
+async function forEachCopy(
+    { config, log }: Context,
+    job: (path: string) => Promise<void>,
+    paths = logCopiesOf(config)
+): Promise<void> {
+    for (const path of paths) {
         await job(path).catch((error: unknown) => log.warn({ error }, `the revocation log's copy at ${path} could not be used`));
     }
 }
@@ -62,7 +67,8 @@ export function completeLogCopies(context: Context): Promise<void> {
             context.db,
             [...lines.keys()].filter((id) => !copied.has(id))
         );
-        if (missing.size > 0)
+        // Even an empty copy shows that a PostgreSQL database has been served here before.
+        if (missing.size > 0 || context.config.database.kind === 'postgres')
             await appendToCopy(
                 path,
                 [...missing].map((id) => lines.get(id) ?? '')
@@ -73,11 +79,12 @@ export function completeLogCopies(context: Context): Promise<void> {
 /** The changes that were committed once and that the database now lacks. It has then been put back to an earlier copy. */
 export async function findUndoneRevocations(context: Context): Promise<LogEntry[]> {
     const undone = new Map<string, LogEntry | null>();
-    await forEachCopy(context, async (path) => {
+    async function collect(path: string): Promise<void> {
         const lines = await readLinesById(path);
         const applied = await appliedAmong(context.db, [...lines.keys()]);
         for (const [id, line] of lines) if (!applied.has(id)) undone.set(id, parseLine(line));
-    });
+    }
+    await forEachCopy(context, collect, await findLogCopies(context.config));
     return [...undone.values()].filter((entry) => entry !== null);
 }
 
