@@ -1,6 +1,6 @@
 import type { Insight, InsightKind } from '@cricket/shared/contract';
 import { wordedFor } from '@cricket/shared/training';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import moment from 'moment';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,17 +24,17 @@ interface Props {
     insight: Insight;
     /** Goes where the card's date would. */
     caption?: string;
+    /** The session whose Summary it is on, to which a link would lead nowhere. */
+    shownId?: string;
 }
 
-export const InsightCard = memo(function InsightCard({ insight, caption }: Props) {
+export const InsightCard = memo(function InsightCard({ insight, caption, shownId }: Props) {
     const { tones } = useAppTheme();
     const units = useAppSelector(selectUnits);
     const reader = useReader();
     const [open, setOpen] = useState(false);
     const { title, icon, tone } = KINDS[insight.kind];
     const count = insight.sessionIds.length;
-    // On a Summary, a link to that same session would lead nowhere.
-    const { id: shownId } = useLocalSearchParams<{ id?: string }>();
     const linked = insight.sessionIds.filter((id) => id !== shownId);
 
     return (

@@ -41,7 +41,7 @@ export function SessionInsights({ session, canAsk }: { session: LocalSession; ca
             {failure && <Notice tone="error">{failure.message}</Notice>}
             {whyNone && !cards.length && <Notice tone="info">{whyNone}</Notice>}
             {cards.map((card) => (
-                <InsightCard key={card.id} insight={card} />
+                <InsightCard key={card.id} insight={card} shownId={session.id} />
             ))}
         </>
     );
