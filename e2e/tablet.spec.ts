@@ -60,6 +60,38 @@ test('a note stays new while the Summary that holds it is behind another tab', a
     await expect(sessionRows(page)).not.toContainText('New note');
 });
 
+test('an insight in the pane has no link to the Summary that it is on', async ({ page, server }) => {
+    const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
+    const session = bowlingSession(1, 8);
+    session.events[3].peakSpeedKmh = 80;
+    await api('/sessions', session);
+    await signIn(page, credentials);
+    await openTab(page, 'History');
+    await sessionRows(page).click();
+    const card = paneOf(page).getByTestId('insight-improvement');
+    await expect(card).toBeVisible();
+    expect(await card.getByRole('button').count()).toBe(0);
+});
+
+test('the squad can be searched beside a player, with the keyboard up', async ({ page, context, server }) => {
+    const { coach } = await createSquad(server.url, ['Sample Senior']);
+    await addJunior(coach, 'Sample Junior');
+    await signIn(page, coach.credentials);
+    await openTab(page, 'Players');
+    const rows = playerRows(page.getByTestId('squad-week'));
+    await rows.filter({ hasText: 'Sample Senior' }).click();
+    await page.getByRole('searchbox').focus();
+
+    const devtools = await context.newCDPSession(page);
+    const overKeyboard = { width: 1024, height: 400, screenWidth: 1024, screenHeight: 768, deviceScaleFactor: 1, mobile: false };
+    await page.evaluate(() => void (window.resized = new Promise((done) => visualViewport.addEventListener('resize', done))));
+    await devtools.send('Emulation.setDeviceMetricsOverride', overKeyboard);
+    await page.evaluate(() => window.resized.then(() => new Promise(requestAnimationFrame)));
+    await page.keyboard.type('jun');
+    await expect(rows).toHaveText([/Sample Junior/]);
+    await expect(button(paneOf(page), 'Close')).toBeVisible();
+});
+
 test("a player's page opens beside the squad's week, and closes when they are unlinked", async ({ page, server }) => {
     const { coach, players } = await createSquad(server.url, ['Sample Senior']);
     await players[0].api('/sessions', bowlingSession(1, 30));

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
 import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { layout, themedSheet } from '../../styles/theme';
+import { useIsTablet } from './useIsTablet';
 
 interface Pane {
     /** False once the window has become too narrow for both, as when a tablet is turned upright. */
@@ -16,9 +17,9 @@ export const usePane = (): Pane | null => use(PaneContext);
 
 /** The width that a tab has for a list and its detail, or 0 where the two do not fit side by side. */
 export function useRoomForPanes(): number {
-    const { width, height, fontScale } = useWindowDimensions();
+    const { width, fontScale } = useWindowDimensions();
     const room = width - layout.rail;
-    return Math.min(width, height) >= layout.tabletSide && room >= 2 * layout.minPane * Math.max(1, fontScale) ? room : 0;
+    return useIsTablet() && room >= 2 * layout.minPane * Math.max(1, fontScale) ? room : 0;
 }
 
 interface Props {

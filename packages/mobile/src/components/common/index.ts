@@ -34,5 +34,6 @@ export { ToastProvider, useToast } from './ToastProvider';
 export { TwoPanes, usePane, useRoomForPanes } from './TwoPanes';
 export { Unreachable } from './Unreachable';
 export { type Submission, useAttempt, useSubmit } from './useAttempt';
+export { useIsTablet } from './useIsTablet';
 export { useLargeText } from './useLargeText';
 export { useRefresh } from './useRefresh';

@@ -1,10 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-import { layout } from '../../styles/theme';
+import { useIsTablet } from '../common';
 
 export type TabBarShape = 'bar' | 'rail';
 
 /** A bar along the bottom of a phone, and a rail down the left of a tablet. */
-export function useTabBarShape(): TabBarShape {
-    const { width, height } = useWindowDimensions();
-    return Math.min(width, height) < layout.tabletSide ? 'bar' : 'rail';
-}
+export const useTabBarShape = (): TabBarShape => (useIsTablet() ? 'rail' : 'bar');
