@@ -60,6 +60,21 @@ test('a note stays new while the Summary that holds it is behind another tab', a
     await expect(sessionRows(page)).not.toContainText('New note');
 });
 
+test('a tall History goes past its first page after a change of filter', async ({ page, server }) => {
+    const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
+    for (let net = 1; net <= 32; net++) await api('/sessions', { ...bowlingSession(net, 1), label: `Net ${net}` });
+    await page.setViewportSize({ width: 1024, height: 1900 });
+    await signIn(page, credentials);
+    await expect(button(page, 'Synced')).toBeVisible();
+    await openTab(page, 'History');
+    await expect(sessionRows(page)).toHaveCount(30);
+    await page.getByRole('radio', { name: 'Bowling' }).click();
+    await expect(async () => {
+        await sessionRows(page).last().scrollIntoViewIfNeeded();
+        await expect(sessionRows(page).last()).toContainText('Net 32', { timeout: 500 });
+    }).toPass({ timeout: 20_000 });
+});
+
 test('an insight in the pane has no link to the Summary that it is on', async ({ page, server }) => {
     const { credentials, api } = await createAccount(server.url, 'player', 'Sample Player');
     const session = bowlingSession(1, 8);

@@ -42,7 +42,7 @@ function Rows<Item>({
     // At first, only what shows.
     const [range, setRange] = useState(() => rowsBetween(0, innerHeight - list.estimatedHeaderSize, data.length, heights, guess));
     const asked = useRef<RowRange>(range);
-    const endReachedAt = useRef(0);
+    const atEndOf = useRef<typeof data | null>(null);
 
     const follow = useEffectEvent(() => {
         const [frame, rows] = [scroller.current, body.current];
@@ -59,9 +59,9 @@ function Rows<Item>({
             asked.current = next;
             startTransition(() => setRange(next));
         }
-        const reached = Math.min(asked.current.end, data.length);
-        if (reached === data.length && endReachedAt.current !== reached) list.onEndReached?.();
-        endReachedAt.current = reached;
+        const isAtEnd = asked.current.end >= data.length;
+        if (isAtEnd && atEndOf.current !== data) list.onEndReached?.();
+        atEndOf.current = isAtEnd ? data : null;
     });
 
     useEffect(() => {
