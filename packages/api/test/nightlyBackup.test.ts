@@ -154,11 +154,17 @@ test('a night costs about what the day added, and reads no samples twice', async
     expect(await backedUp(id)).toHaveLength(2);
 });
 
-test('of servers that share the folder, one makes it', async () => {
+test('of servers that share the folder, one makes it, and the others learn of it', async () => {
     daysOn++;
     const [days, log] = [(await listDays(backupDir)).length, { ...context.log, error: jest.fn() }];
     await Promise.all([1, 2, 3].map(() => backUpIfDue({ ...context, log })));
     expect([(await listDays(backupDir)).length, log.error.mock.calls]).toEqual([days + 1, []]);
+
+    const dataDir = cli.newPath();
+    fs.mkdirSync(dataDir);
+    await backUpIfDue({ ...context, config: { ...context.config, dataDir } });
+    const made = await readLastBackup(context.config.dataDir);
+    expect(await readLastBackup(dataDir)).toEqual({ at: made.at, lastGoodAt: made.at, problem: null });
 });
 
 test(

@@ -22,10 +22,10 @@ const STALE_LOCK_MS = 5 * 60_000;
 /** A night's backup is due from this long after the machine's midnight. */
 const DUE_AFTER_MS = 3 * 60 * 60_000;
 
-const outcomeIn = (dataDir: string) => join(dataDir, 'last-backup.json');
+const outcomeIn = (folder: string) => join(folder, 'last-backup.json');
 
-export const readLastBackup = (dataDir: string): Promise<LastBackup | null> =>
-    readFile(outcomeIn(dataDir), 'utf8')
+export const readLastBackup = (folder: string): Promise<LastBackup | null> =>
+    readFile(outcomeIn(folder), 'utf8')
         .then(JSON.parse)
         .catch(() => null);
 
@@ -75,6 +75,12 @@ export async function dropLeftOverBackups({ config: { backupDir }, now, log }: C
     if (unlock) await dropNightlies(backupDir, old).finally(unlock);
 }
 
+/** So that `status` here knows of a backup which another machine made in a shared folder. */
+async function learnOutcome({ dataDir, backupDir }: Context['config']): Promise<void> {
+    const [ours, made] = await Promise.all([dataDir, backupDir].map(readLastBackup));
+    if (made && made.lastGoodAt !== ours?.lastGoodAt) await writeDurably(outcomeIn(dataDir), JSON.stringify(made));
+}
+
 /** Makes the night's backup unless it is there already, so one that was missed or has failed is made at the next call. */
 export async function backUpIfDue(context: Context, stopping?: AbortSignal): Promise<void> {
     const { dataDir, backupDir } = context.config;
@@ -90,10 +96,12 @@ export async function backUpIfDue(context: Context, stopping?: AbortSignal): Pro
     try {
         try {
             unlock = await lockBackups(backupDir, (error) => lockLost.abort(error));
-            if (!unlock || (await listDays(backupDir)).includes(dayOf(at.getTime()))) return;
+            if (!unlock) return;
+            if ((await listDays(backupDir)).includes(dayOf(at.getTime()))) return await learnOutcome(context.config);
             await completeLogCopies(context);
             outcome.problem = await write(context, at, ended);
             outcome.lastGoodAt = outcome.at;
+            await writeDurably(outcomeIn(backupDir), JSON.stringify(outcome));
         } catch (error) {
             if (stopping?.aborted) return;
             outcome.problem = `The backup to ${backupDir} failed: ${causeOf(error)}.`;
