@@ -140,7 +140,10 @@ test('recording goes on behind other screens, and can be paused and corrected', 
     await button(page, 'Count that shot').click();
     await button(page, 'Pause').click();
     await expect(page.getByTestId('live-status')).toHaveText('Paused');
-    await swing(page, 2);
+    await button(page, 'Swing').click();
+    // A paused page shows nothing of a swing, so only time can tell that it has passed.
+    await page.waitForTimeout(1200);
+    await expect(page.getByTestId('live-count')).toHaveText('2');
     await button(page, 'Resume').click();
     await swing(page, 3);
 });

@@ -249,6 +249,8 @@ test.describe('a page that cannot start says why', () => {
         );
         await page.goto('http://club.test/');
         await expect(page.getByRole('heading', { name: 'This app needs HTTPS' })).toBeVisible();
+        // The page says so before its files have arrived.
+        await page.unrouteAll({ behavior: 'wait' });
     });
 
     test('in a folder of another site', async ({ page, gateway }) => {
