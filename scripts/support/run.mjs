@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -9,10 +10,21 @@ export function attempt(command, { cwd = root, env } = {}) {
     return spawnSync(command, { cwd, env: { ...process.env, ...env }, stdio: 'inherit', shell: true }).status === 0;
 }
 
-export function run(command, options) {
-    if (attempt(command, options)) return;
+function fail(command) {
     console.error(`Failed: ${command}`);
     process.exit(1);
+}
+
+export function run(command, options) {
+    if (!attempt(command, options)) fail(command);
+}
+
+export async function runTogether(...commands) {
+    const exits = await Promise.all(
+        commands.map((command) => once(spawn(command, { cwd: root, stdio: 'inherit', shell: true }), 'exit'))
+    );
+    const failed = commands.find((_, index) => exits[index][0] !== 0);
+    if (failed) fail(failed);
 }
 
 export function installIfStale() {
