@@ -1,7 +1,7 @@
 // By name, so that a browser runs each of these only when it is first used.
 export { type Action, ActionButton } from './ActionButton';
 export { BrandMark } from './BrandMark';
-export { Caption } from './Caption';
+export { Caption, captionStyle } from './Caption';
 export { CardGrid } from './CardGrid';
 export { type Axis, axisFor } from './chartAxis';
 export { ChartFrame, type ChartPlot } from './ChartFrame';

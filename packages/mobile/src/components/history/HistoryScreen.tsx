@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
 import { selectProfile } from '../../state/account/accountSlice';
 import { filtersChanged, type HistoryFilters, selectHistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
-import { type SessionScope, useSessionsQuery } from '../../state/sessions/sessionQueries';
+import { ownSessions, type SessionScope, useSessionsQuery } from '../../state/sessions/sessionQueries';
 import { useAppDispatch, useAppSelector } from '../../state/store';
 import { layout } from '../../styles/theme';
 import { EmptyState, Screen, TwoPanes, useRoomForPanes } from '../common';
@@ -15,7 +15,7 @@ const LIST_SHARE = 0.42;
 
 export function HistoryScreen() {
     const profile = useAppSelector(selectProfile);
-    return profile && <History scope={profile.role === 'coach' ? { recordedByMe: true } : { playerId: profile.id }} />;
+    return profile && <History scope={ownSessions(profile)} />;
 }
 
 function History({ scope }: { scope: SessionScope }) {

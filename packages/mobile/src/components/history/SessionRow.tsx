@@ -3,7 +3,7 @@ import { formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { memo } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
 import { fonts, themedSheet } from '../../styles/theme';
-import { LightButton, LightText, LightView } from '../common';
+import { captionStyle, LightButton, LightText, LightView } from '../common';
 import { countText, isTypedIn, lengthText, titleOf, whenText } from './sessionText';
 import { NewNoteBadge, SyncBadge } from './SyncBadge';
 
@@ -71,7 +71,7 @@ const useStyles = themedSheet(({ colors, tones }) => ({
     fill: { flex: 1 },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
     title: { flexShrink: 1, color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
-    caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+    caption: captionStyle(colors),
     result: { alignItems: 'flex-end' },
     speed: { color: colors.onSurface, fontFamily: fonts.bold, fontSize: 20, fontVariant: ['tabular-nums'] },
 }));

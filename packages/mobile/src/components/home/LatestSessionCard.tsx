@@ -1,15 +1,14 @@
 import type { UserProfile } from '@cricket/shared/contract';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { openSummary } from '../../hooks/openOnceRead';
-import { useSessionsQuery } from '../../state/sessions/sessionQueries';
+import { ownSessions, useSessionsQuery } from '../../state/sessions/sessionQueries';
 import { Caption, ReadFailure, Reading, Section, Tag } from '../common';
 import { SessionStats } from '../history/SessionStats';
 import { lengthText, TYPE_WORDS, whenText } from '../history/sessionText';
 import { NewNoteBadge, SyncBadge } from '../history/SyncBadge';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 
-export const useLatestSession = ({ id, role }: UserProfile) =>
-    useSessionsQuery({ ...(role === 'coach' ? { recordedByMe: true } : { playerId: id }), limit: 1 });
+export const useLatestSession = (profile: UserProfile) => useSessionsQuery({ ...ownSessions(profile), limit: 1 });
 
 export function LatestSessionCard({ profile }: { profile: UserProfile }) {
     const isCoach = profile.role === 'coach';

@@ -5,7 +5,7 @@ import moment from 'moment';
 import { memo } from 'react';
 import type { RosterRow } from '../../db/roster';
 import { fonts, shadows, themedSheet } from '../../styles/theme';
-import { LightButton, LightText, LightView, Tag, useLargeText } from '../common';
+import { captionStyle, LightButton, LightText, LightView, Tag, useLargeText } from '../common';
 import { TYPE_WORDS } from '../history/sessionText';
 import { ballsText, leftText } from '../workload/loadText';
 import { bowls, riskText } from './weekDays';
@@ -99,7 +99,7 @@ const useStyles = themedSheet(({ colors, tones }) => ({
     who: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
     name: { color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 16, lineHeight: 24 },
     facts: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
-    caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+    caption: captionStyle(colors),
     left: { marginLeft: 'auto', alignItems: 'flex-end' },
     figure: { color: colors.onSurface, fontFamily: fonts.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
     noneLeft: { color: tones.warning.text, fontSize: 16 },

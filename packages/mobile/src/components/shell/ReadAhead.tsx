@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useOnceReady } from '../../hooks/useAfterFirstPaint';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { selectHistoryFilters } from '../../state/historyFilters/historyFiltersSlice';
+import { ownSessions } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { useSessionList } from '../history/useSessionList';
 import { useLatestSession } from '../home/LatestSessionCard';
@@ -13,10 +14,9 @@ export const ReadAhead = memo(function ReadAhead({ profile }: { profile: UserPro
 });
 
 function TabData({ profile }: { profile: UserProfile }) {
-    const isCoach = profile.role === 'coach';
     useLatestSession(profile);
-    useSessionList(isCoach ? { recordedByMe: true } : { playerId: profile.id }, useAppSelector(selectHistoryFilters));
-    return !isCoach && <PlayerData profile={profile} />;
+    useSessionList(ownSessions(profile), useAppSelector(selectHistoryFilters));
+    return profile.role !== 'coach' && <PlayerData profile={profile} />;
 }
 
 function PlayerData({ profile }: { profile: UserProfile }) {

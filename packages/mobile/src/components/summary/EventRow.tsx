@@ -2,7 +2,7 @@ import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { memo } from 'react';
 import { fonts, themedSheet } from '../../styles/theme';
-import { LightButton, LightIcon, LightText, LightView, Tag, TARGET_SIZE } from '../common';
+import { captionStyle, LightButton, LightIcon, LightText, LightView, Tag, TARGET_SIZE } from '../common';
 import { eventClockText, TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
 import { detectorsReason, type NumberedEvent } from './eventRules';
@@ -75,7 +75,7 @@ const useStyles = themedSheet(({ colors }) => ({
     replay: { minHeight: EVENT_ROW_HEIGHT - 1, alignContent: 'center' },
     toggle: { width: TARGET_SIZE, height: TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
     pressed: { opacity: 0.5 },
-    caption: { color: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+    caption: captionStyle(colors),
     speed: { color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 15, fontVariant: ['tabular-nums'] },
     muted: { color: colors.onSurfaceVariant },
     estimate: { width: '100%', paddingLeft: '34%' },

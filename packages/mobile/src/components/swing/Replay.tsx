@@ -1,8 +1,9 @@
 import type { Units } from '@cricket/shared/contract';
 import type { ReplayFrame } from '@cricket/shared/motion';
 import { formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import { useReading } from '../../hooks/useObserved';
 import { useOnScreen } from '../../hooks/useOnScreen';
 import { ObservableValue } from '../../services/observable';
 import { fonts, scoreboard } from '../../styles/theme';
@@ -30,10 +31,7 @@ interface Props {
 export function Replay({ frames, ghost, isBat, clipped, units, camera, playing, onTurn, onStop }: Props) {
     const [time] = useState(() => new ObservableValue(0));
     const running = useOnScreen() && playing;
-    const ms = useSyncExternalStore(
-        useCallback((onChange) => time.subscribe(onChange), [time]),
-        () => (running ? READING_STEP_MS * Math.trunc(time.get() / READING_STEP_MS) : time.get())
-    );
+    const ms = useReading(time, (at) => (running ? READING_STEP_MS * Math.trunc(at / READING_STEP_MS) : at));
 
     useEffect(() => {
         if (!running) return;

@@ -1,4 +1,4 @@
-import type { Insight } from '@cricket/shared/contract';
+import type { Insight, UserProfile } from '@cricket/shared/contract';
 import type { Sql } from '../../db/database';
 import { listInsights } from '../../db/insights';
 import { listOverlaps, type Overlap, type OverlapFilter } from '../../db/overlaps';
@@ -11,6 +11,9 @@ import { asQueryResult, localData } from '../localData';
 
 /** One player's sessions, or those that a coach recorded for anyone. */
 export type SessionScope = { playerId: string } | { recordedByMe: true };
+
+export const ownSessions = ({ id, role }: UserProfile): SessionScope =>
+    role === 'coach' ? { recordedByMe: true } : { playerId: id };
 
 interface Listing {
     scope: SessionScope;
