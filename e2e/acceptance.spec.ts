@@ -8,6 +8,7 @@ import {
     field,
     openTab,
     playerRows,
+    recordFor,
     sessionRows,
     shown,
     signIn,
@@ -81,7 +82,7 @@ test('5. Short burst ignored', async ({ page }) => {
     await signUp(page);
     await startSession(page);
     await button(page, 'Short burst').click();
-    await page.waitForTimeout(2500);
+    await recordFor(page, 3);
     await expect(page.getByTestId('live-count')).toHaveText('0');
     await swing(page, 1);
 });

@@ -126,6 +126,7 @@ test('two sensors draw two lines and count one swing, on a small phone', async (
 });
 
 test('recording goes on behind other screens, and can be paused and corrected', async ({ page }) => {
+    await page.clock.install();
     await signUp(page);
     await startSession(page);
     await swing(page, 1);
@@ -141,8 +142,8 @@ test('recording goes on behind other screens, and can be paused and corrected', 
     await button(page, 'Pause').click();
     await expect(page.getByTestId('live-status')).toHaveText('Paused');
     await button(page, 'Swing').click();
-    // A paused page shows nothing of a swing, so only time can tell that it has passed.
-    await page.waitForTimeout(1200);
+    // A paused page shows nothing of a swing, so its clock is run past the whole of it.
+    await page.clock.runFor(1200);
     await expect(page.getByTestId('live-count')).toHaveText('2');
     await button(page, 'Resume').click();
     await swing(page, 3);

@@ -86,16 +86,17 @@ test('Insights does not claim that there are none while the server has not answe
 
 test('a tablet has its tabs in a rail, and a phone along the bottom', async ({ page, server }) => {
     await signIn(page, (await createAccount(server.url, 'player', 'Sample Player')).credentials);
-    const shape = async () => {
-        const { width, height } = await page.getByRole('tablist').boundingBox();
-        return width > height ? 'bar' : 'rail';
-    };
+    // A bar that becomes a rail is a new element, so it is found and measured in one step.
+    const shape = () =>
+        page
+            .getByRole('tablist')
+            .evaluateAll((lists) => lists.map((list) => (list.offsetWidth > list.offsetHeight ? 'bar' : 'rail')));
     for (const [width, height, expected] of [
         [820, 1180, 'rail'],
         [844, 390, 'bar'],
         [1180, 820, 'rail'],
     ]) {
         await page.setViewportSize({ width, height });
-        await expect.poll(shape).toBe(expected);
+        await expect.poll(shape).toEqual([expected]);
     }
 });
