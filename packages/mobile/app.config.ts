@@ -43,7 +43,7 @@ const config: ExpoConfig = {
     extra: { crashReports: firebaseFiles !== null },
     plugins: [
         // With lazy routes, a screen not yet visited is blank offline.
-        ['expo-router', { asyncRoutes: false }],
+        ['expo-router', { asyncRoutes: false, sitemap: false }],
         ['expo-splash-screen', { image: './assets/emblem.png', imageWidth: 220, backgroundColor: NAVY }],
         ['expo-secure-store', { faceIDPermission: false }],
         'expo-sqlite',

@@ -7,16 +7,6 @@ import { coachNoteSchema, sessionPageSchema, sessionSchema } from './sessionRepl
 import { noteSchema, sentAt, sessionEditSchema, sessionListSchema } from './sessions';
 import { LIMITS } from './values';
 
-/** How long the app asks for a pull to be held. */
-export const HOLD_SEC = 240;
-/** How often a held pull shows that the network is alive. It also keeps proxies from giving up on the reply. */
-export const BEAT_SEC = 5;
-
-/** Clocks this close agree. It also covers a slow request. */
-export const CLOCK_TOLERANCE_MS = 5 * 60_000;
-/** A clock that reads earlier than this has been reset. */
-export const EARLIEST_CLOCK_MS = Date.UTC(2025, 0);
-
 export const pullSchema = object({
     version: text().max(64).optional().meta(about("The last reply's. While it is current, the request is held")),
     waitSec: wholeNumber(0, LIMITS.heldSec).optional().meta(about('The longest hold. None by default')),

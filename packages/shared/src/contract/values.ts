@@ -52,3 +52,13 @@ export const LIMITS = {
     listedPlayers: 100,
     heldSec: 300,
 } as const;
+
+/** How long the app asks for a pull to be held. */
+export const HOLD_SEC = 240;
+/** How often a held pull shows that the network is alive. It also keeps proxies from giving up on the reply. */
+export const BEAT_SEC = 5;
+
+/** Clocks this close agree. It also covers a slow request. */
+export const CLOCK_TOLERANCE_MS = 5 * 60_000;
+/** A clock that reads earlier than this has been reset. */
+export const EARLIEST_CLOCK_MS = Date.UTC(2025, 0);

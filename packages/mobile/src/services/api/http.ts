@@ -1,5 +1,5 @@
 import { type ErrorBody, RECEIPT_HEADER, receiptFor, TAG_HEADER } from '@cricket/shared/contract';
-import axios, { type AxiosRequestConfig, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create, type CreateAxiosDefaults } from 'axios';
 import { ApiError, unreachable } from './apiError';
 
 const TIMEOUT_MS = 15_000;
@@ -47,8 +47,9 @@ const isWhole = ({ status, headers, data }: AxiosResponse): boolean =>
     data === '' ? status === 204 || !String(headers['content-type']).includes('json') : typeof data !== 'string';
 
 export function createSend(serverUrl: string, defaults: CreateAxiosDefaults = {}): Send {
-    const client = axios.create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null, ...defaults });
+    let client: AxiosInstance | undefined;
     return async (request) => {
+        client ??= create({ baseURL: `${serverUrl}/api`, timeout: TIMEOUT_MS, validateStatus: null, ...defaults });
         const tag = Math.random().toString(36).slice(2);
         // An axios error carries the request's token and body, so it goes no further than here.
         const reply = await client.request({ ...request, headers: { ...request.headers, [TAG_HEADER]: tag } }).catch(() => null);
