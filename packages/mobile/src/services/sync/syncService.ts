@@ -54,6 +54,7 @@ export class SyncService implements AccountData {
     private engine: SyncEngine | null = null;
     private recording = false;
     private isOpen = false;
+    private isHeld = false;
     /** Lists rather than sets, because one screen can start watching an id before the last has stopped. */
     private readonly watched: Record<'sessions' | 'insights', string[]> = { sessions: [], insights: [] };
 
@@ -112,7 +113,7 @@ export class SyncService implements AccountData {
     /** Keeps a session's events and notes, or a player's insights, up to date while a screen shows them. */
     watch(kind: 'sessions' | 'insights', id: string): Unsubscribe {
         this.watched[kind].push(id);
-        void (kind === 'sessions' ? this.engine?.details : this.engine?.insights)?.run();
+        if (!this.isHeld) void (kind === 'sessions' ? this.engine?.details : this.engine?.insights)?.run();
         return () => void this.watched[kind].splice(this.watched[kind].indexOf(id), 1);
     }
 
@@ -140,8 +141,17 @@ export class SyncService implements AccountData {
         if (!active) this.engine?.chunks.nudge();
     }
 
+    /** Puts off syncing until the returned function is called. The user's own changes are still sent. */
+    hold(): () => void {
+        this.isHeld = true;
+        return () => {
+            this.isHeld = false;
+            void this.refresh();
+        };
+    }
+
     async refresh(): Promise<void> {
-        await this.engine?.refresh();
+        if (!this.isHeld) await this.engine?.refresh();
     }
 
     /** Like `refresh`, and also sends again what the server refused. */

@@ -6,6 +6,9 @@ import { sync } from '../../services/sync/instance';
 import { onChanceToSync } from '../../services/sync/triggers';
 import { accountSlice } from './accountSlice';
 
+/** At launch the first screen has the thread and the database to itself for this long. */
+const HEAD_START_MS = 400;
+
 export function connectAccount(dispatch: Dispatch): void {
     account.state.subscribe((state) => {
         crashReporter.identify('userId' in state ? state.userId : null);
@@ -15,9 +18,13 @@ export function connectAccount(dispatch: Dispatch): void {
     // A second browser tab cannot open the database, and must not renew or clear the tokens that the first is using.
     database.ready.then(
         async () => {
+            const startSyncing = sync.hold();
             await account.restore();
-            void account.catchUp();
-            onChanceToSync(sync, () => void account.catchUp());
+            setTimeout(() => {
+                startSyncing();
+                void account.catchUp();
+                onChanceToSync(sync, () => void account.catchUp());
+            }, HEAD_START_MS);
         },
         (error: unknown) => crashReporter.record('account', error)
     );
