@@ -31,7 +31,7 @@ export function auditor(page) {
 
     async function audit(name, landmark) {
         await expect(landmark).toBeVisible();
-        const missingIcons = page.locator('[style*="material-community"]').filter({ hasText: '?' });
+        const missingIcons = page.getByTestId('icon').filter({ hasText: '?' });
         expect.soft(await missingIcons.count(), `${name}: icons that the build did not find in the source`).toBe(0);
         await check(name);
         const ground = await groundOf(page);

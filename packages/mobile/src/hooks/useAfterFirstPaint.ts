@@ -1,9 +1,11 @@
-import { startTransition, useDeferredValue, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const LONGEST_WAIT_MS = 600;
 
 /** False until the component is on screen, so that its costly or out-of-sight parts can follow without delaying it. */
-export const useAfterFirstPaint = (): boolean => useDeferredValue(true, false);
+export function useAfterFirstPaint(): boolean {
+    return useOnceReady(true);
+}
 
 /** The same, for a screen whose main content is still being read. True for good once that is drawn, or has taken too long. */
 export function useOnceReady(ready: boolean): boolean {
@@ -11,9 +13,17 @@ export function useOnceReady(ready: boolean): boolean {
     useEffect(() => {
         if (isDue) return;
         const follow = () => startTransition(() => setIsDue(true));
-        if (ready) return follow();
-        const timer = setTimeout(follow, LONGEST_WAIT_MS);
-        return () => clearTimeout(timer);
+        // A frame's callback runs before its paint, and a timer set from there runs after it.
+        let timer = setTimeout(follow, LONGEST_WAIT_MS);
+        const frame = requestAnimationFrame(() => {
+            if (!ready) return;
+            clearTimeout(timer);
+            timer = setTimeout(follow);
+        });
+        return () => {
+            cancelAnimationFrame(frame);
+            clearTimeout(timer);
+        };
     }, [ready, isDue]);
     return isDue;
 }

@@ -83,5 +83,5 @@ export function useWorkload(player: Player | undefined) {
         };
     }, [sessions, firstPull, player, today]);
 
-    return { training, failed: isError, reload: refetch };
+    return { training, isRead: !!sessions || isError, failed: isError, reload: refetch };
 }

@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { selectSignOutReason } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
+import { Stack } from '../shell/Stack';
 import { TypedEmailContext } from './typedEmail';
 
 export function AuthStack() {
@@ -9,7 +9,7 @@ export function AuthStack() {
     const typedEmail = useState('');
     return (
         <TypedEmailContext value={typedEmail}>
-            <Stack screenOptions={{ headerShown: false }}>
+            <Stack>
                 {/* Someone whose sign-in has lapsed goes straight to Sign in. */}
                 <Stack.Protected guard={!expired}>
                     <Stack.Screen name="welcome" />

@@ -1,7 +1,8 @@
-import { Text, type TextProps } from 'react-native';
 import { type AppTheme, fonts, themedSheet } from '../../styles/theme';
+import { LightText } from './Light';
+import type { LightTextProps } from './lightProps';
 
-/** For the light rows of a list, which have their own text. */
+/** For the rows of a list, which keep all their styles in one sheet. */
 export const captionStyle = (colors: AppTheme['colors']) => ({
     color: colors.onSurfaceVariant,
     fontFamily: fonts.regular,
@@ -10,8 +11,8 @@ export const captionStyle = (colors: AppTheme['colors']) => ({
 });
 
 /** Muted supporting text. */
-export function Caption({ style, ...props }: TextProps) {
-    return <Text {...props} style={[useStyles().caption, style]} />;
+export function Caption({ style, ...props }: LightTextProps) {
+    return <LightText {...props} style={[useStyles().caption, style]} />;
 }
 
 const useStyles = themedSheet(({ colors }) => ({ caption: captionStyle(colors) }));

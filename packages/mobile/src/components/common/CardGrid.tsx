@@ -1,19 +1,20 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../../styles/theme';
+import { LightView } from './Light';
 
 /** Sets cards side by side where there is room for two, and one under another where there is not. */
 export function CardGrid({ children }: { children: ReactNode }) {
     return (
-        <View style={styles.grid}>
+        <LightView style={styles.grid}>
             {Children.toArray(children)
                 .filter(isValidElement)
                 .map((card) => (
-                    <View key={card.key} style={styles.cell}>
+                    <LightView key={card.key} style={styles.cell}>
                         {card}
-                    </View>
+                    </LightView>
                 ))}
-        </View>
+        </LightView>
     );
 }
 

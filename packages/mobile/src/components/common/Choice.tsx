@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from './DecorativeIcon';
 import { Text } from './Text';
 import { useLargeText } from './useLargeText';
+import { LightView } from './Light';
 
 interface Props<T extends string> {
     label: string;
@@ -23,9 +24,9 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
     const stacked = large && options.length > 2;
     const underlined = large && !stacked;
     return (
-        <View style={styles.choice}>
+        <LightView style={styles.choice}>
             {hideLabel ? null : <Text variant="labelLarge">{label}</Text>}
-            <View
+            <LightView
                 role="radiogroup"
                 aria-label={label}
                 style={[styles.segments, !stacked && styles.row, { borderColor: colors.outline }]}
@@ -57,8 +58,8 @@ export function Choice<T extends string>({ label, hideLabel, value, options, onC
                         </Pressable>
                     );
                 })}
-            </View>
-        </View>
+            </LightView>
+        </LightView>
     );
 }
 

@@ -1,7 +1,6 @@
-// The parts of a long list's rows. On a phone they are the ordinary ones.
+// The parts that a screen draws by the dozen. On a phone they are the ordinary ones.
 import { Pressable, Text, View } from 'react-native';
-import { DecorativeIcon } from './DecorativeIcon';
-import type { LightButtonProps, LightIconProps } from './lightProps';
+import type { LightButtonProps } from './lightProps';
 
 export { Text as LightText, View as LightView };
 
@@ -13,8 +12,4 @@ export const LightButton = ({ label, chosen, style, pressedStyle, ...props }: Li
         aria-selected={chosen}
         style={({ pressed }) => [style, pressed && pressedStyle]}
     />
-);
-
-export const LightIcon = ({ name, style }: LightIconProps) => (
-    <DecorativeIcon name={name} size={24} color={style.color as string} />
 );

@@ -1,15 +1,17 @@
-// The parts of a long list's rows, as bare elements. In a browser each View, Text and Pressable has a dozen hooks and a paint
-// layer of its own, which is too slow for a row every other frame.
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+// The parts that a screen draws by the dozen, as bare elements. In a browser each View, Text and Pressable has a dozen hooks and
+// a paint layer of its own. Unlike those, these shrink to fit, and hold an absolute child only if they say `position: 'relative'`.
 import { useState } from 'react';
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
-import type { LightButtonProps, LightIconProps, LightProps, LightTextProps } from './lightProps';
+import type { LightButtonProps, LightTextProps, LightViewProps } from './lightProps';
 
-export const LightView = ({ testID, style, children }: LightProps<ViewStyle>) =>
-    createElement('div', { testID, style: [styles.view, style], children });
+export const LightView = ({ accessible: _, style, ...props }: LightViewProps) =>
+    createElement('div', { ...props, style: [styles.view, style] });
 
-export const LightText = ({ style, children }: LightTextProps) => createElement('span', { style: [styles.text, style], children });
+export function LightText({ maxFontSizeMultiplier: _, numberOfLines, selectable, style, ...props }: LightTextProps) {
+    const clamp = numberOfLines && [styles.clamped, { WebkitLineClamp: numberOfLines }];
+    return createElement('span', { ...props, style: [styles.text, clamp, selectable === false && styles.unselectable, style] });
+}
 
 export function LightButton({ testID, label, chosen, style, pressedStyle, onPress, children }: LightButtonProps) {
     const [pressed, setPressed] = useState(false);
@@ -27,15 +29,6 @@ export function LightButton({ testID, label, chosen, style, pressedStyle, onPres
     });
 }
 
-export function LightIcon({ name, style }: LightIconProps) {
-    const glyphs: Record<string, number | string> = MaterialCommunityIcons.glyphMap;
-    return createElement('span', {
-        'aria-hidden': true,
-        style: [styles.icon, style],
-        children: String.fromCodePoint(Number(glyphs[name])),
-    });
-}
-
 const styles = StyleSheet.create({
     view: { display: 'flex', flexDirection: 'column', boxSizing: 'border-box', minWidth: 0, borderStyle: 'solid', borderWidth: 0 },
     button: {
@@ -46,6 +39,15 @@ const styles = StyleSheet.create({
         cursor: 'pointer',
         touchAction: 'manipulation',
     } as ViewStyle,
-    text: { boxSizing: 'border-box', minWidth: 0, whiteSpace: 'pre-wrap', wordWrap: 'break-word' } as TextStyle,
-    icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: 24, lineHeight: 24 },
+    text: {
+        boxSizing: 'border-box',
+        margin: 0,
+        fontSize: 14,
+        textAlign: 'left',
+        whiteSpace: 'pre-wrap',
+        wordWrap: 'break-word',
+        unicodeBidi: 'plaintext',
+    } as TextStyle,
+    clamped: { display: '-webkit-box', overflow: 'hidden', WebkitBoxOrient: 'vertical' } as object,
+    unselectable: { userSelect: 'none' },
 });

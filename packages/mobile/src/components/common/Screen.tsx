@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
-import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, themedSheet } from '../../styles/theme';
@@ -21,6 +20,9 @@ interface Props {
     children: ReactNode;
 }
 
+/** The height of a tab's header, for the screens under it. */
+export const HeaderAbove = createContext(0);
+
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function Screen({ title, action, footer, scroll = true, narrow, onRefresh, children }: Props) {
@@ -31,7 +33,7 @@ export function Screen({ title, action, footer, scroll = true, narrow, onRefresh
     const insets = pane ? { ...safeArea, top: 0, bottom: 0 } : safeArea;
     const refresh = useRefresh(onRefresh);
     // The keyboard's place is measured in the window, and this view's from under a tab's header.
-    const tabHeaderHeight = use(HeaderHeightContext);
+    const tabHeaderHeight = use(HeaderAbove);
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     const column = [styles.column, { maxWidth: narrow ? layout.narrowPage : layout.page }];
     const bottom = title && !footer ? insets.bottom : 0;

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { shadows, themedSheet } from '../../styles/theme';
+import { LightView } from './Light';
 import { Text } from './Text';
 
 export function Section({ title, action, children }: { title?: string; action?: ReactNode; children?: ReactNode }) {
     const styles = useStyles();
     return (
-        <View style={styles.card}>
+        <LightView style={styles.card}>
             {title || action ? (
-                <View style={styles.heading}>
+                <LightView style={styles.heading}>
                     <Text variant="titleMedium" role="heading" style={styles.title}>
                         {title}
                     </Text>
                     {action}
-                </View>
+                </LightView>
             ) : null}
             {children}
-        </View>
+        </LightView>
     );
 }
 

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { fonts, themedSheet } from '../../styles/theme';
+import { LightView } from './Light';
 import { Text } from './Text';
 
 export function Stat({ value, label }: { value: string | number; label: string }) {
     const styles = useStyles();
     return (
-        <View accessible style={styles.stat}>
+        <LightView accessible style={styles.stat}>
             <Text style={styles.value}>{value}</Text>
             <Text variant="bodySmall" style={styles.label}>
                 {label}
             </Text>
-        </View>
+        </LightView>
     );
 }
 
-export const StatRow = ({ children }: { children: ReactNode }) => <View style={useStyles().row}>{children}</View>;
+export const StatRow = ({ children }: { children: ReactNode }) => <LightView style={useStyles().row}>{children}</LightView>;
 
 const useStyles = themedSheet(({ colors }) => ({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fonts, type Tone, useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from './DecorativeIcon';
+import { LightView } from './Light';
 import { Text } from './Text';
 
 export function Tag({ tone = 'neutral', icon, children }: { tone?: Tone; icon?: string; children: ReactNode }) {
     const { text, tint } = useAppTheme().tones[tone];
     return (
-        <View style={[styles.tag, { backgroundColor: tint }]}>
+        <LightView style={[styles.tag, { backgroundColor: tint }]}>
             {icon ? <DecorativeIcon name={icon} size={14} color={text} /> : null}
             <Text style={[styles.text, { color: text }]}>{children}</Text>
-        </View>
+        </LightView>
     );
 }
 

@@ -1,15 +1,12 @@
-import type { ReactNode } from 'react';
-import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
+import type { TextProps, ViewProps, ViewStyle } from 'react-native';
 
-export interface LightProps<Style> {
-    testID?: string;
-    style?: StyleProp<Style>;
-    children?: ReactNode;
-}
+type Common = 'testID' | 'style' | 'children' | 'role' | 'aria-label' | 'aria-hidden' | 'aria-live';
 
-export type LightTextProps = LightProps<TextStyle> & { maxFontSizeMultiplier?: number };
+export type LightViewProps = Pick<ViewProps, Common | 'accessible'>;
 
-export interface LightButtonProps extends LightProps<ViewStyle> {
+export type LightTextProps = Pick<TextProps, Common | 'maxFontSizeMultiplier' | 'numberOfLines' | 'selectable'>;
+
+export interface LightButtonProps extends Pick<ViewProps, 'testID' | 'style' | 'children'> {
     /** In place of its words, for a screen reader. */
     label?: string;
     /** Its detail is showing beside the list. */
@@ -18,8 +15,8 @@ export interface LightButtonProps extends LightProps<ViewStyle> {
     onPress(): void;
 }
 
-export interface LightIconProps {
+export interface IconProps {
     name: string;
-    /** Gives its colour. */
-    style: TextStyle;
+    size: number;
+    color?: string;
 }

@@ -1,12 +1,12 @@
 import { type Arrival, checkSensor, type CheckState } from '@cricket/shared/sensor';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { repeat, systemClock } from '../../services/clock';
 import { sensors, simulator } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Caption, FormModal } from '../common';
+import { ActionButton, Caption, FormModal, Text } from '../common';
 import { CaptureButton } from './CaptureButton';
 import { MotionMeter } from './MotionMeter';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { sensors as hub } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { selectRadio, selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, EmptyState, Hint, Loading, Notice, PressableCard, Screen } from '../common';
+import { ActionButton, Choice, EmptyState, Hint, Loading, Notice, PressableCard, Screen, Text } from '../common';
 import { LeftBeforeSession } from '../workload/LeftToday';
 import { TYPE_OPTIONS } from './labels';
 import { PlayerChoice } from './PlayerChoice';

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Hint } from '../common';
+import { Hint, Text } from '../common';
 
 /** Labels and their values, one to a line. */
 export function Facts({ facts }: { facts: Record<string, string> }) {

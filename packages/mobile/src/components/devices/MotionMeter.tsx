@@ -1,10 +1,10 @@
 import { angularSpeedDps } from '@cricket/shared/sensor';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useAppVisible } from '../../hooks/useOnScreen';
 import { sensors } from '../../services/sensors/instance';
 import { useAppTheme } from '../../styles/theme';
+import { Text } from '../common';
 
 // A shake of the hand should fill most of the bar.
 const FULL_DPS = 700;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { fonts, useAppTheme } from '../../styles/theme';
+import { Text } from '../common';
 import { MAX_TEXT_SCALE, useBoardColours } from '../live/boardStyles';
 import { isLowBattery, MOUNT_LABELS, STATUS_LABELS } from './labels';
 

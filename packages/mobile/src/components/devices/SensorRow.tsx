@@ -1,11 +1,11 @@
 import { DRIVERS } from '@cricket/shared/sensor';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { sensors } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, Hint, Notice, Section } from '../common';
+import { ActionButton, Choice, Hint, Notice, Section, Text } from '../common';
 import { CheckModal } from './CheckModal';
 import { MOUNT_LABELS, MOUNT_OPTIONS, signalInWords } from './labels';
 import { LowBatteryNotice } from './LowBatteryNotice';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { simulator } from '../../services/sensors/instance';
 import type { MockTransport } from '../../services/sensors/mock/mockTransport';
 import { darkTheme, fonts, lightTheme, scoreboard, useAppTheme } from '../../styles/theme';
-import { ActionButton, FormModal } from '../common';
+import { ActionButton, FormModal, Text } from '../common';
 import { useBoardColours } from '../live/boardStyles';
 import { useSimulatorControls } from './useSimulatorControls';
 

@@ -1,8 +1,8 @@
 import { DRIVERS } from '@cricket/shared/sensor';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Hint, Notice, Screen, Section, Tag } from '../common';
+import { Hint, Notice, Screen, Section, Tag, Text } from '../common';
 import { Facts } from './Facts';
 import { BUYING_GUIDES, KINDS_ON_SALE } from './buyingGuides';
 

@@ -70,7 +70,7 @@ const useStyles = themedSheet(({ colors, tones }) => ({
     words: { gap: 2 },
     fill: { flex: 1 },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-    title: { flexShrink: 1, color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
+    title: { flexShrink: 1, minWidth: 0, color: colors.onSurface, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
     caption: captionStyle(colors),
     result: { alignItems: 'flex-end' },
     speed: { color: colors.onSurface, fontFamily: fonts.bold, fontSize: 20, fontVariant: ['tabular-nums'] },

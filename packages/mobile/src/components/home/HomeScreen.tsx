@@ -16,7 +16,7 @@ import { SyncNotices } from '../sync/SyncNotices';
 import { WORKLOAD_TITLE, WorkloadCard } from '../workload/WorkloadCard';
 import { BestsCard } from './BestsCard';
 import { CoachInsight, DailyInsight } from './DailyInsight';
-import { LatestSessionCard } from './LatestSessionCard';
+import { LatestSessionCard, useLatestSession } from './LatestSessionCard';
 import { UnreadNotes } from './UnreadNotes';
 
 export function HomeScreen() {
@@ -24,7 +24,6 @@ export function HomeScreen() {
     if (!profile) return null;
     return (
         <Screen onRefresh={() => sync.refresh()}>
-            <News viewerId={profile.id} />
             {profile.role === 'coach' ? <CoachHome profile={profile} /> : <PlayerHome profile={profile} />}
         </Screen>
     );
@@ -32,7 +31,6 @@ export function HomeScreen() {
 
 /** Most days there is none, so its reads wait until the rest is on screen. */
 function News({ viewerId }: { viewerId: string }) {
-    if (!useAfterFirstPaint()) return null;
     return (
         <>
             <SyncNotices />
@@ -45,11 +43,15 @@ function News({ viewerId }: { viewerId: string }) {
 
 function PlayerHome({ profile }: { profile: UserProfile }) {
     const insights = usePlayerInsights(profile);
-    const { training, failed, reload } = insights;
+    const { training, isRead, failed, reload } = insights;
+    const latest = useLatestSession(profile);
     // The rest is below the fold, and the bests take a read of the whole history.
-    const topIsDrawn = useOnceReady(training !== null || failed);
+    const topIsDrawn = useOnceReady(isRead && !latest.isLoading);
+    // Drawn once, with its figures: drawing it empty first would hold up the reads.
+    if (!topIsDrawn && (!isRead || latest.isLoading)) return null;
     return (
         <>
+            {topIsDrawn && <News viewerId={profile.id} />}
             {failed ? (
                 <ReadFailure onRetry={reload} />
             ) : training ? (
@@ -76,8 +78,10 @@ function PlayerHome({ profile }: { profile: UserProfile }) {
 }
 
 function CoachHome({ profile }: { profile: UserProfile }) {
+    const painted = useAfterFirstPaint();
     return (
         <>
+            {painted && <News viewerId={profile.id} />}
             <SquadCard />
             <Actions />
             <RosterList />

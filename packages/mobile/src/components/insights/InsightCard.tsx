@@ -1,11 +1,11 @@
 import type { Insight, InsightKind } from '@cricket/shared/contract';
 import { wordedFor } from '@cricket/shared/training';
-import { router } from 'expo-router';
 import moment from 'moment';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useReader } from '../../hooks/useWorkload';
+import { openSummary } from '../../hooks/openOnceRead';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useSessionsByIdQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
@@ -73,7 +73,7 @@ function Sources({ ids }: { ids: string[] }) {
     return ids.map((id) => {
         const session = sessions?.find((candidate) => candidate.id === id);
         const name = session ? `${titleOf(session)} · ${whenText(session)}` : 'Earlier session';
-        return <SourceLink key={id} label={isLoading ? 'Session' : name} onPress={() => router.navigate(`/session/${id}`)} />;
+        return <SourceLink key={id} label={isLoading ? 'Session' : name} onPress={() => openSummary(id)} />;
     });
 }
 

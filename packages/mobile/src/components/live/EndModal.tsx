@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { Text } from 'react-native-paper';
 import type { RecordingDetails } from '../../db/recordingTypes';
 import { useLive, useRecorder } from '../../hooks/useRecording';
 import { usePlayer } from '../../hooks/useWorkload';
 import { recorder } from '../../services/recorder/instance';
 import type { Recording } from '../../services/recorder/recording';
-import { ActionButton, FormModal, useAttempt } from '../common';
+import { ActionButton, FormModal, Text, useAttempt } from '../common';
 import { countOf } from '../history/sessionText';
 import { PlayerPicker } from '../players/PlayerPicker';
 import type { EndController } from './useEndSession';

@@ -1,9 +1,8 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { RecordingDetails } from '../../db/recordingTypes';
-import { ActionButton, FormModal, Hint, IconTarget, Notice } from '../common';
+import { ActionButton, FormModal, Hint, IconTarget, Notice, Text } from '../common';
 import { clockText, countOf } from '../history/sessionText';
 import { ChangePlayer } from './EndModal';
 import { useInterruptedSession } from './useInterruptedSession';

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { RosterRow } from '../../db/roster';
 import { useLive, useRecorder } from '../../hooks/useRecording';
 import { recorder } from '../../services/recorder/instance';
 import type { Recording } from '../../services/recorder/recording';
 import { selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
-import { ActionButton, Choice, FormModal, Hint, IconTarget, useAttempt } from '../common';
+import { ActionButton, Choice, FormModal, Hint, IconTarget, Text, useAttempt } from '../common';
 import { TYPE_OPTIONS } from '../devices/labels';
 import { countOf } from '../history/sessionText';
 import { EndModal } from '../live/EndModal';

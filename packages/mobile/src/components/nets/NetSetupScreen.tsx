@@ -4,7 +4,6 @@ import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { RosterRow } from '../../db/roster';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { recorder } from '../../services/recorder/instance';
@@ -26,6 +25,7 @@ import {
     Notice,
     Screen,
     Section,
+    Text,
     useAttempt,
 } from '../common';
 import { MOUNT_LABELS, TYPE_OPTIONS } from '../devices/labels';

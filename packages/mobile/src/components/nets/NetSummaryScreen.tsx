@@ -3,14 +3,14 @@ import { formatSpeed, shortOvers, UNIT_LABEL } from '@cricket/shared/training';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { LocalSession } from '../../db/sessionTypes';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
+import { openSummary } from '../../hooks/openOnceRead';
 import { selectUnits } from '../../state/account/accountSlice';
 import { useSessionsByIdQuery } from '../../state/sessions/sessionQueries';
 import { useAppSelector } from '../../state/store';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { ActionButton, Caption, EmptyState, Hint, ReadFailure, Reading, Screen, Section } from '../common';
+import { ActionButton, Caption, EmptyState, Hint, ReadFailure, Reading, Screen, Section, Text } from '../common';
 import { TYPE_WORDS, whenText } from '../history/sessionText';
 import { distinctName } from '../players/playerNames';
 import { leftText } from '../workload/loadText';
@@ -87,7 +87,7 @@ function Table({ type, sessions }: { type: SessionType; sessions: LocalSession[]
                             testID="net-result"
                             role="button"
                             aria-label={spoken.filter(Boolean).join(', ')}
-                            onPress={() => router.navigate(`/session/${id}`)}
+                            onPress={() => openSummary(id)}
                             style={({ pressed }) => [styles.row, { borderColor: colors.outlineVariant }, pressed && styles.pressed]}
                         >
                             <View style={styles.columns}>

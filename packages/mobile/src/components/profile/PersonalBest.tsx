@@ -1,7 +1,7 @@
 import type { Session, SessionType, Units } from '@cricket/shared/contract';
 import { formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
-import { router } from 'expo-router';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { openSummary } from '../../hooks/openOnceRead';
 import { fonts, scoreboard } from '../../styles/theme';
 import { Text } from '../common';
 import { playedAt, TYPE_WORDS } from '../history/sessionText';
@@ -16,7 +16,7 @@ export function PersonalBest({ type, session, units }: { type: SessionType; sess
             testID={`best-${type}`}
             role="button"
             disabled={!session}
-            onPress={() => router.navigate(`/session/${session?.id}`)}
+            onPress={() => session && openSummary(session.id)}
             style={({ pressed }) => [styles.tile, { flexBasis }, pressed && styles.pressed]}
         >
             <Text variant="labelMedium" style={styles.caption}>{`${TYPE_WORDS[type].speed} · ${UNIT_LABEL[units]}`}</Text>

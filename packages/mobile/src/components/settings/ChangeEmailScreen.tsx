@@ -2,13 +2,12 @@ import { emailChangeSchema } from '@cricket/shared/contract';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { router, useNavigation } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { Text } from 'react-native-paper';
 import { account } from '../../services/account/instance';
 import { selectEmail } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
 import { EmailField, PasswordField } from '../auth/CredentialFields';
 import { SubmitButton } from '../auth/SubmitButton';
-import { Screen, Section, useSubmit, useToast } from '../common';
+import { Screen, Section, Text, useSubmit, useToast } from '../common';
 
 export function ChangeEmailScreen() {
     const toast = useToast();

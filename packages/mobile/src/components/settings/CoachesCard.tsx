@@ -1,9 +1,8 @@
 import type { NamedLink } from '@cricket/shared/contract';
 import moment from 'moment';
-import { Text } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
 import { useLinksQuery } from '../../state/links/linkQueries';
-import { ActionButton, Hint, Notice, Section, useAttempt, useConfirm } from '../common';
+import { ActionButton, Hint, Notice, Section, Text, useAttempt, useConfirm } from '../common';
 import { AfterFirstPull } from '../sync/AfterFirstPull';
 import { SettingsRow } from './SettingsRow';
 

@@ -1,8 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { ActionButton, Hint, useAttempt, useToast } from '../common';
+import { ActionButton, Hint, Text, useAttempt, useToast } from '../common';
 import { shareText } from './shareText';
 
 const LONGEST_LARGE_CODE = 8;

@@ -1,11 +1,10 @@
 import { plainText } from '@cricket/shared/contract';
 import { useForm } from 'react-hook-form';
-import { Text } from 'react-native-paper';
 import type { QueueCounts } from '../../db/outbox';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { account } from '../../services/account/instance';
 import { SubmitButton } from '../auth/SubmitButton';
-import { ActionButton, Field, FormModal, Notice, useSubmit } from '../common';
+import { ActionButton, Field, FormModal, Notice, Text, useSubmit } from '../common';
 import { unsyncedText } from './unsyncedText';
 
 interface Props {

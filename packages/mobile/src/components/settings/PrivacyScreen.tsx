@@ -1,5 +1,4 @@
-import { Text } from 'react-native-paper';
-import { Screen, Section } from '../common';
+import { Screen, Section, Text } from '../common';
 
 const TOPICS = {
     'What is collected':

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Hint } from '../common';
+import { Hint, Text } from '../common';
 
 interface Props {
     icon: string;

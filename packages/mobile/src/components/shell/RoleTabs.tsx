@@ -1,43 +1,54 @@
-import { useIsFocused } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { Navigator, Stack, TabRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { Unreachable } from '../common';
+import { HeaderAbove, useIsTablet } from '../common';
 import { ReadAhead } from './ReadAhead';
+import { NavigatorBody, Scenes } from './Scenes';
 import { TabBar } from './TabBar';
 import { TabHeader } from './TabHeader';
-import { TABS } from './tabs';
-import { useTabBarShape } from './useTabBarShape';
-
-/** A browser keeps the other tabs in the page, under the one that shows. */
-const TabScene = ({ children }: { children: ReactNode }) => <Unreachable when={!useIsFocused()}>{children}</Unreachable>;
+import { HEADER_HEIGHT, TABS } from './tabs';
 
 export function RoleTabs() {
     const profile = useAppSelector(selectProfile);
     const role = profile?.role;
-    const shape = useTabBarShape();
-    const { bottom } = useSafeAreaInsets();
     return (
-        <>
-            <Tabs
-                tabBar={(bar) => <TabBar {...bar} shape={shape} />}
-                screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-                screenOptions={{
-                    header: ({ options }) => <TabHeader title={options.title} isCoach={role === 'coach'} />,
-                    // With a rail there is no bar to clear the home indicator.
-                    sceneStyle: shape === 'bar' ? undefined : { paddingBottom: bottom },
-                    tabBarPosition: shape === 'bar' ? 'bottom' : 'left',
-                }}
-            >
-                {TABS.map(({ name, title, onlyFor = role }) => (
-                    <Tabs.Protected key={name} guard={onlyFor === role}>
-                        <Tabs.Screen name={name} options={{ title }} />
-                    </Tabs.Protected>
-                ))}
-            </Tabs>
+        <Navigator router={TabRouter}>
+            {TABS.map(({ name, onlyFor = role }) => (
+                <Stack.Protected key={name} guard={onlyFor === role}>
+                    <Navigator.Screen name={name} />
+                </Stack.Protected>
+            ))}
+            <NavigatorBody>
+                <TabFrame isCoach={role === 'coach'} />
+            </NavigatorBody>
             {profile && <ReadAhead profile={profile} />}
-        </>
+        </Navigator>
     );
 }
+
+/** A bar along the bottom of a phone, and a rail down the left of a tablet. */
+function TabFrame({ isCoach }: { isCoach: boolean }) {
+    const { state, navigation } = Navigator.useContext();
+    const { top, bottom } = useSafeAreaInsets();
+    const shape = useIsTablet() ? 'rail' : 'bar';
+    const tabs = TABS.filter(({ name }) => state.routeNames.includes(name));
+    const open = tabs.find(({ name }) => name === state.routes[state.index].name);
+    const bar = <TabBar tabs={tabs} open={open} shape={shape} onOpen={navigation.navigate} />;
+    return (
+        <View style={styles.frame}>
+            {shape === 'rail' && bar}
+            {/* With a rail there is no bar to clear the home indicator. */}
+            <View style={[styles.fill, shape === 'rail' && { paddingBottom: bottom }]}>
+                <TabHeader title={open?.title} isCoach={isCoach} />
+                <HeaderAbove value={HEADER_HEIGHT + top}>
+                    <Scenes />
+                </HeaderAbove>
+                {shape === 'bar' && bar}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' }, fill: { flex: 1 } });

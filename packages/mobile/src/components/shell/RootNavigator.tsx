@@ -1,18 +1,15 @@
-import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { database } from '../../db/instance';
 import { selectAccount } from '../../state/account/accountSlice';
 import { selectIsRecording } from '../../state/recording/recordingSlice';
 import { useAppSelector } from '../../state/store';
 import { Reading } from '../common';
 import { DraftExpiry } from '../devices/DraftExpiry';
-import { InterruptedPrompt } from '../live/InterruptedPrompt';
-import { PocketLock } from '../live/PocketLock';
-import { RecordingBar } from '../live/RecordingBar';
 import { SyncToasts } from '../sync/SyncToasts';
+import { RecordingLayers } from './RecordingLayers';
 import { RouteStatusBar } from './RouteStatusBar';
+import { Stack } from './Stack';
 import { StorageFailure } from './StorageFailure';
 
 const SIGNED_IN_ROUTES = [
@@ -56,31 +53,26 @@ export function RootNavigator() {
     return (
         <>
             <RouteStatusBar />
-            {/* Measures the screens' own insets: while the recording bar shows, it is the bar that clears the home indicator. */}
-            <SafeAreaProvider>
-                <Stack screenOptions={{ headerShown: false }}>
-                    <Stack.Protected guard={phase === 'ready'}>
-                        {SIGNED_IN_ROUTES.map((name) => (
-                            <Stack.Screen key={name} name={name} />
-                        ))}
-                    </Stack.Protected>
-                    <Stack.Protected guard={phase === 'signedOut'}>
-                        <Stack.Screen name="(auth)" />
-                    </Stack.Protected>
-                    <Stack.Protected guard={phase === 'needsProfile'}>
-                        <Stack.Screen name="profile-setup" />
-                    </Stack.Protected>
-                    {/* A recording goes on to its End even if the server ends the sign-in. */}
-                    <Stack.Protected guard={phase === 'ready' || recording}>
-                        <Stack.Screen name="session/live" options={{ gestureEnabled: false }} />
-                        <Stack.Screen name="nets/board" />
-                    </Stack.Protected>
-                </Stack>
-            </SafeAreaProvider>
+            <Stack>
+                <Stack.Protected guard={phase === 'ready'}>
+                    {SIGNED_IN_ROUTES.map((name) => (
+                        <Stack.Screen key={name} name={name} />
+                    ))}
+                </Stack.Protected>
+                <Stack.Protected guard={phase === 'signedOut'}>
+                    <Stack.Screen name="(auth)" />
+                </Stack.Protected>
+                <Stack.Protected guard={phase === 'needsProfile'}>
+                    <Stack.Screen name="profile-setup" />
+                </Stack.Protected>
+                {/* A recording goes on to its End even if the server ends the sign-in. */}
+                <Stack.Protected guard={phase === 'ready' || recording}>
+                    <Stack.Screen name="session/live" options={{ gestureEnabled: false }} />
+                    <Stack.Screen name="nets/board" />
+                </Stack.Protected>
+            </Stack>
             <DraftExpiry />
-            <RecordingBar />
-            <InterruptedPrompt />
-            <PocketLock />
+            <RecordingLayers />
             <SyncToasts />
         </>
     );

@@ -1,24 +1,22 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, useAppTheme } from '../../styles/theme';
 import { BrandMark } from '../common';
 import { TabButton } from './TabButton';
-import { HEADER_HEIGHT, TABS } from './tabs';
-import type { TabBarShape } from './useTabBarShape';
+import { HEADER_HEIGHT, type Tab, type TabBarShape } from './tabs';
 
-/** The navigator's own bar redraws two icons for every tab, several times in each move. This one redraws the two tabs that change. */
-export function TabBar({ state, navigation, insets, shape }: BottomTabBarProps & { shape: TabBarShape }) {
+interface Props {
+    tabs: Tab[];
+    open?: Tab;
+    shape: TabBarShape;
+    onOpen(name: string): void;
+}
+
+export function TabBar({ tabs, open, shape, onOpen }: Props) {
+    const insets = useSafeAreaInsets();
     const { colors, header } = useAppTheme();
     const surface = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
-    const buttons = TABS.filter((tab) => state.routeNames.includes(tab.name)).map((tab) => (
-        <TabButton
-            key={tab.name}
-            tab={tab}
-            shape={shape}
-            selected={tab.name === state.routes[state.index].name}
-            onOpen={navigation.navigate}
-        />
-    ));
+    const buttons = tabs.map((tab) => <TabButton key={tab.name} tab={tab} shape={shape} selected={tab === open} onOpen={onOpen} />);
 
     if (shape === 'bar') {
         const clearance = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };

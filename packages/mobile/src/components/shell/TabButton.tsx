@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from '../common';
-import { MAX_TEXT_SCALE, type Tab } from './tabs';
-import type { TabBarShape } from './useTabBarShape';
+import { MAX_TEXT_SCALE, type Tab, type TabBarShape } from './tabs';
 
 interface Props {
     tab: Tab;

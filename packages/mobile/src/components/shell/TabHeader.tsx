@@ -1,12 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, useAppTheme } from '../../styles/theme';
 import { SyncPill } from '../sync/SyncPill';
 import { HEADER_HEIGHT, MAX_TEXT_SCALE } from './tabs';
 
-/** The navigator draws every tab's header several times in each move, so this one is drawn once and kept. */
-export const TabHeader = memo(function TabHeader({ title, isCoach }: { title?: string; isCoach: boolean }) {
+export function TabHeader({ title, isCoach }: { title?: string; isCoach: boolean }) {
     const { header } = useAppTheme();
     const { top, left, right } = useSafeAreaInsets();
     const frame = { height: HEADER_HEIGHT + top, paddingTop: top, paddingLeft: 16 + left, paddingRight: 16 + right };
@@ -21,7 +19,7 @@ export const TabHeader = memo(function TabHeader({ title, isCoach }: { title?: s
             </Text>
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', gap: 8 },

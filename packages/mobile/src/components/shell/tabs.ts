@@ -7,6 +7,8 @@ export interface Tab {
     onlyFor?: Role;
 }
 
+export type TabBarShape = 'bar' | 'rail';
+
 export const TABS: readonly Tab[] = [
     { name: 'index', title: 'Home', icon: 'home' },
     { name: 'players', title: 'Players', icon: 'account-group', onlyFor: 'coach' },

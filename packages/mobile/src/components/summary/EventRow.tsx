@@ -1,8 +1,8 @@
 import type { MotionEvent, SessionType, Units } from '@cricket/shared/contract';
 import { formatAngle, formatSpeed, UNIT_LABEL } from '@cricket/shared/training';
 import { memo } from 'react';
-import { fonts, themedSheet } from '../../styles/theme';
-import { captionStyle, LightButton, LightIcon, LightText, LightView, Tag, TARGET_SIZE } from '../common';
+import { fonts, themedSheet, useAppTheme } from '../../styles/theme';
+import { captionStyle, DecorativeIcon, LightButton, LightText, LightView, Tag, TARGET_SIZE } from '../common';
 import { eventClockText, TYPE_WORDS } from '../history/sessionText';
 import { eventColumns } from './eventColumns';
 import { detectorsReason, type NumberedEvent } from './eventRules';
@@ -21,6 +21,7 @@ interface Props extends NumberedEvent {
 
 export const EventRow = memo(function EventRow({ event, number, type, units, isBest, isLast, onOpen, onToggle }: Props) {
     const styles = useStyles();
+    const { colors } = useAppTheme();
     const isAside = event.status === 'setAside';
     const time = eventClockText(event);
     const speed = formatSpeed(event.peakSpeedKmh, units, event.clipped);
@@ -54,7 +55,7 @@ export const EventRow = memo(function EventRow({ event, number, type, units, isB
                     style={styles.toggle}
                     pressedStyle={styles.pressed}
                 >
-                    <LightIcon name={isAside ? 'restore' : 'minus-circle-outline'} style={styles.muted} />
+                    <DecorativeIcon name={isAside ? 'restore' : 'minus-circle-outline'} size={24} color={colors.onSurfaceVariant} />
                 </LightButton>
             )}
         </LightView>

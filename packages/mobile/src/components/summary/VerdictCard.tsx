@@ -1,9 +1,9 @@
 import type { Session, Units } from '@cricket/shared/contract';
 import { type Verdict, verdictOn } from '@cricket/shared/training';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Tone, useAppTheme } from '../../styles/theme';
-import { DecorativeIcon, Text } from '../common';
+import { DecorativeIcon, LightView, Text } from '../common';
 import { verdictText } from './verdictText';
 
 const LOOKS: Record<Verdict['call'], { tone: Tone; icon: string }> = {
@@ -28,17 +28,17 @@ export const VerdictCard = memo(function VerdictCard({ session, like, units }: P
     const { text: color, tint } = tones[tone];
     const { headline, reason } = verdictText(verdict, session.type, units);
     return (
-        <View testID="verdict" style={[styles.card, { backgroundColor: tint }]}>
+        <LightView testID="verdict" style={[styles.card, { backgroundColor: tint }]}>
             <DecorativeIcon name={icon} size={28} color={color} />
-            <View style={styles.words}>
+            <LightView style={styles.words}>
                 <Text variant="titleMedium" role="heading" style={{ color }}>
                     {headline}
                 </Text>
                 <Text variant="bodyMedium" style={{ color }}>
                     {reason}
                 </Text>
-            </View>
-        </View>
+            </LightView>
+        </LightView>
     );
 });
 

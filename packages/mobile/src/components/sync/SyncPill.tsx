@@ -1,10 +1,10 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { sync } from '../../services/sync/instance';
 import { type Standing, standingOf, type SyncStatus } from '../../services/sync/syncStatus';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
 import { fonts, type Tone, useAppTheme } from '../../styles/theme';
+import { Text } from '../common';
 
 function describe(status: SyncStatus): [Tone, string] {
     const { pending, failed } = status;

@@ -1,8 +1,8 @@
 import type { Workload } from '@cricket/shared/training';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Player, usePlayer, useWorkload } from '../../hooks/useWorkload';
 import { fonts, useAppTheme } from '../../styles/theme';
-import { Caption, Hint, Text } from '../common';
+import { Caption, Hint, LightView, Text } from '../common';
 import { leftReasonText, leftText } from './loadText';
 
 /** A card's leading figure, with its unit or meaning beside it. */
@@ -19,12 +19,12 @@ export function Headline({
 }) {
     const { colors } = useAppTheme();
     return (
-        <View style={styles.headline}>
+        <LightView style={styles.headline}>
             <Text maxFontSizeMultiplier={1.3} style={[styles.figure, { fontSize: size, color: color ?? colors.onSurface }]}>
                 {figure}
             </Text>
             {children ? <Hint>{children}</Hint> : null}
-        </View>
+        </LightView>
     );
 }
 
@@ -32,12 +32,12 @@ export function LeftToday({ workload, size }: { workload: Workload; size?: numbe
     const { tones } = useAppTheme();
     const { left } = workload;
     return (
-        <View accessible testID="left-today">
+        <LightView accessible testID="left-today">
             <Headline figure={leftText(left)} size={size} color={left.balls ? undefined : tones.warning.text}>
                 {left.balls ? 'left today' : 'none left today'}
             </Headline>
             <Caption>{leftReasonText(workload)}</Caption>
-        </View>
+        </LightView>
     );
 }
 

@@ -8,9 +8,8 @@ import {
     WORKLOAD_RULE,
 } from '@cricket/shared/training';
 import moment from 'moment';
-import { View } from 'react-native';
 import { fonts, themedSheet } from '../../styles/theme';
-import { Caption } from '../common';
+import { Caption, LightView } from '../common';
 
 const PLOT_HEIGHT = 72;
 const TEXT_HEIGHT = 18;
@@ -48,9 +47,9 @@ function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }
     );
 
     return (
-        <View testID={testID} accessible role="img" aria-label={spoken}>
-            <View style={styles.plot}>
-                <View style={[styles.mark, { bottom: heightOf(mark) }]}>{small(format(mark), styles.markText)}</View>
+        <LightView testID={testID} accessible role="img" aria-label={spoken}>
+            <LightView style={styles.plot}>
+                <LightView style={[styles.mark, { bottom: heightOf(mark) }]}>{small(format(mark), styles.markText)}</LightView>
                 {bars.map(({ key, value, planned, isNow, isOver }) => {
                     const fill = isOver ? styles.over : isNow ? styles.now : styles.past;
                     const height = heightOf(Math.max(value, planned ?? 0));
@@ -58,27 +57,27 @@ function Bars({ bars, mark, unit, format = String, spoken, testID = 'workload' }
                     const figureAt = value && height - heightOf(value) > TEXT_HEIGHT ? heightOf(value) : height;
                     const figure = value || planned;
                     return (
-                        <View key={key} style={styles.column}>
+                        <LightView key={key} style={styles.column}>
                             {figure
                                 ? small(format(figure), [styles.figure, { bottom: figureAt }, value > 0 && styles.strong])
                                 : null}
-                            <View style={[styles.slot, { height }]}>
-                                <View style={[styles.bar, fill, { height: heightOf(value) }]} />
-                                {planned ? <View style={[styles.bar, styles.outline, { height: heightOf(planned) }]} /> : null}
-                            </View>
-                        </View>
+                            <LightView style={[styles.slot, { height }]}>
+                                <LightView style={[styles.bar, fill, { height: heightOf(value) }]} />
+                                {planned ? <LightView style={[styles.bar, styles.outline, { height: heightOf(planned) }]} /> : null}
+                            </LightView>
+                        </LightView>
                     );
                 })}
-            </View>
-            <View style={styles.labels}>
+            </LightView>
+            <LightView style={styles.labels}>
                 {small(unit, styles.unit)}
                 {bars.map(({ key, label, isNow }) => (
-                    <View key={key} style={styles.column}>
+                    <LightView key={key} style={styles.column}>
                         {small(label, isNow ? styles.strong : undefined)}
-                    </View>
+                    </LightView>
                 ))}
-            </View>
-        </View>
+            </LightView>
+        </LightView>
     );
 }
 
@@ -130,6 +129,7 @@ export function WeekBars({ plan, weeks, testID }: { plan: Plan; weeks: PlanWeek[
 
 const useStyles = themedSheet(({ colors, chart }) => ({
     plot: {
+        position: 'relative',
         height: PLOT_HEIGHT + TEXT_HEIGHT,
         flexDirection: 'row',
         alignItems: 'flex-end',
@@ -140,9 +140,9 @@ const useStyles = themedSheet(({ colors, chart }) => ({
     },
     mark: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1, borderColor: colors.outlineVariant },
     markText: { position: 'absolute', left: -AXIS_WIDTH - 4, top: -TEXT_HEIGHT / 2 },
-    column: { flex: 1, alignItems: 'center' },
+    column: { position: 'relative', flex: 1, alignItems: 'center' },
     figure: { position: 'absolute', backgroundColor: colors.surface },
-    slot: { width: '100%', maxWidth: 44 },
+    slot: { position: 'relative', width: '100%', maxWidth: 44 },
     bar: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
     past: { backgroundColor: chart.bar },
     now: { backgroundColor: colors.primary },

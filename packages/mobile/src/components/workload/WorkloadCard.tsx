@@ -1,9 +1,9 @@
 import { oversText, type Plan, WEEKS_SHOWN, wordedFor, WORKLOAD_RULE } from '@cricket/shared/training';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Training, useReader } from '../../hooks/useWorkload';
-import { ActionButton, Caption, Section, Tag } from '../common';
+import { ActionButton, Caption, LightView, Section, Tag } from '../common';
 import { Headline, LeftToday } from './LeftToday';
 import { DayBars, WeekBars } from './LoadBars';
 import { amountText, weekText } from './loadText';
@@ -54,7 +54,7 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
         return (
             <Section title={WORKLOAD_TITLE} action={workload.atRisk && <HighLoadTag />}>
                 <Caption>{wordedFor(reader, 'This appears once your sessions have reached this phone.')}</Caption>
-                <View style={styles.links}>{addOvers}</View>
+                <LightView style={styles.links}>{addOvers}</LightView>
             </Section>
         );
     }
@@ -65,7 +65,7 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
             <Section title={WORKLOAD_TITLE}>
                 <Headline figure={`${shotCount} ${shotWord}`}>{`in ${WORKLOAD_RULE.acuteDays} days`}</Headline>
                 <DayBars workload={workload} shots={shots} />
-                <View style={styles.links}>{addOvers}</View>
+                <LightView style={styles.links}>{addOvers}</LightView>
             </Section>
         );
     }
@@ -75,12 +75,12 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
             <LeftToday workload={workload} />
             {plan ? <WeekBars plan={plan} weeks={weeksAround(plan)} /> : <DayBars workload={workload} />}
             {plan ? <Caption>{week}</Caption> : null}
-            <View style={styles.foot}>
-                <View style={styles.words}>
+            <LightView style={styles.foot}>
+                <LightView style={styles.words}>
                     <Caption>{plan ? planText(plan, workload.today) : week}</Caption>
                     {shotCount ? <Caption>{`${shotCount} ${shotWord} in ${WORKLOAD_RULE.acuteDays} days`}</Caption> : null}
-                </View>
-                <View style={styles.links}>
+                </LightView>
+                <LightView style={styles.links}>
                     <ActionButton
                         kind="text"
                         compact
@@ -90,8 +90,8 @@ export const WorkloadCard = memo(function WorkloadCard({ playerId, training }: {
                         Plan
                     </ActionButton>
                     {addOvers}
-                </View>
-            </View>
+                </LightView>
+            </LightView>
         </Section>
     );
 });
