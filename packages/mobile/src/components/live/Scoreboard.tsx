@@ -32,6 +32,8 @@ export function SpeedPanel({
     const { good } = useBoardColours();
     const { speed, many } = TYPE_WORDS[recording.details.type];
     const line = [styles.line, styles.centred, large && styles.largeLine];
+    // Its words change with every swing, and on one line they move nothing else.
+    const remark = { of: recording, later: true, numberOfLines: 1, adjustsFontSizeToFit: true };
     return (
         <View accessible style={[styles.speedPanel, !paused && styles.counting]}>
             <BoardText style={[styles.caption, large && styles.largeCaption]}>
@@ -48,16 +50,14 @@ export function SpeedPanel({
                 <BoardText style={[line, styles.amber]}>Paused: {many} are not counted</BoardText>
             ) : targetKmh === null ? (
                 <Words
-                    later
-                    of={recording}
+                    {...remark}
                     read={(live) => compareWithAverage(live, units).text}
                     readColour={(live) => (compareWithAverage(live, units).above ? good : undefined)}
                     style={line}
                 />
             ) : (
                 <Words
-                    later
-                    of={recording}
+                    {...remark}
                     testID="live-target"
                     read={(live) => targetText(live, targetKmh, units)}
                     style={[line, styles.chalk]}
@@ -151,7 +151,7 @@ const useStyles = boardSheet((colours) => ({
     largeCaption: { fontSize: 17, lineHeight: 24 },
     line: { color: colours.dim, fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
     largeLine: { fontSize: 24, lineHeight: 34 },
-    centred: { textAlign: 'center' },
+    centred: { alignSelf: 'stretch', textAlign: 'center' },
     chalk: { color: colours.chalk },
     dim: { color: colours.dim },
     amber: { color: colours.amber },
