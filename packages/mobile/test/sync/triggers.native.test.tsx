@@ -119,3 +119,15 @@ test('one request is held while the app is on the screen, and none in the backgr
     await act(() => jest.advanceTimersByTimeAsync(60_000));
     expect(unanswered()).toEqual([]);
 });
+
+test('nothing is asked for while sync is held, and all of it once it is let go', async () => {
+    await setAppState('background');
+    server.add('Sent during the launch');
+    const letGo = sync.hold();
+    await setAppState('active');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(await labelsOnPhone()).not.toContainEqual({ label: 'Sent during the launch' });
+
+    await act(async () => letGo());
+    await waitFor(async () => expect(await labelsOnPhone()).toContainEqual({ label: 'Sent during the launch' }));
+});

@@ -60,7 +60,7 @@ export function SessionSummary({ session, events, notes, like, viewer, onReload 
         [type, units, best, lastEvent, open, toggle]
     );
 
-    const belowTheFold = (
+    const belowTheFold = painted && (
         <>
             {measured && may.comment && !undelivered && <SessionInsights session={session} canAsk={may.change} />}
             {may.comment && !undelivered && <Notes session={session} notes={notes} events={events} viewerId={viewer.id} />}
@@ -86,7 +86,7 @@ export function SessionSummary({ session, events, notes, like, viewer, onReload 
                     {`The chart${session.lastNoteAt ? ', the notes' : ''} and the list of ${TYPE_WORDS[type].many} are not on this phone yet. ${online ? 'They are on their way.' : 'Go online to see them.'}`}
                 </Notice>
             )}
-            {painted && belowTheFold}
+            {belowTheFold}
         </View>
     );
 
