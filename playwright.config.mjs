@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/support/chromium.mjs';
+import { launchOptions } from './scripts/support/chromium.mjs';
 
 export default defineConfig({
     testDir: 'e2e',
@@ -17,6 +17,6 @@ export default defineConfig({
         // `page.route` cannot see what a service worker answers. The tests of the worker allow it.
         serviceWorkers: 'block',
         screenshot: 'only-on-failure',
-        launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+        launchOptions: launchOptions(),
     },
 });

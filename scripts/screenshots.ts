@@ -3,7 +3,7 @@ import { button, connectSensor, openTab, playerRows, sessionRows, signIn, text }
 import { setUpNet, tiles } from '../e2e/support/nets';
 import { startServer } from '../e2e/support/server';
 import { PASSWORD, seed } from './demo/seed';
-import { findChromium } from './support/chromium.mjs';
+import { launchOptions } from './support/chromium.mjs';
 
 const SETTLE_MS = 1200;
 const PHONE = { width: 390, height: 844 };
@@ -89,7 +89,7 @@ async function asCoach(page: Page): Promise<void> {
 }
 
 async function main(): Promise<void> {
-    const [server, browser] = await Promise.all([startServer(), chromium.launch({ executablePath: findChromium() })]);
+    const [server, browser] = await Promise.all([startServer(), chromium.launch(launchOptions())]);
     try {
         await seed(server.url);
         await asBowler(await phoneOf(browser, server.url, 'bowler@example.com', 'light'));
