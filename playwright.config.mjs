@@ -17,6 +17,7 @@ export default defineConfig({
         // `page.route` cannot see what a service worker answers. The tests of the worker allow it.
         serviceWorkers: 'block',
         screenshot: 'only-on-failure',
-        launchOptions: launchOptions(),
+        // A page lives for seconds, which is too short to repay optimising its code.
+        launchOptions: launchOptions('--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering'),
     },
 });

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import { writeEmptyDatabase } from '../../packages/api/test/support/emptyDatabase';
 
 /** SERVER_COMMAND names an installed `cricket-server`, to test in place of the source. */
 const [COMMAND, ...COMMAND_ARGS] = process.env.SERVER_COMMAND
@@ -24,6 +25,8 @@ export async function startServer(settings = {}) {
         SMTP_URL: '',
         ...settings,
     };
+    // An installed server makes its own, as it would at a club.
+    if (!process.env.SERVER_COMMAND) await writeEmptyDatabase(env.DATA_DIR);
     let child;
 
     function launch() {

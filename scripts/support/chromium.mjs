@@ -24,7 +24,7 @@ const UNWANTED = [
     'PreconnectToSearch',
 ];
 
-export const launchOptions = () => ({
+export const launchOptions = (...args) => ({
     executablePath: findChromium(),
-    args: ['--disable-quic', `--disable-features=${[...POP_UPS, ...UNWANTED]}`],
+    args: ['--disable-quic', `--disable-features=${[...POP_UPS, ...UNWANTED]}`, ...args],
 });
