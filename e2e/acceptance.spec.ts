@@ -31,7 +31,10 @@ async function recordOneSwing(page) {
 }
 
 async function openHistory(page) {
-    while (await button(page, 'Back').isVisible()) await button(page, 'Back').click();
+    await expect(async () => {
+        if (await button(page, 'Back').isVisible()) await button(page, 'Back').click({ timeout: 2000 });
+        await expect(page.getByRole('tab', { name: 'History' })).toBeVisible({ timeout: 1000 });
+    }).toPass();
     await openTab(page, 'History');
 }
 

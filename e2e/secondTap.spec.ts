@@ -8,7 +8,7 @@ async function tapTwice(page, target, replacement) {
     const { x, y, height } = await target.boundingBox();
     const [left, top] = [x + 24, y + height / 2];
     // The page's time stands still, so that a slow machine cannot turn one double tap into two taps.
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+    await expect(async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500)).toPass();
     await page.touchscreen.tap(left, top);
     await expect(replacement).toBeVisible();
     await page.touchscreen.tap(left + 6, top - 6);

@@ -40,8 +40,11 @@ test('a shot opens from its bar, plays, scrubs, turns, takes a ghost and a note,
 
     const slider = page.getByRole('slider');
     const time = async () => Number(await slider.getAttribute('aria-valuenow'));
-    await button(page, 'Play at ¼ speed').click();
-    await expect.poll(time).toBeLessThan(0);
+    // Watched frame by frame, since the time before the peak soon passes.
+    await Promise.all([
+        page.waitForFunction(() => Number(document.querySelector('[role=slider]').ariaValueNow) < 0),
+        button(page, 'Play at ¼ speed').click(),
+    ]);
     await slider.click({ position: { x: (await slider.boundingBox()).width - 2, y: 20 } });
     await expect(button(page, 'Play at ¼ speed')).toBeVisible();
     const scrubbed = await time();
