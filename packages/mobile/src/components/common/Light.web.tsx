@@ -9,7 +9,7 @@ export const LightView = ({ accessible: _, style, ...props }: LightViewProps) =>
     createElement('div', { ...props, style: [styles.view, style] });
 
 export function LightText({ maxFontSizeMultiplier: _, numberOfLines, selectable, style, ...props }: LightTextProps) {
-    const clamp = numberOfLines && [styles.clamped, { WebkitLineClamp: numberOfLines }];
+    const clamp = numberOfLines === 1 ? styles.oneLine : numberOfLines && [styles.clamped, { WebkitLineClamp: numberOfLines }];
     return createElement('span', { ...props, style: [styles.text, clamp, selectable === false && styles.unselectable, style] });
 }
 
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
         wordWrap: 'break-word',
         unicodeBidi: 'plaintext',
     } as TextStyle,
+    oneLine: { maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' } as object,
     clamped: { display: '-webkit-box', overflow: 'hidden', WebkitBoxOrient: 'vertical' } as object,
     unselectable: { userSelect: 'none' },
 });
