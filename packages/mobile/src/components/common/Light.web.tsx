@@ -10,7 +10,10 @@ export const LightView = ({ accessible: _, style, ...props }: LightViewProps) =>
 
 export function LightText({ maxFontSizeMultiplier: _, numberOfLines, selectable, style, ...props }: LightTextProps) {
     const clamp = numberOfLines === 1 ? styles.oneLine : numberOfLines && [styles.clamped, { WebkitLineClamp: numberOfLines }];
-    return createElement('span', { ...props, style: [styles.text, clamp, selectable === false && styles.unselectable, style] });
+    return createElement('span', {
+        ...props,
+        style: [styles.text, clamp, selectable ? styles.passage : selectable === false && styles.unselectable, style],
+    });
 }
 
 export function LightButton({ testID, label, chosen, style, pressedStyle, onPress, children }: LightButtonProps) {
@@ -46,9 +49,10 @@ const styles = StyleSheet.create({
         textAlign: 'left',
         whiteSpace: 'pre-wrap',
         wordWrap: 'break-word',
-        unicodeBidi: 'plaintext',
     } as TextStyle,
     oneLine: { maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' } as object,
     clamped: { display: '-webkit-box', overflow: 'hidden', WebkitBoxOrient: 'vertical' } as object,
+    // What a user wrote may run from right to left, which costs too much to look for in every label.
+    passage: { unicodeBidi: 'plaintext' } as object,
     unselectable: { userSelect: 'none' },
 });
