@@ -130,8 +130,10 @@ export async function attachSensor(page, kind, motion) {
             await send('disable');
             await switchOn();
         },
+        /** The page goes first: a read that reaches the emulator as it is switched off crashes the browser. */
         async remove() {
             clearInterval(timer);
+            await page.close();
             await send('disable');
         },
     });
