@@ -95,6 +95,25 @@ test('long lists scroll to their ends, and the last row corrects its own deliver
     await expect.poll(async () => (await read(`/sessions/${long.id}`)).events[199].status).toBe('setAside');
 });
 
+test('a long list keeps each row in its place, down and up again, and holds only those nearby', async ({ page, server }) => {
+    await playerWith(page, server.url, [{ ...bowlingSession(1, 300), durationSec: 600 }]);
+    await sessionRows(page).first().click();
+    const firstRow = eventRows(page).first();
+    await expect(firstRow).toBeVisible();
+    const { y: firstTop, height } = await firstRow.boundingBox();
+    const list = await firstRow.evaluateHandle(function scroller(element) {
+        return getComputedStyle(element).overflowY === 'auto' ? element : scroller(element.parentElement);
+    });
+    const numberAt = (y: number) =>
+        page.evaluate((y) => parseInt(document.elementFromPoint(100, y).closest('button')?.ariaLabel), y);
+
+    for (const number of [20, 26, 40, 55, 70, 250, 240, 225, 210, 30]) {
+        await list.evaluate((element, top) => element.scrollTo({ top }), firstTop + (number - 0.5) * height - 100);
+        await expect.poll(() => Promise.all([100, 100 + 13 * height].map(numberAt))).toEqual([number, number + 13]);
+        expect(await page.getByTestId('event-row').count()).toBeLessThan(100);
+    }
+});
+
 test('a Summary gives totals, the best delivery and charts, and all of it follows the units', async ({ page, context, server }) => {
     const session = bowlingSession(1, 3);
     session.events[1].peakSpeedKmh = 80.5;

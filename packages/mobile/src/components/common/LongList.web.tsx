@@ -6,8 +6,10 @@ import { type RowRange, rowsBetween } from './rowRange';
 
 /** How far past each edge of the screen there must be rows. */
 const AHEAD = 500;
-/** Rows are added this far at a time, since each change to the page has a high cost whatever its size. */
-const STRIDE = 1000;
+/** Rows are shown this far at a time, since each change to the layout has a high cost whatever its size. */
+const STRIDE = 1200;
+/** They are made beforehand, hidden and this far at a time: a scrolling browser draws no frame until a render has ended. */
+const STEP = 100;
 
 type Element = View & HTMLElement;
 
@@ -40,8 +42,13 @@ function Rows<Item>({
     const body = useRef<HTMLDivElement>(null);
     const [heights] = useState<number[]>([]);
     // At first, only what shows.
-    const [range, setRange] = useState(() => rowsBetween(0, innerHeight - list.estimatedHeaderSize, data.length, heights, guess));
-    const asked = useRef<RowRange>(range);
+    const [{ shown, made }, setRanges] = useState(() => {
+        const range = rowsBetween(0, innerHeight - list.estimatedHeaderSize, data.length, heights, guess);
+        return { shown: range, made: range };
+    });
+    const asked = useRef({ shown, made });
+    const [first, end] = [Math.min(shown.first, made.first), Math.max(shown.end, made.end)];
+    const isShown = (index: number) => index >= shown.first && index < shown.end;
     const atEndOf = useRef<typeof data | null>(null);
 
     const follow = useEffectEvent(() => {
@@ -51,15 +58,24 @@ function Rows<Item>({
         const top = frame.scrollTop - rows.offsetTop;
         const around = (above: number, below: number) =>
             rowsBetween(top - above, top + frame.clientHeight + below, data.length, heights, guess);
-        const needed = around(AHEAD, AHEAD);
-        const [lacksAbove, lacksBelow] = [needed.first < asked.current.first, needed.end > asked.current.end];
-        if (lacksAbove || lacksBelow) {
-            [...rows.children].slice(1, -1).forEach((row, index) => (heights[range.first + index] = row.clientHeight));
-            const next = around(AHEAD + (lacksAbove ? STRIDE : 0), AHEAD + (lacksBelow ? STRIDE : 0));
+        const measure = () =>
+            [...rows.children].slice(1, -1).forEach((row, index) => {
+                if (isShown(first + index)) heights[first + index] = row.clientHeight;
+            });
+        const keptAhead = (range: RowRange, reach: number, more: number, beforeChange?: () => void) => {
+            const needed = around(reach, reach);
+            const [lacksAbove, lacksBelow] = [needed.first < range.first, needed.end > range.end];
+            if (!lacksAbove && !lacksBelow) return range;
+            beforeChange?.();
+            return around(reach + (lacksAbove ? more : 0), reach + (lacksBelow ? more : 0));
+        };
+        const was = asked.current;
+        const next = { shown: keptAhead(was.shown, AHEAD, STRIDE, measure), made: keptAhead(was.made, AHEAD + STRIDE, STEP) };
+        if (next.shown !== was.shown || next.made !== was.made) {
             asked.current = next;
-            startTransition(() => setRange(next));
+            startTransition(() => setRanges(next));
         }
-        const isAtEnd = asked.current.end >= data.length;
+        const isAtEnd = next.made.end >= data.length;
         if (isAtEnd && atEndOf.current !== data) list.onEndReached?.();
         atEndOf.current = isAtEnd ? data : null;
     });
@@ -78,17 +94,19 @@ function Rows<Item>({
 
     return (
         <div ref={body}>
-            <div style={{ ...gap, height: range.above }} />
-            {data.slice(range.first, range.end).map((item) => (
-                <Row key={keyExtractor(item)} item={item} renderItem={renderItem} />
+            <div style={{ ...gap, height: shown.above }} />
+            {data.slice(first, end).map((item, index) => (
+                <Row key={keyExtractor(item)} item={item} renderItem={renderItem} hidden={!isShown(first + index)} />
             ))}
-            <div style={{ ...gap, height: Math.max(0, data.length - range.end) * guess }} />
+            <div style={{ ...gap, height: Math.max(0, data.length - shown.end) * guess }} />
         </div>
     );
 }
 
-const Row = memo(function Row({ item, renderItem }: Pick<LongListProps<unknown>, 'renderItem'> & { item: unknown }) {
-    return <LightView style={styles.row}>{renderItem({ item })}</LightView>;
+type RowProps = Pick<LongListProps<unknown>, 'renderItem'> & { item: unknown; hidden: boolean };
+
+const Row = memo(function Row({ item, renderItem, hidden }: RowProps) {
+    return <LightView style={hidden ? styles.hidden : styles.row}>{renderItem({ item })}</LightView>;
 });
 
 // When something above changes its height, the browser holds a row in place rather than a gap.
@@ -108,4 +126,5 @@ const styles = StyleSheet.create({
     } as ViewStyle,
     content: { padding: 16 },
     row: { contain: 'layout style' } as ViewStyle,
+    hidden: { display: 'none' },
 });
