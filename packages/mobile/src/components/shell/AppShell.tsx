@@ -1,9 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useFonts } from 'expo-font';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
@@ -12,9 +6,8 @@ import { Provider } from 'react-redux';
 import { store } from '../../state/store';
 import { type AppTheme, darkTheme, lightTheme } from '../../styles/theme';
 import { ConfirmProvider, DecorativeIcon, DialogCounter, DialogHost, TapGuard, ToastProvider } from '../common';
+import { AfterFonts } from './AfterFonts';
 import { UpdateToast } from './UpdateToast';
-
-const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font };
 
 const PAPER_SETTINGS = { icon: DecorativeIcon };
 
@@ -38,7 +31,6 @@ const THEMES = {
 
 export function AppShell({ children }: { children: ReactNode }) {
     const { theme, navigation } = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
-    const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     return (
         <View testID="app" style={[styles.fill, { backgroundColor: theme.colors.background }]}>
             <TapGuard>
@@ -48,7 +40,9 @@ export function AppShell({ children }: { children: ReactNode }) {
                             <DialogCounter>
                                 <ConfirmProvider>
                                     <ToastProvider>
-                                        <DialogHost>{fontsLoaded || fontError ? children : null}</DialogHost>
+                                        <DialogHost>
+                                            <AfterFonts>{children}</AfterFonts>
+                                        </DialogHost>
                                         <UpdateToast />
                                     </ToastProvider>
                                 </ConfirmProvider>
