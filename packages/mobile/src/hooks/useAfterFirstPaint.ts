@@ -13,10 +13,10 @@ export function useOnceReady(ready: boolean): boolean {
     useEffect(() => {
         if (isDue) return;
         const follow = () => startTransition(() => setIsDue(true));
-        // A frame's callback runs before its paint, and a timer set from there runs after it.
         let timer = setTimeout(follow, LONGEST_WAIT_MS);
+        if (!ready) return () => clearTimeout(timer);
+        // A frame's callback runs before its paint, and a timer set from there runs after it.
         const frame = requestAnimationFrame(() => {
-            if (!ready) return;
             clearTimeout(timer);
             timer = setTimeout(follow);
         });

@@ -13,7 +13,7 @@ const newestOfEachFinding = (cards: Insight[]) =>
 
 /** A player's workload, the rule's cards about it, and the model's cards. */
 export function usePlayerInsights(player: Player) {
-    const { training, isRead, failed, reload } = useWorkload(player);
+    const { training, failed, reload } = useWorkload(player);
     const reader = useReader();
     const model = useInsightsQuery(player.id);
     const risks = useMemo(
@@ -23,7 +23,6 @@ export function usePlayerInsights(player: Player) {
 
     return {
         training,
-        isRead,
         risks,
         modelCards: newestOfEachFinding(model.data ?? []),
         loading: !training || model.isLoading,

@@ -1,13 +1,14 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { usePlayerInsights } from '../../hooks/usePlayerInsights';
+import type { Player } from '../../hooks/useWorkload';
 import { Caption, ReadFailure, Section } from '../common';
 import { InsightCard } from '../insights/InsightCard';
 import { useRoster } from '../players/useRoster';
 import { INSIGHT_OF_THE_DAY, insightOfTheDay } from './insightOfTheDay';
 
-type Props = ReturnType<typeof usePlayerInsights> & { about?: string; whenEmpty: string };
-
-export function DailyInsight({ training, risks, modelCards, loading, about, whenEmpty }: Props) {
+export function DailyInsight({ player, about, whenEmpty }: { player: Player; about?: string; whenEmpty: string }) {
+    const { training, risks, modelCards, loading, failed, reload } = usePlayerInsights(player);
+    if (failed) return <ReadFailure onRetry={reload} />;
     if (!training || loading) return null;
     const { atRisk, today } = training.workload;
     const insight = insightOfTheDay(atRisk ? risks : [], modelCards, today);
@@ -26,17 +27,12 @@ const latestFirst = (a: RosterPlayer, b: RosterPlayer) => (b.lastSessionAt ?? ''
 export function CoachInsight() {
     const { roster = [] } = useRoster();
     const player = roster.find(({ atRisk }) => atRisk) ?? [...roster].sort(latestFirst)[0];
-    return player ? <PlayerInsight key={player.id} player={player} /> : null;
-}
-
-function PlayerInsight({ player }: { player: RosterPlayer }) {
-    const insights = usePlayerInsights(player);
-    if (insights.failed) return <ReadFailure onRetry={insights.reload} />;
-    return (
+    return player ? (
         <DailyInsight
-            {...insights}
+            key={player.id}
+            player={player}
             about={player.displayName}
             whenEmpty="A warning about a player’s workload appears here, or else an insight of whoever trained last."
         />
-    );
+    ) : null;
 }

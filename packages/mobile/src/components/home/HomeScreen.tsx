@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useAfterFirstPaint, useOnceReady } from '../../hooks/useAfterFirstPaint';
 import { useNextSessionRoute } from '../../hooks/useNextSessionRoute';
-import { usePlayerInsights } from '../../hooks/usePlayerInsights';
+import { useWorkload } from '../../hooks/useWorkload';
 import { sync } from '../../services/sync/instance';
 import { selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
@@ -18,6 +18,8 @@ import { BestsCard } from './BestsCard';
 import { CoachInsight, DailyInsight } from './DailyInsight';
 import { LatestSessionCard, useLatestSession } from './LatestSessionCard';
 import { UnreadNotes } from './UnreadNotes';
+
+const NO_INSIGHT = 'A card appears here when your latest session stands out from your others.';
 
 export function HomeScreen() {
     const profile = useAppSelector(selectProfile);
@@ -42,13 +44,12 @@ function News({ viewerId }: { viewerId: string }) {
 }
 
 function PlayerHome({ profile }: { profile: UserProfile }) {
-    const insights = usePlayerInsights(profile);
-    const { training, isRead, failed, reload } = insights;
-    const latest = useLatestSession(profile);
+    const { training, isRead, failed, reload } = useWorkload(profile);
+    const topIsRead = !useLatestSession(profile).isLoading && isRead;
     // The rest is below the fold, and the bests take a read of the whole history.
-    const topIsDrawn = useOnceReady(isRead && !latest.isLoading);
+    const topIsDrawn = useOnceReady(topIsRead);
     // Drawn once, with its figures: drawing it empty first would hold up the reads.
-    if (!topIsDrawn && (!isRead || latest.isLoading)) return null;
+    if (!topIsDrawn && !topIsRead) return null;
     return (
         <>
             {topIsDrawn && <News viewerId={profile.id} />}
@@ -66,11 +67,8 @@ function PlayerHome({ profile }: { profile: UserProfile }) {
             <Actions />
             <CardGrid>
                 <LatestSessionCard profile={profile} />
-                <DailyInsight
-                    {...insights}
-                    loading={insights.loading || !topIsDrawn}
-                    whenEmpty="A card appears here when your latest session stands out from your others."
-                />
+                {/* Its place is kept, so that the card beside it does not shrink when it comes. */}
+                <>{topIsDrawn && !failed && <DailyInsight player={profile} whenEmpty={NO_INSIGHT} />}</>
             </CardGrid>
             {topIsDrawn && <BestsCard profile={profile} />}
         </>
