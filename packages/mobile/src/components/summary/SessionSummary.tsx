@@ -2,7 +2,6 @@ import type { CoachNote, MotionEvent, Session, UserProfile } from '@cricket/shar
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalSession } from '../../db/sessionTypes';
-import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
@@ -37,9 +36,8 @@ const keyOf = ({ event }: NumberedEvent) => event.id;
 
 /** The event list comes last, so that a long session does not push the notes and insights out of reach. */
 export function SessionSummary({ session, events, notes, like, viewer, onReload }: Props) {
-    const { undelivered, rows, best, open, toggle, setMissed } = useSummary(session, events);
+    const { painted, undelivered, rows, best, open, toggle, setMissed } = useSummary(session, events);
     const online = useAppSelector((state) => selectSync(state).online);
-    const painted = useAfterFirstPaint();
     const { type, may } = session;
     const { units } = viewer;
     const measured = !isTypedIn(session);

@@ -3,6 +3,7 @@ import { bestEvent } from '@cricket/shared/training';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { LocalSession } from '../../db/sessionTypes';
 import { openSwing } from '../../hooks/openOnceRead';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { sync } from '../../services/sync/instance';
 import { useAppSelector } from '../../state/store';
 import { selectSync } from '../../state/sync/syncSlice';
@@ -16,8 +17,9 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null) 
     const undelivered = isUndelivered(session);
 
     const online = useAppSelector((state) => selectSync(state).online);
+    const painted = useAfterFirstPaint();
     const lacksTechnique = !!events?.length && events.every((event) => event.technique === undefined);
-    const canBeMeasured = lacksTechnique && online && session.syncState === 'synced';
+    const canBeMeasured = painted && lacksTechnique && online && session.syncState === 'synced';
     useEffect(() => {
         // If it fails, the next opening asks again.
         if (canBeMeasured) sync.askForTechnique(id).catch(() => undefined);
@@ -30,6 +32,7 @@ export function useSummary(session: LocalSession, events: MotionEvent[] | null) 
     const toggle = useCallback((event: MotionEvent) => edit({ eventStatus: { [event.id]: toggledStatus(event) } }), [edit]);
 
     return {
+        painted,
         undelivered,
         open,
         rows: useMemo(() => numberEvents(events ?? []), [events]),
