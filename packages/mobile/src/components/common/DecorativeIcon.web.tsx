@@ -10,8 +10,10 @@ const styles = new Map<string, TextStyle>();
 /** A class for each look, which a list's rows draw faster than a style of their own. */
 function styleOf(size: number, color?: string): TextStyle | undefined {
     const look = `${size} ${color}`;
-    const icon = { color, fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: size, lineHeight: size };
-    if (!styles.has(look)) styles.set(look, StyleSheet.create({ icon }).icon);
+    if (!styles.has(look)) {
+        const icon = { color, fontFamily: MaterialCommunityIcons.getFontFamily(), fontSize: size, lineHeight: size };
+        styles.set(look, StyleSheet.create({ icon }).icon);
+    }
     return styles.get(look);
 }
 

@@ -1,12 +1,11 @@
 import { type Arrival, checkSensor, type CheckState } from '@cricket/shared/sensor';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { repeat, systemClock } from '../../services/clock';
 import { sensors, simulator } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Caption, FormModal, Text } from '../common';
+import { ActionButton, Caption, DecorativeIcon, FormModal, Text } from '../common';
 import { CaptureButton } from './CaptureButton';
 import { MotionMeter } from './MotionMeter';
 
@@ -69,7 +68,7 @@ function Check({ sensor, onAgain, onClose }: { sensor: Sensor; onAgain(): void; 
         <>
             <View role="status" aria-live="polite" style={styles.stage}>
                 <View style={[styles.badge, { backgroundColor: tint }]}>
-                    <Icon source={icon} size={40} color={text} />
+                    <DecorativeIcon name={icon} size={40} color={text} />
                 </View>
                 {step ? <Caption>{step}</Caption> : null}
                 <Text variant="titleLarge" style={styles.centred}>

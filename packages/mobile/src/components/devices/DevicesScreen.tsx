@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { sensors as hub } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { selectRadio, selectSensors } from '../../state/sensors/sensorsSlice';
 import { useAppSelector } from '../../state/store';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, EmptyState, Hint, Loading, Notice, PressableCard, Screen, Text } from '../common';
+import { ActionButton, Choice, DecorativeIcon, EmptyState, Hint, Loading, Notice, PressableCard, Screen, Text } from '../common';
 import { LeftBeforeSession } from '../workload/LeftToday';
 import { TYPE_OPTIONS } from './labels';
 import { PlayerChoice } from './PlayerChoice';
@@ -43,7 +42,7 @@ export function DevicesScreen() {
                             <Text variant="titleMedium">{title}</Text>
                             <Hint>{hint}</Hint>
                         </View>
-                        <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />
+                        <DecorativeIcon name="chevron-right" size={24} color={colors.onSurfaceVariant} />
                     </PressableCard>
                 </View>
             ))}
@@ -80,7 +79,7 @@ function SensorList({ sensors, focused, overdue }: ListProps) {
     return (
         <>
             <View style={styles.row}>
-                <Icon source="radar" size={18} color={color} />
+                <DecorativeIcon name="radar" size={18} color={color} />
                 <Text variant="bodyMedium" style={[styles.fill, { color }]}>
                     {inUse > 0 ? 'Shake a sensor to see which it is.' : idleHint}
                 </Text>

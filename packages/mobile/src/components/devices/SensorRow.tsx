@@ -1,11 +1,10 @@
 import { DRIVERS } from '@cricket/shared/sensor';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { sensors } from '../../services/sensors/instance';
 import type { Sensor } from '../../services/sensors/sensorFeed';
 import { useAppTheme } from '../../styles/theme';
-import { ActionButton, Choice, Hint, Notice, Section, Text } from '../common';
+import { ActionButton, Choice, DecorativeIcon, Hint, Notice, Section, Text } from '../common';
 import { CheckModal } from './CheckModal';
 import { MOUNT_LABELS, MOUNT_OPTIONS, signalInWords } from './labels';
 import { LowBatteryNotice } from './LowBatteryNotice';
@@ -57,7 +56,7 @@ export function SensorRow({ sensor, canConnect, visible }: Props) {
                             <Text variant="titleMedium" style={styles.name}>
                                 {name}
                             </Text>
-                            <Icon source="chevron-right" size={20} color={colors.onSurfaceVariant} />
+                            <DecorativeIcon name="chevron-right" size={20} color={colors.onSurfaceVariant} />
                         </View>
                         <Hint>{summary}</Hint>
                     </Pressable>

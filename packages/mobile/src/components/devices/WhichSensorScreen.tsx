@@ -1,8 +1,7 @@
 import { DRIVERS } from '@cricket/shared/sensor';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Hint, Notice, Screen, Section, Tag, Text } from '../common';
+import { DecorativeIcon, Hint, Notice, Screen, Section, Tag, Text } from '../common';
 import { Facts } from './Facts';
 import { BUYING_GUIDES, KINDS_ON_SALE } from './buyingGuides';
 
@@ -44,7 +43,7 @@ export function WhichSensorScreen() {
             <Section title="Where to strap it">
                 {PLACES.map(({ icon, place, advice }) => (
                     <View key={place} style={styles.place}>
-                        <Icon source={icon} size={24} color={colors.primary} />
+                        <DecorativeIcon name={icon} size={24} color={colors.primary} />
                         <View style={styles.words}>
                             <Text variant="titleSmall">{place}</Text>
                             <Hint>{advice}</Hint>

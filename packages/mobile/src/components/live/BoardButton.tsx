@@ -1,7 +1,6 @@
 import { Pressable, Text } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { fonts } from '../../styles/theme';
-import { quickTaps } from '../common';
+import { DecorativeIcon, quickTaps } from '../common';
 import { boardSheet, boardStyles, MAX_TEXT_SCALE, panelIn, useBoardColours } from './boardStyles';
 
 const INK = { filled: 'ground', danger: 'bad', quiet: 'chalk' } as const;
@@ -40,7 +39,7 @@ export function BoardButton({ kind, icon, label, iconOnly, stretches, repeats, d
                 (pressed || disabled) && boardStyles.pressed,
             ]}
         >
-            {icon ? <Icon source={icon} size={quiet && !iconOnly ? 18 : 24} color={color} /> : null}
+            {icon ? <DecorativeIcon name={icon} size={quiet && !iconOnly ? 18 : 24} color={color} /> : null}
             {iconOnly ? null : (
                 <Text
                     selectable={false}

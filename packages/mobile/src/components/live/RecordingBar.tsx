@@ -1,11 +1,11 @@
 import { router, usePathname } from 'expo-router';
 import { useMemo } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLiveAll, useRecorder } from '../../hooks/useRecording';
 import type { RecorderState } from '../../services/recorder/recorder';
 import { fonts, scoreboard } from '../../styles/theme';
+import { DecorativeIcon } from '../common';
 import { countOf } from '../history/sessionText';
 import { netClock } from '../nets/netLayout';
 import { Elapsed } from './Elapsed';
@@ -43,14 +43,14 @@ function Bar({ recordings, net, pathname }: Pick<RecorderState, 'recordings' | '
             onPress={() => (pathname === '/devices' ? router.dismissTo(LIVE_PATH) : router.navigate(LIVE_PATH))}
             style={({ pressed }) => [styles.bar, clearance, pressed && styles.pressed]}
         >
-            <Icon
-                source={saveFailed ? 'alert' : recording ? 'record' : 'pause'}
+            <DecorativeIcon
+                name={saveFailed ? 'alert' : recording ? 'record' : 'pause'}
                 size={20}
                 color={recording || saveFailed ? scoreboard.bad : scoreboard.amber}
             />
             <Text style={styles.summary}>{summary}</Text>
             <Elapsed of={clock} style={styles.elapsed} />
-            <Icon source="chevron-up" size={22} color={scoreboard.chalk} />
+            <DecorativeIcon name="chevron-up" size={22} color={scoreboard.chalk} />
         </Pressable>
     );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from '../../styles/theme';
-import { Hint, Text } from '../common';
+import { DecorativeIcon, Hint, Text } from '../common';
 
 interface Props {
     icon: string;
@@ -21,12 +21,12 @@ export function SettingsRow({ icon, title, detail, onPress, control }: Props) {
     const { fontScale } = useWindowDimensions();
     const row = (
         <View style={styles.row}>
-            <Icon source={icon} size={24} color={colors.primary} />
+            <DecorativeIcon name={icon} size={24} color={colors.primary} />
             <View style={[styles.text, { flexBasis: control ? MIN_TEXT_WIDTH * fontScale : 0 }]}>
                 <Text variant="bodyLarge">{title}</Text>
                 {detail ? <Hint>{detail}</Hint> : null}
             </View>
-            {onPress ? <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} /> : control}
+            {onPress ? <DecorativeIcon name="chevron-right" size={24} color={colors.onSurfaceVariant} /> : control}
         </View>
     );
     return onPress ? (

@@ -3,7 +3,7 @@ import { UNIT_LABEL } from '@cricket/shared/training';
 import Constants from 'expo-constants';
 import { router, useFocusEffect } from 'expo-router';
 import { View } from 'react-native';
-import { Divider, Icon } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { useObserved } from '../../hooks/useObserved';
 import { account } from '../../services/account/instance';
 import { serverName } from '../../services/api/serverAddress';
@@ -11,7 +11,8 @@ import { canChooseServer } from '../../services/api/serverSettings';
 import { sync } from '../../services/sync/instance';
 import { selectEmail, selectProfile } from '../../state/account/accountSlice';
 import { useAppSelector } from '../../state/store';
-import { Choice, PressableCard, Screen, Section, useAttempt } from '../common';
+import { useAppTheme } from '../../styles/theme';
+import { Choice, DecorativeIcon, PressableCard, Screen, Section, useAttempt } from '../common';
 import { ExportRows } from '../export/ExportRows';
 import { Identity } from '../profile/Identity';
 import { CoachesCard } from './CoachesCard';
@@ -28,6 +29,7 @@ const refreshOnFocus = () => void account.details.check();
 
 export function SettingsScreen() {
     const profile = useAppSelector(selectProfile);
+    const { colors } = useAppTheme();
     const email = useAppSelector(selectEmail);
     const { attempt } = useAttempt('account');
     const server = useObserved(account.server);
@@ -42,7 +44,7 @@ export function SettingsScreen() {
                         name={profile.displayName}
                         lines={[email, profile.role === 'player' ? 'Profile and personal bests' : 'Profile and squad']}
                     />
-                    <Icon source="chevron-right" size={24} />
+                    <DecorativeIcon name="chevron-right" size={24} color={colors.onSurfaceVariant} />
                 </PressableCard>
             </View>
             {profile.inviteCode ? <InviteCodeCard code={profile.inviteCode} /> : null}
