@@ -35,6 +35,7 @@ export function LightButton({ testID, label, chosen, style, pressedStyle, onPres
 const styles = StyleSheet.create({
     view: { display: 'flex', flexDirection: 'column', boxSizing: 'border-box', minWidth: 0, borderStyle: 'solid', borderWidth: 0 },
     button: {
+        appearance: 'none',
         padding: 0,
         margin: 0,
         backgroundColor: 'transparent',

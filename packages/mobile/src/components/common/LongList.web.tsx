@@ -7,9 +7,11 @@ import { type RowRange, rowsBetween } from './rowRange';
 /** How far past each edge of the screen there must be rows. */
 const AHEAD = 500;
 /** Rows are shown this far at a time, since each change to the layout has a high cost whatever its size. */
-const STRIDE = 1200;
+const STRIDE = 1500;
 /** They are made beforehand, hidden and this far at a time: a scrolling browser draws no frame until a render has ended. */
 const STEP = 100;
+
+const NO_ROWS: RowRange = { first: Infinity, end: -1, above: 0 };
 
 type Element = View & HTMLElement;
 
@@ -46,7 +48,7 @@ function Rows<Item>({
         const range = rowsBetween(0, innerHeight - list.estimatedHeaderSize, data.length, heights, guess);
         return { shown: range, made: range };
     });
-    const asked = useRef({ shown, made });
+    const asked = useRef({ shown: NO_ROWS, made });
     const [first, end] = [Math.min(shown.first, made.first), Math.max(shown.end, made.end)];
     const isShown = (index: number) => index >= shown.first && index < shown.end;
     const atEndOf = useRef<typeof data | null>(null);
