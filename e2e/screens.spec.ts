@@ -96,22 +96,31 @@ test('long lists scroll to their ends, and the last row corrects its own deliver
 });
 
 test('a long list keeps each row in its place, down and up again, and holds only those nearby', async ({ page, server }) => {
-    await playerWith(page, server.url, [{ ...bowlingSession(1, 300), durationSec: 600 }]);
+    await playerWith(page, server.url, [{ ...bowlingSession(1, 400), durationSec: 800 }]);
+    // Taller than the list guesses, as with large text.
+    await page.addStyleTag({ content: '[data-testid="event-row"] { height: 70px }' });
     await sessionRows(page).first().click();
-    const firstRow = eventRows(page).first();
-    await expect(firstRow).toBeVisible();
-    const { y: firstTop, height } = await firstRow.boundingBox();
-    const list = await firstRow.evaluateHandle(function scroller(element) {
+    const secondRow = eventRows(page).nth(1);
+    await expect(secondRow).toBeVisible();
+    const { y: secondTop, height } = await secondRow.boundingBox();
+    const list = await secondRow.evaluateHandle(function scroller(element) {
         return getComputedStyle(element).overflowY === 'auto' ? element : scroller(element.parentElement);
     });
     const numberAt = (y: number) =>
         page.evaluate((y) => parseInt(document.elementFromPoint(100, y).closest('button')?.ariaLabel), y);
 
-    for (const number of [20, 26, 40, 55, 70, 250, 240, 225, 210, 30]) {
-        await list.evaluate((element, top) => element.scrollTo({ top }), firstTop + (number - 0.5) * height - 100);
-        await expect.poll(() => Promise.all([100, 100 + 13 * height].map(numberAt))).toEqual([number, number + 13]);
-        expect(await page.getByTestId('event-row').count()).toBeLessThan(100);
+    const down = Array.from({ length: 20 }, (_, step) => 2 + 10 * step);
+    for (const number of [...down, 160, 130, 100, 20]) {
+        await list.evaluate((element, top) => element.scrollTo({ top }), secondTop + (number - 1.5) * height - 100);
+        await expect.poll(() => Promise.all([100, 100 + 9 * height].map(numberAt))).toEqual([number, number + 9]);
+        expect(await page.getByTestId('event-row').count()).toBeLessThan(130);
     }
+});
+
+test('a font that never arrives does not keep the app from opening', async ({ page }) => {
+    await page.route(/Inter_500Medium/, () => {});
+    await page.goto('/', { waitUntil: 'commit' });
+    await expect(button(page, 'Create account')).toBeVisible();
 });
 
 test('a Summary gives totals, the best delivery and charts, and all of it follows the units', async ({ page, context, server }) => {

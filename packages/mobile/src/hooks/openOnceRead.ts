@@ -12,7 +12,7 @@ const SWING_WAIT_MS = 150;
 /** By then the screen is using the data itself. */
 const HELD_FOR_MS = 2000;
 
-/** Reads first, so that the screen is drawn once, with its content. Drawing it empty would also hold up the read. */
+/** Gives the read a head start, so that the screen is usually drawn once, with its content. */
 async function openOnceRead(href: Href, read: Promise<unknown> & { unsubscribe(): void }, longestWaitMs: number): Promise<void> {
     await Promise.race([read, new Promise((resolve) => setTimeout(resolve, longestWaitMs))]);
     router.navigate(href);
