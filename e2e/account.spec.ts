@@ -74,7 +74,6 @@ test('a new password sends the other phone to Sign in', async ({ page, newPhone 
     await button(page, 'Save password').click();
     await expect(text(page, 'Password changed')).toBeVisible();
 
-    await other.reload();
     await expect(text(other, 'You were signed out')).toBeVisible();
 
     await button(page, 'Sign out').click();
@@ -124,7 +123,6 @@ test('Sign in offers to remove what a signed-out account left on the phone', asy
     await signIn(page, credentials);
     await expect(shown(page.getByTestId('latest-session'))).toBeVisible();
     await api('/account/password', { currentPassword: credentials.password, password: 'late cut for four' });
-    await page.reload();
     await expect(text(page, 'This phone still holds data for')).toBeVisible();
     await button(page, 'Remove').click();
     await confirm(page);
