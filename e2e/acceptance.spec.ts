@@ -5,6 +5,7 @@ import {
     connectSensor,
     endSession,
     expect,
+    expectBriefly,
     field,
     openTab,
     playerRows,
@@ -94,8 +95,7 @@ test('6. Sensor loss', async ({ page }) => {
     await signUp(page);
     await startSession(page);
     await simulate(page, /drop.?out/i);
-    // The sensor is lost for only a second, which an assertion's slower polling could miss.
-    await page.waitForFunction(() => /lost/i.test(document.body.innerText) && /paused/i.test(document.body.innerText));
+    await expectBriefly(page.locator('body'), /lost/i, /paused/i);
     await expect(text(page, /paused/i)).toBeHidden();
     await swing(page, 1);
 });

@@ -8,6 +8,7 @@ import {
     connectSensor,
     endSession,
     expect,
+    expectBriefly,
     field,
     openTab,
     setHidden,
@@ -176,7 +177,7 @@ test('time that a hidden page missed is shown as a gap, on Live and on the Summa
     await setHidden(page, true);
     await button(page, 'More').click();
     await button(page, 'Drop out for 4 s').click();
-    await expect(page.getByTestId('live-status')).toHaveText('Paused');
+    await expectBriefly(page.getByTestId('live-status'), /^Paused$/);
     await expect(page.getByTestId('live-status')).toHaveText('Recording');
     await setHidden(page, false);
     const notice = page.getByRole('alert').filter({ hasText: /This page was hidden/ });

@@ -1,5 +1,5 @@
 import { createSquad } from './support/api';
-import { button, expect, field, playerOption, shown, signIn, test, text } from './support/fixtures';
+import { button, expect, expectBriefly, field, playerOption, shown, signIn, test, text } from './support/fixtures';
 import { setUpNet, simulate, tiles } from './support/nets';
 
 const NAMES = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map((letter) => `Sample Bowler ${letter}`);
@@ -26,7 +26,7 @@ test('six players keep their own counts through a drop-out, a kill and a sensor 
     await expect(tiles(page).getByTestId('tile-speed')).toHaveText(Array(6).fill(/^\d\d\.\d$/));
 
     await simulate(page, 'Drop out for 4 s');
-    await expect(tiles(page).first()).toContainText('Wrist lost');
+    await expectBriefly(tiles(page).first(), /Wrist lost/);
     await swings(5);
     await expectBalls([1, 2, 2, 2, 2, 2]);
     await expect(tiles(page).first()).toContainText('Wrist 84%');

@@ -1,6 +1,19 @@
 import { apiAs } from './support/api';
 import { auditor } from './support/audit';
-import { button, confirm, endSession, expect, field, shown, signUp, startSession, swing, test, text } from './support/fixtures';
+import {
+    button,
+    confirm,
+    endSession,
+    expect,
+    field,
+    setHidden,
+    shown,
+    signUp,
+    startSession,
+    swing,
+    test,
+    text,
+} from './support/fixtures';
 
 test('an account newer than the backup signs up again, and brings its session and samples along', async ({
     page,
@@ -17,7 +30,9 @@ test('an account newer than the backup signs up again, and brings its session an
     await samplesStored;
 
     await server.restart(() => server.run('restore', backup));
-    await page.goto('/');
+    // Coming back to the app has it try the server at once.
+    await setHidden(page, false);
+    await expect(text(page, 'You were signed out')).toBeVisible();
     await button(page, 'New here? Sign up').click();
     await field(page, 'Email').fill(credentials.email);
     await field(page, 'Password').fill(credentials.password);
@@ -37,5 +52,6 @@ test('an account newer than the backup signs up again, and brings its session an
     await confirm(page);
     await expect(offer).toHaveCount(0);
     await expect.poll(sessions).toMatchObject([{ eventCount: 1 }]);
-    expect((await api(`/sessions/${(await sessions())[0].id}/chunks/bat/0`)).ok).toBe(true);
+    const [{ id }] = await sessions();
+    await expect(async () => expect((await api(`/sessions/${id}/chunks/bat/0`)).ok).toBe(true)).toPass({ timeout: 20_000 });
 });

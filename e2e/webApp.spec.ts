@@ -109,7 +109,9 @@ test('installs, and opens every route with no network, names in any script inclu
     await cutOff(page, gateway);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
-    page.on('requestfailed', (request) => request.url().includes('/api/') || faults.push(request.url()));
+    // Leaving a page aborts what it was still loading. A file that was not saved fails in another way.
+    const isMissingFile = (request) => !request.url().includes('/api/') && request.failure().errorText !== 'net::ERR_ABORTED';
+    page.on('requestfailed', (request) => isMissingFile(request) && faults.push(request.url()));
     for (const route of APP_ROUTES) {
         await page.goto(route.replace('[id]', route.startsWith('/player') ? playerId : session.id));
         await expect(page.getByTestId('app').getByRole('button').first(), route).toBeVisible();

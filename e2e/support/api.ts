@@ -59,7 +59,9 @@ export async function addJunior(coach, displayName) {
 }
 
 export function bowlingSession(daysAgo, deliveries, peakSpeedKmh = 56.5) {
-    const start = Date.now() - daysAgo * 86_400_000;
+    const end = Date.now() - daysAgo * 86_400_000;
+    // Just after midnight too, it is played on the day that was asked for.
+    const start = Math.max(end - 120_000, new Date(end).setHours(0, 0, 0, 0));
     const delivery = (_, index) => ({
         id: randomUUID(),
         index,
@@ -77,8 +79,8 @@ export function bowlingSession(daysAgo, deliveries, peakSpeedKmh = 56.5) {
     return {
         id: randomUUID(),
         type: 'bowling',
-        startedAt: new Date(start - 120_000).toISOString(),
-        endedAt: new Date(start).toISOString(),
+        startedAt: new Date(start).toISOString(),
+        endedAt: new Date(end).toISOString(),
         utcOffsetMin: -new Date().getTimezoneOffset(),
         durationSec: 120,
         sensorMounts: ['wrist'],

@@ -36,6 +36,12 @@ export const playerRows = (page) => shown(page.getByTestId('player-row'));
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const confirm = (page) => page.getByTestId('confirm').click();
 
+/** For a state that lasts only a second, which an assertion's slower polling could miss. This looks at every frame. */
+export async function expectBriefly(locator, ...patterns: RegExp[]) {
+    const saysAll = ([element, patterns]) => patterns.every((pattern) => pattern.test(element.innerText));
+    await locator.page().waitForFunction(saysAll, [await locator.elementHandle(), patterns]);
+}
+
 async function enterCredentials(page, action, { email, password }) {
     await page.goto('/');
     await button(page, action).click();
