@@ -11,6 +11,7 @@ const STRIDE = 1500;
 /** They are made beforehand, hidden and this far at a time: a scrolling browser draws no frame until a render has ended. */
 const STEP = 100;
 
+/** Falls short on both sides, so that a new list fills a whole stride ahead before it is scrolled. */
 const NO_ROWS: RowRange = { first: Infinity, end: -1, above: 0 };
 
 type Element = View & HTMLElement;
