@@ -78,7 +78,7 @@ test('a tap on the pill gets past a request that hangs', async ({ page, server }
     expect(await (await api('/profile')).json()).toMatchObject({ units: 'mph' });
 });
 
-test('"Synced" stays while the server is heard, and goes soon after the network dies in silence', async ({ browser, server }) => {
+test('"Synced" stays while the server is heard, and goes soon after the network dies in silence', async ({ newPhone, server }) => {
     let [beats, isDead] = [0, false];
     const { port, hostname } = new URL(server.url);
     const link = createServer((phone) => {
@@ -93,7 +93,7 @@ test('"Synced" stays while the server is heard, and goes soon after the network 
         upstream.on('data', (bytes) => (beats += Number(bytes.toString().endsWith('1\r\n\n\r\n'))));
     });
     await once(link.listen(0, hostname), 'listening');
-    const page = await browser.newPage({ baseURL: `http://${hostname}:${link.address().port}` });
+    const page = await newPhone({ baseURL: `http://${hostname}:${link.address().port}` });
     await openOn(page, (await createAccount(server.url, 'player', 'Sample Player')).credentials);
     await expect.poll(() => beats).toBe(1);
     const pulls = [];

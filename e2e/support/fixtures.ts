@@ -4,6 +4,15 @@ import { startServer } from './server';
 
 export { expect };
 
+/**
+ * Playwright aims a click when the mouse goes down, and reports success even if the control has moved away before it comes up,
+ * as it does when data arrives above it. This keeps the press on the control that was aimed at.
+ */
+function holdPresses() {
+    const hold = ({ target, pointerId }) => (target.closest('button') ?? target).setPointerCapture(pointerId);
+    addEventListener('pointerdown', hold, { capture: true });
+}
+
 /** `page` is one phone, and `newPhone()` opens another with storage of its own. */
 export const test = base.extend({
     server: [
@@ -15,11 +24,17 @@ export const test = base.extend({
         { scope: 'worker', timeout: 120_000 },
     ],
     baseURL: ({ server }, use) => use(server.url),
+    context: async ({ context }, use) => {
+        await context.addInitScript(holdPresses);
+        await use(context);
+    },
     newPhone: async ({ browser, baseURL, viewport }, use) => {
         const phones = [];
-        await use(async () => {
-            phones.push(await browser.newContext({ baseURL, viewport }));
-            return phones.at(-1).newPage();
+        await use(async (options) => {
+            const phone = await browser.newContext({ baseURL, viewport, ...options });
+            phones.push(phone);
+            await phone.addInitScript(holdPresses);
+            return phone.newPage();
         });
         await Promise.all(phones.map((phone) => phone.close()));
     },
