@@ -62,6 +62,26 @@ test('Players puts those at risk first, sums up the squad, and is searched witho
     await expect(page.getByTestId('insight-injury_risk')).toContainText(/Insight of the day · Sample C.*66 deliveries/);
 });
 
+test("a player's sessions are not drawn before the workload that would push them down", async ({ page, server }) => {
+    const { coach, players } = await createSquad(server.url, ['Sample One', 'Sample Two']);
+    // Home has already read the workload of whoever trained last.
+    await players[0].api('/sessions', bowlingSession(1, 6));
+    await players[1].api('/sessions', bowlingSession(2, 12));
+    await signIn(page, coach.credentials);
+    const row = playerRows(page).filter({ hasText: '12 balls in 7 days' });
+    await expect(row).toBeVisible();
+    await expect(button(page, 'Synced')).toBeVisible();
+
+    const watch = await page.evaluateHandle(() => ({
+        textAtFirstRow: new Promise((resolve) => {
+            const look = () => document.querySelector('[data-testid="session-row"]') && resolve(document.body.textContent);
+            new MutationObserver(look).observe(document.body, { childList: true, subtree: true });
+        }),
+    }));
+    await row.click();
+    expect(await watch.evaluate(({ textAtFirstRow }) => textAtFirstRow)).toContain('Weekly workload');
+});
+
 test('Link player tells an unknown code, no signal and an existing link apart, and takes a pasted message', async ({
     page,
     context,

@@ -11,9 +11,11 @@ const newestOfEachFinding = (cards: Insight[]) =>
             !superseded || !evidence || !cards.slice(0, index).some((newer) => newer.evidence?.title === evidence.title)
     );
 
+export type PlayerInsights = ReturnType<typeof usePlayerInsights>;
+
 /** A player's workload, the rule's cards about it, and the model's cards. */
 export function usePlayerInsights(player: Player) {
-    const { training, failed, reload } = useWorkload(player);
+    const { training, isRead, failed, reload } = useWorkload(player);
     const reader = useReader();
     const model = useInsightsQuery(player.id);
     const risks = useMemo(
@@ -25,6 +27,7 @@ export function usePlayerInsights(player: Player) {
         training,
         risks,
         modelCards: newestOfEachFinding(model.data ?? []),
+        isRead: isRead && !model.isLoading,
         loading: !training || model.isLoading,
         failed: failed || model.isError,
         reload: () => [reload, model.refetch].forEach((refetch) => refetch()),

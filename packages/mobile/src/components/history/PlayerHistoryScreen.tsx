@@ -1,7 +1,8 @@
 import type { RosterPlayer } from '@cricket/shared/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, useState } from 'react';
-import { usePlayerInsights } from '../../hooks/usePlayerInsights';
+import { useState } from 'react';
+import { useHasBeen } from '../../hooks/useHasBeen';
+import { type PlayerInsights, usePlayerInsights } from '../../hooks/usePlayerInsights';
 import { useTodaysRoster } from '../../hooks/useTodaysRoster';
 import { NO_FILTERS } from '../../state/historyFilters/historyFiltersSlice';
 import { EmptyState, IconTarget, ReadFailure, Screen, Section } from '../common';
@@ -29,6 +30,8 @@ export function PlayerHistoryScreen() {
 /** A coach's view of one player, on a screen of its own or beside the squad. */
 export function PlayerPage({ player }: { player: RosterPlayer }) {
     const [filters, setFilters] = useState(NO_FILTERS);
+    const insights = usePlayerInsights(player);
+    const overviewIsRead = useHasBeen(insights.isRead);
     const action = player.managed ? (
         <IconTarget icon="pencil-outline" label="Edit player" onPress={() => router.navigate(`/edit-player/${player.id}`)} />
     ) : (
@@ -40,7 +43,8 @@ export function PlayerPage({ player }: { player: RosterPlayer }) {
                 scope={{ playerId: player.id }}
                 filters={filters}
                 onFiltersChange={setFilters}
-                header={<PlayerOverview player={player} />}
+                header={<PlayerOverview player={player} insights={insights} />}
+                headerIsLoading={!overviewIsRead}
                 empty={<NothingHere player={player} />}
             />
         </Screen>
@@ -48,8 +52,8 @@ export function PlayerPage({ player }: { player: RosterPlayer }) {
 }
 
 /** Only a current risk is open at first, since more cards would bury the sessions. */
-const PlayerOverview = memo(function PlayerOverview({ player }: { player: RosterPlayer }) {
-    const { training, risks, modelCards, failed, reload } = usePlayerInsights(player);
+function PlayerOverview({ player, insights }: { player: RosterPlayer; insights: PlayerInsights }) {
+    const { training, risks, modelCards, failed, reload } = insights;
     return (
         <>
             <PlayerIntro player={player} />
@@ -62,7 +66,7 @@ const PlayerOverview = memo(function PlayerOverview({ player }: { player: Roster
             <InsightList cards={[...risks, ...modelCards]} atFirst={training?.workload.atRisk ? 1 : 0} />
         </>
     );
-});
+}
 
 /** The roster reaches the phone first, so it can know of sessions that are still to come. */
 function NothingHere({ player: { displayName, lastSessionAt, managed } }: { player: RosterPlayer }) {

@@ -18,6 +18,8 @@ interface Props {
     filters: HistoryFilters;
     onFiltersChange(filters: HistoryFilters): void;
     header?: ReactNode;
+    /** The rows wait for it, since it would push them from under a finger. */
+    headerIsLoading?: boolean;
     /** Shown when there are no sessions at all, whatever the filters. */
     empty: ReactNode;
     /** The session that shows beside the list. */
@@ -31,7 +33,16 @@ const HEADER_HEIGHT = 320;
 
 const keyOf = (session: LocalSession) => session.id;
 
-export function SessionList({ scope, filters, onFiltersChange, header, empty, chosenId, onChoose = openSummary }: Props) {
+export function SessionList({
+    scope,
+    filters,
+    onFiltersChange,
+    header,
+    headerIsLoading,
+    empty,
+    chosenId,
+    onChoose = openSummary,
+}: Props) {
     const list = useSessionList(scope, filters);
     const refresh = useRefresh(() => sync.refresh());
     const units = useAppSelector(selectUnits);
@@ -50,7 +61,7 @@ export function SessionList({ scope, filters, onFiltersChange, header, empty, ch
         ),
         [units, withPlayer, stacked, chosenId, onChoose]
     );
-    if (list.loading) return <Reading label="Loading sessions" />;
+    if (list.loading || headerIsLoading) return <Reading label="Loading sessions" />;
 
     const noMatch = (
         <EmptyState
