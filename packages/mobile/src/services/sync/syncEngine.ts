@@ -7,7 +7,9 @@ import { ApiError, hasCode } from '../api/apiError';
 import type { Clock } from '../clock';
 import { RetryLoop, type RetryOptions } from '../retryLoop';
 import { Follower } from './follower';
-import { Pusher } from './push';
+import { ChangePusher } from './pushChanges';
+import { ChunkPusher } from './pushChunks';
+import type { PushListener } from './pushPass';
 import { fetchDetail, fetchInsights } from './shownData';
 import type { SyncScope } from './syncScope';
 import type { SyncStatus } from './syncStatus';
@@ -47,23 +49,25 @@ export class SyncEngine {
         readonly scope: SyncScope,
         private readonly host: EngineHost
     ) {
-        const pusher = new Pusher(scope, {
+        const listener: PushListener = {
             onSent: (queue) => {
                 this[queue].forgetFailures();
                 if (queue === 'changes') this.follower.expectNews();
             },
             onOutOfDate: () => this.follower.startAfresh(),
             onRefused: (message) => this.tell(message),
-        });
+        };
+        const changes = new ChangePusher(scope, listener);
+        const chunks = new ChunkPusher(scope, listener);
         this.follower = new Follower(scope, {
             ...host,
             loop: (job, longestDelayMs) => this.loop(job, { longestDelayMs }),
-            whenClear: () => pusher.batchAnswered,
+            whenClear: () => changes.batchAnswered,
             onNews: () => this.insights.nudge(),
             report: (change) => this.report(change),
         });
-        this.changes = this.sendingLoop(() => pusher.sendChanges());
-        this.chunks = this.sendingLoop(() => pusher.sendChunks(host.isRecording));
+        this.changes = this.sendingLoop(() => changes.send());
+        this.chunks = this.sendingLoop(() => chunks.send(host.isRecording));
         this.details = this.loop(() => this.fetchShown(host.watched.sessions, fetchDetail));
         this.insights = this.loop(() => this.fetchShown(host.watched.insights, fetchInsights));
         this.review = this.loop(() => this.reviewQueue());
