@@ -14,16 +14,12 @@ import {
     shown,
     signIn,
     signUp,
+    simulate,
     startSession,
     swing,
     test,
     text,
 } from './support/fixtures';
-
-async function simulate(page, action) {
-    await button(page, 'More').click();
-    await text(page, action).click();
-}
 
 async function recordOneSwing(page) {
     await startSession(page);
@@ -94,7 +90,7 @@ test('5. Short burst ignored', async ({ page }) => {
 test('6. Sensor loss', async ({ page }) => {
     await signUp(page);
     await startSession(page);
-    await simulate(page, /drop.?out/i);
+    await simulate(page, 'Drop out for 4 s');
     await expectBriefly(page.locator('body'), /lost/i, /paused/i);
     await expect(text(page, /paused/i)).toBeHidden();
     await swing(page, 1);

@@ -11,6 +11,7 @@ import {
     shown,
     signIn,
     signUp,
+    simulate,
     startSession,
     swing,
     test,
@@ -96,8 +97,7 @@ test('a sensor keeps its name, gives its signal in words, and has its figures on
 test('a WitMotion passes its check, and its capture replays the swing', async ({ page }, { outputDir }) => {
     await signUp(page);
     await button(page, 'Devices').click();
-    await button(page, 'More').click();
-    await button(page, 'Add WitMotion').click();
+    await simulate(page, 'Add WitMotion');
     const row = rows(page).filter({ hasText: 'WitMotion' });
     await openDetails(row);
     await button(page, 'Save a capture').click();
@@ -153,8 +153,7 @@ test('a browser without Bluetooth names those that have it', async ({ page }) =>
 test('the permission explainer clears once permission is given', async ({ page }) => {
     await signUp(page);
     await button(page, 'Devices').click();
-    await button(page, 'More').click();
-    await button(page, 'Permission denied').click();
+    await simulate(page, 'Permission denied');
     await expect(text(page, 'Bluetooth permission needed')).toBeVisible();
     await button(page, 'Settings').click();
     await expect(rows(page)).toHaveCount(3);

@@ -14,6 +14,7 @@ import {
     setHidden,
     signIn,
     signUp,
+    simulate,
     startSession,
     swing,
     test,
@@ -154,8 +155,7 @@ test('Live names the cause of a silence, and a visit to Devices leads back to it
     await signUp(page);
     await startSession(page);
     await swing(page, 1);
-    await button(page, 'More').click();
-    await button(page, 'Permission denied').click();
+    await simulate(page, 'Permission denied');
     await expect(text(page, /Bluetooth permission is off/)).toBeVisible();
     await button(page, 'Settings').click();
     await expect(page.getByTestId('live-status')).toHaveText('Recording');
@@ -175,8 +175,7 @@ test('time that a hidden page missed is shown as a gap, on Live and on the Summa
     await startSession(page);
     await swing(page, 1);
     await setHidden(page, true);
-    await button(page, 'More').click();
-    await button(page, 'Drop out for 4 s').click();
+    await simulate(page, 'Drop out for 4 s');
     await expectBriefly(page.getByTestId('live-status'), /^Paused$/);
     await expect(page.getByTestId('live-status')).toHaveText('Recording');
     await setHidden(page, false);
@@ -197,8 +196,7 @@ test('Session setup names Bluetooth as the cause, and Settings mends it', async 
     await button(page, 'Edit').click();
     await expect(button(page, 'Continue')).toBeEnabled();
     await page.goBack();
-    await button(page, 'More').click();
-    await button(page, 'Bluetooth off').click();
+    await simulate(page, 'Bluetooth off');
     await page.goForward();
     await expect(text(page, 'Bluetooth is off, so no sensor can connect.')).toBeVisible();
     await button(page, 'Settings').click();
@@ -280,8 +278,7 @@ test('three sensors and a long name fit a small phone without scrolling, and pas
     );
     expect(fits).toEqual(Array(8).fill(true));
 
-    await button(page, 'More').click();
-    await button(page, 'Bluetooth off').click();
+    await simulate(page, 'Bluetooth off');
     await audit('Live, lost', text(page, /Bluetooth is off/));
     expect(await overflowOf(page)).toBe(0);
     await button(page, 'End').click();

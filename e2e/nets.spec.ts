@@ -1,6 +1,6 @@
 import { createSquad } from './support/api';
-import { button, expect, expectBriefly, field, playerOption, shown, signIn, test, text } from './support/fixtures';
-import { setUpNet, simulate, tiles } from './support/nets';
+import { button, expect, expectBriefly, field, playerOption, shown, signIn, simulate, test, text } from './support/fixtures';
+import { setUpNet, tiles } from './support/nets';
 
 const NAMES = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map((letter) => `Sample Bowler ${letter}`);
 

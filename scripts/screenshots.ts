@@ -1,5 +1,5 @@
 import { type Browser, chromium, type Page } from '@playwright/test';
-import { button, connectSensor, openTab, playerRows, sessionRows, signIn, text } from '../e2e/support/fixtures';
+import { button, connectSensor, openTab, playerRows, sessionRows, signIn, simulate, text } from '../e2e/support/fixtures';
 import { setUpNet, tiles } from '../e2e/support/nets';
 import { startServer } from '../e2e/support/server';
 import { PASSWORD, seed } from './demo/seed';
@@ -55,8 +55,7 @@ async function asBatter(page: Page): Promise<void> {
     await connectSensor(page, 1, 'Wrist');
     await button(page, 'Start session').click();
     await page.getByTestId('live-count').waitFor();
-    await button(page, 'More').click();
-    await text(page, 'Steady play').click();
+    await simulate(page, 'Steady play');
     await page.getByTestId('live-count').getByText('7').waitFor();
     await capture(page, 'live');
 }

@@ -90,6 +90,12 @@ export async function connectSensor(page, index = 0, mount = 'Bat') {
     return row;
 }
 
+/** Chooses from the simulator's menu. */
+export async function simulate(page, action) {
+    await button(page, 'More').click();
+    await button(page, action).click();
+}
+
 /** A row of the list from which players are chosen. Its label goes on after the name. */
 export const playerOption = (page, name) =>
     page

@@ -1,11 +1,6 @@
-import { button, connectSensor, expect, playerOption, shown } from './fixtures';
+import { button, connectSensor, expect, playerOption, shown, simulate } from './fixtures';
 
 export const tiles = (page) => shown(page.getByTestId('net-tile'));
-
-export async function simulate(page, action) {
-    await button(page, 'More').click();
-    await button(page, action).click();
-}
 
 /** From a coach's Home to a net that is ready to start. The first players get a sensor each, on the wrist. */
 export async function setUpNet(page, names, sensorCount) {
