@@ -82,6 +82,16 @@ test("a player's sessions are not drawn before the workload that would push them
     expect(await watch.evaluate(({ textAtFirstRow }) => textAtFirstRow)).toContain('Weekly workload');
 });
 
+test('a name too long for its page’s title is cut with an ellipsis', async ({ page, server }) => {
+    const name = 'Sample Player With A Very Long Surname';
+    await signIn(page, (await createSquad(server.url, [name])).coach.credentials);
+    await playerRows(page).click();
+    const title = shown(page.getByRole('heading', { name, exact: true }));
+    await expect(title).toHaveCSS('text-overflow', 'ellipsis');
+    await expect.poll(() => title.evaluate((line) => line.scrollWidth - line.clientWidth)).toBeGreaterThan(0);
+    await expect(button(page, 'Unlink player')).toBeInViewport({ ratio: 1 });
+});
+
 test('Link player tells an unknown code, no signal and an existing link apart, and takes a pasted message', async ({
     page,
     context,
