@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@cricket/shared/contract';
+import { jest } from '@jest/globals';
 import { sql } from 'kysely';
 import { fingerprint, setScene } from './support/scene';
 import { startTestServer, type TestServer, type TestUser } from './support/server';
@@ -91,6 +92,21 @@ it("holds back a session's later changes after a fault, and no others", async ()
     const relabel = ({ id }, label: string) => ({ kind: 'edit', sessionId: id, edit: { label } });
     const results = await push(player, [relabel(broken, 'Fault'), relabel(broken, 'Later'), relabel(sound, 'Other')]);
     expect(codesOf(results)).toEqual(['internal', 'internal', undefined]);
+});
+
+it('lets no change overtake one that found its session missing, though the session returns between them', async () => {
+    const player = await server.createUser();
+    const [upload, other] = [anUpload(), await record(player)];
+    const { quotas } = server.context;
+    const forNote = quotas.forNote.bind(quotas);
+    jest.spyOn(quotas, 'forNote').mockImplementationOnce(async (userId) => {
+        await player.http.post('/api/sessions').send(upload).expect(201);
+        return forNote(userId);
+    });
+    const [older, newer] = withIds(['Older', 'Newer'].map((label) => ({ kind: 'edit', sessionId: upload.id, edit: { label } })));
+    const results = await push(player, [older, { kind: 'note', sessionId: other.id, note: { text: 'Meanwhile' } }, newer]);
+    expect(codesOf(results)).toEqual(['not_found', undefined, 'not_found']);
+    expect((await push(player, [older, newer]))[1].session.label).toBe('Newer');
 });
 
 it('keeps the time a note was written, and shows it as unread however late it arrives', async () => {

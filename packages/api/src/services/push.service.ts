@@ -55,17 +55,20 @@ function subjectOf(change: Change, callerId: string): string {
     return change.kind === 'addPlayer' ? change.player.id : (change.playerId ?? callerId);
 }
 
-/** Each change commits by itself, in order. After a fault, later changes to the same thing wait, so that a retry keeps the order. */
+/** A phone sends these changes again: after a restore, another phone can put back what is missing at any moment. */
+const willBeRetried = ({ status, code }: HttpError) => status >= 500 || code === 'not_found' || code === 'profile_missing';
+
+/** Each change commits by itself, in order. One that will be retried holds back later changes to the same thing, which keeps the order. */
 export async function pushChanges(context: Context, callerId: string, changes: SentChange[]): Promise<ChangeResult[]> {
     const results: ChangeResult[] = [];
-    const stuck = new Set<string>();
+    const heldBack = new Map<string, HttpError>();
     let bytes = 0;
     for (const { id, read } of changes) {
         let subject = '';
         try {
             const change = read();
             subject = subjectOf(change, callerId);
-            if (stuck.has(subject)) throw serverFault();
+            if (heldBack.has(subject)) throw heldBack.get(subject);
             const result = await apply(context, callerId, change);
             if (result.session) bytes += correctionBytesOf([result.session]);
             // The next listing brings what does not fit.
@@ -73,8 +76,9 @@ export async function pushChanges(context: Context, callerId: string, changes: S
             results.push({ id, ...result });
         } catch (error) {
             if (!(error instanceof HttpError)) context.log.error({ error }, 'a pushed change failed');
-            if (!(error instanceof HttpError) || error.status >= 500) stuck.add(subject);
-            results.push({ id, error: (error instanceof HttpError ? error : serverFault()).refusal });
+            const failure = error instanceof HttpError ? error : serverFault();
+            if (willBeRetried(failure)) heldBack.set(subject, failure);
+            results.push({ id, error: failure.refusal });
         }
         await letOthersRun();
     }
