@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { jest } from '@jest/globals';
 import { sql } from 'kysely';
 import supertest from 'supertest';
 import { createLogger } from '../src/logger';
@@ -11,8 +12,14 @@ import { TEST_DATABASE_URL } from './support/database';
 import { profileFor, startTestServer, type TestServer, type TestUser } from './support/server';
 import { anUpload } from './support/uploads';
 
+const QUARTER_HOUR_MS = 15 * 60_000;
+
 let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(async () => {
+    server = await startTestServer();
+    // A coach's version changes on each quarter of an hour, which would end a hold.
+    server.advanceClock(QUARTER_HOUR_MS - (Date.now() % QUARTER_HOUR_MS));
+});
 afterAll(() => server.close());
 
 type Asker = Pick<TestUser, 'http'>;
@@ -137,8 +144,11 @@ describe('with beats', () => {
 
 it('is answered at a shutdown', async () => {
     const second = await startServer(server.context);
-    const { accessToken } = await server.createUser();
+    const { accessToken, userId } = await server.createUser();
+    const watch = jest.spyOn(server.context.changes, 'watch');
     const { reply } = await hold({ http: supertest.agent(second.url).auth(accessToken, { type: 'bearer' }) });
+    // A request that the server has yet to read would be dropped instead.
+    while (!watch.mock.calls.some(([watched]) => watched === userId)) await sleep(5);
     await second.stop();
     expect(await reply).toMatchObject({ status: 200, body: { account: null } });
 });
